@@ -1,0 +1,94 @@
+import antfu from '@antfu/eslint-config'
+import checkFile from 'eslint-plugin-check-file'
+import reactHooks from 'eslint-plugin-react-hooks'
+
+// A layer of src/ imports only itself and the layers listed after it.
+const LAYERS = [
+  'app',
+  'providers',
+  'components',
+  'hooks',
+  'context',
+  'services',
+  'stores',
+  'db',
+  'api',
+  'platform',
+  'domain',
+  'lib',
+  'config',
+]
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**']
+
+const DEV_IMPORTS = {
+  regex: '^(@dev|@test|(\\.{1,2}/)+(dev|test|bench))/',
+  message: 'Production code must not import from dev/, test/ or bench/.',
+}
+const SERVER_IMPORTS = { regex: '^(\\.\\./)+server/', message: 'src/ and server/ share only contracts/.' }
+const APP_IMPORTS = { regex: '^(@|(\\.\\./)+src)/', message: 'src/ and server/ share only contracts/.' }
+const ADAPTER_IMPORTS = { regex: '/adapters/', message: 'Only an entry point imports an adapter.' }
+const PARENT_IMPORTS = { regex: '^\\.\\./', message: 'Import from another directory through the @/ alias.' }
+
+function restrictImports(files, patterns) {
+  return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } }
+}
+
+function restrictLayerImports(layer, layerIndex) {
+  const higherLayerImports = LAYERS.slice(0, layerIndex).map(higherLayer => ({
+    regex: `^@/${higherLayer}/`,
+    message: `src/${layer} must not import the higher layer src/${higherLayer}.`,
+  }))
+  return restrictImports(
+    [`src/${layer}/**`],
+    [...higherLayerImports, DEV_IMPORTS, SERVER_IMPORTS, ADAPTER_IMPORTS, PARENT_IMPORTS],
+  )
+}
+
+export default antfu(
+  {
+    typescript: true,
+    isInEditor: false,
+    markdown: false,
+    // Its automatic fixes can change behaviour and use array methods that Hermes lacks.
+    e18e: false,
+    stylistic: { indent: 2, semi: false, quotes: 'single' },
+    ignores: ['src/assets/**', 'test/fixtures/**'],
+  },
+  {
+    files: ['**/*.{ts,tsx,js,mjs}'],
+    plugins: { 'check-file': checkFile, 'react-hooks': reactHooks },
+    rules: {
+      ...reactHooks.configs.recommended.rules,
+      'check-file/filename-naming-convention': [
+        'error',
+        { '**/*.{ts,tsx}': '+([a-z0-9])*(-+([a-z0-9]))' },
+        { ignoreMiddleExtensions: true },
+      ],
+      'check-file/folder-naming-convention': ['error', { 'src/**/': 'KEBAB_CASE' }],
+      'complexity': ['error', 10],
+      'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
+      'max-lines-per-function': ['error', { max: 80, skipBlankLines: true, skipComments: true }],
+      'max-params': ['error', 4],
+      'no-nested-ternary': 'error',
+      'node/prefer-global/process': 'off',
+      'style/max-len': ['error', { code: 130, ignoreUrls: true, ignoreRegExpLiterals: true, ignorePattern: '^import ' }],
+      // Hermes does not implement Array.prototype.toSorted.
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Use sortBy from es-toolkit.' }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      'ts/no-explicit-any': 'error',
+      // `require` defers the evaluation of a large bundled data file until it is needed.
+      'ts/no-require-imports': ['error', { allow: ['\\.json$'] }],
+    },
+  },
+  // Conditional rendering and default props count towards cyclomatic complexity.
+  { files: ['**/*.tsx'], rules: { complexity: ['error', 15] } },
+  { files: TEST_FILES, rules: { 'max-lines-per-function': 'off' } },
+  { files: ['bench/**', 'dev/**', 'scripts/**'], rules: { 'no-console': 'off' } },
+  ...LAYERS.map(restrictLayerImports),
+  restrictImports(['index.ts'], [DEV_IMPORTS]),
+  restrictImports(['server/**', 'contracts/**'], [DEV_IMPORTS, APP_IMPORTS]),
+)

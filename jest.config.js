@@ -1,0 +1,28 @@
+const expoPreset = require('jest-expo/jest-preset')
+
+// Packages that ship untranspiled JSX, Flow or ES modules.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo',
+  'react-native',
+  'standard-navigation',
+]
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
+  testEnvironment: '<rootDir>/test/support/time-zone-environment.js',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 120_000,
+  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))(?!.*\\.mjs$)`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+}
