@@ -1,0 +1,11 @@
+export interface GymRouteParams {
+  ExerciseLibrary: { region: string } | undefined
+  ExerciseDetail: { exerciseId: string }
+  RoutineEditor: { routineId: string } | undefined
+  ActiveWorkout: undefined
+  WorkoutSummary: { workoutId: string, isJustFinished?: boolean }
+  WorkoutEditor: { workoutId: string }
+  WorkoutHistory: undefined
+  Records: undefined
+  BodyMap: undefined
+}

@@ -1,0 +1,99 @@
+import type { SqlExecutor } from './database'
+import type { SqlValue } from '@/platform/sql-driver'
+import { chunk, snakeCase } from 'es-toolkit'
+
+/**
+ * Writes for objects whose camelCase keys name a table's snake_case columns. Booleans are stored as 0 and 1.
+ * `tableName` and the keys become SQL text, so they must come from code; values are always bound.
+ */
+type RowValues<Row> = { [Key in keyof Row]: SqlValue | boolean | undefined }
+
+type SqlColumn<Value> = Value extends boolean ? number : Value extends object ? string : Value
+
+/** The row that SQLite returns for `Entity`: booleans arrive as 0 or 1, and arrays and objects as JSON text. */
+export type SqlRow<Entity> = { [Key in keyof Entity]: SqlColumn<Entity[Key]> }
+
+// Keeps a statement below SQLite's limit of 32,766 parameters.
+const ROWS_PER_STATEMENT = 500
+
+function toSqlValue(value: SqlValue | boolean | undefined): SqlValue {
+  return typeof value === 'boolean' ? Number(value) : value ?? null
+}
+
+function listKeys<Row extends object>(row: Row) {
+  return Object.keys(row) as (keyof Row & string)[]
+}
+
+async function writeRows<Row extends object & RowValues<Row>>(
+  executor: SqlExecutor,
+  tableName: string,
+  rows: readonly Row[],
+  buildConflictClause: (columnNames: string[]) => string,
+) {
+  if (rows[0] === undefined)
+    return
+  const keys = listKeys(rows[0])
+  const columnNames = keys.map(snakeCase)
+  const placeholders = `(${keys.map(() => '?').join(', ')})`
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    const params: SqlValue[] = []
+    for (const row of batch) {
+      for (const key of keys)
+        params.push(toSqlValue(row[key]))
+    }
+    await executor.runStatement(
+      `INSERT INTO ${tableName} (${columnNames.join(', ')})
+       VALUES ${batch.map(() => placeholders).join(', ')} ${buildConflictClause(columnNames)}`,
+      params,
+    )
+  }
+}
+
+/** The first row's keys define the columns. */
+export function insertRows<Row extends object & RowValues<Row>>(
+  executor: SqlExecutor,
+  tableName: string,
+  rows: readonly Row[],
+) {
+  return writeRows(executor, tableName, rows, () => '')
+}
+
+/** Updates a row that conflicts on a primary or unique key in place, so that its dependent rows remain. */
+export function upsertRows<Row extends object & RowValues<Row>>(
+  executor: SqlExecutor,
+  tableName: string,
+  rows: readonly Row[],
+) {
+  return writeRows(executor, tableName, rows, (columnNames) => {
+    const assignments = columnNames.map(columnName => `${columnName} = excluded.${columnName}`)
+    return `ON CONFLICT DO UPDATE SET ${assignments.join(', ')}`
+  })
+}
+
+/** Sets the defined values of `changes` on the row whose `id` column equals `id`. */
+export async function updateRow<Changes extends object & RowValues<Changes>>(
+  executor: SqlExecutor,
+  tableName: string,
+  id: string,
+  changes: Changes,
+) {
+  const keys = listKeys(changes).filter(key => changes[key] !== undefined)
+  if (keys.length === 0)
+    return
+  await executor.runStatement(
+    `UPDATE ${tableName} SET ${keys.map(key => `${snakeCase(key)} = ?`).join(', ')} WHERE id = ?`,
+    [...keys.map(key => toSqlValue(changes[key])), id],
+  )
+}
+
+export async function deleteRow(executor: SqlExecutor, tableName: string, id: string) {
+  await executor.runStatement(`DELETE FROM ${tableName} WHERE id = ?`, [id])
+}
+
+/** Sets each row's `sort_index` to the index of its ID in `orderedIds`. */
+export async function updateSortOrder(executor: SqlExecutor, tableName: string, orderedIds: readonly string[]) {
+  await executor.runStatement(
+    `UPDATE ${tableName} SET sort_index = entry.key FROM json_each(?) AS entry WHERE entry.value = ${tableName}.id`,
+    [JSON.stringify(orderedIds)],
+  )
+}

@@ -1,0 +1,108 @@
+import type { LocalDate, Weekday } from './date'
+import type { DistanceUnit, WeightUnit } from './units'
+import { memoize } from 'es-toolkit'
+import { i18n } from '@/lib/i18n'
+import { addDaysToDate, countDaysBetween, toInstant } from './date'
+import { convertFromKg, convertFromMeters } from './units'
+
+const DATE_STYLES = {
+  /** 8 Jan */
+  short: { day: 'numeric', month: 'short' },
+  /** 8 Jan 2027 */
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** Friday 8 January */
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Fri 8 Jan */
+  weekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
+  weekdayLong: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+  weekdayNarrow: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>
+
+type DateStyle = keyof typeof DATE_STYLES
+type WeekdayStyle = 'weekdayLong' | 'weekdayShort' | 'weekdayNarrow'
+
+const REFERENCE_SUNDAY = '2023-01-01'
+const RELATIVE_DATE_KEYS = new Map([[-1, 'dates.yesterday'], [0, 'dates.today'], [1, 'dates.tomorrow']] as const)
+
+interface FormatterOptions {
+  languageTag: string
+  uses24HourClock: boolean
+  weightUnit: WeightUnit
+  distanceUnit: DistanceUnit
+}
+
+function createDateFormatters({ languageTag, uses24HourClock }: FormatterOptions) {
+  // A cached formatter keeps the time zone of its creation, so it formats the local wall time as UTC.
+  const createFormat = (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' })
+  const toWallTime = (instant: number) => instant - new Date(instant).getTimezoneOffset() * 60_000
+  const getDateFormat = memoize((style: DateStyle) => createFormat(DATE_STYLES[style]))
+  const timeFormat = createFormat({ hour: 'numeric', minute: '2-digit', hourCycle: uses24HourClock ? 'h23' : 'h12' })
+
+  function formatDate(date: LocalDate, style: DateStyle = 'medium') {
+    return getDateFormat(style).format(toWallTime(toInstant(date)))
+  }
+
+  function formatTime(instant: number) {
+    return timeFormat.format(toWallTime(instant))
+  }
+
+  return {
+    formatDate,
+    formatTime,
+    formatMinuteOfDay: (minuteOfDay: number) => formatTime(toInstant(REFERENCE_SUNDAY, minuteOfDay)),
+    formatWeekday: (weekday: Weekday, style: WeekdayStyle = 'weekdayLong') =>
+      formatDate(addDaysToDate(REFERENCE_SUNDAY, weekday), style),
+    /** "Yesterday", "Today" or "Tomorrow"; otherwise the date, with its year when that is not the current one. */
+    formatRelativeDate(date: LocalDate, todayDate: LocalDate): string {
+      const key = RELATIVE_DATE_KEYS.get(countDaysBetween(todayDate, date) as -1 | 0 | 1)
+      if (key)
+        return i18n.t(key)
+      return formatDate(date, date.slice(0, 4) === todayDate.slice(0, 4) ? 'weekdayAndDate' : 'medium')
+    },
+  }
+}
+
+/** "45 s", "12 min", "2 h" or "1 h 5 min". */
+function formatDuration(durationSec: number): string {
+  if (durationSec > 0 && durationSec < 60)
+    return i18n.t('units.seconds', { seconds: Math.floor(durationSec) })
+  const totalMinutes = Math.round(durationSec / 60)
+  const hours = Math.floor(totalMinutes / 60)
+  const minutes = totalMinutes % 60
+  if (hours === 0)
+    return i18n.t('units.minutes', { minutes })
+  return minutes === 0 ? i18n.t('units.hours', { hours }) : i18n.t('units.hoursMinutes', { hours, minutes })
+}
+
+function createFormatters(options: FormatterOptions) {
+  const { languageTag, weightUnit, distanceUnit } = options
+  const getNumberFormat = memoize((fractionDigitCount: number | undefined) => new Intl.NumberFormat(languageTag, {
+    minimumFractionDigits: fractionDigitCount ?? 0,
+    maximumFractionDigits: fractionDigitCount ?? 2,
+  }))
+
+  /** Shows exactly `fractionDigitCount` decimals, or up to two when it is omitted. */
+  function formatNumber(value: number, fractionDigitCount?: number) {
+    return getNumberFormat(fractionDigitCount).format(value)
+  }
+
+  return {
+    ...createDateFormatters(options),
+    formatDuration,
+    formatNumber,
+    formatWeight: (weightKg: number) => `${formatNumber(convertFromKg(weightKg, weightUnit))} ${weightUnit}`,
+    /** A total of weight × reps, without decimals. */
+    formatVolume: (volumeKg: number) => `${formatNumber(convertFromKg(volumeKg, weightUnit), 0)} ${weightUnit}`,
+    formatDistance: (distanceM: number) =>
+      `${formatNumber(convertFromMeters(distanceM, distanceUnit))} ${distanceUnit}`,
+  }
+}
+
+export type Formatters = ReturnType<typeof createFormatters>
+
+/** Cached per option set, because creating an `Intl` formatter is slow on Hermes. */
+export const getFormatters = memoize(createFormatters, { getCacheKey: options => Object.values(options).join() })

@@ -1,0 +1,5 @@
+export interface Photo {
+  id: string
+  /** Relative to the file store. */
+  path: string
+}

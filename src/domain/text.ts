@@ -1,0 +1,9 @@
+/** Lower-cases `text` and removes its diacritics, for matching that ignores case and accents. */
+export function normalizeText(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036F]/g, '').toLowerCase()
+}
+
+/** Splits `text` into normalised words, without punctuation. */
+export function tokenizeText(text: string): string[] {
+  return normalizeText(text).replace(/['’]/g, '').match(/[\p{L}\p{N}]+/gu) ?? []
+}

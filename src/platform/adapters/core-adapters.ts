@@ -1,0 +1,30 @@
+import type { CoreDependencies } from '@/platform/core-dependencies'
+import { randomUUID } from 'expo-crypto'
+import { Linking } from 'react-native'
+import { createExactAlarmPermission } from './exact-alarms'
+import { readDeviceLocale } from './expo-device-locale'
+import { createExpoFileStore } from './expo-file-store'
+import { createExpoNotifications } from './expo-notifications'
+import { createExpoPhotoPicker } from './expo-photo-picker'
+import { openExpoSqlDriver } from './expo-sql-driver'
+import { createMmkvKeyValueStore } from './mmkv-key-value-store'
+import { NativeDateTimePicker } from './native-date-time-picker'
+import { createNetInfoConnectivity } from './netinfo-connectivity'
+import { createSystemClock } from './system-clock'
+
+export function createCoreAdapters(): CoreDependencies {
+  return {
+    openSqlDriver: () => openExpoSqlDriver('daykeel.db'),
+    keyValueStore: createMmkvKeyValueStore(),
+    clock: createSystemClock(),
+    connectivity: createNetInfoConnectivity(),
+    deviceLocale: readDeviceLocale(),
+    generateId: randomUUID,
+    notifications: createExpoNotifications(),
+    exactAlarms: createExactAlarmPermission(),
+    fileStore: createExpoFileStore(),
+    photoPicker: createExpoPhotoPicker(),
+    openSystemSettings: () => Linking.openSettings(),
+    DateTimePicker: NativeDateTimePicker,
+  }
+}

@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react'
+import type { Clock } from './clock'
+import type { Connectivity } from './connectivity'
+import type { DateTimePickerProps } from './date-time-picker'
+import type { DeviceLocale } from './device-locale'
+import type { FileStore } from './file-store'
+import type { KeyValueStore } from './key-value-store'
+import type { Notifications } from './notifications'
+import type { Permission } from './permission'
+import type { PhotoPicker } from './photo-picker'
+import type { SqlDriver } from './sql-driver'
+
+/** Device interfaces that several areas use. */
+export interface CoreDependencies {
+  openSqlDriver: () => Promise<SqlDriver>
+  keyValueStore: KeyValueStore
+  clock: Clock
+  connectivity: Connectivity
+  deviceLocale: DeviceLocale
+  /** Returns a random UUID. */
+  generateId: () => string
+  notifications: Notifications
+  /** Android's "Alarms & reminders" access, without which notifications can fire late. Always granted on iOS. */
+  exactAlarms: Permission
+  fileStore: FileStore
+  photoPicker: PhotoPicker
+  openSystemSettings: () => Promise<void>
+  DateTimePicker: ComponentType<DateTimePickerProps>
+}
