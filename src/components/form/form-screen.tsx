@@ -1,0 +1,52 @@
+import type { FieldValues } from 'react-hook-form'
+import type { FormProps } from './submit-button'
+import type { ScreenLayoutProps } from '@/components/ui/screen'
+import { usePreventRemove } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
+import { useFormState } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '@/components/ui/button'
+import { Screen } from '@/components/ui/screen'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { SubmitButton } from './submit-button'
+
+interface FormScreenProps<Values extends FieldValues, Output>
+  extends FormProps<Values, Output>, Pick<ScreenLayoutProps, 'title' | 'isScrollable' | 'children'> {
+  /** Shows a Delete button. The surrounding `QueryScreen` closes the screen once the item is gone. */
+  onDelete?: () => void
+}
+
+/** A full-screen form. It goes back after a successful submit; leaving with unsaved input asks first. */
+export function FormScreen<Values extends FieldValues, Output>(props: FormScreenProps<Values, Output>) {
+  const { title, isScrollable, onDelete, children, ...formProps } = props
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const { confirmDiscard } = useConfirmations()
+  const { isDirty } = useFormState({ control: props.form.control })
+  const [isSaved, setIsSaved] = useState(false)
+
+  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
+    if (await confirmDiscard())
+      navigation.dispatch(data.action)
+  })
+
+  // An effect, so that `usePreventRemove` is released before the screen is removed.
+  useEffect(() => {
+    if (isSaved)
+      navigation.goBack()
+  }, [isSaved, navigation])
+
+  return (
+    <Screen
+      title={title}
+      isScrollable={isScrollable}
+      actions={onDelete && (
+        <IconButton icon="trash-outline" color="danger" label={t('actions.delete')} onPress={onDelete} />
+      )}
+      footer={<SubmitButton {...formProps} onSaved={() => setIsSaved(true)} />}
+    >
+      {children}
+    </Screen>
+  )
+}

@@ -1,0 +1,47 @@
+import type { FieldValues } from 'react-hook-form'
+import type { FieldProps } from './field'
+import type { TextInputProps } from '@/components/ui/text-input'
+import { useController } from 'react-hook-form'
+import { StyleSheet } from 'react-native'
+import { TextInput } from '@/components/ui/text-input'
+import { FieldLayout } from './field'
+
+type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & TextInputProps & {
+  isStacked?: boolean
+}
+
+const styles = StyleSheet.create({
+  number: { width: 120, textAlign: 'right' },
+})
+
+export function TextField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
+  const { control, name, isStacked = true, ...inputProps } = props
+  const { field: { ref: setInput, value, onChange, onBlur }, fieldState } = useController({ control, name })
+  return (
+    <FieldLayout label={props.label} errorMessage={fieldState.error?.message} isStacked={isStacked}>
+      <TextInput
+        ref={setInput}
+        value={value}
+        isInvalid={fieldState.invalid}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...inputProps}
+      />
+    </FieldLayout>
+  )
+}
+
+/** Holds text; a number schema from `useFieldSchemas` converts it on submit. */
+export function NumberField<Values extends FieldValues, Output>(
+  { isInteger, ...props }: TextFieldProps<Values, Output> & { isInteger?: boolean },
+) {
+  return (
+    <TextField
+      isStacked={false}
+      inputMode={isInteger ? 'numeric' : 'decimal'}
+      selectTextOnFocus
+      style={styles.number}
+      {...props}
+    />
+  )
+}

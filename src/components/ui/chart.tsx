@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { BarChart as KitBarChart, LineChart as KitLineChart } from 'react-native-chart-kit/v2'
+import { useFormatters } from '@/hooks/use-formatters'
+import { useTheme } from '@/hooks/use-theme'
+
+export interface ChartPoint {
+  /** The x-axis label, unique within a chart. */
+  label: string
+  value: number
+}
+
+interface ChartProps {
+  /** Read by screen readers before the points. */
+  label: string
+  points: readonly ChartPoint[]
+  color?: string
+  formatValue?: (value: number) => string
+}
+
+interface LineChartProps extends ChartProps {
+  /** Fixed y-axis bounds. */
+  valueRange?: [number, number]
+  /** A dashed horizontal line, such as a limit. */
+  referenceLine?: { value: number, label: string }
+}
+
+const CHART_HEIGHT = 190
+const MAX_POINT_COUNT_WITH_DOTS = 31
+
+function useKitProps({ points, color, formatValue }: ChartProps) {
+  const { colors } = useTheme()
+  const { formatNumber } = useFormatters()
+  return {
+    data: points.map(({ label, value }) => ({ label, value })),
+    xKey: 'label' as const,
+    yKey: 'value' as const,
+    height: CHART_HEIGHT,
+    legend: false,
+    showHorizontalGridLines: true,
+    formatYLabel: formatValue ?? ((value: number) => formatNumber(value)),
+    theme: {
+      background: colors.surface,
+      plotBackground: colors.surface,
+      grid: colors.fill,
+      axis: colors.fill,
+      text: colors.text,
+      mutedText: colors.textSecondary,
+      series: [color ?? colors.accent],
+    },
+  }
+}
+
+/** Measures the available width and presents the chart to screen readers as one described image. */
+function ChartFrame({ label, points, formatValue, children }: ChartProps & { children: (width: number) => ReactNode }) {
+  const [width, setWidth] = useState(0)
+  const { formatNumber } = useFormatters()
+  const pointLabels = points.map(point => `${point.label}: ${(formatValue ?? formatNumber)(point.value)}`)
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={[label, ...pointLabels].join(', ')}
+      style={{ height: CHART_HEIGHT }}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && children(width)}
+    </View>
+  )
+}
+
+export function BarChart(props: ChartProps) {
+  const kitProps = useKitProps(props)
+  return (
+    <ChartFrame {...props}>
+      {width => <KitBarChart {...kitProps} width={width} barRadius={4} yTickCount={4} />}
+    </ChartFrame>
+  )
+}
+
+export function LineChart({ valueRange, referenceLine, ...props }: LineChartProps) {
+  const { colors } = useTheme()
+  const kitProps = useKitProps(props)
+  const referenceLines = referenceLine
+    ? [{ y: referenceLine.value, label: referenceLine.label, color: colors.danger, strokeDasharray: [4, 4] }]
+    : []
+  return (
+    <ChartFrame {...props}>
+      {width => (
+        <KitLineChart
+          {...kitProps}
+          width={width}
+          area
+          yDomain={valueRange ?? { min: 'dataMin', max: 'dataMax', nice: true }}
+          referenceLines={referenceLines}
+          labelStrategy="skip"
+          showDots={props.points.length <= MAX_POINT_COUNT_WITH_DOTS}
+        />
+      )}
+    </ChartFrame>
+  )
+}

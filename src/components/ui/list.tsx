@@ -1,0 +1,52 @@
+import type { FlashListRef } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
+import type { QueryResult } from './query-state'
+import { FlashList } from '@shopify/flash-list'
+import { useEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SPACING } from '@/config/tokens'
+import { QueryFallback } from './query-state'
+
+interface ListProps<Item> {
+  /** A plain or paged query. A paged one loads its next page near the end of the list. */
+  query: QueryResult<readonly Item[]> & { hasNextPage?: boolean, fetchNextPage?: () => unknown }
+  /** Rows are recycled, so a row must not keep item-specific state. */
+  renderItem: (item: Item, index: number) => ReactElement
+  header?: ReactNode
+  emptyState: ReactElement
+  /** Points between rows. */
+  gap?: number
+  /** The list scrolls to the top when this changes, such as for a new search. */
+  scrollResetKey?: string
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+})
+
+/** A virtualised list with loading, error and empty states, for a `Screen` with `isScrollable={false}`. */
+export function List<Item extends { id: string }>(props: ListProps<Item>) {
+  const { query, renderItem, header, emptyState, gap = SPACING.md, scrollResetKey } = props
+  const listRef = useRef<FlashListRef<Item>>(null)
+
+  useEffect(() => {
+    listRef.current?.scrollToTop()
+  }, [scrollResetKey])
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={query.data ?? []}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+    />
+  )
+}

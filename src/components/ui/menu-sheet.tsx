@@ -1,0 +1,28 @@
+import type { MenuAction, MenuOptions } from '@/context/dialog-context'
+import { compact } from 'es-toolkit'
+import { View } from 'react-native'
+import { ListRow } from './list-row'
+import { Sheet } from './sheet'
+
+export function MenuSheet({ title, actions, onClose }: MenuOptions & { onClose: () => void }) {
+  function runAction(action: MenuAction) {
+    onClose()
+    action.onPress()
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        {compact(actions).map(action => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            icon={action.icon}
+            isDestructive={action.isDestructive}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  )
+}

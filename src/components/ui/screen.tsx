@@ -1,0 +1,92 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SPACING } from '@/config/tokens'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useTheme } from '@/hooks/use-theme'
+import { IconButton } from './button'
+import { Column, Row } from './layout'
+import { Text } from './text'
+
+interface HeaderProps {
+  title: string
+  subtitle?: string
+  /** A tab's root screen: a large title and no back button. */
+  isTab?: boolean
+  /** Trailing header controls. */
+  actions?: ReactNode
+  /** Replaces going back in the stack. */
+  onBack?: () => void
+}
+
+export interface ScreenLayoutProps extends HeaderProps, PropsWithChildren {
+  /** Pinned above the home bar and the keyboard. */
+  footer?: ReactNode
+  /** Pass false when `children` scroll by themselves, as a `List` does. */
+  isScrollable?: boolean
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingLeft: SPACING.xs, paddingRight: SPACING.md, paddingVertical: SPACING.xs },
+  tabHeader: { paddingLeft: SPACING.lg, paddingTop: SPACING.md },
+  content: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+})
+
+function Header({ title, subtitle, isTab, actions, onBack }: HeaderProps) {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  return (
+    <Row gap="xs" style={[styles.header, isTab && styles.tabHeader]}>
+      {!isTab && <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack ?? navigation.goBack} />}
+      <Column isFlexible>
+        <Text role="heading" variant={isTab ? 'display' : 'heading'} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        {subtitle !== undefined && <Text variant="small" color="textSecondary" numberOfLines={1}>{subtitle}</Text>}
+      </Column>
+      {actions}
+    </Row>
+  )
+}
+
+export function Screen({ footer, isScrollable = true, children, ...headerProps }: ScreenLayoutProps) {
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
+  const backgroundStyle = { backgroundColor: colors.background }
+  const bottomInset = headerProps.isTab ? 0 : insets.bottom
+  const coveredHeight = footer ? footerHeight : 0
+
+  return (
+    <Column isFlexible style={[backgroundStyle, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+      <Header {...headerProps} />
+      {isScrollable
+        ? (
+            <KeyboardAwareScrollView
+              bottomOffset={coveredHeight + SPACING.xxxl}
+              contentContainerStyle={styles.content}
+              keyboardDismissMode="interactive"
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          )
+        : <Column isFlexible>{children}</Column>}
+      {Boolean(footer) && (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <Column
+            gap="sm"
+            style={[styles.footer, backgroundStyle]}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      )}
+    </Column>
+  )
+}

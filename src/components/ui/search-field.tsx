@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { MAX_NAME_LENGTH } from '@/config/limits'
+import { RADIUS, SPACING } from '@/config/tokens'
+import { useTheme } from '@/hooks/use-theme'
+import { IconButton } from './button'
+import { Icon } from './icon'
+import { Row } from './layout'
+import { TextInput } from './text-input'
+
+interface SearchFieldProps {
+  label: string
+  value: string
+  onChange: (value: string) => void
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 0, paddingLeft: SPACING.md, borderRadius: RADIUS.md },
+  input: { flex: 1, paddingHorizontal: SPACING.sm },
+})
+
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  return (
+    <Row style={[styles.field, { backgroundColor: colors.fill }]}>
+      <Icon name="search" size={18} color="textSecondary" />
+      <TextInput
+        label={label}
+        placeholder={label}
+        value={value}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+        onChangeText={onChange}
+      />
+      {value !== '' && <IconButton icon="close-circle" label={t('actions.clearSearch')} onPress={() => onChange('')} />}
+    </Row>
+  )
+}

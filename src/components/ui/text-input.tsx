@@ -1,0 +1,48 @@
+import type { Ref } from 'react'
+import type { TextInputProps as NativeTextInputProps } from 'react-native'
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
+import { use } from 'react'
+import { TextInput as NativeTextInput, StyleSheet } from 'react-native'
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '@/config/tokens'
+import { IsInSheetContext } from '@/context/sheet-context'
+import { useTheme } from '@/hooks/use-theme'
+
+export interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<NativeTextInput>
+  label: string
+  isInvalid?: boolean
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: 0,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+    fontSize: TYPOGRAPHY.body.fontSize,
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+})
+
+export function TextInput({ label, isInvalid, style, ...inputProps }: TextInputProps) {
+  const { colors, isDark } = useTheme()
+  // The sheet's input forwards its ref and props to a React Native input, but declares gesture-handler's ref type.
+  const Input = use(IsInSheetContext) ? BottomSheetTextInput as unknown as typeof NativeTextInput : NativeTextInput
+  return (
+    <Input
+      aria-label={label}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={1.6}
+      placeholderTextColor={colors.textSecondary}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        { color: colors.text, backgroundColor: colors.fill, borderColor: isInvalid ? colors.danger : 'transparent' },
+        style,
+      ]}
+      {...inputProps}
+    />
+  )
+}
