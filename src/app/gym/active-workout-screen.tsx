@@ -1,0 +1,123 @@
+import type { Workout } from '@/domain/gym/workout'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { NameSheet } from '@/components/form/name-sheet'
+import { RestBar } from '@/components/gym/workout/rest-bar'
+import { WorkoutEditor } from '@/components/gym/workout/workout-editor'
+import { NotificationNotice } from '@/components/permissions/notification-notice'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Row } from '@/components/ui/layout'
+import { QueryFallback } from '@/components/ui/query-state'
+import { Screen } from '@/components/ui/screen'
+import { TimerText } from '@/components/ui/timer-text'
+import { RADIUS, SPACING } from '@/config/tokens'
+import { computeElapsedSec, computeRemainingRestSec, isSetDone, isWorkoutStale, listSets } from '@/domain/gym/workout'
+import { useEndWorkout } from '@/hooks/gym/use-end-workout'
+import { useActiveWorkoutQuery, useWorkoutEditMutation } from '@/hooks/queries/workouts'
+import { useClockValue } from '@/hooks/use-clock'
+import { useTheme } from '@/hooks/use-theme'
+import { editWorkoutDetails } from '@/services/gym/edit-workout'
+
+interface WorkoutViewProps {
+  workout: Workout
+  onFinish: () => void
+  onDiscard: () => void
+}
+
+const styles = StyleSheet.create({
+  elapsedPill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.pill },
+})
+
+function StaleWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) {
+  const { t } = useTranslation('gym')
+  const doneCount = listSets(workout).filter(isSetDone).length
+  return (
+    <Screen
+      title={workout.name}
+      footer={(
+        <>
+          {doneCount > 0 && <Button label={t('finish.confirm')} onPress={onFinish} />}
+          <Button label={t('finish.discard')} variant="danger" onPress={onDiscard} />
+        </>
+      )}
+    >
+      <EmptyState
+        icon="time-outline"
+        title={t('finish.staleTitle')}
+        message={t('finish.staleMessage', { count: doneCount })}
+      />
+    </Screen>
+  )
+}
+
+function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) {
+  const { t } = useTranslation('gym')
+  const { colors } = useTheme()
+  const isResting = useClockValue(now => computeRemainingRestSec(workout, now) > 0)
+  const detailsEdit = useWorkoutEditMutation(editWorkoutDetails)
+  const [isRenaming, setIsRenaming] = useState(false)
+  return (
+    <Screen
+      title={workout.name}
+      actions={(
+        <>
+          <Row style={[styles.elapsedPill, { backgroundColor: colors.fill }]}>
+            <TimerText
+              accessibilityHint={t('workout.elapsed')}
+              variant="smallBold"
+              getDurationSec={now => computeElapsedSec(workout, now)}
+            />
+          </Row>
+          <Button label={t('finish.action')} isCompact onPress={onFinish} />
+        </>
+      )}
+      footer={isResting && <RestBar session={workout} />}
+    >
+      <WorkoutEditor workout={workout} />
+      <NotificationNotice />
+      <Row>
+        <Button label={t('workout.rename')} variant="secondary" onPress={() => setIsRenaming(true)} />
+        <Button label={t('finish.discard')} variant="danger" isFlexible onPress={onDiscard} />
+      </Row>
+      {isRenaming && (
+        <NameSheet
+          title={t('workout.rename')}
+          label={t('workout.name')}
+          defaultName={workout.name}
+          onSubmit={name => detailsEdit.mutateAsync({ workoutId: workout.id, name })}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Screen>
+  )
+}
+
+export function ActiveWorkoutScreen() {
+  const { t } = useTranslation('gym')
+  const query = useActiveWorkoutQuery()
+  const { requestFinish, requestDiscard, isEnding } = useEndWorkout()
+  const workout = query.data
+  const isStale = useClockValue(now => workout ? isWorkoutStale(workout, now) : false)
+
+  if (workout) {
+    const WorkoutView = isStale ? StaleWorkoutView : RunningWorkoutView
+    return (
+      <WorkoutView
+        key={workout.id}
+        workout={workout}
+        onFinish={() => requestFinish(workout)}
+        onDiscard={() => requestDiscard(workout)}
+      />
+    )
+  }
+  return (
+    <Screen title={t('workout.defaultName')}>
+      {workout === undefined && <QueryFallback query={query} />}
+      {workout === null && !isEnding && (
+        <EmptyState icon="barbell-outline" title={t('workout.noneTitle')} message={t('workout.noneMessage')} />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,56 @@
+import type { ScreenProps } from '@/config/routes'
+import type { Exercise } from '@/domain/gym/exercise'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { CustomExerciseMenuButton } from '@/components/gym/exercise/custom-exercise-menu-button'
+import { ExerciseMusclesCard } from '@/components/gym/exercise/exercise-muscles-card'
+import { ExerciseRecords } from '@/components/gym/exercise/exercise-records'
+import { Card } from '@/components/ui/card'
+import { ListRow } from '@/components/ui/list-row'
+import { Notice } from '@/components/ui/notice'
+import { QueryScreen } from '@/components/ui/query-state'
+import { Screen } from '@/components/ui/screen'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { Text } from '@/components/ui/text'
+import { useExerciseQuery } from '@/hooks/queries/exercises'
+
+const SEGMENTS = ['summary', 'guide'] as const
+
+function ExerciseGuide({ exercise }: { exercise: Exercise }) {
+  const { t } = useTranslation('gym')
+  return (
+    <>
+      <Card>
+        <Text role="heading" variant="subheading">{t('exercise.description')}</Text>
+        <Text>{exercise.description || t('exercise.noDescription')}</Text>
+      </Card>
+      <Card isList>
+        <ListRow title={t('library.equipment')} value={t(`equipment.${exercise.equipment}`)} />
+        <ListRow title={t('exercise.metric')} value={t(`metricKinds.${exercise.setMetricKind}`)} />
+      </Card>
+    </>
+  )
+}
+
+export function ExerciseDetailScreen({ route }: ScreenProps<'ExerciseDetail'>) {
+  const { t } = useTranslation('gym')
+  const query = useExerciseQuery(route.params.exerciseId)
+  const [segment, setSegment] = useState<typeof SEGMENTS[number]>('summary')
+  return (
+    <QueryScreen title={t('library.title')} query={query}>
+      {exercise => (
+        <Screen title={exercise.name} actions={exercise.isCustom && <CustomExerciseMenuButton exercise={exercise} />}>
+          {exercise.isArchived && <Notice icon="archive-outline" message={t('exercise.archivedNotice')} />}
+          <SegmentedControl
+            label={exercise.name}
+            options={SEGMENTS.map(value => ({ value, label: t(`exercise.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+          />
+          <ExerciseMusclesCard exercise={exercise} />
+          {segment === 'summary' ? <ExerciseRecords exercise={exercise} /> : <ExerciseGuide exercise={exercise} />}
+        </Screen>
+      )}
+    </QueryScreen>
+  )
+}

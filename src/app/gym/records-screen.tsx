@@ -1,0 +1,60 @@
+import type { PersonalRecord } from '@/domain/gym/records'
+import { chunk, groupBy, sortBy } from 'es-toolkit'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/card'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Column, Row } from '@/components/ui/layout'
+import { List } from '@/components/ui/list'
+import { Metric } from '@/components/ui/metric'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { RECORD_KINDS } from '@/domain/gym/records'
+import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
+import { useStartWorkout } from '@/hooks/gym/use-start-workout'
+import { useRecordsQuery } from '@/hooks/queries/records'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+
+function ExerciseRecordsCard({ exerciseId, records }: { exerciseId: string, records: PersonalRecord[] }) {
+  const { t } = useTranslation('gym')
+  const navigation = useAppNavigation()
+  const { formatRecord } = useGymFormatters()
+  const sortedRecords = sortBy(records, [record => RECORD_KINDS.findIndex(kind => kind === record.kind)])
+  return (
+    <Card onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}>
+      <Text variant="subheading">{records[0]?.exerciseName}</Text>
+      <Column gap="sm">
+        {chunk(sortedRecords, 2).map((rowRecords, rowIndex) => (
+          <Row key={rowIndex} align="flex-start">
+            {rowRecords.map(({ kind, value }) => (
+              <Metric key={kind} title={t(`recordKinds.${kind}`)} value={formatRecord(kind, value)} />
+            ))}
+          </Row>
+        ))}
+      </Column>
+    </Card>
+  )
+}
+
+export function RecordsScreen() {
+  const { t } = useTranslation('gym')
+  const startWorkout = useStartWorkout()
+  const { data: records, error, refetch } = useRecordsQuery()
+  const groups = records && Object.entries(groupBy(records, record => record.exerciseId))
+    .map(([id, exerciseRecords]) => ({ id, records: exerciseRecords }))
+  return (
+    <Screen title={t('records.title')} isScrollable={false}>
+      <List
+        query={{ data: groups, error, refetch }}
+        renderItem={group => <ExerciseRecordsCard exerciseId={group.id} records={group.records} />}
+        emptyState={(
+          <EmptyState
+            icon="trophy-outline"
+            title={t('records.emptyTitle')}
+            message={t('records.emptyMessage')}
+            action={{ label: t('start.empty'), onPress: () => startWorkout({ kind: 'empty' }) }}
+          />
+        )}
+      />
+    </Screen>
+  )
+}

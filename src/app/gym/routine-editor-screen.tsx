@@ -1,0 +1,45 @@
+import type { ScreenProps } from '@/config/routes'
+import type { Routine } from '@/domain/gym/routine'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { FormScreen } from '@/components/form/form-screen'
+import { TextField } from '@/components/form/text-field'
+import { RoutineItemsField } from '@/components/gym/routine/routine-items-field'
+import { QueryScreen } from '@/components/ui/query-state'
+import { createRoutineSchema, toRoutineFormItem } from '@/domain/gym/routine-form'
+import { useRoutineQuery, useSaveRoutineMutation } from '@/hooks/queries/routines'
+import { useFieldSchemas } from '@/hooks/use-field-schemas'
+import { useServices } from '@/hooks/use-services'
+
+function RoutineForm({ routine }: { routine?: Routine }) {
+  const { t } = useTranslation('gym')
+  const { generateId } = useServices()
+  const save = useSaveRoutineMutation()
+  const form = useForm({
+    resolver: zodResolver(createRoutineSchema(useFieldSchemas())),
+    defaultValues: { name: routine?.name ?? '', items: routine?.items.map(toRoutineFormItem) ?? [] },
+  })
+  return (
+    <FormScreen
+      title={t(routine ? 'routine.edit' : 'routine.new')}
+      form={form}
+      onSubmit={values => save.mutateAsync({ ...values, id: routine?.id ?? generateId() })}
+    >
+      <TextField control={form.control} name="name" label={t('routine.name')} placeholder={t('routine.nameExample')} />
+      <RoutineItemsField form={form} />
+    </FormScreen>
+  )
+}
+
+function ExistingRoutineForm({ routineId }: { routineId: string }) {
+  const { t } = useTranslation('gym')
+  const query = useRoutineQuery(routineId)
+  return (
+    <QueryScreen title={t('routine.edit')} query={query}>{routine => <RoutineForm routine={routine} />}</QueryScreen>
+  )
+}
+
+export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
+  return route.params ? <ExistingRoutineForm routineId={route.params.routineId} /> : <RoutineForm />
+}

@@ -1,0 +1,66 @@
+import type { ScreenProps } from '@/config/routes'
+import { useTranslation } from 'react-i18next'
+import { LoggedExerciseCard } from '@/components/gym/history/logged-exercise-card'
+import { WorkoutMenuButton } from '@/components/gym/history/workout-menu-button'
+import { WorkoutMetrics } from '@/components/gym/history/workout-metrics'
+import { WorkoutPhotos } from '@/components/gym/workout/workout-photos'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { IconBadge } from '@/components/ui/icon'
+import { Column } from '@/components/ui/layout'
+import { QueryScreen, QueryState } from '@/components/ui/query-state'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { toLocalDate } from '@/domain/date'
+import { getSupersetLetter } from '@/domain/gym/superset'
+import { useWorkoutRecordsQuery } from '@/hooks/queries/records'
+import { useWorkoutOverviewQuery, useWorkoutQuery } from '@/hooks/queries/workouts'
+import { useFormatters } from '@/hooks/use-formatters'
+
+function CompletionBanner({ recordCount }: { recordCount: number }) {
+  const { t } = useTranslation('gym')
+  return (
+    <Column align="center" gap="xs">
+      <IconBadge name="checkmark" tone="success" size={64} />
+      <Text role="heading" variant="title" isCentered>{t('summary.complete')}</Text>
+      {recordCount > 0 && <Text variant="bodyBold" color="streak">{t('summary.newRecords', { count: recordCount })}</Text>}
+    </Column>
+  )
+}
+
+export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'WorkoutSummary'>) {
+  const { workoutId, isJustFinished } = route.params
+  const { t } = useTranslation('gym')
+  const { formatDate, formatTime } = useFormatters()
+  const workoutQuery = useWorkoutQuery(workoutId)
+  const overviewQuery = useWorkoutOverviewQuery(workoutId)
+  const { data: records = [] } = useWorkoutRecordsQuery(workoutId)
+
+  return (
+    <QueryScreen title={t('workout.defaultName')} query={workoutQuery}>
+      {workout => (
+        <Screen
+          title={workout.name}
+          subtitle={`${formatDate(toLocalDate(workout.startedAt))} · ${formatTime(workout.startedAt)}`}
+          actions={<WorkoutMenuButton workout={workout} />}
+          footer={isJustFinished && <Button label={t('actions.done')} onPress={navigation.goBack} />}
+        >
+          {isJustFinished && <CompletionBanner recordCount={records.length} />}
+          <Card>
+            <QueryState query={overviewQuery}>{overview => <WorkoutMetrics overview={overview} />}</QueryState>
+            {workout.note !== '' && <Text color="textSecondary">{workout.note}</Text>}
+          </Card>
+          <WorkoutPhotos workout={workout} />
+          {workout.exercises.map(exercise => (
+            <LoggedExerciseCard
+              key={exercise.id}
+              exercise={exercise}
+              supersetLetter={getSupersetLetter(workout.exercises, exercise.supersetId)}
+              records={records.filter(record => record.exerciseId === exercise.exerciseId)}
+            />
+          ))}
+        </Screen>
+      )}
+    </QueryScreen>
+  )
+}

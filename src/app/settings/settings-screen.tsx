@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next'
+import { PreferencesCard } from '@/components/settings/preferences-card'
+import { Screen } from '@/components/ui/screen'
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings')
+  return (
+    <Screen title={t('areas.settings')}>
+      <PreferencesCard />
+    </Screen>
+  )
+}

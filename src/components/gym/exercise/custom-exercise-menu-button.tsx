@@ -1,0 +1,46 @@
+import type { MenuAction } from '@/context/dialog-context'
+import type { Exercise } from '@/domain/gym/exercise'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '@/components/ui/button'
+import { useArchiveExerciseMutation, useDeleteExerciseMutation } from '@/hooks/queries/exercises'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useDialogs } from '@/hooks/use-dialogs'
+import { ExerciseFormSheet } from './exercise-form-sheet'
+
+/** An exercise that a workout or routine refers to can be archived; any other can be deleted. */
+export function CustomExerciseMenuButton({ exercise }: { exercise: Exercise }) {
+  const { t } = useTranslation('gym')
+  const { showMenu } = useDialogs()
+  const { confirmDelete } = useConfirmations()
+  const archiving = useArchiveExerciseMutation()
+  const deletion = useDeleteExerciseMutation()
+  const [isEditing, setIsEditing] = useState(false)
+
+  async function requestDeletion() {
+    if (await confirmDelete(exercise.name))
+      deletion.mutate(exercise.id)
+  }
+
+  const actions: MenuAction[] = [
+    { label: t('actions.edit'), icon: 'create-outline', onPress: () => setIsEditing(true) },
+    exercise.isReferenced
+      ? {
+          label: t(exercise.isArchived ? 'exercise.unarchive' : 'exercise.archive'),
+          icon: 'archive-outline',
+          onPress: () => archiving.mutate({ id: exercise.id, isArchived: !exercise.isArchived }),
+        }
+      : { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
+  ]
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('actions.moreOptions')}
+        onPress={() => showMenu({ title: exercise.name, actions })}
+      />
+      {isEditing && <ExerciseFormSheet exercise={exercise} onClose={() => setIsEditing(false)} />}
+    </>
+  )
+}

@@ -1,0 +1,90 @@
+import type { Exercise } from '@/domain/gym/exercise'
+import type { ExerciseSummary, PersonalRecord, RecordKind } from '@/domain/gym/records'
+import type { NumberRange } from '@/domain/number'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/card'
+import { ListRow } from '@/components/ui/list-row'
+import { QueryFallback } from '@/components/ui/query-state'
+import { SectionHeader } from '@/components/ui/section-header'
+import { toLocalDate } from '@/domain/date'
+import { computeRecordRange, computeRecordSeries, RECORD_KINDS, RECORD_RANGE_DAY_COUNT } from '@/domain/gym/records'
+import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
+import { useExerciseRecordsQuery, useExerciseSummariesQuery } from '@/hooks/queries/records'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useFormatters } from '@/hooks/use-formatters'
+import { RecordChartCard } from './record-chart-card'
+
+const RECENT_SESSION_COUNT = 5
+
+function RecordRow({ kind, record, range }: { kind: RecordKind, record?: PersonalRecord, range: NumberRange | null }) {
+  const { t } = useTranslation('gym')
+  const { formatDate } = useFormatters()
+  const { formatRecord } = useGymFormatters()
+  const title = t(`recordKinds.${kind}`)
+  if (!record)
+    return <ListRow title={title} value="—" />
+
+  const dateText = formatDate(toLocalDate(record.achievedAt))
+  const rangeText = range && t('records.range', {
+    min: formatRecord(kind, range.min),
+    max: formatRecord(kind, range.max),
+  })
+  const subtitle = [dateText, rangeText].filter(Boolean).join('\n')
+  return <ListRow title={title} subtitle={subtitle} value={formatRecord(kind, record.value)} />
+}
+
+function RecentSessions({ summaries }: { summaries: readonly ExerciseSummary[] }) {
+  const { t } = useTranslation('gym')
+  const navigation = useAppNavigation()
+  const { formatDate, formatWeight } = useFormatters()
+  return (
+    <>
+      <SectionHeader title={t('exercise.recentSessions')} />
+      <Card isList>
+        {summaries.slice(-RECENT_SESSION_COUNT).reverse().map(summary => (
+          <ListRow
+            key={summary.sessionId}
+            title={formatDate(toLocalDate(summary.startedAt))}
+            subtitle={t('setCount', { count: summary.setCount })}
+            value={summary.maxWeight === null ? undefined : formatWeight(summary.maxWeight)}
+            hasChevron
+            onPress={() => navigation.push('WorkoutSummary', { workoutId: summary.sessionId })}
+          />
+        ))}
+      </Card>
+    </>
+  )
+}
+
+export function ExerciseRecords({ exercise }: { exercise: Exercise }) {
+  const { t } = useTranslation('gym')
+  const recordsQuery = useExerciseRecordsQuery(exercise.id)
+  const summariesQuery = useExerciseSummariesQuery(exercise.id, RECORD_RANGE_DAY_COUNT)
+  const records = recordsQuery.data
+  const summaries = summariesQuery.data
+  if (!records || !summaries)
+    return <QueryFallback query={records ? summariesQuery : recordsQuery} />
+
+  const findRecord = (kind: RecordKind) => records.find(record => record.kind === kind)
+  const kinds = exercise.setMetricKind === 'duration' ? ['maxDuration' as const, ...RECORD_KINDS] : [...RECORD_KINDS]
+  const totalVolumeKg = findRecord('volume')?.value ?? 0
+  return (
+    <>
+      <SectionHeader title={t('records.title')} />
+      <Card isList>
+        {kinds.map(kind => (
+          <RecordRow
+            key={kind}
+            kind={kind}
+            record={findRecord(kind)}
+            range={computeRecordRange(computeRecordSeries(summaries, kind, totalVolumeKg))}
+          />
+        ))}
+      </Card>
+      {records.length > 0 && (
+        <RecordChartCard exerciseId={exercise.id} kinds={kinds.filter(findRecord)} totalVolumeKg={totalVolumeKg} />
+      )}
+      {summaries.length > 0 && <RecentSessions summaries={summaries} />}
+    </>
+  )
+}

@@ -1,0 +1,100 @@
+import type { RecordKind, RecordPoint } from '@/domain/gym/records'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/card'
+import { LineChart } from '@/components/ui/chart'
+import { Chip, ChipGroup } from '@/components/ui/chip'
+import { Column } from '@/components/ui/layout'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { Text } from '@/components/ui/text'
+import { formatTimer, toLocalDate } from '@/domain/date'
+import { computeRecordSeries, downsampleSeries, RECORD_RANGE_DAY_COUNT } from '@/domain/gym/records'
+import { convertFromKg } from '@/domain/units'
+import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
+import { useExerciseSummariesQuery } from '@/hooks/queries/records'
+import { useFormatters } from '@/hooks/use-formatters'
+import { useSetting } from '@/hooks/use-settings'
+
+interface RecordChartProps {
+  kind: RecordKind
+  points: RecordPoint[]
+  dateStyle: 'short' | 'medium'
+}
+
+function RecordChart({ kind, points, dateStyle }: RecordChartProps) {
+  const { t } = useTranslation('gym')
+  const { formatDate } = useFormatters()
+  const { formatRecord } = useGymFormatters()
+  const weightUnit = useSetting('weightUnit')
+  const [firstPoint] = points
+  const lastPoint = points.at(-1)
+  if (!firstPoint || !lastPoint)
+    return <Text color="textSecondary" isCentered>{t('records.noSessions')}</Text>
+
+  const change = lastPoint.value - firstPoint.value
+  const isWeight = kind !== 'maxReps' && kind !== 'maxDuration'
+  return (
+    <>
+      <Column>
+        <Text variant="title" isTabular>{formatRecord(kind, lastPoint.value)}</Text>
+        <Text variant="small" color={change > 0 ? 'success' : 'textSecondary'}>
+          {t('records.change', {
+            change: (change < 0 ? '−' : '+') + formatRecord(kind, Math.abs(change)),
+            date: formatDate(toLocalDate(firstPoint.startedAt), dateStyle),
+          })}
+        </Text>
+      </Column>
+      <LineChart
+        label={t(`recordKinds.${kind}`)}
+        points={downsampleSeries(points).map(({ startedAt, value }) => ({
+          label: formatDate(toLocalDate(startedAt), dateStyle),
+          value: isWeight ? convertFromKg(value, weightUnit) : value,
+        }))}
+        formatValue={kind === 'maxDuration' ? formatTimer : undefined}
+      />
+    </>
+  )
+}
+
+interface RecordChartCardProps {
+  exerciseId: string
+  kinds: readonly RecordKind[]
+  totalVolumeKg: number
+}
+
+export function RecordChartCard({ exerciseId, kinds, totalVolumeKg }: RecordChartCardProps) {
+  const { t } = useTranslation('gym')
+  const [selectedKind, setSelectedKind] = useState(kinds[0] ?? 'maxWeight')
+  const [dayCount, setDayCount] = useState<number | null>(RECORD_RANGE_DAY_COUNT)
+  const { data: summaries = [] } = useExerciseSummariesQuery(exerciseId, dayCount)
+  return (
+    <Card>
+      <ChipGroup isScrollable>
+        {kinds.map(kind => (
+          <Chip
+            key={kind}
+            role="radio"
+            label={t(`recordKinds.${kind}`)}
+            isSelected={kind === selectedKind}
+            onPress={() => setSelectedKind(kind)}
+          />
+        ))}
+      </ChipGroup>
+      <RecordChart
+        kind={selectedKind}
+        points={computeRecordSeries(summaries, selectedKind, totalVolumeKg)}
+        dateStyle={dayCount === null ? 'medium' : 'short'}
+      />
+      <SegmentedControl
+        label={t('records.period')}
+        options={[
+          { value: RECORD_RANGE_DAY_COUNT, label: t('records.periods.quarter') },
+          { value: 365, label: t('records.periods.year') },
+          { value: null, label: t('records.periods.all') },
+        ]}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+    </Card>
+  )
+}

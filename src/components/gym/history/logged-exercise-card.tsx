@@ -1,0 +1,58 @@
+import type { PersonalRecord } from '@/domain/gym/records'
+import type { WorkoutExercise } from '@/domain/gym/workout'
+import { useTranslation } from 'react-i18next'
+import { SupersetLabel } from '@/components/gym/superset-label'
+import { Card, Divider } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Column, Row } from '@/components/ui/layout'
+import { Text } from '@/components/ui/text'
+import { SPACING } from '@/config/tokens'
+import { isSetDone } from '@/domain/gym/workout'
+import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useFormatters } from '@/hooks/use-formatters'
+
+interface LoggedExerciseCardProps {
+  exercise: WorkoutExercise
+  supersetLetter: string | null
+  /** The records that this workout holds for the exercise. */
+  records: readonly PersonalRecord[]
+}
+
+export function LoggedExerciseCard({ exercise, supersetLetter, records }: LoggedExerciseCardProps) {
+  const { t } = useTranslation('gym')
+  const navigation = useAppNavigation()
+  const { formatNumber } = useFormatters()
+  const { formatRecord, formatSet, formatSetBadge } = useGymFormatters()
+  const doneSets = exercise.sets.filter(isSetDone)
+  return (
+    <Card
+      style={{ gap: SPACING.sm }}
+      onPress={() => navigation.push('ExerciseDetail', { exerciseId: exercise.exerciseId })}
+    >
+      <Column>
+        <Text variant="bodyBold">{exercise.name}</Text>
+        <SupersetLabel letter={supersetLetter} />
+        {exercise.note !== '' && <Text variant="small" color="textSecondary">{exercise.note}</Text>}
+      </Column>
+      {doneSets.map(set => (
+        <Row key={set.id}>
+          <Text variant="smallBold" color="textSecondary" style={{ minWidth: SPACING.xl }}>
+            {formatSetBadge(doneSets, set)}
+          </Text>
+          <Text isTabular isFlexible>{formatSet(set, exercise.setMetricKind)}</Text>
+          {set.rpe !== null && <Text variant="small" color="textSecondary">{`RPE ${formatNumber(set.rpe)}`}</Text>}
+        </Row>
+      ))}
+      {records.length > 0 && <Divider />}
+      {records.map(({ kind, value }) => (
+        <Row key={kind}>
+          <Icon name="trophy" size={16} color="streak" />
+          <Text variant="smallBold" color="streak" isFlexible>
+            {`${t(`recordKinds.${kind}`)}: ${formatRecord(kind, value)}`}
+          </Text>
+        </Row>
+      ))}
+    </Card>
+  )
+}

@@ -1,0 +1,59 @@
+import type { Routine } from '@/domain/gym/routine'
+import { useTranslation } from 'react-i18next'
+import { ExercisePreview } from '@/components/gym/exercise-preview'
+import { Button, IconButton } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Column, Row } from '@/components/ui/layout'
+import { Text } from '@/components/ui/text'
+import { MAX_NAME_LENGTH } from '@/config/limits'
+import { SPACING } from '@/config/tokens'
+import { useDeleteRoutineMutation, useSaveRoutineMutation } from '@/hooks/queries/routines'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useDialogs } from '@/hooks/use-dialogs'
+import { useServices } from '@/hooks/use-services'
+
+export function RoutineCard({ routine, onStart }: { routine: Routine, onStart: () => void }) {
+  const { t } = useTranslation('gym')
+  const navigation = useAppNavigation()
+  const { generateId } = useServices()
+  const { showMenu } = useDialogs()
+  const { confirmDelete } = useConfirmations()
+  const save = useSaveRoutineMutation()
+  const deletion = useDeleteRoutineMutation()
+  const { id: routineId, name } = routine
+
+  function duplicateRoutine() {
+    save.mutate({ ...routine, id: generateId(), name: t('routine.copyName', { name }).slice(0, MAX_NAME_LENGTH) })
+  }
+
+  async function requestDeletion() {
+    if (await confirmDelete(name, t('routine.deleteMessage')))
+      deletion.mutate(routineId)
+  }
+
+  function showRoutineMenu() {
+    const openEditor = () => navigation.navigate('RoutineEditor', { routineId })
+    showMenu({
+      title: name,
+      actions: [
+        { label: t('actions.edit'), icon: 'create-outline', onPress: openEditor },
+        { label: t('routine.duplicate'), icon: 'copy-outline', onPress: duplicateRoutine },
+        { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
+      ],
+    })
+  }
+
+  return (
+    <Card style={{ paddingTop: SPACING.sm }}>
+      <Column>
+        <Row gap="xs">
+          <Text variant="subheading" isFlexible>{name}</Text>
+          <IconButton icon="ellipsis-horizontal" label={t('actions.optionsFor', { name })} onPress={showRoutineMenu} />
+        </Row>
+        <ExercisePreview exercises={routine.items.map(item => ({ name: item.exerciseName, setCount: item.setCount }))} />
+      </Column>
+      <Button label={t('routine.start')} accessibilityLabel={t('routine.startNamed', { name })} onPress={onStart} />
+    </Card>
+  )
+}

@@ -1,0 +1,67 @@
+import type { SetEntry, WorkoutExercise } from '@/domain/gym/workout'
+import { useTranslation } from 'react-i18next'
+import { FieldLayout } from '@/components/form/field'
+import { Button } from '@/components/ui/button'
+import { Chip, ChipGroup } from '@/components/ui/chip'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { Sheet } from '@/components/ui/sheet'
+import { isSetDone, SET_TYPES } from '@/domain/gym/workout'
+import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
+import { useWorkoutEditMutation } from '@/hooks/queries/workouts'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useFormatters } from '@/hooks/use-formatters'
+import { editSet, removeSet } from '@/services/gym/sets'
+import { PlateCalculator } from './plate-calculator'
+
+interface SetOptionsSheetProps {
+  workoutId: string
+  exercise: WorkoutExercise
+  set: SetEntry
+  onClose: () => void
+}
+
+const RPE_VALUES = [6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10]
+
+export function SetOptionsSheet({ workoutId, exercise, set, onClose }: SetOptionsSheetProps) {
+  const { t } = useTranslation('gym')
+  const { formatNumber } = useFormatters()
+  const { formatSet } = useGymFormatters()
+  const { confirmDelete } = useConfirmations()
+  const edit = useWorkoutEditMutation(editSet)
+  const removal = useWorkoutEditMutation(removeSet)
+  const saveChanges = (changes: Partial<SetEntry>) => edit.mutate({ workoutId, setId: set.id, changes })
+
+  async function requestRemoval() {
+    if (!isSetDone(set) || await confirmDelete(formatSet(set, exercise.setMetricKind)))
+      removal.mutate({ workoutId, setId: set.id })
+  }
+
+  return (
+    <Sheet title={exercise.name} onClose={onClose}>
+      <FieldLayout label={t('set.type')} isStacked>
+        <SegmentedControl
+          label={t('set.type')}
+          options={SET_TYPES.map(value => ({ value, label: t(`setTypes.${value}`) }))}
+          value={set.setType}
+          onChange={setType => saveChanges({ setType })}
+        />
+      </FieldLayout>
+      <FieldLayout label={t('set.rpe')} isStacked>
+        <ChipGroup>
+          {RPE_VALUES.map(rpe => (
+            <Chip
+              key={rpe}
+              role="radio"
+              label={formatNumber(rpe)}
+              accessibilityLabel={`RPE ${formatNumber(rpe)}`}
+              isSelected={set.rpe === rpe}
+              onPress={() => saveChanges({ rpe: set.rpe === rpe ? null : rpe })}
+            />
+          ))}
+        </ChipGroup>
+      </FieldLayout>
+      {exercise.equipment === 'barbell' && <PlateCalculator weightKg={set.weightKg} />}
+      <Button icon="trash-outline" label={t('set.remove')} variant="danger" onPress={requestRemoval} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,109 @@
+import type { SetEntry, WorkoutExercise } from '@/domain/gym/workout'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { FieldError } from '@/components/form/field'
+import { Checkbox } from '@/components/ui/checkbox'
+import { Column, Row } from '@/components/ui/layout'
+import { Text } from '@/components/ui/text'
+import { TextInput } from '@/components/ui/text-input'
+import { Touchable } from '@/components/ui/touchable'
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/config/tokens'
+import { findMatchingSet, getRoundIndex, isSetDone } from '@/domain/gym/workout'
+import { useGymFormatters, WEIGHT_SIGN_BY_METRIC_KIND } from '@/hooks/gym/use-gym-formatters'
+import { useSetRow } from '@/hooks/gym/use-set-row'
+import { useFormatters } from '@/hooks/use-formatters'
+import { useSetting } from '@/hooks/use-settings'
+import { useTheme } from '@/hooks/use-theme'
+
+const COLOR_BY_SET_TYPE = { 'normal': 'text', 'warm-up': 'streak', 'drop': 'accent', 'failure': 'danger' } as const
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -SPACING.sm, paddingVertical: 2, borderRadius: RADIUS.md },
+  edgeColumn: { width: MIN_TOUCH_SIZE },
+  badge: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  previousColumn: { flex: 1.35 },
+  inputColumn: { flex: 1 },
+  input: { paddingHorizontal: 0, textAlign: 'center', fontWeight: '600' },
+  doneInput: { backgroundColor: 'transparent' },
+})
+
+export function SetColumnLabels({ exercise }: { exercise: WorkoutExercise }) {
+  const { t } = useTranslation('gym')
+  const weightUnit = useSetting('weightUnit')
+  const columns = [
+    { label: t('set.column'), style: styles.edgeColumn },
+    { label: t('set.previous'), style: styles.previousColumn },
+    { label: WEIGHT_SIGN_BY_METRIC_KIND[exercise.setMetricKind] + weightUnit, style: styles.inputColumn },
+    { label: t(exercise.setMetricKind === 'duration' ? 'set.seconds' : 'set.reps'), style: styles.inputColumn },
+    { label: '', style: styles.edgeColumn },
+  ]
+  return (
+    <Row aria-hidden gap="xs" style={styles.row}>
+      {columns.map(({ label, style }) => (
+        <Text key={label} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} isCentered style={style}>
+          {label}
+        </Text>
+      ))}
+    </Row>
+  )
+}
+
+interface SetRowProps {
+  workoutId: string
+  exercise: WorkoutExercise
+  set: SetEntry
+  onShowOptions: () => void
+}
+
+export function SetRow({ workoutId, exercise, set, onShowOptions }: SetRowProps) {
+  const { t } = useTranslation('gym')
+  const { colors } = useTheme()
+  const { formatNumber } = useFormatters()
+  const { formatSet, formatSetBadge } = useGymFormatters()
+  const { weightField, countField, setIsDone } = useSetRow(workoutId, set, exercise.setMetricKind)
+  const previousSet = findMatchingSet(exercise.sets, set, exercise.previousSets)
+  const isDone = isSetDone(set)
+  const inputStyle = [styles.inputColumn, styles.input, isDone && styles.doneInput]
+  const name = t(set.setType === 'warm-up' ? 'set.warmUpName' : 'set.name', {
+    exerciseName: exercise.name,
+    number: getRoundIndex(exercise.sets, set) + 1,
+  })
+
+  return (
+    <Column>
+      <Row gap="xs" style={[styles.row, isDone && { backgroundColor: colors.successTint }]}>
+        <Touchable
+          aria-label={t('actions.optionsFor', { name })}
+          style={[styles.edgeColumn, styles.badge]}
+          onPress={onShowOptions}
+        >
+          <Text variant="bodyBold" color={COLOR_BY_SET_TYPE[set.setType]} isCentered>
+            {formatSetBadge(exercise.sets, set)}
+          </Text>
+          {set.rpe !== null && (
+            <Text variant="caption" color="textSecondary" isCentered>{`@${formatNumber(set.rpe)}`}</Text>
+          )}
+        </Touchable>
+        <Text variant="caption" color="textSecondary" isCentered style={styles.previousColumn}>
+          {previousSet ? formatSet(previousSet, exercise.setMetricKind) : '—'}
+        </Text>
+        <TextInput
+          label={`${name}, ${t('set.weight')}`}
+          inputMode="decimal"
+          selectTextOnFocus
+          style={inputStyle}
+          {...weightField.inputProps}
+        />
+        <TextInput
+          label={`${name}, ${t(exercise.setMetricKind === 'duration' ? 'set.seconds' : 'set.reps')}`}
+          inputMode="numeric"
+          selectTextOnFocus
+          style={inputStyle}
+          {...countField.inputProps}
+        />
+        <Checkbox label={name} isChecked={isDone} onChange={setIsDone} />
+      </Row>
+      <FieldError message={weightField.errorMessage ?? countField.errorMessage} />
+    </Column>
+  )
+}

@@ -1,0 +1,86 @@
+import type { WorkoutExerciseProps } from './exercise-menu-button'
+import { memo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { SupersetLabel } from '@/components/gym/superset-label'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Row } from '@/components/ui/layout'
+import { Text } from '@/components/ui/text'
+import { Touchable } from '@/components/ui/touchable'
+import { MIN_TOUCH_SIZE, SPACING } from '@/config/tokens'
+import { SET_COUNT_RULE } from '@/domain/gym/workout'
+import { useWorkoutEditMutation } from '@/hooks/queries/workouts'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { addSet } from '@/services/gym/sets'
+import { editExercise } from '@/services/gym/workout-exercises'
+import { ExerciseMenuButton } from './exercise-menu-button'
+import { NoteInput } from './note-input'
+import { RestChip } from './rest-chip'
+import { SetOptionsSheet } from './set-options-sheet'
+import { SetColumnLabels, SetRow } from './set-row'
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingVertical: SPACING.sm },
+  name: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+})
+
+// The query keeps the identity of unchanged exercises, so editing one exercise re-renders only its card.
+export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
+  const { workoutId, exercise, supersetLetter } = props
+  const { t } = useTranslation('gym')
+  const navigation = useAppNavigation()
+  const [isNoteVisible, setIsNoteVisible] = useState(exercise.note !== '')
+  const [openSetId, setOpenSetId] = useState<string | null>(null)
+  const edit = useWorkoutEditMutation(editExercise)
+  const setAddition = useWorkoutEditMutation(addSet)
+  const params = { workoutId, workoutExerciseId: exercise.id }
+  const openSet = exercise.sets.find(set => set.id === openSetId)
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="xs">
+        <Touchable
+          aria-label={exercise.name}
+          style={styles.name}
+          onPress={() => navigation.push('ExerciseDetail', { exerciseId: exercise.exerciseId })}
+        >
+          <Text variant="bodyBold" color="accent">{exercise.name}</Text>
+          <SupersetLabel letter={supersetLetter} />
+        </Touchable>
+        <RestChip exercise={exercise} onChange={restSec => edit.mutate({ ...params, changes: { restSec } })} />
+        <ExerciseMenuButton {...props} onAddNote={isNoteVisible ? null : () => setIsNoteVisible(true)} />
+      </Row>
+      {isNoteVisible && (
+        <NoteInput
+          label={t('workout.exerciseNote', { name: exercise.name })}
+          initialNote={exercise.note}
+          autoFocus={exercise.note === ''}
+          onSave={note => edit.mutate({ ...params, changes: { note } })}
+        />
+      )}
+      <SetColumnLabels exercise={exercise} />
+      {exercise.sets.map(set => (
+        <SetRow
+          key={set.id}
+          workoutId={workoutId}
+          exercise={exercise}
+          set={set}
+          onShowOptions={() => setOpenSetId(set.id)}
+        />
+      ))}
+      <Button
+        icon="add"
+        label={t('set.add')}
+        accessibilityLabel={t('set.addTo', { name: exercise.name })}
+        variant="ghost"
+        isCompact
+        isDisabled={exercise.sets.length >= SET_COUNT_RULE.max}
+        onPress={() => setAddition.mutate(params)}
+      />
+      {openSet && (
+        <SetOptionsSheet workoutId={workoutId} exercise={exercise} set={openSet} onClose={() => setOpenSetId(null)} />
+      )}
+    </Card>
+  )
+})

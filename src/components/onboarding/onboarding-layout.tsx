@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { Column } from '@/components/ui/layout'
+import { Text } from '@/components/ui/text'
+import { SPACING } from '@/config/tokens'
+
+interface OnboardingLayoutProps extends PropsWithChildren {
+  illustration: ReactNode
+  title: string
+  message: string
+  buttons: ReactNode
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.xxl, padding: SPACING.xxl },
+  body: { flexGrow: 1 },
+})
+
+export function OnboardingLayout({ illustration, title, message, buttons, children }: OnboardingLayoutProps) {
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Column gap="xxl" justify="center" style={styles.body}>
+          <Column align="center" gap="md">
+            {illustration}
+            <Text role="heading" variant="display" isCentered>{title}</Text>
+            <Text color="textSecondary" isCentered>{message}</Text>
+          </Column>
+          {children}
+        </Column>
+        <Column gap="sm">{buttons}</Column>
+      </ScrollView>
+    </SafeAreaView>
+  )
+}

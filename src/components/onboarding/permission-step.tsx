@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { IconBadge } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { useRequestPermissionMutation } from '@/hooks/queries/permissions'
+import { OnboardingLayout } from './onboarding-layout'
+
+export const PERMISSION_STEPS = [
+  { name: 'notifications', icon: 'notifications-outline' },
+] as const
+
+interface PermissionStepProps {
+  step: typeof PERMISSION_STEPS[number]
+  onContinue: () => void
+}
+
+export function PermissionStep({ step, onContinue }: PermissionStepProps) {
+  const { t } = useTranslation('onboarding')
+  const request = useRequestPermissionMutation(step.name)
+  return (
+    <OnboardingLayout
+      illustration={<IconBadge name={step.icon} tone="accent" size={96} />}
+      title={t(`${step.name}.title`)}
+      message={t(`${step.name}.message`)}
+      buttons={(
+        <>
+          <Text variant="small" color="textSecondary" isCentered>
+            {t('stepPosition', { position: PERMISSION_STEPS.indexOf(step) + 1, total: PERMISSION_STEPS.length })}
+          </Text>
+          <Button
+            label={t(`${step.name}.allow`)}
+            isLoading={request.isPending}
+            onPress={() => request.mutate(undefined, { onSuccess: onContinue })}
+          />
+          <Button label={t('skip')} variant="ghost" onPress={onContinue} />
+        </>
+      )}
+    />
+  )
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+import { AppLogo } from '@/components/ui/app-logo'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { ListRow } from '@/components/ui/list-row'
+import { OnboardingLayout } from './onboarding-layout'
+
+export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
+  const { t } = useTranslation('onboarding')
+  return (
+    <OnboardingLayout
+      illustration={<AppLogo size={80} />}
+      title={t('appName')}
+      message={t('welcome.message')}
+      buttons={<Button label={t('welcome.continueSolo')} onPress={onContinue} />}
+    >
+      <Card isList>
+        <ListRow icon="heart-outline" title={t('welcome.freeTitle')} subtitle={t('welcome.freeMessage')} />
+        <ListRow icon="lock-closed-outline" title={t('welcome.privateTitle')} subtitle={t('welcome.privateMessage')} />
+      </Card>
+    </OnboardingLayout>
+  )
+}

@@ -1,0 +1,54 @@
+import type { Weekday } from '@/domain/date'
+import { useTranslation } from 'react-i18next'
+import { FieldLayout } from '@/components/form/field'
+import { Card } from '@/components/ui/card'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { SelectRow } from '@/components/ui/select-row'
+import { listWeekdays } from '@/domain/date'
+import { THEME_MODES } from '@/domain/settings/settings'
+import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/units'
+import { useFormatters } from '@/hooks/use-formatters'
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings'
+
+export function PreferencesCard() {
+  const { t } = useTranslation('settings')
+  const { formatWeekday } = useFormatters()
+  const updateSettings = useUpdateSettings()
+  return (
+    <Card>
+      <FieldLayout label={t('weightUnit')}>
+        <SegmentedControl
+          label={t('weightUnit')}
+          options={WEIGHT_UNITS.map(value => ({ value, label: value }))}
+          value={useSetting('weightUnit')}
+          onChange={weightUnit => updateSettings({ weightUnit })}
+        />
+      </FieldLayout>
+      <FieldLayout label={t('distanceUnit')}>
+        <SegmentedControl
+          label={t('distanceUnit')}
+          options={DISTANCE_UNITS.map(value => ({ value, label: value }))}
+          value={useSetting('distanceUnit')}
+          onChange={distanceUnit => updateSettings({ distanceUnit })}
+        />
+      </FieldLayout>
+      <FieldLayout label={t('theme')}>
+        <SegmentedControl
+          label={t('theme')}
+          options={THEME_MODES.map(value => ({ value, label: t(`themeModes.${value}`) }))}
+          value={useSetting('themeMode')}
+          onChange={themeMode => updateSettings({ themeMode })}
+        />
+      </FieldLayout>
+      <SelectRow<Weekday | null>
+        label={t('weekStart')}
+        options={[
+          { value: null, label: t('weekStartAutomatic') },
+          ...listWeekdays(1).map(value => ({ value, label: formatWeekday(value) })),
+        ]}
+        value={useSetting('weekStartsOn')}
+        onChange={weekStartsOn => updateSettings({ weekStartsOn })}
+      />
+    </Card>
+  )
+}

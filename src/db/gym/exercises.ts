@@ -1,0 +1,77 @@
+import type { SqlExecutor } from '@/db/database'
+import type { SqlRow } from '@/db/rows'
+import type { CatalogueExercise, Exercise, ExerciseDefinition } from '@/domain/gym/exercise'
+import { uniq } from 'es-toolkit'
+import { deleteRow, updateRow, upsertRows } from '@/db/rows'
+import { toNameKey } from '@/domain/gym/exercise-names'
+
+const IS_REFERENCED = `(
+  EXISTS (SELECT 1 FROM workout_exercises WHERE exercise_id = exercises.id)
+  OR EXISTS (SELECT 1 FROM routine_items WHERE exercise_id = exercises.id)
+)`
+
+function toExerciseRow(exercise: CatalogueExercise, catalogueIndex: number | null) {
+  const nameKeys = [exercise.name, ...exercise.aliases].map(toNameKey)
+  return {
+    id: exercise.id,
+    name: exercise.name,
+    nameKey: nameKeys[0],
+    searchText: `| ${nameKeys.join(' | ')} |`,
+    description: exercise.description,
+    primaryMuscles: JSON.stringify(exercise.primaryMuscles),
+    secondaryMuscles: JSON.stringify(exercise.secondaryMuscles),
+    equipment: exercise.equipment,
+    setMetricKind: exercise.setMetricKind,
+    catalogueIndex,
+    isArchived: false,
+  }
+}
+
+async function upsertExerciseRows(executor: SqlExecutor, rows: ReturnType<typeof toExerciseRow>[]) {
+  await upsertRows(executor, 'exercises', rows)
+  const words = uniq(rows.flatMap(row => row.searchText.match(/[^| ]+/g) ?? []))
+  await upsertRows(executor, 'exercise_words', words.map(word => ({ word })))
+}
+
+export async function findCatalogueVersion(executor: SqlExecutor): Promise<string | null> {
+  const row = await executor.findRow<{ version: string }>('SELECT version FROM exercise_catalogue')
+  return row?.version ?? null
+}
+
+/** An exercise that `catalogue` no longer lists is archived, so that history can still refer to it. */
+export async function upsertCatalogue(executor: SqlExecutor, version: string, catalogue: readonly CatalogueExercise[]) {
+  await executor.runStatement('UPDATE exercises SET is_archived = 1 WHERE catalogue_index IS NOT NULL')
+  await upsertExerciseRows(executor, catalogue.map(toExerciseRow))
+  await upsertRows(executor, 'exercise_catalogue', [{ id: 1, version }])
+}
+
+export function upsertCustomExercises(executor: SqlExecutor, exercises: readonly ExerciseDefinition[]) {
+  return upsertExerciseRows(executor, exercises.map(exercise => toExerciseRow({ ...exercise, aliases: [] }, null)))
+}
+
+export async function findExercise(executor: SqlExecutor, exerciseId: string): Promise<Exercise | null> {
+  const row = await executor.findRow<SqlRow<Exercise>>(
+    `SELECT id, name, description, primary_muscles AS primaryMuscles, secondary_muscles AS secondaryMuscles, equipment,
+       set_metric_kind AS setMetricKind, catalogue_index IS NULL AS isCustom, is_archived AS isArchived,
+       ${IS_REFERENCED} AS isReferenced
+     FROM exercises WHERE id = ?`,
+    [exerciseId],
+  )
+  return row && {
+    ...row,
+    primaryMuscles: JSON.parse(row.primaryMuscles),
+    secondaryMuscles: JSON.parse(row.secondaryMuscles),
+    isCustom: row.isCustom === 1,
+    isArchived: row.isArchived === 1,
+    isReferenced: row.isReferenced === 1,
+  }
+}
+
+export function updateExerciseArchived(executor: SqlExecutor, { id, isArchived }: Pick<Exercise, 'id' | 'isArchived'>) {
+  return updateRow(executor, 'exercises', id, { isArchived })
+}
+
+/** Foreign keys reject the deletion of an exercise that a workout or routine refers to. */
+export function deleteExercise(executor: SqlExecutor, exerciseId: string) {
+  return deleteRow(executor, 'exercises', exerciseId)
+}

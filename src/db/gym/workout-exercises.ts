@@ -1,0 +1,62 @@
+import type { SqlExecutor } from '@/db/database'
+import type { WorkoutExercise, WorkoutSession } from '@/domain/gym/workout'
+import { deleteRow, insertRows, updateRow, updateSortOrder } from '@/db/rows'
+import { listPreviousSets, listWorkoutSets } from './set-entries'
+
+export type WorkoutExerciseChanges = Partial<Pick<WorkoutExercise, 'restSec' | 'note' | 'supersetId'>>
+
+export interface WorkoutExerciseRow extends Required<WorkoutExerciseChanges> {
+  id: string
+  sessionId: string
+  exerciseId: string
+  sortIndex: number
+}
+
+export async function listWorkoutExercises(executor: SqlExecutor, session: WorkoutSession): Promise<WorkoutExercise[]> {
+  const rows = await executor.listRows<Omit<WorkoutExercise, 'sets' | 'previousSets'>>(
+    `SELECT workout_exercises.id, exercise_id AS exerciseId, name, equipment, set_metric_kind AS setMetricKind,
+       rest_sec AS restSec, note, superset_id AS supersetId
+     FROM workout_exercises JOIN exercises ON exercises.id = exercise_id
+     WHERE session_id = ? ORDER BY sort_index`,
+    [session.id],
+  )
+  const setsById = await listWorkoutSets(executor, session.id)
+  const previousSetsByExerciseId = await listPreviousSets(executor, rows.map(row => row.exerciseId), session)
+  return rows.map(row => ({
+    ...row,
+    sets: setsById.get(row.id) ?? [],
+    previousSets: previousSetsByExerciseId.get(row.exerciseId) ?? [],
+  }))
+}
+
+export async function getNextExerciseSortIndex(executor: SqlExecutor, workoutId: string): Promise<number> {
+  const { sortIndex } = await executor.getRow<{ sortIndex: number }>(
+    'SELECT coalesce(max(sort_index) + 1, 0) AS sortIndex FROM workout_exercises WHERE session_id = ?',
+    [workoutId],
+  )
+  return sortIndex
+}
+
+export function insertWorkoutExercises(executor: SqlExecutor, rows: readonly WorkoutExerciseRow[]) {
+  return insertRows(executor, 'workout_exercises', rows)
+}
+
+export function updateWorkoutExercise(executor: SqlExecutor, id: string, changes: Partial<WorkoutExerciseRow>) {
+  return updateRow(executor, 'workout_exercises', id, changes)
+}
+
+export function updateWorkoutExerciseOrder(executor: SqlExecutor, orderedIds: readonly string[]) {
+  return updateSortOrder(executor, 'workout_exercises', orderedIds)
+}
+
+export function deleteWorkoutExercise(executor: SqlExecutor, id: string) {
+  return deleteRow(executor, 'workout_exercises', id)
+}
+
+export async function deleteEmptyWorkoutExercises(executor: SqlExecutor, workoutId: string) {
+  await executor.runStatement(
+    `DELETE FROM workout_exercises
+     WHERE session_id = ? AND NOT EXISTS (SELECT 1 FROM set_entries WHERE workout_exercise_id = workout_exercises.id)`,
+    [workoutId],
+  )
+}

@@ -1,0 +1,51 @@
+import { uniq } from 'es-toolkit'
+import Fuse from 'fuse.js'
+import { tokenizeText } from '@/domain/text'
+
+/** Abbreviations, irregular plurals and compounds that are also written as two words. */
+const CANONICAL_WORDS = new Map(Object.entries({
+  bb: ['barbell'],
+  db: ['dumbbell'],
+  kb: ['kettlebell'],
+  calve: ['calf'],
+  crunche: ['crunch'],
+  flie: ['fly'],
+  flye: ['fly'],
+  presse: ['press'],
+  benchpress: ['bench', 'press'],
+  chinup: ['chin', 'up'],
+  pulldown: ['pull', 'down'],
+  pullup: ['pull', 'up'],
+  pushdown: ['push', 'down'],
+  pushup: ['push', 'up'],
+  situp: ['sit', 'up'],
+  skullcrusher: ['skull', 'crusher'],
+  stepup: ['step', 'up'],
+}))
+
+const FUSE_OPTIONS = { threshold: 0.45, ignoreLocation: true }
+
+function removePluralSuffix(word: string): string {
+  return word.length > 2 && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word
+}
+
+export function tokenizeExerciseName(name: string): string[] {
+  // "Low to high" and "high to low" name different exercises, so they must differ by more than word order.
+  const words = tokenizeText(name.replace(/low[ -]to[ -]high/i, '$& upward'))
+  return uniq(words.map(removePluralSuffix).flatMap(word => CANONICAL_WORDS.get(word) ?? word))
+}
+
+export function joinNameKey(words: readonly string[]): string {
+  return [...words].sort().join(' ')
+}
+
+/** Equal for names that differ only in case, accents, punctuation, plurals or word order. */
+export function toNameKey(name: string): string {
+  return joinNameKey(tokenizeExerciseName(name))
+}
+
+/** Returns the closest of `candidateWords`, the earliest on a tie, or `word` when none is close. */
+export function correctWord(word: string, candidateWords: readonly string[]): string {
+  const [bestMatch] = new Fuse(candidateWords, FUSE_OPTIONS).search(word)
+  return bestMatch?.item ?? word
+}

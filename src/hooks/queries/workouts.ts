@@ -1,0 +1,64 @@
+import type { DateRange } from '@/domain/date'
+import type { ServiceContext } from '@/services/dependencies'
+import type { WorkoutParams } from '@/services/gym/edit-workout'
+import { findLastWorkout, findWorkoutOverview, listWorkoutPage, listWorkoutsInRange } from '@/db/gym/history'
+import { findActiveWorkout, findWorkout } from '@/db/gym/workouts'
+import { toTimeRange } from '@/domain/date'
+import { rootKeys } from '@/lib/query-keys'
+import { deleteWorkout } from '@/services/gym/delete-workout'
+import { finishWorkout } from '@/services/gym/finish-workout'
+import { startWorkout } from '@/services/gym/start-workout'
+import { useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
+
+const workoutKeys = {
+  detail: (workoutId: string) => [...rootKeys.workouts, 'detail', workoutId],
+  overview: (workoutId: string) => [...rootKeys.workouts, 'overview', workoutId],
+  range: (range: DateRange) => [...rootKeys.workouts, 'range', range],
+  history: [...rootKeys.workouts, 'history'],
+  last: [...rootKeys.workouts, 'last'],
+}
+
+const WORKOUT_END_KEYS = [rootKeys.activeWorkout, rootKeys.workouts, rootKeys.exercises]
+
+export function useActiveWorkoutQuery() {
+  return useDatabaseQuery(rootKeys.activeWorkout, findActiveWorkout)
+}
+
+export function useWorkoutQuery(workoutId: string) {
+  return useDatabaseQuery(workoutKeys.detail(workoutId), database => findWorkout(database, workoutId))
+}
+
+export function useWorkoutOverviewQuery(workoutId: string) {
+  return useDatabaseQuery(workoutKeys.overview(workoutId), database => findWorkoutOverview(database, workoutId))
+}
+
+export function useWorkoutHistoryQuery() {
+  return usePagedQuery(workoutKeys.history, listWorkoutPage)
+}
+
+export function useWorkoutsInRangeQuery(range: DateRange) {
+  return useDatabaseQuery(workoutKeys.range(range), database => listWorkoutsInRange(database, toTimeRange(range)))
+}
+
+export function useLastWorkoutQuery() {
+  return useDatabaseQuery(workoutKeys.last, findLastWorkout)
+}
+
+export function useStartWorkoutMutation() {
+  return useServiceMutation(startWorkout, [rootKeys.activeWorkout])
+}
+
+export function useFinishWorkoutMutation() {
+  return useServiceMutation(finishWorkout, WORKOUT_END_KEYS)
+}
+
+export function useDeleteWorkoutMutation() {
+  return useServiceMutation(deleteWorkout, WORKOUT_END_KEYS)
+}
+
+/** Runs a service built on `editWorkout`, which refreshes the active or the finished workout's queries itself. */
+export function useWorkoutEditMutation<Params extends WorkoutParams>(
+  runService: (context: ServiceContext, params: Params) => Promise<void>,
+) {
+  return useServiceMutation(runService, [])
+}

@@ -1,0 +1,16 @@
+import type { QueryKey } from '@tanstack/react-query'
+import type { Database } from '@/db/database'
+import type { Emitter } from '@/lib/emitter'
+import type { CoreDependencies } from '@/platform/core-dependencies'
+import type { SettingsStore } from '@/stores/settings-store'
+
+/** What an entry point hands to the root component: real adapters in index.ts, fakes in dev/ and tests. */
+export type Dependencies = CoreDependencies
+
+/** The first parameter of every service. */
+export interface ServiceContext extends Dependencies {
+  database: Database
+  settingsStore: SettingsStore
+  /** A service that writes outside a mutation hook emits the root key of the queries that it outdated. */
+  dataChanges: Emitter<QueryKey>
+}

@@ -1,0 +1,20 @@
+import type { WorkoutParams } from './edit-workout'
+import type { ServiceContext } from '@/services/dependencies'
+import { updateExerciseRecords } from '@/db/gym/records'
+import { listSummarisedExerciseIds } from '@/db/gym/summaries'
+import { deleteWorkoutSession, listWorkoutPhotos } from '@/db/gym/workouts'
+import { deletePhotoFiles } from '@/services/photos'
+import { syncRestNotification } from './rest-timer'
+
+/** Discards an active workout or deletes a finished one, with its photos, and corrects the records. */
+export async function deleteWorkout(context: ServiceContext, { workoutId }: WorkoutParams) {
+  const photos = await context.database.runTransaction(async (transaction) => {
+    const workoutPhotos = await listWorkoutPhotos(transaction, workoutId)
+    const exerciseIds = await listSummarisedExerciseIds(transaction, workoutId)
+    await deleteWorkoutSession(transaction, workoutId)
+    await updateExerciseRecords(transaction, exerciseIds)
+    return workoutPhotos
+  })
+  await syncRestNotification(context)
+  await deletePhotoFiles(context, photos)
+}

@@ -1,0 +1,67 @@
+import type { SqlExecutor } from '@/db/database'
+import type { WorkoutSession } from '@/domain/gym/workout'
+import type { ServiceContext } from '@/services/dependencies'
+import { updateExerciseRecords } from '@/db/gym/records'
+import { deleteSummaries, insertSummaries, listSummarisedExerciseIds } from '@/db/gym/summaries'
+import { deleteOrphanedRest, findWorkoutSession, updateWorkoutSession } from '@/db/gym/workouts'
+import { MS_PER_SECOND } from '@/domain/date'
+import { rootKeys } from '@/lib/query-keys'
+import { syncRestNotification } from './rest-timer'
+
+export interface WorkoutParams {
+  workoutId: string
+}
+
+async function recomputeDerivedRows(transaction: SqlExecutor, workoutId: string) {
+  const previousExerciseIds = await deleteSummaries(transaction, workoutId)
+  await insertSummaries(transaction, [workoutId])
+  const currentExerciseIds = await listSummarisedExerciseIds(transaction, workoutId)
+  await updateExerciseRecords(transaction, [...previousExerciseIds, ...currentExerciseIds])
+}
+
+export async function getWorkoutSession(executor: SqlExecutor, workoutId: string): Promise<WorkoutSession> {
+  const session = await findWorkoutSession(executor, workoutId)
+  if (!session)
+    throw new Error(`No workout has workoutId ${workoutId}`)
+  return session
+}
+
+/**
+ * The single write path for an existing workout. It commits `applyEdit` together with its effect on a finished
+ * workout's summaries and records, refreshes the affected queries and keeps the rest notification in step.
+ */
+export async function editWorkout(
+  context: ServiceContext,
+  workoutId: string,
+  applyEdit: (transaction: SqlExecutor, session: WorkoutSession) => Promise<void>,
+) {
+  const { previousSession, session } = await context.database.runTransaction(async (transaction) => {
+    const previousSession = await getWorkoutSession(transaction, workoutId)
+    await applyEdit(transaction, previousSession)
+    if (previousSession.state === 'finished')
+      await recomputeDerivedRows(transaction, workoutId)
+    else
+      await deleteOrphanedRest(transaction, workoutId)
+    return { previousSession, session: await getWorkoutSession(transaction, workoutId) }
+  })
+
+  context.dataChanges.emit(session.state === 'finished' ? rootKeys.workouts : rootKeys.activeWorkout)
+  if (session.restEndsAt !== previousSession.restEndsAt)
+    await syncRestNotification(context)
+}
+
+type WorkoutDetails = Partial<Pick<WorkoutSession, 'name' | 'note' | 'startedAt' | 'endedAt'>>
+
+export function editWorkoutDetails(context: ServiceContext, { workoutId, ...details }: WorkoutParams & WorkoutDetails) {
+  return editWorkout(context, workoutId, transaction => updateWorkoutSession(transaction, workoutId, details))
+}
+
+export function adjustRest(context: ServiceContext, { workoutId, deltaSec }: WorkoutParams & { deltaSec: number }) {
+  return editWorkout(context, workoutId, (transaction, { restEndsAt }) =>
+    updateWorkoutSession(transaction, workoutId, { restEndsAt: restEndsAt && restEndsAt + deltaSec * MS_PER_SECOND }))
+}
+
+export function skipRest(context: ServiceContext, { workoutId }: WorkoutParams) {
+  return editWorkout(context, workoutId, transaction =>
+    updateWorkoutSession(transaction, workoutId, { restEndsAt: null, restSetId: null }))
+}

@@ -1,0 +1,57 @@
+import type { WorkoutParams } from './edit-workout'
+import type { SetEntry } from '@/domain/gym/workout'
+import type { ServiceContext } from '@/services/dependencies'
+import { deleteSetEntry, findLastSet, insertSetEntries, updateLaterEmptySets, updateSetEntry } from '@/db/gym/set-entries'
+import { getWorkout, updateWorkoutSession } from '@/db/gym/workouts'
+import { MS_PER_SECOND } from '@/domain/date'
+import { EMPTY_SET } from '@/domain/gym/set-plan'
+import { isRoundComplete } from '@/domain/gym/workout'
+import { editWorkout } from './edit-workout'
+
+interface SetParams extends WorkoutParams {
+  setId: string
+}
+
+export function editSet(context: ServiceContext, params: SetParams & { changes: Partial<Omit<SetEntry, 'id'>> }) {
+  return editWorkout(context, params.workoutId, transaction => updateSetEntry(transaction, params.setId, params.changes))
+}
+
+/** Ticks a set. In an active workout, the rest starts at `doneAt` unless the superset's round continues. */
+export function completeSet(context: ServiceContext, params: SetParams & { doneAt?: number }) {
+  const { workoutId, setId, doneAt = context.clock.getNow() } = params
+  return editWorkout(context, workoutId, async (transaction, session) => {
+    await updateSetEntry(transaction, setId, { doneAt: session.endedAt ?? doneAt })
+    await updateLaterEmptySets(transaction, setId)
+    if (session.state === 'finished')
+      return
+
+    const workout = await getWorkout(transaction, session)
+    const exercise = workout.exercises.find(({ sets }) => sets.some(set => set.id === setId))
+    const set = exercise?.sets.find(({ id }) => id === setId)
+    if (!exercise || !set)
+      throw new Error(`Workout ${workoutId} has no set with setId ${setId}`)
+    const restSec = isRoundComplete(workout, exercise, set) ? exercise.restSec : 0
+    await updateWorkoutSession(transaction, workoutId, { restEndsAt: doneAt + restSec * MS_PER_SECOND, restSetId: setId })
+  })
+}
+
+/** Appends a normal set with the values of the exercise's last set. */
+export function addSet(context: ServiceContext, params: WorkoutParams & { workoutExerciseId: string }) {
+  const { workoutId, workoutExerciseId } = params
+  return editWorkout(context, workoutId, async (transaction) => {
+    const lastSet = await findLastSet(transaction, workoutExerciseId) ?? { ...EMPTY_SET, sortIndex: -1 }
+    await insertSetEntries(transaction, [{
+      ...lastSet,
+      id: context.generateId(),
+      workoutExerciseId,
+      sortIndex: lastSet.sortIndex + 1,
+      setType: 'normal',
+      rpe: null,
+      doneAt: null,
+    }])
+  })
+}
+
+export function removeSet(context: ServiceContext, { workoutId, setId }: SetParams) {
+  return editWorkout(context, workoutId, transaction => deleteSetEntry(transaction, setId))
+}

@@ -1,0 +1,33 @@
+import type { Dependencies, ServiceContext } from './dependencies'
+import { openDatabase } from '@/db/open-database'
+import { createEmitter } from '@/lib/emitter'
+import { i18n } from '@/lib/i18n'
+import { createSettingsStore } from '@/stores/settings-store'
+import { syncExerciseCatalogue } from './gym/exercise-catalogue'
+
+const contextByDependencies = new WeakMap<Dependencies, Promise<ServiceContext>>()
+
+async function createServiceContext(dependencies: Dependencies): Promise<ServiceContext> {
+  await i18n.changeLanguage(dependencies.deviceLocale.languageTag)
+  const database = await openDatabase(await dependencies.openSqlDriver())
+  await syncExerciseCatalogue(database)
+  return {
+    ...dependencies,
+    database,
+    settingsStore: createSettingsStore(dependencies.keyValueStore),
+    dataChanges: createEmitter(),
+  }
+}
+
+/** Opens the database once, so that the screens and the background task share one connection. A failure is retried. */
+export async function getServiceContext(dependencies: Dependencies): Promise<ServiceContext> {
+  const pendingContext = contextByDependencies.get(dependencies) ?? createServiceContext(dependencies)
+  contextByDependencies.set(dependencies, pendingContext)
+  try {
+    return await pendingContext
+  }
+  catch (error) {
+    contextByDependencies.delete(dependencies)
+    throw error
+  }
+}
