@@ -1,0 +1,36 @@
+import type { CoreDependencies } from '@/platform/core-dependencies'
+import { createEmitter } from '@/lib/emitter'
+import { createFakeClock } from './fake-clock'
+import { createFakeConnectivity } from './fake-connectivity'
+import { createFakeFileStore } from './fake-file-store'
+import { createFakeNotifications } from './fake-notifications'
+import { createFakePermission } from './fake-permission'
+import { createFakePhotoPicker } from './fake-photo-picker'
+
+/**
+ * What differs between the dev entry, tests and benchmarks. Components are passed in, because the other fakes also
+ * run in plain Node, which cannot import React Native.
+ */
+export type FakeEnvironment = Pick<
+  CoreDependencies,
+  'openSqlDriver' | 'keyValueStore' | 'clock' | 'deviceLocale' | 'generateId' | 'DateTimePicker'
+>
+
+export function createCoreFakes(environment: FakeEnvironment) {
+  const { keyValueStore } = environment
+  const clock = createFakeClock(environment.clock, keyValueStore)
+  const systemSettingsRequests = createEmitter()
+  return {
+    ...environment,
+    clock,
+    connectivity: createFakeConnectivity(),
+    notifications: createFakeNotifications(clock, createFakePermission(keyValueStore, 'notifications')),
+    exactAlarms: createFakePermission(keyValueStore, 'exactAlarms', 'granted'),
+    fileStore: createFakeFileStore(keyValueStore),
+    photoPicker: createFakePhotoPicker(createFakePermission(keyValueStore, 'camera')),
+    systemSettingsRequests,
+    openSystemSettings: async () => systemSettingsRequests.emit(),
+  }
+}
+
+export type CoreFakes = ReturnType<typeof createCoreFakes>

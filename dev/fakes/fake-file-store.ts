@@ -1,0 +1,48 @@
+import type { FileStore } from '@/platform/file-store'
+import type { KeyValueStore } from '@/platform/key-value-store'
+import { fromByteArray, toByteArray } from 'base64-js'
+import { union, without } from 'es-toolkit'
+import { createStoredValue } from './fake-key-value-store'
+
+/** Fakes exchange files as base64 data URIs, which images display on every platform. */
+export function encodeDataUri(bytes: Uint8Array): string {
+  const isSvg = bytes[0] === '<'.charCodeAt(0)
+  return `data:${isSvg ? 'image/svg+xml' : 'application/octet-stream'};base64,${fromByteArray(bytes)}`
+}
+
+export function decodeDataUri(uri: string): Uint8Array {
+  return toByteArray(uri.slice(uri.indexOf(',') + 1))
+}
+
+export function createFakeFileStore(keyValueStore: KeyValueStore): FileStore {
+  const paths = createStoredValue<string[]>(keyValueStore, 'filePaths', [])
+  const findUri = (path: string) => keyValueStore.getItem(`fake.file.${path}`)
+  const listDescendants = (directoryPath: string) => paths.getValue().filter(path => path.startsWith(`${directoryPath}/`))
+
+  function storeUri(path: string, uri: string) {
+    keyValueStore.setItem(`fake.file.${path}`, uri)
+    paths.setValue(union(paths.getValue(), [path]))
+  }
+
+  function removePath(path: string) {
+    keyValueStore.removeItem(`fake.file.${path}`)
+    paths.setValue(without(paths.getValue(), path))
+  }
+
+  return {
+    getFileUri: path => findUri(path) ?? '',
+    importFile: async (sourceUri, path) => storeUri(path, sourceUri),
+    hasFile: async path => findUri(path) !== null,
+    async readFile(path) {
+      const uri = findUri(path)
+      if (uri === null)
+        throw new Error(`No file exists at path ${path}`)
+      return decodeDataUri(uri)
+    },
+    writeFile: async (path, bytes) => storeUri(path, encodeDataUri(bytes)),
+    deleteFile: async path => removePath(path),
+    listFiles: async directoryPath =>
+      listDescendants(directoryPath).filter(path => path.lastIndexOf('/') === directoryPath.length),
+    deleteDirectory: async directoryPath => listDescendants(directoryPath).forEach(removePath),
+  }
+}

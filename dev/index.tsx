@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo'
+import { Suspense, use } from 'react'
+import { App } from '@/app/app'
+import { createDevDependencies } from './dev-dependencies'
+import { DevMenu } from './menu/dev-menu'
+import './browser-polyfills'
+
+const pendingDependencies = createDevDependencies()
+
+function DevApp() {
+  const dependencies = use(pendingDependencies)
+  return <App dependencies={dependencies}><DevMenu fakes={dependencies} /></App>
+}
+
+registerRootComponent(() => <Suspense><DevApp /></Suspense>)

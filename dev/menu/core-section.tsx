@@ -1,0 +1,44 @@
+import type { DevSectionProps } from './dev-controls'
+import { loadSampleData } from '@dev/sample-data'
+import { Button } from '@/components/ui/button'
+import { Chip } from '@/components/ui/chip'
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
+import { useServiceMutation } from '@/hooks/queries/base'
+import { useClockValue } from '@/hooks/use-clock'
+import { rootKeys } from '@/lib/query-keys'
+import { DevGroup, DevToggle, PermissionToggle } from './dev-controls'
+
+const CLOCK_STEPS = [
+  { label: '+1 min', durationMs: MS_PER_MINUTE },
+  { label: '+10 min', durationMs: 10 * MS_PER_MINUTE },
+  { label: '+1 hour', durationMs: MS_PER_HOUR },
+  { label: '+1 day', durationMs: 24 * MS_PER_HOUR },
+  { label: '−1 day', durationMs: -24 * MS_PER_HOUR },
+]
+
+export function CoreSection({ fakes, onClose }: DevSectionProps) {
+  const { clock, connectivity } = fakes
+  const clockText = useClockValue(now => new Date(now).toLocaleString())
+  const sampleLoad = useServiceMutation(loadSampleData, [rootKeys.all])
+  return (
+    <>
+      <Button
+        label="Load sample data"
+        isLoading={sampleLoad.isPending}
+        onPress={() => sampleLoad.mutate(undefined, { onSuccess: onClose })}
+      />
+      <DevGroup title={`Clock: ${clockText}`}>
+        {CLOCK_STEPS.map(step => (
+          <Chip key={step.label} label={step.label} onPress={() => clock.advanceBy(step.durationMs)} />
+        ))}
+        <Chip label="Reset" onPress={clock.resetOffset} />
+      </DevGroup>
+      <DevGroup title="Connection and permissions">
+        <DevToggle label="Online" initialValue={connectivity.isConnected()} onChange={connectivity.setConnected} />
+        <PermissionToggle label="Notifications" permission={fakes.notifications} />
+        <PermissionToggle label="Exact alarms" permission={fakes.exactAlarms} />
+        <PermissionToggle label="Camera" permission={fakes.photoPicker.cameraPermission} />
+      </DevGroup>
+    </>
+  )
+}

@@ -1,0 +1,66 @@
+import type { ServiceContext } from '@/services/dependencies'
+import type { LoggedWorkout } from '@/services/gym/logged-workouts'
+import { range } from 'es-toolkit'
+import { upsertRoutine } from '@/db/gym/routines'
+import { addDaysToDate, MS_PER_MINUTE, toInstant } from '@/domain/date'
+import { createRoutineItem } from '@/domain/gym/routine'
+import { getTodayDate } from '@/services/calendar'
+import { storeLoggedWorkouts } from '@/services/gym/logged-workouts'
+import { createRandom } from './random'
+
+const CYCLE_COUNT = 16
+const DAYS_BETWEEN_WORKOUTS = 2
+
+/** Starting weights in kg by exercise ID, by routine name. */
+const SAMPLE_ROUTINES = Object.entries<Record<string, number>>({
+  'Push day': {
+    'bench-press-barbell': 65,
+    'overhead-press-barbell': 35,
+    'incline-bench-press-dumbbell': 20,
+    'lateral-raise-dumbbell': 7.5,
+    'triceps-rope-pushdown-cable': 20,
+  },
+  'Pull day': {
+    'deadlift-barbell': 110,
+    'lat-pulldown-cable': 50,
+    'seated-row-cable': 50,
+    'face-pull-cable': 17.5,
+    'bicep-curl-dumbbell': 10,
+  },
+  'Leg day': {
+    'squat-barbell': 85,
+    'romanian-deadlift-barbell': 70,
+    'leg-press-machine': 140,
+    'standing-calf-raise-machine': 50,
+  },
+})
+
+export async function loadGymSamples(context: ServiceContext) {
+  const random = createRandom(1)
+  const workouts = range(CYCLE_COUNT).flatMap(cycleIndex => SAMPLE_ROUTINES.map(([name, weights], routineIndex) => {
+    const remainingCount = (CYCLE_COUNT - cycleIndex) * SAMPLE_ROUTINES.length - routineIndex
+    const date = addDaysToDate(getTodayDate(context), 1 - remainingCount * DAYS_BETWEEN_WORKOUTS)
+    const startedAt = toInstant(date, random.getInteger(17 * 60, 19 * 60))
+    const exercises: LoggedWorkout['exercises'] = Object.entries(weights).map(([exerciseId, startWeightKg]) => ({
+      exerciseId,
+      note: '',
+      supersetId: null,
+      sets: range(random.getInteger(3, 4)).map(() => ({
+        setType: 'normal',
+        weightKg: Math.round(startWeightKg * (1 + cycleIndex * 0.015) / 2.5) * 2.5,
+        reps: random.getInteger(6, 10),
+        durationSec: null,
+        rpe: null,
+      })),
+    }))
+    return { name, note: '', startedAt, endedAt: startedAt + random.getInteger(45, 75) * MS_PER_MINUTE, exercises }
+  }))
+
+  await context.database.runTransaction(async (transaction) => {
+    await storeLoggedWorkouts(context, transaction, workouts)
+    for (const [name, weights] of SAMPLE_ROUTINES) {
+      const items = Object.keys(weights).map(id => createRoutineItem({ id, name: id, setMetricKind: 'weight-reps' }))
+      await upsertRoutine(transaction, { id: context.generateId(), name, items })
+    }
+  })
+}

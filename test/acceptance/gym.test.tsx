@@ -1,0 +1,333 @@
+import type { TestContext } from '@test/support/test-context'
+import { BENCH_PRESS_ID, seedActiveWorkout, seedFinishedWorkout, seedRoutine, SQUAT_ID } from '@test/support/gym'
+import { fillField, pressButton, pressRole, pressTab } from '@test/support/interactions'
+import { advanceClock, createAppContext, launchApp, quitApp, relaunchApp, renderApp } from '@test/support/render-app'
+import { TEST_NOW } from '@test/support/test-context'
+import { screen } from '@testing-library/react-native'
+import { findLastWorkout } from '@/db/gym/history'
+import { findActiveWorkout } from '@/db/gym/workouts'
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
+
+const SET_1 = 'Bench Press (Barbell) set 1'
+const SET_2 = 'Bench Press (Barbell) set 2'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createAppContext()
+})
+
+async function renderActiveWorkout(itemOverrides?: Parameters<typeof seedActiveWorkout>[1]) {
+  await seedActiveWorkout(context, itemOverrides)
+  await renderApp(context)
+}
+
+function toggleSet(name: string) {
+  return pressRole('checkbox', name)
+}
+
+async function listActiveExerciseIds() {
+  return (await findActiveWorkout(context.database))?.exercises.map(exercise => exercise.exerciseId)
+}
+
+describe('rest timer', () => {
+  beforeEach(async () => {
+    await renderActiveWorkout()
+    await toggleSet(SET_1)
+  })
+
+  it('shows 1:30 after a tick and notifies at 0 (acceptance check 2)', async () => {
+    expect(screen.getByRole('timer', { name: '1:30' })).toBeOnTheScreen()
+
+    await advanceClock(context, 89_000)
+    expect(context.notifications.deliveredRequests).toEqual([])
+
+    await advanceClock(context, 1000)
+    expect(context.notifications.deliveredRequests).toMatchObject([{ title: 'Rest is over' }])
+  })
+
+  it.each([
+    ['Add 15 seconds', '1:45', 105_000],
+    ['Subtract 15 seconds', '1:15', 75_000],
+  ])('moves the countdown and the notification on "%s"', async (buttonName, expectedText, expectedDelayMs) => {
+    await pressButton(buttonName)
+
+    expect(screen.getByRole('timer', { name: expectedText })).toBeOnTheScreen()
+    expect(await context.notifications.listPendingNotifications()).toMatchObject([{ fireAt: TEST_NOW + expectedDelayMs }])
+  })
+
+  it.each([
+    ['skip', ['Skip']],
+    ['finish', ['Finish', 'Finish workout']],
+    ['discard', ['Discard workout', 'Discard workout']],
+  ])('cancels the notification on %s', async (_action, buttonNames) => {
+    for (const buttonName of buttonNames)
+      await pressButton(buttonName)
+
+    expect(await context.notifications.listPendingNotifications()).toEqual([])
+  })
+
+  it('cancels the notification on untick', async () => {
+    await toggleSet(SET_1)
+
+    expect(await context.notifications.listPendingNotifications()).toEqual([])
+  })
+
+  it('resumes with the remaining time after a relaunch', async () => {
+    await quitApp(context)
+    context.clock.advanceBy(20_000)
+
+    await launchApp(context)
+
+    expect(screen.getByRole('timer', { name: '1:10' })).toBeOnTheScreen()
+  })
+})
+
+describe('relaunch', () => {
+  beforeEach(() => renderActiveWorkout())
+
+  it('reopens the workout with both sets ticked (acceptance check 3)', async () => {
+    await toggleSet(SET_1)
+    await toggleSet(SET_2)
+
+    await relaunchApp(context)
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2)
+  })
+
+  it('keeps a weight that was typed without leaving the field', async () => {
+    await fillField(`${SET_1}, Weight`, '62,5')
+
+    await relaunchApp(context)
+
+    expect(screen.getByLabelText(`${SET_1}, Weight`)).toHaveDisplayValue('62.5')
+  })
+
+  it('asks after 12 hours and finishes at the last tick', async () => {
+    await advanceClock(context, 20 * MS_PER_MINUTE)
+    await toggleSet(SET_1)
+    await quitApp(context)
+    context.clock.advanceBy(12 * MS_PER_HOUR)
+    await launchApp(context)
+    expect(screen.getByRole('heading', { name: 'Still working out?' })).toBeOnTheScreen()
+
+    await pressButton('Finish workout')
+    await pressButton('Finish workout')
+
+    expect(await screen.findByLabelText('Duration: 20 min')).toBeOnTheScreen()
+  })
+})
+
+describe('finishing', () => {
+  async function finishSingleSet(weight: string, reps: string) {
+    await renderActiveWorkout([{ setCount: 1 }])
+    await fillField(`${SET_1}, Weight`, weight)
+    await fillField(`${SET_1}, Reps`, reps)
+    await toggleSet(SET_1)
+    await pressButton('Finish')
+  }
+
+  it('raises maxWeight to 85 and keeps bestSet at 400 (acceptance check 4)', async () => {
+    await seedFinishedWorkout(context, { sets: [{ weightKg: 80, reps: 5 }] })
+    await finishSingleSet('85', '3')
+    expect(await screen.findByText('1 new record')).toBeOnTheScreen()
+
+    await pressButton(/^Bench Press \(Barbell\)/)
+
+    expect(await screen.findByLabelText(/^Heaviest weight, 13 Jan 2027.*, 85 kg$/s)).toBeOnTheScreen()
+    expect(screen.getByLabelText(/^Best set, 11 Jan 2027.*, 400 kg$/s)).toBeOnTheScreen()
+  })
+
+  it('shows the workout on the dashboard', async () => {
+    await finishSingleSet('60', '10')
+
+    await pressButton('Done')
+
+    expect(await screen.findByRole('button', { name: 'Push day, Today' })).toHaveTextContent(/600 kg/)
+  })
+
+  it('reads back a weight in pounds exactly', async () => {
+    context.settingsStore.setState({ weightUnit: 'lb' })
+
+    await finishSingleSet('233', '5')
+
+    expect(await screen.findByText('233 lb × 5')).toBeOnTheScreen()
+  })
+
+  it('offers to discard a workout without a ticked set', async () => {
+    await renderActiveWorkout()
+
+    await pressButton('Finish')
+    await pressButton('Discard workout')
+
+    expect(await findActiveWorkout(context.database)).toBeNull()
+    expect(await findLastWorkout(context.database)).toBeNull()
+  })
+})
+
+describe('sets', () => {
+  it('shows and prefills the values of the previous session', async () => {
+    await seedFinishedWorkout(context, { sets: [{ weightKg: 80, reps: 5 }] })
+
+    await renderActiveWorkout()
+
+    expect(screen.getByText('80 kg × 5')).toBeOnTheScreen()
+    expect(screen.getByLabelText(`${SET_1}, Weight`)).toHaveDisplayValue('80')
+  })
+
+  it('copies a ticked weight into the later empty sets', async () => {
+    await renderActiveWorkout()
+
+    await fillField(`${SET_1}, Weight`, '50')
+    await toggleSet(SET_1)
+
+    expect(screen.getByLabelText(`${SET_2}, Weight`)).toHaveDisplayValue('50')
+  })
+
+  it('refuses to tick an ambiguous weight and keeps the typed text', async () => {
+    await renderActiveWorkout()
+
+    await fillField(`${SET_1}, Weight`, '1,200')
+    await toggleSet(SET_1)
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a number like 12.5, without thousands separators.')
+    expect(screen.getByLabelText(`${SET_1}, Weight`)).toHaveDisplayValue('1,200')
+    expect(screen.getByRole('checkbox', { name: SET_1 })).not.toBeChecked()
+  })
+
+  it('adds a set', async () => {
+    await renderActiveWorkout()
+
+    await pressButton('Add set to Bench Press (Barbell)')
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(4)
+  })
+
+  it('removes a set', async () => {
+    await renderActiveWorkout()
+
+    await pressButton(`Options for ${SET_2}`)
+    await pressButton('Remove set')
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(2)
+  })
+})
+
+describe('exercises in a workout', () => {
+  beforeEach(() => renderActiveWorkout([{}, { exerciseId: SQUAT_ID }]))
+
+  it('adds an exercise found with a typo', async () => {
+    await pressButton('Add exercises')
+    await fillField('Search exercises', 'dumbell curl')
+    await pressRole('checkbox', 'Bicep Curl (Dumbbell)')
+    await pressButton('Done')
+
+    expect(await listActiveExerciseIds()).toEqual([BENCH_PRESS_ID, SQUAT_ID, 'bicep-curl-dumbbell'])
+  })
+
+  it('replaces an exercise at the same index', async () => {
+    await pressButton('Options for Bench Press (Barbell)')
+    await pressButton('Replace exercise')
+    await fillField('Search exercises', 'ohp')
+    await pressButton(/^Overhead Press \(Barbell\)/)
+
+    expect(await listActiveExerciseIds()).toEqual(['overhead-press-barbell', SQUAT_ID])
+  })
+
+  it('reorders exercises', async () => {
+    await pressButton('Options for Squat (Barbell)')
+    await pressButton('Reorder exercises')
+    await pressButton('Move Squat (Barbell) up')
+
+    expect(await listActiveExerciseIds()).toEqual([SQUAT_ID, BENCH_PRESS_ID])
+  })
+
+  it('asks before removing an exercise with a ticked set', async () => {
+    await toggleSet(SET_1)
+    await pressButton('Options for Bench Press (Barbell)')
+    await pressButton('Remove exercise')
+    expect(screen.getByText('Its ticked set will be deleted.')).toBeOnTheScreen()
+
+    await pressButton('Remove exercise')
+
+    expect(await listActiveExerciseIds()).toEqual([SQUAT_ID])
+  })
+})
+
+describe('routines', () => {
+  it('creates a routine whose targets start a workout', async () => {
+    await renderApp(context)
+    await pressTab('Gym')
+
+    await pressButton('New routine')
+    await fillField('Routine name', 'Heavy day')
+    await pressButton('Add exercises')
+    await pressRole('checkbox', 'Squat (Barbell)')
+    await pressButton('Done')
+    await fillField('Squat (Barbell), Sets', '5')
+    await fillField('Squat (Barbell), Reps', '4')
+    await pressButton('Save')
+    await pressButton('Start Heavy day')
+
+    expect(await screen.findByLabelText('Squat (Barbell) set 5, Reps')).toHaveDisplayValue('4')
+  })
+
+  it('names what is missing from an empty routine', async () => {
+    await renderApp(context, { name: 'RoutineEditor' })
+
+    await pressButton('Save')
+
+    expect(screen.getByText('This can’t be empty.')).toBeOnTheScreen()
+    expect(screen.getByText('Add at least one exercise.')).toBeOnTheScreen()
+  })
+
+  it('asks before leaving the editor with unsaved input', async () => {
+    await renderApp(context, { name: 'RoutineEditor' })
+    await fillField('Routine name', 'Draft')
+
+    await pressButton('Back')
+    await pressButton('Keep editing')
+
+    expect(screen.getByLabelText('Routine name')).toHaveDisplayValue('Draft')
+  })
+
+  describe('with a stored routine', () => {
+    beforeEach(async () => {
+      await seedRoutine(context)
+      await renderApp(context, { name: 'Tabs', params: { screen: 'Gym' } })
+    })
+
+    it('renames it', async () => {
+      await pressButton('Options for Push day')
+      await pressButton('Edit')
+      await fillField('Routine name', 'Chest day')
+      await pressButton('Save')
+
+      expect(await screen.findByRole('button', { name: 'Start Chest day' })).toBeOnTheScreen()
+    })
+
+    it('duplicates it', async () => {
+      await pressButton('Options for Push day')
+      await pressButton('Duplicate')
+
+      expect(screen.getAllByText('3 × Bench Press (Barbell)')).toHaveLength(2)
+    })
+
+    it('deletes it after a confirmation', async () => {
+      await pressButton('Options for Push day')
+      await pressButton('Delete')
+      await pressButton('Delete')
+
+      expect(screen.getByText('No routines yet')).toBeOnTheScreen()
+    })
+
+    it('asks before starting a second workout', async () => {
+      await pressButton('Start Push day')
+      await pressButton('Back')
+
+      await pressButton('Start empty workout')
+
+      expect(screen.getByRole('heading', { name: 'A workout is already running' })).toBeOnTheScreen()
+      expect(await listActiveExerciseIds()).toEqual([BENCH_PRESS_ID])
+    })
+  })
+})

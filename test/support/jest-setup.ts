@@ -1,0 +1,28 @@
+import { notifyManager, timeoutManager } from '@tanstack/react-query'
+import { configure } from '@testing-library/react-native'
+import { setUpTests } from 'react-native-reanimated'
+
+setUpTests()
+configure({ asyncUtilTimeout: 10_000 })
+
+// Query results reach components in the same task, so that `act` covers them.
+notifyManager.setScheduler(queueMicrotask)
+// Cache expiry timers must not keep the Jest worker alive.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+})
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'))
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'))
+jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default)
+
+// The measurement part of FlashList's jestSetup. Its other part replaces FlashList with an export that 2.0 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}))

@@ -1,0 +1,75 @@
+import type { FakeEnvironment } from '@dev/fakes/core-fakes'
+import type { AppStateStatus } from 'react-native'
+import type { TestContext } from './test-context'
+import type { RouteTarget } from '@/config/routes'
+import { randomUUID } from 'node:crypto'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { FakeDateTimePicker } from '@dev/fakes/fake-date-time-picker'
+import { act, render, screen } from '@testing-library/react-native'
+import { AppState } from 'react-native'
+import { App } from '@/app/app'
+import { createEmitter } from '@/lib/emitter'
+import { openBetterSqliteDriver } from './better-sqlite-driver'
+import { flushUpdates } from './interactions'
+import { createTestContext, openTestContext } from './test-context'
+
+const databaseDirectory = mkdtempSync(join(tmpdir(), 'daykeel-test-'))
+afterAll(() => rmSync(databaseDirectory, { recursive: true }))
+
+const appStateChanges = createEmitter<AppStateStatus>()
+beforeEach(() => {
+  jest.spyOn(AppState, 'addEventListener')
+    .mockImplementation((_type, listener) => ({ remove: appStateChanges.subscribe(listener) }))
+})
+
+/** An installed app that has completed onboarding, on a database file. Seed it, then pass it to `renderApp`. */
+export async function createAppContext(overrides?: Partial<FakeEnvironment>): Promise<TestContext> {
+  const databasePath = join(databaseDirectory, `${randomUUID()}.db`)
+  const context = await createTestContext({
+    openSqlDriver: () => openBetterSqliteDriver(databasePath),
+    DateTimePicker: FakeDateTimePicker,
+    ...overrides,
+  })
+  context.settingsStore.setState({ isOnboardingComplete: true })
+  context.notifications.setPermissionStatus('granted')
+  return context
+}
+
+/** Renders the whole app. With `target`, it opens on that screen, as it does from a notification. */
+export async function renderApp(context: TestContext, target?: RouteTarget) {
+  if (target)
+    context.notifications.setLaunchTarget(target)
+  await render(<App dependencies={context.dependencies} />)
+  await screen.findAllByRole('heading')
+  await flushUpdates()
+}
+
+/** Ends the app as a force-quit does: only the database file and the state of the fakes remain. */
+export async function quitApp(context: TestContext) {
+  await screen.unmount()
+  await context.database.close()
+}
+
+/** Starts the app again after `quitApp`, and returns its new context. */
+export async function launchApp(previousContext: TestContext, target?: RouteTarget): Promise<TestContext> {
+  const context = await openTestContext({ ...previousContext.dependencies })
+  await renderApp(context, target)
+  return context
+}
+
+export async function relaunchApp(context: TestContext, target?: RouteTarget): Promise<TestContext> {
+  await quitApp(context)
+  return launchApp(context, target)
+}
+
+export async function changeAppState(state: AppStateStatus) {
+  await act(async () => appStateChanges.emit(state))
+  await flushUpdates()
+}
+
+export async function advanceClock(context: TestContext, durationMs: number) {
+  await act(async () => context.clock.advanceBy(durationMs))
+  await flushUpdates()
+}
