@@ -1,12 +1,14 @@
 import { registerRootComponent } from 'expo'
 import { createElement } from 'react'
 import { App } from '@/app/app'
+import { createActivityAdapters } from '@/platform/adapters/activity-adapters'
 import { registerBackgroundTask } from '@/platform/adapters/background-task'
 import { createCoreAdapters } from '@/platform/adapters/core-adapters'
+import { createSocialAdapters } from '@/platform/adapters/social-adapters'
 import { runMaintenanceTasks } from '@/services/maintenance'
 import { getServiceContext } from '@/services/start-up'
 
-const dependencies = createCoreAdapters()
+const dependencies = { ...createCoreAdapters(), ...createActivityAdapters(), ...createSocialAdapters() }
 
 registerBackgroundTask(async () => runMaintenanceTasks(await getServiceContext(dependencies)))
 registerRootComponent(() => createElement(App, { dependencies }))

@@ -1,10 +1,12 @@
 import type { FakeEnvironment } from './core-fakes'
 import type { Dependencies } from '@/services/dependencies'
+import { createActivityFakes } from './activity-fakes'
 import { createCoreFakes } from './core-fakes'
+import { createSocialFakes } from './social-fakes'
 
 export function createFakeDependencies(environment: FakeEnvironment) {
   const coreFakes = createCoreFakes(environment)
-  return { ...coreFakes } satisfies Dependencies
+  return { ...coreFakes, ...createActivityFakes(coreFakes), ...createSocialFakes(coreFakes) } satisfies Dependencies
 }
 
 /** `Dependencies` together with the controls of each fake. */

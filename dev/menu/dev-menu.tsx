@@ -5,7 +5,9 @@ import { Sheet } from '@/components/ui/sheet'
 import { Touchable } from '@/components/ui/touchable'
 import { showToast } from '@/lib/toast'
 import { DialogProvider } from '@/providers/dialog-provider'
+import { ActivitySection } from './activity-section'
 import { CoreSection } from './core-section'
+import { SocialSection } from './social-section'
 
 const styles = StyleSheet.create({
   handle: {
@@ -34,6 +36,8 @@ export function DevMenu({ fakes }: Pick<DevSectionProps, 'fakes'>) {
       {isOpen && (
         <Sheet title="Developer menu" onClose={sectionProps.onClose}>
           <CoreSection {...sectionProps} />
+          <ActivitySection {...sectionProps} />
+          <SocialSection {...sectionProps} />
         </Sheet>
       )}
     </DialogProvider>

@@ -1,8 +1,32 @@
 import type { ServiceContext } from '@/services/dependencies'
 import { runMaintenanceTasks } from '@/services/maintenance'
+import { loadAgendaSamples } from './agenda'
+import { loadAlbumsSamples } from './albums'
+import { loadCardioSamples } from './cardio'
+import { loadFocusSamples } from './focus'
+import { loadGoalsSamples } from './goals'
 import { loadGymSamples } from './gym'
+import { loadHabitsSamples } from './habits'
+import { loadJournalSamples } from './journal'
+import { loadNotesSamples } from './notes'
+import { loadSchoolSamples } from './school'
+import { loadShoppingSamples } from './shopping'
+import { loadStudySamples } from './study'
+import { loadTripsSamples } from './trips'
 
 export async function loadSampleData(context: ServiceContext) {
   await loadGymSamples(context)
+  await loadCardioSamples(context)
+  await loadFocusSamples(context)
+  await loadHabitsSamples(context)
+  await loadGoalsSamples(context)
+  await loadJournalSamples(context)
+  await loadSchoolSamples(context)
+  await loadStudySamples(context)
+  await loadAgendaSamples(context)
+  await loadShoppingSamples(context)
+  await loadNotesSamples(context)
+  await loadAlbumsSamples(context)
+  await loadTripsSamples(context)
   await runMaintenanceTasks(context)
 }

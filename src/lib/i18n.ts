@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next'
 import { en } from '@/locales/en'
+import { es } from '@/locales/es'
 import 'intl-pluralrules'
 
 declare module 'i18next' {
@@ -14,7 +15,7 @@ export const i18n = createInstance()
 
 // `fallbackNS` lets `useTranslation('gym')` also resolve the keys of common.json.
 void i18n.init({
-  resources: { en },
+  resources: { en, es },
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

@@ -1,5 +1,9 @@
+import { FocusEffect } from './focus-effect'
 import { MaintenanceEffect } from './maintenance-effect'
 import { NotificationTapEffect } from './notification-tap-effect'
+import { SocialEffect } from './social-effect'
+import { StudyEffect } from './study-effect'
+import { WatchEffect } from './watch-effect'
 
 /** App-wide effects. They mount after onboarding, once the navigator is ready. */
 export function AppEffects() {
@@ -7,6 +11,10 @@ export function AppEffects() {
     <>
       <MaintenanceEffect />
       <NotificationTapEffect />
+      <FocusEffect />
+      <WatchEffect />
+      <StudyEffect />
+      <SocialEffect />
     </>
   )
 }

@@ -1,11 +1,13 @@
 import type { QueryKey } from '@tanstack/react-query'
 import type { Database } from '@/db/database'
 import type { Emitter } from '@/lib/emitter'
+import type { ActivityDependencies } from '@/platform/activity-dependencies'
 import type { CoreDependencies } from '@/platform/core-dependencies'
+import type { SocialDependencies } from '@/platform/social-dependencies'
 import type { SettingsStore } from '@/stores/settings-store'
 
 /** What an entry point hands to the root component: real adapters in index.ts, fakes in dev/ and tests. */
-export type Dependencies = CoreDependencies
+export type Dependencies = CoreDependencies & ActivityDependencies & SocialDependencies
 
 /** The first parameter of every service. */
 export interface ServiceContext extends Dependencies {

@@ -1,8 +1,16 @@
 import type { ServiceContext } from './dependencies'
+import { syncFocus } from './focus/sync-focus'
 import { syncRestNotification } from './gym/rest-timer'
+import { syncHealthStore } from './health/sync-health-store'
+import { syncReminders } from './reminders/sync-reminders'
+import { syncStudy } from './study/sync-study'
 
 const MAINTENANCE_TASKS: ((context: ServiceContext) => Promise<void>)[] = [
   syncRestNotification,
+  syncFocus,
+  syncHealthStore,
+  syncStudy,
+  syncReminders,
 ]
 
 /**

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { ChatHeaderButton } from '@/components/chat/chat-header-button'
 import { WorkoutCard } from '@/components/gym/history/workout-card'
 import { EmptyState } from '@/components/ui/empty-state'
 import { QueryState } from '@/components/ui/query-state'
@@ -18,7 +19,7 @@ export function DashboardScreen() {
   const todayDate = useTodayDate()
   const query = useLastWorkoutQuery()
   return (
-    <Screen title={t(`greetings.${dayPeriod}`)} subtitle={formatDate(todayDate, 'long')} isTab>
+    <Screen title={t(`greetings.${dayPeriod}`)} subtitle={formatDate(todayDate, 'long')} isTab actions={<ChatHeaderButton />}>
       <SectionHeader title={t('cards.lastWorkout')} />
       {query.data === null
         ? (

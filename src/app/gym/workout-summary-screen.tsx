@@ -1,5 +1,6 @@
 import type { ScreenProps } from '@/config/routes'
 import { useTranslation } from 'react-i18next'
+import { ShareButton } from '@/components/feed/share-button'
 import { LoggedExerciseCard } from '@/components/gym/history/logged-exercise-card'
 import { WorkoutMenuButton } from '@/components/gym/history/workout-menu-button'
 import { WorkoutMetrics } from '@/components/gym/history/workout-metrics'
@@ -42,7 +43,12 @@ export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'Workout
         <Screen
           title={workout.name}
           subtitle={`${formatDate(toLocalDate(workout.startedAt))} · ${formatTime(workout.startedAt)}`}
-          actions={<WorkoutMenuButton workout={workout} />}
+          actions={(
+            <>
+              <ShareButton subject={{ kind: 'workout', workoutId }} name={workout.name} />
+              <WorkoutMenuButton workout={workout} />
+            </>
+          )}
           footer={isJustFinished && <Button label={t('actions.done')} onPress={navigation.goBack} />}
         >
           {isJustFinished && <CompletionBanner recordCount={records.length} />}

@@ -1,14 +1,24 @@
 import { useTranslation } from 'react-i18next'
+import { SocialEntries } from '@/components/auth/social-entries'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
+import { TileGrid } from '@/components/ui/tile-grid'
+import { AREA_LINKS, isStudiesArea } from '@/config/area-links'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useSetting } from '@/hooks/use-settings'
+
+const AREAS = ['study', 'school', 'agenda', 'shopping', 'trips', 'notes', 'albums'] as const
 
 export function MoreScreen() {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
+  const isStudiesHidden = useSetting('isStudiesHidden')
+  const areas = AREAS.filter(area => !(isStudiesHidden && isStudiesArea(area)))
   return (
     <Screen title={t('tabs.More')} isTab>
+      <TileGrid tiles={areas.map(area => ({ ...AREA_LINKS[area], label: t(`areas.${area}`) }))} />
+      <SocialEntries />
       <Card isList>
         <ListRow
           icon="settings-outline"

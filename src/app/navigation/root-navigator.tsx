@@ -1,6 +1,22 @@
+import { agendaRoutes } from '@/app/agenda/routes'
+import { albumsRoutes } from '@/app/albums/routes'
+import { authRoutes } from '@/app/auth/routes'
+import { cardioRoutes } from '@/app/cardio/routes'
+import { chatRoutes } from '@/app/chat/routes'
+import { feedRoutes } from '@/app/feed/routes'
+import { focusRoutes } from '@/app/focus/routes'
+import { friendsRoutes } from '@/app/friends/routes'
+import { goalsRoutes } from '@/app/goals/routes'
 import { gymRoutes } from '@/app/gym/routes'
+import { habitsRoutes } from '@/app/habits/routes'
+import { journalRoutes } from '@/app/journal/routes'
+import { notesRoutes } from '@/app/notes/routes'
 import { OnboardingScreen } from '@/app/onboarding/onboarding-screen'
+import { schoolRoutes } from '@/app/school/routes'
 import { settingsRoutes } from '@/app/settings/routes'
+import { shoppingRoutes } from '@/app/shopping/routes'
+import { studyRoutes } from '@/app/study/routes'
+import { tripsRoutes } from '@/app/trips/routes'
 import { useSetting } from '@/hooks/use-settings'
 import { RootStack } from './root-stack'
 import { TabNavigator } from './tab-navigator'
@@ -14,6 +30,22 @@ export function RootNavigator() {
             <>
               <RootStack.Screen name="Tabs" component={TabNavigator} />
               {gymRoutes}
+              {cardioRoutes}
+              {focusRoutes}
+              {habitsRoutes}
+              {goalsRoutes}
+              {journalRoutes}
+              {studyRoutes}
+              {schoolRoutes}
+              {agendaRoutes}
+              {shoppingRoutes}
+              {tripsRoutes}
+              {notesRoutes}
+              {albumsRoutes}
+              {authRoutes}
+              {friendsRoutes}
+              {chatRoutes}
+              {feedRoutes}
               {settingsRoutes}
             </>
           )

@@ -3,20 +3,26 @@ import type { TabParamList } from '@/config/routes'
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
 import { DashboardScreen } from '@/app/dashboard/dashboard-screen'
+import { FocusScreen } from '@/app/focus/focus-screen'
 import { GymScreen } from '@/app/gym/gym-screen'
+import { HabitsScreen } from '@/app/habits/habits-screen'
+import { ActiveCardioBar } from '@/components/cardio/active-cardio-bar'
 import { ActiveWorkoutBar } from '@/components/gym/workout/active-workout-bar'
+import { ActiveStudyBar } from '@/components/study/active-study-bar'
 import { Icon } from '@/components/ui/icon'
 import { useTheme } from '@/hooks/use-theme'
 import { MoreScreen } from './more-screen'
 
 const Tab = createBottomTabNavigator<TabParamList>()
 
-const ICON_BY_TAB = { Home: 'home', Gym: 'barbell', More: 'grid' } as const
+const ICON_BY_TAB = { Home: 'home', Gym: 'barbell', Focus: 'hourglass', Habits: 'checkmark-circle', More: 'grid' } as const
 
 function renderTabBar(props: BottomTabBarProps) {
   return (
     <>
       <ActiveWorkoutBar />
+      <ActiveCardioBar />
+      <ActiveStudyBar />
       <BottomTabBar {...props} />
     </>
   )
@@ -40,6 +46,8 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Home" component={DashboardScreen} />
       <Tab.Screen name="Gym" component={GymScreen} />
+      <Tab.Screen name="Focus" component={FocusScreen} />
+      <Tab.Screen name="Habits" component={HabitsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   )

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { AccountCard } from '@/components/auth/account-card'
 import { PreferencesCard } from '@/components/settings/preferences-card'
 import { Screen } from '@/components/ui/screen'
 
@@ -6,6 +7,7 @@ export function SettingsScreen() {
   const { t } = useTranslation('settings')
   return (
     <Screen title={t('areas.settings')}>
+      <AccountCard />
       <PreferencesCard />
     </Screen>
   )

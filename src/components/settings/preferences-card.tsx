@@ -1,6 +1,7 @@
 import type { Weekday } from '@/domain/date'
 import { useTranslation } from 'react-i18next'
 import { FieldLayout } from '@/components/form/field'
+import { HideStudiesRow } from '@/components/school/hide-studies-row'
 import { Card } from '@/components/ui/card'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { SelectRow } from '@/components/ui/select-row'
@@ -49,6 +50,7 @@ export function PreferencesCard() {
         value={useSetting('weekStartsOn')}
         onChange={weekStartsOn => updateSettings({ weekStartsOn })}
       />
+      <HideStudiesRow />
     </Card>
   )
 }

@@ -1,11 +1,27 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { AgendaRouteParams } from './agenda'
+import type { AlbumsRouteParams } from './albums'
+import type { AuthRouteParams } from './auth'
+import type { CardioRouteParams } from './cardio'
+import type { ChatRouteParams } from './chat'
+import type { FeedRouteParams } from './feed'
+import type { FocusRouteParams } from './focus'
+import type { FriendsRouteParams } from './friends'
+import type { GoalsRouteParams } from './goals'
 import type { GymRouteParams } from './gym'
+import type { HabitsRouteParams } from './habits'
+import type { JournalRouteParams } from './journal'
+import type { NotesRouteParams } from './notes'
+import type { SchoolRouteParams } from './school'
+import type { ShoppingRouteParams } from './shopping'
+import type { StudyRouteParams } from './study'
+import type { TripsRouteParams } from './trips'
 
 /** React Navigation requires an index-compatible type, which an interface is not. */
 type ParamList<Params> = { [RouteName in keyof Params]: Params[RouteName] }
 
-export type TabParamList = Record<'Home' | 'Gym' | 'More', undefined>
+export type TabParamList = Record<'Home' | 'Gym' | 'Focus' | 'Habits' | 'More', undefined>
 
 interface CoreRouteParams {
   Onboarding: undefined
@@ -16,6 +32,22 @@ interface CoreRouteParams {
 export type RootParamList = ParamList<
   & CoreRouteParams
   & GymRouteParams
+  & CardioRouteParams
+  & FocusRouteParams
+  & HabitsRouteParams
+  & GoalsRouteParams
+  & JournalRouteParams
+  & StudyRouteParams
+  & SchoolRouteParams
+  & AgendaRouteParams
+  & ShoppingRouteParams
+  & TripsRouteParams
+  & NotesRouteParams
+  & AlbumsRouteParams
+  & AuthRouteParams
+  & FriendsRouteParams
+  & ChatRouteParams
+  & FeedRouteParams
 >
 
 export type ScreenProps<RouteName extends keyof RootParamList> = NativeStackScreenProps<RootParamList, RouteName>

@@ -1,6 +1,36 @@
 import { GYM_MIGRATION } from './001-gym'
+import { CARDIO_MIGRATION } from './002-cardio'
+import { HEALTH_MIGRATION } from './003-health'
+import { WATCH_MIGRATION } from './004-watch'
+import { FOCUS_MIGRATION } from './005-focus'
+import { SCHOOL_MIGRATION } from './006-school'
+import { STUDY_MIGRATION } from './007-study'
+import { HABITS_MIGRATION } from './008-habits'
+import { GOALS_MIGRATION } from './009-goals'
+import { JOURNAL_MIGRATION } from './010-journal'
+import { AGENDA_MIGRATION } from './011-agenda'
+import { SHOPPING_MIGRATION } from './012-shopping'
+import { NOTES_MIGRATION } from './013-notes'
+import { ALBUMS_MIGRATION } from './014-albums'
+import { TRIPS_MIGRATION } from './015-trips'
+import { SOCIAL_MIGRATION } from './016-social'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly string[] = [
   GYM_MIGRATION,
+  CARDIO_MIGRATION,
+  HEALTH_MIGRATION,
+  WATCH_MIGRATION,
+  FOCUS_MIGRATION,
+  SCHOOL_MIGRATION,
+  STUDY_MIGRATION,
+  HABITS_MIGRATION,
+  GOALS_MIGRATION,
+  JOURNAL_MIGRATION,
+  AGENDA_MIGRATION,
+  SHOPPING_MIGRATION,
+  NOTES_MIGRATION,
+  ALBUMS_MIGRATION,
+  TRIPS_MIGRATION,
+  SOCIAL_MIGRATION,
 ]

@@ -5,6 +5,7 @@ export const THEME_MODES = ['system', 'light', 'dark'] as const
 
 export const settingsSchema = z.object({
   isOnboardingComplete: z.boolean().default(false),
+  isStudiesHidden: z.boolean().default(false),
   weightUnit: z.enum(WEIGHT_UNITS).default('kg'),
   distanceUnit: z.enum(DISTANCE_UNITS).default('km'),
   /** Plates that the plate calculator leaves out, in the weight unit. */

@@ -1,5 +1,6 @@
 import type { Routine } from '@/domain/gym/routine'
 import { useTranslation } from 'react-i18next'
+import { ShareButton } from '@/components/feed/share-button'
 import { ExercisePreview } from '@/components/gym/exercise-preview'
 import { Button, IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -49,6 +50,7 @@ export function RoutineCard({ routine, onStart }: { routine: Routine, onStart: (
       <Column>
         <Row gap="xs">
           <Text variant="subheading" isFlexible>{name}</Text>
+          <ShareButton subject={{ kind: 'routine', routineId }} name={name} />
           <IconButton icon="ellipsis-horizontal" label={t('actions.optionsFor', { name })} onPress={showRoutineMenu} />
         </Row>
         <ExercisePreview exercises={routine.items.map(item => ({ name: item.exerciseName, setCount: item.setCount }))} />

@@ -1,0 +1,5 @@
+import type { CoreFakes } from './core-fakes'
+
+export function createActivityFakes(_coreFakes: CoreFakes) {
+  return {}
+}

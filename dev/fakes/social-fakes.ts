@@ -1,0 +1,5 @@
+import type { CoreFakes } from './core-fakes'
+
+export function createSocialFakes(_coreFakes: CoreFakes) {
+  return {}
+}

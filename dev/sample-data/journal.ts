@@ -1,0 +1,3 @@
+import type { ServiceContext } from '@/services/dependencies'
+
+export async function loadJournalSamples(_context: ServiceContext) {}

@@ -1,0 +1,3 @@
+import type { ServiceContext } from '@/services/dependencies'
+
+export async function loadStudySamples(_context: ServiceContext) {}

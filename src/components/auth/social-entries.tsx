@@ -1,0 +1,3 @@
+export function SocialEntries() {
+  return null
+}

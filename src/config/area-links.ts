@@ -1,0 +1,21 @@
+import type { IconName } from './icon-name'
+import type { RouteTarget } from './routes'
+
+/** The icon and first screen of each area that is not a tab. */
+export const AREA_LINKS = {
+  agenda: { icon: 'calendar-outline', target: { name: 'Agenda' } },
+  albums: { icon: 'images-outline', target: { name: 'Albums' } },
+  cardio: { icon: 'pulse-outline', target: { name: 'Cardio' } },
+  goals: { icon: 'flag-outline', target: { name: 'Goals' } },
+  journal: { icon: 'happy-outline', target: { name: 'Journal' } },
+  notes: { icon: 'document-text-outline', target: { name: 'Notes' } },
+  school: { icon: 'school-outline', target: { name: 'School' } },
+  shopping: { icon: 'cart-outline', target: { name: 'Shopping' } },
+  study: { icon: 'timer-outline', target: { name: 'Study' } },
+  trips: { icon: 'airplane-outline', target: { name: 'Trips' } },
+} satisfies Record<string, { icon: IconName, target: RouteTarget }>
+
+/** True for the areas that the Hide Studies setting hides. */
+export function isStudiesArea(area: string): boolean {
+  return area === 'study' || area === 'school'
+}

@@ -1,0 +1,3 @@
+export interface AgendaRouteParams {
+  Agenda: undefined
+}

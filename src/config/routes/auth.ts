@@ -1,0 +1,3 @@
+export interface AuthRouteParams {
+  Account: undefined
+}

@@ -1,0 +1,3 @@
+export interface CardioRouteParams {
+  Cardio: undefined
+}

@@ -1,0 +1,3 @@
+export interface ChatRouteParams {
+  Chats: undefined
+}

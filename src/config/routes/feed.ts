@@ -1,0 +1,3 @@
+export interface FeedRouteParams {
+  Feed: undefined
+}

@@ -1,0 +1,3 @@
+export interface FocusRouteParams {
+  Challenge: undefined
+}

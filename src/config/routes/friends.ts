@@ -1,0 +1,3 @@
+export interface FriendsRouteParams {
+  Friends: undefined
+}

@@ -1,0 +1,3 @@
+export interface GoalsRouteParams {
+  Goals: undefined
+}

@@ -1,0 +1,3 @@
+export interface HabitsRouteParams {
+  HabitDetail: { habitId: string }
+}

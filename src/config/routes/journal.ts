@@ -1,0 +1,3 @@
+export interface JournalRouteParams {
+  Journal: undefined
+}

@@ -1,0 +1,3 @@
+export interface NotesRouteParams {
+  Notes: undefined
+}

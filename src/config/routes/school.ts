@@ -1,0 +1,3 @@
+export interface SchoolRouteParams {
+  School: undefined
+}

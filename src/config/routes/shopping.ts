@@ -1,0 +1,3 @@
+export interface ShoppingRouteParams {
+  Shopping: undefined
+}

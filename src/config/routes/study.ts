@@ -1,0 +1,4 @@
+export interface StudyRouteParams {
+  Study: undefined
+  StudyTimer: undefined
+}

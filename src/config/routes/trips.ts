@@ -1,0 +1,3 @@
+export interface TripsRouteParams {
+  Trips: undefined
+}

@@ -1,0 +1,3 @@
+export const CARDIO_MIGRATION = `
+SELECT 1;
+`

@@ -1,0 +1,3 @@
+export const HEALTH_MIGRATION = `
+SELECT 1;
+`

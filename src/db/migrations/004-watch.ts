@@ -1,0 +1,3 @@
+export const WATCH_MIGRATION = `
+SELECT 1;
+`

@@ -1,0 +1,3 @@
+export const FOCUS_MIGRATION = `
+SELECT 1;
+`

@@ -1,0 +1,3 @@
+export const SCHOOL_MIGRATION = `
+SELECT 1;
+`

@@ -1,0 +1,3 @@
+export const STUDY_MIGRATION = `
+SELECT 1;
+`

@@ -1,0 +1,3 @@
+export const HABITS_MIGRATION = `
+SELECT 1;
+`

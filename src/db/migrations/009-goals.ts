@@ -1,0 +1,3 @@
+export const GOALS_MIGRATION = `
+SELECT 1;
+`

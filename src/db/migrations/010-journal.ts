@@ -1,0 +1,3 @@
+export const JOURNAL_MIGRATION = `
+SELECT 1;
+`

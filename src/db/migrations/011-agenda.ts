@@ -1,0 +1,3 @@
+export const AGENDA_MIGRATION = `
+SELECT 1;
+`

@@ -1,0 +1,3 @@
+export const SHOPPING_MIGRATION = `
+SELECT 1;
+`

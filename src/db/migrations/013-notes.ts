@@ -1,0 +1,3 @@
+export const NOTES_MIGRATION = `
+SELECT 1;
+`

@@ -1,0 +1,3 @@
+export const ALBUMS_MIGRATION = `
+SELECT 1;
+`

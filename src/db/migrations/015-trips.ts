@@ -1,0 +1,3 @@
+export const TRIPS_MIGRATION = `
+SELECT 1;
+`

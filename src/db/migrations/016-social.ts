@@ -1,0 +1,3 @@
+export const SOCIAL_MIGRATION = `
+SELECT 1;
+`

@@ -1,0 +1,2 @@
+/** Screen time, the health store and the watch. */
+export interface ActivityDependencies {}

@@ -1,0 +1,5 @@
+import type { ActivityDependencies } from '@/platform/activity-dependencies'
+
+export function createActivityAdapters(): ActivityDependencies {
+  return {}
+}

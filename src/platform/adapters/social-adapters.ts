@@ -1,0 +1,5 @@
+import type { SocialDependencies } from '@/platform/social-dependencies'
+
+export function createSocialAdapters(): SocialDependencies {
+  return {}
+}

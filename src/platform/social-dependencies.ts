@@ -1,0 +1,2 @@
+/** Sign-in, the server connection and the devices that friends and chat use. */
+export interface SocialDependencies {}

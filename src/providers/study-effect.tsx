@@ -1,0 +1,3 @@
+export function StudyEffect() {
+  return null
+}

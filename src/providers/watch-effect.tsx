@@ -1,0 +1,3 @@
+export function WatchEffect() {
+  return null
+}
