@@ -5,9 +5,9 @@ import { PAGE_SIZE } from '@/config/limits'
 import { correctWord, joinNameKey, tokenizeExerciseName } from '@/domain/gym/exercise-names'
 
 /** Returns `word` when it starts a known word. Otherwise corrects it against known words of a similar shape. */
-async function findSearchWord(executor: SqlExecutor, word: string): Promise<string> {
+async function listSearchWords(executor: SqlExecutor, word: string): Promise<string[]> {
   if (await executor.findRow(`SELECT 1 FROM exercise_words WHERE word GLOB ? LIMIT 1`, [`${word}*`]))
-    return word
+    return [word]
   const candidates = await executor.listRows<{ word: string }>(
     `SELECT word, abs(length(word) - ?) AS lengthDifference FROM exercise_words
      WHERE word GLOB ? AND lengthDifference <= 2 ORDER BY lengthDifference`,
@@ -25,7 +25,8 @@ export async function listMatchingExercises(
   { searchText, muscles, equipment }: ExerciseFilter,
   lastResult: ExerciseSearchResult | null,
 ): Promise<ExerciseSearchResult[]> {
-  const words = await Promise.all(tokenizeExerciseName(searchText).map(word => findSearchWord(executor, word)))
+  const typedWords = tokenizeExerciseName(searchText)
+  const words = (await Promise.all(typedWords.map(word => listSearchWords(executor, word)))).flat()
   const wordPrefixes = words.map(word => ` ${word}`)
   const buildWordConditions = (column: string) => ['TRUE', ...words.map(() => `instr(${column}, ?)`)].join(' AND ')
   const offset = lastResult === null ? 0 : lastResult.resultIndex + 1

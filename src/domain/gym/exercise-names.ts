@@ -14,6 +14,7 @@ const CANONICAL_WORDS = new Map(Object.entries({
   presse: ['press'],
   benchpress: ['bench', 'press'],
   chinup: ['chin', 'up'],
+  deadlift: ['dead', 'lift'],
   pulldown: ['pull', 'down'],
   pullup: ['pull', 'up'],
   pushdown: ['push', 'down'],
@@ -44,8 +45,14 @@ export function toNameKey(name: string): string {
   return joinNameKey(tokenizeExerciseName(name))
 }
 
-/** Returns the closest of `candidateWords`, the earliest on a tie, or `word` when none is close. */
-export function correctWord(word: string, candidateWords: readonly string[]): string {
-  const [bestMatch] = new Fuse(candidateWords, FUSE_OPTIONS).search(word)
-  return bestMatch?.item ?? word
+function sortLetters(word: string): string {
+  return [...word].sort().join('')
+}
+
+/** Returns the tokens of the closest known word or compound, the earliest on a tie, or `word` when none is close. */
+export function correctWord(word: string, knownWords: readonly string[]): string[] {
+  const candidates = [...knownWords, ...CANONICAL_WORDS.keys()].filter(candidate => candidate[0] === word[0])
+  // Fuse counts two swapped letters as two errors.
+  const transposedWord = candidates.find(candidate => sortLetters(candidate) === sortLetters(word))
+  return tokenizeExerciseName(transposedWord ?? new Fuse(candidates, FUSE_OPTIONS).search(word)[0]?.item ?? word)
 }
