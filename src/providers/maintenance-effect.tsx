@@ -2,17 +2,19 @@ import { useEffect } from 'react'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useForegroundEffect } from '@/hooks/use-foreground-effect'
 import { useServices } from '@/hooks/use-services'
+import { useWeekStartsOn } from '@/hooks/use-settings'
 import { showErrorToast } from '@/lib/toast'
 import { runMaintenanceTasks } from '@/services/maintenance'
 
-/** Runs the maintenance tasks at launch, when the date changes and on foreground. */
+/** Runs the maintenance tasks at launch, when the date or the week start changes, and on foreground. */
 export function MaintenanceEffect() {
   const context = useServices()
   const todayDate = useTodayDate()
+  const weekStartsOn = useWeekStartsOn()
 
   useEffect(() => {
     runMaintenanceTasks(context).catch(showErrorToast)
-  }, [context, todayDate])
+  }, [context, todayDate, weekStartsOn])
   useForegroundEffect(() => runMaintenanceTasks(context).catch(showErrorToast))
 
   return null

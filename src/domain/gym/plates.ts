@@ -4,7 +4,7 @@ import { round } from 'es-toolkit'
 /** The standard bar first. */
 export const BAR_WEIGHTS = { kg: [20, 15, 10], lb: [45, 35, 25] } as const
 
-/** Heaviest first. */
+/** Heaviest first. Each is a multiple of 0.25, so their sums are exact in floating point. */
 export const PLATE_WEIGHTS: Record<WeightUnit, readonly number[]> = {
   kg: [25, 20, 15, 10, 5, 2.5, 1.25],
   lb: [45, 35, 25, 10, 5, 2.5],
@@ -17,19 +17,18 @@ interface PlateLoading {
   remainder: number
 }
 
-/** Loads each of `plateWeights` (heaviest first) while it fits. All weights are in one unit. */
-export function computePlateLoading(
-  totalWeight: number,
-  barWeight: number,
-  plateWeights: readonly number[],
-): PlateLoading {
-  const plates: number[] = []
-  let remainder = round(totalWeight - barWeight, 2)
-  for (const plateWeight of plateWeights) {
-    while (remainder >= plateWeight * 2) {
-      plates.push(plateWeight)
-      remainder = round(remainder - plateWeight * 2, 2)
+/** Finds the fewest of `plateWeights` that come closest to `totalWeight` from below. All weights are in one unit. */
+export function computePlateLoading(totalWeight: number, barWeight: number, plateWeights: readonly number[]): PlateLoading {
+  const maxSideWeight = (totalWeight - barWeight) / 2
+  // A breadth-first search: a Map iterator also visits the entries that are added during the loop.
+  const platesBySideWeight = new Map<number, number[]>([[0, []]])
+  for (const [sideWeight, plates] of platesBySideWeight) {
+    for (const plateWeight of plateWeights) {
+      const nextSideWeight = sideWeight + plateWeight
+      if (nextSideWeight <= maxSideWeight && !platesBySideWeight.has(nextSideWeight))
+        platesBySideWeight.set(nextSideWeight, [...plates, plateWeight])
     }
   }
-  return { plates, remainder }
+  const bestSideWeight = Math.max(...platesBySideWeight.keys())
+  return { plates: platesBySideWeight.get(bestSideWeight) ?? [], remainder: round(2 * (maxSideWeight - bestSideWeight), 2) }
 }

@@ -1,0 +1,137 @@
+import type { TestContext } from '@test/support/test-context'
+import { seedFinishedWorkout } from '@test/support/gym'
+import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { createAppContext, renderApp } from '@test/support/render-app'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { upsertCustomExercises } from '@/db/gym/exercises'
+import { listRoutines } from '@/db/gym/routines'
+import { CUSTOM_EXERCISE_DEFAULTS } from '@/domain/gym/exercise'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createAppContext()
+  await seedFinishedWorkout(context, { sets: [{ weightKg: 80, reps: 5 }] })
+})
+
+describe('history', () => {
+  beforeEach(() => renderApp(context, { name: 'WorkoutHistory' }))
+
+  async function chooseWorkoutAction(actionName: string) {
+    await pressButton(/^Earlier workout/)
+    await pressButton('More options')
+    await pressButton(actionName)
+  }
+
+  it('marks the workout on the calendar', async () => {
+    await pressButton('Show calendar')
+
+    expect(screen.getByRole('button', { name: 'Monday 11 January, Earlier workout' })).toBeOnTheScreen()
+  })
+
+  it('corrects the records when a set is edited', async () => {
+    await chooseWorkoutAction('Edit workout')
+
+    await fillField('Bench Press (Barbell) set 1, Weight', '70')
+    await pressButton('Done')
+
+    expect(screen.getByText('Heaviest weight: 70 kg')).toBeOnTheScreen()
+  })
+
+  it('schedules no notification for a set ticked while editing', async () => {
+    await chooseWorkoutAction('Edit workout')
+
+    await pressButton('Add set to Bench Press (Barbell)')
+    await pressRole('checkbox', 'Bench Press (Barbell) set 2')
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2)
+    expect(await context.notifications.listPendingNotifications()).toEqual([])
+  })
+
+  it('backdates a workout', async () => {
+    await chooseWorkoutAction('Edit workout')
+
+    await pressButton(/^Name and time/)
+    await fillField('Start date', '2026-12-24')
+    await pressButton('Save')
+
+    expect(screen.getByText('Earlier workout · 24 Dec 2026')).toBeOnTheScreen()
+  })
+
+  it('repeats a workout with its sets unticked', async () => {
+    await chooseWorkoutAction('Repeat workout')
+
+    expect(await screen.findByLabelText('Bench Press (Barbell) set 1, Weight')).toHaveDisplayValue('80')
+    expect(screen.getByRole('checkbox')).not.toBeChecked()
+  })
+
+  it('saves a workout as a routine', async () => {
+    await chooseWorkoutAction('Save as routine')
+
+    await pressButton('Save')
+
+    expect(await listRoutines(context.database)).toMatchObject([{ name: 'Earlier workout', items: [{ setCount: 1, reps: 5 }] }])
+  })
+
+  it('returns to the list after deleting a workout', async () => {
+    await chooseWorkoutAction('Delete')
+
+    await pressButton('Delete')
+
+    expect(await screen.findByText('Every workout you finish is kept here.')).toBeOnTheScreen()
+  })
+})
+
+describe('body map', () => {
+  it('counts today and the six days before', async () => {
+    await seedFinishedWorkout(context, { daysAgo: 6, sets: [{ reps: 5 }] })
+    await seedFinishedWorkout(context, { daysAgo: 7, sets: [{ reps: 5 }] })
+
+    await renderApp(context, { name: 'BodyMap' })
+
+    expect(screen.getByRole('button', { name: 'Chest, 2 sets' })).toBeOnTheScreen()
+  })
+
+  it('opens the library filtered to a tapped muscle', async () => {
+    await renderApp(context, { name: 'BodyMap' })
+
+    await pressButton('Calves, 0 sets')
+
+    expect(await screen.findByText('Standing Calf Raise (Machine)')).toBeOnTheScreen()
+    expect(screen.queryByText('Bench Press (Barbell)')).toBeNull()
+  })
+})
+
+describe('exercise library', () => {
+  it('shows a dash for a record that does not apply', async () => {
+    await seedFinishedWorkout(context, { exerciseId: 'pull-up-assisted', sets: [{ weightKg: 30, reps: 8 }] })
+
+    await renderApp(context, { name: 'ExerciseDetail', params: { exerciseId: 'pull-up-assisted' } })
+
+    expect(await screen.findByLabelText('Heaviest weight, —')).toBeOnTheScreen()
+  })
+
+  it('creates a custom exercise from a search without results', async () => {
+    await renderApp(context, { name: 'ExerciseLibrary' })
+
+    await fillField('Search exercises', 'Xylophone Lift')
+    await pressButton('Create exercise')
+    const [primaryMuscleChip] = screen.getAllByRole('checkbox', { name: 'Forearms' })
+    await fireEvent.press(primaryMuscleChip!)
+    await pressButton('Save')
+
+    expect(await screen.findByRole('button', { name: 'Xylophone Lift, Forearms' })).toBeOnTheScreen()
+  })
+
+  it('hides an archived exercise from the search', async () => {
+    await upsertCustomExercises(context.database, [{ ...CUSTOM_EXERCISE_DEFAULTS, id: 'custom', name: 'Xylophone Lift' }])
+    await seedFinishedWorkout(context, { exerciseId: 'custom', sets: [{ reps: 5 }] })
+    await renderApp(context, { name: 'ExerciseLibrary' })
+
+    await pressButton('Xylophone Lift')
+    await pressButton('More options')
+    await pressButton('Archive')
+    await pressButton('Back')
+
+    expect(screen.queryByText('Xylophone Lift')).toBeNull()
+  })
+})
