@@ -1,5 +1,6 @@
 import type { DevSectionProps } from './dev-controls'
+import { FocusControls } from './focus-controls'
 
-export function ActivitySection(_props: DevSectionProps) {
-  return null
+export function ActivitySection(props: DevSectionProps) {
+  return <FocusControls {...props} />
 }

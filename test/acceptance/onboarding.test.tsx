@@ -39,6 +39,7 @@ describe('onboarding', () => {
     const context = await renderFreshInstall()
 
     await pressButton('Continue without an account')
+    await pressButton('Not now')
     await pressButton('Allow notifications')
 
     expect(await context.notifications.getPermissionStatus()).toBe('granted')

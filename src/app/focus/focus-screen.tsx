@@ -1,3 +1,62 @@
+import type { AppGroupOverview } from '@/domain/focus/app-group'
+import { useTranslation } from 'react-i18next'
+import { AppGroupCard } from '@/components/focus/app-group-card'
+import { ChallengeCard } from '@/components/focus/challenge-card'
+import { ScreenTimeGate } from '@/components/focus/screen-time-gate'
+import { UsageMetrics } from '@/components/focus/usage-metrics'
+import { IconButton } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { EmptyState } from '@/components/ui/empty-state'
+import { QueryState } from '@/components/ui/query-state'
+import { Screen } from '@/components/ui/screen'
+import { SectionHeader } from '@/components/ui/section-header'
+import { Text } from '@/components/ui/text'
+import { MAX_GROUP_COUNT } from '@/domain/focus/app-group'
+import { useAppGroupsQuery } from '@/hooks/queries/focus'
+import { usePermissionQuery } from '@/hooks/queries/permissions'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+
+function GroupList({ groups, onCreate }: { groups: AppGroupOverview[], onCreate: () => void }) {
+  const { t } = useTranslation('focus')
+  const isGranted = usePermissionQuery('screenTime').data === 'granted'
+  const isFull = groups.length >= MAX_GROUP_COUNT
+  return (
+    <>
+      <ScreenTimeGate><Card><UsageMetrics groups={groups} /></Card></ScreenTimeGate>
+      <ChallengeCard />
+      <SectionHeader title={t('groups.title')}>
+        <IconButton icon="add" label={t('groups.new')} isFilled isDisabled={isFull || !isGranted} onPress={onCreate} />
+      </SectionHeader>
+      {groups.map(group => <AppGroupCard key={group.id} group={group} />)}
+      {isFull && (
+        <Text variant="small" color="textSecondary" isCentered>{t('groups.limitReached', { maxCount: MAX_GROUP_COUNT })}</Text>
+      )}
+    </>
+  )
+}
+
 export function FocusScreen() {
-  return null
+  const { t } = useTranslation('focus')
+  const navigation = useAppNavigation()
+  const query = useAppGroupsQuery()
+  const createGroup = () => navigation.navigate('AppGroupEditor')
+  return (
+    <Screen title={t('tabs.Focus')} isTab>
+      <QueryState query={query}>
+        {groups => groups.length > 0
+          ? <GroupList groups={groups} onCreate={createGroup} />
+          : (
+              <ScreenTimeGate>
+                <EmptyState
+                  icon="hourglass-outline"
+                  title={t('groups.emptyTitle')}
+                  message={t('groups.emptyMessage')}
+                  action={{ label: t('groups.create'), onPress: createGroup }}
+                />
+                <ChallengeCard />
+              </ScreenTimeGate>
+            )}
+      </QueryState>
+    </Screen>
+  )
 }

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/db/database'
 
-export async function listAppGroupNames(_executor: SqlExecutor): Promise<{ id: string, name: string }[]> {
-  return []
+export function listAppGroupNames(executor: SqlExecutor) {
+  return executor.listRows<{ id: string, name: string }>('SELECT id, name FROM app_groups ORDER BY rowid')
 }

@@ -1,3 +1,51 @@
+import type { SqlExecutor } from '@/db/database'
+import type { UsageReport } from '@/domain/focus/day-result'
 import type { ServiceContext } from '@/services/dependencies'
+import { Mutex } from 'async-mutex'
+import { rootKeys } from '@/lib/query-keys'
+import { judgeDates } from './judge-dates'
+import { resolveObsoletePauseRequest } from './pause'
+import { clearInvalidSelections } from './selections'
+import { applyShieldRules } from './shield-rules'
 
-export async function syncFocus(_context: ServiceContext): Promise<void> {}
+// Without it, rules that were read before an edit could be applied after the edit's own rules.
+const focusMutex = new Mutex()
+
+async function readUsageReport({ screenTime, clock }: ServiceContext): Promise<UsageReport> {
+  const isGranted = await screenTime.getPermissionStatus() === 'granted'
+  const enforcementGaps = await screenTime.listEnforcementGaps()
+  const now = clock.getNow()
+  return {
+    measurements: await screenTime.listUsage(),
+    isEstimated: screenTime.isUsageEstimated,
+    enforcementGaps: isGranted ? enforcementGaps : [...enforcementGaps, { startAt: now, endAt: now + 1 }],
+  }
+}
+
+/**
+ * The single write path for app groups. It judges the dates first, so that `applyEdit` cannot change a past result,
+ * and applies the resulting shield rules afterwards.
+ */
+export function editFocus(context: ServiceContext, applyEdit: (transaction: SqlExecutor, now: number) => Promise<void>) {
+  return focusMutex.runExclusive(async () => {
+    const report = await readUsageReport(context)
+    await context.database.runTransaction(async (transaction) => {
+      const now = context.clock.getNow()
+      await clearInvalidSelections(context, transaction)
+      await judgeDates(transaction, report, now)
+      await applyEdit(transaction, now)
+    })
+    try {
+      await applyShieldRules(context)
+      await resolveObsoletePauseRequest(context)
+    }
+    finally {
+      context.dataChanges.emit(rootKeys.focus)
+    }
+  })
+}
+
+/** Judges the completed dates and applies all shield rules, including the study block. */
+export function syncFocus(context: ServiceContext): Promise<void> {
+  return editFocus(context, async () => {})
+}

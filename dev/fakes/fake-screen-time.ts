@@ -1,0 +1,77 @@
+import type { TimeRange } from '@/domain/date'
+import type { UsageMeasurement } from '@/domain/focus/day-result'
+import type { PauseRequest } from '@/domain/focus/pause'
+import type { ShieldRule } from '@/domain/focus/shield-rule'
+import type { Clock } from '@/platform/clock'
+import type { KeyValueStore } from '@/platform/key-value-store'
+import type { AppPicker, InstalledApp, PauseOutcome } from '@/platform/screen-time'
+import { partition, sumBy } from 'es-toolkit'
+import { toLocalDate } from '@/domain/date'
+import { isShieldActive } from '@/domain/focus/shield-rule'
+import { createStoredValue } from './fake-key-value-store'
+import { createFakePermission } from './fake-permission'
+
+const SOCIAL_APP_NAMES = ['Instagram', 'Reddit', 'Snapchat', 'TikTok']
+const OTHER_APP_NAMES = ['Chess', 'Netflix', 'News', 'Twitch', 'YouTube']
+
+/** A fake app's token is its name. */
+const INSTALLED_APPS = [...SOCIAL_APP_NAMES, ...OTHER_APP_NAMES].map((name): InstalledApp => (
+  { id: name, name, iconUri: null, isSocial: SOCIAL_APP_NAMES.includes(name) }
+))
+
+export function createFakeScreenTime(clock: Clock, keyValueStore: KeyValueStore) {
+  const permission = createFakePermission(keyValueStore, 'screenTime')
+  const rules = createStoredValue<ShieldRule[]>(keyValueStore, 'screenTime.rules', [])
+  const usage = createStoredValue<UsageMeasurement[]>(keyValueStore, 'screenTime.usage', [])
+  const gaps = createStoredValue<TimeRange[]>(keyValueStore, 'screenTime.gaps', [])
+  const pauseRequest = createStoredValue<PauseRequest | null>(keyValueStore, 'screenTime.pauseRequest', null)
+  const pauseOutcomes: PauseOutcome[] = []
+  const listRulesOfApp = (appToken: string) => rules.getValue().filter(rule => rule.appTokens.includes(appToken))
+
+  function isAppShielded(appToken: string) {
+    return permission.isGranted() && listRulesOfApp(appToken).some(rule => isShieldActive(rule, clock.getNow()))
+  }
+
+  return {
+    ...permission,
+    appPicker: { kind: 'list', listApps: async () => INSTALLED_APPS } as AppPicker,
+    maxAppCount: Infinity,
+    isUsageEstimated: false,
+    isSelectionValid: async (appTokens: string[]) => appTokens.every(token => INSTALLED_APPS.some(app => app.id === token)),
+    applyShieldRules: async (nextRules: ShieldRule[]) => rules.setValue(nextRules),
+    findPauseRequest: async () => pauseRequest.getValue(),
+    async resolvePauseRequest(request: PauseRequest, outcome: PauseOutcome) {
+      if (pauseRequest.getValue()?.requestedAt !== request.requestedAt)
+        return
+      pauseRequest.setValue(null)
+      pauseOutcomes.push(outcome)
+    },
+    listUsage: async () => usage.getValue(),
+    listEnforcementGaps: async () => gaps.getValue(),
+    async deleteData() {
+      rules.setValue([])
+      usage.setValue([])
+      gaps.setValue([])
+      pauseRequest.setValue(null)
+    },
+
+    pauseOutcomes,
+    isAppShielded,
+    listShieldRules: rules.getValue,
+    setPauseRequest: pauseRequest.setValue,
+    addEnforcementGap: (gap: TimeRange) => gaps.setValue([...gaps.getValue(), gap]),
+    /** Simulates opening an app. A shielded one leaves a pause request, which the app reads on its next foreground. */
+    openApp(appToken: string) {
+      if (isAppShielded(appToken))
+        pauseRequest.setValue({ appToken, appName: appToken, requestedAt: clock.getNow() })
+    },
+    /** Adds `minutes` to today's use of every group that contains the app. */
+    addUsage(appToken: string, minutes: number) {
+      const date = toLocalDate(clock.getNow())
+      for (const { groupId } of listRulesOfApp(appToken)) {
+        const [matches, others] = partition(usage.getValue(), entry => entry.groupId === groupId && entry.date === date)
+        usage.setValue([...others, { groupId, date, minutes: minutes + sumBy(matches, entry => entry.minutes) }])
+      }
+    },
+  }
+}

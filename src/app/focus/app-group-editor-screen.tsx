@@ -1,0 +1,80 @@
+import type { ScreenProps } from '@/config/routes'
+import type { AppGroup } from '@/domain/focus/app-group'
+import type { AppGroupFormOutput, AppGroupFormValues } from '@/domain/focus/app-group-form'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { AppSelectionField } from '@/components/focus/app-selection-field'
+import { LimitFields } from '@/components/focus/limit-fields'
+import { ScreenTimeGate } from '@/components/focus/screen-time-gate'
+import { FormScreen } from '@/components/form/form-screen'
+import { TextField } from '@/components/form/text-field'
+import { Card } from '@/components/ui/card'
+import { Notice } from '@/components/ui/notice'
+import { QueryScreen } from '@/components/ui/query-state'
+import { createAppGroupSchema, toAppGroupFormValues } from '@/domain/focus/app-group-form'
+import { useAppGroupQuery, useRemoveAppGroupMutation, useSaveAppGroupMutation, useStartChallengeMutation } from '@/hooks/queries/focus'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useFieldSchemas } from '@/hooks/use-field-schemas'
+import { useServices } from '@/hooks/use-services'
+
+function AppGroupForm({ group, isChallenge }: { group?: AppGroup, isChallenge?: boolean }) {
+  const { t } = useTranslation('focus')
+  const { generateId } = useServices()
+  const { confirmDelete } = useConfirmations()
+  const save = useSaveAppGroupMutation()
+  const removal = useRemoveAppGroupMutation()
+  const challengeStart = useStartChallengeMutation()
+  // Fixed for the form's lifetime, so that a retry after a failed step creates no second group.
+  const [groupId] = useState(() => group?.id ?? generateId())
+  const defaultName = isChallenge ? t('editor.nameExample') : ''
+  const form = useForm<AppGroupFormValues, unknown, AppGroupFormOutput>({
+    resolver: zodResolver(createAppGroupSchema(useFieldSchemas())),
+    defaultValues: toAppGroupFormValues(group?.name ?? defaultName, (group?.pendingChange ?? group)?.restriction),
+  })
+  const editorTitle = t(group ? 'editor.editTitle' : 'groups.new')
+
+  async function saveGroup(values: AppGroupFormOutput) {
+    await save.mutateAsync({ ...values, id: groupId })
+    if (isChallenge)
+      await challengeStart.mutateAsync(groupId)
+  }
+
+  async function requestRemoval(name: string) {
+    if (await confirmDelete(name, t('editor.deleteMessage')))
+      removal.mutate(groupId)
+  }
+
+  return (
+    <FormScreen
+      title={isChallenge ? t('challenge.setLimit') : editorTitle}
+      form={form}
+      submitLabel={isChallenge ? t('challenge.start') : undefined}
+      onSubmit={saveGroup}
+      onDelete={group && !isChallenge ? () => void requestRemoval(group.name) : undefined}
+    >
+      <TextField control={form.control} name="name" label={t('editor.name')} placeholder={t('editor.nameExample')} />
+      <ScreenTimeGate><AppSelectionField control={form.control} /></ScreenTimeGate>
+      <Card><LimitFields control={form.control} /></Card>
+      <Notice message={t('editor.changeRule')} />
+    </FormScreen>
+  )
+}
+
+function ExistingAppGroupForm({ groupId, isChallenge }: { groupId: string, isChallenge?: boolean }) {
+  const { t } = useTranslation('focus')
+  const query = useAppGroupQuery(groupId)
+  return (
+    <QueryScreen title={t('editor.editTitle')} query={query}>
+      {group => <AppGroupForm group={group} isChallenge={isChallenge} />}
+    </QueryScreen>
+  )
+}
+
+export function AppGroupEditorScreen({ route }: ScreenProps<'AppGroupEditor'>) {
+  const { groupId, isChallenge } = route.params ?? {}
+  return groupId === undefined
+    ? <AppGroupForm isChallenge={isChallenge} />
+    : <ExistingAppGroupForm groupId={groupId} isChallenge={isChallenge} />
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/card'
+import { EmptyState } from '@/components/ui/empty-state'
+import { ListRow } from '@/components/ui/list-row'
+import { QueryState } from '@/components/ui/query-state'
+import { SectionHeader } from '@/components/ui/section-header'
+import { MAX_GROUP_COUNT } from '@/domain/focus/app-group'
+import { useFocusFormatters } from '@/hooks/focus/use-focus-formatters'
+import { useAppGroupsQuery } from '@/hooks/queries/focus'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { ScreenTimeGate } from './screen-time-gate'
+
+/** Explains the challenge, and offers the groups to take it with. */
+export function ChallengeSetup() {
+  const { t } = useTranslation('focus')
+  const navigation = useAppNavigation()
+  const { formatLimit } = useFocusFormatters()
+  const query = useAppGroupsQuery()
+  const openEditor = (groupId?: string) => navigation.navigate('AppGroupEditor', { groupId, isChallenge: true })
+  return (
+    <>
+      <EmptyState icon="trophy-outline" title={t('challenge.introTitle')} message={t('challenge.introMessage')} />
+      <ScreenTimeGate>
+        <SectionHeader title={t('challenge.chooseGroup')} />
+        <QueryState query={query}>
+          {groups => (
+            <Card isList>
+              {groups.map(({ id, name, restriction }) => (
+                <ListRow
+                  key={id}
+                  title={name}
+                  subtitle={formatLimit(restriction.limit)}
+                  hasChevron
+                  onPress={() => openEditor(id)}
+                />
+              ))}
+              {groups.length < MAX_GROUP_COUNT && (
+                <ListRow icon="add-circle-outline" title={t('challenge.createGroup')} hasChevron onPress={openEditor} />
+              )}
+            </Card>
+          )}
+        </QueryState>
+      </ScreenTimeGate>
+    </>
+  )
+}

@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import type { PauseRequest } from '@/domain/focus/pause'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppState, BackHandler } from 'react-native'
+import { OnboardingLayout } from '@/components/onboarding/onboarding-layout'
+import { Button } from '@/components/ui/button'
+import { useResolvePauseMutation } from '@/hooks/queries/focus'
+
+interface PauseLayoutProps extends PropsWithChildren {
+  request: PauseRequest
+  illustration: ReactNode
+  title: string
+  message: string
+  /** Shown beneath Close. */
+  buttons?: ReactNode
+  /** A button that dismisses the request and opens another screen. */
+  link?: { label: string, onPress: () => void }
+}
+
+/** A full screen with Close as its main action. Android Back closes too, and leaving the app dismisses the request. */
+export function PauseLayout({ request, buttons, link, ...layoutProps }: PauseLayoutProps) {
+  const { t } = useTranslation()
+  const { mutate: resolveRequest } = useResolvePauseMutation(request)
+
+  useEffect(() => {
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      resolveRequest('close')
+      return true
+    })
+    const stateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background')
+        resolveRequest('dismiss')
+    })
+    return () => {
+      backSubscription.remove()
+      stateSubscription.remove()
+    }
+  }, [resolveRequest])
+
+  function followLink() {
+    link?.onPress()
+    resolveRequest('dismiss')
+  }
+
+  return (
+    <OnboardingLayout
+      {...layoutProps}
+      buttons={(
+        <>
+          <Button label={t('actions.close')} onPress={() => resolveRequest('close')} />
+          {link && <Button label={link.label} variant="secondary" onPress={followLink} />}
+          {buttons}
+        </>
+      )}
+    />
+  )
+}

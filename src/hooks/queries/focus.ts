@@ -1,0 +1,70 @@
+import type { PauseRequest } from '@/domain/focus/pause'
+import type { InstalledApp, PauseOutcome } from '@/platform/screen-time'
+import { useQuery } from '@tanstack/react-query'
+import { findAppGroupOverview, listAppGroupOverviews } from '@/db/focus/app-groups'
+import { deleteChallenge, findChallenge } from '@/db/focus/challenge'
+import { useTodayDate } from '@/hooks/use-clock'
+import { rootKeys } from '@/lib/query-keys'
+import { removeAppGroup, saveAppGroup } from '@/services/focus/app-groups'
+import { findPause } from '@/services/focus/pause'
+import { startChallenge } from '@/services/focus/start-challenge'
+import { unlockApp } from '@/services/focus/unlock-app'
+import { useDatabaseMutation, useDatabaseQuery, useServiceMutation, useServiceQuery } from './base'
+
+const focusKeys = {
+  groups: (todayDate: string) => [...rootKeys.focus, 'groups', todayDate],
+  group: (groupId: string, todayDate: string) => [...rootKeys.focus, 'group', groupId, todayDate],
+  challenge: [...rootKeys.focus, 'challenge'],
+  pause: [...rootKeys.focus, 'pause'],
+  // Outside the focus root, because no write outdates it and listing the apps is slow.
+  installedApps: ['installed-apps'],
+}
+
+export function useAppGroupsQuery() {
+  const todayDate = useTodayDate()
+  return useDatabaseQuery(focusKeys.groups(todayDate), database => listAppGroupOverviews(database, todayDate))
+}
+
+export function useAppGroupQuery(groupId: string) {
+  const todayDate = useTodayDate()
+  return useDatabaseQuery(focusKeys.group(groupId, todayDate), database => findAppGroupOverview(database, groupId, todayDate))
+}
+
+export function useChallengeQuery() {
+  return useDatabaseQuery(focusKeys.challenge, findChallenge)
+}
+
+export function usePauseQuery() {
+  return useServiceQuery(focusKeys.pause, findPause)
+}
+
+export function useInstalledAppsQuery(listApps: () => Promise<InstalledApp[]>) {
+  return useQuery({ queryKey: focusKeys.installedApps, queryFn: listApps, staleTime: 0 })
+}
+
+export function useSaveAppGroupMutation() {
+  return useServiceMutation(saveAppGroup, [rootKeys.focus])
+}
+
+export function useRemoveAppGroupMutation() {
+  return useServiceMutation(removeAppGroup, [rootKeys.focus])
+}
+
+export function useStartChallengeMutation() {
+  return useServiceMutation(startChallenge, [rootKeys.focus])
+}
+
+export function useDeleteChallengeMutation() {
+  return useDatabaseMutation(deleteChallenge, [focusKeys.challenge])
+}
+
+export function useUnlockAppMutation() {
+  return useServiceMutation(unlockApp, [rootKeys.focus])
+}
+
+export function useResolvePauseMutation(request: PauseRequest) {
+  return useServiceMutation(
+    ({ screenTime }, outcome: PauseOutcome) => screenTime.resolvePauseRequest(request, outcome),
+    [focusKeys.pause],
+  )
+}

@@ -1,0 +1,57 @@
+import type { AppGroup } from '@/domain/focus/app-group'
+import type { ServiceContext } from '@/services/dependencies'
+import { uniq } from 'es-toolkit'
+import { deleteAppGroup, findAppGroupOverview, listAppGroups, upsertAppGroup } from '@/db/focus/app-groups'
+import { toLocalDate } from '@/domain/date'
+import { MAX_GROUP_COUNT } from '@/domain/focus/app-group'
+import { planRestrictionChange } from '@/domain/focus/restriction-change'
+import { i18n } from '@/lib/i18n'
+import { UserFacingError } from '@/lib/user-facing-error'
+import { editFocus } from './sync-focus'
+
+type AppGroupInput = Pick<AppGroup, 'id' | 'name' | 'restriction'>
+
+export function createAppGroup(input: AppGroupInput, createdAt: number): AppGroup {
+  return {
+    ...input,
+    createdAt,
+    pendingChange: null,
+    unlockedUntil: null,
+    ignoredUntil: null,
+    firstUnjudgedDate: toLocalDate(createdAt),
+    streak: 0,
+    bestStreak: 0,
+  }
+}
+
+function assertWithinLimits(groups: readonly AppGroup[], maxAppCount: number) {
+  if (groups.length > MAX_GROUP_COUNT) {
+    throw new UserFacingError(
+      `The group count must be at most ${MAX_GROUP_COUNT}, got ${groups.length}`,
+      i18n.t('groups.limitReached', { ns: 'focus', maxCount: MAX_GROUP_COUNT }),
+    )
+  }
+  const appCount = uniq(groups.flatMap(group => group.restriction.appTokens)).length
+  if (appCount > maxAppCount) {
+    throw new UserFacingError(
+      `appCount must be at most ${maxAppCount}, got ${appCount}`,
+      i18n.t('editor.tooManyApps', { ns: 'focus', maxAppCount, appCount }),
+    )
+  }
+}
+
+/** Creates or edits a group. The parts of an edit that loosen it take effect tomorrow. */
+export function saveAppGroup(context: ServiceContext, input: AppGroupInput) {
+  return editFocus(context, async (transaction, now) => {
+    const group = await findAppGroupOverview(transaction, input.id, toLocalDate(now))
+    await upsertAppGroup(transaction, group
+      ? { ...group, name: input.name, ...planRestrictionChange(group.restriction, input.restriction, group.today) }
+      : createAppGroup(input, now))
+    assertWithinLimits(await listAppGroups(transaction), context.screenTime.maxAppCount)
+  })
+}
+
+/** Deletes a group with its history and challenge, and lifts its shield. */
+export function removeAppGroup(context: ServiceContext, groupId: string) {
+  return editFocus(context, transaction => deleteAppGroup(transaction, groupId))
+}

@@ -1,0 +1,40 @@
+import type { Pause, PauseRequest } from '@/domain/focus/pause'
+import type { ServiceContext } from '@/services/dependencies'
+import { listAppGroupOverviews } from '@/db/focus/app-groups'
+import { isPauseRequestExpired } from '@/domain/focus/pause'
+import { isShieldActive } from '@/domain/focus/shield-rule'
+import { getTodayDate } from '@/services/calendar'
+import { buildShieldRules } from './shield-rules'
+
+/** Returns null when no rule shields the requested app any more. */
+async function buildPause(context: ServiceContext, request: PauseRequest): Promise<Pause | null> {
+  const { appToken } = request
+  if (appToken === null)
+    return { request, groups: [], blockedUntil: null }
+
+  const allGroups = await listAppGroupOverviews(context.database, getTodayDate(context))
+  const groups = allGroups.filter(group => group.restriction.appTokens.includes(appToken))
+  const rules = await buildShieldRules(context, groups)
+  const now = context.clock.getNow()
+  if (!rules.some(rule => isShieldActive(rule, now)))
+    return null
+  return { request, groups, blockedUntil: rules.find(rule => rule.blockedUntil > now)?.blockedUntil ?? null }
+}
+
+/** Returns what the pause screen shows, or null when no request is waiting for an answer. */
+export async function findPause(context: ServiceContext): Promise<Pause | null> {
+  const request = await context.screenTime.findPauseRequest()
+  return request && !isPauseRequestExpired(request, context.clock.getNow()) ? buildPause(context, request) : null
+}
+
+/** Drops an expired request, and continues to the requested app once it is no longer shielded. */
+export async function resolveObsoletePauseRequest(context: ServiceContext) {
+  const { screenTime, clock } = context
+  const request = await screenTime.findPauseRequest()
+  if (!request)
+    return
+  if (isPauseRequestExpired(request, clock.getNow()))
+    await screenTime.resolvePauseRequest(request, 'dismiss')
+  else if (!await buildPause(context, request))
+    await screenTime.resolvePauseRequest(request, 'continue')
+}

@@ -1,0 +1,244 @@
+import type { TestContext } from '@test/support/test-context'
+import { loadAppGroup, seedAppGroup, TEST_RESTRICTION } from '@test/support/focus'
+import { createTestContext } from '@test/support/test-context'
+import { setTimeZone } from '@test/support/time-zone'
+import { array, assert, asyncProperty, integer } from 'fast-check'
+import { getTotalScreenMinutes } from '@/db/focus/usage-days'
+import { addDaysToDate, MS_PER_HOUR, MS_PER_MINUTE, toInstant } from '@/domain/date'
+import { removeAppGroup, saveAppGroup } from './app-groups'
+import { reconcileRestoredFocus } from './restore-focus'
+import { syncFocus } from './sync-focus'
+import { unlockApp } from './unlock-app'
+
+const THIRTY_MINUTES = { type: 'minutes', value: 30 } as const
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createTestContext()
+})
+
+async function syncOnDate(date: string) {
+  context.clock.setNow(toInstant(date, 10 * 60))
+  await syncFocus(context)
+}
+
+async function loadStreak(groupId: string) {
+  return (await loadAppGroup(context, groupId)).streak
+}
+
+function failToday() {
+  return unlockApp(context, { appToken: 'Instagram', mode: 'ignore' })
+}
+
+describe('judging dates', () => {
+  it('passes a date with no use', async () => {
+    const groupId = await seedAppGroup(context)
+
+    await syncOnDate('2027-01-14')
+
+    expect(await loadStreak(groupId)).toBe(1)
+  })
+
+  it('catches up several dates in order', async () => {
+    const groupId = await seedAppGroup(context, { limit: THIRTY_MINUTES, streak: 4 })
+    context.clock.setNow(toInstant('2027-01-14', 600))
+    context.screenTime.addUsage('Instagram', 45)
+
+    await syncOnDate('2027-01-17')
+
+    expect(await loadAppGroup(context, groupId)).toMatchObject({ streak: 2, bestStreak: 5 })
+  })
+
+  it.each([
+    { minutes: 30, expectedStreak: 5 },
+    { minutes: 31, expectedStreak: 5 },
+    { minutes: 31.1, expectedStreak: 0 },
+  ])('gives streak $expectedStreak for $minutes measured minutes of 30', async ({ minutes, expectedStreak }) => {
+    const groupId = await seedAppGroup(context, { limit: THIRTY_MINUTES, streak: 4 })
+    context.screenTime.addUsage('Instagram', minutes)
+
+    await syncOnDate('2027-01-14')
+
+    expect(await loadStreak(groupId)).toBe(expectedStreak)
+  })
+
+  it('never fails a date on estimated minutes alone', async () => {
+    context.screenTime.isUsageEstimated = true
+    const groupId = await seedAppGroup(context, { limit: THIRTY_MINUTES })
+    context.screenTime.addUsage('Instagram', 60)
+
+    await syncOnDate('2027-01-14')
+
+    expect(await loadStreak(groupId)).toBe(1)
+  })
+
+  it('neither adds nor resets on a date with an enforcement gap', async () => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+    context.screenTime.addEnforcementGap({ startAt: toInstant('2027-01-14', 600), endAt: toInstant('2027-01-15') })
+
+    await syncOnDate('2027-01-16')
+
+    expect(await loadStreak(groupId)).toBe(6)
+  })
+
+  it('does not count a date on which the permission was found missing', async () => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+    context.screenTime.setPermissionStatus('denied')
+    await syncFocus(context)
+    context.screenTime.setPermissionStatus('granted')
+
+    await syncOnDate('2027-01-14')
+
+    expect(await loadStreak(groupId)).toBe(4)
+  })
+
+  it('keeps a failed date failed when enforcement is then turned off', async () => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+    await failToday()
+    context.screenTime.setPermissionStatus('denied')
+    await syncFocus(context)
+
+    await syncOnDate('2027-01-14')
+
+    expect(await loadStreak(groupId)).toBe(0)
+  })
+
+  it('judges each date by the limit that applied on it', async () => {
+    const id = await seedAppGroup(context, { limit: THIRTY_MINUTES })
+    const restriction = { ...TEST_RESTRICTION, limit: { ...THIRTY_MINUTES, value: 60 } }
+    await saveAppGroup(context, { id, name: 'Social', restriction })
+    context.screenTime.addUsage('Instagram', 45)
+    context.clock.advanceBy(24 * MS_PER_HOUR)
+    context.screenTime.addUsage('Instagram', 45)
+
+    await syncOnDate('2027-01-15')
+
+    const { recentDays } = await loadAppGroup(context, id)
+    expect(recentDays.slice(-3).map(day => day.result)).toEqual(['failed', 'passed', null])
+  })
+})
+
+describe('clock and zone changes', () => {
+  it('drops the passed results of today and later when the clock moves back', async () => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+    await syncOnDate('2027-02-13')
+
+    await syncOnDate('2027-01-13')
+
+    expect(await loadAppGroup(context, groupId)).toMatchObject({ streak: 4, bestStreak: 4 })
+  })
+
+  it('keeps a failed result when the clock moves back', async () => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+    await failToday()
+    await syncOnDate('2027-01-12')
+
+    await syncOnDate('2027-01-14')
+
+    expect(await loadStreak(groupId)).toBe(0)
+  })
+
+  it('does not let a clock that moved back extend an unlock', async () => {
+    await seedAppGroup(context)
+    await syncOnDate('2027-02-13')
+    await unlockApp(context, { appToken: 'Instagram', mode: 'once' })
+    await syncOnDate('2027-01-13')
+
+    context.clock.advanceBy(5 * MS_PER_MINUTE)
+
+    expect(context.screenTime.isAppShielded('Instagram')).toBe(true)
+  })
+
+  it('gives the same streak after any sequence of clock changes', () => assert(
+    asyncProperty(array(integer({ min: -20, max: 20 }), { maxLength: 6 }), async (dayOffsets) => {
+      const groupId = await seedAppGroup(context, { streak: 4 })
+      for (const dayOffset of [...dayOffsets, 0])
+        await syncOnDate(addDaysToDate('2027-01-13', dayOffset))
+
+      expect(await loadAppGroup(context, groupId)).toMatchObject({ streak: 4, bestStreak: 4 })
+      await removeAppGroup(context, groupId)
+    }),
+    { seed: 1, numRuns: 30 },
+  ))
+
+  it.each([
+    ['America/Los_Angeles', '2027-03-13'],
+    ['America/Los_Angeles', '2027-11-06'],
+    ['Pacific/Auckland', '2027-04-03'],
+    ['Pacific/Auckland', '2027-09-25'],
+  ])('judges each date once across the DST change in %s after %s', async (timeZone, date) => {
+    setTimeZone(timeZone)
+    context.clock.setNow(toInstant(date, 12 * 60))
+    const groupId = await seedAppGroup(context)
+
+    for (let hourIndex = 0; hourIndex < 48; hourIndex++) {
+      context.clock.advanceBy(MS_PER_HOUR)
+      await syncFocus(context)
+    }
+
+    expect(await loadStreak(groupId)).toBe(2)
+  })
+
+  it('counts a date once when a flight across the date line repeats it', async () => {
+    setTimeZone('Pacific/Auckland')
+    context.clock.setNow(toInstant('2027-01-13', 12 * 60))
+    const groupId = await seedAppGroup(context, { streak: 4 })
+    await syncOnDate('2027-01-14')
+    setTimeZone('America/Los_Angeles')
+    await syncFocus(context)
+
+    await syncOnDate('2027-01-14')
+
+    expect(await loadStreak(groupId)).toBe(5)
+  })
+})
+
+describe('reconcileRestoredFocus', () => {
+  function restoreOnDate(date: string) {
+    const exportedAt = context.clock.getNow()
+    context.clock.setNow(toInstant(date, 10 * 60))
+    return context.database.runTransaction(transaction => reconcileRestoredFocus(context, transaction, exportedAt))
+  }
+
+  it('counts the dates from the export to the restore as unenforced', async () => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+
+    await restoreOnDate('2027-01-20')
+    await syncOnDate('2027-01-22')
+
+    expect(await loadStreak(groupId)).toBe(5)
+  })
+
+  it.each([
+    { appTokens: ['Instagram'], expectedTokens: ['Instagram'] },
+    { appTokens: ['foreign-token'], expectedTokens: [] },
+  ])('turns the selection $appTokens into $expectedTokens', async ({ appTokens, expectedTokens }) => {
+    await saveAppGroup(context, { id: 'group', name: 'Social', restriction: { ...TEST_RESTRICTION, appTokens } })
+
+    await restoreOnDate('2027-01-20')
+
+    expect((await loadAppGroup(context, 'group')).restriction.appTokens).toEqual(expectedTokens)
+  })
+
+  it('does not grow the streak of a group without apps', async () => {
+    const groupId = await seedAppGroup(context, { appTokens: ['foreign-token'] })
+
+    await syncOnDate('2027-01-20')
+
+    expect(await loadStreak(groupId)).toBe(0)
+  })
+})
+
+describe('getTotalScreenMinutes', () => {
+  it('adds up every group within the range', async () => {
+    await seedAppGroup(context)
+    await seedAppGroup(context, { appTokens: ['YouTube'] })
+    context.screenTime.addUsage('Instagram', 100)
+    await syncOnDate('2027-01-14')
+    context.screenTime.addUsage('Instagram', 10.5)
+    context.screenTime.addUsage('YouTube', 20.75)
+    await syncFocus(context)
+
+    expect(await getTotalScreenMinutes(context.database, { startDate: '2027-01-14', endDate: '2027-01-20' })).toBe(31)
+  })
+})

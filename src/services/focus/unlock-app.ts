@@ -1,0 +1,43 @@
+import type { AppGroup, AppGroupOverview } from '@/domain/focus/app-group'
+import type { ServiceContext } from '@/services/dependencies'
+import { listAppGroupOverviews, upsertAppGroup } from '@/db/focus/app-groups'
+import { upsertUsageDays } from '@/db/focus/usage-days'
+import { MS_PER_MINUTE, toLocalDate } from '@/domain/date'
+import { IGNORE_DURATION_MIN } from '@/domain/focus/app-group'
+import { computeUnlockMs, isLimitInEffect, isLimitSpent } from '@/domain/focus/pause'
+import { isShieldActive, toShieldRule } from '@/domain/focus/shield-rule'
+import { editFocus } from './sync-focus'
+
+export interface UnlockParams {
+  appToken: string
+  /** The pause screen's Continue once, or its Ignore 30 minutes. */
+  mode: 'once' | 'ignore'
+}
+
+function unlockGroup(group: AppGroupOverview, mode: UnlockParams['mode'], now: number): AppGroup {
+  return mode === 'ignore'
+    ? { ...group, ignoredUntil: now + IGNORE_DURATION_MIN * MS_PER_MINUTE }
+    : { ...group, unlockedUntil: now + computeUnlockMs(group) }
+}
+
+/**
+ * Counts an open in every group that contains the app, and unlocks those whose limit is in effect.
+ * Does nothing when no limit shields the app, so a repeated call counts once.
+ */
+export function unlockApp(context: ServiceContext, { appToken, mode }: UnlockParams) {
+  return editFocus(context, async (transaction, now) => {
+    const allGroups = await listAppGroupOverviews(transaction, toLocalDate(now))
+    const groups = allGroups.filter(group => group.restriction.appTokens.includes(appToken))
+    if (!groups.some(group => isShieldActive(toShieldRule(group, 0), now)))
+      return
+
+    for (const group of groups) {
+      const { today } = group
+      const isInEffect = isLimitInEffect(group, now)
+      const isFailed = isInEffect && (mode === 'ignore' || isLimitSpent(group, now))
+      await upsertUsageDays(transaction, [{ ...today, opens: today.opens + 1, result: isFailed ? 'failed' : today.result }])
+      if (isInEffect)
+        await upsertAppGroup(transaction, unlockGroup(group, mode, now))
+    }
+  })
+}
