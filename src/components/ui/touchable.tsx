@@ -18,7 +18,7 @@ export function Touchable({ style, disabled, onPress, ...pressableProps }: Touch
       role="button"
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      onPress={() => onPress?.()}
+      onPress={() => void onPress?.()}
       {...pressableProps}
     />
   )
