@@ -1,3 +1,59 @@
 import type { ServiceContext } from '@/services/dependencies'
+import { listMembers } from '@/db/trips/trips'
+import { addDaysToDate } from '@/domain/date'
+import { getTodayDate } from '@/services/calendar'
+import { createTrip, saveExpense } from '@/services/trips/edit-trip'
 
-export async function loadTripsSamples(_context: ServiceContext) {}
+const TRIP_DAY_COUNT = 8
+
+interface SampleTrip {
+  name: string
+  startOffsetDays: number
+  countryCodes: string[]
+  memberNames: string[]
+  expenses: [description: string, amountMinorUnits: number, currencyCode: string][]
+}
+
+const SAMPLE_TRIPS: SampleTrip[] = [
+  {
+    name: 'Alps by train',
+    startOffsetDays: -12,
+    countryCodes: ['FR', 'CH', 'IT'],
+    memberNames: ['Ana', 'Ben', 'Chloe', 'Dev'],
+    expenses: [
+      ['Rail passes', 84_800, 'EUR'],
+      ['Hostel in Chamonix', 31_200, 'EUR'],
+      ['Groceries', 6437, 'EUR'],
+      ['Fondue night', 14_250, 'CHF'],
+      ['Cable car', 22_000, 'CHF'],
+      ['Pizza in Milan', 7100, 'EUR'],
+    ],
+  },
+  { name: 'Japan in spring', startOffsetDays: 80, countryCodes: ['JP'], memberNames: ['Ana', 'Ben'], expenses: [] },
+  { name: 'South-East Asia', startOffsetDays: -200, countryCodes: ['TH', 'VN', 'SG', 'ID'], memberNames: [], expenses: [] },
+  { name: 'Andes', startOffsetDays: -520, countryCodes: ['PE', 'CL', 'AR'], memberNames: [], expenses: [] },
+]
+
+export async function loadTripsSamples(context: ServiceContext) {
+  for (const { name, startOffsetDays, countryCodes, memberNames, expenses } of SAMPLE_TRIPS) {
+    const startDate = addDaysToDate(getTodayDate(context), startOffsetDays)
+    const details = { name, startDate, endDate: addDaysToDate(startDate, TRIP_DAY_COUNT), countryCodes }
+    const tripId = await createTrip(context, { details, memberNames })
+    const participantIds = (await listMembers(context.database, tripId)).map(member => member.id)
+    for (const [index, [description, amountMinorUnits, currencyCode]] of expenses.entries()) {
+      await saveExpense(context, {
+        tripId,
+        draft: {
+          id: context.generateId(),
+          kind: 'expense',
+          description,
+          date: addDaysToDate(startDate, Math.floor(index / 2)),
+          payerId: participantIds[index % participantIds.length]!,
+          amountMinorUnits,
+          currencyCode,
+          participantIds,
+        },
+      })
+    }
+  }
+}

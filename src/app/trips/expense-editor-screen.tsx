@@ -1,0 +1,63 @@
+import type { Expense } from '@contracts/trips'
+import type { ScreenProps } from '@/config/routes'
+import type { Trip } from '@/domain/trips/trip'
+import { useTranslation } from 'react-i18next'
+import { SelectField } from '@/components/form/choice-fields'
+import { DateField } from '@/components/form/date-fields'
+import { FormScreen } from '@/components/form/form-screen'
+import { TextField } from '@/components/form/text-field'
+import { AmountFields } from '@/components/trips/amount-fields'
+import { ParticipantsField } from '@/components/trips/participants-field'
+import { Card } from '@/components/ui/card'
+import { Column } from '@/components/ui/layout'
+import { QueryScreen } from '@/components/ui/query-state'
+import { useExpenseQuery, useTripQuery } from '@/hooks/queries/trips'
+import { useExpenseForm } from '@/hooks/trips/use-expense-form'
+
+function ExpenseForm({ trip, expense }: { trip: Trip, expense?: Expense }) {
+  const { t } = useTranslation('trips')
+  const { form, memberOptions, saveDraft, requestDeletion } = useExpenseForm(trip, 'expense', expense)
+  return (
+    <FormScreen
+      title={t(expense ? 'expense.edit' : 'expense.new')}
+      form={form}
+      onSubmit={saveDraft}
+      onDelete={expense && (() => void requestDeletion())}
+    >
+      <Card>
+        <TextField
+          control={form.control}
+          name="description"
+          label={t('expense.description')}
+          placeholder={t('expense.descriptionExample')}
+          autoFocus={!expense}
+        />
+        <Column>
+          <AmountFields control={form.control} />
+          <SelectField control={form.control} name="payerId" label={t('expense.payer')} options={memberOptions} />
+          <DateField control={form.control} name="date" label={t('expense.date')} />
+        </Column>
+      </Card>
+      <ParticipantsField control={form.control} members={trip.members} />
+    </FormScreen>
+  )
+}
+
+function ExistingExpenseForm({ trip, expenseId }: { trip: Trip, expenseId: string }) {
+  const { t } = useTranslation('trips')
+  const query = useExpenseQuery(trip.id, expenseId)
+  return (
+    <QueryScreen title={t('expense.edit')} query={query}>{expense => <ExpenseForm trip={trip} expense={expense} />}</QueryScreen>
+  )
+}
+
+export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
+  const { tripId, expenseId } = route.params
+  const { t } = useTranslation('trips')
+  const query = useTripQuery(tripId)
+  return (
+    <QueryScreen title={t(expenseId ? 'expense.edit' : 'expense.new')} query={query}>
+      {trip => expenseId ? <ExistingExpenseForm trip={trip} expenseId={expenseId} /> : <ExpenseForm trip={trip} />}
+    </QueryScreen>
+  )
+}

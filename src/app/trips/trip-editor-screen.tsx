@@ -1,0 +1,66 @@
+import type { ScreenProps } from '@/config/routes'
+import type { Trip } from '@/domain/trips/trip'
+import type { TripFormValues } from '@/domain/trips/trip-forms'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { compact, pick } from 'es-toolkit'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { DateField } from '@/components/form/date-fields'
+import { FormScreen } from '@/components/form/form-screen'
+import { TextField } from '@/components/form/text-field'
+import { CountriesField, MemberNamesField } from '@/components/trips/trip-fields'
+import { Card } from '@/components/ui/card'
+import { QueryScreen } from '@/components/ui/query-state'
+import { createTripSchema } from '@/domain/trips/trip-forms'
+import { useTripMutation, useTripQuery } from '@/hooks/queries/trips'
+import { useTodayDate } from '@/hooks/use-clock'
+import { useFieldSchemas } from '@/hooks/use-field-schemas'
+import { createTrip, saveTripDetails } from '@/services/trips/edit-trip'
+
+const NEW_TRIP_VALUES: TripFormValues = {
+  name: '',
+  startDate: null,
+  endDate: null,
+  countryCodes: [],
+  members: [{ name: '' }, { name: '' }],
+}
+
+function TripForm({ trip }: { trip?: Trip }) {
+  const { t } = useTranslation('trips')
+  const todayDate = useTodayDate()
+  const creation = useTripMutation(createTrip)
+  const save = useTripMutation(saveTripDetails)
+  const form = useForm({
+    resolver: zodResolver(createTripSchema(useFieldSchemas())),
+    defaultValues: trip ? { ...pick(trip, ['name', 'startDate', 'endDate', 'countryCodes']), members: [] } : NEW_TRIP_VALUES,
+  })
+  const startDate = useWatch({ control: form.control, name: 'startDate' })
+
+  function saveTrip({ members, ...details }: TripFormValues) {
+    return trip
+      ? save.mutateAsync({ tripId: trip.id, details })
+      : creation.mutateAsync({ details, memberNames: compact(members.map(member => member.name)) })
+  }
+
+  return (
+    <FormScreen title={t(trip ? 'trip.edit' : 'trip.new')} form={form} onSubmit={saveTrip}>
+      <Card>
+        <TextField control={form.control} name="name" label={t('trip.name')} placeholder={t('trip.nameExample')} />
+        <DateField control={form.control} name="startDate" label={t('trip.startDate')} initialValue={todayDate} />
+        <DateField control={form.control} name="endDate" label={t('trip.endDate')} initialValue={startDate ?? todayDate} />
+        <CountriesField control={form.control} />
+      </Card>
+      {!trip && <MemberNamesField control={form.control} />}
+    </FormScreen>
+  )
+}
+
+function ExistingTripForm({ tripId }: { tripId: string }) {
+  const { t } = useTranslation('trips')
+  const query = useTripQuery(tripId)
+  return <QueryScreen title={t('trip.edit')} query={query}>{trip => <TripForm trip={trip} />}</QueryScreen>
+}
+
+export function TripEditorScreen({ route }: ScreenProps<'TripEditor'>) {
+  return route.params ? <ExistingTripForm tripId={route.params.tripId} /> : <TripForm />
+}

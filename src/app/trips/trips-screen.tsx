@@ -1,0 +1,32 @@
+import type { ScreenProps } from '@/config/routes'
+import { useTranslation } from 'react-i18next'
+import { TripCard } from '@/components/trips/trip-card'
+import { VisitedCountriesCard } from '@/components/trips/visited-countries-card'
+import { IconButton } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { List } from '@/components/ui/list'
+import { Screen } from '@/components/ui/screen'
+import { useTripsQuery } from '@/hooks/queries/trips'
+
+export function TripsScreen({ navigation }: ScreenProps<'Trips'>) {
+  const { t } = useTranslation('trips')
+  const query = useTripsQuery()
+  const newTripAction = { label: t('trip.new'), onPress: () => navigation.navigate('TripEditor') }
+  return (
+    <Screen title={t('areas.trips')} isScrollable={false} actions={<IconButton icon="add" isFilled {...newTripAction} />}>
+      <List
+        query={query}
+        header={<VisitedCountriesCard trips={query.data ?? []} />}
+        renderItem={trip => <TripCard trip={trip} />}
+        emptyState={(
+          <EmptyState
+            icon="airplane-outline"
+            title={t('trip.emptyTitle')}
+            message={t('trip.emptyMessage')}
+            action={newTripAction}
+          />
+        )}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,57 @@
+import type { Control } from 'react-hook-form'
+import type { ExpenseDraft } from '@/domain/trips/trip'
+import type { ExpenseFormValues } from '@/domain/trips/trip-forms'
+import { useState } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { NumberField } from '@/components/form/text-field'
+import { Icon } from '@/components/ui/icon'
+import { ListRow } from '@/components/ui/list-row'
+import { getFractionDigitCount, listCurrencies } from '@/domain/trips/money'
+import { useFormatters } from '@/hooks/use-formatters'
+import { SearchSheet } from './search-sheet'
+
+export type ExpenseFormControl = Control<ExpenseFormValues, unknown, ExpenseDraft>
+
+/** The amount and currency of an expense or a repayment. */
+export function AmountFields({ control }: { control: ExpenseFormControl }) {
+  const { t } = useTranslation('trips')
+  const { formatNumber } = useFormatters()
+  const { field: { value: currencyCode, onChange } } = useController({ control, name: 'currencyCode' })
+  const [isOpen, setIsOpen] = useState(false)
+  const fractionDigitCount = getFractionDigitCount(currencyCode)
+
+  function selectCurrency(code: string) {
+    setIsOpen(false)
+    onChange(code)
+  }
+
+  return (
+    <>
+      <NumberField
+        control={control}
+        name="amount"
+        label={t('expense.amount')}
+        placeholder={formatNumber(0, fractionDigitCount)}
+        isInteger={fractionDigitCount === 0}
+      />
+      <ListRow title={t('expense.currency')} value={currencyCode} hasChevron onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <SearchSheet
+          title={t('expense.currency')}
+          searchLabel={t('expense.searchCurrencies')}
+          items={listCurrencies().map(({ code, name }) => ({ id: code, name, searchText: `${code} ${name}` }))}
+          renderItem={({ id: code, name }) => (
+            <ListRow
+              title={code}
+              subtitle={name}
+              trailing={code === currencyCode && <Icon name="checkmark" color="accent" />}
+              onPress={() => selectCurrency(code)}
+            />
+          )}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  )
+}

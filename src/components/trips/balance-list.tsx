@@ -1,0 +1,117 @@
+import type { Balance, Transfer } from '@/domain/trips/settlement'
+import type { Settlement, Trip } from '@/domain/trips/trip'
+import { useTranslation } from 'react-i18next'
+import { Avatar } from '@/components/ui/avatar'
+import { Button } from '@/components/ui/button'
+import { Card, Divider } from '@/components/ui/card'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Column, Row } from '@/components/ui/layout'
+import { List } from '@/components/ui/list'
+import { ListRow } from '@/components/ui/list-row'
+import { Metric } from '@/components/ui/metric'
+import { Notice } from '@/components/ui/notice'
+import { Text } from '@/components/ui/text'
+import { getMemberName } from '@/domain/trips/trip'
+import { useSettlementsQuery, useTripMutation } from '@/hooks/queries/trips'
+import { useTripFormatters } from '@/hooks/trips/use-trip-formatters'
+import { useTodayDate } from '@/hooks/use-clock'
+import { useServices } from '@/hooks/use-services'
+import { showUndoToast } from '@/lib/toast'
+import { removeExpense, saveExpense } from '@/services/trips/edit-trip'
+
+interface SettlementProps {
+  trip: Trip
+  settlement: Settlement
+}
+
+function getBalanceStyle(amountMinorUnits: number) {
+  if (amountMinorUnits === 0)
+    return { sign: '', color: 'textSecondary' } as const
+  return amountMinorUnits > 0 ? { sign: '+', color: 'success' } as const : { sign: '−', color: 'danger' } as const
+}
+
+function BalanceRow({ trip, settlement, balance }: SettlementProps & { balance: Balance }) {
+  const { formatMoney } = useTripFormatters()
+  const name = getMemberName(trip, balance.memberId)
+  const { sign, color } = getBalanceStyle(balance.amountMinorUnits)
+  const amountText = sign + formatMoney(Math.abs(balance.amountMinorUnits), settlement.currencyCode)
+  return (
+    <Row accessible aria-label={`${name}: ${amountText}`} gap="md">
+      <Avatar name={name} size={32} />
+      <Text isFlexible>{name}</Text>
+      <Text variant="bodyBold" color={color} isTabular>{amountText}</Text>
+    </Row>
+  )
+}
+
+function TransferList({ trip, settlement }: SettlementProps) {
+  const { t } = useTranslation('trips')
+  const { generateId } = useServices()
+  const { formatMoney } = useTripFormatters()
+  const date = useTodayDate()
+  const save = useTripMutation(saveExpense)
+  const removal = useTripMutation(removeExpense)
+  const { currencyCode, transfers, isMinimal } = settlement
+
+  function markAsPaid({ fromMemberId: payerId, toMemberId, amountMinorUnits }: Transfer) {
+    const id = generateId()
+    const values = { id, description: '', date, payerId, participantIds: [toMemberId], amountMinorUnits, currencyCode }
+    save.mutate({ tripId: trip.id, draft: { ...values, kind: 'repayment' } }, {
+      onSuccess: () => showUndoToast(t('repayment.recorded'), () => removal.mutate({ tripId: trip.id, expenseId: id })),
+    })
+  }
+
+  if (transfers.length === 0)
+    return <Notice tone="success" icon="checkmark-circle-outline" message={t('balances.settled')} />
+  return (
+    <Column>
+      <Text variant="smallBold" color="textSecondary">{t(isMinimal ? 'balances.fewest' : 'balances.suggested')}</Text>
+      {transfers.map((transfer) => {
+        const names = { fromName: getMemberName(trip, transfer.fromMemberId), toName: getMemberName(trip, transfer.toMemberId) }
+        return (
+          <ListRow
+            key={transfer.fromMemberId + transfer.toMemberId}
+            title={t('balances.owes', names)}
+            subtitle={formatMoney(transfer.amountMinorUnits, currencyCode)}
+            trailing={(
+              <Button
+                label={t('balances.markPaid')}
+                accessibilityLabel={t('balances.markPaidNamed', names)}
+                variant="secondary"
+                isCompact
+                isDisabled={save.isPending}
+                onPress={() => markAsPaid(transfer)}
+              />
+            )}
+          />
+        )
+      })}
+    </Column>
+  )
+}
+
+function SettlementCard(props: SettlementProps) {
+  const { t } = useTranslation('trips')
+  const { formatMoney } = useTripFormatters()
+  const { currencyCode, spentMinorUnits, balances } = props.settlement
+  return (
+    <Card>
+      <Row><Metric title={t('balances.spent', { currencyCode })} value={formatMoney(spentMinorUnits, currencyCode)} /></Row>
+      {balances.map(balance => <BalanceRow key={balance.memberId} {...props} balance={balance} />)}
+      <Divider />
+      <TransferList {...props} />
+    </Card>
+  )
+}
+
+export function BalanceList({ trip }: { trip: Trip }) {
+  const { t } = useTranslation('trips')
+  const { data, error, refetch } = useSettlementsQuery(trip.id)
+  return (
+    <List
+      query={{ data: data?.map(settlement => ({ ...settlement, id: settlement.currencyCode })), error, refetch }}
+      renderItem={settlement => <SettlementCard trip={trip} settlement={settlement} />}
+      emptyState={<EmptyState icon="swap-horizontal" title={t('balances.emptyTitle')} message={t('balances.emptyMessage')} />}
+    />
+  )
+}

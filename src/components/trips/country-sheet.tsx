@@ -1,0 +1,54 @@
+import { partition } from 'es-toolkit'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { CheckMark } from '@/components/ui/checkbox'
+import { ListRow } from '@/components/ui/list-row'
+import { Text } from '@/components/ui/text'
+import { Touchable } from '@/components/ui/touchable'
+import { getFlagEmoji } from '@/domain/trips/countries'
+import { useCountries } from '@/hooks/trips/use-countries'
+import { SearchSheet } from './search-sheet'
+
+interface CountrySheetProps {
+  title: string
+  selectedCodes: readonly string[]
+  /** Selected countries that come from a trip, and so cannot be cleared here. */
+  lockedCodes?: readonly string[]
+  onToggle: (code: string) => void
+  onClose: () => void
+}
+
+/** Picks any number of countries. Those selected when it opens are listed first. */
+export function CountrySheet({ title, selectedCodes, lockedCodes = [], onToggle, onClose }: CountrySheetProps) {
+  const { t } = useTranslation('trips')
+  const countries = useCountries()
+  const [items] = useState(() => partition(countries, country => selectedCodes.includes(country.code))
+    .flat()
+    .map(({ code, name, aliases }) => ({ id: code, name, searchText: [name, ...aliases].join('\n') })))
+  return (
+    <SearchSheet
+      title={title}
+      searchLabel={t('countries.search')}
+      items={items}
+      renderItem={({ id: code, name }) => (
+        <Touchable
+          role="checkbox"
+          aria-label={name}
+          aria-checked={selectedCodes.includes(code)}
+          disabled={lockedCodes.includes(code)}
+          onPress={() => onToggle(code)}
+        >
+          <ListRow
+            leading={<Text variant="title">{getFlagEmoji(code)}</Text>}
+            title={name}
+            subtitle={lockedCodes.includes(code) ? t('countries.fromTrip') : undefined}
+            trailing={<CheckMark isChecked={selectedCodes.includes(code)} />}
+          />
+        </Touchable>
+      )}
+      footer={<Button label={t('actions.done')} onPress={onClose} />}
+      onClose={onClose}
+    />
+  )
+}

@@ -1,0 +1,80 @@
+import type { Expense } from '@contracts/trips'
+import type { Trip } from '@/domain/trips/trip'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/card'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Column } from '@/components/ui/layout'
+import { List } from '@/components/ui/list'
+import { ListRow } from '@/components/ui/list-row'
+import { Text } from '@/components/ui/text'
+import { SPACING } from '@/config/tokens'
+import { getMemberName } from '@/domain/trips/trip'
+import { useExpensesQuery } from '@/hooks/queries/trips'
+import { useTripFormatters } from '@/hooks/trips/use-trip-formatters'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useTodayDate } from '@/hooks/use-clock'
+import { useFormatters } from '@/hooks/use-formatters'
+import { RepaymentSheet } from './repayment-sheet'
+
+function ExpenseRow({ trip, expense, onPress }: { trip: Trip, expense: Expense, onPress: () => void }) {
+  const { t } = useTranslation('trips')
+  const { formatMoney } = useTripFormatters()
+  const payerName = getMemberName(trip, expense.payerId)
+  const participantNames = expense.shares.map(share => getMemberName(trip, share.memberId))
+  const isRepayment = expense.kind === 'repayment'
+  return (
+    <Card isList>
+      <ListRow
+        icon={isRepayment ? 'swap-horizontal' : 'receipt-outline'}
+        title={isRepayment ? t('repayment.title') : expense.description}
+        subtitle={isRepayment
+          ? t('repayment.summary', { fromName: payerName, toName: participantNames[0] })
+          : t('expense.summary', { payerName, count: participantNames.length })}
+        value={formatMoney(expense.amountMinorUnits, expense.currencyCode)}
+        onPress={onPress}
+      />
+    </Card>
+  )
+}
+
+export function ExpenseList({ trip }: { trip: Trip }) {
+  const { t } = useTranslation('trips')
+  const navigation = useAppNavigation()
+  const { formatRelativeDate } = useFormatters()
+  const todayDate = useTodayDate()
+  const query = useExpensesQuery(trip.id)
+  const [editedRepayment, setEditedRepayment] = useState<Expense | null>(null)
+
+  function openExpense(expense: Expense) {
+    if (expense.kind === 'repayment')
+      setEditedRepayment(expense)
+    else
+      navigation.navigate('ExpenseEditor', { tripId: trip.id, expenseId: expense.id })
+  }
+
+  return (
+    <>
+      <List
+        query={query}
+        gap={SPACING.sm}
+        renderItem={(expense, index) => (
+          <Column gap="sm">
+            {expense.date !== query.data?.[index - 1]?.date && (
+              <Text role="heading" variant="smallBold" color="textSecondary">{formatRelativeDate(expense.date, todayDate)}</Text>
+            )}
+            <ExpenseRow trip={trip} expense={expense} onPress={() => openExpense(expense)} />
+          </Column>
+        )}
+        emptyState={(
+          <EmptyState
+            icon="receipt-outline"
+            title={t('expense.emptyTitle')}
+            message={t(trip.members.length === 0 ? 'members.emptyMessage' : 'expense.emptyMessage')}
+          />
+        )}
+      />
+      {editedRepayment && <RepaymentSheet trip={trip} repayment={editedRepayment} onClose={() => setEditedRepayment(null)} />}
+    </>
+  )
+}

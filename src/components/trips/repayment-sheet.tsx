@@ -1,0 +1,30 @@
+import type { Expense } from '@contracts/trips'
+import type { Trip } from '@/domain/trips/trip'
+import { useTranslation } from 'react-i18next'
+import { SelectField } from '@/components/form/choice-fields'
+import { DateField } from '@/components/form/date-fields'
+import { FormSheet } from '@/components/form/form-sheet'
+import { Column } from '@/components/ui/layout'
+import { useExpenseForm } from '@/hooks/trips/use-expense-form'
+import { AmountFields } from './amount-fields'
+
+export function RepaymentSheet({ trip, repayment, onClose }: { trip: Trip, repayment?: Expense, onClose: () => void }) {
+  const { t } = useTranslation('trips')
+  const { form, memberOptions, saveDraft, requestDeletion } = useExpenseForm(trip, 'repayment', repayment)
+  return (
+    <FormSheet
+      title={t('repayment.title')}
+      form={form}
+      onSubmit={saveDraft}
+      onDelete={repayment && (() => requestDeletion(onClose))}
+      onClose={onClose}
+    >
+      <Column>
+        <SelectField control={form.control} name="payerId" label={t('repayment.from')} options={memberOptions} />
+        <SelectField control={form.control} name="participantIds.0" label={t('repayment.to')} options={memberOptions} />
+        <AmountFields control={form.control} />
+        <DateField control={form.control} name="date" label={t('expense.date')} />
+      </Column>
+    </FormSheet>
+  )
+}

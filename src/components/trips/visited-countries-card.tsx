@@ -1,0 +1,53 @@
+import type { TripOverview } from '@/domain/trips/trip'
+import { union } from 'es-toolkit'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Row } from '@/components/ui/layout'
+import { Metric } from '@/components/ui/metric'
+import { SPACING } from '@/config/tokens'
+import { listTripCountryCodes } from '@/domain/trips/trip'
+import { useMarkCountryMutation, useMarkedCountriesQuery } from '@/hooks/queries/trips'
+import { useCountries } from '@/hooks/trips/use-countries'
+import { useTodayDate } from '@/hooks/use-clock'
+import { CountrySheet } from './country-sheet'
+import { WorldMap } from './world-map'
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  summary: { padding: SPACING.lg, paddingBottom: 0 },
+})
+
+export function VisitedCountriesCard({ trips }: { trips: readonly TripOverview[] }) {
+  const { t } = useTranslation('trips')
+  const countries = useCountries()
+  const { data: markedCodes = [] } = useMarkedCountriesQuery()
+  const mark = useMarkCountryMutation()
+  const [isListOpen, setIsListOpen] = useState(false)
+  const tripCodes = listTripCountryCodes(trips, useTodayDate())
+  const visitedCodes = union(tripCodes, markedCodes)
+  const visitedNames = countries.filter(country => visitedCodes.includes(country.code)).map(country => country.name)
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.summary}>
+        <Metric
+          title={t('countries.visited')}
+          value={t('countries.progress', { visitedCount: visitedCodes.length, totalCount: countries.length })}
+        />
+        <Button label={t('countries.title')} icon="list" variant="secondary" isCompact onPress={() => setIsListOpen(true)} />
+      </Row>
+      <WorldMap label={[t('countries.map'), ...visitedNames].join(', ')} visitedCodes={visitedCodes} />
+      {isListOpen && (
+        <CountrySheet
+          title={t('countries.visited')}
+          selectedCodes={visitedCodes}
+          lockedCodes={tripCodes}
+          onToggle={code => mark.mutate({ code, isMarked: !markedCodes.includes(code) })}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,76 @@
+import type { Expense } from '@contracts/trips'
+import type { SqlExecutor } from '@/db/database'
+import type { SqlRow } from '@/db/rows'
+import type { Balance } from '@/domain/trips/settlement'
+import type { SqlValue } from '@/platform/sql-driver'
+import { PAGE_SIZE } from '@/config/limits'
+import { insertRows, upsertRows } from '@/db/rows'
+
+export interface StoredExpense extends Expense {
+  /** Orders the expenses of one date. */
+  rowId: number
+}
+
+async function listExpenses(executor: SqlExecutor, clauses: string, params: SqlValue[]): Promise<StoredExpense[]> {
+  const rows = await executor.listRows<SqlRow<StoredExpense>>(
+    `SELECT rowid AS rowId, id, kind, description, date, payer_id AS payerId, amount_minor_units AS amountMinorUnits,
+       currency_code AS currencyCode, (
+         SELECT json_group_array(json_object('memberId', member_id, 'amountMinorUnits', amount_minor_units))
+         FROM expense_shares WHERE trip_id = expenses.trip_id AND expense_id = expenses.id
+       ) AS shares
+     FROM expenses WHERE trip_id = ? ${clauses}`,
+    params,
+  )
+  return rows.map(row => ({ ...row, shares: JSON.parse(row.shares) }))
+}
+
+/** Newest first. */
+export function listExpensePage(executor: SqlExecutor, tripId: string, lastExpense: StoredExpense | null) {
+  const pageClause = `ORDER BY date DESC, rowid DESC LIMIT ${PAGE_SIZE}`
+  return lastExpense === null
+    ? listExpenses(executor, pageClause, [tripId])
+    : listExpenses(executor, `AND (date, rowid) < (?, ?) ${pageClause}`, [tripId, lastExpense.date, lastExpense.rowId])
+}
+
+export async function findExpense(executor: SqlExecutor, tripId: string, expenseId: string): Promise<Expense | null> {
+  const [expense] = await listExpenses(executor, 'AND id = ?', [tripId, expenseId])
+  return expense ?? null
+}
+
+export async function upsertExpenses(transaction: SqlExecutor, tripId: string, expenses: readonly Expense[]) {
+  await upsertRows(transaction, 'expenses', expenses.map((expense) => {
+    const { id, kind, description, date, payerId, amountMinorUnits, currencyCode } = expense
+    return { tripId, id, kind, description, date, payerId, amountMinorUnits, currencyCode }
+  }))
+  await transaction.runStatement(
+    'DELETE FROM expense_shares WHERE trip_id = ? AND expense_id IN (SELECT value FROM json_each(?))',
+    [tripId, JSON.stringify(expenses.map(expense => expense.id))],
+  )
+  await insertRows(transaction, 'expense_shares', expenses.flatMap(
+    ({ id, currencyCode, shares }) => shares.map(share => ({ tripId, expenseId: id, currencyCode, ...share })),
+  ))
+}
+
+export async function deleteExpenses(executor: SqlExecutor, tripId: string, expenseIds: readonly string[]) {
+  await executor.runStatement(
+    'DELETE FROM expenses WHERE trip_id = ? AND id IN (SELECT value FROM json_each(?))',
+    [tripId, JSON.stringify(expenseIds)],
+  )
+}
+
+/** One row per member and currency. `spentMinorUnits` is what the member paid, without repayments. */
+export function listBalances(executor: SqlExecutor, tripId: string) {
+  return executor.listRows<Balance & { currencyCode: string, spentMinorUnits: number }>(
+    `SELECT currency_code AS currencyCode, member_id AS memberId, sum(net) AS amountMinorUnits, sum(spent) AS spentMinorUnits
+     FROM (
+       SELECT payer_id AS member_id, currency_code, sum(amount_minor_units) AS net,
+         iif(kind = 'expense', sum(amount_minor_units), 0) AS spent
+       FROM expenses WHERE trip_id = ? GROUP BY payer_id, currency_code, kind
+       UNION ALL
+       SELECT member_id, currency_code, -sum(amount_minor_units), 0
+       FROM expense_shares WHERE trip_id = ? GROUP BY member_id, currency_code
+     )
+     GROUP BY currency_code, member_id ORDER BY currency_code, amountMinorUnits DESC, member_id`,
+    [tripId, tripId],
+  )
+}

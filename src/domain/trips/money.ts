@@ -1,0 +1,50 @@
+import type { FieldSchemas } from '@/domain/field-schemas'
+import { MAX_AMOUNT_MINOR_UNITS } from '@contracts/trips'
+import { data as currencies, code as findCurrency } from 'currency-codes'
+import { memoize } from 'es-toolkit'
+import { i18n } from '@/lib/i18n'
+
+const DEFAULT_FRACTION_DIGIT_COUNT = 2
+
+/** ISO 4217 assigns metals and test codes to the pseudo-countries ZZ01 to ZZ11. */
+export function listCurrencies(): { code: string, name: string }[] {
+  return currencies
+    .filter(({ countries }) => !countries[0]?.startsWith('Zz'))
+    .map(({ code, currency }) => ({ code, name: currency }))
+}
+
+/** The ISO 4217 minor unit: 2 for EUR, 0 for JPY and 3 for KWD. */
+export function getFractionDigitCount(currencyCode: string): number {
+  return findCurrency(currencyCode)?.digits ?? DEFAULT_FRACTION_DIGIT_COUNT
+}
+
+export function toMajorUnits(amountMinorUnits: number, currencyCode: string): number {
+  return amountMinorUnits / 10 ** getFractionDigitCount(currencyCode)
+}
+
+function toMinorUnits(amount: number, currencyCode: string): number {
+  return Math.round(amount * 10 ** getFractionDigitCount(currencyCode))
+}
+
+/** Parses typed text into minor units. It rejects extra decimals rather than round them. */
+export function createAmountSchema({ requiredNumber }: FieldSchemas, currencyCode: string) {
+  const count = getFractionDigitCount(currencyCode)
+  return requiredNumber({ min: toMajorUnits(1, currencyCode), max: toMajorUnits(MAX_AMOUNT_MINOR_UNITS, currencyCode) })
+    .refine(
+      amount => toMajorUnits(toMinorUnits(amount, currencyCode), currencyCode) === amount,
+      i18n.t(count === 0 ? 'expense.noDecimals' : 'expense.tooManyDecimals', { ns: 'trips', currencyCode, count }),
+    )
+    .transform(amount => toMinorUnits(amount, currencyCode))
+}
+
+/** Cached per locale and currency, because creating an `Intl` formatter is slow on Hermes. */
+export const getMoneyFormatter = memoize((languageTag: string) => {
+  const getNumberFormat = memoize((currency: string) => new Intl.NumberFormat(languageTag, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: getFractionDigitCount(currency),
+    maximumFractionDigits: getFractionDigitCount(currency),
+  }))
+  return (amountMinorUnits: number, currencyCode: string) =>
+    getNumberFormat(currencyCode).format(toMajorUnits(amountMinorUnits, currencyCode))
+})

@@ -1,0 +1,56 @@
+import type { StoredExpense } from '@/db/trips/expenses'
+import type { ServiceContext } from '@/services/dependencies'
+import { findExpense, listExpensePage } from '@/db/trips/expenses'
+import { listMarkedCountryCodes, updateCountryMark } from '@/db/trips/marked-countries'
+import { deleteTrip, findTrip, listTrips } from '@/db/trips/trips'
+import { rootKeys } from '@/lib/query-keys'
+import { loadSettlements } from '@/services/trips/load-settlements'
+import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
+
+const tripKeys = {
+  list: [...rootKeys.trips, 'list'],
+  markedCountries: [...rootKeys.trips, 'marked-countries'],
+  detail: (tripId: string) => [...rootKeys.trips, 'detail', tripId],
+  expenses: (tripId: string) => [...rootKeys.trips, 'expenses', tripId],
+  expense: (tripId: string, expenseId: string) => [...rootKeys.trips, 'expense', tripId, expenseId],
+  settlements: (tripId: string) => [...rootKeys.trips, 'settlements', tripId],
+}
+
+export function useTripsQuery() {
+  return useDatabaseQuery(tripKeys.list, listTrips)
+}
+
+export function useMarkedCountriesQuery() {
+  return useDatabaseQuery(tripKeys.markedCountries, listMarkedCountryCodes)
+}
+
+export function useTripQuery(tripId: string) {
+  return useDatabaseQuery(tripKeys.detail(tripId), database => findTrip(database, tripId))
+}
+
+export function useExpensesQuery(tripId: string) {
+  return usePagedQuery<StoredExpense>(
+    tripKeys.expenses(tripId),
+    (database, lastExpense) => listExpensePage(database, tripId, lastExpense),
+  )
+}
+
+export function useExpenseQuery(tripId: string, expenseId: string) {
+  return useDatabaseQuery(tripKeys.expense(tripId, expenseId), database => findExpense(database, tripId, expenseId))
+}
+
+export function useSettlementsQuery(tripId: string) {
+  return useDatabaseQuery(tripKeys.settlements(tripId), database => loadSettlements(database, tripId))
+}
+
+export function useMarkCountryMutation() {
+  return useDatabaseMutation(updateCountryMark, [tripKeys.markedCountries])
+}
+
+export function useDeleteTripMutation() {
+  return useDatabaseMutation(deleteTrip, [rootKeys.trips])
+}
+
+export function useTripMutation<Result, Params>(runService: (context: ServiceContext, params: Params) => Promise<Result>) {
+  return useServiceMutation(runService, [rootKeys.trips])
+}

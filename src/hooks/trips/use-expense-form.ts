@@ -1,0 +1,54 @@
+import type { Expense } from '@contracts/trips'
+import type { ExpenseDraft, Trip } from '@/domain/trips/trip'
+import type { ExpenseFormValues } from '@/domain/trips/trip-forms'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { createExpenseSchema, toExpenseFormValues } from '@/domain/trips/trip-forms'
+import { useTripMutation } from '@/hooks/queries/trips'
+import { useTodayDate } from '@/hooks/use-clock'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useFieldSchemas } from '@/hooks/use-field-schemas'
+import { useServices } from '@/hooks/use-services'
+import { removeExpense, saveExpense } from '@/services/trips/edit-trip'
+
+/** The form state and actions that the expense screen and the repayment sheet share. */
+export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expense) {
+  const { t } = useTranslation('trips')
+  const { generateId, deviceLocale } = useServices()
+  const { confirmDelete } = useConfirmations()
+  const fieldSchemas = useFieldSchemas()
+  const todayDate = useTodayDate()
+  const save = useTripMutation(saveExpense)
+  const removal = useTripMutation(removeExpense)
+
+  function createEmptyValues(): ExpenseFormValues {
+    const memberIds = trip.members.map(member => member.id)
+    const payerId = trip.lastExpense?.payerId ?? memberIds[0] ?? ''
+    return {
+      id: generateId(),
+      description: '',
+      amount: '',
+      currencyCode: trip.lastExpense?.currencyCode ?? deviceLocale.currencyCode,
+      date: todayDate,
+      payerId,
+      participantIds: kind === 'expense' ? memberIds : memberIds.filter(memberId => memberId !== payerId).slice(0, 1),
+    }
+  }
+
+  const [defaultValues] = useState(() => expense ? toExpenseFormValues(expense, fieldSchemas) : createEmptyValues())
+  const form = useForm({ resolver: zodResolver(createExpenseSchema(fieldSchemas, kind)), defaultValues })
+
+  async function requestDeletion(onDeleted?: () => void) {
+    if (await confirmDelete(defaultValues.description || t('repayment.title'), t('expense.deleteMessage')))
+      removal.mutate({ tripId: trip.id, expenseId: defaultValues.id }, { onSuccess: onDeleted })
+  }
+
+  return {
+    form,
+    memberOptions: trip.members.map(member => ({ value: member.id, label: member.name })),
+    saveDraft: (draft: ExpenseDraft) => save.mutateAsync({ tripId: trip.id, draft }),
+    requestDeletion,
+  }
+}

@@ -1,0 +1,82 @@
+import type { TestContext } from '@test/support/test-context'
+import { createTestContext } from '@test/support/test-context'
+import { seedExpense, seedTrip } from '@test/support/trips'
+import { range, sumBy } from 'es-toolkit'
+import fc from 'fast-check'
+import { listBalances, listExpensePage } from '@/db/trips/expenses'
+import { deleteTrip } from '@/db/trips/trips'
+import { saveMember } from './edit-trip'
+import { loadSettlements } from './load-settlements'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createTestContext()
+})
+
+describe('balances', () => {
+  it('sum to zero', async () => {
+    const expenseArbitrary = fc.record({
+      payerIndex: fc.nat(2),
+      participantIndexes: fc.subarray([0, 1, 2], { minLength: 1 }),
+      amountMinorUnits: fc.integer({ min: 1, max: 100_000 }),
+    })
+    await fc.assert(fc.asyncProperty(fc.array(expenseArbitrary), async (expenses) => {
+      const trip = await seedTrip(context)
+      for (const { payerIndex, participantIndexes, amountMinorUnits } of expenses) {
+        const participantIds = participantIndexes.map(index => trip.memberIds[index]!)
+        await seedExpense(context, trip, { payerId: trip.memberIds[payerIndex], participantIds, amountMinorUnits })
+      }
+      expect(sumBy(await listBalances(context.database, trip.tripId), balance => balance.amountMinorUnits)).toBe(0)
+    }), { seed: 1, numRuns: 50 })
+  })
+
+  it('keep currencies separate', async () => {
+    const trip = await seedTrip(context, { memberNames: ['Ana', 'Ben'] })
+    const [anaId, benId] = trip.memberIds
+    await seedExpense(context, trip)
+    await seedExpense(context, trip, { payerId: benId, currencyCode: 'JPY' })
+
+    expect(await loadSettlements(context.database, trip.tripId)).toMatchObject([
+      { currencyCode: 'EUR', transfers: [{ fromMemberId: benId, toMemberId: anaId, amountMinorUnits: 1500 }] },
+      { currencyCode: 'JPY', transfers: [{ fromMemberId: anaId, toMemberId: benId, amountMinorUnits: 1500 }] },
+    ])
+  })
+
+  it('leave repayments out of the total spent', async () => {
+    const trip = await seedTrip(context)
+    await seedExpense(context, trip)
+    await seedExpense(context, trip, { kind: 'repayment', payerId: trip.memberIds[1], participantIds: [trip.memberIds[0]!] })
+
+    expect(await loadSettlements(context.database, trip.tripId)).toMatchObject([{ spentMinorUnits: 3000 }])
+  })
+})
+
+describe('trip storage', () => {
+  it('refuses a 51st member', async () => {
+    const { tripId } = await seedTrip(context, { memberNames: range(50).map(String) })
+
+    await expect(saveMember(context, { tripId, memberId: context.generateId(), name: 'Zoe' }))
+      .rejects
+      .toThrow('names.length must be at most 50, got 51')
+  })
+
+  it('pages the expenses of one date without a gap', async () => {
+    const trip = await seedTrip(context)
+    for (const index of range(32))
+      await seedExpense(context, trip, { description: String(index) })
+
+    const firstPage = await listExpensePage(context.database, trip.tripId, null)
+    const secondPage = await listExpensePage(context.database, trip.tripId, firstPage.at(-1)!)
+
+    expect(secondPage.map(expense => expense.description)).toEqual(['1', '0'])
+  })
+
+  it('deletes the expenses of a deleted trip', async () => {
+    const trip = await seedTrip(context)
+    await seedExpense(context, trip)
+
+    await deleteTrip(context.database, trip.tripId)
+
+    expect(await listBalances(context.database, trip.tripId)).toEqual([])
+  })
+})
