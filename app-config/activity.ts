@@ -1,4 +1,28 @@
 import type { ExpoConfig } from 'expo/config'
+import { APP_ID } from './core'
 
 /** Screen time, the health store and the watch. */
-export const activityConfig: Partial<ExpoConfig> = {}
+export const activityConfig: Partial<ExpoConfig> = {
+  ios: {
+    // Signs the extensions and the watch app.
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    entitlements: {
+      'com.apple.developer.family-controls': true,
+      'com.apple.security.application-groups': [`group.${APP_ID}`],
+    },
+  },
+  android: {
+    permissions: [
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
+      'android.permission.PACKAGE_USAGE_STATS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    './app-config/plugins/with-shield-service.ts',
+    './app-config/plugins/with-shared-shield-sources.ts',
+    '@bacons/apple-targets',
+  ],
+}

@@ -24,7 +24,7 @@ export type AppPicker
   = | { kind: 'system', pickApps: (options: SystemPickerOptions) => Promise<string[] | null> }
     | { kind: 'list', listApps: () => Promise<InstalledApp[]> }
 
-/** Translated text that native code shows while the app is closed. */
+/** Translated text for the iOS shield. Android shows the pause screen itself. */
 export interface ShieldText {
   title: string
   phrases: string[]
@@ -33,7 +33,6 @@ export interface ShieldText {
   closeLabel: string
   openLabel: string
   notificationBody: string
-  serviceTitle: string
 }
 
 /** On Android, `continue` returns to the limited app and `close` to the home screen. `dismiss` leaves the screen as it is. */

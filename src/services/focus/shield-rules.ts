@@ -23,6 +23,5 @@ export async function applyShieldRules(context: ServiceContext) {
     closeLabel: t('actions.close'),
     openLabel: t('shield.open'),
     notificationBody: t('shield.notificationBody'),
-    serviceTitle: t('shield.serviceTitle'),
   })
 }

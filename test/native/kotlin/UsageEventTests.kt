@@ -1,0 +1,89 @@
+import app.daykeel.screentime.logic.ForegroundTracker
+import app.daykeel.screentime.logic.MS_PER_MINUTE
+import app.daykeel.screentime.logic.TimeRange
+import app.daykeel.screentime.logic.UsageEvent
+import app.daykeel.screentime.logic.UsageEventType
+import app.daykeel.screentime.logic.UsageEventType.PAUSED
+import app.daykeel.screentime.logic.UsageEventType.RESUMED
+import app.daykeel.screentime.logic.UsageEventType.SCREEN_OFF
+import app.daykeel.screentime.logic.UsageEventType.SHUTDOWN
+import app.daykeel.screentime.logic.UsageEventType.STARTUP
+import app.daykeel.screentime.logic.UsageEventType.STOPPED
+import app.daykeel.screentime.logic.computeMinutesByDate
+import app.daykeel.screentime.logic.findEnforcementGap
+import java.time.LocalDate
+import java.time.ZoneId
+
+// DST starts on this date, so it has 1,380 minutes.
+private val TEST_DATE = LocalDate.parse("2027-03-14")
+private val TEST_ZONE = ZoneId.of("America/Los_Angeles")
+private val LIMITED_PACKAGES = listOf("video", "social")
+
+private fun toInstant(minute: Int) = TEST_DATE.atStartOfDay(TEST_ZONE).toInstant().toEpochMilli() + minute * MS_PER_MINUTE
+
+private fun toRange(minutes: IntRange) = TimeRange(toInstant(minutes.first), toInstant(minutes.last))
+
+private fun createEvent(
+    type: UsageEventType,
+    minute: Int,
+    packageName: String = "video",
+    className: String = "Main",
+) = UsageEvent(type, toInstant(minute), packageName, className)
+
+/** Checks the minutes of the limited packages within the first 100 minutes of the test date. */
+private fun expectMinutes(
+    name: String,
+    expected: Double,
+    vararg events: UsageEvent,
+) = expectEqual(name, computeMinutesByDate(events.toList(), LIMITED_PACKAGES, toRange(0..100), TEST_ZONE).values.sum(), expected)
+
+fun testUsageMinutes() {
+    val resume = createEvent(RESUMED, 10)
+    val pause = createEvent(PAUSED, 30)
+    expectMinutes("counts from resume to pause", 20.0, resume, pause)
+    expectMinutes("ignores other packages", 0.0, createEvent(RESUMED, 10, "mail"))
+    expectMinutes("counts a duplicated resume once", 20.0, resume, createEvent(RESUMED, 15), pause)
+    expectMinutes("ignores an unmatched pause", 20.0, createEvent(PAUSED, 5), resume, pause, createEvent(PAUSED, 40))
+    expectMinutes("clips to the start of the range", 30.0, createEvent(RESUMED, -50), pause)
+    expectMinutes("counts a resumed activity to the end of the range", 90.0, resume)
+    expectMinutes("closes at screen-off", 5.0, resume, createEvent(SCREEN_OFF, 15, "android"))
+    expectMinutes("closes at shutdown", 5.0, resume, createEvent(SHUTDOWN, 15, "android"))
+    expectMinutes("excludes the time without power", 0.0, resume, createEvent(STARTUP, 80, "android"))
+    expectMinutes("closes at a stop without a pause", 5.0, resume, createEvent(STOPPED, 15))
+    expectMinutes("keeps another class of the package open", 90.0, resume, createEvent(RESUMED, 30, className = "Player"), pause)
+    expectMinutes("ignores the stop of an earlier instance", 90.0, resume, pause, createEvent(RESUMED, 30), createEvent(STOPPED, 30))
+    expectMinutes("merges overlapping apps", 30.0, resume, createEvent(RESUMED, 20, "social"), pause, createEvent(PAUSED, 40, "social"))
+    expectEqual(
+        "splits at local midnight on a DST date",
+        computeMinutesByDate(listOf(createEvent(RESUMED, 1370)), LIMITED_PACKAGES, toRange(0..1400), TEST_ZONE),
+        mapOf(TEST_DATE to 10.0, LocalDate.parse("2027-03-15") to 20.0),
+    )
+}
+
+private fun findForegroundPackage(vararg events: UsageEvent): String? {
+    val tracker = ForegroundTracker()
+    events.forEach { tracker.addEvent(it) }
+    return tracker.foregroundPackage
+}
+
+fun testForegroundPackage() {
+    val resume = createEvent(RESUMED, 1)
+    expectEqual("is the last resumed package", findForegroundPackage(resume, createEvent(RESUMED, 2, "mail")), "mail")
+    expectEqual(
+        "follows a repeated resume",
+        findForegroundPackage(resume, createEvent(RESUMED, 2, "mail"), createEvent(RESUMED, 3)),
+        "video",
+    )
+    expectEqual("is null after screen-off", findForegroundPackage(resume, createEvent(SCREEN_OFF, 2, "android")), null)
+}
+
+fun testEnforcementGaps() {
+    expectEqual("has no gap while the phone is off", findEnforcementGap(emptyList(), toRange(0..600)), null)
+    expectEqual("tolerates use just before the restart", findEnforcementGap(listOf(createEvent(RESUMED, 599)), toRange(0..600)), null)
+    expectEqual(
+        "spans the use during the downtime",
+        findEnforcementGap(listOf(createEvent(RESUMED, 100), createEvent(RESUMED, 200)), toRange(0..600)),
+        TimeRange(toInstant(100), toInstant(200) + 1),
+    )
+    expectEqual("is the whole downtime once events have expired", findEnforcementGap(emptyList(), toRange(0..9000)), toRange(0..9000))
+}
