@@ -1,1 +1,14 @@
-export const habitsRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { HabitArchiveScreen } from './habit-archive-screen'
+import { HabitDetailScreen } from './habit-detail-screen'
+import { HabitEditorScreen } from './habit-editor-screen'
+import { HabitOrderScreen } from './habit-order-screen'
+
+export const habitsRoutes = (
+  <>
+    <RootStack.Screen name="HabitDetail" component={HabitDetailScreen} />
+    <RootStack.Screen name="HabitEditor" component={HabitEditorScreen} />
+    <RootStack.Screen name="HabitOrder" component={HabitOrderScreen} />
+    <RootStack.Screen name="HabitArchive" component={HabitArchiveScreen} />
+  </>
+)

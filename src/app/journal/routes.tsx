@@ -1,1 +1,10 @@
-export const journalRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { JournalEditorScreen } from './journal-editor-screen'
+import { JournalScreen } from './journal-screen'
+
+export const journalRoutes = (
+  <>
+    <RootStack.Screen name="Journal" component={JournalScreen} />
+    <RootStack.Screen name="JournalEditor" component={JournalEditorScreen} />
+  </>
+)

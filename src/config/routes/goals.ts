@@ -1,3 +1,5 @@
 export interface GoalsRouteParams {
   Goals: undefined
+  GoalDetail: { goalId: string }
+  GoalEditor: { goalId: string } | undefined
 }

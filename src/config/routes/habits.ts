@@ -1,3 +1,6 @@
 export interface HabitsRouteParams {
   HabitDetail: { habitId: string }
+  HabitEditor: { habitId: string } | undefined
+  HabitOrder: undefined
+  HabitArchive: undefined
 }

@@ -1,0 +1,42 @@
+import type { ScreenProps } from '@/config/routes'
+import type { HabitStatus } from '@/domain/habits/habit'
+import { useTranslation } from 'react-i18next'
+import { ShareButton } from '@/components/feed/share-button'
+import { HabitCalendarCard } from '@/components/habits/habit-calendar-card'
+import { HabitMenuButton } from '@/components/habits/habit-menu-button'
+import { HabitStreakCard } from '@/components/habits/habit-streak-card'
+import { Notice } from '@/components/ui/notice'
+import { QueryScreen } from '@/components/ui/query-state'
+import { Screen } from '@/components/ui/screen'
+import { useHabitStatusQuery } from '@/hooks/queries/habits'
+
+function HabitDetailContent({ status }: { status: HabitStatus }) {
+  const { t } = useTranslation('habits')
+  const { habit, streak } = status
+
+  return (
+    <Screen
+      title={habit.name}
+      actions={(
+        <>
+          <ShareButton subject={{ kind: 'streak', name: habit.name, count: streak, period: habit.period }} name={habit.name} />
+          <HabitMenuButton habit={habit} />
+        </>
+      )}
+    >
+      {habit.isArchived && <Notice icon="archive-outline" message={t('archive.notice')} />}
+      <HabitStreakCard status={status} />
+      <HabitCalendarCard habit={habit} />
+    </Screen>
+  )
+}
+
+export function HabitDetailScreen({ route }: ScreenProps<'HabitDetail'>) {
+  const { t } = useTranslation()
+  const query = useHabitStatusQuery(route.params.habitId)
+  return (
+    <QueryScreen title={t('tabs.Habits')} query={query}>
+      {status => <HabitDetailContent key={status.id} status={status} />}
+    </QueryScreen>
+  )
+}

@@ -1,0 +1,111 @@
+import type { FieldValues } from 'react-hook-form'
+import type { FieldProps } from '@/components/form/field'
+import type { ScreenProps } from '@/config/routes'
+import type { JournalEditorState } from '@/services/journal/journal-editor'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useEffect } from 'react'
+import { useController, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { DateField, TimeField } from '@/components/form/date-fields'
+import { FieldLayout } from '@/components/form/field'
+import { SubmitButton } from '@/components/form/submit-button'
+import { TextField } from '@/components/form/text-field'
+import { MoodPicker } from '@/components/journal/mood-picker'
+import { Button, IconButton } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { QueryScreen } from '@/components/ui/query-state'
+import { Screen } from '@/components/ui/screen'
+import { createJournalEntrySchema } from '@/domain/journal/journal-entry'
+import { useDeleteJournalDraftMutation, useDeleteJournalEntryMutation, useJournalEditorQuery, useSaveJournalDraftMutation, useSaveJournalEntryMutation } from '@/hooks/queries/journal'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useTodayDate } from '@/hooks/use-clock'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useFieldSchemas } from '@/hooks/use-field-schemas'
+import { useFormatters } from '@/hooks/use-formatters'
+
+const styles = StyleSheet.create({
+  text: { minHeight: 200 },
+})
+
+function MoodField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
+  const { field, fieldState } = useController(props)
+  return (
+    <FieldLayout label={props.label} errorMessage={fieldState.error?.message} isStacked>
+      <MoodPicker value={field.value} onChange={field.onChange} />
+    </FieldLayout>
+  )
+}
+
+/** Every change is stored as a draft, so leaving the screen needs no confirmation. */
+function JournalForm({ draft: { entryId, ...defaultValues }, isDraftStored }: JournalEditorState) {
+  const { t } = useTranslation('journal')
+  const navigation = useAppNavigation()
+  const { confirmDelete, confirmDiscard } = useConfirmations()
+  const { formatDate } = useFormatters()
+  const todayDate = useTodayDate()
+  const { mutate: saveDraft } = useSaveJournalDraftMutation()
+  const draftDeletion = useDeleteJournalDraftMutation()
+  const save = useSaveJournalEntryMutation()
+  const deletion = useDeleteJournalEntryMutation()
+  const form = useForm({ resolver: zodResolver(createJournalEntrySchema(useFieldSchemas())), defaultValues })
+  const { control, subscribe } = form
+
+  useEffect(() => subscribe({
+    formState: { values: true },
+    callback: ({ values, type }) => {
+      if (type === 'change')
+        saveDraft({ ...values, entryId })
+    },
+  }), [subscribe, saveDraft, entryId])
+
+  async function requestDiscard() {
+    if (await confirmDiscard())
+      draftDeletion.mutate(entryId, { onSuccess: () => navigation.goBack() })
+  }
+
+  async function requestDeletion() {
+    if (entryId !== null && await confirmDelete(t('entryOfDate', { date: formatDate(defaultValues.date) })))
+      deletion.mutate(entryId)
+  }
+
+  return (
+    <Screen
+      title={t(entryId === null ? 'new' : 'edit')}
+      subtitle={isDraftStored ? t('draft.saved') : undefined}
+      actions={(
+        <>
+          {isDraftStored && <Button label={t('draft.discard')} variant="ghost" isCompact onPress={requestDiscard} />}
+          {entryId !== null && (
+            <IconButton icon="trash-outline" color="danger" label={t('actions.delete')} onPress={requestDeletion} />
+          )}
+        </>
+      )}
+      footer={(
+        <SubmitButton form={form} onSubmit={values => save.mutateAsync({ ...values, entryId })} onSaved={navigation.goBack} />
+      )}
+    >
+      <Card>
+        <MoodField control={control} name="mood" label={t('form.mood')} />
+        <TextField
+          control={control}
+          name="text"
+          label={t('form.text')}
+          placeholder={t('form.textHint')}
+          multiline
+          style={styles.text}
+        />
+      </Card>
+      <Card>
+        <DateField control={control} name="date" label={t('form.date')} maxDate={todayDate} />
+        <TimeField control={control} name="minuteOfDay" label={t('form.time')} />
+      </Card>
+    </Screen>
+  )
+}
+
+export function JournalEditorScreen({ route }: ScreenProps<'JournalEditor'>) {
+  const { t } = useTranslation()
+  const query = useJournalEditorQuery(route.params)
+  return <QueryScreen title={t('areas.journal')} query={query}>{state => <JournalForm {...state} />}</QueryScreen>
+}

@@ -1,0 +1,38 @@
+import type { Goal } from '@/domain/goals/goal'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { SegmentedField } from '@/components/form/choice-fields'
+import { FormSheet } from '@/components/form/form-sheet'
+import { NumberField } from '@/components/form/text-field'
+import { GOAL_PROGRESS_RULE } from '@/domain/goals/goal'
+import { useAddGoalProgressMutation, useSaveGoalMutation } from '@/hooks/queries/goals'
+import { useFieldSchemas } from '@/hooks/use-field-schemas'
+
+const UPDATE_MODES = ['add', 'set'] as const
+
+export function GoalProgressSheet({ goal, onClose }: { goal: Goal, onClose: () => void }) {
+  const { t } = useTranslation('goals')
+  const { requiredNumber } = useFieldSchemas()
+  const addition = useAddGoalProgressMutation()
+  const save = useSaveGoalMutation()
+  const schema = z.object({ mode: z.enum(UPDATE_MODES), amount: requiredNumber(GOAL_PROGRESS_RULE) })
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { mode: UPDATE_MODES[0], amount: '' } })
+
+  function saveProgress({ mode, amount }: z.output<typeof schema>) {
+    return mode === 'add' ? addition.mutateAsync({ goalId: goal.id, amount }) : save.mutateAsync({ ...goal, progress: amount })
+  }
+
+  return (
+    <FormSheet title={goal.title} form={form} onSubmit={saveProgress} onClose={onClose}>
+      <SegmentedField
+        control={form.control}
+        name="mode"
+        label={t('progressOfTarget', { progress: goal.progress, target: goal.target, unit: goal.unit })}
+        options={UPDATE_MODES.map(value => ({ value, label: t(`updateModes.${value}`) }))}
+      />
+      <NumberField control={form.control} name="amount" label={t('amount')} autoFocus />
+    </FormSheet>
+  )
+}

@@ -1,0 +1,56 @@
+import type { HabitStatus } from '@/domain/habits/habit'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '@/components/ui/button'
+import { Icon } from '@/components/ui/icon'
+import { Row } from '@/components/ui/layout'
+import { ProgressRing } from '@/components/ui/progress-ring'
+import { Touchable } from '@/components/ui/touchable'
+import { useAddHabitLogMutation, useRemoveHabitLogMutation } from '@/hooks/queries/habits'
+import { useTodayDate } from '@/hooks/use-clock'
+import { useTheme } from '@/hooks/use-theme'
+import { playHaptic } from '@/lib/haptics'
+
+/** Each tap logs today once, until the period is met; a further tap takes the last one back. */
+export function HabitCheckButton({ status }: { status: HabitStatus }) {
+  const { habit, todayCount, periodCount, isPeriodMet } = status
+  const { t } = useTranslation('habits')
+  const { swatches } = useTheme()
+  const addition = useAddHabitLogMutation()
+  const removal = useRemoveHabitLogMutation()
+  const habitDay = { habitId: habit.id, date: useTodayDate() }
+  const isChecked = isPeriodMet && todayCount > 0
+
+  function handlePress() {
+    playHaptic()
+    const mutation = isChecked ? removal : addition
+    mutation.mutate(habitDay)
+  }
+
+  return (
+    <Row gap="xs">
+      {todayCount > 0 && !isChecked && (
+        <IconButton
+          icon="arrow-undo-outline"
+          color="textSecondary"
+          label={t('undoLog', { name: habit.name })}
+          onPress={() => removal.mutate(habitDay)}
+        />
+      )}
+      <Touchable role="checkbox" aria-label={t('logToday', { name: habit.name })} aria-checked={isChecked} onPress={handlePress}>
+        <ProgressRing
+          size={48}
+          strokeWidth={4}
+          fraction={periodCount / habit.targetCount}
+          color={swatches[habit.color]}
+          isFilled={isChecked}
+        >
+          <Icon
+            name={isChecked || habit.targetCount === 1 ? 'checkmark' : 'add'}
+            size={24}
+            color={isChecked ? 'textInverse' : 'textSecondary'}
+          />
+        </ProgressRing>
+      </Touchable>
+    </Row>
+  )
+}

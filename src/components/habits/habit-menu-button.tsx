@@ -1,0 +1,36 @@
+import type { StoredHabit } from '@/domain/habits/habit'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '@/components/ui/button'
+import { useDeleteHabitMutation, useSaveHabitMutation } from '@/hooks/queries/habits'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useDialogs } from '@/hooks/use-dialogs'
+
+export function HabitMenuButton({ habit }: { habit: StoredHabit }) {
+  const { t } = useTranslation('habits')
+  const navigation = useAppNavigation()
+  const { showMenu } = useDialogs()
+  const { confirmDelete } = useConfirmations()
+  const save = useSaveHabitMutation()
+  const deletion = useDeleteHabitMutation()
+
+  async function requestDeletion() {
+    if (await confirmDelete(habit.name, t('deleteMessage')))
+      deletion.mutate(habit.id)
+  }
+
+  function showHabitMenu() {
+    const openEditor = () => navigation.navigate('HabitEditor', { habitId: habit.id })
+    const toggleArchived = () => save.mutate({ ...habit, isArchived: !habit.isArchived })
+    showMenu({
+      title: habit.name,
+      actions: [
+        { label: t('actions.edit'), icon: 'create-outline', onPress: openEditor },
+        { label: t(habit.isArchived ? 'archive.restore' : 'archive.action'), icon: 'archive-outline', onPress: toggleArchived },
+        { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
+      ],
+    })
+  }
+
+  return <IconButton icon="ellipsis-horizontal" label={t('actions.optionsFor', { name: habit.name })} onPress={showHabitMenu} />
+}

@@ -1,0 +1,86 @@
+import type { DayPill } from '@/components/ui/day-pills'
+import type { LocalDate } from '@/domain/date'
+import type { Habit, HabitStatus } from '@/domain/habits/habit'
+import { useTranslation } from 'react-i18next'
+import { Card, Divider } from '@/components/ui/card'
+import { DayPills } from '@/components/ui/day-pills'
+import { IconBadge } from '@/components/ui/icon'
+import { Column, Row } from '@/components/ui/layout'
+import { Metric } from '@/components/ui/metric'
+import { QueryState } from '@/components/ui/query-state'
+import { Text } from '@/components/ui/text'
+import { getWeekday, getWeekRange, listDates } from '@/domain/date'
+import { getLogCount, isPartialDay, isScheduledWeekday } from '@/domain/habits/habit'
+import { useHabitFormatters } from '@/hooks/habits/use-habit-formatters'
+import { useHabitStatisticsQuery } from '@/hooks/queries/habits'
+import { useTodayDate } from '@/hooks/use-clock'
+import { useFormatters } from '@/hooks/use-formatters'
+import { useWeekStartsOn } from '@/hooks/use-settings'
+import { HabitCheckButton } from './habit-check-button'
+import { RelapseButton } from './relapse-button'
+
+function getDayStatus({ habit, habitLogs }: HabitStatus, date: LocalDate, todayDate: LocalDate): DayPill['status'] {
+  const count = getLogCount(habitLogs, date)
+  if (count > 0 && !isPartialDay(habit, count))
+    return 'met'
+  if (date < habit.startDate || !isScheduledWeekday(habit, getWeekday(date)))
+    return 'skipped'
+  if (date >= todayDate)
+    return 'open'
+  return habit.period === 'daily' ? 'missed' : 'skipped'
+}
+
+function WeekPills({ status }: { status: HabitStatus }) {
+  const { t } = useTranslation('habits')
+  const todayDate = useTodayDate()
+  const days = listDates(getWeekRange(todayDate, useWeekStartsOn())).map((date) => {
+    const dayStatus = getDayStatus(status, date, todayDate)
+    return { date, status: dayStatus, statusLabel: t(`dayStatuses.${dayStatus}`) }
+  })
+  return <DayPills days={days} />
+}
+
+function StatisticsRow({ habit }: { habit: Habit }) {
+  const { t } = useTranslation('habits')
+  const { formatNumber } = useFormatters()
+  const { formatStreak } = useHabitFormatters()
+  const query = useHabitStatisticsQuery(habit.id)
+  const isAnti = habit.kind === 'anti'
+  const formatRate = (rate: number | null) => rate === null ? '—' : t('statistics.percent', { percent: Math.round(rate * 100) })
+
+  return (
+    <QueryState query={query}>
+      {({ bestStreak, completionRate, totalCount }) => (
+        <Row align="flex-start">
+          <Metric title={t(isAnti ? 'statistics.bestRun' : 'statistics.best')} value={formatStreak(habit.period, bestStreak)} />
+          {!isAnti && <Metric title={t('statistics.rate')} value={formatRate(completionRate)} />}
+          <Metric title={t(isAnti ? 'statistics.relapses' : 'statistics.total')} value={formatNumber(totalCount)} />
+        </Row>
+      )}
+    </QueryState>
+  )
+}
+
+export function HabitStreakCard({ status }: { status: HabitStatus }) {
+  const { habit, streak, isPeriodMet } = status
+  const { t } = useTranslation('habits')
+  const { formatStreak, formatPeriodProgress } = useHabitFormatters()
+  const isAnti = habit.kind === 'anti'
+  const streakText = formatStreak(habit.period, streak)
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconBadge name={isAnti ? 'shield-checkmark' : 'flame'} size={48} tone="streak" />
+        <Column isFlexible>
+          <Text variant="title" aria-label={`${t('statistics.current')}: ${streakText}`}>{streakText}</Text>
+          <Text variant="small" color={isPeriodMet ? 'success' : 'textSecondary'}>{formatPeriodProgress(status)}</Text>
+        </Column>
+        {isAnti ? <RelapseButton habit={habit} /> : <HabitCheckButton status={status} />}
+      </Row>
+      {!isAnti && <WeekPills status={status} />}
+      <Divider />
+      <StatisticsRow habit={habit} />
+    </Card>
+  )
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/card'
+import { EmptyState } from '@/components/ui/empty-state'
+import { List } from '@/components/ui/list'
+import { Notice } from '@/components/ui/notice'
+import { SearchField } from '@/components/ui/search-field'
+import { Text } from '@/components/ui/text'
+import { useJournalDraftsQuery, useJournalEntriesQuery } from '@/hooks/queries/journal'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { JournalEntryCard } from './journal-entry-card'
+import { MoodPicker } from './mood-picker'
+
+/** Offers the unfinished draft if there is one, and otherwise starts an entry from a mood. */
+function EntryPrompt() {
+  const { t } = useTranslation('journal')
+  const navigation = useAppNavigation()
+  const draft = useJournalDraftsQuery().data?.[0]
+
+  if (draft) {
+    const openDraft = () => navigation.navigate('JournalEditor', { entryId: draft.entryId })
+    return <Notice icon="create-outline" message={t('draft.notice')} action={{ label: t('draft.open'), onPress: openDraft }} />
+  }
+  return (
+    <Card>
+      <Text variant="subheading">{t('prompt')}</Text>
+      <MoodPicker value={null} onChange={mood => navigation.navigate('JournalEditor', { entryId: null, mood })} />
+    </Card>
+  )
+}
+
+export function JournalEntryList() {
+  const { t } = useTranslation('journal')
+  const [searchText, setSearchText] = useState('')
+  const query = useJournalEntriesQuery(searchText)
+
+  return (
+    <List
+      query={query}
+      header={(
+        <>
+          <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
+          {searchText === '' && <EntryPrompt />}
+        </>
+      )}
+      renderItem={entry => <JournalEntryCard entry={entry} />}
+      emptyState={searchText === ''
+        ? <EmptyState icon="book-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+        : <EmptyState icon="search-outline" title={t('noMatchTitle')} message={t('noMatchMessage')} />}
+    />
+  )
+}

@@ -1,0 +1,43 @@
+import type { SqlExecutor } from '@/db/database'
+import type { Goal } from '@/domain/goals/goal'
+import { listPageRows } from '@/db/paging'
+import { deleteRow, upsertRows } from '@/db/rows'
+
+const SELECT_GOALS = `
+  SELECT id, title, target, progress, unit, quick_add_amount AS quickAddAmount, due_date AS dueDate,
+    reminder_at AS reminderAt, reminder_frequency AS reminderFrequency
+  FROM goals`
+
+/** The nearest due date first. */
+export function listOpenGoals(executor: SqlExecutor) {
+  return executor.listRows<Goal>(`${SELECT_GOALS} WHERE progress < target ORDER BY due_date NULLS LAST, rowid`)
+}
+
+/** The most recently created first. */
+export function listCompletedGoalPage(executor: SqlExecutor, lastGoal: Goal | null) {
+  return listPageRows<Goal>(executor, {
+    tableName: 'goals',
+    selectSql: SELECT_GOALS,
+    conditions: [{ sql: 'progress >= target', params: [] }],
+    sortColumns: [],
+    direction: 'DESC',
+    lastRow: lastGoal,
+  })
+}
+
+export function findGoal(executor: SqlExecutor, goalId: string) {
+  return executor.findRow<Goal>(`${SELECT_GOALS} WHERE id = ?`, [goalId])
+}
+
+export function upsertGoal(executor: SqlExecutor, goal: Goal) {
+  return upsertRows(executor, 'goals', [goal])
+}
+
+/** Adds `amount`, which may be negative. The sum is rounded, so that ten additions of 0.1 reach a target of 1. */
+export async function updateGoalProgress(executor: SqlExecutor, { goalId, amount }: { goalId: string, amount: number }) {
+  await executor.runStatement('UPDATE goals SET progress = max(0, round(progress + ?, 6)) WHERE id = ?', [amount, goalId])
+}
+
+export function deleteGoal(executor: SqlExecutor, goalId: string) {
+  return deleteRow(executor, 'goals', goalId)
+}

@@ -1,0 +1,43 @@
+import type { SqlExecutor } from '@/db/database'
+import type { SqlRow } from '@/db/rows'
+import type { StoredHabit } from '@/domain/habits/habit'
+import { omit } from 'es-toolkit'
+import { deleteRow, updateSortOrder, upsertRows } from '@/db/rows'
+
+const SELECT_HABITS = `
+  SELECT id, name, kind, period, target_count AS targetCount, weekdays, start_date AS startDate, color,
+    reminder_minute AS reminderMinute, linked_activity AS linkedActivity, is_archived AS isArchived,
+    iif(kind = 'anti', (SELECT max(date) FROM habit_logs WHERE habit_id = habits.id), NULL) AS lastRelapse
+  FROM habits`
+
+function parseHabitRow(row: SqlRow<StoredHabit>): StoredHabit {
+  return { ...row, weekdays: row.weekdays === null ? null : JSON.parse(row.weekdays), isArchived: row.isArchived === 1 }
+}
+
+/** In the user's order; habits added since the last reordering come last. */
+export async function listHabits(executor: SqlExecutor, { isArchived }: { isArchived: boolean }): Promise<StoredHabit[]> {
+  const rows = await executor.listRows<SqlRow<StoredHabit>>(
+    `${SELECT_HABITS} WHERE is_archived = ? ORDER BY sort_index NULLS LAST, rowid`,
+    [Number(isArchived)],
+  )
+  return rows.map(parseHabitRow)
+}
+
+export async function findHabit(executor: SqlExecutor, habitId: string): Promise<StoredHabit | null> {
+  const row = await executor.findRow<SqlRow<StoredHabit>>(`${SELECT_HABITS} WHERE id = ?`, [habitId])
+  return row && parseHabitRow(row)
+}
+
+/** `lastRelapse` is derived from the logs, so it is not stored. */
+export function upsertHabit(executor: SqlExecutor, habit: StoredHabit) {
+  const weekdays = habit.weekdays && JSON.stringify(habit.weekdays)
+  return upsertRows(executor, 'habits', [{ ...omit(habit, ['lastRelapse']), weekdays }])
+}
+
+export function updateHabitOrder(executor: SqlExecutor, habitIds: string[]) {
+  return updateSortOrder(executor, 'habits', habitIds)
+}
+
+export function deleteHabit(executor: SqlExecutor, habitId: string) {
+  return deleteRow(executor, 'habits', habitId)
+}

@@ -1,0 +1,34 @@
+import type { TestContext } from '@test/support/test-context'
+import { createTestContext } from '@test/support/test-context'
+import { range } from 'es-toolkit'
+import { listJournalPage, upsertJournalEntry } from './entries'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createTestContext()
+})
+
+async function seedEntries(texts: string[]) {
+  for (const text of texts)
+    await upsertJournalEntry(context.database, { id: context.generateId(), date: '2027-01-13', minuteOfDay: 600, mood: 3, text })
+}
+
+describe('listJournalPage', () => {
+  it.each([
+    ['CAFE', ['Un café con Íñigo']],
+    ['inigo café', ['Un café con Íñigo']],
+    ['%', ['Gave 100%']],
+    ['\' OR 1=1 --', []],
+  ])('matches %j literally, ignoring case and accents', async (searchText, expectedTexts) => {
+    await seedEntries(['Un café con Íñigo', 'Gave 100%'])
+    const entries = await listJournalPage(context.database, searchText, null)
+    expect(entries.map(entry => entry.text)).toEqual(expectedTexts)
+  })
+
+  it('continues after lastEntry among entries of the same minute', async () => {
+    await seedEntries(range(32).map(String))
+    const firstPage = await listJournalPage(context.database, '', null)
+    const secondPage = await listJournalPage(context.database, '', firstPage.at(-1)!)
+    expect(secondPage.map(entry => entry.text)).toEqual(['1', '0'])
+  })
+})

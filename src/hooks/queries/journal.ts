@@ -1,0 +1,55 @@
+import type { RootParamList } from '@/config/routes'
+import type { DateRange, LocalDate } from '@/domain/date'
+import type { JournalEntry } from '@/domain/journal/journal-entry'
+import { deleteJournalDraft, listJournalDrafts, upsertJournalDraft } from '@/db/journal/drafts'
+import { deleteJournalEntry, listDailyMoods, listJournalEntriesOnDate, listJournalPage } from '@/db/journal/entries'
+import { rootKeys } from '@/lib/query-keys'
+import { loadJournalEditorState, saveJournalEntry } from '@/services/journal/journal-editor'
+import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation, useServiceQuery } from './base'
+
+const journalKeys = {
+  list: (searchText: string) => [...rootKeys.journal, 'list', searchText],
+  day: (date: LocalDate) => [...rootKeys.journal, 'day', date],
+  moods: (dateRange: DateRange) => [...rootKeys.journal, 'moods', dateRange],
+  drafts: [...rootKeys.journal, 'drafts'],
+  editor: (params: RootParamList['JournalEditor']) => [...rootKeys.journal, 'drafts', 'editor', params],
+}
+
+export function useJournalEntriesQuery(searchText: string) {
+  return usePagedQuery<JournalEntry>(
+    journalKeys.list(searchText),
+    (database, lastEntry) => listJournalPage(database, searchText, lastEntry),
+  )
+}
+
+export function useJournalDayQuery(date: LocalDate) {
+  return useDatabaseQuery(journalKeys.day(date), database => listJournalEntriesOnDate(database, date))
+}
+
+export function useDailyMoodsQuery(dateRange: DateRange) {
+  return useDatabaseQuery(journalKeys.moods(dateRange), database => listDailyMoods(database, dateRange))
+}
+
+export function useJournalDraftsQuery() {
+  return useDatabaseQuery(journalKeys.drafts, listJournalDrafts)
+}
+
+export function useJournalEditorQuery(params: RootParamList['JournalEditor']) {
+  return useServiceQuery(journalKeys.editor(params), context => loadJournalEditorState(context, params))
+}
+
+export function useSaveJournalDraftMutation() {
+  return useDatabaseMutation(upsertJournalDraft, [journalKeys.drafts])
+}
+
+export function useDeleteJournalDraftMutation() {
+  return useDatabaseMutation(deleteJournalDraft, [journalKeys.drafts])
+}
+
+export function useSaveJournalEntryMutation() {
+  return useServiceMutation(saveJournalEntry, [rootKeys.journal])
+}
+
+export function useDeleteJournalEntryMutation() {
+  return useDatabaseMutation(deleteJournalEntry, [rootKeys.journal])
+}

@@ -1,0 +1,41 @@
+import type { RootParamList } from '@/config/routes'
+import type { JournalDraft, Mood } from '@/domain/journal/journal-entry'
+import type { ServiceContext } from '@/services/dependencies'
+import { omit } from 'es-toolkit'
+import { deleteJournalDraft, listJournalDrafts } from '@/db/journal/drafts'
+import { findJournalEntry, upsertJournalEntry } from '@/db/journal/entries'
+import { getMinuteOfDay, toLocalDate } from '@/domain/date'
+
+export interface JournalEditorState {
+  draft: JournalDraft
+  /** False until the user changes something. */
+  isDraftStored: boolean
+}
+
+/** Returns the stored draft if there is one, and otherwise the entry or a blank one. null when the entry is gone. */
+export async function loadJournalEditorState(
+  { database, clock }: ServiceContext,
+  { entryId, ...presets }: RootParamList['JournalEditor'],
+): Promise<JournalEditorState | null> {
+  const storedDraft = (await listJournalDrafts(database)).find(draft => draft.entryId === entryId)
+  if (storedDraft)
+    return { draft: { ...storedDraft, ...presets }, isDraftStored: true }
+  if (entryId === null) {
+    const now = clock.getNow()
+    const blankDraft = { entryId, date: toLocalDate(now), minuteOfDay: getMinuteOfDay(now), mood: null, text: '' }
+    return { draft: { ...blankDraft, ...presets }, isDraftStored: false }
+  }
+  const entry = await findJournalEntry(database, entryId)
+  return entry && { draft: { entryId, ...omit(entry, ['id']) }, isDraftStored: false }
+}
+
+/** Stores the entry and deletes its draft in one transaction. */
+export function saveJournalEntry(
+  { database, generateId }: ServiceContext,
+  { entryId, ...values }: JournalDraft & { mood: Mood },
+) {
+  return database.runTransaction(async (transaction) => {
+    await upsertJournalEntry(transaction, { ...values, id: entryId ?? generateId() })
+    await deleteJournalDraft(transaction, entryId)
+  })
+}

@@ -1,0 +1,27 @@
+import type { Reminder } from '@/domain/reminders/reminder'
+import type { ServiceContext } from '@/services/dependencies'
+import { listOpenGoals } from '@/db/goals/goals'
+import { getMinuteOfDay, toInstant, toLocalDate } from '@/domain/date'
+import { listOccurrenceDates, MAX_DATE } from '@/domain/recurrence'
+import { MAX_REMINDER_COUNT } from '@/domain/reminders/reminder'
+import { i18n } from '@/lib/i18n'
+import { getTodayDate } from '@/services/calendar'
+
+export async function listGoalReminders(context: ServiceContext): Promise<Reminder[]> {
+  const upcomingRange = { startDate: getTodayDate(context), endDate: MAX_DATE }
+  const goals = await listOpenGoals(context.database)
+  return goals.flatMap(({ id, title, progress, target, unit, reminderAt, reminderFrequency }): Reminder[] => {
+    if (reminderAt === null)
+      return []
+    const recurrence = { startDate: toLocalDate(reminderAt), frequency: reminderFrequency }
+    // One more than the limit, because today's time may have passed.
+    const dates = listOccurrenceDates(recurrence, upcomingRange, MAX_REMINDER_COUNT + 1)
+    return [{
+      itemId: id,
+      title,
+      body: i18n.t('progressOfTarget', { ns: 'goals', progress, target, unit }).trim(),
+      fireTimes: dates.map(date => toInstant(date, getMinuteOfDay(reminderAt))),
+      target: { name: 'GoalDetail', params: { goalId: id } },
+    }]
+  })
+}

@@ -1,0 +1,100 @@
+import type { TestContext } from '@test/support/test-context'
+import type { StoredHabit } from '@/domain/habits/habit'
+import { seedGoal } from '@test/support/goals'
+import { seedHabit } from '@test/support/habits'
+import { listPendingSummaries } from '@test/support/pending-notifications'
+import { createTestContext, TEST_NOW } from '@test/support/test-context'
+import { setTimeZone, TEST_TIME_ZONES } from '@test/support/time-zone'
+import { deleteHabit } from '@/db/habits/habits'
+import { MS_PER_MINUTE, toInstant } from '@/domain/date'
+import { syncReminders } from './sync-reminders'
+
+const EVENING_MINUTE = 18 * 60
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createTestContext()
+  context.notifications.setPermissionStatus('granted')
+})
+
+async function syncAndList(count = Infinity) {
+  await syncReminders(context)
+  return (await listPendingSummaries(context)).slice(0, count)
+}
+
+describe('reconciliation', () => {
+  it('keeps the nearest 50 reminders across sources', async () => {
+    await seedHabit(context, { reminderMinute: EVENING_MINUTE })
+    await seedGoal(context, { reminderAt: toInstant('2027-01-14', 540), reminderFrequency: 'daily' })
+    const summaries = await syncAndList()
+    expect(summaries).toHaveLength(50)
+    expect(summaries.slice(-2)).toEqual(['2027-02-06 18:00 Read', '2027-02-07 09:00 Read books'])
+  })
+
+  it('schedules nothing again when nothing changed', async () => {
+    await seedHabit(context, { reminderMinute: EVENING_MINUTE })
+    await syncReminders(context)
+    const scheduleSpy = jest.spyOn(context.notifications, 'scheduleNotification')
+    await syncReminders(context)
+    expect(scheduleSpy).not.toHaveBeenCalled()
+  })
+
+  it('reschedules after exact alarms are allowed', async () => {
+    await seedGoal(context, { reminderAt: toInstant('2027-01-14', 540) })
+    context.exactAlarms.setPermissionStatus('denied')
+    await syncReminders(context)
+    const scheduleSpy = jest.spyOn(context.notifications, 'scheduleNotification')
+    context.exactAlarms.setPermissionStatus('granted')
+    expect(await syncAndList()).toEqual(['2027-01-14 09:00 Read books'])
+    expect(scheduleSpy).toHaveBeenCalledTimes(1)
+  })
+
+  it('leaves a timer notification pending', async () => {
+    await context.notifications.scheduleNotification({
+      id: 'rest-timer',
+      channel: 'timers',
+      title: 'Rest is over',
+      body: '',
+      fireAt: TEST_NOW + MS_PER_MINUTE,
+      target: { name: 'ActiveWorkout' },
+    })
+    expect(await syncAndList()).toEqual(['2027-01-13 10:01 Rest is over'])
+  })
+
+  it('cancels the reminders of a deleted item', async () => {
+    const habitId = await seedHabit(context, { reminderMinute: EVENING_MINUTE })
+    await syncReminders(context)
+    await deleteHabit(context.database, habitId)
+    expect(await syncAndList()).toEqual([])
+  })
+})
+
+describe('habit reminders', () => {
+  it.each<[string, Partial<StoredHabit>, string]>([
+    ['a met day', {}, '2027-01-14 18:00 Read'],
+    ['a partial day', { targetCount: 2 }, '2027-01-13 18:00 Read'],
+    ['a met week', { period: 'weekly' }, '2027-01-18 18:00 Read'],
+    ['a partial week', { period: 'weekly', targetCount: 3 }, '2027-01-14 18:00 Read'],
+    ['a met month', { period: 'monthly' }, '2027-02-01 18:00 Read'],
+  ])('picks the next reminder after today’s log makes %s', async (_description, overrides, expectedSummary) => {
+    await seedHabit(context, { reminderMinute: EVENING_MINUTE, ...overrides }, ['2027-01-13'])
+    expect(await syncAndList(1)).toEqual([expectedSummary])
+  })
+
+  it('reminds only on scheduled weekdays', async () => {
+    await seedHabit(context, { reminderMinute: EVENING_MINUTE, weekdays: [0, 5] })
+    expect(await syncAndList(3)).toEqual(['2027-01-15 18:00 Read', '2027-01-17 18:00 Read', '2027-01-22 18:00 Read'])
+  })
+
+  it('does not remind of an archived habit', async () => {
+    await seedHabit(context, { reminderMinute: EVENING_MINUTE, isArchived: true })
+    expect(await syncAndList()).toEqual([])
+  })
+
+  it.each(TEST_TIME_ZONES)('keeps the local time across DST in %s', async (timeZone) => {
+    setTimeZone(timeZone)
+    context.clock.setNow(toInstant('2027-03-01'))
+    await seedHabit(context, { reminderMinute: EVENING_MINUTE })
+    expect((await syncAndList()).at(-1)).toBe('2027-04-19 18:00 Read')
+  })
+})

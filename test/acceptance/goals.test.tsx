@@ -1,0 +1,98 @@
+import type { TestContext } from '@test/support/test-context'
+import type { Goal } from '@/domain/goals/goal'
+import { seedGoal } from '@test/support/goals'
+import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { listPendingSummaries } from '@test/support/pending-notifications'
+import { createAppContext, renderApp } from '@test/support/render-app'
+import { screen } from '@testing-library/react-native'
+import { toInstant } from '@/domain/date'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createAppContext()
+})
+
+async function renderGoals(overrides?: Partial<Goal>) {
+  await seedGoal(context, overrides)
+  await renderApp(context, { name: 'Goals' })
+}
+
+describe('goal editor', () => {
+  beforeEach(async () => {
+    await renderApp(context, { name: 'Goals' })
+    await pressButton('Set a goal')
+    await fillField('Title', 'Run far')
+    await fillField('Unit', 'km')
+    await fillField('Target', '42,2')
+  })
+
+  it('creates a goal with a due date', async () => {
+    await pressButton('Set Due date')
+    await fillField('Due date', '2027-01-20')
+    await pressButton('Save')
+    expect(screen.getByText('0 of 42.2 km')).toBeOnTheScreen()
+    expect(screen.getByText('7 days left')).toBeOnTheScreen()
+  })
+
+  it('schedules the reminder', async () => {
+    await pressButton('Set Reminder')
+    await pressButton('Save')
+    expect(await listPendingSummaries(context)).toEqual(['2027-01-14 09:00 Run far'])
+  })
+
+  it('refuses a single reminder in the past', async () => {
+    await pressButton('Set Reminder')
+    await fillField('Reminder date', '2027-01-12')
+    await pressButton('Save')
+    expect(screen.getByText('Choose a time that hasn’t passed yet.')).toBeOnTheScreen()
+  })
+})
+
+describe('goal progress', () => {
+  it('adds the quick amount with one tap', async () => {
+    await renderGoals()
+    await pressButton('Add 1 books to Read books')
+    expect(screen.getByText('11 of 12 books')).toBeOnTheScreen()
+  })
+
+  it.each([['Add', '11.5 of 12 books'], ['Set total', '1.5 of 12 books']])('applies 1.5 with %s', async (mode, expected) => {
+    await renderGoals()
+    await pressButton('Update Read books')
+    await pressRole('radio', mode)
+    await fillField('Amount', '1.5')
+    await pressButton('Save')
+    expect(screen.getByText(expected)).toBeOnTheScreen()
+  })
+})
+
+describe('a reached goal', () => {
+  beforeEach(async () => {
+    await renderGoals({ progress: 0.7, target: 0.8, quickAddAmount: 0.1, reminderAt: toInstant('2027-01-14', 540) })
+    await pressButton('Add 0.1 books to Read books')
+  })
+
+  it('is marked complete', async () => {
+    await pressRole('radio', 'Completed')
+    expect(screen.getByText('Complete')).toBeOnTheScreen()
+  })
+
+  it('stops reminding', async () => {
+    expect(await listPendingSummaries(context)).toEqual([])
+  })
+
+  it('reminds again after undo', async () => {
+    await pressButton('Undo')
+    expect(await listPendingSummaries(context)).toEqual(['2027-01-14 09:00 Read books'])
+  })
+})
+
+describe('goal deletion', () => {
+  it('returns to the list', async () => {
+    await renderGoals()
+    await pressButton(/^Read books/)
+    await pressButton('Edit goal')
+    await pressButton('Delete')
+    await pressButton('Delete')
+    expect(await screen.findByText('No goals in progress')).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,105 @@
+import type { TestContext } from '@test/support/test-context'
+import type { JournalEntry } from '@/domain/journal/journal-entry'
+import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
+import { screen } from '@testing-library/react-native'
+import { listJournalDrafts } from '@/db/journal/drafts'
+import { listJournalPage, upsertJournalEntry } from '@/db/journal/entries'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createAppContext()
+})
+
+async function renderJournal(entries: Partial<JournalEntry>[] = []) {
+  for (const overrides of entries) {
+    const entry: JournalEntry = { id: context.generateId(), date: '2027-01-12', minuteOfDay: 600, mood: 3, text: 'Rainy day' }
+    await upsertJournalEntry(context.database, { ...entry, ...overrides })
+  }
+  await renderApp(context, { name: 'Journal' })
+}
+
+function listEntries() {
+  return listJournalPage(context.database, '', null)
+}
+
+describe('writing', () => {
+  it('adds a second entry to a day in two taps', async () => {
+    await renderJournal([{ date: '2027-01-13', minuteOfDay: 480 }])
+    await pressRole('radio', 'Great')
+    await pressButton('Save')
+    expect(await listEntries()).toMatchObject([{ date: '2027-01-13', mood: 5 }, { date: '2027-01-13', mood: 3 }])
+  })
+
+  it('requires a mood', async () => {
+    await renderJournal()
+    await pressButton('New entry')
+    await pressButton('Save')
+    expect(screen.getByText('Choose a mood.')).toBeOnTheScreen()
+  })
+
+  it('edits and backdates an entry', async () => {
+    await renderJournal([{}])
+    await pressButton(/Rainy day/)
+    await fillField('Entry', 'Sunny day')
+    await fillField('Date', '2027-01-02')
+    await pressButton('Save')
+    expect(await listEntries()).toMatchObject([{ date: '2027-01-02', text: 'Sunny day' }])
+  })
+
+  it('deletes an entry after confirmation', async () => {
+    await renderJournal([{}])
+    await pressButton(/Rainy day/)
+    await pressButton('Delete')
+    await pressButton('Delete')
+    expect(await screen.findByText('Your journal is empty')).toBeOnTheScreen()
+  })
+})
+
+describe('a draft', () => {
+  beforeEach(async () => {
+    await renderJournal()
+    await pressRole('radio', 'Good')
+    await fillField('Entry', 'Half a thought')
+  })
+
+  it('survives a force-quit', async () => {
+    await relaunchApp(context, { name: 'Journal' })
+    await pressButton('Continue writing')
+    expect(screen.getByLabelText('Entry')).toHaveDisplayValue('Half a thought')
+    expect(screen.getByRole('radio', { name: 'Good' })).toBeChecked()
+  })
+
+  it('is deleted when the entry is saved', async () => {
+    await pressButton('Save')
+    expect(await listJournalDrafts(context.database)).toEqual([])
+  })
+
+  it('can be discarded', async () => {
+    await pressButton('Discard')
+    await pressButton('Discard')
+    await pressRole('radio', 'Good')
+    expect(screen.getByLabelText('Entry')).toHaveDisplayValue('')
+  })
+})
+
+describe('browsing', () => {
+  it('searches without case or accents', async () => {
+    await renderJournal([{}, { text: 'Un café' }])
+    await fillField('Search your journal', 'CAFE')
+    expect(screen.getByText('Un café')).toBeOnTheScreen()
+    expect(screen.queryByText('Rainy day')).toBeNull()
+  })
+
+  it('marks a calendar day with its average mood', async () => {
+    await renderJournal([{ mood: 3 }, { mood: 5 }])
+    await pressRole('radio', 'Calendar')
+    expect(screen.getByRole('button', { name: 'Tuesday 12 January, Good' })).toBeOnTheScreen()
+  })
+
+  it('charts the mood by day', async () => {
+    await renderJournal([{ date: '2027-01-10', mood: 2 }, { mood: 5 }])
+    await pressRole('radio', 'Trends')
+    expect(screen.getByLabelText('Mood by day, 10 Jan: 2, 12 Jan: 5')).toBeOnTheScreen()
+  })
+})
