@@ -16,6 +16,8 @@ const DATE_STYLES = {
   weekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
+  /** Jan */
+  monthShort: { month: 'short' },
   weekdayLong: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
