@@ -1,3 +1,46 @@
+import type { TimetableSlot } from '@/domain/school/timetable'
 import type { ServiceContext } from '@/services/dependencies'
+import { upsertAssignment } from '@/db/school/assignments'
+import { upsertExam, upsertPrepItem } from '@/db/school/exams'
+import { upsertGrade } from '@/db/school/grades'
+import { upsertSubject } from '@/db/school/subjects'
+import { updateTimetableSlots } from '@/db/school/timetable'
+import { addDaysToDate, toInstant } from '@/domain/date'
+import { getTodayDate } from '@/services/calendar'
 
-export async function loadSchoolSamples(_context: ServiceContext) {}
+const SAMPLE_SUBJECTS = [
+  { name: 'Algebra', color: 'blue', creditWeight: 6, room: 'B12', weekdays: [1, 3, 5], startHour: 9, gradeValues: [8.5, 7] },
+  { name: 'Physics', color: 'orange', creditWeight: 9, room: 'Lab 2', weekdays: [2, 5], startHour: 11, gradeValues: [6.75] },
+  { name: 'History', color: 'purple', creditWeight: 3, room: 'A4', weekdays: [1, 4], startHour: 13, gradeValues: [9] },
+] as const
+
+const PREP_TOPICS = ['Review the lecture notes', 'Redo the problem sets', 'Sit last year’s paper']
+
+async function loadCoursework(context: ServiceContext, subjectId: string, subjectIndex: number) {
+  const { database, generateId } = context
+  const getUpcomingInstant = (dayCount: number, hour: number) =>
+    toInstant(addDaysToDate(getTodayDate(context), dayCount), hour * 60)
+  const examId = generateId()
+  const startsAt = getUpcomingInstant(3 + subjectIndex * 7, 16)
+  await upsertExam(database, { id: examId, subjectId, title: 'Midterm', startsAt, reminderLeadMin: 1440 })
+  for (const [topicIndex, text] of PREP_TOPICS.entries())
+    await upsertPrepItem(database, { id: generateId(), examId, text, isDone: topicIndex + subjectIndex < 2 })
+  const dueAt = getUpcomingInstant(subjectIndex * 4 - 1, 18)
+  const title = `Worksheet ${subjectIndex + 2}`
+  await upsertAssignment(database, { id: generateId(), subjectId, title, dueAt, isDone: false, reminderLeadMin: null })
+}
+
+export async function loadSchoolSamples(context: ServiceContext) {
+  const { database, generateId } = context
+  const slots: TimetableSlot[] = []
+  for (const [subjectIndex, { room, weekdays, startHour, gradeValues, ...subject }] of SAMPLE_SUBJECTS.entries()) {
+    const subjectId = generateId()
+    await upsertSubject(database, { ...subject, id: subjectId })
+    await loadCoursework(context, subjectId, subjectIndex)
+    for (const [gradeIndex, value] of gradeValues.entries())
+      await upsertGrade(database, { id: generateId(), subjectId, title: `Quiz ${gradeIndex + 1}`, value, weight: 1 })
+    const startMinute = startHour * 60
+    slots.push(...weekdays.map(weekday => ({ subjectId, weekday, startMinute, endMinute: startMinute + 90, room })))
+  }
+  await updateTimetableSlots(database, slots)
+}

@@ -1,1 +1,16 @@
-export const agendaRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { AgendaScreen } from './agenda-screen'
+import { EventEditorScreen, NewEventScreen } from './event-editor-screen'
+
+// `getId` makes a tapped reminder open its own editor, instead of reusing one that holds another item's input.
+export const agendaRoutes = (
+  <>
+    <RootStack.Screen name="Agenda" component={AgendaScreen} />
+    <RootStack.Screen name="NewEvent" component={NewEventScreen} />
+    <RootStack.Screen
+      name="EventEditor"
+      component={EventEditorScreen}
+      getId={({ params }) => `${params.eventId}:${params.date}`}
+    />
+  </>
+)

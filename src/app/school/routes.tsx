@@ -1,1 +1,17 @@
-export const schoolRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { AssignmentEditorScreen } from './assignment-editor-screen'
+import { ExamDetailScreen } from './exam-detail-screen'
+import { SchoolScreen } from './school-screen'
+import { SubjectsScreen } from './subjects-screen'
+import { TimetableScreen } from './timetable-screen'
+
+// `getId` makes a tapped reminder open its own editor, instead of reusing one that holds another item's input.
+export const schoolRoutes = (
+  <>
+    <RootStack.Screen name="School" component={SchoolScreen} />
+    <RootStack.Screen name="Subjects" component={SubjectsScreen} />
+    <RootStack.Screen name="Timetable" component={TimetableScreen} />
+    <RootStack.Screen name="ExamDetail" component={ExamDetailScreen} />
+    <RootStack.Screen name="AssignmentEditor" component={AssignmentEditorScreen} getId={({ params }) => params?.assignmentId} />
+  </>
+)

@@ -1,1 +1,10 @@
-export const studyRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { StudyScreen } from './study-screen'
+import { StudyTimerScreen } from './study-timer-screen'
+
+export const studyRoutes = (
+  <>
+    <RootStack.Screen name="Study" component={StudyScreen} />
+    <RootStack.Screen name="StudyTimer" component={StudyTimerScreen} />
+  </>
+)

@@ -7,11 +7,10 @@ import { Card } from '@/components/ui/card'
 import { LineChart } from '@/components/ui/chart'
 import { EmptyState } from '@/components/ui/empty-state'
 import { FilterChips } from '@/components/ui/filter-chips'
+import { LabelledBar } from '@/components/ui/labelled-bar'
 import { Column, Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'
-import { ProgressBar } from '@/components/ui/progress-bar'
 import { QueryState } from '@/components/ui/query-state'
-import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
 import { getTrailingRange } from '@/domain/date'
 import { MOOD_SWATCHES, MOODS, roundMood } from '@/domain/journal/journal-entry'
@@ -35,16 +34,16 @@ function MoodDistributionCard({ dailyMoods }: { dailyMoods: DailyMood[] }) {
     <Card>
       {[...MOODS].reverse().map((mood) => {
         const count = dailyMoods.filter(day => roundMood(day.averageMood) === mood).length
-        const label = t(`moods.${mood}`)
         return (
           <Row key={mood} gap="md">
             <MoodFace mood={mood} size={32} />
-            <Column gap="xs" isFlexible>
-              <Row justify="space-between">
-                <Text variant="smallBold">{label}</Text>
-                <Text variant="small" color="textSecondary">{t('trends.dayCount', { count })}</Text>
-              </Row>
-              <ProgressBar label={label} fraction={count / dailyMoods.length} color={swatches[MOOD_SWATCHES[mood]]} />
+            <Column isFlexible>
+              <LabelledBar
+                label={t(`moods.${mood}`)}
+                value={t('trends.dayCount', { count })}
+                fraction={count / dailyMoods.length}
+                color={swatches[MOOD_SWATCHES[mood]]}
+              />
             </Column>
           </Row>
         )

@@ -1,3 +1,7 @@
 export interface SchoolRouteParams {
   School: undefined
+  Subjects: undefined
+  Timetable: undefined
+  ExamDetail: { examId: string }
+  AssignmentEditor: { assignmentId: string } | undefined
 }

@@ -18,7 +18,9 @@ CREATE TABLE timetable_settings (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   has_weekend INTEGER NOT NULL,
   start_hour INTEGER NOT NULL CHECK (start_hour >= 0),
-  end_hour INTEGER NOT NULL CHECK (end_hour > start_hour AND end_hour <= 24)
+  end_hour INTEGER NOT NULL CHECK (end_hour > start_hour AND end_hour <= 24),
+  term_start_date TEXT,
+  term_end_date TEXT
 ) STRICT;
 
 CREATE TABLE exams (

@@ -1,16 +1,31 @@
 import type { RouteTarget } from '@/config/routes'
+import { subDays } from 'date-fns'
+import { minutesInDay } from 'date-fns/constants'
 
-/** iOS retains 64 pending notification requests; the remainder is left for timers. */
+import { MS_PER_MINUTE } from '@/domain/date'
+
+/** The number of pending notification requests that iOS retains. */
+export const MAX_PENDING_NOTIFICATION_COUNT = 64
+
+/** The remaining pending requests are left for timers. */
 export const MAX_REMINDER_COUNT = 50
 
 /** 09:00. */
 export const DEFAULT_REMINDER_MINUTE = 9 * 60
 
+export const REMINDER_LEAD_MINUTES = [0, 10, 30, 60, 180, 1440, 4320, 10_080] as const
+
+/** A lead of whole days keeps the local time across DST. */
+export function subtractReminderLead(dueAt: number, leadMin: number): number {
+  return leadMin % minutesInDay === 0 ? subDays(dueAt, leadMin / minutesInDay).getTime() : dueAt - leadMin * MS_PER_MINUTE
+}
+
 /** The notifications of one item. */
 export interface Reminder {
   itemId: string
   title: string
-  body: string
+  /** Called only for the reminders that are scheduled, because formatting is slow. */
+  getBody: () => string
   /** Epoch milliseconds. Past instants are ignored. */
   fireTimes: number[]
   target: RouteTarget

@@ -19,7 +19,7 @@ export async function listGoalReminders(context: ServiceContext): Promise<Remind
     return [{
       itemId: id,
       title,
-      body: i18n.t('progressOfTarget', { ns: 'goals', progress, target, unit }).trim(),
+      getBody: () => i18n.t('progressOfTarget', { ns: 'goals', progress, target, unit }).trim(),
       fireTimes: dates.map(date => toInstant(date, getMinuteOfDay(reminderAt))),
       target: { name: 'GoalDetail', params: { goalId: id } },
     }]

@@ -38,7 +38,7 @@ export async function listHabitReminders(context: ServiceContext): Promise<Remin
     return [{
       itemId: id,
       title: name,
-      body: i18n.t(`reminderBodies.${kind}`, { ns: 'habits' }),
+      getBody: () => i18n.t(`reminderBodies.${kind}`, { ns: 'habits' }),
       fireTimes: listFireTimes(status, reminderMinute, calendar),
       target: { name: 'HabitDetail', params: { habitId: id } },
     }]

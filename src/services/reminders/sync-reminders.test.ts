@@ -1,5 +1,6 @@
 import type { TestContext } from '@test/support/test-context'
 import type { StoredHabit } from '@/domain/habits/habit'
+import { seedEvent } from '@test/support/agenda'
 import { seedGoal } from '@test/support/goals'
 import { seedHabit } from '@test/support/habits'
 import { listPendingSummaries } from '@test/support/pending-notifications'
@@ -96,5 +97,30 @@ describe('habit reminders', () => {
     context.clock.setNow(toInstant('2027-03-01'))
     await seedHabit(context, { reminderMinute: EVENING_MINUTE })
     expect((await syncAndList()).at(-1)).toBe('2027-04-19 18:00 Read')
+  })
+})
+
+describe('event reminders', () => {
+  it.each(TEST_TIME_ZONES)('keeps the local time of a repeat across DST in %s', async (timeZone) => {
+    setTimeZone(timeZone)
+    await seedEvent(context, { startDate: '2027-03-10', frequency: 'monthly', reminderLeadMin: 0 })
+    expect(await syncAndList(2)).toEqual(['2027-03-10 09:00 Dentist', '2027-04-10 09:00 Dentist'])
+  })
+
+  it('keeps the local time of a one-day lead across DST', async () => {
+    setTimeZone('America/Los_Angeles')
+    await seedEvent(context, { startDate: '2027-03-14', reminderLeadMin: 1440 })
+    expect(await syncAndList()).toEqual(['2027-03-13 09:00 Dentist'])
+  })
+
+  it('counts the lead of an all-day event from 09:00', async () => {
+    await seedEvent(context, { isAllDay: true, startMinute: 0, reminderLeadMin: 60 })
+    expect(await syncAndList()).toEqual(['2027-01-14 08:00 Dentist'])
+  })
+
+  it('words the time as seen at delivery', async () => {
+    await seedEvent(context, { startDate: '2027-02-01', startMinute: 900, reminderLeadMin: 1440 })
+    await syncReminders(context)
+    expect(await context.notifications.listPendingNotifications()).toMatchObject([{ body: 'Tomorrow, 15:00' }])
   })
 })

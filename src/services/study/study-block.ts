@@ -1,4 +1,6 @@
 import type { ServiceContext } from '@/services/dependencies'
+import { findActiveStudySession } from '@/db/study/study-sessions'
+import { computeStudyEndAt } from '@/domain/study/study-timer'
 
 export interface StudyBlock {
   groupIds: string[]
@@ -6,6 +8,10 @@ export interface StudyBlock {
 }
 
 /** Returns the app groups that the running study timer blocks, or null while none runs or it is paused. */
-export async function findStudyBlock(_context: ServiceContext): Promise<StudyBlock | null> {
-  return null
+export async function findStudyBlock({ database, clock }: ServiceContext): Promise<StudyBlock | null> {
+  const session = await findActiveStudySession(database)
+  if (session?.state !== 'running' || session.blockGroupIds.length === 0)
+    return null
+  const blockedUntil = computeStudyEndAt(session)
+  return blockedUntil > clock.getNow() ? { groupIds: session.blockGroupIds, blockedUntil } : null
 }

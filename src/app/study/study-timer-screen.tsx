@@ -1,0 +1,102 @@
+import type { StudySession, StudySessionOverview } from '@/domain/study/study-session'
+import { useTranslation } from 'react-i18next'
+import { NotificationNotice } from '@/components/permissions/notification-notice'
+import { StudyTimerCard } from '@/components/study/study-timer-card'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Row } from '@/components/ui/layout'
+import { Metric } from '@/components/ui/metric'
+import { QueryScreen } from '@/components/ui/query-state'
+import { Screen } from '@/components/ui/screen'
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/date'
+import { advanceStudySession, computeStudyEndAt } from '@/domain/study/study-timer'
+import { useLatestStudySessionQuery, useStudyCommandMutation } from '@/hooks/queries/study'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useClockValue } from '@/hooks/use-clock'
+import { useDialogs } from '@/hooks/use-dialogs'
+import { useFormatters } from '@/hooks/use-formatters'
+
+function TimerControls({ isPaused }: { isPaused: boolean }) {
+  const { t } = useTranslation('study')
+  const { requestConfirmation } = useDialogs()
+  const command = useStudyCommandMutation()
+
+  async function requestEnd() {
+    const isConfirmed = await requestConfirmation({
+      title: t('timer.endTitle'),
+      message: t('timer.endMessage'),
+      confirmLabel: t('timer.endConfirm'),
+      isDestructive: true,
+    })
+    if (isConfirmed)
+      command.mutate('cancel')
+  }
+
+  return (
+    <>
+      {isPaused
+        ? <Button icon="play" label={t('timer.resume')} onPress={() => command.mutate('resume')} />
+        : <Button icon="pause" label={t('timer.pause')} onPress={() => command.mutate('pause')} />}
+      <Row>
+        <Button icon="stop" label={t('timer.end')} variant="secondary" isFlexible onPress={requestEnd} />
+        <Button
+          icon="play-skip-forward"
+          label={t('timer.skip')}
+          variant="secondary"
+          isFlexible
+          onPress={() => command.mutate('skip')}
+        />
+      </Row>
+    </>
+  )
+}
+
+function SessionMetrics({ session }: { session: StudySession }) {
+  const { t } = useTranslation('study')
+  const { formatDuration, formatTime } = useFormatters()
+  const focusMin = useClockValue(now => Math.floor(advanceStudySession(session, now).focusMs / MS_PER_MINUTE))
+
+  return (
+    <Card>
+      <Row>
+        <Metric title={t('focusTime')} value={formatDuration(focusMin * 60)} />
+        <Metric title={t('timer.endsAt')} value={session.state === 'running' ? formatTime(computeStudyEndAt(session)) : '—'} />
+      </Row>
+    </Card>
+  )
+}
+
+function StudyTimerContent({ session }: { session: StudySessionOverview }) {
+  const { t } = useTranslation('study')
+  const navigation = useAppNavigation()
+  const { formatDuration } = useFormatters()
+  const title = session.subjectName ?? t('areas.study')
+
+  if (session.state === 'done' || session.state === 'cancelled') {
+    return (
+      <Screen title={title} footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
+        <Card>
+          <EmptyState
+            icon={session.state === 'done' ? 'trophy-outline' : 'flag-outline'}
+            title={t(`endStates.${session.state}`)}
+            message={t('timer.summary', { duration: formatDuration(session.focusMs / MS_PER_SECOND) })}
+          />
+        </Card>
+      </Screen>
+    )
+  }
+  return (
+    <Screen title={title} footer={<TimerControls isPaused={session.state === 'paused'} />}>
+      <StudyTimerCard session={session} />
+      <SessionMetrics session={session} />
+      <NotificationNotice />
+    </Screen>
+  )
+}
+
+export function StudyTimerScreen() {
+  const { t } = useTranslation()
+  const query = useLatestStudySessionQuery()
+  return <QueryScreen title={t('areas.study')} query={query}>{session => <StudyTimerContent session={session} />}</QueryScreen>
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react'
+import type { AssignmentOverview } from '@/domain/school/school'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/card'
+import { Checkbox } from '@/components/ui/checkbox'
+import { ColorDot } from '@/components/ui/color-dot'
+import { EmptyState } from '@/components/ui/empty-state'
+import { List } from '@/components/ui/list'
+import { ListRow } from '@/components/ui/list-row'
+import { Text } from '@/components/ui/text'
+import { SPACING } from '@/config/tokens'
+import { upsertAssignment } from '@/db/school/assignments'
+import { useAssignmentsQuery, useSchoolMutation } from '@/hooks/queries/school'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useClockValue } from '@/hooks/use-clock'
+import { useDateTimeFormatter } from '@/hooks/use-date-time-formatter'
+import { ListControls } from './list-controls'
+
+function AssignmentRow({ assignment }: { assignment: AssignmentOverview }) {
+  const { id: assignmentId, title, subjectName, subjectColor, dueAt } = assignment
+  const { t } = useTranslation('school')
+  const navigation = useAppNavigation()
+  const formatDateTime = useDateTimeFormatter()
+  const save = useSchoolMutation(upsertAssignment)
+  const isOverdue = useClockValue(now => !assignment.isDone && dueAt < now)
+
+  return (
+    <Card isList>
+      <ListRow
+        title={title}
+        subtitle={`${subjectName} · ${formatDateTime(dueAt)}`}
+        leading={(
+          <Checkbox label={title} isChecked={assignment.isDone} onChange={isDone => save.mutate({ ...assignment, isDone })} />
+        )}
+        trailing={isOverdue
+          ? <Text variant="smallBold" color="danger">{t('assignment.overdue')}</Text>
+          : <ColorDot color={subjectColor} />}
+        onPress={() => navigation.navigate('AssignmentEditor', { assignmentId })}
+      />
+    </Card>
+  )
+}
+
+export function AssignmentList({ header }: { header: ReactNode }) {
+  const { t } = useTranslation('school')
+  const navigation = useAppNavigation()
+  const [isDone, setIsDone] = useState(false)
+  const query = useAssignmentsQuery({ isDone })
+
+  return (
+    <List
+      query={query}
+      gap={SPACING.sm}
+      header={(
+        <>
+          {header}
+          <ListControls
+            options={[{ value: false, label: t('assignment.openFilter') }, { value: true, label: t('assignment.doneFilter') }]}
+            value={isDone}
+            addLabel={t('assignment.new')}
+            onChange={setIsDone}
+            onAdd={() => navigation.navigate('AssignmentEditor')}
+          />
+        </>
+      )}
+      renderItem={assignment => <AssignmentRow assignment={assignment} />}
+      emptyState={(
+        <EmptyState
+          icon="clipboard-outline"
+          title={t(isDone ? 'assignment.emptyDoneTitle' : 'assignment.emptyOpenTitle')}
+          message={t('assignment.emptyMessage')}
+        />
+      )}
+    />
+  )
+}

@@ -1,0 +1,95 @@
+import type { PrepItem } from '@/domain/school/school'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { NameSheet } from '@/components/form/name-sheet'
+import { IconButton } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Checkbox } from '@/components/ui/checkbox'
+import { Column, Row } from '@/components/ui/layout'
+import { ListRow } from '@/components/ui/list-row'
+import { Text } from '@/components/ui/text'
+import { TextInput } from '@/components/ui/text-input'
+import { MAX_NAME_LENGTH } from '@/config/limits'
+import { deletePrepItem, upsertPrepItem } from '@/db/school/exams'
+import { MAX_PREP_ITEM_COUNT } from '@/domain/school/school'
+import { useSchoolMutation } from '@/hooks/queries/school'
+import { useServices } from '@/hooks/use-services'
+import { showUndoToast } from '@/lib/toast'
+
+function PrepItemInput({ examId }: { examId: string }) {
+  const { t } = useTranslation('school')
+  const { generateId } = useServices()
+  const save = useSchoolMutation(upsertPrepItem)
+  const [text, setText] = useState('')
+
+  function addItem() {
+    if (text.trim() === '')
+      return
+    setText('')
+    save.mutate({ id: generateId(), examId, text: text.trim(), isDone: false }, { onError: () => setText(text) })
+  }
+
+  return (
+    <Row>
+      <Column isFlexible>
+        <TextInput
+          label={t('prep.newItem')}
+          placeholder={t('prep.newItem')}
+          value={text}
+          maxLength={MAX_NAME_LENGTH}
+          submitBehavior="submit"
+          onChangeText={setText}
+          onSubmitEditing={addItem}
+        />
+      </Column>
+      <IconButton icon="add" label={t('actions.add')} isFilled isDisabled={text.trim() === ''} onPress={addItem} />
+    </Row>
+  )
+}
+
+export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems: readonly PrepItem[] }) {
+  const { t } = useTranslation('school')
+  const save = useSchoolMutation(upsertPrepItem)
+  const deletion = useSchoolMutation(deletePrepItem)
+  const [editedItem, setEditedItem] = useState<PrepItem | null>(null)
+
+  function removeItem(item: PrepItem) {
+    deletion.mutate(item.id, { onSuccess: () => showUndoToast(t('prep.removed'), () => save.mutate(item)) })
+  }
+
+  return (
+    <Card>
+      <Column>
+        {prepItems.length === 0 && <Text color="textSecondary">{t('prep.empty')}</Text>}
+        {prepItems.map(item => (
+          <ListRow
+            key={item.id}
+            title={item.text}
+            leading={<Checkbox label={item.text} isChecked={item.isDone} onChange={isDone => save.mutate({ ...item, isDone })} />}
+            trailing={(
+              <IconButton
+                icon="close"
+                color="textSecondary"
+                label={t('actions.removeNamed', { name: item.text })}
+                onPress={() => removeItem(item)}
+              />
+            )}
+            onPress={() => setEditedItem(item)}
+          />
+        ))}
+      </Column>
+      {prepItems.length < MAX_PREP_ITEM_COUNT
+        ? <PrepItemInput examId={examId} />
+        : <Text color="textSecondary">{t('prep.limit', { maxCount: MAX_PREP_ITEM_COUNT })}</Text>}
+      {editedItem && (
+        <NameSheet
+          title={t('prep.edit')}
+          label={t('prep.item')}
+          defaultName={editedItem.text}
+          onSubmit={text => save.mutateAsync({ ...editedItem, text })}
+          onClose={() => setEditedItem(null)}
+        />
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,37 @@
+import type { FieldValues } from 'react-hook-form'
+import type { FieldProps } from '@/components/form/field'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { FieldLayout } from '@/components/form/field'
+import { Chip, ChipGroup } from '@/components/ui/chip'
+import { useSubjectsQuery } from '@/hooks/queries/school'
+import { NewSubjectChip } from './new-subject-chip'
+
+type SubjectFieldProps<Values extends FieldValues, Output> = Omit<FieldProps<Values, Output>, 'label'> & { isOptional?: boolean }
+
+/** The field's value is a subject ID or null. A missing subject can be created in place. */
+export function SubjectField<Values extends FieldValues, Output>(
+  { control, name, isOptional }: SubjectFieldProps<Values, Output>,
+) {
+  const { t } = useTranslation('school')
+  const { field: { value, onChange }, fieldState } = useController({ control, name })
+  const { data: subjects = [] } = useSubjectsQuery()
+  const choices = isOptional ? [{ id: null, name: t('subject.none') }, ...subjects] : subjects
+
+  return (
+    <FieldLayout label={t('subject.label')} errorMessage={fieldState.error?.message} isStacked>
+      <ChipGroup>
+        {choices.map(choice => (
+          <Chip
+            key={choice.id}
+            role="radio"
+            label={choice.name}
+            isSelected={choice.id === value}
+            onPress={() => onChange(choice.id)}
+          />
+        ))}
+        <NewSubjectChip onCreated={onChange} />
+      </ChipGroup>
+    </FieldLayout>
+  )
+}

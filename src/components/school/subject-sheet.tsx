@@ -1,0 +1,69 @@
+import type { Subject } from '@/domain/school/school'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { FormSheet } from '@/components/form/form-sheet'
+import { SwatchField } from '@/components/form/swatch-field'
+import { NumberField, TextField } from '@/components/form/text-field'
+import { SWATCH_NAMES } from '@/config/tokens'
+import { deleteSubject, upsertSubject } from '@/db/school/subjects'
+import { WEIGHT_RULE } from '@/domain/school/grades'
+import { useSchoolMutation, useSubjectItemCountsQuery, useSubjectsQuery } from '@/hooks/queries/school'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useFieldSchemas } from '@/hooks/use-field-schemas'
+import { useGeneratedId } from '@/hooks/use-generated-id'
+
+interface SubjectSheetProps {
+  subject?: Subject
+  onSaved?: (subjectId: string) => void
+  onClose: () => void
+}
+
+const ITEM_COUNT_NAMES = ['slotCount', 'examCount', 'assignmentCount', 'gradeCount'] as const
+
+export function SubjectSheet({ subject, onSaved, onClose }: SubjectSheetProps) {
+  const { t } = useTranslation('school')
+  const { confirmDelete } = useConfirmations()
+  const { requiredText, requiredNumber, formatNumberInput } = useFieldSchemas()
+  const { data: subjects = [] } = useSubjectsQuery()
+  const unusedColor = SWATCH_NAMES.find(swatchName => subjects.every(({ color }) => color !== swatchName)) ?? 'blue'
+  const newSubject: Subject = { id: useGeneratedId(), name: '', color: unusedColor, creditWeight: 1 }
+  const { id, name, color, creditWeight } = subject ?? newSubject
+  const { data: itemCounts } = useSubjectItemCountsQuery(id)
+  const save = useSchoolMutation(upsertSubject)
+  const deletion = useSchoolMutation(deleteSubject)
+  const schema = z.object({ name: requiredText(), color: z.enum(SWATCH_NAMES), creditWeight: requiredNumber(WEIGHT_RULE) })
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name, color, creditWeight: formatNumberInput(creditWeight) },
+  })
+
+  async function saveSubject(values: z.output<typeof schema>) {
+    await save.mutateAsync({ ...values, id })
+    onSaved?.(id)
+  }
+
+  async function requestDeletion() {
+    const items = ITEM_COUNT_NAMES.flatMap((countName) => {
+      const count = itemCounts?.[countName]
+      return count ? [t(`subject.${countName}`, { count })] : []
+    }).join(', ')
+    if (await confirmDelete(name, items === '' ? t('subject.deleteEmptyMessage') : t('subject.deleteMessage', { items })))
+      deletion.mutate(id, { onSuccess: onClose })
+  }
+
+  return (
+    <FormSheet
+      title={t(subject ? 'subject.edit' : 'subject.new')}
+      form={form}
+      onSubmit={saveSubject}
+      onDelete={subject && requestDeletion}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="name" label={t('subject.name')} autoFocus={!subject} />
+      <SwatchField control={form.control} name="color" label={t('subject.color')} />
+      <NumberField control={form.control} name="creditWeight" label={t('subject.credits')} />
+    </FormSheet>
+  )
+}

@@ -1,0 +1,65 @@
+import type { StudyPeriod, StudyProgress } from '@/services/study/study-progress'
+import { sumBy } from 'es-toolkit'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/card'
+import { BarChart } from '@/components/ui/chart'
+import { LabelledBar } from '@/components/ui/labelled-bar'
+import { Row } from '@/components/ui/layout'
+import { Metric } from '@/components/ui/metric'
+import { QueryState } from '@/components/ui/query-state'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { Text } from '@/components/ui/text'
+import { useStudyProgressQuery } from '@/hooks/queries/study'
+import { useFormatters } from '@/hooks/use-formatters'
+import { useTheme } from '@/hooks/use-theme'
+import { STUDY_PERIODS } from '@/services/study/study-progress'
+
+const DATE_STYLE_BY_PERIOD = { week: 'weekdayShort', month: 'short', year: 'monthShort' } as const
+
+function ProgressCharts({ period, subjects, intervals }: StudyProgress) {
+  const { t } = useTranslation('study')
+  const { colors, swatches } = useTheme()
+  const { formatDate, formatDuration, formatNumber } = useFormatters()
+  const totalSec = sumBy(subjects, subject => subject.focusSec)
+
+  if (totalSec === 0)
+    return <Text color="textSecondary">{t('progress.empty')}</Text>
+  const points = intervals.map(({ startDate, focusSec }) => ({
+    label: formatDate(startDate, DATE_STYLE_BY_PERIOD[period]),
+    value: focusSec / 3600,
+  }))
+  return (
+    <>
+      <Row><Metric title={t('focusTime')} value={formatDuration(totalSec)} /></Row>
+      <BarChart label={t('focusTime')} points={points} formatValue={hours => t('units.hours', { hours: formatNumber(hours) })} />
+      {subjects.map(({ subjectId, subjectName, subjectColor, focusSec }) => (
+        <LabelledBar
+          key={subjectId ?? 'none'}
+          label={subjectName ?? t('noSubject')}
+          value={formatDuration(focusSec)}
+          fraction={focusSec / totalSec}
+          color={subjectColor ? swatches[subjectColor] : colors.outline}
+        />
+      ))}
+    </>
+  )
+}
+
+export function StudyProgressCard() {
+  const { t } = useTranslation('study')
+  const [period, setPeriod] = useState<StudyPeriod>('week')
+  const query = useStudyProgressQuery(period)
+
+  return (
+    <Card>
+      <QueryState query={query}>{progress => <ProgressCharts {...progress} />}</QueryState>
+      <SegmentedControl
+        label={t('progress.period')}
+        options={STUDY_PERIODS.map(value => ({ value, label: t(`progress.periods.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+    </Card>
+  )
+}

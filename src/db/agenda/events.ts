@@ -1,0 +1,40 @@
+import type { SqlExecutor } from '@/db/database'
+import type { SqlRow } from '@/db/rows'
+import type { AgendaEvent } from '@/domain/agenda/event'
+import type { DateRange } from '@/domain/date'
+import { deleteRow, upsertRows } from '@/db/rows'
+import { getLastEventDate } from '@/domain/agenda/event'
+
+const SELECT_EVENTS = `
+  SELECT id, series_id AS seriesId, title, note, color, is_all_day AS isAllDay, start_date AS startDate,
+    start_minute AS startMinute, end_date AS endDate, end_minute AS endMinute, frequency, until_date AS untilDate,
+    excluded_dates AS excludedDates, reminder_lead_min AS reminderLeadMin
+  FROM events`
+
+function parseEventRow(row: SqlRow<AgendaEvent>): AgendaEvent {
+  return { ...row, isAllDay: row.isAllDay === 1, excludedDates: JSON.parse(row.excludedDates) }
+}
+
+/** The events and series that can have an occurrence in the range. */
+export async function listEventsInRange(executor: SqlExecutor, { startDate, endDate }: DateRange): Promise<AgendaEvent[]> {
+  const rows = await executor.listRows<SqlRow<AgendaEvent>>(
+    `${SELECT_EVENTS} WHERE last_date >= ? AND start_date <= ?`,
+    [startDate, endDate],
+  )
+  return rows.map(parseEventRow)
+}
+
+export async function findEvent(executor: SqlExecutor, eventId: string): Promise<AgendaEvent | null> {
+  const row = await executor.findRow<SqlRow<AgendaEvent>>(`${SELECT_EVENTS} WHERE id = ?`, [eventId])
+  return row && parseEventRow(row)
+}
+
+export function upsertEvent(executor: SqlExecutor, event: AgendaEvent) {
+  const excludedDates = JSON.stringify(event.excludedDates)
+  return upsertRows(executor, 'events', [{ ...event, excludedDates, lastDate: getLastEventDate(event) }])
+}
+
+/** Deleting a series also deletes its detached occurrences. */
+export function deleteEvent(executor: SqlExecutor, eventId: string) {
+  return deleteRow(executor, 'events', eventId)
+}

@@ -1,0 +1,37 @@
+import type { SqlExecutor } from '@/db/database'
+import type { SubjectOverview } from '@/domain/school/grades'
+import type { Subject } from '@/domain/school/school'
+import { deleteRow, upsertRows } from '@/db/rows'
+
+/** Selects `subjectId` and a `SubjectLabel` from a table that is joined with `subjects`. */
+export const SUBJECT_COLUMNS = 'subject_id AS subjectId, subjects.name AS subjectName, subjects.color AS subjectColor'
+
+export function listSubjects(executor: SqlExecutor) {
+  return executor.listRows<SubjectOverview>(
+    `SELECT subjects.id, name, color, credit_weight AS creditWeight,
+       total(value * weight) AS weightedValueSum, total(weight) AS weightSum
+     FROM subjects LEFT JOIN grades ON subject_id = subjects.id GROUP BY subjects.id ORDER BY name COLLATE NOCASE`,
+  )
+}
+
+export function upsertSubject(executor: SqlExecutor, subject: Subject) {
+  return upsertRows(executor, 'subjects', [subject])
+}
+
+/** Counts the rows that `deleteSubject` deletes with the subject. */
+export function countSubjectItems(executor: SqlExecutor, subjectId: string) {
+  return executor.getRow<Record<'slotCount' | 'examCount' | 'assignmentCount' | 'gradeCount', number>>(
+    `SELECT
+       (SELECT count(*) FROM timetable_slots WHERE subject_id = subject.id) AS slotCount,
+       (SELECT count(*) FROM exams WHERE subject_id = subject.id) AS examCount,
+       (SELECT count(*) FROM assignments WHERE subject_id = subject.id) AS assignmentCount,
+       (SELECT count(*) FROM grades WHERE subject_id = subject.id) AS gradeCount
+     FROM (SELECT ? AS id) AS subject`,
+    [subjectId],
+  )
+}
+
+/** The subject's study sessions remain, without a subject. */
+export function deleteSubject(executor: SqlExecutor, subjectId: string) {
+  return deleteRow(executor, 'subjects', subjectId)
+}

@@ -1,0 +1,48 @@
+import type { Subject, SubjectLabel } from './school'
+import { round, sumBy } from 'es-toolkit'
+
+export const MAX_GRADE_VALUE = 10
+export const WEIGHT_RULE = { min: 0.01, max: 1000 }
+
+export interface Grade {
+  id: string
+  subjectId: string
+  title: string
+  value: number
+  weight: number
+}
+
+export type GradeOverview = Grade & SubjectLabel
+
+/** The sums of one subject's grades. */
+export interface GradeTotals {
+  creditWeight: number
+  /** Σ(value × weight). */
+  weightedValueSum: number
+  /** Σweight, which is 0 without grades. */
+  weightSum: number
+}
+
+export type SubjectOverview = Subject & GradeTotals
+
+/** Divides and rounds half up to two decimals. The inner rounding removes binary error, so that 1.005 gives 1.01. */
+function divideToHundredths(dividend: number, divisor: number): number {
+  return Math.round(round(dividend / divisor * 100, 6)) / 100
+}
+
+/** Σ(value × weight) / Σweight over the grades of `subjects`, or null without grades. */
+export function computeGradeAverage(subjects: readonly GradeTotals[]): number | null {
+  const weightSum = sumBy(subjects, subject => subject.weightSum)
+  return weightSum === 0 ? null : divideToHundredths(sumBy(subjects, subject => subject.weightedValueSum), weightSum)
+}
+
+/** The subject averages weighted by credits, or null unless the graded subjects differ in credits. */
+export function computeCreditWeightedAverage(subjects: readonly GradeTotals[]): number | null {
+  const gradedSubjects = subjects.filter(subject => subject.weightSum > 0)
+  if (new Set(gradedSubjects.map(subject => subject.creditWeight)).size < 2)
+    return null
+  return divideToHundredths(
+    sumBy(gradedSubjects, subject => subject.weightedValueSum / subject.weightSum * subject.creditWeight),
+    sumBy(gradedSubjects, subject => subject.creditWeight),
+  )
+}

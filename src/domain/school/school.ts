@@ -1,0 +1,58 @@
+import type { SwatchName } from '@/config/tokens'
+import { z } from 'zod'
+import { i18n } from '@/lib/i18n'
+
+export const MAX_PREP_ITEM_COUNT = 200
+
+export interface Subject {
+  id: string
+  name: string
+  color: SwatchName
+  creditWeight: number
+}
+
+/** The subject's fields that are shown beside one of its items. */
+export interface SubjectLabel {
+  subjectName: string
+  subjectColor: SwatchName
+}
+
+export interface Exam {
+  id: string
+  subjectId: string
+  title: string
+  startsAt: number
+  reminderLeadMin: number | null
+}
+
+export interface ExamOverview extends Exam, SubjectLabel {
+  prepItemCount: number
+  donePrepItemCount: number
+}
+
+/** An exam is upcoming until the end of its day. */
+export const EXAM_FILTERS = ['upcoming', 'past'] as const
+export type ExamFilter = typeof EXAM_FILTERS[number]
+
+export interface PrepItem {
+  id: string
+  examId: string
+  text: string
+  isDone: boolean
+}
+
+export interface Assignment {
+  id: string
+  subjectId: string
+  title: string
+  dueAt: number
+  isDone: boolean
+  reminderLeadMin: number | null
+}
+
+export type AssignmentOverview = Assignment & SubjectLabel
+
+/** A required choice of `SubjectField`, which holds null until a subject is chosen. */
+export function createSubjectIdSchema() {
+  return z.string().nullable().pipe(z.string(i18n.t('subject.required', { ns: 'school' })))
+}

@@ -1,0 +1,50 @@
+import type { LocalDate } from '@/domain/date'
+import type { StudyPeriod } from '@/services/study/study-progress'
+import { listAppGroupNames } from '@/db/focus/app-group-names'
+import { deleteStudySession, findActiveStudySession, findLatestStudySession, listStudyHistoryPage } from '@/db/study/study-sessions'
+import { useTodayDate } from '@/hooks/use-clock'
+import { rootKeys } from '@/lib/query-keys'
+import { loadStudyProgress } from '@/services/study/study-progress'
+import { runStudyCommand, startStudySession } from '@/services/study/study-sessions'
+import { useDatabaseQuery, usePagedQuery, useServiceMutation, useServiceQuery } from './base'
+import { useReminderSourceMutation } from './reminders'
+
+const studyKeys = {
+  active: [...rootKeys.study, 'active'],
+  latest: [...rootKeys.study, 'latest'],
+  history: [...rootKeys.study, 'history'],
+  progress: (period: StudyPeriod, todayDate: LocalDate) => [...rootKeys.study, 'progress', period, todayDate],
+  blockableGroups: [...rootKeys.focus, 'group-names'],
+}
+
+export function useActiveStudySessionQuery() {
+  return useDatabaseQuery(studyKeys.active, findActiveStudySession)
+}
+
+export function useLatestStudySessionQuery() {
+  return useDatabaseQuery(studyKeys.latest, findLatestStudySession)
+}
+
+export function useStudyHistoryQuery() {
+  return usePagedQuery(studyKeys.history, listStudyHistoryPage)
+}
+
+export function useStudyProgressQuery(period: StudyPeriod) {
+  return useServiceQuery(studyKeys.progress(period, useTodayDate()), context => loadStudyProgress(context, period))
+}
+
+export function useBlockableGroupsQuery() {
+  return useDatabaseQuery(studyKeys.blockableGroups, listAppGroupNames)
+}
+
+export function useStartStudyMutation() {
+  return useServiceMutation(startStudySession, [rootKeys.study])
+}
+
+export function useStudyCommandMutation() {
+  return useServiceMutation(runStudyCommand, [])
+}
+
+export function useDeleteStudySessionMutation() {
+  return useReminderSourceMutation(deleteStudySession, [rootKeys.study, rootKeys.habits])
+}

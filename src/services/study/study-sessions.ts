@@ -1,0 +1,49 @@
+import type { StudyPlan, StudySession } from '@/domain/study/study-session'
+import type { StudyCommand } from '@/domain/study/study-timer'
+import type { ServiceContext } from '@/services/dependencies'
+import { upsertStudyHabitLogs } from '@/db/habits/linked-logs'
+import { findActiveStudySession, insertStudySession, updateStudyCheckpoint } from '@/db/study/study-sessions'
+import { createStudySession } from '@/domain/study/study-session'
+import { applyStudyCommand } from '@/domain/study/study-timer'
+import { rootKeys } from '@/lib/query-keys'
+import { syncFocus } from '@/services/focus/sync-focus'
+import { syncReminders } from '@/services/reminders/sync-reminders'
+import { syncStudyNotifications } from './study-notifications'
+
+/** A failure of the app block does not stop the notifications, nor the reverse. */
+async function syncTimerEffects(context: ServiceContext) {
+  context.dataChanges.emit(rootKeys.study)
+  context.dataChanges.emit(rootKeys.habits)
+  // Reminders go first, because they free the pending requests that the timer needs.
+  await Promise.all([syncFocus(context), syncReminders(context).then(() => syncStudyNotifications(context))])
+}
+
+/** The single write path for an active session. Does nothing when there is none. */
+export async function updateActiveStudySession(
+  context: ServiceContext,
+  getNextSession: (session: StudySession, now: number) => StudySession,
+) {
+  await context.database.runTransaction(async (transaction) => {
+    const storedSession = await findActiveStudySession(transaction)
+    if (!storedSession)
+      return
+    const session = getNextSession(storedSession, context.clock.getNow())
+    await updateStudyCheckpoint(transaction, session)
+    if (session.state === 'done' && session.focusMs > 0)
+      await upsertStudyHabitLogs(transaction, session)
+  })
+  await syncTimerEffects(context)
+}
+
+export function runStudyCommand(context: ServiceContext, command: StudyCommand) {
+  return updateActiveStudySession(context, (session, now) => applyStudyCommand(session, command, now))
+}
+
+/** An active session is kept, and `plan` is then ignored. */
+export async function startStudySession(context: ServiceContext, plan: StudyPlan) {
+  await context.database.runTransaction(async (transaction) => {
+    if (!await findActiveStudySession(transaction))
+      await insertStudySession(transaction, createStudySession(context.generateId(), plan, context.clock.getNow()))
+  })
+  await syncTimerEffects(context)
+}

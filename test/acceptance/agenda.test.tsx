@@ -1,0 +1,155 @@
+import type { TestContext } from '@test/support/test-context'
+import { seedEvent } from '@test/support/agenda'
+import { seedGoal } from '@test/support/goals'
+import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { listPendingSummaries } from '@test/support/pending-notifications'
+import { createAppContext, renderApp } from '@test/support/render-app'
+import { seedAssignment, seedExam, seedSubject } from '@test/support/school'
+import { TEST_NOW } from '@test/support/test-context'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { findEvent } from '@/db/agenda/events'
+import { updateTimetableSlots, upsertTimetableSettings } from '@/db/school/timetable'
+import { getMonthRange } from '@/domain/date'
+import { DEFAULT_TIMETABLE_SETTINGS } from '@/domain/school/timetable'
+import { loadAgenda } from '@/services/agenda/agenda-items'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createAppContext()
+})
+
+/** Returns January's items as `14 Dentist`. */
+async function listJanuaryItems() {
+  const itemsByDate = await loadAgenda(context, getMonthRange('2027-01-13'))
+  return Object.values(itemsByDate).flat().map(item => `${item.date.slice(8)} ${item.title}`).sort()
+}
+
+describe('a new event', () => {
+  beforeEach(async () => {
+    await renderApp(context, { name: 'Agenda' })
+    await pressButton('Friday 15 January')
+    await pressButton('New event')
+    await fillField('Title', 'Concert')
+  })
+
+  it('is marked in the month', async () => {
+    await pressButton('Save')
+    expect(screen.getByRole('button', { name: 'Friday 15 January, 1 item' })).toBeOnTheScreen()
+  })
+
+  it('keeps its length when the start moves', async () => {
+    await fillField('Start time', '23:30')
+    expect(screen.getByLabelText('End date')).toHaveDisplayValue('2027-01-16')
+    expect(screen.getByLabelText('End time')).toHaveDisplayValue('00:30')
+  })
+
+  it('covers each of several whole days', async () => {
+    await fireEvent(screen.getByRole('switch', { name: 'All day' }), 'valueChange', true)
+    await fillField('End date', '2027-01-17')
+    await pressButton('Save')
+    expect(await listJanuaryItems()).toEqual(['15 Concert', '16 Concert', '17 Concert'])
+  })
+
+  it('is refused when it ends before it starts', async () => {
+    await fillField('End time', '08:00')
+    await pressButton('Save')
+    expect(screen.getByText('This can’t be before the start.')).toBeOnTheScreen()
+  })
+
+  it('reminds before each repeat', async () => {
+    await pressButton('Repeat, Never')
+    await pressRole('radio', 'Every week')
+    await pressButton('Reminder, None')
+    await pressRole('radio', '10 minutes before')
+    await pressButton('Save')
+    expect((await listPendingSummaries(context)).slice(0, 2)).toEqual(['2027-01-15 08:50 Concert', '2027-01-22 08:50 Concert'])
+  })
+})
+
+describe('a weekly series', () => {
+  let eventId: string
+  beforeEach(async () => {
+    eventId = await seedEvent(context, { frequency: 'weekly', untilDate: '2027-01-28' })
+    await renderApp(context, { name: 'Agenda' })
+    await pressButton(/^Thursday 21 January/)
+    await pressButton(/^Dentist/)
+  })
+
+  it('moves one occurrence, also past the end of the series', async () => {
+    await fillField('Start date', '2027-01-30')
+    await pressButton('Save')
+    expect(await listJanuaryItems()).toEqual(['14 Dentist', '28 Dentist', '30 Dentist'])
+    expect(screen.getByRole('heading', { name: 'Agenda' })).toBeOnTheScreen()
+  })
+
+  it('renames the whole series', async () => {
+    await pressRole('radio', 'Whole series')
+    await fillField('Title', 'Physio')
+    await pressButton('Save')
+    expect(await listJanuaryItems()).toEqual(['14 Physio', '21 Physio', '28 Physio'])
+  })
+
+  it('does not detach an occurrence that is saved unchanged', async () => {
+    await pressButton('Save')
+    expect(await findEvent(context.database, eventId)).toMatchObject({ excludedDates: [] })
+  })
+
+  it.each([
+    ['Delete only this event', ['14 Dentist', '28 Dentist']],
+    ['Delete the whole series', []],
+  ])('applies "%s"', async (actionName, expectedItems) => {
+    await pressButton('Delete')
+    await pressButton(actionName)
+    expect(await listJanuaryItems()).toEqual(expectedItems)
+  })
+})
+
+describe('day timeline', () => {
+  it('places overlapping events side by side', async () => {
+    await seedEvent(context, { startDate: '2027-01-13' })
+    await seedEvent(context, { startDate: '2027-01-13', title: 'Call', startMinute: 570 })
+    await renderApp(context, { name: 'Agenda' })
+    await pressRole('radio', 'Day')
+    expect(screen.getByRole('button', { name: /^Dentist/ }).parent).toHaveStyle({ left: '0%', width: '50%' })
+    expect(screen.getByRole('button', { name: /^Call/ }).parent).toHaveStyle({ left: '50%', width: '50%' })
+  })
+
+  it('starts an event at a tapped hour', async () => {
+    await renderApp(context, { name: 'Agenda' })
+    await pressRole('radio', 'Day')
+    await pressButton('New event at 15:00')
+    expect(screen.getByLabelText('Start time')).toHaveDisplayValue('15:00')
+  })
+})
+
+describe('items of other areas', () => {
+  beforeEach(async () => {
+    const subjectId = await seedSubject(context)
+    await updateTimetableSlots(context.database, [{ subjectId, weekday: 3, startMinute: 600, endMinute: 660, room: 'B12' }])
+    await seedExam(context, subjectId, { startsAt: TEST_NOW })
+    await seedAssignment(context, subjectId, { dueAt: TEST_NOW })
+    await seedGoal(context, { dueDate: '2027-01-13' })
+  })
+
+  it.each([
+    ['Maths, 10:00–11:00 · Class · B12', 'Timetable'],
+    ['Midterm, 10:00 · Exam · Maths', 'Exam'],
+    ['Essay, 10:00 · Assignment · Maths', 'Assignment'],
+    ['Read books, All day · Goal due', 'Goal'],
+  ])('opens "%s" on the %s screen', async (itemName, headingName) => {
+    await renderApp(context, { name: 'Agenda' })
+    await pressButton(itemName)
+    expect(screen.getByRole('heading', { name: headingName })).toBeOnTheScreen()
+  })
+
+  it('leaves out school items while Studies is hidden', async () => {
+    context.settingsStore.setState({ isStudiesHidden: true })
+    expect(await listJanuaryItems()).toEqual(['13 Read books'])
+  })
+
+  it('lists classes only within the term', async () => {
+    const term = { termStartDate: '2027-01-10', termEndDate: '2027-01-20' }
+    await upsertTimetableSettings(context.database, { ...DEFAULT_TIMETABLE_SETTINGS, ...term })
+    expect((await listJanuaryItems()).filter(item => item.endsWith('Maths'))).toEqual(['13 Maths', '20 Maths'])
+  })
+})
