@@ -1,6 +1,16 @@
 import type { CoreFakes } from './core-fakes'
+import { createFakeHealthStore } from './fake-health-store'
 import { createFakeScreenTime } from './fake-screen-time'
+import { createFakeWatch } from './fake-watch'
+import { createFakeWatchConnection } from './fake-watch-connection'
 
-export function createActivityFakes({ clock, keyValueStore }: CoreFakes) {
-  return { screenTime: createFakeScreenTime(clock, keyValueStore) }
+export function createActivityFakes(coreFakes: CoreFakes) {
+  const { clock, keyValueStore } = coreFakes
+  const watchConnection = createFakeWatchConnection()
+  return {
+    screenTime: createFakeScreenTime(clock, keyValueStore),
+    healthStore: createFakeHealthStore(keyValueStore),
+    watchConnection,
+    watch: createFakeWatch(coreFakes, watchConnection),
+  }
 }

@@ -1,3 +1,4 @@
+import type { TestContext } from '@test/support/test-context'
 import { pressButton } from '@test/support/interactions'
 import { createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
@@ -16,6 +17,10 @@ async function skipOnboarding() {
     await pressButton('Not now')
 }
 
+function listPermissionStatuses({ healthStore, screenTime, notifications }: TestContext) {
+  return Promise.all([healthStore, screenTime, notifications].map(permission => permission.getPermissionStatus()))
+}
+
 describe('onboarding', () => {
   it('ends on an empty dashboard without an account (acceptance check 1)', async () => {
     await renderFreshInstall()
@@ -32,17 +37,18 @@ describe('onboarding', () => {
 
     await skipOnboarding()
 
-    expect(await context.notifications.getPermissionStatus()).toBe('undetermined')
+    expect(await listPermissionStatuses(context)).toEqual(['undetermined', 'undetermined', 'undetermined'])
   })
 
-  it('requests the notification permission on Allow', async () => {
+  it('requests the health, screen-time and notification permissions in turn', async () => {
     const context = await renderFreshInstall()
 
     await pressButton('Continue without an account')
-    await pressButton('Not now')
+    await pressButton('Allow health access')
+    await pressButton('Allow screen-time access')
     await pressButton('Allow notifications')
 
-    expect(await context.notifications.getPermissionStatus()).toBe('granted')
+    expect(await listPermissionStatuses(context)).toEqual(['granted', 'granted', 'granted'])
   })
 
   it('is not shown again after a relaunch', async () => {

@@ -1,1 +1,12 @@
-export const cardioRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { CardioEditorScreen } from './cardio-editor-screen'
+import { CardioScreen } from './cardio-screen'
+import { CardioSessionScreen } from './cardio-session-screen'
+
+export const cardioRoutes = (
+  <>
+    <RootStack.Screen name="Cardio" component={CardioScreen} />
+    <RootStack.Screen name="CardioSession" component={CardioSessionScreen} />
+    <RootStack.Screen name="CardioEditor" component={CardioEditorScreen} />
+  </>
+)

@@ -52,7 +52,7 @@ function AppGroupForm({ group, isChallenge }: { group?: AppGroup, isChallenge?: 
       form={form}
       submitLabel={isChallenge ? t('challenge.start') : undefined}
       onSubmit={saveGroup}
-      onDelete={group && !isChallenge ? () => void requestRemoval(group.name) : undefined}
+      onDelete={group && !isChallenge ? () => requestRemoval(group.name) : undefined}
     >
       <TextField control={form.control} name="name" label={t('editor.name')} placeholder={t('editor.nameExample')} />
       <ScreenTimeGate><AppSelectionField control={form.control} /></ScreenTimeGate>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native'
 import { NameSheet } from '@/components/form/name-sheet'
 import { RestBar } from '@/components/gym/workout/rest-bar'
 import { WorkoutEditor } from '@/components/gym/workout/workout-editor'
+import { LiveHealthCard } from '@/components/health/live-health-card'
 import { NotificationNotice } from '@/components/permissions/notification-notice'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
@@ -12,6 +13,7 @@ import { Row } from '@/components/ui/layout'
 import { QueryFallback } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
 import { TimerText } from '@/components/ui/timer-text'
+import { EndedWorkoutRedirect } from '@/components/watch/ended-workout-redirect'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { computeElapsedSec, computeRemainingRestSec, isSetDone, isWorkoutStale, listSets } from '@/domain/gym/workout'
 import { useEndWorkout } from '@/hooks/gym/use-end-workout'
@@ -75,6 +77,7 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
       )}
       footer={isResting && <RestBar session={workout} />}
     >
+      <LiveHealthCard session={workout} isHiddenWhenBlank />
       <WorkoutEditor workout={workout} />
       <NotificationNotice />
       <Row>
@@ -100,6 +103,9 @@ export function ActiveWorkoutScreen() {
   const { requestFinish, requestDiscard, isEnding } = useEndWorkout()
   const workout = query.data
   const isStale = useClockValue(now => workout ? isWorkoutStale(workout, now) : false)
+  const [lastWorkoutId, setLastWorkoutId] = useState<string | null>(null)
+  if (workout && workout.id !== lastWorkoutId)
+    setLastWorkoutId(workout.id)
 
   if (workout) {
     const WorkoutView = isStale ? StaleWorkoutView : RunningWorkoutView
@@ -116,7 +122,10 @@ export function ActiveWorkoutScreen() {
     <Screen title={t('workout.defaultName')}>
       {workout === undefined && <QueryFallback query={query} />}
       {workout === null && !isEnding && (
-        <EmptyState icon="barbell-outline" title={t('workout.noneTitle')} message={t('workout.noneMessage')} />
+        <>
+          <EmptyState icon="barbell-outline" title={t('workout.noneTitle')} message={t('workout.noneMessage')} />
+          {lastWorkoutId !== null && <EndedWorkoutRedirect workoutId={lastWorkoutId} />}
+        </>
       )}
     </Screen>
   )

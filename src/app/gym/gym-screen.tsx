@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next'
 import { RoutineCard } from '@/components/gym/routine/routine-card'
 import { Button, IconButton } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
+import { IconBadge } from '@/components/ui/icon'
 import { List } from '@/components/ui/list'
+import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
 import { SectionHeader } from '@/components/ui/section-header'
 import { TileGrid } from '@/components/ui/tile-grid'
+import { AREA_LINKS } from '@/config/area-links'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
 import { useRoutinesQuery } from '@/hooks/queries/routines'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 
 export function GymScreen() {
-  const { t } = useTranslation('gym')
+  const { t } = useTranslation(['gym', 'cardio'])
   const navigation = useAppNavigation()
   const routinesQuery = useRoutinesQuery()
   const startWorkout = useStartWorkout()
@@ -33,6 +37,15 @@ export function GymScreen() {
                 { label: t('bodyMap.title'), icon: 'body-outline', target: { name: 'BodyMap' } },
               ]}
             />
+            <Card isList>
+              <ListRow
+                leading={<IconBadge name={AREA_LINKS.cardio.icon} tone="accent" />}
+                title={t('areas.cardio')}
+                subtitle={t('cardio:description')}
+                hasChevron
+                onPress={() => navigation.navigate('Cardio')}
+              />
+            </Card>
             <SectionHeader title={t('routine.listTitle')}>
               <IconButton icon="add" label={t('routine.new')} isFilled onPress={createRoutine} />
             </SectionHeader>

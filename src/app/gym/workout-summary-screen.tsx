@@ -5,8 +5,9 @@ import { LoggedExerciseCard } from '@/components/gym/history/logged-exercise-car
 import { WorkoutMenuButton } from '@/components/gym/history/workout-menu-button'
 import { WorkoutMetrics } from '@/components/gym/history/workout-metrics'
 import { WorkoutPhotos } from '@/components/gym/workout/workout-photos'
+import { HealthSummary } from '@/components/health/health-summary'
 import { Button } from '@/components/ui/button'
-import { Card } from '@/components/ui/card'
+import { Card, Divider } from '@/components/ui/card'
 import { IconBadge } from '@/components/ui/icon'
 import { Column } from '@/components/ui/layout'
 import { QueryScreen, QueryState } from '@/components/ui/query-state'
@@ -54,6 +55,8 @@ export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'Workout
           {isJustFinished && <CompletionBanner recordCount={records.length} />}
           <Card>
             <QueryState query={overviewQuery}>{overview => <WorkoutMetrics overview={overview} />}</QueryState>
+            <Divider />
+            <HealthSummary workoutId={workoutId} />
             {workout.note !== '' && <Text color="textSecondary">{workout.note}</Text>}
           </Card>
           <WorkoutPhotos workout={workout} />

@@ -6,6 +6,7 @@ import { useRequestPermissionMutation } from '@/hooks/queries/permissions'
 import { OnboardingLayout } from './onboarding-layout'
 
 export const PERMISSION_STEPS = [
+  { name: 'healthStore', icon: 'heart-outline' },
   { name: 'screenTime', icon: 'hourglass-outline' },
   { name: 'notifications', icon: 'notifications-outline' },
 ] as const

@@ -1,3 +1,4 @@
 export const WATCH_MIGRATION = `
-SELECT 1;
+-- The IDs of the commands that the phone has processed, in rowid order.
+CREATE TABLE watch_receipts (command_id TEXT PRIMARY KEY) STRICT;
 `

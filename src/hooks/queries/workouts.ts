@@ -1,6 +1,7 @@
 import type { DateRange } from '@/domain/date'
 import type { ServiceContext } from '@/services/dependencies'
 import type { WorkoutParams } from '@/services/gym/edit-workout'
+import type { WorkoutSource } from '@/services/gym/start-workout'
 import { findLastWorkout, findWorkoutOverview, listWorkoutPage, listWorkoutsInRange } from '@/db/gym/history'
 import { findActiveWorkout, findWorkout } from '@/db/gym/workouts'
 import { toTimeRange } from '@/domain/date'
@@ -8,6 +9,7 @@ import { rootKeys } from '@/lib/query-keys'
 import { deleteWorkout } from '@/services/gym/delete-workout'
 import { finishWorkout } from '@/services/gym/finish-workout'
 import { startWorkout } from '@/services/gym/start-workout'
+import { launchWatchApp } from '@/services/watch/launch-watch-app'
 import { useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const workoutKeys = {
@@ -45,7 +47,10 @@ export function useLastWorkoutQuery() {
 }
 
 export function useStartWorkoutMutation() {
-  return useServiceMutation(startWorkout, [rootKeys.activeWorkout])
+  return useServiceMutation(async (context, source: WorkoutSource) => {
+    await startWorkout(context, source)
+    launchWatchApp(context, 'strength')
+  }, [rootKeys.activeWorkout])
 }
 
 export function useFinishWorkoutMutation() {

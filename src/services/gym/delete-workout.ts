@@ -3,8 +3,10 @@ import type { ServiceContext } from '@/services/dependencies'
 import { updateExerciseRecords } from '@/db/gym/records'
 import { listSummarisedExerciseIds } from '@/db/gym/summaries'
 import { deleteWorkoutSession, listWorkoutPhotos } from '@/db/gym/workouts'
+import { invalidateHealthRecord } from '@/services/health/health-changes'
 import { deletePhotoFiles } from '@/services/photos'
 import { syncRestNotification } from './rest-timer'
+import { refreshWorkoutDependents } from './workout-dependents'
 
 /** Discards an active workout or deletes a finished one, with its photos, and corrects the records. */
 export async function deleteWorkout(context: ServiceContext, { workoutId }: WorkoutParams) {
@@ -13,8 +15,10 @@ export async function deleteWorkout(context: ServiceContext, { workoutId }: Work
     const exerciseIds = await listSummarisedExerciseIds(transaction, workoutId)
     await deleteWorkoutSession(transaction, workoutId)
     await updateExerciseRecords(transaction, exerciseIds)
+    await invalidateHealthRecord(context, transaction, workoutId)
     return workoutPhotos
   })
+  refreshWorkoutDependents(context)
   await syncRestNotification(context)
   await deletePhotoFiles(context, photos)
 }

@@ -4,9 +4,12 @@ import type { ServiceContext } from '@/services/dependencies'
 import { updateExerciseRecords } from '@/db/gym/records'
 import { deleteSummaries, insertSummaries, listSummarisedExerciseIds } from '@/db/gym/summaries'
 import { deleteOrphanedRest, findWorkoutSession, updateWorkoutSession } from '@/db/gym/workouts'
+import { upsertWorkoutHabitLogs } from '@/db/habits/linked-logs'
 import { MS_PER_SECOND } from '@/domain/date'
 import { rootKeys } from '@/lib/query-keys'
+import { invalidateHealthRecord } from '@/services/health/health-changes'
 import { syncRestNotification } from './rest-timer'
+import { refreshWorkoutDependents } from './workout-dependents'
 
 export interface WorkoutParams {
   workoutId: string
@@ -52,8 +55,20 @@ export async function editWorkout(
 
 type WorkoutDetails = Partial<Pick<WorkoutSession, 'name' | 'note' | 'startedAt' | 'endedAt'>>
 
-export function editWorkoutDetails(context: ServiceContext, { workoutId, ...details }: WorkoutParams & WorkoutDetails) {
-  return editWorkout(context, workoutId, transaction => updateWorkoutSession(transaction, workoutId, details))
+/** New times of a finished workout also move its linked habit logs and its copy in the health store. */
+export async function editWorkoutDetails(context: ServiceContext, { workoutId, ...details }: WorkoutParams & WorkoutDetails) {
+  let haveTimesChanged = false
+  await editWorkout(context, workoutId, async (transaction, session) => {
+    const { startedAt = session.startedAt, endedAt = session.endedAt } = details
+    haveTimesChanged = session.state === 'finished' && (startedAt !== session.startedAt || endedAt !== session.endedAt)
+    await updateWorkoutSession(transaction, workoutId, details)
+    if (haveTimesChanged) {
+      await upsertWorkoutHabitLogs(transaction, { id: workoutId, startedAt })
+      await invalidateHealthRecord(context, transaction, workoutId)
+    }
+  })
+  if (haveTimesChanged)
+    refreshWorkoutDependents(context)
 }
 
 export function adjustRest(context: ServiceContext, { workoutId, deltaSec }: WorkoutParams & { deltaSec: number }) {

@@ -5,14 +5,18 @@ import { deleteUndoneSets, findLastDoneAt } from '@/db/gym/set-entries'
 import { insertSummaries } from '@/db/gym/summaries'
 import { deleteEmptyWorkoutExercises } from '@/db/gym/workout-exercises'
 import { updateWorkoutSession } from '@/db/gym/workouts'
+import { upsertWorkoutHabitLogs } from '@/db/habits/linked-logs'
+import { insertPendingHealthRecord } from '@/db/health/health-records'
 import { isWorkoutStale } from '@/domain/gym/workout'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
 import { getWorkoutSession } from './edit-workout'
 import { syncRestNotification } from './rest-timer'
+import { refreshWorkoutDependents } from './workout-dependents'
 
 /**
- * Drops the undone sets, stores the summaries and updates the records. A stale workout ends at its last tick.
+ * Drops the undone sets, updates the summaries, records and linked habits, and queues the save to the health store.
+ * A stale workout ends at its last tick.
  * Does nothing for a workout that is already finished, and rejects for one without a done set.
  */
 export async function finishWorkout(context: ServiceContext, params: WorkoutParams & { finishedAt?: number }) {
@@ -32,6 +36,9 @@ export async function finishWorkout(context: ServiceContext, params: WorkoutPara
     await updateWorkoutSession(transaction, workoutId, { state: 'finished', endedAt, restEndsAt: null, restSetId: null })
     await insertSummaries(transaction, [workoutId])
     await upsertWorkoutRecords(transaction, workoutId)
+    await upsertWorkoutHabitLogs(transaction, session)
+    await insertPendingHealthRecord(transaction, workoutId, 'phone')
   })
   await syncRestNotification(context)
+  refreshWorkoutDependents(context)
 }

@@ -1,12 +1,14 @@
 import type { WorkoutParams } from './edit-workout'
-import type { SetEntry } from '@/domain/gym/workout'
+import type { PreparedExercise } from './start-workout'
+import type { SetEntry, SetValues } from '@/domain/gym/workout'
 import type { ServiceContext } from '@/services/dependencies'
 import { deleteSetEntry, findLastSet, insertSetEntries, updateLaterEmptySets, updateSetEntry } from '@/db/gym/set-entries'
 import { getWorkout, updateWorkoutSession } from '@/db/gym/workouts'
 import { MS_PER_SECOND } from '@/domain/date'
 import { EMPTY_SET } from '@/domain/gym/set-plan'
-import { isRoundComplete } from '@/domain/gym/workout'
+import { isRoundComplete, listSets } from '@/domain/gym/workout'
 import { editWorkout } from './edit-workout'
+import { insertPreparedExercise } from './start-workout'
 
 interface SetParams extends WorkoutParams {
   setId: string
@@ -16,11 +18,15 @@ export function editSet(context: ServiceContext, params: SetParams & { changes: 
   return editWorkout(context, params.workoutId, transaction => updateSetEntry(transaction, params.setId, params.changes))
 }
 
-/** Ticks a set. In an active workout, the rest starts at `doneAt` unless the superset's round continues. */
-export function completeSet(context: ServiceContext, params: SetParams & { doneAt?: number }) {
-  const { workoutId, setId, doneAt = context.clock.getNow() } = params
+/**
+ * Ticks a set, storing `values` with it. In an active workout, the rest starts at `doneAt` unless the superset's round
+ * continues, or another set has been ticked since `doneAt`.
+ */
+export function completeSet(context: ServiceContext, params: SetParams & { doneAt?: number, values?: Partial<SetValues> }) {
+  const now = context.clock.getNow()
+  const { workoutId, setId, values, doneAt = now } = params
   return editWorkout(context, workoutId, async (transaction, session) => {
-    await updateSetEntry(transaction, setId, { doneAt: session.endedAt ?? doneAt })
+    await updateSetEntry(transaction, setId, { ...values, doneAt: session.endedAt ?? doneAt })
     await updateLaterEmptySets(transaction, setId)
     if (session.state === 'finished')
       return
@@ -30,8 +36,25 @@ export function completeSet(context: ServiceContext, params: SetParams & { doneA
     const set = exercise?.sets.find(({ id }) => id === setId)
     if (!exercise || !set)
       throw new Error(`Workout ${workoutId} has no set with setId ${setId}`)
+    if (listSets(workout).some(other => other.doneAt !== null && other.doneAt > doneAt && other.doneAt <= now))
+      return
     const restSec = isRoundComplete(workout, exercise, set) ? exercise.restSec : 0
     await updateWorkoutSession(transaction, workoutId, { restEndsAt: doneAt + restSec * MS_PER_SECOND, restSetId: setId })
+  })
+}
+
+interface RestoreSetParams extends WorkoutParams {
+  exercise: PreparedExercise
+  set: Omit<SetEntry, 'rpe'> & { sortIndex: number }
+}
+
+/** Inserts a done set into a finished workout, together with its exercise when finishing has dropped that too. */
+export function restoreDoneSet(context: ServiceContext, { workoutId, exercise, set }: RestoreSetParams) {
+  return editWorkout(context, workoutId, async (transaction, session) => {
+    const { exercises } = await getWorkout(transaction, session)
+    if (!exercises.some(({ id }) => id === exercise.id))
+      await insertPreparedExercise(transaction, workoutId, { ...exercise, sets: [] })
+    await insertSetEntries(transaction, [{ ...set, workoutExerciseId: exercise.id, rpe: null }])
   })
 }
 

@@ -1,9 +1,10 @@
 import type { PlannedExercise } from './workout-exercises'
 import type { SqlExecutor } from '@/db/database'
-import type { WorkoutSession } from '@/domain/gym/workout'
+import type { SetValues, WorkoutSession } from '@/domain/gym/workout'
 import type { ServiceContext } from '@/services/dependencies'
 import { findRoutine } from '@/db/gym/routines'
-import { listPreviousSets } from '@/db/gym/set-entries'
+import { insertSetEntries, listPreviousSets } from '@/db/gym/set-entries'
+import { getNextExerciseSortIndex, insertWorkoutExercises } from '@/db/gym/workout-exercises'
 import { findActiveSession, getWorkout, insertWorkoutSessions } from '@/db/gym/workouts'
 import { planSets } from '@/domain/gym/set-plan'
 import { i18n } from '@/lib/i18n'
@@ -21,6 +22,13 @@ interface WorkoutPlan extends Pick<WorkoutSession, 'name' | 'routineId'> {
 }
 
 type SessionStart = Pick<WorkoutSession, 'id' | 'startedAt'>
+type NewSession = SessionStart & Pick<WorkoutSession, 'name' | 'routineId'>
+
+/** A planned exercise that already has IDs, because the watch refers to them before the phone has stored it. */
+export interface PreparedExercise extends PlannedExercise {
+  id: string
+  sets: readonly (SetValues & { id: string })[]
+}
 
 async function planWorkout(executor: SqlExecutor, source: WorkoutSource, start: SessionStart): Promise<WorkoutPlan> {
   if (source.kind === 'empty')
@@ -39,19 +47,39 @@ async function planWorkout(executor: SqlExecutor, source: WorkoutSource, start: 
   return { name: routine.name, routineId: routine.id, exercises }
 }
 
+async function insertActiveSession(transaction: SqlExecutor, session: NewSession) {
+  const activeSession = await findActiveSession(transaction)
+  if (activeSession)
+    throw new UserFacingError(`Workout ${activeSession.id} is active`, i18n.t('start.activeTitle', { ns: 'gym' }))
+  await insertWorkoutSessions(transaction, [{ ...session, note: '', state: 'active', endedAt: null }])
+}
+
 /** Returns the new workout's ID. Rejects while another workout is active. */
 export function startWorkout(context: ServiceContext, params: WorkoutSource & Partial<SessionStart>): Promise<string> {
   const { id = context.generateId(), startedAt = context.clock.getNow() } = params
   return context.database.runTransaction(async (transaction) => {
-    const activeSession = await findActiveSession(transaction)
-    if (activeSession)
-      throw new UserFacingError(`Workout ${activeSession.id} is active`, i18n.t('start.activeTitle', { ns: 'gym' }))
-
     const { name, routineId, exercises } = await planWorkout(transaction, params, { id, startedAt })
-    await insertWorkoutSessions(transaction, [
-      { id, routineId, name, note: '', state: 'active', startedAt, endedAt: null },
-    ])
+    await insertActiveSession(transaction, { id, routineId, name, startedAt })
     await appendPlannedExercises(context, transaction, id, exercises)
     return id
+  })
+}
+
+export async function insertPreparedExercise(transaction: SqlExecutor, sessionId: string, exercise: PreparedExercise) {
+  const { id, exerciseId, restSec, supersetId, sets } = exercise
+  const sortIndex = await getNextExerciseSortIndex(transaction, sessionId)
+  await insertWorkoutExercises(transaction, [{ id, sessionId, exerciseId, sortIndex, restSec, supersetId, note: '' }])
+  await insertSetEntries(transaction, sets.map((set, setIndex) => (
+    { ...set, workoutExerciseId: id, sortIndex: setIndex, rpe: null, doneAt: null }
+  )))
+}
+
+/** Stores a workout that the watch has started. Rejects while another workout is active. */
+export function startPreparedWorkout({ database }: ServiceContext, workout: NewSession & { exercises: PreparedExercise[] }) {
+  const { exercises, ...session } = workout
+  return database.runTransaction(async (transaction) => {
+    await insertActiveSession(transaction, session)
+    for (const exercise of exercises)
+      await insertPreparedExercise(transaction, session.id, exercise)
   })
 }

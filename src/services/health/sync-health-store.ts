@@ -1,3 +1,60 @@
+import type { HealthRecord } from '@/domain/health/health-record'
 import type { ServiceContext } from '@/services/dependencies'
+import { Mutex } from 'async-mutex'
+import { deleteHealthRecord, listPendingHealthRecords, updateHealthSyncState } from '@/db/health/health-records'
+import { findHealthWorkout } from '@/db/health/health-workouts'
+import { canRetryDeletion, isAwaitingWatch } from '@/domain/health/health-record'
+import { rootKeys } from '@/lib/query-keys'
+import { refreshHealthRecord } from './health-values'
 
-export async function syncHealthStore(_context: ServiceContext): Promise<void> {}
+// Without it, two overlapping runs would both save a pending workout.
+const syncMutex = new Mutex()
+
+async function syncDeletion({ database, healthStore, clock }: ServiceContext, record: HealthRecord) {
+  try {
+    await healthStore.deleteWorkout(record.workoutId)
+  }
+  catch (error) {
+    if (canRetryDeletion(record, clock.getNow()))
+      throw error
+  }
+  await deleteHealthRecord(database, record.workoutId)
+}
+
+async function syncRecord(context: ServiceContext, record: HealthRecord) {
+  const { database, healthStore, clock } = context
+  const { workoutId, version } = record
+  const workout = await findHealthWorkout(database, workoutId)
+  if (!workout)
+    return syncDeletion(context, record)
+
+  const { startedAt, endedAt } = workout
+  if (endedAt === null || isAwaitingWatch(record, endedAt, clock.getNow()))
+    return
+  // Health Connect rejects a workout without a duration.
+  if (endedAt === startedAt) {
+    await healthStore.deleteWorkout(workoutId)
+    return updateHealthSyncState(database, { ...record, syncState: 'skipped' })
+  }
+
+  const { activeKcal } = await refreshHealthRecord(context, workoutId)
+  await healthStore.saveWorkout({ ...workout, endedAt, activeKcal, version })
+  await updateHealthSyncState(database, { ...record, syncState: 'synced', writer: 'phone' })
+}
+
+/** Saves, replaces and deletes the pending workouts. One that fails, or lacks the permission, stays pending. */
+export function syncHealthStore(context: ServiceContext): Promise<void> {
+  return syncMutex.runExclusive(async () => {
+    if (await context.healthStore.getPermissionStatus() === 'granted') {
+      // The workout's summary shows that its save is pending.
+      for (const record of await listPendingHealthRecords(context.database))
+        await syncRecord(context, record).catch(console.warn)
+    }
+    context.dataChanges.emit(rootKeys.health)
+  })
+}
+
+/** Starts `syncHealthStore` without making the caller wait for it or fail with it. */
+export function startHealthSync(context: ServiceContext) {
+  syncHealthStore(context).catch(console.warn)
+}

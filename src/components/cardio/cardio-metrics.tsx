@@ -1,0 +1,26 @@
+import type { CardioSegment } from '@/domain/cardio/cardio-session'
+import { useTranslation } from 'react-i18next'
+import { Row } from '@/components/ui/layout'
+import { Metric } from '@/components/ui/metric'
+import { computeTotals } from '@/domain/cardio/cardio-session'
+import { formatTimer } from '@/domain/date'
+import { useCardioFormatters } from '@/hooks/cardio/use-cardio-formatters'
+import { BLANK_VALUE } from '@/hooks/health/use-health-formatters'
+import { useFormatters } from '@/hooks/use-formatters'
+
+/** Segments without a common pace show their count instead. */
+export function CardioMetrics({ segments }: { segments: readonly CardioSegment[] }) {
+  const { t } = useTranslation('cardio')
+  const { formatDistance } = useFormatters()
+  const { durationSec, distanceM } = computeTotals(segments)
+  const paceText = useCardioFormatters().formatPace(segments)
+  return (
+    <Row align="flex-start">
+      <Metric title={t('metrics.time')} value={formatTimer(durationSec)} />
+      <Metric title={t('metrics.distance')} value={distanceM === null ? BLANK_VALUE : formatDistance(distanceM)} />
+      {paceText === null && segments.length > 1
+        ? <Metric title={t('segments.title')} value={String(segments.length)} />
+        : <Metric title={t('metrics.pace')} value={paceText ?? BLANK_VALUE} />}
+    </Row>
+  )
+}

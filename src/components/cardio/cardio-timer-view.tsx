@@ -1,0 +1,89 @@
+import type { CardioSession } from '@/domain/cardio/cardio-session'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { HealthNotice } from '@/components/health/health-notice'
+import { LiveHealthCard } from '@/components/health/live-health-card'
+import { Button } from '@/components/ui/button'
+import { Column, Row } from '@/components/ui/layout'
+import { Screen } from '@/components/ui/screen'
+import { SectionHeader } from '@/components/ui/section-header'
+import { Text } from '@/components/ui/text'
+import { TimerText } from '@/components/ui/timer-text'
+import { SPACING } from '@/config/tokens'
+import { computeActiveSec, getLastSegment, MAX_SEGMENT_COUNT } from '@/domain/cardio/cardio-session'
+import { useCardioTypeMenu } from '@/hooks/cardio/use-cardio-type-menu'
+import { useCardioMutation } from '@/hooks/queries/cardio'
+import { useDialogs } from '@/hooks/use-dialogs'
+import { addCardioSegment, finishCardio, setCardioPaused } from '@/services/cardio/active-cardio'
+import { deleteCardio } from '@/services/cardio/cardio-history'
+import { SegmentList } from './segment-list'
+
+const styles = StyleSheet.create({
+  timer: { paddingVertical: SPACING.xxl },
+  timerText: { fontSize: 72, lineHeight: 84 },
+})
+
+export function CardioTimerView({ session }: { session: CardioSession }) {
+  const { t } = useTranslation('cardio')
+  const { requestConfirmation } = useDialogs()
+  const pause = useCardioMutation(setCardioPaused)
+  const segmentAddition = useCardioMutation(addCardioSegment)
+  const finish = useCardioMutation(finishCardio)
+  const deletion = useCardioMutation(deleteCardio)
+  const sessionId = session.id
+  const isPaused = session.resumedAt === null
+  const showSegmentMenu = useCardioTypeMenu(t('segments.next'), type => segmentAddition.mutate({ sessionId, type }))
+
+  async function requestDiscard() {
+    const isConfirmed = await requestConfirmation({
+      title: t('timer.discardTitle'),
+      message: t('confirm.deleteMessage'),
+      confirmLabel: t('actions.discard'),
+      isDestructive: true,
+    })
+    if (isConfirmed)
+      deletion.mutate(sessionId)
+  }
+
+  return (
+    <Screen
+      title={t(`types.${getLastSegment(session).type}`)}
+      actions={<Button label={t('timer.finish')} isCompact onPress={() => finish.mutate({ sessionId })} />}
+      footer={(
+        <Row>
+          <Button
+            label={t('segments.next')}
+            variant="secondary"
+            isFlexible
+            isDisabled={session.segments.length >= MAX_SEGMENT_COUNT}
+            onPress={showSegmentMenu}
+          />
+          <Button
+            icon={isPaused ? 'play' : 'pause'}
+            label={t(isPaused ? 'timer.resume' : 'timer.pause')}
+            isFlexible
+            onPress={() => pause.mutate({ sessionId, isPaused: !isPaused })}
+          />
+        </Row>
+      )}
+    >
+      <Column align="center" style={styles.timer}>
+        <TimerText
+          variant="display"
+          color={isPaused ? 'textSecondary' : 'text'}
+          maxFontSizeMultiplier={1}
+          style={styles.timerText}
+          getDurationSec={now => computeActiveSec(session, now)}
+        />
+        <Text variant="bodyBold" color={isPaused ? 'streak' : 'textSecondary'}>
+          {t(isPaused ? 'timer.paused' : 'timer.total')}
+        </Text>
+      </Column>
+      <LiveHealthCard session={session} />
+      <SectionHeader title={t('segments.title')} />
+      <SegmentList session={session} />
+      <HealthNotice />
+      <Button label={t('timer.discard')} variant="danger" onPress={requestDiscard} />
+    </Screen>
+  )
+}

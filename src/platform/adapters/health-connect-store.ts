@@ -1,0 +1,80 @@
+import type { Permission } from 'react-native-health-connect'
+import type { TimeRange } from '@/domain/date'
+import type { HealthStore } from '@/platform/health-store'
+import type { PermissionStatus } from '@/platform/permission'
+import { Linking } from 'react-native'
+import * as HealthConnect from 'react-native-health-connect'
+import { toHealthValues } from '@/domain/health/health-record'
+import { findLatestSample, toExerciseSessionRecord } from './health-connect-mapping'
+
+const PERMISSIONS: Permission[] = [
+  { accessType: 'read', recordType: 'HeartRate' },
+  { accessType: 'read', recordType: 'ActiveCaloriesBurned' },
+  { accessType: 'write', recordType: 'ExerciseSession' },
+]
+
+// Before Android 14, Health Connect is a separate app.
+const PROVIDER_STORE_URL = 'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata'
+
+async function isAvailable() {
+  return await HealthConnect.getSdkStatus() === HealthConnect.SdkAvailabilityStatus.SDK_AVAILABLE && HealthConnect.initialize()
+}
+
+/** Each record type is requested with one access type, so the record type identifies its permission. */
+async function listGrantedTypes() {
+  const permissions = await isAvailable() ? await HealthConnect.getGrantedPermissions() : []
+  return permissions.map(permission => permission.recordType)
+}
+
+/** Health Connect rejects an empty range. */
+function toTimeRangeFilter({ startAt, endAt }: TimeRange) {
+  const endTime = new Date(Math.max(endAt, startAt + 1)).toISOString()
+  return { operator: 'between', startTime: new Date(startAt).toISOString(), endTime } as const
+}
+
+// The Health Connect settings can be opened any number of times, so the status is never 'denied'.
+async function getPermissionStatus(): Promise<PermissionStatus> {
+  return (await listGrantedTypes()).includes('ExerciseSession') ? 'granted' : 'undetermined'
+}
+
+export function createHealthConnectStore(): HealthStore {
+  let hasPrompted = false
+  return {
+    getPermissionStatus,
+    async requestPermission() {
+      if (!await isAvailable()) {
+        await Linking.openURL(PROVIDER_STORE_URL)
+      }
+      else if (hasPrompted) {
+        // After two refusals the system no longer shows the prompt.
+        HealthConnect.openHealthConnectSettings()
+      }
+      else {
+        hasPrompted = true
+        await HealthConnect.requestPermission(PERMISSIONS)
+      }
+      return getPermissionStatus()
+    },
+    async getValues(range) {
+      const grantedTypes = await listGrantedTypes()
+      const timeRangeFilter = toTimeRangeFilter(range)
+      const heartRate = grantedTypes.includes('HeartRate')
+        ? await HealthConnect.aggregateRecord({ recordType: 'HeartRate', timeRangeFilter })
+        : null
+      const energy = grantedTypes.includes('ActiveCaloriesBurned')
+        ? await HealthConnect.aggregateRecord({ recordType: 'ActiveCaloriesBurned', timeRangeFilter })
+        : null
+      return toHealthValues(heartRate?.BPM_AVG, energy?.ACTIVE_CALORIES_TOTAL.inKilocalories)
+    },
+    async findLatestHeartRate(range) {
+      if (!(await listGrantedTypes()).includes('HeartRate'))
+        return null
+      const options = { timeRangeFilter: toTimeRangeFilter(range), ascendingOrder: false, pageSize: 1 }
+      return findLatestSample((await HealthConnect.readRecords('HeartRate', options)).records)
+    },
+    async saveWorkout(workout) {
+      await HealthConnect.insertRecords([toExerciseSessionRecord(workout)])
+    },
+    deleteWorkout: workoutId => HealthConnect.deleteRecordsByUuids('ExerciseSession', [], [workoutId]),
+  }
+}
