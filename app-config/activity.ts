@@ -18,9 +18,18 @@ export const activityConfig: Partial<ExpoConfig> = {
       'android.permission.PACKAGE_USAGE_STATS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.health.READ_ACTIVE_CALORIES_BURNED',
+      'android.permission.health.READ_HEART_RATE',
+      'android.permission.health.WRITE_EXERCISE',
     ],
   },
+  // modules/health-rationale replaces react-native-health-connect's plugin, which would open the main screen instead.
   plugins: [
+    ['@kingstinct/react-native-healthkit', {
+      background: false,
+      NSHealthShareUsageDescription: 'Daykeel shows your heart rate and active calories for your workouts.',
+      NSHealthUpdateUsageDescription: 'Daykeel saves the workouts that you finish.',
+    }],
     './app-config/plugins/with-shield-service.ts',
     './app-config/plugins/with-shared-shield-sources.ts',
     '@bacons/apple-targets',

@@ -16,6 +16,7 @@ run_swift_suite() {
 run_swift_tests() {
   find modules targets -name '*.swift' -not -path '*/Generated/*' -print0 | xargs -0 -n 1 swiftc -frontend -parse
   run_swift_suite screen-time modules/screen-time/ios/Shared/Logic
+  run_swift_suite watch targets/watch/Logic
 }
 
 run_kotlin_tests() {
