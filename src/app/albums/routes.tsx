@@ -1,1 +1,10 @@
-export const albumsRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { AlbumScreen } from './album-screen'
+import { AlbumsScreen } from './albums-screen'
+
+export const albumsRoutes = (
+  <>
+    <RootStack.Screen name="Albums" component={AlbumsScreen} />
+    <RootStack.Screen name="Album" component={AlbumScreen} />
+  </>
+)

@@ -1,1 +1,10 @@
-export const notesRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { NoteEditorScreen } from './note-editor-screen'
+import { NotesScreen } from './notes-screen'
+
+export const notesRoutes = (
+  <>
+    <RootStack.Screen name="Notes" component={NotesScreen} />
+    <RootStack.Screen name="NoteEditor" component={NoteEditorScreen} />
+  </>
+)

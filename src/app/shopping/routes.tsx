@@ -1,1 +1,10 @@
-export const shoppingRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { AislesScreen } from './aisles-screen'
+import { ShoppingScreen } from './shopping-screen'
+
+export const shoppingRoutes = (
+  <>
+    <RootStack.Screen name="Shopping" component={ShoppingScreen} />
+    <RootStack.Screen name="Aisles" component={AislesScreen} />
+  </>
+)

@@ -1,3 +1,4 @@
 export interface AlbumsRouteParams {
   Albums: undefined
+  Album: { albumId: string }
 }

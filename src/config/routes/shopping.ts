@@ -1,3 +1,4 @@
 export interface ShoppingRouteParams {
   Shopping: undefined
+  Aisles: undefined
 }

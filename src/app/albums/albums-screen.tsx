@@ -1,0 +1,40 @@
+import type { ScreenProps } from '@/config/routes'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AlbumTile } from '@/components/albums/album-tile'
+import { NameSheet } from '@/components/form/name-sheet'
+import { IconButton } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { GridList } from '@/components/ui/grid-list'
+import { Screen } from '@/components/ui/screen'
+import { useAlbumsQuery, useSaveAlbumMutation } from '@/hooks/queries/albums'
+import { useServices } from '@/hooks/use-services'
+
+export function AlbumsScreen({ navigation }: ScreenProps<'Albums'>) {
+  const { t } = useTranslation('albums')
+  const { generateId } = useServices()
+  const query = useAlbumsQuery()
+  const save = useSaveAlbumMutation()
+  const [isCreating, setIsCreating] = useState(false)
+  const createAction = { label: t('new'), onPress: () => setIsCreating(true) }
+
+  async function createAlbum(name: string) {
+    const albumId = generateId()
+    await save.mutateAsync({ id: albumId, name })
+    navigation.navigate('Album', { albumId })
+  }
+
+  return (
+    <Screen title={t('areas.albums')} isScrollable={false} actions={<IconButton icon="add" isFilled {...createAction} />}>
+      <GridList
+        query={query}
+        columnCount={2}
+        renderItem={album => <AlbumTile album={album} />}
+        emptyState={(
+          <EmptyState icon="images-outline" title={t('emptyTitle')} message={t('emptyMessage')} action={createAction} />
+        )}
+      />
+      {isCreating && <NameSheet title={t('new')} label={t('name')} onSubmit={createAlbum} onClose={() => setIsCreating(false)} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,68 @@
+import type { Aisle } from '@/domain/shopping/shopping-list'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { NameSheet } from '@/components/form/name-sheet'
+import { IconButton } from '@/components/ui/button'
+import { ListRow } from '@/components/ui/list-row'
+import { QueryState } from '@/components/ui/query-state'
+import { ReorderList } from '@/components/ui/reorder-list'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { deleteAisle, updateAisleOrder, upsertAisles } from '@/db/shopping/aisles'
+import { OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
+import { useAislesQuery, useShoppingMutation } from '@/hooks/queries/shopping'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useServices } from '@/hooks/use-services'
+
+function AisleSheet({ aisle, otherAisleName, onClose }: { aisle?: Aisle, otherAisleName?: string, onClose: () => void }) {
+  const { t } = useTranslation('shopping')
+  const { generateId } = useServices()
+  const { confirmDelete } = useConfirmations()
+  const save = useShoppingMutation(upsertAisles)
+  const deletion = useShoppingMutation(deleteAisle)
+
+  async function requestDeletion({ id, name }: Aisle) {
+    if (await confirmDelete(name, t('aisle.deleteMessage', { otherAisleName })))
+      deletion.mutate(id, { onSuccess: onClose })
+  }
+
+  return (
+    <NameSheet
+      title={t(aisle ? 'aisle.edit' : 'aisle.new')}
+      label={t('name')}
+      defaultName={aisle?.name}
+      onSubmit={name => save.mutateAsync([{ id: aisle?.id ?? generateId(), name }])}
+      onDelete={aisle && aisle.id !== OTHER_AISLE_ID ? () => requestDeletion(aisle) : undefined}
+      onClose={onClose}
+    />
+  )
+}
+
+export function AislesScreen() {
+  const { t } = useTranslation('shopping')
+  const query = useAislesQuery()
+  const reordering = useShoppingMutation(updateAisleOrder)
+  const [sheet, setSheet] = useState<{ aisle?: Aisle } | null>(null)
+  const otherAisle = query.data?.find(aisle => aisle.id === OTHER_AISLE_ID)
+
+  return (
+    <Screen
+      title={t('aisle.listTitle')}
+      isScrollable={false}
+      actions={<IconButton icon="add" label={t('aisle.new')} isFilled onPress={() => setSheet({})} />}
+    >
+      <QueryState query={query}>
+        {aisles => (
+          <ReorderList
+            items={aisles}
+            getItemName={aisle => aisle.name}
+            header={<Text color="textSecondary">{t('aisle.orderHint')}</Text>}
+            renderItem={aisle => <ListRow title={aisle.name} onPress={() => setSheet({ aisle })} />}
+            onReorder={orderedAisles => reordering.mutate(orderedAisles.map(aisle => aisle.id))}
+          />
+        )}
+      </QueryState>
+      {sheet && <AisleSheet aisle={sheet.aisle} otherAisleName={otherAisle?.name} onClose={() => setSheet(null)} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,33 @@
+import type { Note } from '@/domain/notes/note'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Column, Row } from '@/components/ui/layout'
+import { Text } from '@/components/ui/text'
+import { splitNoteText } from '@/domain/notes/note'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useDateTimeFormatter } from '@/hooks/use-date-time-formatter'
+
+export function NoteCard({ note }: { note: Note }) {
+  const { t } = useTranslation('notes')
+  const navigation = useAppNavigation()
+  const formatDateTime = useDateTimeFormatter()
+  const { title, body } = splitNoteText(note.text)
+
+  return (
+    <Card onPress={() => navigation.navigate('NoteEditor', { noteId: note.id, kind: note.kind })}>
+      <Column gap="xs">
+        <Text variant="bodyBold" numberOfLines={2}>{title}</Text>
+        {body !== '' && <Text variant="small" color="textSecondary" numberOfLines={3}>{body}</Text>}
+      </Column>
+      <Row gap="xs">
+        <Icon name={note.kind === 'idea' ? 'bulb-outline' : 'document-text-outline'} size={14} color="textSecondary" />
+        <Text variant="caption" color="textSecondary" isFlexible>
+          {`${t(`kinds.${note.kind}`)} · ${formatDateTime(note.updatedAt)}`}
+        </Text>
+        {note.isPinned && <Icon name="bookmark" size={14} color="accent" />}
+        {note.isPinned && <Text variant="caption" color="accent">{t('pinned')}</Text>}
+      </Row>
+    </Card>
+  )
+}

@@ -1,0 +1,50 @@
+import type { ShoppingItem } from '@/domain/shopping/shopping-list'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { SelectField } from '@/components/form/choice-fields'
+import { FormSheet } from '@/components/form/form-sheet'
+import { TextField } from '@/components/form/text-field'
+import { deleteShoppingItem, upsertShoppingItems } from '@/db/shopping/shopping-items'
+import { MAX_QUANTITY_LENGTH } from '@/domain/shopping/shopping-list'
+import { useAislesQuery, useShoppingMutation } from '@/hooks/queries/shopping'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useFieldSchemas } from '@/hooks/use-field-schemas'
+
+export function ShoppingItemSheet({ item, onClose }: { item: ShoppingItem, onClose: () => void }) {
+  const { t } = useTranslation('shopping')
+  const { confirmDelete } = useConfirmations()
+  const { requiredText, optionalText } = useFieldSchemas()
+  const { data: aisles = [] } = useAislesQuery()
+  const save = useShoppingMutation(upsertShoppingItems)
+  const deletion = useShoppingMutation(deleteShoppingItem)
+  const form = useForm({
+    resolver: zodResolver(z.object({ name: requiredText(), quantity: optionalText(MAX_QUANTITY_LENGTH), aisleId: z.string() })),
+    defaultValues: { name: item.name, quantity: item.quantity, aisleId: item.aisleId },
+  })
+
+  async function requestDeletion() {
+    if (await confirmDelete(item.name, t('deleteItemMessage')))
+      deletion.mutate(item.id, { onSuccess: onClose })
+  }
+
+  return (
+    <FormSheet
+      title={t('editItem')}
+      form={form}
+      onSubmit={values => save.mutateAsync([{ ...item, ...values }])}
+      onDelete={requestDeletion}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="name" label={t('name')} />
+      <TextField control={form.control} name="quantity" label={t('optionalQuantity')} placeholder={t('quantityExample')} />
+      <SelectField
+        control={form.control}
+        name="aisleId"
+        label={t('aisle.label')}
+        options={aisles.map(aisle => ({ value: aisle.id, label: aisle.name }))}
+      />
+    </FormSheet>
+  )
+}

@@ -1,0 +1,74 @@
+import type { TestContext } from '@test/support/test-context'
+import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
+import { screen } from '@testing-library/react-native'
+import { listNotePage, upsertNote } from '@/db/notes/notes'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createAppContext()
+  await upsertNote(context.database, { id: 'older', kind: 'idea', text: 'Open a café', isPinned: false, updatedAt: 1 })
+  await upsertNote(context.database, { id: 'newer', kind: 'note', text: 'Packing\nPassport', isPinned: false, updatedAt: 2 })
+  await renderApp(context, { name: 'Notes' })
+})
+
+async function listNoteIds() {
+  const notes = await listNotePage(context.database, { kind: null, searchText: '' }, null)
+  return notes.map(note => note.id)
+}
+
+describe('editing', () => {
+  it('keeps typed text after a force-quit', async () => {
+    await pressButton('New note')
+    await fillField('Text', 'Call the plumber')
+    await relaunchApp(context, { name: 'Notes' })
+    expect(await screen.findByText('Call the plumber')).toBeOnTheScreen()
+  })
+
+  it('shows an edit in the list', async () => {
+    await pressButton(/^Packing/)
+    await fillField('Text', 'Packing\nCharger')
+    await pressButton('Back')
+    expect(screen.getByText('Charger')).toBeOnTheScreen()
+  })
+
+  it('discards a note that is left blank', async () => {
+    await pressButton('New note')
+    await fillField('Text', 'x')
+    await fillField('Text', ' \n')
+    await pressButton('Back')
+    expect(await listNoteIds()).toEqual(['newer', 'older'])
+  })
+
+  it('moves a pinned note to the top', async () => {
+    await pressButton(/^Open a café/)
+    await pressButton('Pin')
+    expect(await listNoteIds()).toEqual(['older', 'newer'])
+  })
+
+  it('restores a deleted note with undo', async () => {
+    await pressButton(/^Packing/)
+    await pressButton('Delete')
+    expect(screen.queryByText('Packing')).toBeNull()
+
+    await pressButton('Undo')
+    expect(screen.getByText('Packing')).toBeOnTheScreen()
+  })
+})
+
+describe('finding', () => {
+  it('searches without case or accents', async () => {
+    await fillField('Search notes and ideas', 'CAFE')
+    expect(screen.getByText('Open a café')).toBeOnTheScreen()
+    expect(screen.queryByText('Packing')).toBeNull()
+  })
+
+  it('lists only ideas under Ideas, including a new one', async () => {
+    await pressRole('radio', 'Ideas')
+    await pressButton('New idea')
+    await fillField('Text', 'Learn to sail')
+    await pressButton('Back')
+    expect(screen.getByText('Learn to sail')).toBeOnTheScreen()
+    expect(screen.queryByText('Packing')).toBeNull()
+  })
+})
