@@ -16,16 +16,32 @@ import { useAppGroupsQuery } from '@/hooks/queries/focus'
 import { usePermissionQuery } from '@/hooks/queries/permissions'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 
-function GroupList({ groups, onCreate }: { groups: AppGroupOverview[], onCreate: () => void }) {
+function GroupList({ groups }: { groups: AppGroupOverview[] }) {
   const { t } = useTranslation('focus')
+  const navigation = useAppNavigation()
   const isGranted = usePermissionQuery('screenTime').data === 'granted'
   const isFull = groups.length >= MAX_GROUP_COUNT
+  const createGroup = () => navigation.navigate('AppGroupEditor')
+
+  if (groups.length === 0) {
+    return (
+      <>
+        <EmptyState
+          icon="hourglass-outline"
+          title={t('groups.emptyTitle')}
+          message={t('groups.emptyMessage')}
+          action={isGranted ? { label: t('groups.create'), onPress: createGroup } : undefined}
+        />
+        <ScreenTimeGate><ChallengeCard /></ScreenTimeGate>
+      </>
+    )
+  }
   return (
     <>
       <ScreenTimeGate><Card><UsageMetrics groups={groups} /></Card></ScreenTimeGate>
       <ChallengeCard />
       <SectionHeader title={t('groups.title')}>
-        <IconButton icon="add" label={t('groups.new')} isFilled isDisabled={isFull || !isGranted} onPress={onCreate} />
+        <IconButton icon="add" label={t('groups.new')} isFilled isDisabled={isFull || !isGranted} onPress={createGroup} />
       </SectionHeader>
       {groups.map(group => <AppGroupCard key={group.id} group={group} />)}
       {isFull && (
@@ -37,26 +53,10 @@ function GroupList({ groups, onCreate }: { groups: AppGroupOverview[], onCreate:
 
 export function FocusScreen() {
   const { t } = useTranslation('focus')
-  const navigation = useAppNavigation()
   const query = useAppGroupsQuery()
-  const createGroup = () => navigation.navigate('AppGroupEditor')
   return (
     <Screen title={t('tabs.Focus')} isTab>
-      <QueryState query={query}>
-        {groups => groups.length > 0
-          ? <GroupList groups={groups} onCreate={createGroup} />
-          : (
-              <ScreenTimeGate>
-                <EmptyState
-                  icon="hourglass-outline"
-                  title={t('groups.emptyTitle')}
-                  message={t('groups.emptyMessage')}
-                  action={{ label: t('groups.create'), onPress: createGroup }}
-                />
-                <ChallengeCard />
-              </ScreenTimeGate>
-            )}
-      </QueryState>
+      <QueryState query={query}>{groups => <GroupList groups={groups} />}</QueryState>
     </Screen>
   )
 }

@@ -1,20 +1,29 @@
-import type { AppGroupOverview } from '@/domain/focus/app-group'
+import type { AppGroupOverview, UsageDay } from '@/domain/focus/app-group'
 import { sumBy } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
 import { Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'
 import { useFocusFormatters } from '@/hooks/focus/use-focus-formatters'
 
+function UsageMetric({ title, days }: { title: string, days: readonly UsageDay[] }) {
+  const { t } = useTranslation('focus')
+  const { formatUsedMinutes } = useFocusFormatters()
+  return (
+    <Metric
+      title={title}
+      value={formatUsedMinutes(sumBy(days, day => day.minutes))}
+      detail={t('usage.opens', { count: sumBy(days, day => day.opens) })}
+    />
+  )
+}
+
 /** Totals over `groups`. */
 export function UsageMetrics({ groups }: { groups: readonly AppGroupOverview[] }) {
   const { t } = useTranslation('focus')
-  const { formatUsedMinutes } = useFocusFormatters()
-  const recentDays = groups.flatMap(group => group.recentDays)
   return (
     <Row align="flex-start">
-      <Metric title={t('dates.today')} value={formatUsedMinutes(sumBy(groups, group => group.today.minutes))} />
-      <Metric title={t('limitTypes.opens')} value={String(sumBy(groups, group => group.today.opens))} />
-      <Metric title={t('usage.lastSevenDays')} value={formatUsedMinutes(sumBy(recentDays, day => day.minutes))} />
+      <UsageMetric title={t('dates.today')} days={groups.map(group => group.today)} />
+      <UsageMetric title={t('usage.lastSevenDays')} days={groups.flatMap(group => group.recentDays)} />
     </Row>
   )
 }

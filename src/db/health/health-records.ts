@@ -18,7 +18,7 @@ export function listPendingHealthRecords(executor: SqlExecutor) {
   return executor.listRows<HealthRecord>(`${SELECT_RECORDS} WHERE sync_state = 'pending'`)
 }
 
-/** Queues a workout's first save. The first writer to be named keeps the task. */
+/** Queues a workout's first save. An existing row keeps its `writer`. */
 export async function insertPendingHealthRecord(executor: SqlExecutor, workoutId: string, writer: HealthRecord['writer']) {
   await executor.runStatement(
     `INSERT INTO health_records (workout_id, sync_state, writer) VALUES (?, 'pending', ?) ON CONFLICT DO NOTHING`,

@@ -88,7 +88,10 @@ describe('a saved gym workout', () => {
     expect(context.healthStore.listWorkouts()).toEqual([])
   })
 
-  it.each([[6, 1], [7, 0]])('has, %i days after a rejected deletion, %i pending records', async (dayCount, expectedCount) => {
+  it.each([
+    { behaviour: 'still retries', dayCount: 6, expectedCount: 1 },
+    { behaviour: 'no longer retries', dayCount: 7, expectedCount: 0 },
+  ])('$behaviour a rejected deletion after $dayCount days', async ({ dayCount, expectedCount }) => {
     jest.spyOn(console, 'warn').mockImplementation(() => {})
     context.healthStore.setAvailable(false)
     await deleteWorkout(context, { workoutId })

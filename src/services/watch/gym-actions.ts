@@ -55,7 +55,7 @@ export async function applyCompleteSet(context: ServiceContext, action: WatchAct
 
 type ActiveWorkoutAction = WatchActionOf<'setRestTime' | 'adjustRest' | 'skipRest' | 'finishWorkout'>
 
-/** A workout without a done set is discarded, and one that went on on the phone ends at its last tick. */
+/** A workout without a done set is discarded, and one that continued on the phone ends at its last tick. */
 async function endWorkout(context: ServiceContext, workoutId: string, issuedAt: number) {
   const lastDoneAt = await findLastDoneAt(context.database, workoutId)
   return lastDoneAt === null

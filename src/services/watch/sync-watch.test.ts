@@ -173,7 +173,10 @@ describe('a workout that the watch recorded', () => {
     expect(context.healthStore.savedWorkoutIds).toEqual(['run'])
   })
 
-  it.each([[23, []], [24, ['run']]])('has, %i hours without confirmation, the phone saves %j', async (hourCount, expectedIds) => {
+  it.each([
+    { behaviour: 'is left to the watch', hourCount: 23, expectedIds: [] },
+    { behaviour: 'is saved by the phone', hourCount: 24, expectedIds: ['run'] },
+  ])('$behaviour after $hourCount hours without confirmation', async ({ hourCount, expectedIds }) => {
     context.clock.advanceBy(hourCount * MS_PER_HOUR)
 
     await syncHealthStore(context)
