@@ -49,6 +49,11 @@ describe('goal editor', () => {
 })
 
 describe('goal progress', () => {
+  it('formats amounts for the locale', async () => {
+    await renderGoals({ target: 2500, unit: '€' })
+    expect(await screen.findByText('10 of 2,500 €')).toBeOnTheScreen()
+  })
+
   it('adds the quick amount with one tap', async () => {
     await renderGoals()
     await pressButton('Add 1 books to Read books')

@@ -1,10 +1,11 @@
 import type { TestContext } from '@test/support/test-context'
 import type { JournalEntry } from '@/domain/journal/journal-entry'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
-import { createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
+import { advanceClock, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
 import { listJournalDrafts } from '@/db/journal/drafts'
 import { listJournalPage, upsertJournalEntry } from '@/db/journal/entries'
+import { MS_PER_HOUR } from '@/domain/date'
 
 let context: TestContext
 beforeEach(async () => {
@@ -29,6 +30,15 @@ describe('writing', () => {
     await pressRole('radio', 'Great')
     await pressButton('Save')
     expect(await listEntries()).toMatchObject([{ date: '2027-01-13', mood: 5 }, { date: '2027-01-13', mood: 3 }])
+  })
+
+  it('dates a new entry today after an untouched one was left yesterday', async () => {
+    await renderJournal()
+    await pressButton('New entry')
+    await pressButton('Back')
+    await advanceClock(context, 24 * MS_PER_HOUR)
+    await pressButton('New entry')
+    expect(screen.getByLabelText('Date')).toHaveDisplayValue('2027-01-14')
   })
 
   it('requires a mood', async () => {

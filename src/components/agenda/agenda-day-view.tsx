@@ -21,7 +21,7 @@ import { useClockValue, useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
 
-const INITIAL_HOUR = 7
+const EMPTY_DAY_SCROLL_MINUTE = 8 * 60
 
 const styles = StyleSheet.create({
   hour: { height: HOUR_HEIGHT },
@@ -41,11 +41,15 @@ function DayTimeline({ date, items }: { date: LocalDate, items: AgendaItem[] }) 
   const { formatMinuteOfDay } = useFormatters()
   const todayDate = useTodayDate()
   const scrollRef = useRef<ScrollView>(null)
+  const blocks = layOutTimeline(items)
+  const scrollOffset = convertMinutesToPoints(blocks[0]?.startMinute ?? EMPTY_DAY_SCROLL_MINUTE)
 
   return (
     <ScrollView
+      // A new key scrolls again when the day's first item changes.
+      key={scrollOffset}
       ref={scrollRef}
-      onContentSizeChange={() => scrollRef.current?.scrollTo({ y: INITIAL_HOUR * HOUR_HEIGHT, animated: false })}
+      onContentSizeChange={() => scrollRef.current?.scrollTo({ y: scrollOffset, animated: false })}
     >
       <HourGrid startHour={0} endHour={24}>
         {range(24).map(hour => (
@@ -56,7 +60,7 @@ function DayTimeline({ date, items }: { date: LocalDate, items: AgendaItem[] }) 
             onPress={() => openTarget({ name: 'NewEvent', params: { date, startMinute: hour * 60 } })}
           />
         ))}
-        {layOutTimeline(items).map(({ item, startMinute, endMinute, columnIndex, columnCount }) => (
+        {blocks.map(({ item, startMinute, endMinute, columnIndex, columnCount }) => (
           <HourGridBlock
             key={item.id}
             title={item.title}

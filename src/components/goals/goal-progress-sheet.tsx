@@ -6,7 +6,7 @@ import { z } from 'zod'
 import { SegmentedField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { NumberField } from '@/components/form/text-field'
-import { GOAL_PROGRESS_RULE } from '@/domain/goals/goal'
+import { formatGoalProgress, GOAL_PROGRESS_RULE } from '@/domain/goals/goal'
 import { useAddGoalProgressMutation, useSaveGoalMutation } from '@/hooks/queries/goals'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 
@@ -29,7 +29,7 @@ export function GoalProgressSheet({ goal, onClose }: { goal: Goal, onClose: () =
       <SegmentedField
         control={form.control}
         name="mode"
-        label={t('progressOfTarget', { progress: goal.progress, target: goal.target, unit: goal.unit })}
+        label={formatGoalProgress(goal)}
         options={UPDATE_MODES.map(value => ({ value, label: t(`updateModes.${value}`) }))}
       />
       <NumberField control={form.control} name="amount" label={t('amount')} autoFocus />

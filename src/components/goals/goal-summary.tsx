@@ -4,7 +4,7 @@ import { Column, Row } from '@/components/ui/layout'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
 import { countDaysBetween } from '@/domain/date'
-import { isGoalComplete } from '@/domain/goals/goal'
+import { formatGoalProgress, isGoalComplete } from '@/domain/goals/goal'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useTheme } from '@/hooks/use-theme'
 
@@ -24,7 +24,7 @@ function GoalStatus({ goal }: { goal: Goal }) {
 
 /** A goal's title, progress bar and due state. */
 export function GoalSummary({ goal }: { goal: Goal }) {
-  const { title, progress, target, unit } = goal
+  const { title, progress, target } = goal
   const { t } = useTranslation('goals')
   const { colors } = useTheme()
   const colorName = isGoalComplete(goal) ? 'success' : 'accent'
@@ -38,7 +38,7 @@ export function GoalSummary({ goal }: { goal: Goal }) {
       </Row>
       <ProgressBar label={title} fraction={percent / 100} color={colors[colorName]} />
       <Row justify="space-between" isWrapping>
-        <Text variant="small" color="textSecondary">{t('progressOfTarget', { progress, target, unit }).trim()}</Text>
+        <Text variant="small" color="textSecondary">{formatGoalProgress(goal)}</Text>
         <GoalStatus goal={goal} />
       </Row>
     </Column>

@@ -46,6 +46,7 @@ export function AssignmentList({ header }: { header: ReactNode }) {
   const { t } = useTranslation('school')
   const navigation = useAppNavigation()
   const [isDone, setIsDone] = useState(false)
+  const createAssignment = () => navigation.navigate('AssignmentEditor')
   const query = useAssignmentsQuery({ isDone })
 
   return (
@@ -60,7 +61,7 @@ export function AssignmentList({ header }: { header: ReactNode }) {
             value={isDone}
             addLabel={t('assignment.new')}
             onChange={setIsDone}
-            onAdd={() => navigation.navigate('AssignmentEditor')}
+            onAdd={createAssignment}
           />
         </>
       )}
@@ -70,6 +71,7 @@ export function AssignmentList({ header }: { header: ReactNode }) {
           icon="clipboard-outline"
           title={t(isDone ? 'assignment.emptyDoneTitle' : 'assignment.emptyOpenTitle')}
           message={t('assignment.emptyMessage')}
+          action={{ label: t('assignment.create'), onPress: createAssignment }}
         />
       )}
     />

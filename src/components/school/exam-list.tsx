@@ -14,6 +14,7 @@ export function ExamList({ header }: { header: ReactNode }) {
   const { t } = useTranslation('school')
   const [filter, setFilter] = useState<ExamFilter>('upcoming')
   const [isCreating, setIsCreating] = useState(false)
+  const createExam = () => setIsCreating(true)
   const query = useExamsQuery(filter)
 
   return (
@@ -28,12 +29,19 @@ export function ExamList({ header }: { header: ReactNode }) {
               value={filter}
               addLabel={t('exam.new')}
               onChange={setFilter}
-              onAdd={() => setIsCreating(true)}
+              onAdd={createExam}
             />
           </>
         )}
         renderItem={exam => <ExamCard exam={exam} />}
-        emptyState={<EmptyState icon="school-outline" title={t(`exam.emptyTitles.${filter}`)} message={t('exam.emptyMessage')} />}
+        emptyState={(
+          <EmptyState
+            icon="school-outline"
+            title={t(`exam.emptyTitles.${filter}`)}
+            message={t('exam.emptyMessage')}
+            action={{ label: t('exam.create'), onPress: createExam }}
+          />
+        )}
       />
       {isCreating && <ExamSheet onClose={() => setIsCreating(false)} />}
     </>

@@ -50,6 +50,7 @@ export function GradeList({ header }: { header: ReactNode }) {
   const subject = subjects.find(({ id }) => id === filterId)
   const subjectId = subject?.id ?? null
   const subjectOptions = subjects.map(({ id, name }) => ({ value: id, label: name }))
+  const createGrade = () => setSheet({})
   const query = useGradesQuery(subjectId)
 
   return (
@@ -65,7 +66,7 @@ export function GradeList({ header }: { header: ReactNode }) {
               value={subjectId}
               addLabel={t('grade.new')}
               onChange={setFilterId}
-              onAdd={() => setSheet({})}
+              onAdd={createGrade}
             />
             {Boolean(query.data?.length) && <SubjectAveragesCard subjects={subject ? [subject] : subjects} />}
           </>
@@ -81,7 +82,14 @@ export function GradeList({ header }: { header: ReactNode }) {
             />
           </Card>
         )}
-        emptyState={<EmptyState icon="ribbon-outline" title={t('grade.emptyTitle')} message={t('grade.emptyMessage')} />}
+        emptyState={(
+          <EmptyState
+            icon="ribbon-outline"
+            title={t('grade.emptyTitle')}
+            message={t('grade.emptyMessage')}
+            action={{ label: t('grade.create'), onPress: createGrade }}
+          />
+        )}
       />
       {sheet && <GradeSheet grade={sheet.grade} defaultSubjectId={subjectId} onClose={() => setSheet(null)} />}
     </>

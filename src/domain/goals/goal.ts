@@ -3,6 +3,7 @@ import type { FieldSchemas } from '@/domain/field-schemas'
 import type { Frequency } from '@/domain/recurrence'
 import { z } from 'zod'
 import { FREQUENCIES } from '@/domain/recurrence'
+import { i18n } from '@/lib/i18n'
 
 const MAX_GOAL_AMOUNT = 1_000_000_000
 const MAX_UNIT_LENGTH = 20
@@ -24,6 +25,12 @@ export interface Goal {
 
 export function isGoalComplete({ progress, target }: Goal): boolean {
   return progress >= target
+}
+
+/** "900 of 2,500 €". */
+export function formatGoalProgress({ progress, target, unit }: Goal): string {
+  // i18next passes these values on to Intl.NumberFormat, which rejects free text in an option named `unit`.
+  return i18n.t('progressOfTarget', { ns: 'goals', progress, target, unitName: unit }).trim()
 }
 
 export function createGoalSchema({ requiredText, optionalText, requiredNumber }: FieldSchemas) {

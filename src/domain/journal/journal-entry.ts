@@ -7,7 +7,7 @@ import { i18n } from '@/lib/i18n'
 export const MOODS = [1, 2, 3, 4, 5] as const
 export type Mood = typeof MOODS[number]
 
-export const MOOD_SWATCHES: Record<Mood, SwatchName> = { 1: 'red', 2: 'orange', 3: 'blue', 4: 'teal', 5: 'green' }
+export const MOOD_SWATCHES: Record<Mood, SwatchName> = { 1: 'red', 2: 'yellow', 3: 'purple', 4: 'blue', 5: 'green' }
 
 const MAX_ENTRY_LENGTH = 20_000
 

@@ -1,11 +1,13 @@
 import type { RootParamList } from '@/config/routes'
 import type { DateRange, LocalDate } from '@/domain/date'
 import type { JournalEntry } from '@/domain/journal/journal-entry'
+import { useQuery } from '@tanstack/react-query'
 import { deleteJournalDraft, listJournalDrafts, upsertJournalDraft } from '@/db/journal/drafts'
 import { deleteJournalEntry, listDailyMoods, listJournalEntriesOnDate, listJournalPage } from '@/db/journal/entries'
+import { useServices } from '@/hooks/use-services'
 import { rootKeys } from '@/lib/query-keys'
 import { loadJournalEditorState, saveJournalEntry } from '@/services/journal/journal-editor'
-import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation, useServiceQuery } from './base'
+import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const journalKeys = {
   list: (searchText: string) => [...rootKeys.journal, 'list', searchText],
@@ -34,8 +36,10 @@ export function useJournalDraftsQuery() {
   return useDatabaseQuery(journalKeys.drafts, listJournalDrafts)
 }
 
+/** Not cached after the editor closes, because a blank entry holds the time at which it was opened. */
 export function useJournalEditorQuery(params: RootParamList['JournalEditor']) {
-  return useServiceQuery(journalKeys.editor(params), context => loadJournalEditorState(context, params))
+  const context = useServices()
+  return useQuery({ queryKey: journalKeys.editor(params), queryFn: () => loadJournalEditorState(context, params), gcTime: 0 })
 }
 
 export function useSaveJournalDraftMutation() {

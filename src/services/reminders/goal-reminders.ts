@@ -2,15 +2,16 @@ import type { Reminder } from '@/domain/reminders/reminder'
 import type { ServiceContext } from '@/services/dependencies'
 import { listOpenGoals } from '@/db/goals/goals'
 import { getMinuteOfDay, toInstant, toLocalDate } from '@/domain/date'
+import { formatGoalProgress } from '@/domain/goals/goal'
 import { listOccurrenceDates, MAX_DATE } from '@/domain/recurrence'
 import { MAX_REMINDER_COUNT } from '@/domain/reminders/reminder'
-import { i18n } from '@/lib/i18n'
 import { getTodayDate } from '@/services/calendar'
 
 export async function listGoalReminders(context: ServiceContext): Promise<Reminder[]> {
   const upcomingRange = { startDate: getTodayDate(context), endDate: MAX_DATE }
   const goals = await listOpenGoals(context.database)
-  return goals.flatMap(({ id, title, progress, target, unit, reminderAt, reminderFrequency }): Reminder[] => {
+  return goals.flatMap((goal): Reminder[] => {
+    const { id, title, reminderAt, reminderFrequency } = goal
     if (reminderAt === null)
       return []
     const recurrence = { startDate: toLocalDate(reminderAt), frequency: reminderFrequency }
@@ -19,7 +20,7 @@ export async function listGoalReminders(context: ServiceContext): Promise<Remind
     return [{
       itemId: id,
       title,
-      getBody: () => i18n.t('progressOfTarget', { ns: 'goals', progress, target, unit }).trim(),
+      getBody: () => formatGoalProgress(goal),
       fireTimes: dates.map(date => toInstant(date, getMinuteOfDay(reminderAt))),
       target: { name: 'GoalDetail', params: { goalId: id } },
     }]
