@@ -76,6 +76,10 @@ describe('a reached goal', () => {
     await pressButton('Add 0.1 books to Read books')
   })
 
+  it('is announced', () => {
+    expect(screen.getByText('You reached “Read books”!')).toBeOnTheScreen()
+  })
+
   it('is marked complete', async () => {
     await pressRole('radio', 'Completed')
     expect(screen.getByText('Complete')).toBeOnTheScreen()

@@ -1,4 +1,5 @@
 import type { TestContext } from '@test/support/test-context'
+import { seedActiveWorkout } from '@test/support/gym'
 import { seedHabit } from '@test/support/habits'
 import { fillField, pressButton, pressRole, pressTab } from '@test/support/interactions'
 import { listPendingSummaries } from '@test/support/pending-notifications'
@@ -69,6 +70,31 @@ describe('logging', () => {
   })
 })
 
+describe('a habit linked to workouts', () => {
+  beforeEach(async () => {
+    await seedHabit(context, { name: 'Train', linkedActivity: 'workout', reminderMinute: 18 * 60 })
+    await seedActiveWorkout(context, [{ setCount: 1 }])
+    await renderApp(context)
+    await pressRole('checkbox', 'Bench Press (Barbell) set 1')
+    await pressButton('Finish')
+  })
+
+  it('is logged by finishing a workout', async () => {
+    await pressButton('Done')
+    await pressTab('Habits')
+    expect(screen.getByRole('button', { name: 'Train, 1 day, Done today' })).toBeOnTheScreen()
+  })
+
+  it('reminds again after that workout is deleted', async () => {
+    expect((await listPendingSummaries(context))[0]).toBe('2027-01-14 18:00 Train')
+
+    await pressButton('More options')
+    await pressButton('Delete')
+    await pressButton('Delete')
+    expect((await listPendingSummaries(context))[0]).toBe('2027-01-13 18:00 Train')
+  })
+})
+
 describe('calendar', () => {
   it('joins two streaks when a past day is corrected', async () => {
     await renderHabitDetail(await seedHabit(context, { startDate: '2027-01-09' }, ['2027-01-10', '2027-01-12']))
@@ -76,7 +102,7 @@ describe('calendar', () => {
     await pressButton(/^Add one/)
     expect(screen.getByLabelText('Current streak: 3 days')).toBeOnTheScreen()
     expect(screen.getByLabelText('Best streak: 3 days')).toBeOnTheScreen()
-    expect(screen.getByLabelText('Completion: 75%')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Completion: 75%, 3 logs in total')).toBeOnTheScreen()
   })
 
   it('disables future days', async () => {

@@ -1,6 +1,6 @@
 import type { TestContext } from '@test/support/test-context'
 import type { StudyPlan } from '@/domain/study/study-session'
-import { seedAppGroup } from '@test/support/focus'
+import { loadAppGroup, seedAppGroup } from '@test/support/focus'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { advanceClock, changeAppState, createAppContext, launchApp, quitApp, renderApp } from '@test/support/render-app'
 import { seedExam, seedSubject } from '@test/support/school'
@@ -77,9 +77,10 @@ describe('study timer', () => {
 describe('app block', () => {
   const isBlocked = () => context.screenTime.isAppShielded('Instagram')
 
+  let groupId: string
   beforeEach(async () => {
     const inactiveSchedule = { weekdays: [0 as const], startMinute: 0, endMinute: 60 }
-    await seedAppGroup(context, { limit: { type: 'schedule', schedule: inactiveSchedule } })
+    groupId = await seedAppGroup(context, { streak: 4, limit: { type: 'schedule', schedule: inactiveSchedule } })
     await renderApp(context, { name: 'Study' })
     await pressButton('Start studying')
     await pressRole('checkbox', 'Social')
@@ -106,6 +107,12 @@ describe('app block', () => {
   it('lifts when the session ends early', async () => {
     await endSessionEarly()
     expect(isBlocked()).toBe(false)
+  })
+
+  it('leaves the group’s streak intact', async () => {
+    context.screenTime.openApp('Instagram')
+    await advanceClock(context, 15 * MS_PER_HOUR)
+    expect(await loadAppGroup(context, groupId)).toMatchObject({ streak: 5 })
   })
 
   it('offers only Close and the timer on the pause screen', async () => {
@@ -143,7 +150,7 @@ describe('exam preparation', () => {
   })
 
   it('starts a session for the exam’s subject', async () => {
-    await pressButton('Study Maths')
+    await pressButton('Study this subject')
     await pressButton('Start')
     expect(await findActiveStudySession(context.database)).toMatchObject({ subjectName: 'Maths' })
   })

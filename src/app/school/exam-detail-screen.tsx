@@ -22,7 +22,7 @@ function ExamDetailContent({ exam }: { exam: ExamOverview }) {
     <Screen
       title={t('exam.label')}
       actions={<IconButton icon="create-outline" label={t('exam.edit')} onPress={() => setIsEditing(true)} />}
-      footer={<StartStudyButton label={t('exam.study', { subjectName: exam.subjectName })} subjectId={exam.subjectId} />}
+      footer={<StartStudyButton label={t('exam.study')} subjectId={exam.subjectId} />}
     >
       <Card><ExamSummary exam={exam} /></Card>
       <SectionHeader title={t('prep.title')} />

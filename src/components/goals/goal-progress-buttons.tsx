@@ -16,13 +16,13 @@ export function GoalProgressButtons({ goal, onUpdate }: { goal: Goal, onUpdate: 
   const addition = useAddGoalProgressMutation()
   const amountText = `${formatNumber(quickAddAmount)} ${unit}`.trim()
 
-  // A goal that is reached leaves the list of open goals, which unmounts this component before the write settles.
-  // The callback of `useMutation` still runs then; one passed to `mutate` would not.
+  // A reached goal leaves the list, which unmounts this component before the write settles. A callback passed to
+  // `mutate` would then be dropped, but that of `useMutation` still runs.
   const quickAddition = useMutation({
     mutationFn: () => addition.mutateAsync({ goalId, amount: quickAddAmount }),
-    onSuccess: () => {
-      const isReached = isGoalComplete({ ...goal, progress: goal.progress + quickAddAmount })
-      const message = isReached ? t('reached', { title }) : t('added', { amount: amountText })
+    meta: { isErrorHandled: true },
+    onSuccess: (progress) => {
+      const message = isGoalComplete({ ...goal, progress }) ? t('reached', { title }) : t('added', { amount: amountText })
       showUndoToast(message, () => addition.mutate({ goalId, amount: -quickAddAmount }))
     },
   })

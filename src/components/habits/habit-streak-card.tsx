@@ -53,8 +53,14 @@ function StatisticsRow({ habit }: { habit: Habit }) {
       {({ bestStreak, completionRate, totalCount }) => (
         <Row align="flex-start">
           <Metric title={t(isAnti ? 'statistics.bestRun' : 'statistics.best')} value={formatStreak(habit.period, bestStreak)} />
-          {!isAnti && <Metric title={t('statistics.rate')} value={formatRate(completionRate)} />}
-          <Metric title={t(isAnti ? 'statistics.relapses' : 'statistics.total')} value={formatNumber(totalCount)} />
+          {!isAnti && (
+            <Metric
+              title={t('statistics.rate')}
+              value={formatRate(completionRate)}
+              detail={t('statistics.total', { count: totalCount })}
+            />
+          )}
+          {isAnti && <Metric title={t('statistics.relapses')} value={formatNumber(totalCount)} />}
         </Row>
       )}
     </QueryState>
@@ -71,9 +77,9 @@ export function HabitStreakCard({ status }: { status: HabitStatus }) {
   return (
     <Card>
       <Row gap="md">
-        <IconBadge name={isAnti ? 'shield-checkmark' : 'flame'} size={48} tone="streak" />
+        <IconBadge name={isAnti ? 'shield-checkmark' : 'flame'} tone="streak" />
         <Column isFlexible>
-          <Text variant="title" aria-label={`${t('statistics.current')}: ${streakText}`}>{streakText}</Text>
+          <Text variant="heading" aria-label={`${t('statistics.current')}: ${streakText}`}>{streakText}</Text>
           <Text variant="small" color={isPeriodMet ? 'success' : 'textSecondary'}>{formatPeriodProgress(status)}</Text>
         </Column>
         {isAnti ? <RelapseButton habit={habit} /> : <HabitCheckButton status={status} />}

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react'
 import type { SwatchName } from '@/config/tokens'
-import { range } from 'es-toolkit'
+import { clamp, range } from 'es-toolkit'
 import { Fragment } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '@/config/tokens'
+import { RADIUS, SPACING, TYPOGRAPHY } from '@/config/tokens'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
 import { Text } from './text'
@@ -11,6 +11,7 @@ import { Touchable } from './touchable'
 
 export const HOUR_HEIGHT = 64
 export const HOUR_LABEL_WIDTH = 60
+const MAX_TITLE_LINE_COUNT = 3
 
 const styles = StyleSheet.create({
   grid: { marginVertical: SPACING.md, marginRight: SPACING.sm },
@@ -74,7 +75,8 @@ export function HourGridBlock(props: HourGridBlockProps) {
     left: `${columnIndex / columnCount * 100}%`,
     width: `${100 / columnCount}%`,
   } as const
-  const textProps = { variant: 'caption', color: 'textInverse', maxFontSizeMultiplier: 1.3, numberOfLines: 1 } as const
+  const textProps = { variant: 'caption', color: 'textInverse', maxFontSizeMultiplier: 1.3 } as const
+  const lineCount = Math.floor((frame.height - SPACING.sm) / TYPOGRAPHY.caption.lineHeight)
 
   return (
     <View style={[styles.block, frame]}>
@@ -83,8 +85,10 @@ export function HourGridBlock(props: HourGridBlockProps) {
         style={[styles.blockBody, { backgroundColor: swatches[color] }]}
         onPress={onPress}
       >
-        <Text {...textProps} style={styles.blockTitle}>{title}</Text>
-        {frame.height >= MIN_TOUCH_SIZE && <Text {...textProps}>{detail}</Text>}
+        <Text {...textProps} numberOfLines={clamp(lineCount - 1, 1, MAX_TITLE_LINE_COUNT)} style={styles.blockTitle}>
+          {title}
+        </Text>
+        {lineCount > 1 && <Text {...textProps} numberOfLines={1}>{detail}</Text>}
       </Touchable>
     </View>
   )

@@ -33,9 +33,13 @@ export function upsertGoal(executor: SqlExecutor, goal: Goal) {
   return upsertRows(executor, 'goals', [goal])
 }
 
-/** Adds `amount`, which may be negative. The sum is rounded, so that ten additions of 0.1 reach a target of 1. */
+/** Adds `amount`, which may be negative, and returns the sum. It is rounded, so that ten additions of 0.1 reach 1. */
 export async function updateGoalProgress(executor: SqlExecutor, { goalId, amount }: { goalId: string, amount: number }) {
-  await executor.runStatement('UPDATE goals SET progress = max(0, round(progress + ?, 6)) WHERE id = ?', [amount, goalId])
+  const { progress } = await executor.getRow<Pick<Goal, 'progress'>>(
+    'UPDATE goals SET progress = max(0, round(progress + ?, 6)) WHERE id = ? RETURNING progress',
+    [amount, goalId],
+  )
+  return progress
 }
 
 export function deleteGoal(executor: SqlExecutor, goalId: string) {
