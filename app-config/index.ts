@@ -1,16 +1,17 @@
 import type { ExpoConfig } from 'expo/config'
-import { mergeWith } from 'es-toolkit'
+import { cloneDeep, mergeWith } from 'es-toolkit'
 import { activityConfig } from './activity'
 import { coreConfig } from './core'
 import { socialConfig } from './social'
+import { withAndroidBackupRules } from './with-android-backup-rules'
 
 /** Returning undefined leaves other values to the default deep merge. */
 function concatenateArrays(targetValue: unknown, sourceValue: unknown) {
   return Array.isArray(targetValue) ? targetValue.concat(sourceValue) : undefined
 }
 
-const config: Partial<ExpoConfig> = {}
-for (const partialConfig of [coreConfig, activityConfig, socialConfig])
+const config: ExpoConfig = cloneDeep(coreConfig)
+for (const partialConfig of [activityConfig, socialConfig])
   mergeWith(config, partialConfig, concatenateArrays)
 
-export default config
+export default withAndroidBackupRules(config)
