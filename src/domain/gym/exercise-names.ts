@@ -42,7 +42,8 @@ export function joinNameKey(words: readonly string[]): string {
 
 /** Equal for names that differ only in case, accents, punctuation, plurals or word order. */
 export function toNameKey(name: string): string {
-  return joinNameKey(tokenizeExerciseName(name))
+  // A name without letters or digits is its own key.
+  return joinNameKey(tokenizeExerciseName(name)) || name
 }
 
 function sortLetters(word: string): string {

@@ -17,7 +17,8 @@ export const WEIGHT_RULE = { min: 0, max: 5000 }
 export const REPS_RULE = { min: 1, max: 9999, isInteger: true }
 export const SET_DURATION_RULE = { min: 1, max: 86_400, isInteger: true }
 export const SET_COUNT_RULE = { min: 1, max: 100, isInteger: true }
-export const WORKOUT_DURATION_MIN_RULE = { min: 0, max: 1440, isInteger: true }
+/** An imported workout that was left running can last for days. */
+export const WORKOUT_DURATION_MIN_RULE = { min: 0, max: 999_999, isInteger: true }
 export const REST_RULE = { min: 0, max: 3600, isInteger: true }
 
 export interface SetValues {

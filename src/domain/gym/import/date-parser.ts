@@ -1,0 +1,79 @@
+import { isExists } from 'date-fns'
+import { memoize, once, range, uniq } from 'es-toolkit'
+import { tokenizeText } from '@/domain/text'
+import { createImportError, InvalidRowError } from './import-error'
+
+const MONTH_NAME_LANGUAGES = ['en', 'es', 'pt', 'fr', 'de', 'it', 'nl', 'sv', 'pl', 'tr', 'ca', 'ru']
+
+const TIME_PATTERN = /[ T](\d{1,2}):([0-5]\d)(?::([0-5]\d))?(?:\s?([ap])\.?m\.?)?$/i
+const SERIAL_DATE_PATTERN = /^[3-5]\d{4}(?:[.,]\d+)?$/
+const YEAR_LAST_PATTERN = /^(\d{1,2})([./-])(\d{1,2})[./-]\d{2}/
+
+const listMonthNames = once(() => MONTH_NAME_LANGUAGES.flatMap(language => (['short', 'long'] as const).flatMap((month) => {
+  // With a day, languages that inflect month names give the form that a date uses.
+  const format = new Intl.DateTimeFormat(language, { day: 'numeric', month })
+  return range(12).map(monthIndex => ({
+    month: monthIndex + 1,
+    name: tokenizeText(format.format(new Date(2023, monthIndex, 15)).replace('15', '')).at(-1) ?? '',
+  }))
+})))
+
+/** Returns 1 to 12 for a number, or for a name that starts only one month's names; otherwise NaN. */
+const parseMonth = memoize((text: string): number => {
+  const months = uniq(listMonthNames().filter(({ name }) => name.startsWith(text)).map(({ month }) => month))
+  return Number(months.length === 1 ? months[0] : text)
+})
+
+/** Decides from all the dates of a file whether `03/02/2026` has its day first. Rejects a file that does not show it. */
+function inferIsDayFirst(dateTexts: readonly string[]): boolean {
+  const matches = dateTexts.map(text => YEAR_LAST_PATTERN.exec(text)).filter(match => match !== null)
+  const hasDayFirst = matches.some(([, first, separator]) => Number(first) > 12 || separator === '.')
+  const hasMonthFirst = matches.some(([, , , second]) => Number(second) > 12)
+  if (matches[0] && hasDayFirst === hasMonthFirst)
+    throw createImportError('ambiguousDate', { value: matches[0].input })
+  return hasDayFirst
+}
+
+function splitDate(dateText: string, isDayFirst: boolean) {
+  const [first = '', second = '', third = '', ...extraParts] = tokenizeText(dateText)
+  if (extraParts.length > 0)
+    return null
+  if (/^\d{4}$/.test(first))
+    return { year: Number(first), monthText: second, day: Number(third) }
+
+  const year = Number(third.length === 2 ? `20${third}` : third)
+  const isMonthFirst = /^\D/.test(first) || (/^\d/.test(second) && !isDayFirst)
+  return isMonthFirst ? { year, monthText: first, day: Number(second) } : { year, monthText: second, day: Number(first) }
+}
+
+/** A date without a time gets noon, which stays on that date in neighbouring time zones. */
+function parseTime(text: string) {
+  const [, hours = 12, minutes = 0, seconds = 0, meridiem] = TIME_PATTERN.exec(text) ?? []
+  const meridiemOffset = meridiem?.toLowerCase() === 'p' ? 12 : 0
+  return {
+    hours: meridiem ? Number(hours) % 12 + meridiemOffset : Number(hours),
+    minutes: Number(minutes),
+    seconds: Number(seconds),
+  }
+}
+
+/** Reads a spreadsheet's serial date: days since 30 December 1899, with the time as the fraction. */
+function parseSerialDate(text: string): number {
+  const [dayCount, fractionDigits = '5'] = text.split(/[.,]/)
+  return new Date(1899, 11, 30 + Number(dayCount), 0, 0, Math.round(Number(`0.${fractionDigits}`) * 86_400)).getTime()
+}
+
+/** Returns a parser from the local date and time texts of one file, all listed in `dateTexts`, to instants. */
+export function createDateParser(dateTexts: readonly string[]): (text: string) => number {
+  const isDayFirst = inferIsDayFirst(uniq(dateTexts))
+  return memoize((text: string) => {
+    if (SERIAL_DATE_PATTERN.test(text))
+      return parseSerialDate(text)
+    const { year = 0, monthText = '', day = 0 } = splitDate(text.replace(TIME_PATTERN, ''), isDayFirst) ?? {}
+    const monthIndex = (Number(monthText) || parseMonth(monthText)) - 1
+    const { hours, minutes, seconds } = parseTime(text)
+    if (!isExists(year, monthIndex, day) || year < 1970 || hours > 23)
+      throw new InvalidRowError('invalidDate', text)
+    return new Date(year, monthIndex, day, hours, minutes, seconds).getTime()
+  })
+}

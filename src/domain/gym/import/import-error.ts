@@ -1,0 +1,26 @@
+import type { en } from '@/locales/en'
+import { i18n } from '@/lib/i18n'
+import { UserFacingError } from '@/lib/user-facing-error'
+
+type ImportErrorCode = keyof typeof en.settings.import.errors
+export type SkipReason = keyof typeof en.settings.import.skipReasons
+
+/** Rejects the whole file. */
+export function createImportError(code: ImportErrorCode, values: Record<string, string | number> = {}): UserFacingError {
+  return new UserFacingError(
+    `CSV import failed with ${code}: ${JSON.stringify(values)}`,
+    i18n.t(`import.errors.${code}`, { ns: 'settings', ...values }),
+  )
+}
+
+/** Skips one row. `value` is the offending cell. */
+export class InvalidRowError extends Error {
+  readonly reason: SkipReason
+  readonly value: string
+
+  constructor(reason: SkipReason, value: string) {
+    super(`Row is invalid with ${reason}: ${value}`)
+    this.reason = reason
+    this.value = value
+  }
+}
