@@ -2,6 +2,7 @@ import type { CoreDependencies } from '@/platform/core-dependencies'
 import { createEmitter } from '@/lib/emitter'
 import { createFakeClock } from './fake-clock'
 import { createFakeConnectivity } from './fake-connectivity'
+import { createFakeArchiver, createFakeDocuments } from './fake-documents'
 import { createFakeFileStore } from './fake-file-store'
 import { createFakeNotifications } from './fake-notifications'
 import { createFakePermission } from './fake-permission'
@@ -19,6 +20,7 @@ export type FakeEnvironment = Pick<
 export function createCoreFakes(environment: FakeEnvironment) {
   const { keyValueStore } = environment
   const clock = createFakeClock(environment.clock, keyValueStore)
+  const fileStore = createFakeFileStore(keyValueStore)
   const systemSettingsRequests = createEmitter()
   return {
     ...environment,
@@ -26,7 +28,9 @@ export function createCoreFakes(environment: FakeEnvironment) {
     connectivity: createFakeConnectivity(),
     notifications: createFakeNotifications(clock, createFakePermission(keyValueStore, 'notifications')),
     exactAlarms: createFakePermission(keyValueStore, 'exactAlarms', 'granted'),
-    fileStore: createFakeFileStore(keyValueStore),
+    fileStore,
+    documents: createFakeDocuments(fileStore),
+    archiver: createFakeArchiver(fileStore),
     photoPicker: createFakePhotoPicker(createFakePermission(keyValueStore, 'camera')),
     systemSettingsRequests,
     openSystemSettings: async () => systemSettingsRequests.emit(),

@@ -33,6 +33,7 @@ export function createFakeNotifications(clock: Clock, permission: FakePermission
     async cancelNotification(notificationId: string) {
       pendingRequests.delete(notificationId)
     },
+    deleteAllNotifications: async () => pendingRequests.clear(),
     listPendingNotifications: async () => [...pendingRequests.values()],
     subscribeToTaps(listener: (target: RouteTarget) => void) {
       if (launchTarget)

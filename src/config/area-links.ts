@@ -14,8 +14,3 @@ export const AREA_LINKS = {
   study: { icon: 'timer-outline', target: { name: 'Study' } },
   trips: { icon: 'airplane-outline', target: { name: 'Trips' } },
 } satisfies Record<string, { icon: IconName, target: RouteTarget }>
-
-/** True for the areas that the Hide Studies setting hides. */
-export function isStudiesArea(area: string): boolean {
-  return area === 'study' || area === 'school'
-}

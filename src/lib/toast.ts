@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message'
 import { i18n } from './i18n'
-import { UserFacingError } from './user-facing-error'
+import { isDiskFullError, UserFacingError } from './user-facing-error'
 
 const LONG_VISIBILITY_MS = 6000
 
@@ -16,8 +16,7 @@ export function showUndoToast(message: string, onUndo: () => void) {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof UserFacingError)
     return error.userMessage
-  const isDiskFull = /disk is full|ENOSPC|no space left|enough space/i.test(String(error))
-  return i18n.t(isDiskFull ? 'errors.diskFull' : 'errors.unexpected')
+  return i18n.t(isDiskFullError(error) ? 'errors.diskFull' : 'errors.unexpected')
 }
 
 export function showErrorToast(error: unknown) {

@@ -7,3 +7,8 @@ export class UserFacingError extends Error {
     this.userMessage = userMessage
   }
 }
+
+/** Matches the messages of SQLite and of the Android and iOS file systems. */
+export function isDiskFullError(error: unknown): boolean {
+  return /disk is full|ENOSPC|no space left|enough space/i.test(String(error))
+}

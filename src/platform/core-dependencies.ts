@@ -3,6 +3,7 @@ import type { Clock } from './clock'
 import type { Connectivity } from './connectivity'
 import type { DateTimePickerProps } from './date-time-picker'
 import type { DeviceLocale } from './device-locale'
+import type { Archiver, Documents } from './documents'
 import type { FileStore } from './file-store'
 import type { KeyValueStore } from './key-value-store'
 import type { Notifications } from './notifications'
@@ -24,6 +25,8 @@ export interface CoreDependencies {
   exactAlarms: Permission
   fileStore: FileStore
   photoPicker: PhotoPicker
+  documents: Documents
+  archiver: Archiver
   openSystemSettings: () => Promise<void>
   DateTimePicker: ComponentType<DateTimePickerProps>
 }

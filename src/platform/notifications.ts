@@ -18,6 +18,8 @@ export interface Notifications extends Permission {
   /** `request.fireAt` must be in the future. Does nothing without permission. */
   scheduleNotification: (request: NotificationRequest) => Promise<void>
   cancelNotification: (notificationId: string) => Promise<void>
+  /** Cancels the pending notifications and removes the delivered ones from the notification centre. */
+  deleteAllNotifications: () => Promise<void>
   listPendingNotifications: () => Promise<NotificationRequest[]>
   /** Also reports the tap that launched the app, if any. */
   subscribeToTaps: (listener: (target: RouteTarget) => void) => Unsubscribe

@@ -1,6 +1,7 @@
 import { FocusEffect } from './focus-effect'
 import { MaintenanceEffect } from './maintenance-effect'
 import { NotificationTapEffect } from './notification-tap-effect'
+import { RestoreRecoveryEffect } from './restore-recovery-effect'
 import { SocialEffect } from './social-effect'
 import { StudyEffect } from './study-effect'
 import { WatchEffect } from './watch-effect'
@@ -9,6 +10,7 @@ import { WatchEffect } from './watch-effect'
 export function AppEffects() {
   return (
     <>
+      <RestoreRecoveryEffect />
       <MaintenanceEffect />
       <NotificationTapEffect />
       <FocusEffect />

@@ -1,15 +1,41 @@
+import type { ComponentType } from 'react'
+import type { CardType } from '@/domain/dashboard/layout'
+import { createElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ChatHeaderButton } from '@/components/chat/chat-header-button'
-import { WorkoutCard } from '@/components/gym/history/workout-card'
+import { ExportSuggestion } from '@/components/dashboard/export-suggestion'
+import { BodyMapCard, LastWorkoutCard } from '@/components/dashboard/gym-cards'
+import { AgendaCard, ExamCard, GoalsCard, HabitsCard, ShoppingCard } from '@/components/dashboard/list-cards'
+import { MetricsCard } from '@/components/dashboard/metrics-card'
+import { MoodCard } from '@/components/dashboard/mood-card'
+import { ScreenTimeCard } from '@/components/dashboard/screen-time-card'
+import { ShortcutRow } from '@/components/dashboard/shortcut-row'
+import { StreaksCard } from '@/components/dashboard/streaks-card'
+import { ChallengeCard } from '@/components/focus/challenge-card'
+import { IconButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { QueryState } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
-import { SectionHeader } from '@/components/ui/section-header'
 import { getDayPeriod } from '@/domain/dashboard/greeting'
-import { useLastWorkoutQuery } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useClockValue, useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
+import { useSetting } from '@/hooks/use-settings'
+import { useVisibleItems } from '@/hooks/use-visible-items'
+
+const COMPONENT_BY_CARD: Record<CardType, ComponentType> = {
+  streaks: StreaksCard,
+  habits: HabitsCard,
+  exam: ExamCard,
+  lastWorkout: LastWorkoutCard,
+  screenTime: ScreenTimeCard,
+  metrics: MetricsCard,
+  challenge: ChallengeCard,
+  agenda: AgendaCard,
+  goals: GoalsCard,
+  bodyMap: BodyMapCard,
+  mood: MoodCard,
+  shopping: ShoppingCard,
+}
 
 export function DashboardScreen() {
   const { t } = useTranslation('dashboard')
@@ -17,20 +43,28 @@ export function DashboardScreen() {
   const { formatDate } = useFormatters()
   const dayPeriod = useClockValue(getDayPeriod)
   const todayDate = useTodayDate()
-  const query = useLastWorkoutQuery()
+  const greeting = useSetting('greeting')
+  const cardTypes = useVisibleItems(useSetting('dashboardCards'))
+  const editAction = { label: t('editor.title'), onPress: () => navigation.navigate('DashboardEditor') }
+
   return (
-    <Screen title={t(`greetings.${dayPeriod}`)} subtitle={formatDate(todayDate, 'long')} isTab actions={<ChatHeaderButton />}>
-      <SectionHeader title={t('cards.lastWorkout')} />
-      {query.data === null
-        ? (
-            <EmptyState
-              icon="barbell-outline"
-              title={t('lastWorkout.emptyTitle')}
-              message={t('lastWorkout.empty')}
-              action={{ label: t('lastWorkout.open'), onPress: () => navigation.navigate('Tabs', { screen: 'Gym' }) }}
-            />
-          )
-        : <QueryState query={query}>{overview => <WorkoutCard overview={overview} />}</QueryState>}
+    <Screen
+      title={greeting.trim() || t(`greetings.${dayPeriod}`)}
+      subtitle={formatDate(todayDate, 'long')}
+      isTab
+      actions={(
+        <>
+          <ChatHeaderButton />
+          <IconButton icon="options-outline" isFilled {...editAction} />
+        </>
+      )}
+    >
+      <ShortcutRow />
+      <ExportSuggestion />
+      {cardTypes.map(type => createElement(COMPONENT_BY_CARD[type], { key: type }))}
+      {cardTypes.length === 0 && (
+        <EmptyState icon="grid-outline" title={t('empty.cardsTitle')} message={t('empty.cards')} action={editAction} />
+      )}
     </Screen>
   )
 }

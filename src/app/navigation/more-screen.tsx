@@ -4,17 +4,16 @@ import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
 import { TileGrid } from '@/components/ui/tile-grid'
-import { AREA_LINKS, isStudiesArea } from '@/config/area-links'
+import { AREA_LINKS } from '@/config/area-links'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useSetting } from '@/hooks/use-settings'
+import { useVisibleItems } from '@/hooks/use-visible-items'
 
 const AREAS = ['study', 'school', 'agenda', 'shopping', 'trips', 'notes', 'albums'] as const
 
 export function MoreScreen() {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const isStudiesHidden = useSetting('isStudiesHidden')
-  const areas = AREAS.filter(area => !(isStudiesHidden && isStudiesArea(area)))
+  const areas = useVisibleItems(AREAS)
   return (
     <Screen title={t('tabs.More')} isTab>
       <TileGrid tiles={areas.map(area => ({ ...AREA_LINKS[area], label: t(`areas.${area}`) }))} />

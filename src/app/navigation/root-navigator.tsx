@@ -3,6 +3,7 @@ import { albumsRoutes } from '@/app/albums/routes'
 import { authRoutes } from '@/app/auth/routes'
 import { cardioRoutes } from '@/app/cardio/routes'
 import { chatRoutes } from '@/app/chat/routes'
+import { DashboardEditorScreen } from '@/app/dashboard/dashboard-editor-screen'
 import { feedRoutes } from '@/app/feed/routes'
 import { focusRoutes } from '@/app/focus/routes'
 import { friendsRoutes } from '@/app/friends/routes'
@@ -29,6 +30,7 @@ export function RootNavigator() {
         ? (
             <>
               <RootStack.Screen name="Tabs" component={TabNavigator} />
+              <RootStack.Screen name="DashboardEditor" component={DashboardEditorScreen} />
               {gymRoutes}
               {cardioRoutes}
               {focusRoutes}

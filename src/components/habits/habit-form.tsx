@@ -12,7 +12,7 @@ import { SwatchField } from '@/components/form/swatch-field'
 import { NumberField, TextField } from '@/components/form/text-field'
 import { NotificationNotice } from '@/components/permissions/notification-notice'
 import { Card } from '@/components/ui/card'
-import { isStudiesArea } from '@/config/area-links'
+import { isStudiesItem } from '@/domain/dashboard/layout'
 import { listWeekdays } from '@/domain/date'
 import { HABIT_KINDS, HABIT_PERIODS, LINKED_ACTIVITIES } from '@/domain/habits/habit'
 import { createHabitSchema, toHabitFormValues } from '@/domain/habits/habit-form'
@@ -32,7 +32,7 @@ function ScheduleCard({ control }: { control: HabitFormControl }) {
   const isStudiesHidden = useSetting('isStudiesHidden')
   const [period, linkedActivity] = useWatch({ control, name: ['period', 'linkedActivity'] })
   const activities = LINKED_ACTIVITIES
-    .filter(activity => activity === linkedActivity || !(isStudiesHidden && isStudiesArea(activity)))
+    .filter(activity => activity === linkedActivity || !(isStudiesHidden && isStudiesItem(activity)))
 
   return (
     <Card>

@@ -7,32 +7,19 @@ import { SegmentedControl } from '@/components/ui/segmented-control'
 import { SelectRow } from '@/components/ui/select-row'
 import { listWeekdays } from '@/domain/date'
 import { THEME_MODES } from '@/domain/settings/settings'
-import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/units'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings'
+import { UnitField } from './unit-field'
 
 export function PreferencesCard() {
   const { t } = useTranslation('settings')
   const { formatWeekday } = useFormatters()
   const updateSettings = useUpdateSettings()
+  const units = { weightUnit: useSetting('weightUnit'), distanceUnit: useSetting('distanceUnit') }
   return (
     <Card>
-      <FieldLayout label={t('weightUnit')}>
-        <SegmentedControl
-          label={t('weightUnit')}
-          options={WEIGHT_UNITS.map(value => ({ value, label: value }))}
-          value={useSetting('weightUnit')}
-          onChange={weightUnit => updateSettings({ weightUnit })}
-        />
-      </FieldLayout>
-      <FieldLayout label={t('distanceUnit')}>
-        <SegmentedControl
-          label={t('distanceUnit')}
-          options={DISTANCE_UNITS.map(value => ({ value, label: value }))}
-          value={useSetting('distanceUnit')}
-          onChange={distanceUnit => updateSettings({ distanceUnit })}
-        />
-      </FieldLayout>
+      <UnitField name="weightUnit" units={units} onChange={updateSettings} />
+      <UnitField name="distanceUnit" units={units} onChange={updateSettings} />
       <FieldLayout label={t('theme')}>
         <SegmentedControl
           label={t('theme')}

@@ -40,8 +40,10 @@ export function QueryFallback({ query }: { query: QueryResult<unknown> }) {
   return <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} style={{ padding: SPACING.xxl }} />
 }
 
-/** Renders `children` with the query's data, and `QueryFallback` until there is some. */
-export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
+/** Renders `children` with the query's data, and `QueryFallback` until there is some. `emptyState` is for null data. */
+export function QueryState<Data>({ query, emptyState, children }: QueryStateProps<Data> & { emptyState?: ReactNode }) {
+  if (query.data === null && emptyState)
+    return emptyState
   return query.data === undefined || query.data === null ? <QueryFallback query={query} /> : children(query.data)
 }
 

@@ -1,4 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react'
+import { usePreventRemove } from '@react-navigation/native'
+import { noop } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -27,6 +29,8 @@ export interface ScreenLayoutProps extends HeaderProps, PropsWithChildren {
   footer?: ReactNode
   /** Pass false when `children` scroll by themselves, as a `List` does. */
   isScrollable?: boolean
+  /** Prevents leaving the screen while an operation runs. */
+  isBusy?: boolean
 }
 
 const styles = StyleSheet.create({
@@ -53,13 +57,14 @@ function Header({ title, subtitle, isTab, actions, onBack }: HeaderProps) {
   )
 }
 
-export function Screen({ footer, isScrollable = true, children, ...headerProps }: ScreenLayoutProps) {
+export function Screen({ footer, isScrollable = true, isBusy = false, children, ...headerProps }: ScreenLayoutProps) {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
   const backgroundStyle = { backgroundColor: colors.background }
   const bottomInset = headerProps.isTab ? 0 : insets.bottom
   const coveredHeight = footer ? footerHeight : 0
+  usePreventRemove(isBusy, noop)
 
   return (
     <Column isFlexible style={[backgroundStyle, { paddingTop: insets.top, paddingBottom: bottomInset }]}>

@@ -14,6 +14,7 @@ import type { HabitsRouteParams } from './habits'
 import type { JournalRouteParams } from './journal'
 import type { NotesRouteParams } from './notes'
 import type { SchoolRouteParams } from './school'
+import type { SettingsRouteParams } from './settings'
 import type { ShoppingRouteParams } from './shopping'
 import type { StudyRouteParams } from './study'
 import type { TripsRouteParams } from './trips'
@@ -26,11 +27,12 @@ export type TabParamList = Record<'Home' | 'Gym' | 'Focus' | 'Habits' | 'More', 
 interface CoreRouteParams {
   Onboarding: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
-  Settings: undefined
+  DashboardEditor: { listName: 'dashboardMetrics' } | undefined
 }
 
 export type RootParamList = ParamList<
   & CoreRouteParams
+  & SettingsRouteParams
   & GymRouteParams
   & CardioRouteParams
   & FocusRouteParams

@@ -27,10 +27,24 @@ function toExerciseRow(exercise: CatalogueExercise, catalogueIndex: number | nul
   }
 }
 
+export function upsertSearchWords(executor: SqlExecutor, rows: readonly { searchText: string }[]) {
+  const words = uniq(rows.flatMap(row => row.searchText.match(/[^| ]+/g) ?? []))
+  return upsertRows(executor, 'exercise_words', words.map(word => ({ word })))
+}
+
 async function upsertExerciseRows(executor: SqlExecutor, rows: ReturnType<typeof toExerciseRow>[]) {
   await upsertRows(executor, 'exercises', rows)
-  const words = uniq(rows.flatMap(row => row.searchText.match(/[^| ]+/g) ?? []))
-  await upsertRows(executor, 'exercise_words', words.map(word => ({ word })))
+  await upsertSearchWords(executor, rows)
+}
+
+/** Matches a name or an alias by `toNameKey`. An exercise with that name wins over one with that alias. */
+export async function findExerciseIdByName(executor: SqlExecutor, name: string): Promise<string | null> {
+  const nameKey = toNameKey(name)
+  const row = await executor.findRow<{ id: string }>(
+    'SELECT id FROM exercises WHERE instr(search_text, ?) ORDER BY name_key <> ?, is_archived LIMIT 1',
+    [`| ${nameKey} |`, nameKey],
+  )
+  return row?.id ?? null
 }
 
 export async function findCatalogueVersion(executor: SqlExecutor): Promise<string | null> {

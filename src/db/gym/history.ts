@@ -43,3 +43,12 @@ export async function findLastWorkout(executor: SqlExecutor): Promise<WorkoutOve
   const [overview] = await listOverviews(executor, 'TRUE', [], 1)
   return overview ?? null
 }
+
+export function getWorkoutTotals(executor: SqlExecutor, { startAt, endAt }: TimeRange) {
+  return executor.getRow<{ workoutCount: number, volumeKg: number }>(
+    `SELECT count(*) AS workoutCount,
+       total((SELECT total(volume_kg) FROM exercise_summaries WHERE session_id = workout.id)) AS volumeKg
+     FROM workout_sessions AS workout WHERE state = 'finished' AND started_at >= ? AND started_at < ?`,
+    [startAt, endAt],
+  )
+}

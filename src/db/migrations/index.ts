@@ -14,6 +14,7 @@ import { NOTES_MIGRATION } from './013-notes'
 import { ALBUMS_MIGRATION } from './014-albums'
 import { TRIPS_MIGRATION } from './015-trips'
 import { SOCIAL_MIGRATION } from './016-social'
+import { SETTINGS_MIGRATION } from './017-settings'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly string[] = [
@@ -33,4 +34,5 @@ export const MIGRATIONS: readonly string[] = [
   ALBUMS_MIGRATION,
   TRIPS_MIGRATION,
   SOCIAL_MIGRATION,
+  SETTINGS_MIGRATION,
 ]

@@ -1,7 +1,11 @@
 import { z } from 'zod'
+import { CARD_TYPES, METRIC_TYPES, SHORTCUT_TYPES } from '@/domain/dashboard/layout'
+import { MS_PER_HOUR } from '@/domain/date'
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/units'
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const
+export const MAX_GREETING_LENGTH = 40
+const EXPORT_SUGGESTION_INTERVAL_MS = 30 * 24 * MS_PER_HOUR
 
 export const settingsSchema = z.object({
   isOnboardingComplete: z.boolean().default(false),
@@ -13,6 +17,20 @@ export const settingsSchema = z.object({
   themeMode: z.enum(THEME_MODES).default('system'),
   /** null follows the phone's locale. */
   weekStartsOn: z.literal([0, 1, 2, 3, 4, 5, 6]).nullable().default(null),
+  /** '' greets by the time of day. */
+  greeting: z.string().max(MAX_GREETING_LENGTH).default(''),
+  /** Each dashboard list holds the visible items, in order. */
+  dashboardCards: z.array(z.enum(CARD_TYPES)).default(['streaks', 'habits', 'exam', 'lastWorkout', 'screenTime', 'metrics']),
+  dashboardShortcuts: z.array(z.enum(SHORTCUT_TYPES)).default(['workout', 'study', 'journal', 'shopping']),
+  dashboardMetrics: z.array(z.enum(METRIC_TYPES)).default(['workoutCount', 'volume', 'studyTime', 'screenTime']),
+  lastExportAt: z.int().nullable().default(null),
+  /** The end of onboarding, or the last dismissal of the export suggestion. */
+  exportSuggestionResetAt: z.int().nullable().default(null),
 })
 
 export type Settings = z.infer<typeof settingsSchema>
+
+export function isExportDue(settings: Pick<Settings, 'lastExportAt' | 'exportSuggestionResetAt'>, now: number): boolean {
+  const intervalStartAt = Math.max(settings.lastExportAt ?? 0, settings.exportSuggestionResetAt ?? now)
+  return now - intervalStartAt >= EXPORT_SUGGESTION_INTERVAL_MS
+}

@@ -29,7 +29,7 @@ export function useGymFormatters() {
   function formatSet({ weightKg, reps, durationSec }: SetValues, setMetricKind: SetMetricKind): string {
     const weightText = weightKg ? WEIGHT_SIGN_BY_METRIC_KIND[setMetricKind] + formatWeight(weightKg) : null
     if (reps === null)
-      return [weightText, formatTimer(durationSec ?? 0)].filter(Boolean).join(' · ')
+      return [weightText, durationSec && formatTimer(durationSec)].filter(Boolean).join(' · ') || '—'
     return weightText ? `${weightText} × ${reps}` : t('repCount', { count: reps })
   }
 

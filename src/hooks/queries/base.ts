@@ -34,13 +34,14 @@ export function usePagedQuery<Row>(
   })
 }
 
-/** Refetches the queries under `invalidates` before it settles. A failure is shown as a toast. */
+/** Refetches the queries under `invalidates` before it settles. A failure is shown as a toast, unless `isErrorHandled`. */
 export function useServiceMutation<Result, Params = void>(
   runService: (context: ServiceContext, params: Params) => Promise<Result>,
   invalidates: readonly QueryKey[],
+  { isErrorHandled = false } = {},
 ) {
   const context = useServices()
-  return useMutation({ mutationFn: (params: Params) => runService(context, params), meta: { invalidates } })
+  return useMutation({ mutationFn: (params: Params) => runService(context, params), meta: { invalidates, isErrorHandled } })
 }
 
 /** `useServiceMutation` for one database function, which runs in a transaction. */

@@ -1,10 +1,10 @@
 import type { LocalDate } from '@/domain/date'
 import { listExerciseRecords, listRecords, listWorkoutRecords } from '@/db/gym/records'
-import { listExerciseSetCounts, listExerciseSummaries } from '@/db/gym/summaries'
+import { listExerciseSummaries } from '@/db/gym/summaries'
 import { getTrailingRange, toTimeRange } from '@/domain/date'
-import { BODY_MAP_DAY_COUNT, computeRegionLoads } from '@/domain/gym/body-map'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
+import { loadRegionLoads } from '@/services/gym/region-loads'
 import { useDatabaseQuery } from './base'
 
 const recordKeys = {
@@ -39,8 +39,5 @@ export function useExerciseSummariesQuery(exerciseId: string, dayCount: number |
 
 export function useRegionLoadsQuery() {
   const todayDate = useTodayDate()
-  return useDatabaseQuery(recordKeys.regionLoads(todayDate), async (database) => {
-    const range = toTimeRange(getTrailingRange(todayDate, BODY_MAP_DAY_COUNT))
-    return computeRegionLoads(await listExerciseSetCounts(database, range))
-  })
+  return useDatabaseQuery(recordKeys.regionLoads(todayDate), database => loadRegionLoads(database, todayDate))
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { Linking } from 'react-native'
 import { createExactAlarmPermission } from './exact-alarms'
 import { readDeviceLocale } from './expo-device-locale'
+import { createExpoDocuments } from './expo-documents'
 import { createExpoFileStore } from './expo-file-store'
 import { createExpoNotifications } from './expo-notifications'
 import { createExpoPhotoPicker } from './expo-photo-picker'
@@ -11,6 +12,7 @@ import { createMmkvKeyValueStore } from './mmkv-key-value-store'
 import { NativeDateTimePicker } from './native-date-time-picker'
 import { createNetInfoConnectivity } from './netinfo-connectivity'
 import { createSystemClock } from './system-clock'
+import { createZipArchiver } from './zip-archiver'
 
 export function createCoreAdapters(): CoreDependencies {
   return {
@@ -24,6 +26,8 @@ export function createCoreAdapters(): CoreDependencies {
     exactAlarms: createExactAlarmPermission(),
     fileStore: createExpoFileStore(),
     photoPicker: createExpoPhotoPicker(),
+    documents: createExpoDocuments(),
+    archiver: createZipArchiver(),
     openSystemSettings: () => Linking.openSettings(),
     DateTimePicker: NativeDateTimePicker,
   }

@@ -58,6 +58,10 @@ export function createExpoNotifications(): Notifications {
       await ExpoNotifications.scheduleNotificationAsync(toExpoRequest(request))
     },
     cancelNotification: ExpoNotifications.cancelScheduledNotificationAsync,
+    async deleteAllNotifications() {
+      await ExpoNotifications.cancelAllScheduledNotificationsAsync()
+      await ExpoNotifications.dismissAllNotificationsAsync()
+    },
     async listPendingNotifications() {
       const requests = await ExpoNotifications.getAllScheduledNotificationsAsync()
       return requests.flatMap(request => parseNotificationData(request.content.data) ?? [])

@@ -36,10 +36,11 @@ export async function storeLoggedWorkouts(
   const setRows: SetEntryRow[] = []
   for (const { id: sessionId, endedAt: doneAt, exercises } of workouts) {
     exercises.forEach(({ exerciseId, note, supersetId, sets }, exerciseIndex) => {
-      const id = generateId()
+      // IDs that extend their parent's are adjacent in the indexes, which makes a bulk insert faster than random ones.
+      const id = `${sessionId}.${exerciseIndex}`
       exerciseRows.push({ id, sessionId, exerciseId, sortIndex: exerciseIndex, restSec: DEFAULT_REST_SEC, note, supersetId })
       sets.forEach(({ setType, weightKg, reps, durationSec, rpe }, sortIndex) => setRows.push(
-        { id: generateId(), workoutExerciseId: id, sortIndex, setType, weightKg, reps, durationSec, rpe, doneAt },
+        { id: `${id}.${sortIndex}`, workoutExerciseId: id, sortIndex, setType, weightKg, reps, durationSec, rpe, doneAt },
       ))
     })
   }

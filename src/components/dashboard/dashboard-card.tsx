@@ -1,0 +1,84 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import type { QueryResult } from '@/components/ui/query-state'
+import type { IconName } from '@/config/icon-name'
+import type { RouteTarget } from '@/config/routes'
+import { Fragment } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Card } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Row } from '@/components/ui/layout'
+import { QueryState } from '@/components/ui/query-state'
+import { Text } from '@/components/ui/text'
+import { Touchable } from '@/components/ui/touchable'
+import { AREA_LINKS } from '@/config/area-links'
+import { MIN_TOUCH_SIZE, SPACING } from '@/config/tokens'
+import { useOpenTarget } from '@/hooks/use-app-navigation'
+
+const LINK_BY_CARD = {
+  streaks: { icon: 'flame-outline', target: { name: 'Tabs', params: { screen: 'Habits' } } },
+  habits: { icon: 'checkmark-circle-outline', target: { name: 'Tabs', params: { screen: 'Habits' } } },
+  exam: AREA_LINKS.school,
+  lastWorkout: { icon: 'barbell-outline', target: { name: 'Tabs', params: { screen: 'Gym' } } },
+  screenTime: { icon: 'hourglass-outline', target: { name: 'Tabs', params: { screen: 'Focus' } } },
+  metrics: { icon: 'stats-chart-outline', target: { name: 'DashboardEditor', params: { listName: 'dashboardMetrics' } } },
+  agenda: AREA_LINKS.agenda,
+  goals: AREA_LINKS.goals,
+  bodyMap: { icon: 'body-outline', target: { name: 'BodyMap' } },
+  mood: AREA_LINKS.journal,
+  shopping: AREA_LINKS.shopping,
+} satisfies Record<string, { icon: IconName, target: RouteTarget }>
+
+type LinkedCardType = keyof typeof LINK_BY_CARD
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs, gap: SPACING.sm },
+  header: { minHeight: MIN_TOUCH_SIZE },
+})
+
+/** A card whose header opens its area. */
+export function DashboardCard({ type, children }: PropsWithChildren<{ type: LinkedCardType }>) {
+  const { t } = useTranslation('dashboard')
+  const openTarget = useOpenTarget()
+  const { icon, target } = LINK_BY_CARD[type]
+  const title = t(`dashboardCards.${type}`)
+  return (
+    <Card style={styles.card}>
+      <Touchable aria-label={title} onPress={() => openTarget(target)}>
+        <Row style={styles.header}>
+          <Icon name={icon} size={20} color="accent" />
+          <Text role="heading" variant="subheading" isFlexible>{title}</Text>
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        </Row>
+      </Touchable>
+      {children}
+    </Card>
+  )
+}
+
+export function CardMessage({ children }: PropsWithChildren) {
+  return <Text variant="small" color="textSecondary">{children}</Text>
+}
+
+interface CardRowsProps<Item> {
+  query: QueryResult<readonly Item[]>
+  maxCount: number
+  emptyMessage: string
+  renderItem: (item: Item) => ReactNode
+}
+
+/** The first rows of a list, and how many more its area has. */
+export function CardRows<Item extends { id: string }>({ query, maxCount, emptyMessage, renderItem }: CardRowsProps<Item>) {
+  const { t } = useTranslation('dashboard')
+  return (
+    <QueryState query={query}>
+      {items => (
+        <>
+          {items.length === 0 && <CardMessage>{emptyMessage}</CardMessage>}
+          {items.slice(0, maxCount).map(item => <Fragment key={item.id}>{renderItem(item)}</Fragment>)}
+          {items.length > maxCount && <CardMessage>{t('moreCount', { count: items.length - maxCount })}</CardMessage>}
+        </>
+      )}
+    </QueryState>
+  )
+}

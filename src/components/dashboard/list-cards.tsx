@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next'
+import { AgendaItemRow } from '@/components/agenda/agenda-item-row'
+import { GoalSummary } from '@/components/goals/goal-summary'
+import { HabitRow } from '@/components/habits/habit-row'
+import { ExamSummary } from '@/components/school/exam-card'
+import { ShoppingItemRow } from '@/components/shopping/shopping-item-row'
+import { QueryState } from '@/components/ui/query-state'
+import { Touchable } from '@/components/ui/touchable'
+import { useDayAgendaQuery } from '@/hooks/queries/agenda'
+import { useOpenGoalsQuery } from '@/hooks/queries/goals'
+import { useHabitStatusesQuery } from '@/hooks/queries/habits'
+import { useNextExamQuery } from '@/hooks/queries/school'
+import { useUncheckedShoppingItemsQuery } from '@/hooks/queries/shopping'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useTodayDate } from '@/hooks/use-clock'
+import { CardMessage, CardRows, DashboardCard } from './dashboard-card'
+
+export function HabitsCard() {
+  const { t } = useTranslation('dashboard')
+  const { data: statuses, error, refetch } = useHabitStatusesQuery()
+  const data = statuses?.filter(status => status.habit.kind === 'habit' && status.isScheduledToday)
+  return (
+    <DashboardCard type="habits">
+      <CardRows
+        query={{ data, error, refetch }}
+        maxCount={10}
+        emptyMessage={t(statuses?.length ? 'empty.habitsToday' : 'empty.habits')}
+        renderItem={status => <HabitRow status={status} />}
+      />
+    </DashboardCard>
+  )
+}
+
+export function ExamCard() {
+  const { t } = useTranslation('dashboard')
+  const navigation = useAppNavigation()
+  const query = useNextExamQuery()
+  return (
+    <DashboardCard type="exam">
+      <QueryState query={query} emptyState={<CardMessage>{t('empty.exam')}</CardMessage>}>
+        {exam => (
+          <Touchable onPress={() => navigation.navigate('ExamDetail', { examId: exam.id })}>
+            <ExamSummary exam={exam} />
+          </Touchable>
+        )}
+      </QueryState>
+    </DashboardCard>
+  )
+}
+
+export function AgendaCard() {
+  const { t } = useTranslation('dashboard')
+  const query = useDayAgendaQuery(useTodayDate())
+  return (
+    <DashboardCard type="agenda">
+      <CardRows query={query} maxCount={6} emptyMessage={t('empty.agenda')} renderItem={item => <AgendaItemRow item={item} />} />
+    </DashboardCard>
+  )
+}
+
+export function GoalsCard() {
+  const { t } = useTranslation('dashboard')
+  const navigation = useAppNavigation()
+  const query = useOpenGoalsQuery()
+  return (
+    <DashboardCard type="goals">
+      <CardRows
+        query={query}
+        maxCount={3}
+        emptyMessage={t('empty.goals')}
+        renderItem={goal => (
+          <Touchable onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}>
+            <GoalSummary goal={goal} />
+          </Touchable>
+        )}
+      />
+    </DashboardCard>
+  )
+}
+
+export function ShoppingCard() {
+  const { t } = useTranslation('dashboard')
+  const query = useUncheckedShoppingItemsQuery()
+  return (
+    <DashboardCard type="shopping">
+      <CardRows
+        query={query}
+        maxCount={5}
+        emptyMessage={t('empty.shopping')}
+        renderItem={item => <ShoppingItemRow item={item} />}
+      />
+    </DashboardCard>
+  )
+}

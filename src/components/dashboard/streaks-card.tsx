@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react'
+import type { DayPill } from '@/components/ui/day-pills'
+import type { RouteTarget } from '@/config/routes'
+import type { LocalDate } from '@/domain/date'
+import type { HabitPeriod, HabitStatus } from '@/domain/habits/habit'
+import { orderBy } from 'es-toolkit'
+import { useTranslation } from 'react-i18next'
+import { ResultPills } from '@/components/focus/result-pills'
+import { DayPills } from '@/components/ui/day-pills'
+import { IconBadge } from '@/components/ui/icon'
+import { Column, Row } from '@/components/ui/layout'
+import { ListRow } from '@/components/ui/list-row'
+import { QueryFallback } from '@/components/ui/query-state'
+import { Text } from '@/components/ui/text'
+import { Touchable } from '@/components/ui/touchable'
+import { getTrailingRange, getWeekday, listDates } from '@/domain/date'
+import { getLogCount, isScheduledWeekday } from '@/domain/habits/habit'
+import { useHabitFormatters } from '@/hooks/habits/use-habit-formatters'
+import { useAppGroupsQuery } from '@/hooks/queries/focus'
+import { useHabitStatusesQuery } from '@/hooks/queries/habits'
+import { useOpenTarget } from '@/hooks/use-app-navigation'
+import { useTodayDate } from '@/hooks/use-clock'
+import { CardMessage, DashboardCard } from './dashboard-card'
+
+interface Streak {
+  id: string
+  name: string
+  count: number
+  period: HabitPeriod
+  target: RouteTarget
+  pills: ReactNode
+}
+
+const MAX_STREAK_COUNT = 3
+
+function getHabitDayStatus({ habit, habitLogs }: HabitStatus, date: LocalDate, todayDate: LocalDate): DayPill['status'] {
+  const count = getLogCount(habitLogs, date)
+  if (count === 0 && date < habit.startDate)
+    return 'skipped'
+  if (habit.kind === 'anti')
+    return count === 0 ? 'met' : 'missed'
+  const isDaily = habit.period === 'daily'
+  if (count >= (isDaily ? habit.targetCount : 1))
+    return 'met'
+  if (date === todayDate)
+    return 'open'
+  return isDaily && isScheduledWeekday(habit, getWeekday(date)) ? 'missed' : 'skipped'
+}
+
+function HabitPills({ habitStatus }: { habitStatus: HabitStatus }) {
+  const { t } = useTranslation('dashboard')
+  const todayDate = useTodayDate()
+  const days = listDates(getTrailingRange(todayDate, 7)).map((date) => {
+    const status = getHabitDayStatus(habitStatus, date, todayDate)
+    return { date, status, statusLabel: t(`dayStatuses.${status}`) }
+  })
+  return <DayPills days={days} />
+}
+
+function StreakList({ streaks }: { streaks: Streak[] }) {
+  const { t } = useTranslation('dashboard')
+  const { formatStreak } = useHabitFormatters()
+  const openTarget = useOpenTarget()
+  const [longestStreak, ...otherStreaks] = orderBy(streaks.filter(streak => streak.count > 0), ['count'], ['desc'])
+    .slice(0, MAX_STREAK_COUNT)
+  if (!longestStreak)
+    return <CardMessage>{t('empty.streaks')}</CardMessage>
+  return (
+    <>
+      <Touchable onPress={() => openTarget(longestStreak.target)}>
+        <Row gap="md">
+          <IconBadge name="flame" tone="streak" size={48} />
+          <Column isFlexible>
+            <Text variant="title">{formatStreak(longestStreak.period, longestStreak.count)}</Text>
+            <CardMessage>{longestStreak.name}</CardMessage>
+          </Column>
+        </Row>
+      </Touchable>
+      {longestStreak.pills}
+      <Column>
+        {otherStreaks.map(({ id, name, period, count, target }) => (
+          <ListRow key={id} title={name} value={formatStreak(period, count)} onPress={() => openTarget(target)} />
+        ))}
+      </Column>
+    </>
+  )
+}
+
+/** The longest current streaks of app groups and habits. */
+export function StreaksCard() {
+  const groupsQuery = useAppGroupsQuery()
+  const habitsQuery = useHabitStatusesQuery()
+  const groupStreaks = groupsQuery.data?.map(({ id, name, streak, recentDays }): Streak => ({
+    id,
+    name,
+    count: streak,
+    period: 'daily',
+    target: { name: 'AppGroup', params: { groupId: id } },
+    pills: <ResultPills days={recentDays} />,
+  }))
+  const habitStreaks = habitsQuery.data?.map((status): Streak => ({
+    id: status.id,
+    name: status.habit.name,
+    count: status.streak,
+    period: status.habit.period,
+    target: { name: 'HabitDetail', params: { habitId: status.id } },
+    pills: <HabitPills habitStatus={status} />,
+  }))
+  return (
+    <DashboardCard type="streaks">
+      {groupStreaks && habitStreaks
+        ? <StreakList streaks={[...groupStreaks, ...habitStreaks]} />
+        : <QueryFallback query={groupStreaks ? habitsQuery : groupsQuery} />}
+    </DashboardCard>
+  )
+}

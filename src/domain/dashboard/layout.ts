@@ -1,0 +1,48 @@
+export const CARD_TYPES = [
+  'streaks',
+  'habits',
+  'exam',
+  'lastWorkout',
+  'screenTime',
+  'metrics',
+  'challenge',
+  'agenda',
+  'goals',
+  'bodyMap',
+  'mood',
+  'shopping',
+] as const
+export type CardType = typeof CARD_TYPES[number]
+
+export const SHORTCUT_TYPES = [
+  'workout',
+  'cardio',
+  'study',
+  'school',
+  'agenda',
+  'journal',
+  'goals',
+  'shopping',
+  'trips',
+  'notes',
+  'albums',
+] as const
+export type ShortcutType = typeof SHORTCUT_TYPES[number]
+
+export const METRIC_TYPES = ['workoutCount', 'volume', 'cardioTime', 'studyTime', 'screenTime'] as const
+export type MetricType = typeof METRIC_TYPES[number]
+
+export type DashboardItemType = CardType | ShortcutType | MetricType
+
+const STUDIES_ITEM_TYPES: readonly DashboardItemType[] = ['exam', 'study', 'school', 'studyTime']
+
+/** True for the cards, shortcuts, metrics and areas that the Hide Studies setting hides. */
+export function isStudiesItem(type: DashboardItemType): boolean {
+  return STUDIES_ITEM_TYPES.includes(type)
+}
+
+/** Applies the order of `visibleTypes` to `storedTypes`, in which the other types keep their indexes. */
+export function mergeVisibleOrder<Type>(storedTypes: readonly Type[], visibleTypes: readonly Type[]): Type[] {
+  const remainingTypes = [...visibleTypes]
+  return storedTypes.map(type => visibleTypes.includes(type) ? remainingTypes.shift() ?? type : type)
+}

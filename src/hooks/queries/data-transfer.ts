@@ -1,0 +1,52 @@
+import type { ImportUnits } from '@/domain/gym/import/row-parser'
+import type { PickedDocument } from '@/platform/documents'
+import { useMutation } from '@tanstack/react-query'
+import { useServices } from '@/hooks/use-services'
+import { i18n } from '@/lib/i18n'
+import { rootKeys } from '@/lib/query-keys'
+import { showToast } from '@/lib/toast'
+import { importWorkouts, planWorkoutImport } from '@/services/gym/import-workouts'
+import { deleteAllData } from '@/services/settings/delete-all-data'
+import { exportBackup } from '@/services/settings/export-backup'
+import { restoreBackup } from '@/services/settings/restore-backup'
+import { stageBackup } from '@/services/settings/stage-backup'
+import { useServiceMutation } from './base'
+
+export function usePickDocumentMutation() {
+  return useServiceMutation(({ documents }) => documents.pickDocument(), [])
+}
+
+export function useExportBackupMutation() {
+  return useServiceMutation(exportBackup, [])
+}
+
+export function useStageBackupMutation() {
+  return useServiceMutation(stageBackup, [], { isErrorHandled: true })
+}
+
+export function useRestoreBackupMutation() {
+  return useServiceMutation(restoreBackup, [])
+}
+
+export function usePlanImportMutation() {
+  return useServiceMutation(
+    (context, { document, units }: { document: PickedDocument, units: ImportUnits }) =>
+      planWorkoutImport(context, document, units),
+    [],
+    { isErrorHandled: true },
+  )
+}
+
+export function useImportWorkoutsMutation() {
+  return useServiceMutation(importWorkouts, [rootKeys.workouts, rootKeys.activeWorkout, rootKeys.exercises, rootKeys.cardio])
+}
+
+export function useDeleteAllDataMutation() {
+  const context = useServices()
+  // Success unmounts the calling screen, after which only the mutation's own callback still runs.
+  return useMutation({
+    mutationFn: () => deleteAllData(context),
+    onSuccess: ({ isDeletionPending }) =>
+      showToast(i18n.t(isDeletionPending ? 'deleteAll.accountPending' : 'deleteAll.success', { ns: 'settings' })),
+  })
+}

@@ -1,0 +1,27 @@
+export interface PickedDocument {
+  uri: string
+  name: string
+  sizeBytes: number
+}
+
+/** Exchanges files with other apps. */
+export interface Documents {
+  /** Opens the system picker. Resolves with null on cancellation. */
+  pickDocument: () => Promise<PickedDocument | null>
+  /** Decodes the file at `uri` as UTF-8. */
+  readText: (uri: string) => Promise<string>
+  /** Opens the system share sheet for a zip at a path of the file store. */
+  shareArchive: (path: string) => Promise<void>
+  /** Deletes the temporary copies that pickers and image components have made. */
+  deleteCaches: () => Promise<void>
+}
+
+/** Zip archives. Paths belong to the file store. */
+export interface Archiver {
+  /** `onProgress` receives a fraction from 0 to 1. */
+  zipDirectory: (directoryPath: string, archivePath: string, onProgress: (fraction: number) => void) => Promise<void>
+  /** Reads the archive's index without extracting. Rejects for a file that is not a complete zip. */
+  listEntries: (archiveUri: string) => Promise<{ path: string, sizeBytes: number }[]>
+  unzipArchive: (archiveUri: string, directoryPath: string) => Promise<void>
+  getFreeDiskBytes: () => number
+}

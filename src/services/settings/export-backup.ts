@@ -1,0 +1,51 @@
+import type { BackupManifest } from '@/domain/settings/backup'
+import type { ServiceContext } from '@/services/dependencies'
+import { BACKUP_TABLES } from '@/db/settings/backup-tables'
+import { listPhotoPaths, listTableRows } from '@/db/settings/table-rows'
+import { toLocalDate } from '@/domain/date'
+import { BACKUP_FORMAT_VERSION, getTablePath, MANIFEST_PATH, SETTINGS_PATH } from '@/domain/settings/backup'
+import { deleteStagedFiles, getStagedPath, STAGED_CONTENT_DIRECTORY, STAGING_DIRECTORY, writeStagedJson } from './backup-staging'
+
+// Progress gives each phase an equal part: tables, photos, compression.
+const PHASE_COUNT = 3
+
+/** Reads all tables in one transaction, so that they are consistent with each other. */
+function stageTables(context: ServiceContext, onProgress: (fraction: number) => void) {
+  return context.database.runTransaction(async (transaction) => {
+    const rowCounts: BackupManifest['rowCounts'] = {}
+    for (const [tableIndex, tableName] of BACKUP_TABLES.entries()) {
+      const rows = await listTableRows(transaction, tableName)
+      await writeStagedJson(context, getTablePath(tableName), rows)
+      rowCounts[tableName] = rows.length
+      onProgress((tableIndex + 1) / BACKUP_TABLES.length)
+    }
+    return { rowCounts, photoPaths: await listPhotoPaths(transaction) }
+  })
+}
+
+/** Writes the backup archive and opens the share sheet. `onProgress` receives a fraction from 0 to 1. */
+export async function exportBackup(context: ServiceContext, onProgress: (fraction: number) => void) {
+  const { fileStore, archiver, documents, settingsStore } = context
+  const reportProgress = (phaseIndex: number, fraction: number) => onProgress((phaseIndex + fraction) / PHASE_COUNT)
+  const exportedAt = context.clock.getNow()
+  const archivePath = `${STAGING_DIRECTORY}/daykeel-backup-${toLocalDate(exportedAt)}.zip`
+
+  await deleteStagedFiles(context)
+  try {
+    const { rowCounts, photoPaths } = await stageTables(context, fraction => reportProgress(0, fraction))
+    for (const [photoIndex, path] of photoPaths.entries()) {
+      await fileStore.importFile(fileStore.getFileUri(path), getStagedPath(path))
+      reportProgress(1, (photoIndex + 1) / photoPaths.length)
+    }
+    const manifest: BackupManifest = { app: 'daykeel', formatVersion: BACKUP_FORMAT_VERSION, exportedAt, rowCounts }
+    await writeStagedJson(context, SETTINGS_PATH, settingsStore.getState())
+    await writeStagedJson(context, MANIFEST_PATH, manifest)
+    await archiver.zipDirectory(STAGED_CONTENT_DIRECTORY, archivePath, fraction => reportProgress(2, fraction))
+  }
+  finally {
+    await fileStore.deleteDirectory(STAGED_CONTENT_DIRECTORY)
+  }
+  // The archive stays on disk, because the receiving app can still be reading it after the share sheet closes.
+  await documents.shareArchive(archivePath)
+  settingsStore.setState({ lastExportAt: exportedAt })
+}

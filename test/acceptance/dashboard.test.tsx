@@ -1,0 +1,132 @@
+import type { TestContext } from '@test/support/test-context'
+import { loadSampleData } from '@dev/sample-data'
+import { seedFinishedWorkout } from '@test/support/gym'
+import { seedHabit } from '@test/support/habits'
+import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { advanceClock, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
+import { TEST_NOW } from '@test/support/test-context'
+import { screen } from '@testing-library/react-native'
+import { CARD_TYPES } from '@/domain/dashboard/layout'
+import { MS_PER_HOUR } from '@/domain/date'
+
+const MS_PER_DAY = 24 * MS_PER_HOUR
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createAppContext()
+})
+
+function listCardTitles() {
+  return screen.getAllByRole('heading').slice(1).map(heading => heading.children.join(''))
+}
+
+describe('cards', () => {
+  it('checks a habit in place and shows its streak', async () => {
+    await seedHabit(context, { name: 'Read' })
+    await renderApp(context)
+
+    await pressRole('checkbox', /Read/)
+
+    expect(screen.getByLabelText('Wednesday 13 January: met')).toBeOnTheScreen()
+  })
+
+  it('compares a metric with last week', async () => {
+    await seedFinishedWorkout(context, { daysAgo: 1, sets: [{ weightKg: 100, reps: 5 }] })
+    await seedFinishedWorkout(context, { daysAgo: 7, sets: [{ weightKg: 100, reps: 3 }] })
+
+    await renderApp(context)
+
+    expect(screen.getByLabelText('Volume lifted: 500 kg, +200 kg vs last week')).toBeOnTheScreen()
+  })
+
+  it('opens the area of a card', async () => {
+    await renderApp(context)
+
+    await pressButton('Next exam')
+
+    expect(screen.getByRole('heading', { name: 'School' })).toBeOnTheScreen()
+  })
+
+  it('loads every card with sample data', async () => {
+    await loadSampleData(context)
+    context.settingsStore.setState({ dashboardCards: [...CARD_TYPES] })
+
+    await renderApp(context)
+
+    expect(listCardTitles().at(-1)).toBe('Shopping list')
+    expect(screen.queryByLabelText('Loading')).toBeNull()
+    expect(screen.queryByText('Couldn’t load this')).toBeNull()
+  })
+
+  it('hides the card, metric and shortcut of hidden Studies', async () => {
+    context.settingsStore.setState({ isStudiesHidden: true })
+
+    await renderApp(context)
+
+    expect(screen.queryAllByText(/^(?:Next exam|Study time|Study)$/)).toEqual([])
+  })
+})
+
+describe('edit mode, after a relaunch', () => {
+  beforeEach(async () => {
+    context.settingsStore.setState({ dashboardCards: ['streaks', 'habits'] })
+    await renderApp(context)
+    await pressButton('Edit Home')
+  })
+
+  it.each([
+    ['Move Streaks down', ['Today’s habits', 'Streaks']],
+    ['Hide Streaks', ['Today’s habits']],
+    ['Add Mood', ['Streaks', 'Today’s habits', 'Mood']],
+  ])('keeps "%s"', async (buttonName, expectedTitles) => {
+    await pressButton(buttonName)
+
+    await relaunchApp(context)
+
+    expect(listCardTitles()).toEqual(expectedTitles)
+  })
+
+  it.each([['Shortcuts', 'Trips'], ['Metrics', 'Cardio time']])('keeps an addition to %s', async (listName, itemName) => {
+    await pressButton('Add This week')
+    await pressRole('radio', listName)
+    await pressButton(`Add ${itemName}`)
+
+    await relaunchApp(context)
+
+    expect(screen.getByText(itemName)).toBeOnTheScreen()
+  })
+
+  it('keeps the greeting', async () => {
+    await fillField('Greeting', 'Vamos, Ana')
+
+    await relaunchApp(context)
+
+    expect(screen.getByRole('heading', { name: 'Vamos, Ana' })).toBeOnTheScreen()
+  })
+})
+
+describe('export suggestion', () => {
+  beforeEach(async () => {
+    context.settingsStore.setState({ exportSuggestionResetAt: TEST_NOW - 29 * MS_PER_DAY })
+    await renderApp(context)
+  })
+
+  it('appears on the 30th day without an export', async () => {
+    expect(screen.queryByText('Time for a backup')).toBeNull()
+
+    await advanceClock(context, MS_PER_DAY)
+
+    expect(screen.getByText('Time for a backup')).toBeOnTheScreen()
+  })
+
+  it('disappears after an export', async () => {
+    await advanceClock(context, MS_PER_DAY)
+
+    await pressButton('Export a backup')
+    await pressButton('Export a backup')
+    await pressButton('Back')
+
+    expect(screen.getByRole('heading', { name: 'Good morning' })).toBeOnTheScreen()
+    expect(screen.queryByText('Time for a backup')).toBeNull()
+  })
+})

@@ -1,0 +1,125 @@
+import type { TestContext } from '@test/support/test-context'
+import { exportDocument, readFixtureDocument } from '@test/support/backup'
+import { seedFinishedWorkout } from '@test/support/gym'
+import { pressButton, pressRole } from '@test/support/interactions'
+import { changeAppState, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
+import { screen } from '@testing-library/react-native'
+import { findLastWorkout } from '@/db/gym/history'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createAppContext()
+  await seedFinishedWorkout(context, { sets: [{ weightKg: 100, reps: 1 }] })
+  await renderApp(context, { name: 'Settings' })
+})
+
+describe('preferences', () => {
+  it('shows weights in pounds after a relaunch', async () => {
+    await pressRole('radio', 'lb')
+
+    await relaunchApp(context)
+
+    expect(screen.getByLabelText('Volume: 220 lb')).toBeOnTheScreen()
+  })
+
+  it('applies the dark theme', async () => {
+    await pressRole('radio', 'Dark')
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FFFFFF' })
+  })
+
+  it('shows a permission that was revoked in the background', async () => {
+    context.notifications.setPermissionStatus('denied')
+
+    await changeAppState('active')
+
+    expect(screen.getByRole('button', { name: 'Open Settings: Notifications' })).toBeOnTheScreen()
+  })
+})
+
+describe('backup', () => {
+  it('shares a dated zip and shows the export as the last one', async () => {
+    await pressButton('Export, No export yet')
+
+    await pressButton('Export a backup')
+
+    expect(await screen.findByText('Last export: 13 Jan 2027')).toBeOnTheScreen()
+    expect(await context.documents.pickDocument()).toMatchObject({ name: 'daykeel-backup-2027-01-13.zip' })
+  })
+
+  it('shows the content of a backup and replaces the data after a confirmation', async () => {
+    const sourceContext = await createAppContext()
+    await seedFinishedWorkout(sourceContext, { name: 'From the backup', daysAgo: 9, sets: [{ reps: 5 }] })
+    context.documents.setNextDocument(await exportDocument(sourceContext))
+
+    await pressButton(/^Restore/)
+    await pressButton('Choose a backup')
+    expect(await screen.findByLabelText('Workouts, 1')).toBeOnTheScreen()
+    await pressButton('Restore this backup')
+    await pressButton('Replace')
+    await pressButton('Done')
+
+    expect(await screen.findByText('From the backup')).toBeOnTheScreen()
+  })
+
+  it('names the cause for a file that is not a backup', async () => {
+    context.documents.setNextDocument(readFixtureDocument('import/fitnotes.csv'))
+
+    await pressButton(/^Restore/)
+    await pressButton('Choose a backup')
+
+    expect(await screen.findByText(/damaged, incomplete or not a zip file/)).toBeOnTheScreen()
+  })
+})
+
+describe('import', () => {
+  async function previewFixture(fileName: string) {
+    context.documents.setNextDocument(readFixtureDocument(`import/${fileName}`))
+    await pressButton(/^Import workouts/)
+    await pressButton('Choose a CSV file')
+  }
+
+  it('imports with the unit that the user chooses for a file without one', async () => {
+    await previewFixture('strong-rest-rows.csv')
+
+    await pressRole('radio', 'lb')
+    await pressButton('Import 2 workouts')
+    await pressButton(/^Upper A/)
+
+    expect(await screen.findByText('Best set: 419.57 kg')).toBeOnTheScreen()
+  })
+
+  it('lists the new exercises and asks for no unit when the file states one', async () => {
+    await previewFixture('fitnotes.csv')
+
+    expect(await screen.findByText('Deficit Deadlift 2"')).toBeOnTheScreen()
+    expect(screen.queryByRole('radio')).toBeNull()
+  })
+
+  it('has nothing to import from the same file again', async () => {
+    await previewFixture('hevy-portuguese.csv')
+    await pressButton('Import 2 workouts')
+    await pressButton('Back')
+
+    await pressButton('Choose a CSV file')
+
+    expect(await screen.findByRole('button', { name: 'Nothing new to import' })).toBeDisabled()
+  })
+})
+
+describe('delete all data', () => {
+  it('returns to onboarding without the data', async () => {
+    await pressButton('Delete all data')
+    await pressButton('Delete everything')
+
+    expect(await screen.findByRole('button', { name: 'Continue without an account' })).toBeOnTheScreen()
+    expect(await findLastWorkout(context.database)).toBeNull()
+  })
+
+  it('deletes nothing on Cancel', async () => {
+    await pressButton('Delete all data')
+    await pressButton('Cancel')
+
+    expect(await findLastWorkout(context.database)).not.toBeNull()
+  })
+})
