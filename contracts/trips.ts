@@ -1,19 +1,21 @@
 import { sumBy, uniqBy } from 'es-toolkit'
 import { z } from 'zod'
-import { createTextSchema, idSchema, MAX_NAME_LENGTH, nameSchema } from './fields'
+import { defineEndpoint } from './endpoint'
+import { createTextSchema, cursorSchema, idSchema, MAX_NAME_LENGTH, nameSchema } from './fields'
 
 export const MAX_AMOUNT_MINOR_UNITS = 100_000_000_000
 /** Removed members keep their rows, so this is above the number of members that a trip shows. */
 export const MAX_MEMBER_ROW_COUNT = 500
+export const MAX_TRIP_CHANGE_COUNT = 50
 
-export const tripDetailsSchema = z.object({
+const tripDetailsSchema = z.object({
   name: nameSchema,
   startDate: z.iso.date().nullable(),
   endDate: z.iso.date().nullable(),
   countryCodes: z.array(z.string().regex(/^[A-Z]{2}$/)).max(250),
 }).refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, 'endDate must not precede startDate')
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   id: idSchema,
   name: nameSchema,
   /** A flag instead of a deletion, because another phone may have given the member an expense while offline. */
@@ -22,7 +24,7 @@ export const memberSchema = z.object({
 
 const memberAmountSchema = z.object({ memberId: idSchema, amountMinorUnits: z.int().nonnegative() })
 
-export const expenseSchema = z.object({
+const expenseSchema = z.object({
   id: idSchema,
   /** A repayment has one share, which belongs to the member who receives the money. */
   kind: z.enum(['expense', 'repayment']),
@@ -40,13 +42,78 @@ export const expenseSchema = z.object({
     'shares must sum to amountMinorUnits',
   )
 
-export const memberLinkSchema = z.object({
+const memberLinkSchema = z.object({
   memberId: idSchema,
   userId: idSchema,
   displayName: nameSchema,
   status: z.enum(['invited', 'joined']),
 })
 
+const changeFields = {
+  /** The server applies each ID once. */
+  changeId: idSchema,
+  /** Leaves a record that the server already has, or has deleted, unchanged. */
+  isInsertOnly: z.boolean(),
+}
+
+const tripChangeSchema = z.discriminatedUnion('kind', [
+  z.object({ ...changeFields, kind: z.literal('details'), details: tripDetailsSchema }),
+  z.object({ ...changeFields, kind: z.literal('member'), member: memberSchema }),
+  z.object({ ...changeFields, kind: z.literal('expense'), expense: expenseSchema }),
+  z.object({ ...changeFields, kind: z.literal('expense-deletion'), expenseId: idSchema }),
+])
+
+const tripInvitationSchema = z.object({
+  tripId: idSchema,
+  tripName: nameSchema,
+  /** The member that the invited user would be. */
+  memberName: nameSchema,
+  friendNames: z.array(nameSchema),
+})
+
+const tripPageSchema = z.object({
+  details: tripDetailsSchema,
+  members: z.array(memberSchema),
+  links: z.array(memberLinkSchema),
+  /** Changed after `afterVersion`. */
+  expenses: z.array(expenseSchema),
+  deletedExpenseIds: z.array(idSchema),
+  /** The `afterVersion` of the next request. */
+  version: z.int(),
+  hasMore: z.boolean(),
+})
+
+const tripInput = { tripId: idSchema }
+const memberInput = { ...tripInput, memberId: idSchema }
+
+export const TRIP_ENDPOINTS = {
+  listTrips: defineEndpoint('get', '/trips', {}, z.object({
+    trips: z.array(z.object({ id: idSchema, version: z.int() })),
+    invitations: z.array(tripInvitationSchema),
+  })),
+  createTrip: defineEndpoint(
+    'put',
+    '/trips/:tripId',
+    { ...tripInput, details: tripDetailsSchema, member: memberSchema },
+    z.void(),
+  ),
+  getTripPage: defineEndpoint('get', '/trips/:tripId', { ...tripInput, afterVersion: cursorSchema }, tripPageSchema),
+  applyChanges: defineEndpoint(
+    'post',
+    '/trips/:tripId/changes',
+    { ...tripInput, changes: z.array(tripChangeSchema).max(MAX_TRIP_CHANGE_COUNT) },
+    z.void(),
+  ),
+  inviteFriend: defineEndpoint('put', '/trips/:tripId/invitations/:memberId', { ...memberInput, userId: idSchema }, z.void()),
+  cancelInvitation: defineEndpoint('delete', '/trips/:tripId/invitations/:memberId', memberInput, z.void()),
+  joinTrip: defineEndpoint('put', '/trips/:tripId/membership', tripInput, z.void()),
+  /** Also declines an invitation. */
+  leaveTrip: defineEndpoint('delete', '/trips/:tripId/membership', tripInput, z.void()),
+}
+
+export type TripChange = z.infer<typeof tripChangeSchema>
+export type TripInvitation = z.infer<typeof tripInvitationSchema>
+export type TripPage = z.infer<typeof tripPageSchema>
 export type TripDetails = z.infer<typeof tripDetailsSchema>
 export type Member = z.infer<typeof memberSchema>
 export type MemberAmount = z.infer<typeof memberAmountSchema>

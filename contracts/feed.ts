@@ -1,0 +1,113 @@
+import { z } from 'zod'
+import { defineEndpoint } from './endpoint'
+import { createTextSchema, cursorSchema, idSchema, MAX_NAME_LENGTH, nameSchema } from './fields'
+
+export const MAX_SHARE_PAGE_SIZE = 150
+const MAX_EXERCISE_COUNT = 200
+const MAX_PHOTO_COUNT = 10
+const MAX_RECIPIENT_COUNT = 1000
+
+const keySchema = z.string().regex(/^[\w-]{1,200}$/)
+const quantitySchema = z.number().nonnegative()
+const setMetricKindSchema = z.enum(['weight-reps', 'bodyweight', 'assisted', 'duration'])
+
+const routinePayloadSchema = z.object({
+  kind: z.literal('routine'),
+  name: nameSchema,
+  items: z.array(z.object({
+    name: nameSchema,
+    /** null for a custom exercise, which the recipient creates from the other fields. */
+    catalogueId: keySchema.nullable(),
+    primaryMuscles: z.array(keySchema).max(50),
+    secondaryMuscles: z.array(keySchema).max(50),
+    equipment: keySchema,
+    setMetricKind: setMetricKindSchema,
+    setCount: z.int().min(1).max(100),
+    reps: z.int().min(1).max(86_400),
+    restSec: z.int().min(0).max(3600),
+    supersetLetter: createTextSchema(2).nullable(),
+  })).min(1).max(MAX_EXERCISE_COUNT),
+})
+
+const workoutPayloadSchema = z.object({
+  kind: z.literal('workout'),
+  name: nameSchema,
+  durationSec: quantitySchema,
+  volumeKg: quantitySchema,
+  recordCount: z.int().nonnegative(),
+  exercises: z.array(z.object({
+    name: nameSchema,
+    setMetricKind: setMetricKindSchema,
+    setCount: z.int().positive(),
+    bestSet: z.object({
+      weightKg: quantitySchema.nullable(),
+      reps: quantitySchema.nullable(),
+      durationSec: quantitySchema.nullable(),
+    }),
+  })).max(MAX_EXERCISE_COUNT),
+})
+
+/** Parsing strips every field that is not listed here. */
+const sharePayloadSchema = z.discriminatedUnion('kind', [
+  routinePayloadSchema,
+  workoutPayloadSchema,
+  z.object({
+    kind: z.literal('goal'),
+    name: nameSchema,
+    progress: z.number(),
+    target: z.number(),
+    unit: createTextSchema(MAX_NAME_LENGTH),
+  }),
+  z.object({
+    kind: z.literal('streak'),
+    name: nameSchema,
+    count: z.int().nonnegative(),
+    period: z.enum(['daily', 'weekly', 'monthly']),
+  }),
+])
+
+const contentFields = {
+  payload: sharePayloadSchema,
+  photoRefs: z.array(idSchema).max(MAX_PHOTO_COUNT),
+  allowSave: z.boolean(),
+}
+
+const shareSchema = z.object({
+  ...contentFields,
+  id: idSchema,
+  /** Increases with time. */
+  position: z.int(),
+  ownerId: idSchema,
+  ownerName: nameSchema,
+  /** Empty unless the caller is the owner. */
+  recipientNames: z.array(nameSchema),
+  sharedAt: z.int(),
+})
+
+export const SHARE_LIST_NAMES = ['received', 'own'] as const
+const shareInput = { shareId: idSchema }
+
+export const FEED_ENDPOINTS = {
+  listShares: defineEndpoint('get', '/shares', {
+    listName: z.enum(SHARE_LIST_NAMES),
+    beforePosition: cursorSchema.optional(),
+    limit: z.coerce.number<number>().int().min(1).max(MAX_SHARE_PAGE_SIZE),
+  }, z.array(shareSchema)),
+  createShare: defineEndpoint(
+    'put',
+    '/shares/:shareId',
+    { ...shareInput, ...contentFields, recipientIds: z.array(idSchema).min(1).max(MAX_RECIPIENT_COUNT) },
+    z.void(),
+  ),
+  updateShare: defineEndpoint('patch', '/shares/:shareId', { ...shareInput, allowSave: z.boolean() }, z.void()),
+  deleteShare: defineEndpoint('delete', '/shares/:shareId', shareInput, z.void()),
+  saveRoutine: defineEndpoint('post', '/shares/:shareId/save', shareInput, routinePayloadSchema),
+}
+
+export type ShareListName = typeof SHARE_LIST_NAMES[number]
+export type RoutinePayload = z.infer<typeof routinePayloadSchema>
+export type WorkoutPayload = z.infer<typeof workoutPayloadSchema>
+export type SharePayload = z.infer<typeof sharePayloadSchema>
+export type Share = z.infer<typeof shareSchema>
+export type ShareListParams = z.infer<typeof FEED_ENDPOINTS.listShares.input>
+export type NewShare = z.infer<typeof FEED_ENDPOINTS.createShare.input>

@@ -1,0 +1,55 @@
+import type { ErrorRequestHandler, Express } from 'express'
+import type { ServerContext } from './context'
+import { STATUS_BY_ERROR_CODE } from '@contracts/errors'
+import { json } from 'express'
+import helmet from 'helmet'
+import { createAccountRouter, createSignInRouter } from './auth/routes'
+import { authenticateToken } from './auth/sessions'
+import { createChatRouter } from './chat/routes'
+import { reportError, RequestError } from './errors'
+import { createFeedRouter } from './feed/routes'
+import { createFriendsRouter } from './friends/routes'
+import { createRequestLogger } from './logger'
+import { createMediaRouter } from './media/routes'
+import { createRateLimiter } from './routing'
+import { createTripsRouter } from './trips/routes'
+
+const MAX_JSON_BODY_SIZE = '512kb'
+
+export function mountApi(app: Express, context: ServerContext) {
+  const { config, logger, pool } = context
+  const sendError: ErrorRequestHandler = (thrownError, _request, response, _next) => {
+    const error = reportError(thrownError, logger)
+    response.status(STATUS_BY_ERROR_CODE[error.code]).json({ error })
+  }
+
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT)
+  app.set('etag', false)
+  app.use(helmet(), createRequestLogger(logger), (_request, response, next) => {
+    // A phone's HTTP cache would keep private content after the app has deleted it.
+    response.set('Cache-Control', 'no-store')
+    next()
+  })
+  app.use(createRateLimiter({ limit: config.REQUESTS_PER_MINUTE, windowMin: 1, key: 'address' }))
+  app.get('/health', async (_request, response) => {
+    await pool.query('SELECT 1')
+    response.json({ status: 'ok' })
+  })
+  app.use(json({ limit: MAX_JSON_BODY_SIZE }), createSignInRouter(context))
+
+  app.use(async (request, response, next) => {
+    response.locals.session = await authenticateToken(pool, request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1])
+    next()
+  })
+  app.use(
+    createAccountRouter(context),
+    createFriendsRouter(context),
+    createMediaRouter(context),
+    createChatRouter(context),
+    createFeedRouter(context),
+    createTripsRouter(context),
+  )
+
+  app.use((request, _response, next) => next(new RequestError('not_found', `No ${request.method} route has this path`)))
+  app.use(sendError)
+}
