@@ -14,6 +14,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 
 module.exports = {
   preset: 'jest-expo',
+  // The React Native build of axios needs XMLHttpRequest, which Node lacks.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],

@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test'
 import which from 'which'
-
-const port = Number(process.env.E2E_PORT ?? 8099)
+import { APP_PORT, SERVER_PORT } from './test/e2e/ports'
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -11,7 +10,7 @@ export default defineConfig({
   workers: 1,
   reporter: 'list',
   use: {
-    baseURL: `http://localhost:${port}`,
+    baseURL: `http://localhost:${APP_PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 30_000,
@@ -19,9 +18,10 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   webServer: {
-    command: `npm run dev -- --port ${port}`,
-    url: `http://localhost:${port}`,
-    env: { BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    command: `npm run dev -- --port ${APP_PORT}`,
+    url: `http://localhost:${APP_PORT}`,
+    // A spec that needs the server starts it on SERVER_PORT, with a temporary database.
+    env: { BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', DATABASE_URL: '', PORT: String(SERVER_PORT) },
     reuseExistingServer: !process.env.CI,
     timeout: 120_000,
   },

@@ -1,11 +1,20 @@
 import type { FakeDependencies } from './fakes/fake-dependencies'
+import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
 import { readDeviceLocale } from '@/platform/adapters/expo-device-locale'
 import { openExpoSqlDriver } from '@/platform/adapters/expo-sql-driver'
 import { createSystemClock } from '@/platform/adapters/system-clock'
+import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
 import { FakeDateTimePicker } from './fakes/fake-date-time-picker'
 import { createFakeDependencies } from './fakes/fake-dependencies'
 import { loadPersistentKeyValueStore } from './fakes/fake-key-value-store'
+import { FakeAppleSignInButton, FakeQrScanner } from './fakes/fake-social-components'
+
+/** dev/server.ts runs on the machine that serves the bundle. A phone has `hostUri`, and a browser has `location`. */
+function getDevServerUrl(): string {
+  const hostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? globalThis.location.hostname
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT}`
+}
 
 /** Fakes on the real SQLite driver, so that the dev entry's data and settings survive a reload. */
 export async function createDevDependencies(): Promise<FakeDependencies> {
@@ -15,6 +24,9 @@ export async function createDevDependencies(): Promise<FakeDependencies> {
     clock: createSystemClock(),
     deviceLocale: readDeviceLocale(),
     generateId: randomUUID,
+    server: { url: getDevServerUrl(), timeoutMs: SERVER_TIMEOUT_MS },
     DateTimePicker: FakeDateTimePicker,
+    AppleSignInButton: FakeAppleSignInButton,
+    QrScanner: FakeQrScanner,
   })
 }

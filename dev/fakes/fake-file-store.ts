@@ -6,8 +6,8 @@ import { createStoredValue } from './fake-key-value-store'
 
 /** Fakes exchange files as base64 data URIs, which images display on every platform. */
 export function encodeDataUri(bytes: Uint8Array): string {
-  const isSvg = bytes[0] === '<'.charCodeAt(0)
-  return `data:${isSvg ? 'image/svg+xml' : 'application/octet-stream'};base64,${fromByteArray(bytes)}`
+  const isJpeg = bytes[0] === 0xFF && bytes[1] === 0xD8
+  return `data:${isJpeg ? 'image/jpeg' : 'application/octet-stream'};base64,${fromByteArray(bytes)}`
 }
 
 export function decodeDataUri(uri: string): Uint8Array {

@@ -1,8 +1,12 @@
 import type { Dependencies, ServiceContext } from './dependencies'
+import { Mutex } from 'async-mutex'
 import { openDatabase } from '@/db/open-database'
 import { createEmitter } from '@/lib/emitter'
 import { i18n } from '@/lib/i18n'
+import { createSessionStore } from '@/stores/session-store'
 import { createSettingsStore } from '@/stores/settings-store'
+import { watchPendingRequests } from './auth/pending-requests'
+import { loadSession } from './auth/session'
 import { syncExerciseCatalogue } from './gym/exercise-catalogue'
 
 const contextByDependencies = new WeakMap<Dependencies, Promise<ServiceContext>>()
@@ -11,12 +15,17 @@ async function createServiceContext(dependencies: Dependencies): Promise<Service
   await i18n.changeLanguage(dependencies.deviceLocale.languageTag)
   const database = await openDatabase(await dependencies.openSqlDriver())
   await syncExerciseCatalogue(database)
-  return {
+  const context: ServiceContext = {
     ...dependencies,
     database,
     settingsStore: createSettingsStore(dependencies.keyValueStore),
     dataChanges: createEmitter(),
+    sessionStore: createSessionStore(await loadSession(database, dependencies.secureStore)),
+    uploadRequests: createEmitter(),
+    syncMutexes: { profile: new Mutex(), friends: new Mutex(), chat: new Mutex(), feed: new Mutex(), trips: new Mutex() },
   }
+  watchPendingRequests(context)
+  return context
 }
 
 /** Opens the database once, so that the screens and the background task share one connection. A failure is retried. */

@@ -1,12 +1,12 @@
-import type { FakeEnvironment } from '@dev/fakes/core-fakes'
 import type { AppStateStatus } from 'react-native'
-import type { TestContext } from './test-context'
+import type { EnvironmentOverrides, TestContext } from './test-context'
 import type { RouteTarget } from '@/config/routes'
 import { randomUUID } from 'node:crypto'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { FakeDateTimePicker } from '@dev/fakes/fake-date-time-picker'
+import { FakeAppleSignInButton, FakeQrScanner } from '@dev/fakes/fake-social-components'
 import { act, render, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { App } from '@/app/app'
@@ -25,11 +25,13 @@ beforeEach(() => {
 })
 
 /** An installed app that has completed onboarding, on a database file. Seed it, then pass it to `renderApp`. */
-export async function createAppContext(overrides?: Partial<FakeEnvironment>): Promise<TestContext> {
+export async function createAppContext(overrides?: EnvironmentOverrides): Promise<TestContext> {
   const databasePath = join(databaseDirectory, `${randomUUID()}.db`)
   const context = await createTestContext({
     openSqlDriver: () => openBetterSqliteDriver(databasePath),
     DateTimePicker: FakeDateTimePicker,
+    AppleSignInButton: FakeAppleSignInButton,
+    QrScanner: FakeQrScanner,
     ...overrides,
   })
   context.settingsStore.setState({ isOnboardingComplete: true })

@@ -1,11 +1,13 @@
 import type { FakeEnvironment } from '@dev/fakes/core-fakes'
 import type { FakeDependencies } from '@dev/fakes/fake-dependencies'
+import type { SocialFakeEnvironment } from '@dev/fakes/social-fakes'
 import type { DeviceLocale } from '@/platform/device-locale'
 import type { ServiceContext } from '@/services/dependencies'
 import { randomUUID } from 'node:crypto'
 import { createFakeDependencies } from '@dev/fakes/fake-dependencies'
 import { createMemoryKeyValueStore } from '@dev/fakes/fake-key-value-store'
 import { toInstant } from '@/domain/date'
+import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
 import { getServiceContext } from '@/services/start-up'
 import { openBetterSqliteDriver } from './better-sqlite-driver'
 
@@ -23,14 +25,19 @@ export const TEST_LOCALE: DeviceLocale = {
 /** A service context whose device interfaces expose the controls of their fakes. */
 export type TestContext = ServiceContext & FakeDependencies & { dependencies: FakeDependencies }
 
-export function createTestDependencies(overrides: Partial<FakeEnvironment> = {}): FakeDependencies {
+export type EnvironmentOverrides = Partial<FakeEnvironment & SocialFakeEnvironment>
+
+export function createTestDependencies(overrides: EnvironmentOverrides = {}): FakeDependencies {
   return createFakeDependencies({
     openSqlDriver: () => openBetterSqliteDriver(':memory:'),
     keyValueStore: createMemoryKeyValueStore(),
     clock: { getNow: () => TEST_NOW, subscribe: () => () => {} },
     deviceLocale: TEST_LOCALE,
     generateId: randomUUID,
+    server: { url: '', timeoutMs: SERVER_TIMEOUT_MS },
     DateTimePicker: () => null,
+    AppleSignInButton: () => null,
+    QrScanner: () => null,
     ...overrides,
   })
 }
@@ -40,6 +47,6 @@ export async function openTestContext(dependencies: FakeDependencies): Promise<T
 }
 
 /** Services on fakes and a migrated in-memory SQLite database, without React. */
-export function createTestContext(overrides?: Partial<FakeEnvironment>): Promise<TestContext> {
+export function createTestContext(overrides?: EnvironmentOverrides): Promise<TestContext> {
   return openTestContext(createTestDependencies(overrides))
 }

@@ -1,1 +1,13 @@
-export const friendsRoutes = <></>
+import { RootStack } from '@/app/navigation/root-stack'
+import { renderSessionGate } from '@/components/auth/session-gate'
+import { FriendsScreen } from './friends-screen'
+import { NearbyScreen } from './nearby-screen'
+import { QrScanScreen } from './qr-scan-screen'
+
+export const friendsRoutes = (
+  <RootStack.Group screenLayout={renderSessionGate}>
+    <RootStack.Screen name="Friends" component={FriendsScreen} />
+    <RootStack.Screen name="QrScan" component={QrScanScreen} />
+    <RootStack.Screen name="Nearby" component={NearbyScreen} />
+  </RootStack.Group>
+)

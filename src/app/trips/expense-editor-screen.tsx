@@ -22,7 +22,7 @@ function ExpenseForm({ trip, expense }: { trip: Trip, expense?: Expense }) {
       title={t(expense ? 'expense.edit' : 'expense.new')}
       form={form}
       onSubmit={saveDraft}
-      onDelete={expense && (() => void requestDeletion())}
+      onDelete={expense && requestDeletion}
     >
       <Card>
         <TextField

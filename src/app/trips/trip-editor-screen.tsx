@@ -2,7 +2,7 @@ import type { ScreenProps } from '@/config/routes'
 import type { Trip } from '@/domain/trips/trip'
 import type { TripFormValues } from '@/domain/trips/trip-forms'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { compact, pick } from 'es-toolkit'
+import { compact } from 'es-toolkit'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { DateField } from '@/components/form/date-fields'
@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/text-field'
 import { CountriesField, MemberNamesField } from '@/components/trips/trip-fields'
 import { Card } from '@/components/ui/card'
 import { QueryScreen } from '@/components/ui/query-state'
+import { toTripDetails } from '@/domain/trips/trip'
 import { createTripSchema } from '@/domain/trips/trip-forms'
 import { useTripMutation, useTripQuery } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
@@ -32,7 +33,7 @@ function TripForm({ trip }: { trip?: Trip }) {
   const save = useTripMutation(saveTripDetails)
   const form = useForm({
     resolver: zodResolver(createTripSchema(useFieldSchemas())),
-    defaultValues: trip ? { ...pick(trip, ['name', 'startDate', 'endDate', 'countryCodes']), members: [] } : NEW_TRIP_VALUES,
+    defaultValues: trip ? { ...toTripDetails(trip), members: [] } : NEW_TRIP_VALUES,
   })
   const startDate = useWatch({ control: form.control, name: 'startDate' })
 

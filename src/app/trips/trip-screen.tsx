@@ -8,6 +8,7 @@ import { MemberList } from '@/components/trips/member-list'
 import { MemberSheet } from '@/components/trips/member-sheet'
 import { RepaymentSheet } from '@/components/trips/repayment-sheet'
 import { TripMenuButton } from '@/components/trips/trip-menu-button'
+import { TripSyncStatus } from '@/components/trips/trip-sync-status'
 import { Button } from '@/components/ui/button'
 import { Column } from '@/components/ui/layout'
 import { QueryScreen } from '@/components/ui/query-state'
@@ -51,6 +52,7 @@ function TripContent({ trip }: { trip: Trip }) {
           value={section}
           onChange={setSection}
         />
+        <TripSyncStatus trip={trip} />
       </Column>
       {section === 'expenses' && <ExpenseList trip={trip} />}
       {section === 'balances' && <BalanceList trip={trip} />}

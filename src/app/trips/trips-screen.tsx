@@ -1,6 +1,7 @@
 import type { ScreenProps } from '@/config/routes'
 import { useTranslation } from 'react-i18next'
 import { TripCard } from '@/components/trips/trip-card'
+import { TripInvitations } from '@/components/trips/trip-invitations'
 import { VisitedCountriesCard } from '@/components/trips/visited-countries-card'
 import { IconButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
@@ -16,7 +17,12 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>) {
     <Screen title={t('areas.trips')} isScrollable={false} actions={<IconButton icon="add" isFilled {...newTripAction} />}>
       <List
         query={query}
-        header={<VisitedCountriesCard trips={query.data ?? []} />}
+        header={(
+          <>
+            <TripInvitations />
+            <VisitedCountriesCard trips={query.data ?? []} />
+          </>
+        )}
         renderItem={trip => <TripCard trip={trip} />}
         emptyState={(
           <EmptyState

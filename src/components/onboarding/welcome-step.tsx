@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { SignInButtons } from '@/components/auth/sign-in-buttons'
 import { AppLogo } from '@/components/ui/app-logo'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -6,13 +7,18 @@ import { ListRow } from '@/components/ui/list-row'
 import { OnboardingLayout } from './onboarding-layout'
 
 export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
-  const { t } = useTranslation('onboarding')
+  const { t } = useTranslation(['onboarding', 'auth'])
   return (
     <OnboardingLayout
       illustration={<AppLogo size={80} />}
       title={t('appName')}
       message={t('welcome.message')}
-      buttons={<Button label={t('welcome.continueSolo')} onPress={onContinue} />}
+      buttons={(
+        <>
+          <Button label={t('welcome.continueSolo')} onPress={onContinue} />
+          <SignInButtons caption={t('auth:signIn.optional')} onSignedIn={onContinue} />
+        </>
+      )}
     >
       <Card isList>
         <ListRow icon="heart-outline" title={t('welcome.freeTitle')} subtitle={t('welcome.freeMessage')} />

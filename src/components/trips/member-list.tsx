@@ -7,33 +7,71 @@ import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
 import { List } from '@/components/ui/list'
 import { ListRow } from '@/components/ui/list-row'
+import { Notice } from '@/components/ui/notice'
 import { SPACING } from '@/config/tokens'
+import { useProfile } from '@/hooks/auth/use-profile'
 import { useTripMutation, useTripQuery } from '@/hooks/queries/trips'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { showUndoToast } from '@/lib/toast'
 import { removeMember, saveMember } from '@/services/trips/edit-trip'
+import { cancelInvitation } from '@/services/trips/share-trip'
+import { InviteSheet } from './invite-sheet'
 import { MemberSheet } from './member-sheet'
+
+interface MemberCardProps {
+  tripId: string
+  member: TripMember
+  onRename: () => void
+  onLink: () => void
+  onRemove: () => void
+}
+
+function MemberCard({ tripId, member: { id: memberId, name, link }, onRename, onLink, onRemove }: MemberCardProps) {
+  const { t } = useTranslation('trips')
+  const { showMenu } = useDialogs()
+  const profile = useProfile()
+  const cancellation = useTripMutation(cancelInvitation)
+
+  function describeLink() {
+    if (!link || !profile)
+      return undefined
+    return link.userId === profile.userId ? t('sharing.you') : t(`sharing.${link.status}`, { name: link.displayName })
+  }
+
+  const showMemberMenu = () => showMenu({
+    title: name,
+    actions: [
+      { label: t('members.rename'), icon: 'create-outline', onPress: onRename },
+      profile !== null && !link && { label: t('sharing.link'), icon: 'link', onPress: onLink },
+      profile !== null && link?.status === 'invited'
+      && { label: t('sharing.cancel'), icon: 'close', onPress: () => cancellation.mutate({ tripId, memberId }) },
+      !link && { label: t('actions.remove'), icon: 'trash-outline', isDestructive: true, onPress: onRemove },
+    ],
+  })
+
+  return (
+    <Card isList>
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={describeLink()}
+        trailing={<IconButton icon="ellipsis-horizontal" label={t('actions.optionsFor', { name })} onPress={showMemberMenu} />}
+      />
+    </Card>
+  )
+}
 
 export function MemberList({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
-  const { showMenu } = useDialogs()
   const { error, refetch } = useTripQuery(trip.id)
   const save = useTripMutation(saveMember)
   const removal = useTripMutation(removeMember)
-  const [renamedMember, setRenamedMember] = useState<TripMember | null>(null)
+  const [sheet, setSheet] = useState<{ kind: 'rename' | 'link', member: TripMember } | null>(null)
+  const isShareable = useProfile() !== null && !trip.isShared && trip.members.length > 1
 
-  function showMemberMenu(member: TripMember) {
-    const params = { tripId: trip.id, memberId: member.id, name: member.name }
-    const removeWithUndo = () => removal.mutate(params, {
-      onSuccess: () => showUndoToast(t('members.removed', { name: member.name }), () => save.mutate(params)),
-    })
-    showMenu({
-      title: member.name,
-      actions: [
-        { label: t('members.rename'), icon: 'create-outline', onPress: () => setRenamedMember(member) },
-        !member.link && { label: t('actions.remove'), icon: 'trash-outline', isDestructive: true, onPress: removeWithUndo },
-      ],
-    })
+  function removeWithUndo({ id: memberId, name }: TripMember) {
+    const params = { tripId: trip.id, memberId, name }
+    removal.mutate(params, { onSuccess: () => showUndoToast(t('members.removed', { name }), () => save.mutate(params)) })
   }
 
   return (
@@ -41,24 +79,20 @@ export function MemberList({ trip }: { trip: Trip }) {
       <List
         query={{ data: trip.members, error, refetch }}
         gap={SPACING.sm}
+        header={isShareable && <Notice icon="link" message={t('sharing.hint')} />}
         renderItem={member => (
-          <Card isList>
-            <ListRow
-              leading={<Avatar name={member.name} />}
-              title={member.name}
-              trailing={(
-                <IconButton
-                  icon="ellipsis-horizontal"
-                  label={t('actions.optionsFor', { name: member.name })}
-                  onPress={() => showMemberMenu(member)}
-                />
-              )}
-            />
-          </Card>
+          <MemberCard
+            tripId={trip.id}
+            member={member}
+            onRename={() => setSheet({ kind: 'rename', member })}
+            onLink={() => setSheet({ kind: 'link', member })}
+            onRemove={() => removeWithUndo(member)}
+          />
         )}
         emptyState={<EmptyState icon="people-outline" title={t('members.emptyTitle')} message={t('members.emptyMessage')} />}
       />
-      {renamedMember && <MemberSheet tripId={trip.id} member={renamedMember} onClose={() => setRenamedMember(null)} />}
+      {sheet?.kind === 'rename' && <MemberSheet tripId={trip.id} member={sheet.member} onClose={() => setSheet(null)} />}
+      {sheet?.kind === 'link' && <InviteSheet trip={trip} member={sheet.member} onClose={() => setSheet(null)} />}
     </>
   )
 }

@@ -1,21 +1,32 @@
 import type { Trip } from '@/domain/trips/trip'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
-import { useDeleteTripMutation } from '@/hooks/queries/trips'
+import { useProfile } from '@/hooks/auth/use-profile'
+import { useDeleteTripMutation, useTripMutation } from '@/hooks/queries/trips'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
+import { leaveTrip } from '@/services/trips/share-trip'
 
 export function TripMenuButton({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
   const navigation = useAppNavigation()
-  const { showMenu } = useDialogs()
+  const { showMenu, requestConfirmation } = useDialogs()
   const { confirmDelete } = useConfirmations()
   const deletion = useDeleteTripMutation()
+  const departure = useTripMutation(leaveTrip)
+  // A synchronised trip would be downloaded again, so it must be left before it can be deleted.
+  const isSynchronized = useProfile() !== null && trip.isShared
 
   async function requestDeletion() {
     if (await confirmDelete(trip.name, t('trip.deleteMessage')))
       deletion.mutate(trip.id)
+  }
+
+  async function requestDeparture() {
+    const texts = { title: t('sharing.leaveTitle'), message: t('sharing.leaveMessage'), confirmLabel: t('sharing.leave') }
+    if (await requestConfirmation({ ...texts, isDestructive: true }))
+      departure.mutate(trip.id)
   }
 
   function showTripMenu() {
@@ -24,7 +35,9 @@ export function TripMenuButton({ trip }: { trip: Trip }) {
       title: trip.name,
       actions: [
         { label: t('trip.edit'), icon: 'create-outline', onPress: openEditor },
-        { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
+        isSynchronized
+          ? { label: t('sharing.leave'), icon: 'log-out-outline', isDestructive: true, onPress: requestDeparture }
+          : { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
       ],
     })
   }

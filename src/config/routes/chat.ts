@@ -1,3 +1,4 @@
 export interface ChatRouteParams {
   Chats: undefined
+  Chat: { threadId: string }
 }

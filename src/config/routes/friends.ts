@@ -1,3 +1,5 @@
 export interface FriendsRouteParams {
   Friends: undefined
+  QrScan: undefined
+  Nearby: undefined
 }

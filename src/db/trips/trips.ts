@@ -6,7 +6,8 @@ import { deleteRow, upsertRows } from '@/db/rows'
 
 const SELECT_TRIPS = `
   SELECT id, name, start_date AS startDate, end_date AS endDate, country_codes AS countryCodes,
-    EXISTS (SELECT 1 FROM trip_links WHERE trip_id = trips.id) AS isShared
+    EXISTS (SELECT 1 FROM trip_links WHERE trip_id = trips.id) AS isShared,
+    (SELECT count(*) FROM trip_changes WHERE trip_id = trips.id) AS pendingChangeCount
   FROM trips`
 
 function parseTripRow(row: SqlRow<TripOverview>): TripOverview {
@@ -41,6 +42,14 @@ export async function listMembers(executor: SqlExecutor, tripId: string): Promis
     hasExpenses: row.hasExpenses === 1,
     link: row.link === null ? null : JSON.parse(row.link) as MemberLink,
   }))
+}
+
+export async function getMember(executor: SqlExecutor, tripId: string, memberId: string): Promise<Member> {
+  const row = await executor.getRow<SqlRow<Member>>(
+    'SELECT id, name, is_removed AS isRemoved FROM trip_members WHERE trip_id = ? AND id = ?',
+    [tripId, memberId],
+  )
+  return { ...row, isRemoved: row.isRemoved === 1 }
 }
 
 export async function findTrip(executor: SqlExecutor, tripId: string): Promise<Trip | null> {

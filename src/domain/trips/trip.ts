@@ -16,6 +16,7 @@ export interface TripOverview extends TripDetails {
   id: string
   /** Changes are synchronised with the server. */
   isShared: boolean
+  pendingChangeCount: number
 }
 
 export interface Trip extends TripOverview {
@@ -36,6 +37,10 @@ export interface Settlement {
   balances: Balance[]
   transfers: Transfer[]
   isMinimal: boolean
+}
+
+export function toTripDetails({ name, startDate, endDate, countryCodes }: TripDetails): TripDetails {
+  return { name, startDate, endDate, countryCodes }
 }
 
 /** A trip without dates counts as past. */

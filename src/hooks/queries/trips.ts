@@ -2,6 +2,7 @@ import type { StoredExpense } from '@/db/trips/expenses'
 import type { ServiceContext } from '@/services/dependencies'
 import { findExpense, listExpensePage } from '@/db/trips/expenses'
 import { listMarkedCountryCodes, updateCountryMark } from '@/db/trips/marked-countries'
+import { listInvitations } from '@/db/trips/trip-links'
 import { deleteTrip, findTrip, listTrips } from '@/db/trips/trips'
 import { rootKeys } from '@/lib/query-keys'
 import { loadSettlements } from '@/services/trips/load-settlements'
@@ -10,6 +11,7 @@ import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutatio
 const tripKeys = {
   list: [...rootKeys.trips, 'list'],
   markedCountries: [...rootKeys.trips, 'marked-countries'],
+  invitations: [...rootKeys.trips, 'invitations'],
   detail: (tripId: string) => [...rootKeys.trips, 'detail', tripId],
   expenses: (tripId: string) => [...rootKeys.trips, 'expenses', tripId],
   expense: (tripId: string, expenseId: string) => [...rootKeys.trips, 'expense', tripId, expenseId],
@@ -22,6 +24,10 @@ export function useTripsQuery() {
 
 export function useMarkedCountriesQuery() {
   return useDatabaseQuery(tripKeys.markedCountries, listMarkedCountryCodes)
+}
+
+export function useTripInvitationsQuery() {
+  return useDatabaseQuery(tripKeys.invitations, listInvitations)
 }
 
 export function useTripQuery(tripId: string) {

@@ -22,10 +22,12 @@ async function editRecord(
   record: TripRecordKey,
   writeRecord: (transaction: SqlExecutor) => Promise<void>,
 ) {
-  await context.database.runTransaction(async (transaction) => {
+  const isQueued = await context.database.runTransaction(async (transaction) => {
     await writeRecord(transaction)
-    await upsertTripChange(transaction, record, context.generateId())
+    return upsertTripChange(transaction, record, context.generateId())
   })
+  if (isQueued)
+    context.uploadRequests.emit('trips')
 }
 
 function validateMemberNames(names: readonly string[]) {

@@ -1,0 +1,44 @@
+import type { ProviderName } from '@contracts/auth'
+import { noop } from 'es-toolkit'
+import { useTranslation } from 'react-i18next'
+import { isApiError } from '@/api/api-error'
+import { Button } from '@/components/ui/button'
+import { Column } from '@/components/ui/layout'
+import { Notice } from '@/components/ui/notice'
+import { Text } from '@/components/ui/text'
+import { useSignInMutation } from '@/hooks/queries/account'
+import { useServices } from '@/hooks/use-services'
+import { useTheme } from '@/hooks/use-theme'
+
+/** One button for each provider that this platform and build offer. */
+export function SignInButtons({ caption, onSignedIn }: { caption?: string, onSignedIn?: () => void }) {
+  const { t } = useTranslation('auth')
+  const { identityProviders, AppleSignInButton } = useServices()
+  const { isDark } = useTheme()
+  const signIn = useSignInMutation()
+
+  function signInWith(provider: ProviderName) {
+    signIn.mutate(provider, { onSuccess: isSignedIn => isSignedIn && onSignedIn?.() })
+  }
+
+  if (!identityProviders.apple && !identityProviders.google)
+    return <Text variant="small" color="textSecondary" isCentered>{t('signIn.unavailable')}</Text>
+  if (signIn.isPending)
+    return <Button label={t('signIn.pending')} variant="secondary" isLoading onPress={noop} />
+  return (
+    <Column gap="sm">
+      {caption !== undefined && <Text variant="small" color="textSecondary" isCentered>{caption}</Text>}
+      {signIn.error && (
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          message={t(isApiError(signIn.error, 'no_connection') ? 'signIn.unreachable' : 'signIn.failed')}
+        />
+      )}
+      {identityProviders.apple && <AppleSignInButton isDark={isDark} onPress={() => signInWith('apple')} />}
+      {identityProviders.google && (
+        <Button label={t('signIn.google')} icon="logo-google" variant="secondary" onPress={() => signInWith('google')} />
+      )}
+    </Column>
+  )
+}

@@ -1,0 +1,94 @@
+import type { ChatThread } from '@/domain/chat/message'
+import { MAX_MESSAGE_LENGTH } from '@contracts/chat'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { FieldError } from '@/components/form/field'
+import { IconButton } from '@/components/ui/button'
+import { Row } from '@/components/ui/layout'
+import { Notice } from '@/components/ui/notice'
+import { TextInput } from '@/components/ui/text-input'
+import { MIN_TOUCH_SIZE, SPACING } from '@/config/tokens'
+import { useVoiceRecorder } from '@/hooks/chat/use-voice-recorder'
+import { useChatMutation, useDraftMutation } from '@/hooks/queries/chat'
+import { useFieldSchemas } from '@/hooks/use-field-schemas'
+import { useServices } from '@/hooks/use-services'
+import { queueTextMessage } from '@/services/chat/queue-message'
+import { RecordButton } from './record-button'
+import { RecordingStatus } from './recording-status'
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 132,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 11,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+  },
+  emptyInput: { height: MIN_TOUCH_SIZE },
+})
+
+function SendButton({ label, onPress }: { label: string, onPress: () => void }) {
+  return <IconButton icon="send" color="accent" label={label} isFilled onPress={onPress} />
+}
+
+/** The text is saved as the thread's draft while it is typed. */
+export function Composer({ thread, onRecordingStart }: { thread: ChatThread, onRecordingStart: () => void }) {
+  const { t } = useTranslation('chat')
+  const { openSystemSettings } = useServices()
+  const { recorder, state } = useVoiceRecorder(thread.id)
+  const draftSave = useDraftMutation(thread.id)
+  const send = useChatMutation(queueTextMessage)
+  const [text, setText] = useState(thread.draft)
+  const { data: body, error } = useFieldSchemas().optionalText(MAX_MESSAGE_LENGTH).safeParse(text)
+
+  function changeText(nextText: string) {
+    setText(nextText)
+    draftSave.mutate(nextText)
+  }
+
+  function sendText() {
+    if (!body)
+      return
+    send.mutate({ threadId: thread.id, body }, { onError: () => changeText(text) })
+    changeText('')
+  }
+
+  function renderAction() {
+    if (state.status === 'hands-free' || state.status === 'stopped')
+      return <SendButton label={t('voice.send')} onPress={recorder.sendRecording} />
+    if (body !== '')
+      return <SendButton label={t('send')} onPress={sendText} />
+    return <RecordButton recorder={recorder} isHeld={state.status === 'holding'} onStart={onRecordingStart} />
+  }
+
+  return (
+    <>
+      {state.status === 'denied' && (
+        <Notice
+          icon="mic-off-outline"
+          message={t('voice.denied')}
+          action={{ label: t('actions.openSettings'), onPress: openSystemSettings }}
+        />
+      )}
+      <FieldError message={error?.issues[0]?.message} />
+      <Row align="flex-end">
+        {'startedAt' in state || 'voiceNote' in state
+          ? <RecordingStatus state={state} onDiscard={recorder.discardRecording} />
+          : (
+              <TextInput
+                label={t('message')}
+                placeholder={t('message')}
+                value={text}
+                multiline
+                isInvalid={error !== undefined}
+                style={[styles.input, text === '' && styles.emptyInput]}
+                onChangeText={changeText}
+              />
+            )}
+        {renderAction()}
+      </Row>
+    </>
+  )
+}

@@ -1,0 +1,77 @@
+import type { ChatMessage } from '@/domain/chat/message'
+import type { PlaybackController } from '@/services/chat/playback-controller'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { IconButton } from '@/components/ui/button'
+import { Icon } from '@/components/ui/icon'
+import { Row } from '@/components/ui/layout'
+import { Text } from '@/components/ui/text'
+import { Touchable } from '@/components/ui/touchable'
+import { RADIUS, SPACING } from '@/config/tokens'
+import { formatTimer } from '@/domain/date'
+import { useChatMutation } from '@/hooks/queries/chat'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useFormatters } from '@/hooks/use-formatters'
+import { useTheme } from '@/hooks/use-theme'
+import { discardMessage, resendMessage } from '@/services/chat/queue-message'
+import { VoiceNotePlayer } from './voice-note-player'
+
+const styles = StyleSheet.create({
+  bubble: { maxWidth: '82%', paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.lg },
+  own: { alignSelf: 'flex-end', borderBottomRightRadius: SPACING.xs },
+  received: { alignSelf: 'flex-start', borderBottomLeftRadius: SPACING.xs },
+  details: { opacity: 0.7 },
+})
+
+function FailedMessage({ message }: { message: ChatMessage }) {
+  const { t } = useTranslation('chat')
+  const { colors } = useTheme()
+  const { confirmDelete } = useConfirmations()
+  const resend = useChatMutation(resendMessage)
+  const discard = useChatMutation(discardMessage)
+  const text = message.body ?? `${t('voice.title')} · ${formatTimer(message.durationSec ?? 0)}`
+
+  async function requestDeletion() {
+    if (await confirmDelete(t('states.unsent')))
+      discard.mutate(message)
+  }
+
+  return (
+    <Row gap="xs" justify="flex-end">
+      <IconButton icon="trash-outline" color="textSecondary" label={t('actions.delete')} onPress={requestDeletion} />
+      <Touchable
+        aria-label={`${text}, ${t('states.failed')}`}
+        style={[styles.bubble, styles.own, { backgroundColor: colors.dangerTint }]}
+        onPress={() => resend.mutate(message)}
+      >
+        <Text>{text}</Text>
+        <Row gap="xs" justify="flex-end">
+          <Icon name="alert-circle" size={14} color="danger" />
+          <Text variant="caption" color="danger">{t('states.failed')}</Text>
+        </Row>
+      </Touchable>
+    </Row>
+  )
+}
+
+export function MessageBubble({ message, playback }: { message: ChatMessage, playback: PlaybackController }) {
+  const { t } = useTranslation('chat')
+  const { colors } = useTheme()
+  const timeText = useFormatters().formatTime(message.sentAt)
+  const stateText = t(`states.${message.state}`)
+  const isOwn = message.state !== 'received'
+  const color = isOwn ? 'textInverse' : 'text'
+  if (message.state === 'failed')
+    return <FailedMessage message={message} />
+  return (
+    <View style={[styles.bubble, isOwn ? styles.own : styles.received, { backgroundColor: colors[isOwn ? 'text' : 'surface'] }]}>
+      {message.kind === 'voice'
+        ? <VoiceNotePlayer message={message} playback={playback} color={color} />
+        : <Text color={color} selectable>{message.body}</Text>}
+      <Row accessible aria-label={`${stateText}, ${timeText}`} gap="xs" justify="flex-end" style={styles.details}>
+        <Text variant="caption" color={color} isTabular>{message.state === 'sending' ? stateText : timeText}</Text>
+        {isOwn && <Icon name={message.state === 'sent' ? 'checkmark' : 'time-outline'} size={14} color={color} />}
+      </Row>
+    </View>
+  )
+}

@@ -1,0 +1,82 @@
+import type { Friend } from '@contracts/friends'
+import type { ShareDraft } from '@/domain/feed/payloads'
+import type { ShareSubject } from '@/domain/feed/share-subject'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { MultiSelectField, SwitchField } from '@/components/form/choice-fields'
+import { FieldLayout } from '@/components/form/field'
+import { SubmitButton } from '@/components/form/submit-button'
+import { NoFriendsState } from '@/components/friends/no-friends-state'
+import { PhotoStrip } from '@/components/photos/photo-strip'
+import { Card } from '@/components/ui/card'
+import { QueryState } from '@/components/ui/query-state'
+import { Sheet } from '@/components/ui/sheet'
+import { useFeedMutation, useShareDraftQuery } from '@/hooks/queries/feed'
+import { useAcceptedFriendsQuery } from '@/hooks/queries/friends'
+import { useServices } from '@/hooks/use-services'
+import { useTheme } from '@/hooks/use-theme'
+import { showToast } from '@/lib/toast'
+import { publishShare } from '@/services/feed/shares'
+import { ShareContent } from './share-content'
+
+function ShareForm({ draft, friends, onShared }: { draft: ShareDraft, friends: readonly Friend[], onShared: () => void }) {
+  const { t } = useTranslation('feed')
+  const { colors } = useTheme()
+  const publication = useFeedMutation(publishShare)
+  // One ID for every attempt, so that a retry after a lost response shares once.
+  const [shareId] = useState(useServices().generateId)
+  const schema = z.object({
+    recipientIds: z.array(z.string()).min(1, t('share.recipientsRequired')),
+    allowSave: z.boolean(),
+    hasPhotos: z.boolean(),
+  })
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { recipientIds: [], allowSave: true, hasPhotos: true } })
+  const photos = useWatch({ control: form.control, name: 'hasPhotos' }) ? draft.photos : []
+
+  async function shareDraft({ recipientIds, allowSave }: z.output<typeof schema>) {
+    await publication.mutateAsync({ shareId, payload: draft.payload, photos, recipientIds, allowSave })
+    showToast(t('share.done', { count: recipientIds.length }))
+  }
+
+  return (
+    <>
+      <FieldLayout label={t('share.preview')} isStacked>
+        <Card style={{ backgroundColor: colors.background }}>
+          <PhotoStrip photos={photos} />
+          <ShareContent payload={draft.payload} isExpanded />
+        </Card>
+      </FieldLayout>
+      <MultiSelectField
+        control={form.control}
+        name="recipientIds"
+        label={t('share.recipients')}
+        options={friends.map(friend => ({ value: friend.userId, label: friend.displayName }))}
+      />
+      {draft.payload.kind === 'routine' && <SwitchField control={form.control} name="allowSave" label={t('share.allowSave')} />}
+      {draft.photos.length > 0 && <SwitchField control={form.control} name="hasPhotos" label={t('share.includePhotos')} />}
+      <SubmitButton form={form} submitLabel={t('share.action')} onSubmit={shareDraft} onSaved={onShared} />
+    </>
+  )
+}
+
+export function ShareSheet({ subject, onClose }: { subject: ShareSubject, onClose: () => void }) {
+  const { t } = useTranslation('feed')
+  const friendsQuery = useAcceptedFriendsQuery()
+  const draftQuery = useShareDraftQuery(subject)
+  return (
+    <Sheet title={t('share.title')} onClose={onClose}>
+      <QueryState query={friendsQuery}>
+        {friends => friends.length === 0
+          ? <NoFriendsState message={t('share.noFriends')} onNavigate={onClose} />
+          : (
+              <QueryState query={draftQuery}>
+                {draft => <ShareForm draft={draft} friends={friends} onShared={onClose} />}
+              </QueryState>
+            )}
+      </QueryState>
+    </Sheet>
+  )
+}

@@ -1,0 +1,85 @@
+import type { Friend } from '@contracts/friends'
+import type { Trip, TripMember } from '@/domain/trips/trip'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { isApiError } from '@/api/api-error'
+import { SelectField } from '@/components/form/choice-fields'
+import { SubmitButton } from '@/components/form/submit-button'
+import { NoFriendsState } from '@/components/friends/no-friends-state'
+import { Column } from '@/components/ui/layout'
+import { Notice } from '@/components/ui/notice'
+import { QueryState } from '@/components/ui/query-state'
+import { Sheet } from '@/components/ui/sheet'
+import { Text } from '@/components/ui/text'
+import { useProfile } from '@/hooks/auth/use-profile'
+import { useAcceptedFriendsQuery } from '@/hooks/queries/friends'
+import { useTripMutation } from '@/hooks/queries/trips'
+import { inviteFriend } from '@/services/trips/share-trip'
+
+interface InviteSheetProps {
+  trip: Trip
+  member: TripMember
+  onClose: () => void
+}
+
+function InviteForm({ trip, member, friends, onClose }: InviteSheetProps & { friends: readonly Friend[] }) {
+  const { t } = useTranslation('trips')
+  const profile = useProfile()
+  const invitation = useTripMutation(inviteFriend)
+  const otherMembers = trip.members.filter(({ id }) => id !== member.id)
+  const ownMember = otherMembers.find(({ link, name }) =>
+    trip.isShared ? link?.userId === profile?.userId : name === profile?.displayName)
+  const matchingFriend = friends.find(friend => friend.displayName === member.name)
+  const form = useForm({
+    resolver: zodResolver(z.object({
+      userId: z.string().min(1, t('sharing.friendRequired')),
+      ownMemberId: z.string().min(1, t('sharing.ownMemberRequired')),
+    })),
+    defaultValues: { userId: matchingFriend?.userId ?? '', ownMemberId: ownMember?.id ?? '' },
+  })
+  return (
+    <>
+      <Text color="textSecondary">{t('sharing.explanation')}</Text>
+      <Column>
+        <SelectField
+          control={form.control}
+          name="userId"
+          label={t('sharing.friend', { name: member.name })}
+          options={friends.map(friend => ({ value: friend.userId, label: friend.displayName }))}
+        />
+        {!trip.isShared && (
+          <SelectField
+            control={form.control}
+            name="ownMemberId"
+            label={t('sharing.ownMember')}
+            options={otherMembers.map(({ id, name }) => ({ value: id, label: name }))}
+          />
+        )}
+      </Column>
+      {isApiError(invitation.error, 'not_mutual_friends') && <Notice tone="danger" message={invitation.error.userMessage} />}
+      <SubmitButton
+        form={form}
+        submitLabel={t('sharing.invite')}
+        onSubmit={values => invitation.mutateAsync({ ...values, trip, memberId: member.id })}
+        onSaved={onClose}
+      />
+    </>
+  )
+}
+
+export function InviteSheet(props: InviteSheetProps) {
+  const { t } = useTranslation('trips')
+  const query = useAcceptedFriendsQuery()
+  const linkedUserIds = props.trip.members.map(member => member.link?.userId)
+  return (
+    <Sheet title={t('sharing.link')} onClose={props.onClose}>
+      <QueryState query={{ ...query, data: query.data?.filter(friend => !linkedUserIds.includes(friend.userId)) }}>
+        {friends => friends.length === 0
+          ? <NoFriendsState title={t('sharing.noFriendsTitle')} message={t('sharing.noFriends')} onNavigate={props.onClose} />
+          : <InviteForm {...props} friends={friends} />}
+      </QueryState>
+    </Sheet>
+  )
+}

@@ -1,0 +1,33 @@
+import type { SqlExecutor } from '@/db/database'
+import type { MessageContent, OutboxMessage } from '@/domain/chat/message'
+import { deleteRow, insertRows, updateRow } from '@/db/rows'
+import { MESSAGE_COLUMNS } from './messages'
+
+export function insertOutboxMessage(executor: SqlExecutor, message: MessageContent) {
+  return insertRows(executor, 'outbox_messages', [message])
+}
+
+export function findNextOutboxMessage(executor: SqlExecutor) {
+  return executor.findRow<OutboxMessage>(
+    `SELECT ${MESSAGE_COLUMNS}, state, failure_count AS failureCount
+     FROM outbox_messages WHERE state = 'sending' ORDER BY position LIMIT 1`,
+  )
+}
+
+export function updateOutboxMessage(executor: SqlExecutor, messageId: string, changes: Partial<OutboxMessage>) {
+  return updateRow(executor, 'outbox_messages', messageId, changes)
+}
+
+/** Moves a failed message to the end of the queue, with all its attempts restored. */
+export async function updateFailedMessageToSending(executor: SqlExecutor, messageId: string, sentAt: number) {
+  await executor.runStatement(
+    `UPDATE outbox_messages
+     SET state = 'sending', failure_count = 0, sent_at = ?, position = (SELECT max(position) + 1 FROM outbox_messages)
+     WHERE id = ? AND state = 'failed'`,
+    [sentAt, messageId],
+  )
+}
+
+export function deleteOutboxMessage(executor: SqlExecutor, messageId: string) {
+  return deleteRow(executor, 'outbox_messages', messageId)
+}

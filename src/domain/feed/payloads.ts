@@ -1,0 +1,53 @@
+import type { RoutinePayload, SharePayload, WorkoutPayload } from '@contracts/feed'
+import type { Exercise } from '@/domain/gym/exercise'
+import type { Routine } from '@/domain/gym/routine'
+import type { Workout, WorkoutExercise, WorkoutOverview } from '@/domain/gym/workout'
+import type { Photo } from '@/domain/photo'
+import { orderBy, pick } from 'es-toolkit'
+import { getSupersetLetter } from '@/domain/gym/superset'
+import { computeElapsedSec, isSetDone } from '@/domain/gym/workout'
+
+/** Everything that leaves the phone when an item is shared. */
+export interface ShareDraft {
+  payload: SharePayload
+  photos: Photo[]
+}
+
+/** `exercises` holds the exercise of each item, in the same order. A custom exercise's description stays private. */
+export function buildRoutinePayload(routine: Routine, exercises: readonly Exercise[]): RoutinePayload {
+  return {
+    kind: 'routine',
+    name: routine.name,
+    items: routine.items.map((item, index) => {
+      const exercise = exercises[index]!
+      return {
+        ...pick(exercise, ['name', 'primaryMuscles', 'secondaryMuscles', 'equipment', 'setMetricKind']),
+        ...pick(item, ['setCount', 'reps', 'restSec']),
+        catalogueId: exercise.isCustom ? null : exercise.id,
+        supersetLetter: getSupersetLetter(routine.items, item.supersetId),
+      }
+    }),
+  }
+}
+
+/** Returns no result for an exercise without a working set. */
+function summarizeExercise({ name, setMetricKind, sets }: WorkoutExercise): WorkoutPayload['exercises'] {
+  const workingSets = sets.filter(set => isSetDone(set) && set.setType !== 'warm-up')
+  const [bestSet] = orderBy(
+    workingSets,
+    [set => set.weightKg ?? 0, set => set.reps ?? set.durationSec],
+    [setMetricKind === 'assisted' ? 'asc' : 'desc', 'desc'],
+  )
+  return bestSet
+    ? [{ name, setMetricKind, setCount: workingSets.length, bestSet: pick(bestSet, ['weightKg', 'reps', 'durationSec']) }]
+    : []
+}
+
+export function buildWorkoutPayload(workout: Workout, overview: WorkoutOverview): WorkoutPayload {
+  return {
+    kind: 'workout',
+    ...pick(overview, ['name', 'volumeKg', 'recordCount']),
+    durationSec: Math.round(computeElapsedSec(overview, overview.endedAt)),
+    exercises: workout.exercises.flatMap(summarizeExercise),
+  }
+}

@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query'
+import { listFriends } from '@/db/friends/friends'
+import { useServices } from '@/hooks/use-services'
+import { rootKeys } from '@/lib/query-keys'
+import { changeRelationship, lookUpFriendCode, reportUser } from '@/services/friends/friends'
+import { useDatabaseQuery, useServiceMutation } from './base'
+
+/** Includes requests and blocked users. */
+export function useFriendsQuery() {
+  return useDatabaseQuery(rootKeys.friends, listFriends)
+}
+
+export function useAcceptedFriendsQuery() {
+  const { data, error, refetch } = useFriendsQuery()
+  return { data: data?.filter(friend => friend.status === 'accepted'), error, refetch }
+}
+
+export function useCodeLookupMutation() {
+  const context = useServices()
+  return useMutation({ mutationFn: (code: string) => lookUpFriendCode(context, code), meta: { isErrorHandled: true } })
+}
+
+export function useRelationshipMutation() {
+  return useServiceMutation(changeRelationship, [rootKeys.friends])
+}
+
+export function useReportMutation() {
+  return useServiceMutation(reportUser, [])
+}

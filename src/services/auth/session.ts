@@ -1,0 +1,68 @@
+import type { Profile } from '@contracts/auth'
+import type { ApiClient } from '@/api/api-client'
+import type { Database } from '@/db/database'
+import type { SecureStore } from '@/platform/secure-store'
+import type { ServiceContext } from '@/services/dependencies'
+import type { Session } from '@/stores/session-store'
+import { createApiClient } from '@/api/api-client'
+import { ApiError } from '@/api/api-error'
+import { deleteAccountRows, findProfile, upsertProfile } from '@/db/auth/account'
+import { rootKeys } from '@/lib/query-keys'
+
+const SESSION_TOKEN_KEY = 'session-token'
+
+/** Holds the account's voice notes and feed photos. */
+export const ACCOUNT_MEDIA_DIRECTORY = 'social'
+
+/** A secure store that cannot be read leaves the user signed out, because personal data must still open. */
+export async function loadSession(database: Database, secureStore: SecureStore): Promise<Session | null> {
+  const profile = await findProfile(database)
+  try {
+    if (!profile) {
+      // A keychain item survives a reinstall, which the database does not.
+      await secureStore.removeItem(SESSION_TOKEN_KEY)
+      return null
+    }
+    const token = await secureStore.getItem(SESSION_TOKEN_KEY)
+    return token === null ? null : { token, profile, abortController: new AbortController() }
+  }
+  catch (error) {
+    console.warn(error)
+    return null
+  }
+}
+
+export async function deleteAccountCache({ database, fileStore, dataChanges }: ServiceContext) {
+  await database.runTransaction(deleteAccountRows)
+  await fileStore.deleteDirectory(ACCOUNT_MEDIA_DIRECTORY)
+  for (const queryKey of [rootKeys.friends, rootKeys.chat, rootKeys.feed, rootKeys.trips])
+    dataChanges.emit(queryKey)
+}
+
+/** The previous account's data, with its unsent messages, is kept only when the same account returns. */
+export async function startSession(context: ServiceContext, { token, profile }: { token: string, profile: Profile }) {
+  if ((await findProfile(context.database))?.userId !== profile.userId)
+    await deleteAccountCache(context)
+  await upsertProfile(context.database, profile)
+  await context.secureStore.setItem(SESSION_TOKEN_KEY, token)
+  context.sessionStore.setState({ session: { token, profile, abortController: new AbortController() }, isExpired: false })
+}
+
+export async function endSession({ sessionStore, secureStore }: ServiceContext, { isExpired }: { isExpired: boolean }) {
+  sessionStore.getState().session?.abortController.abort()
+  sessionStore.setState({ session: null, isExpired })
+  await secureStore.removeItem(SESSION_TOKEN_KEY)
+}
+
+export function getSession({ sessionStore }: ServiceContext): Session {
+  const { session } = sessionStore.getState()
+  if (!session)
+    throw new ApiError({ code: 'unauthorized', message: 'No session is active' })
+  return session
+}
+
+/** A client for the current session, which ends when the server rejects its token. */
+export function createSessionApi(context: ServiceContext): ApiClient {
+  const { token, abortController: { signal } } = getSession(context)
+  return createApiClient(context, { token, signal, onUnauthorized: () => endSession(context, { isExpired: true }) })
+}

@@ -1,0 +1,36 @@
+import type { ChatMessage, MessageContent } from '@/domain/chat/message'
+import type { ServiceContext } from '@/services/dependencies'
+import { deleteOutboxMessage, insertOutboxMessage, updateFailedMessageToSending } from '@/db/chat/outbox'
+import { getVoicePath } from './voice-files'
+
+export interface VoiceNote {
+  bytes: Uint8Array
+  durationSec: number
+}
+
+async function queueMessage(context: ServiceContext, message: Omit<MessageContent, 'audioRef' | 'sentAt'>) {
+  await insertOutboxMessage(context.database, { ...message, audioRef: null, sentAt: context.clock.getNow() })
+  context.uploadRequests.emit('messages')
+}
+
+export function queueTextMessage(context: ServiceContext, { threadId, body }: { threadId: string, body: string }) {
+  return queueMessage(context, { id: context.generateId(), threadId, kind: 'text', body, durationSec: null })
+}
+
+export async function queueVoiceMessage(context: ServiceContext, params: VoiceNote & { threadId: string }) {
+  const { threadId, bytes, durationSec } = params
+  const id = context.generateId()
+  await context.fileStore.writeFile(getVoicePath({ id, threadId, state: 'sending' }), bytes)
+  await queueMessage(context, { id, threadId, kind: 'voice', body: null, durationSec })
+}
+
+/** The message keeps its ID, so the server stores it once even when an earlier attempt did arrive. */
+export async function resendMessage(context: ServiceContext, message: ChatMessage) {
+  await updateFailedMessageToSending(context.database, message.id, context.clock.getNow())
+  context.uploadRequests.emit('messages')
+}
+
+export async function discardMessage({ database, fileStore }: ServiceContext, message: ChatMessage) {
+  await deleteOutboxMessage(database, message.id)
+  await fileStore.deleteFile(getVoicePath(message))
+}

@@ -1,0 +1,38 @@
+import type { RoutinePayload } from '@contracts/feed'
+import type { SqlExecutor } from '@/db/database'
+import type { RoutineItem } from '@/domain/gym/routine'
+import type { ServiceContext } from '@/services/dependencies'
+import { FEED_ENDPOINTS } from '@contracts/feed'
+import { memoize, pick } from 'es-toolkit'
+import { findMatchingExerciseId } from '@/db/feed/exercise-match'
+import { upsertCustomExercises } from '@/db/gym/exercises'
+import { upsertRoutine } from '@/db/gym/routines'
+import { toExerciseDefinition } from '@/domain/feed/shared-exercise'
+import { createSessionApi } from '@/services/auth/session'
+
+async function resolveExerciseId(context: ServiceContext, transaction: SqlExecutor, item: RoutinePayload['items'][number]) {
+  const matchingId = await findMatchingExerciseId(transaction, item)
+  if (matchingId !== null)
+    return matchingId
+  const id = context.generateId()
+  await upsertCustomExercises(transaction, [{ ...toExerciseDefinition(item), id }])
+  return id
+}
+
+/** Asks the server, which checks `allowSave`, then stores a copy that has no link to the share. */
+export async function saveSharedRoutine(context: ServiceContext, shareId: string) {
+  const payload = await createSessionApi(context).callEndpoint(FEED_ENDPOINTS.saveRoutine, { shareId })
+  const getSupersetId = memoize((supersetLetter: string | null) => supersetLetter === null ? null : context.generateId())
+  await context.database.runTransaction(async (transaction) => {
+    const items: RoutineItem[] = []
+    for (const item of payload.items) {
+      items.push({
+        ...pick(item, ['setMetricKind', 'setCount', 'reps', 'restSec']),
+        exerciseId: await resolveExerciseId(context, transaction, item),
+        exerciseName: item.name,
+        supersetId: getSupersetId(item.supersetLetter),
+      })
+    }
+    await upsertRoutine(transaction, { id: context.generateId(), name: payload.name, items })
+  })
+}

@@ -1,0 +1,84 @@
+import type { ResourceName } from '@contracts/socket-events'
+import type { ServiceContext } from '@/services/dependencies'
+import { RESOURCE_NAMES } from '@contracts/socket-events'
+import { intersection } from 'es-toolkit'
+import { ApiError } from '@/api/api-error'
+import { createChatSocket } from '@/api/chat-socket'
+import { syncProfile } from '@/services/auth/account'
+import { endSession } from '@/services/auth/session'
+import { startOutbox } from '@/services/chat/outbox'
+import { receiveMessage, syncChat } from '@/services/chat/sync-chat'
+import { syncFeed } from '@/services/feed/sync-feed'
+import { syncFriends } from '@/services/friends/friends'
+import { syncTrips } from '@/services/trips/sync-trips'
+
+const RETRY_INTERVAL_MS = 5000
+
+const SYNC_FUNCTIONS: Record<ResourceName, (context: ServiceContext) => Promise<void>> = {
+  profile: syncProfile,
+  friends: syncFriends,
+  chat: syncChat,
+  feed: syncFeed,
+  trips: syncTrips,
+}
+
+/**
+ * Keeps the account's data on the phone up to date, and sends the outbox, until the returned function is called.
+ * A failed request is retried; `onError` receives the other failures, such as a full disk.
+ */
+export function startLiveSync(context: ServiceContext, token: string, onError: (error: unknown) => void): () => void {
+  const socket = createChatSocket(context.server, token)
+  const staleResourceNames = new Set<ResourceName>()
+  let isStopped = false
+
+  function reportError(error: unknown) {
+    if (!isStopped)
+      onError(error)
+  }
+
+  function trackSync(resourceName: ResourceName, pendingSync: Promise<void>) {
+    pendingSync.catch(error => error instanceof ApiError ? staleResourceNames.add(resourceName) : reportError(error))
+  }
+
+  /** Ignores the resources that a newer server announces and this version does not know. */
+  function syncResources(resourceNames: readonly ResourceName[]) {
+    for (const resourceName of intersection(RESOURCE_NAMES, resourceNames)) {
+      staleResourceNames.delete(resourceName)
+      trackSync(resourceName, SYNC_FUNCTIONS[resourceName](context))
+    }
+  }
+
+  /** Socket.IO reconnects by itself, except after the server has refused the handshake or ended the connection. */
+  function updateConnection() {
+    if (!context.connectivity.isConnected())
+      socket.disconnect()
+    else if (!socket.active)
+      socket.connect()
+    else if (socket.connected)
+      syncResources([...staleResourceNames])
+  }
+
+  socket.on('connect', () => syncResources(RESOURCE_NAMES))
+  socket.on('disconnect', reason => reason === 'io server disconnect' && updateConnection())
+  socket.on('connect_error', ({ message }) => {
+    if (message === 'unauthorized' && context.sessionStore.getState().session?.token === token)
+      endSession(context, { isExpired: true }).catch(reportError)
+  })
+  socket.on('resources:changed', syncResources)
+  socket.on('message:new', message => trackSync('chat', receiveMessage(context, message)))
+
+  const retryTimer = setInterval(updateConnection, RETRY_INTERVAL_MS)
+  const unsubscribeFunctions = [
+    context.connectivity.subscribe(updateConnection),
+    context.uploadRequests.subscribe(queueName => queueName === 'trips' && syncResources(['trips'])),
+    startOutbox(context, socket, reportError),
+  ]
+  updateConnection()
+
+  return () => {
+    isStopped = true
+    clearInterval(retryTimer)
+    unsubscribeFunctions.forEach(unsubscribe => unsubscribe())
+    socket.disconnect()
+  }
+}

@@ -1,0 +1,22 @@
+import type { Profile } from '@contracts/auth'
+import type { StoreApi } from 'zustand/vanilla'
+import { createStore } from 'zustand/vanilla'
+
+export interface Session {
+  token: string
+  profile: Profile
+  /** Aborted when the session ends, so that no late response is stored for the next account. */
+  abortController: AbortController
+}
+
+interface SessionState {
+  session: Session | null
+  /** The server, rather than the user, ended the last session. */
+  isExpired: boolean
+}
+
+export type SessionStore = StoreApi<SessionState>
+
+export function createSessionStore(session: Session | null): SessionStore {
+  return createStore<SessionState>(() => ({ session, isExpired: false }))
+}

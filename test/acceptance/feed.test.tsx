@@ -1,0 +1,162 @@
+import type { TestUser } from '@dev/test-users'
+import type { TestContext } from '@test/support/test-context'
+import { createSamplePhotoUri } from '@dev/fakes/fake-photo-picker'
+import { createFriendship } from '@dev/test-users'
+import { seedFinishedWorkout, seedRoutine } from '@test/support/gym'
+import { pressButton, pressRole } from '@test/support/interactions'
+import { quitApp, relaunchApp, renderApp } from '@test/support/render-app'
+import { createSignedInApp, setConnected } from '@test/support/render-signed-in'
+import { fetchShares, seedShare } from '@test/support/social'
+import { setUpTestServer } from '@test/support/test-server'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { listRoutines } from '@/db/gym/routines'
+import { addWorkoutPhotos } from '@/services/gym/workout-photos'
+
+const server = setUpTestServer()
+
+let ana: TestUser
+let ben: TestUser
+let context: TestContext
+beforeEach(async () => {
+  ({ ana, ben } = await server.createFriends())
+  context = await createSignedInApp(server.getSettings(), ana)
+})
+
+function turnOffSwitch(name: string) {
+  return fireEvent(screen.getByRole('switch', { name }), 'valueChange', false)
+}
+
+async function openRoutineShareSheet() {
+  await seedRoutine(context)
+  await renderApp(context, { name: 'Tabs', params: { screen: 'Gym' } })
+  await pressButton('Share Push day')
+}
+
+async function openWorkoutShareSheet() {
+  const workoutId = await seedFinishedWorkout(context, { name: 'Push', sets: [{ weightKg: 80, reps: 5 }] })
+  await addWorkoutPhotos(context, { workoutId, sourceUris: [createSamplePhotoUri(0)] })
+  await renderApp(context, { name: 'WorkoutSummary', params: { workoutId } })
+  await pressButton('Share Push')
+}
+
+async function shareWithBen() {
+  await pressRole('checkbox', 'Ben')
+  await pressButton('Share')
+  await screen.findByText('Shared with 1 friend')
+}
+
+async function openFeedAsBen() {
+  await quitApp(context)
+  await renderApp(await createSignedInApp(server.getSettings(), ben), { name: 'Feed' })
+}
+
+describe('sharing', () => {
+  it('disables Save with an explanation when allowSave is false (acceptance check 12)', async () => {
+    await openRoutineShareSheet()
+    await turnOffSwitch('Friends can save a copy')
+    await shareWithBen()
+
+    await openFeedAsBen()
+
+    expect(await screen.findByRole('button', { name: 'Save routine' })).toBeDisabled()
+    expect(screen.getByText('Ana doesn’t allow saving this routine.')).toBeOnTheScreen()
+  })
+
+  it('reaches only the chosen friends', async () => {
+    const chloe = await server.createUser('Chloe')
+    await createFriendship(ana, chloe)
+    await openRoutineShareSheet()
+
+    await shareWithBen()
+
+    expect(await act(() => fetchShares(chloe))).toEqual([])
+  })
+
+  it('shows the photos and results of a workout to the friend', async () => {
+    await openWorkoutShareSheet()
+    await shareWithBen()
+
+    await openFeedAsBen()
+
+    expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen()
+    expect(screen.getByText('1 set · best 80 kg × 5')).toBeOnTheScreen()
+  })
+
+  it('leaves the photos out on request', async () => {
+    await openWorkoutShareSheet()
+    await turnOffSwitch('Include photos')
+
+    await shareWithBen()
+
+    expect(await act(() => fetchShares(ben))).toMatchObject([{ photoRefs: [] }])
+  })
+
+  it('keeps the sheet open with "No connection" offline', async () => {
+    await openRoutineShareSheet()
+    await setConnected(context, false)
+
+    await pressRole('checkbox', 'Ben')
+    await pressButton('Share')
+
+    expect(screen.getByText(/^No connection/)).toBeOnTheScreen()
+    expect(screen.getByRole('checkbox', { name: 'Ben' })).toBeChecked()
+  })
+})
+
+describe('the feed', () => {
+  it('saves a copy of a routine when that is allowed', async () => {
+    await seedShare(ben, ana)
+    await renderApp(context, { name: 'Feed' })
+
+    await pressButton('Save routine')
+
+    await screen.findByText('Saved to your routines.')
+    expect(await listRoutines(context.database))
+      .toMatchObject([{ name: 'Leg day', items: [{ exerciseId: 'squat-barbell', setCount: 3, reps: 5, restSec: 120 }] }])
+  })
+
+  it.each([
+    [{ kind: 'goal', name: 'Read more', progress: 7, target: 20, unit: 'books' }, '7 of 20 books'],
+    [{ kind: 'streak', name: 'Running', count: 5, period: 'weekly' }, '5 weeks in a row'],
+  ] as const)('shows %j as soon as it is shared', async (payload, expectedText) => {
+    await renderApp(context, { name: 'Feed' })
+
+    await act(() => seedShare(ben, ana, { payload }))
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+  })
+
+  it('is readable after an offline launch', async () => {
+    await seedShare(ben, ana)
+    await renderApp(context, { name: 'Feed' })
+    await screen.findByText('Leg day')
+    await setConnected(context, false)
+
+    await relaunchApp(context, { name: 'Feed' })
+
+    expect(screen.getByText('Leg day')).toBeOnTheScreen()
+  })
+})
+
+describe('the owner of a share', () => {
+  beforeEach(async () => {
+    await seedShare(ana, ben)
+    await renderApp(context, { name: 'Feed' })
+    await pressRole('radio', 'Shared by you')
+    await screen.findByText('Shared with Ben')
+  })
+
+  it('can withdraw it', async () => {
+    await pressButton('Withdraw')
+    await pressButton('Withdraw')
+
+    await screen.findByText('You haven’t shared anything')
+    expect(await act(() => fetchShares(ben))).toEqual([])
+  })
+
+  it('can turn saving off afterwards', async () => {
+    await turnOffSwitch('Friends can save a copy')
+
+    await waitFor(async () => expect(await fetchShares(ben)).toMatchObject([{ allowSave: false }]))
+  })
+})

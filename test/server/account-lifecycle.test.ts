@@ -1,0 +1,138 @@
+import type { TestContext } from '@test/support/test-context'
+import type { TestFriends } from '@test/support/test-server'
+import { ACCOUNT_ENDPOINTS } from '@contracts/auth'
+import { createSignedInContext, fetchFriends, getOutcome, seedSession, VOICE_BYTES } from '@test/support/social'
+import { openTestContext } from '@test/support/test-context'
+import { setUpTestServer } from '@test/support/test-server'
+import { waitFor } from '@testing-library/react-native'
+import { listThreads } from '@/db/chat/threads'
+import { listFriends } from '@/db/friends/friends'
+import { signIn, signOut } from '@/services/auth/account'
+import { deleteAccountData } from '@/services/auth/delete-account-data'
+import { getSession } from '@/services/auth/session'
+import { queueVoiceMessage } from '@/services/chat/queue-message'
+import { syncChat } from '@/services/chat/sync-chat'
+import { getVoiceDirectory } from '@/services/chat/voice-files'
+import { syncFriends } from '@/services/friends/friends'
+
+const server = setUpTestServer()
+
+let friends: TestFriends
+let context: TestContext
+beforeEach(async () => {
+  friends = await server.createFriends()
+  context = await createSignedInContext(server.getSettings(), friends.ana)
+  context.testLogin.subject = friends.ana.subject
+  await context.secureStore.setItem('bugsnag-anonymous-id', 'id')
+  await Promise.all([syncFriends(context), syncChat(context)])
+  await queueVoiceMessage(context, { threadId: friends.threadId, bytes: VOICE_BYTES, durationSec: 5 })
+})
+
+async function countAccountItems() {
+  return {
+    friends: (await listFriends(context.database)).length,
+    threads: (await listThreads(context.database)).length,
+    files: (await context.fileStore.listFiles(getVoiceDirectory(friends.threadId))).length,
+  }
+}
+
+/** Leaves the deletion pending without a later reconnection event. */
+function deleteWhileUnreachable() {
+  return deleteAccountData({ ...context, connectivity: { ...context.connectivity, isConnected: () => false } })
+}
+
+function waitForRemoteDeletion() {
+  return waitFor(async () => expect(await fetchFriends(friends.ben)).toEqual([]))
+}
+
+describe('deleteAccountData', () => {
+  it('deletes the account on the server', async () => {
+    expect(await deleteAccountData(context)).toEqual({ isDeletionPending: false })
+    expect(await fetchFriends(friends.ben)).toEqual([])
+  })
+
+  it('empties the secure store', async () => {
+    await deleteAccountData(context)
+
+    expect(context.secureStore.listKeys()).toEqual([])
+  })
+
+  it('is complete when the server has already deleted the account', async () => {
+    await friends.ana.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteAccount, {})
+
+    expect(await deleteAccountData(context)).toEqual({ isDeletionPending: false })
+  })
+})
+
+describe('deleteAccountData without a connection', () => {
+  it('deletes the rows and media at once', async () => {
+    await deleteWhileUnreachable()
+
+    expect(await countAccountItems()).toEqual({ friends: 0, threads: 0, files: 0 })
+  })
+
+  it('keeps only the token, and reports the deletion as pending', async () => {
+    expect(await deleteWhileUnreachable()).toEqual({ isDeletionPending: true })
+    expect(context.secureStore.listKeys()).toEqual(['pending-deletion-token'])
+  })
+
+  it('completes on reconnection', async () => {
+    context.connectivity.setConnected(false)
+    await deleteAccountData(context)
+
+    context.connectivity.setConnected(true)
+
+    await waitForRemoteDeletion()
+  })
+
+  it('completes at the next launch, on an empty database', async () => {
+    await deleteWhileUnreachable()
+
+    await openTestContext({ ...context.dependencies })
+
+    await waitForRemoteDeletion()
+  })
+
+  it('completes before the same person signs in again', async () => {
+    await deleteWhileUnreachable()
+
+    await signIn(context, 'google')
+
+    expect(getSession(context).profile.userId).not.toBe(friends.ana.userId)
+  })
+})
+
+describe('signing out', () => {
+  it('offline revokes the token on reconnection', async () => {
+    context.connectivity.setConnected(false)
+    await signOut(context)
+
+    context.connectivity.setConnected(true)
+
+    await waitFor(async () => expect(await getOutcome(fetchFriends(friends.ana))).toBe('unauthorized'))
+  })
+
+  it('keeps the unsent messages for the same account', async () => {
+    await signOut(context)
+
+    await signIn(context, 'google')
+
+    expect(await listThreads(context.database)).toMatchObject([{ lastMessage: { state: 'sending' } }])
+  })
+
+  it('leaves nothing for another account to see', async () => {
+    await signOut(context)
+
+    await seedSession(context, await server.createUser('Chloe'))
+
+    expect(await countAccountItems()).toEqual({ friends: 0, threads: 0, files: 0 })
+  })
+})
+
+describe('a reinstall', () => {
+  it('clears the token that the keychain kept', async () => {
+    await openTestContext({ ...context.dependencies })
+
+    expect(context.secureStore.listKeys()).not.toContain('session-token')
+  })
+})

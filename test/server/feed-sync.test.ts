@@ -1,0 +1,107 @@
+import type { TestUser } from '@dev/test-users'
+import type { TestContext } from '@test/support/test-context'
+import type { ShareSubject } from '@/domain/feed/share-subject'
+import { FEED_ENDPOINTS } from '@contracts/feed'
+import { seedFinishedWorkout, seedRoutine } from '@test/support/gym'
+import { createSignedInContext, PHOTO_BYTES, seedShare } from '@test/support/social'
+import { setUpTestServer } from '@test/support/test-server'
+import { range } from 'es-toolkit'
+import { findExercise, upsertCustomExercises } from '@/db/gym/exercises'
+import { listRoutines } from '@/db/gym/routines'
+import { updateWorkoutSession } from '@/db/gym/workouts'
+import { CUSTOM_EXERCISE_DEFAULTS } from '@/domain/gym/exercise'
+import { saveSharedRoutine } from '@/services/feed/save-shared-routine'
+import { loadShareDraft, publishShare } from '@/services/feed/shares'
+import { loadSharePage, loadSharePhotos, syncFeed } from '@/services/feed/sync-feed'
+
+const server = setUpTestServer()
+
+let ana: TestUser
+let ben: TestUser
+let benContext: TestContext
+beforeEach(async () => {
+  ({ ana, ben } = await server.createFriends())
+  benContext = await createSignedInContext(server.getSettings(), ben)
+})
+
+describe('a share draft', () => {
+  it('holds only the results of a workout', async () => {
+    const sets = [{ weightKg: 80, reps: 5 }, { weightKg: 85, reps: 3 }]
+    const workoutId = await seedFinishedWorkout(benContext, { name: 'Push', sets })
+    await updateWorkoutSession(benContext.database, workoutId, { note: 'Shoulder hurts' })
+
+    expect((await loadShareDraft(benContext.database, { kind: 'workout', workoutId }))?.payload).toEqual({
+      kind: 'workout',
+      name: 'Push',
+      durationSec: 3600,
+      volumeKg: 655,
+      recordCount: 4,
+      exercises: [{
+        name: 'Bench Press (Barbell)',
+        setMetricKind: 'weight-reps',
+        setCount: 2,
+        bestSet: { weightKg: 85, reps: 3, durationSec: null },
+      }],
+    })
+  })
+
+  it('holds only the name and count of a streak', async () => {
+    const subject = { kind: 'streak', name: 'Social', count: 4, period: 'daily', selectionToken: 'apps' } as ShareSubject
+
+    expect((await loadShareDraft(benContext.database, subject))?.payload)
+      .toEqual({ kind: 'streak', name: 'Social', count: 4, period: 'daily' })
+  })
+})
+
+describe('saving a routine with a custom exercise', () => {
+  let shareId: string
+  beforeEach(async () => {
+    const anaContext = await createSignedInContext(server.getSettings(), ana)
+    await upsertCustomExercises(anaContext.database, [
+      { ...CUSTOM_EXERCISE_DEFAULTS, id: 'custom', name: 'Sofa Lift', primaryMuscles: ['glutes'], description: 'Private' },
+    ])
+    const routineId = await seedRoutine(anaContext, [{ exerciseId: 'custom' }, {}])
+    const draft = await loadShareDraft(anaContext.database, { kind: 'routine', routineId })
+    shareId = anaContext.generateId()
+    await publishShare(anaContext, { ...draft!, shareId, recipientIds: [ben.userId], allowSave: true })
+    await saveSharedRoutine(benContext, shareId)
+  })
+
+  it('copies the exercise without its description', async () => {
+    const [routine] = await listRoutines(benContext.database)
+
+    expect(await findExercise(benContext.database, routine!.items[0]!.exerciseId))
+      .toMatchObject({ name: 'Sofa Lift', primaryMuscles: ['glutes'], description: '', isCustom: true })
+  })
+
+  it('reuses the copied exercise the second time', async () => {
+    await saveSharedRoutine(benContext, shareId)
+
+    const [firstCopy, secondCopy] = await listRoutines(benContext.database)
+    expect(secondCopy?.items).toEqual(firstCopy?.items)
+  })
+})
+
+describe('the feed cache', () => {
+  it('keeps a second page for reading offline', async () => {
+    await Promise.all(range(32).map(() => seedShare(ana, ben)))
+    await syncFeed(benContext)
+    const lastShare = (await loadSharePage(benContext, 'received', null)).at(-1)!
+    await loadSharePage(benContext, 'received', lastShare)
+
+    benContext.connectivity.setConnected(false)
+
+    expect(await loadSharePage(benContext, 'received', lastShare)).toHaveLength(2)
+  })
+
+  it('deletes the photos of a withdrawn share', async () => {
+    const photoRefs = [await ana.api.uploadMedia('photo', PHOTO_BYTES)]
+    const shareId = await seedShare(ana, ben, { photoRefs })
+    const [photo] = await loadSharePhotos(benContext, photoRefs)
+    await ana.api.callEndpoint(FEED_ENDPOINTS.deleteShare, { shareId })
+
+    await syncFeed(benContext)
+
+    expect(await benContext.fileStore.hasFile(photo!.path)).toBe(false)
+  })
+})

@@ -1,0 +1,126 @@
+import type { TestUser } from '@dev/test-users'
+import { randomUUID } from 'node:crypto'
+import { FEED_ENDPOINTS } from '@contracts/feed'
+import { FRIEND_ENDPOINTS } from '@contracts/friends'
+import { TRIP_ENDPOINTS } from '@contracts/trips'
+import { createFriendship } from '@dev/test-users'
+import { createExpenseChange, fetchTrip, seedJoinedTrip, seedTripInvitation } from '@test/support/shared-trips'
+import { fetchShares, getOutcome, PHOTO_BYTES, seedShare } from '@test/support/social'
+import { setUpTestServer } from '@test/support/test-server'
+
+const server = setUpTestServer()
+
+let ana: TestUser
+let ben: TestUser
+beforeEach(async () => {
+  ({ ana, ben } = await server.createFriends())
+})
+
+describe('a share', () => {
+  it('cannot be saved when allowSave is false', async () => {
+    const shareId = await seedShare(ana, ben, { allowSave: false })
+
+    expect(await getOutcome(ben.api.callEndpoint(FEED_ENDPOINTS.saveRoutine, { shareId }))).toBe('save_not_allowed')
+  })
+
+  it('is stored once when its ID is repeated', async () => {
+    await seedShare(ana, ben, { shareId: await seedShare(ana, ben) })
+
+    expect(await fetchShares(ben)).toHaveLength(1)
+  })
+
+  it('cannot be replaced by another user', async () => {
+    expect(await getOutcome(seedShare(ben, ana, { shareId: await seedShare(ana, ben) }))).toBe('conflict')
+  })
+
+  it('loses the fields that the contract does not list', async () => {
+    const payload = { kind: 'streak', name: 'Social', count: 3, period: 'daily', usageMinutes: 42 } as const
+
+    await seedShare(ana, ben, { payload })
+
+    expect((await fetchShares(ben))[0]?.payload).toEqual({ kind: 'streak', name: 'Social', count: 3, period: 'daily' })
+  })
+
+  it('names its recipients only to its owner', async () => {
+    await seedShare(ana, ben)
+
+    expect(await fetchShares(ana, 'own')).toMatchObject([{ recipientNames: ['Ben'] }])
+    expect(await fetchShares(ben)).toMatchObject([{ recipientNames: [] }])
+  })
+
+  it('cannot hold the photo of another user', async () => {
+    const photoRef = await ben.api.uploadMedia('photo', PHOTO_BYTES)
+
+    expect(await getOutcome(seedShare(ana, ben, { photoRefs: [photoRef] }))).toBe('media_not_found')
+  })
+
+  it('takes its photos with it when withdrawn', async () => {
+    const photoRef = await ana.api.uploadMedia('photo', PHOTO_BYTES)
+
+    await ana.api.callEndpoint(FEED_ENDPOINTS.deleteShare, { shareId: await seedShare(ana, ben, { photoRefs: [photoRef] }) })
+
+    expect(await getOutcome(ana.api.downloadMedia('photo', photoRef))).toBe('not_found')
+  })
+
+  it('does not return when an ended friendship is renewed', async () => {
+    await seedShare(ana, ben)
+    await ana.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ben.userId })
+
+    await createFriendship(ana, ben)
+
+    expect(await fetchShares(ben)).toEqual([])
+  })
+})
+
+describe('a shared trip', () => {
+  it('cannot be read before the invitation is accepted', async () => {
+    const { tripId } = await seedTripInvitation(ana, ben)
+
+    expect(await getOutcome(fetchTrip(ben, tripId))).toBe('not_found')
+  })
+
+  it('cannot be offered to a stranger', async () => {
+    const { tripId, unlinkedMemberId: memberId } = await seedJoinedTrip(ana, ben)
+    const { userId } = await server.createUser('Chloe')
+
+    expect(await getOutcome(ana.api.callEndpoint(TRIP_ENDPOINTS.inviteFriend, { tripId, memberId, userId }))).toBe('not_found')
+  })
+
+  it('stays with its creator when a later member ends the friendship', async () => {
+    const { tripId } = await seedJoinedTrip(ana, ben)
+
+    await ben.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ana.userId })
+
+    expect((await fetchTrip(ana, tripId)).links).toMatchObject([{ userId: ana.userId }])
+  })
+
+  it('is deleted when the last member leaves', async () => {
+    const { tripId } = await seedTripInvitation(ana, ben)
+
+    await ana.api.callEndpoint(TRIP_ENDPOINTS.leaveTrip, { tripId })
+
+    expect(await server.getDatabase().queryRows('SELECT FROM trips WHERE id = $1', [tripId])).toEqual([])
+  })
+
+  it('does not let a repeated change undo a later one', async () => {
+    const { tripId, unlinkedMemberId } = await seedJoinedTrip(ana, ben)
+    const firstChange = createExpenseChange(unlinkedMemberId, unlinkedMemberId)
+    const laterChange = { ...firstChange, changeId: randomUUID(), expense: { ...firstChange.expense, description: 'Lunch' } }
+
+    for (const change of [firstChange, laterChange, firstChange])
+      await ana.api.callEndpoint(TRIP_ENDPOINTS.applyChanges, { tripId, changes: [change] })
+
+    expect((await fetchTrip(ben, tripId)).expenses.at(-1)?.description).toBe('Lunch')
+  })
+
+  it.each([
+    ['whose shares do not add up', { amountMinorUnits: 2999 }],
+    ['whose payer is not a member', { payerId: randomUUID() }],
+  ])('refuses an expense %s', async (_description, overrides) => {
+    const { tripId, unlinkedMemberId } = await seedJoinedTrip(ana, ben)
+    const change = createExpenseChange(unlinkedMemberId, unlinkedMemberId)
+    const changes = [{ ...change, expense: { ...change.expense, ...overrides } }]
+
+    expect(await getOutcome(ana.api.callEndpoint(TRIP_ENDPOINTS.applyChanges, { tripId, changes }))).toBe('invalid_request')
+  })
+})

@@ -1,0 +1,145 @@
+import type { TestUser } from '@dev/test-users'
+import type { TestContext } from '@test/support/test-context'
+import type { SeededTrip } from '@test/support/trips'
+import { createSignedInContext } from '@test/support/social'
+import { setUpTestServer } from '@test/support/test-server'
+import { seedExpense, seedTrip } from '@test/support/trips'
+import { range } from 'es-toolkit'
+import { findExpense, listExpensePage } from '@/db/trips/expenses'
+import { deleteOtherTripLinks } from '@/db/trips/trip-links'
+import { findTrip } from '@/db/trips/trips'
+import { removeExpense, removeMember, saveTripDetails } from '@/services/trips/edit-trip'
+import { loadSettlements } from '@/services/trips/load-settlements'
+import { inviteFriend, joinTrip, leaveTrip } from '@/services/trips/share-trip'
+import { syncTrips } from '@/services/trips/sync-trips'
+
+const server = setUpTestServer()
+
+let ben: TestUser
+let anaContext: TestContext
+let benContext: TestContext
+let trip: SeededTrip
+let tripId: string
+let expenseId: string
+
+async function inviteBen() {
+  const [ownMemberId, memberId] = trip.memberIds as [string, string]
+  const storedTrip = await findTrip(anaContext.database, tripId)
+  await inviteFriend(anaContext, { trip: storedTrip!, ownMemberId, memberId, userId: ben.userId })
+}
+
+beforeEach(async () => {
+  const friends = await server.createFriends()
+  ben = friends.ben
+  anaContext = await createSignedInContext(server.getSettings(), friends.ana)
+  benContext = await createSignedInContext(server.getSettings(), ben)
+  trip = await seedTrip(anaContext, { memberNames: ['Ana', 'Ben', 'Chloe', 'Dev'] })
+  tripId = trip.tripId
+  expenseId = await seedExpense(anaContext, trip, { participantIds: trip.memberIds.slice(0, 3) })
+  await inviteBen()
+  await joinTrip(benContext, tripId)
+})
+
+/** Ana's changes reach the server first. */
+async function syncBothPhones() {
+  for (const context of [anaContext, benContext, anaContext])
+    await syncTrips(context)
+}
+
+function readBothPhones<Result>(readData: (context: TestContext) => Promise<Result>) {
+  return Promise.all([readData(anaContext), readData(benContext)])
+}
+
+describe('offline edits of a shared trip', () => {
+  it('give both phones the same balances', async () => {
+    await seedExpense(anaContext, trip, { amountMinorUnits: 1001 })
+    await seedExpense(benContext, trip, { amountMinorUnits: 2003, payerId: trip.memberIds[1] })
+
+    await syncBothPhones()
+
+    const [anaSettlements, benSettlements] = await readBothPhones(({ database }) => loadSettlements(database, tripId))
+    expect(anaSettlements).toMatchObject([{ spentMinorUnits: 6004 }])
+    expect(benSettlements).toEqual(anaSettlements)
+  })
+
+  it('keep the edit that reaches the server last', async () => {
+    await seedExpense(benContext, trip, { id: expenseId, description: 'Edited by Ben' })
+    await seedExpense(anaContext, trip, { id: expenseId, description: 'Edited by Ana' })
+
+    await syncBothPhones()
+
+    expect(await readBothPhones(({ database }) => findExpense(database, tripId, expenseId)))
+      .toMatchObject([{ description: 'Edited by Ben' }, { description: 'Edited by Ben' }])
+  })
+
+  it('delete an edited expense when the deletion arrives last', async () => {
+    await seedExpense(anaContext, trip, { id: expenseId, description: 'Edited by Ana' })
+    await removeExpense(benContext, { tripId, expenseId })
+
+    await syncBothPhones()
+
+    expect(await readBothPhones(({ database }) => findExpense(database, tripId, expenseId))).toEqual([null, null])
+  })
+
+  it('keep a removed member to whom the other phone gave an expense', async () => {
+    await removeMember(anaContext, { tripId, memberId: trip.memberIds[3]! })
+    await seedExpense(benContext, trip)
+
+    await syncBothPhones()
+
+    expect((await findTrip(anaContext.database, tripId))?.members.at(-1)).toMatchObject({ name: 'Dev', hasExpenses: true })
+  })
+
+  it('carry a change of the details', async () => {
+    const details = { name: 'Porto', startDate: null, endDate: null, countryCodes: ['PT'] }
+    await saveTripDetails(benContext, { tripId, details })
+
+    await syncBothPhones()
+
+    expect(await findTrip(anaContext.database, tripId)).toMatchObject({ name: 'Porto', countryCodes: ['PT'] })
+  })
+
+  it('span several upload batches and download pages', async () => {
+    await Promise.all(range(230).map(() => seedExpense(anaContext, trip, { amountMinorUnits: 100 })))
+
+    await syncBothPhones()
+
+    expect(await loadSettlements(benContext.database, tripId)).toMatchObject([{ spentMinorUnits: 26_000 }])
+  })
+})
+
+describe('a trip restored from a backup', () => {
+  it('does not bring back an expense that was deleted since', async () => {
+    await deleteOtherTripLinks(benContext.database, [])
+    await removeExpense(anaContext, { tripId, expenseId })
+
+    await syncBothPhones()
+
+    expect(await readBothPhones(({ database }) => listExpensePage(database, tripId, null))).toEqual([[], []])
+  })
+})
+
+describe('a member who leaves', () => {
+  beforeEach(async () => {
+    await leaveTrip(benContext, tripId)
+    await syncTrips(anaContext)
+  })
+
+  it('stays in the trip of the others by name', async () => {
+    expect((await findTrip(anaContext.database, tripId))?.members[1]).toMatchObject({ name: 'Ben', link: null })
+  })
+
+  it('keeps a copy that is no longer shared', async () => {
+    expect(await findTrip(benContext.database, tripId)).toMatchObject({ name: 'Lisbon', isShared: false })
+  })
+
+  it('brings the expenses added meanwhile when joining again', async () => {
+    await seedExpense(benContext, trip)
+    await inviteBen()
+
+    await joinTrip(benContext, tripId)
+    await syncTrips(anaContext)
+
+    expect(await listExpensePage(anaContext.database, tripId, null)).toHaveLength(2)
+  })
+})
