@@ -4,6 +4,7 @@ import { RESOURCE_NAMES } from '@contracts/socket-events'
 import { intersection } from 'es-toolkit'
 import { ApiError } from '@/api/api-error'
 import { createChatSocket } from '@/api/chat-socket'
+import { rootKeys } from '@/lib/query-keys'
 import { syncProfile } from '@/services/auth/account'
 import { endSession } from '@/services/auth/session'
 import { startOutbox } from '@/services/chat/outbox'
@@ -71,6 +72,8 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
   const unsubscribeFunctions = [
     context.connectivity.subscribe(updateConnection),
     context.uploadRequests.subscribe(queueName => queueName === 'trips' && syncResources(['trips'])),
+    // A restore replaces all data, and its trips have no links until they are synchronised.
+    context.dataChanges.subscribe(queryKey => queryKey === rootKeys.all && syncResources(['trips'])),
     startOutbox(context, socket, reportError),
   ]
   updateConnection()
