@@ -36,7 +36,7 @@ export function completeSet(context: ServiceContext, params: SetParams & { doneA
     const set = exercise?.sets.find(({ id }) => id === setId)
     if (!exercise || !set)
       throw new Error(`Workout ${workoutId} has no set with setId ${setId}`)
-    if (listSets(workout).some(other => other.doneAt !== null && other.doneAt > doneAt && other.doneAt <= now))
+    if (doneAt < now && listSets(workout).some(other => other.doneAt !== null && other.doneAt > doneAt))
       return
     const restSec = isRoundComplete(workout, exercise, set) ? exercise.restSec : 0
     await updateWorkoutSession(transaction, workoutId, { restEndsAt: doneAt + restSec * MS_PER_SECOND, restSetId: setId })
