@@ -1,6 +1,6 @@
 import type { Limit } from '@/domain/focus/app-group'
 import type { ServiceContext } from '@/services/dependencies'
-import { listAppGroups, upsertAppGroup } from '@/db/focus/app-groups'
+import { insertAppGroup, listAppGroups } from '@/db/focus/app-groups'
 import { upsertChallenge } from '@/db/focus/challenge'
 import { upsertUsageDays } from '@/db/focus/usage-days'
 import { addDaysToDate, getTrailingRange, listDates, toInstant } from '@/domain/date'
@@ -33,7 +33,7 @@ export async function loadFocusSamples(context: ServiceContext) {
     for (const { name, appTokens, limit, failedDaysAgo } of SAMPLE_GROUPS.slice(0, availableCount)) {
       const groupId = context.generateId()
       const restriction = { appTokens, limit, unlockMin: DEFAULT_UNLOCK_MIN }
-      await upsertAppGroup(transaction, createAppGroup({ id: groupId, name, restriction }, toInstant(range.startDate)))
+      await insertAppGroup(transaction, createAppGroup({ id: groupId, name, restriction }, toInstant(range.startDate)))
       await upsertUsageDays(transaction, listDates(range).map(date => date === addDaysToDate(todayDate, -failedDaysAgo)
         ? { groupId, date, opens: 7, minutes: 64, result: 'failed' }
         : { groupId, date, opens: random.getInteger(1, 4), minutes: random.getInteger(8, 38), result: null }))

@@ -1,6 +1,6 @@
 import type { TestContext } from './test-context'
 import type { AppGroupOverview, Restriction } from '@/domain/focus/app-group'
-import { findAppGroupOverview, upsertAppGroup } from '@/db/focus/app-groups'
+import { findAppGroupOverview, insertAppGroup } from '@/db/focus/app-groups'
 import { addDaysToDate, toInstant } from '@/domain/date'
 import { getTodayDate } from '@/services/calendar'
 import { createAppGroup } from '@/services/focus/app-groups'
@@ -20,7 +20,7 @@ export async function seedAppGroup(context: TestContext, options: AppGroupOption
   const createdAt = toInstant(addDaysToDate(getTodayDate(context), -streak))
   const restriction = { ...TEST_RESTRICTION, ...overrides }
   context.screenTime.setPermissionStatus('granted')
-  await upsertAppGroup(context.database, createAppGroup({ id, name, restriction }, createdAt))
+  await insertAppGroup(context.database, createAppGroup({ id, name, restriction }, createdAt))
   await syncFocus(context)
   return id
 }

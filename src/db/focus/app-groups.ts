@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { LocalDate } from '@/domain/date'
 import type { AppGroup, AppGroupOverview } from '@/domain/focus/app-group'
-import { deleteRow, upsertRows } from '@/db/rows'
+import { deleteRow, insertRows, updateRow } from '@/db/rows'
 import { getTrailingRange, listDates } from '@/domain/date'
 import { getUsageDay, USAGE_DAY_COUNT } from '@/domain/focus/app-group'
 import { listUsageDays } from './usage-days'
@@ -40,9 +40,8 @@ export async function findAppGroupOverview(executor: SqlExecutor, groupId: strin
   return groups.find(group => group.id === groupId) ?? null
 }
 
-export function upsertAppGroup(executor: SqlExecutor, group: AppGroup) {
-  return upsertRows<SqlRow<AppGroup>>(executor, 'app_groups', [{
-    id: group.id,
+function toColumns(group: AppGroup): SqlRow<Omit<AppGroup, 'id'>> {
+  return {
     name: group.name,
     createdAt: group.createdAt,
     restriction: JSON.stringify(group.restriction),
@@ -52,7 +51,16 @@ export function upsertAppGroup(executor: SqlExecutor, group: AppGroup) {
     firstUnjudgedDate: group.firstUnjudgedDate,
     streak: group.streak,
     bestStreak: group.bestStreak,
-  }])
+  }
+}
+
+export function insertAppGroup(executor: SqlExecutor, group: AppGroup) {
+  return insertRows(executor, 'app_groups', [{ id: group.id, ...toColumns(group) }])
+}
+
+/** An upsert would assign `id`, which makes SQLite check the foreign key of each of the group's days. */
+export function updateAppGroup(executor: SqlExecutor, group: AppGroup) {
+  return updateRow(executor, 'app_groups', group.id, toColumns(group))
 }
 
 export function deleteAppGroup(executor: SqlExecutor, groupId: string) {

@@ -1,7 +1,7 @@
 import type { AppGroup } from '@/domain/focus/app-group'
 import type { ServiceContext } from '@/services/dependencies'
 import { uniq } from 'es-toolkit'
-import { deleteAppGroup, findAppGroupOverview, listAppGroups, upsertAppGroup } from '@/db/focus/app-groups'
+import { deleteAppGroup, findAppGroupOverview, insertAppGroup, listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
 import { toLocalDate } from '@/domain/date'
 import { MAX_GROUP_COUNT } from '@/domain/focus/app-group'
 import { planRestrictionChange } from '@/domain/focus/restriction-change'
@@ -44,9 +44,13 @@ function assertWithinLimits(groups: readonly AppGroup[], maxAppCount: number) {
 export function saveAppGroup(context: ServiceContext, input: AppGroupInput) {
   return editFocus(context, async (transaction, now) => {
     const group = await findAppGroupOverview(transaction, input.id, toLocalDate(now))
-    await upsertAppGroup(transaction, group
-      ? { ...group, name: input.name, ...planRestrictionChange(group.restriction, input.restriction, group.today) }
-      : createAppGroup(input, now))
+    if (group) {
+      const change = planRestrictionChange(group.restriction, input.restriction, group.today)
+      await updateAppGroup(transaction, { ...group, name: input.name, ...change })
+    }
+    else {
+      await insertAppGroup(transaction, createAppGroup(input, now))
+    }
     assertWithinLimits(await listAppGroups(transaction), context.screenTime.maxAppCount)
   })
 }

@@ -3,7 +3,7 @@ import type { LocalDate } from '@/domain/date'
 import type { AppGroup } from '@/domain/focus/app-group'
 import type { UsageReport } from '@/domain/focus/day-result'
 import { isEqual } from 'es-toolkit'
-import { listAppGroups, upsertAppGroup } from '@/db/focus/app-groups'
+import { listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
 import { deletePassedResultsFrom, listResultsBefore, listUsageDays, upsertUsageDays } from '@/db/focus/usage-days'
 import { listDates, MS_PER_MINUTE, toLocalDate } from '@/domain/date'
 import { getUsageDay, IGNORE_DURATION_MIN } from '@/domain/focus/app-group'
@@ -58,6 +58,6 @@ export async function judgeDates(transaction: SqlExecutor, report: UsageReport, 
     const judgedGroup = await judgeGroupDates(transaction, revertedGroup, report, todayDate)
     const group = clampUnlocks(applyDueChange(judgedGroup, todayDate), now)
     if (!isEqual(group, storedGroup))
-      await upsertAppGroup(transaction, group)
+      await updateAppGroup(transaction, group)
   }
 }

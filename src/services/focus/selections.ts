@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database'
 import type { ServiceContext } from '@/services/dependencies'
-import { listAppGroups, upsertAppGroup } from '@/db/focus/app-groups'
+import { listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
 
 /** Empties each selection that is not valid on this phone, so that its group asks for its apps again. */
 export async function clearInvalidSelections({ screenTime }: ServiceContext, transaction: SqlExecutor) {
@@ -8,7 +8,7 @@ export async function clearInvalidSelections({ screenTime }: ServiceContext, tra
     const { restriction, pendingChange } = group
     if (await screenTime.isSelectionValid(restriction.appTokens))
       continue
-    await upsertAppGroup(transaction, {
+    await updateAppGroup(transaction, {
       ...group,
       restriction: { ...restriction, appTokens: [] },
       pendingChange: pendingChange && { ...pendingChange, restriction: { ...pendingChange.restriction, appTokens: [] } },

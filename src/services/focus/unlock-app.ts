@@ -1,6 +1,6 @@
 import type { AppGroup, AppGroupOverview } from '@/domain/focus/app-group'
 import type { ServiceContext } from '@/services/dependencies'
-import { listAppGroupOverviews, upsertAppGroup } from '@/db/focus/app-groups'
+import { listAppGroupOverviews, updateAppGroup } from '@/db/focus/app-groups'
 import { upsertUsageDays } from '@/db/focus/usage-days'
 import { MS_PER_MINUTE, toLocalDate } from '@/domain/date'
 import { IGNORE_DURATION_MIN } from '@/domain/focus/app-group'
@@ -37,7 +37,7 @@ export function unlockApp(context: ServiceContext, { appToken, mode }: UnlockPar
       const isFailed = isInEffect && (mode === 'ignore' || isLimitSpent(group, now))
       await upsertUsageDays(transaction, [{ ...today, opens: today.opens + 1, result: isFailed ? 'failed' : today.result }])
       if (isInEffect)
-        await upsertAppGroup(transaction, unlockGroup(group, mode, now))
+        await updateAppGroup(transaction, unlockGroup(group, mode, now))
     }
   })
 }
