@@ -1,12 +1,17 @@
 import type { ClientEvents, ServerEvents } from '@contracts/socket-events'
 import type { Pool } from 'pg'
 import type { Logger } from 'pino'
-import type { DefaultEventsMap, Server } from 'socket.io'
+import type { Server } from 'socket.io'
 import type { IdentityProviders } from './auth/identity-provider'
 import type { Session } from './auth/sessions'
+import type { Delivery } from './chat/queries'
 import type { ServerConfig } from './config'
 
-export type SocketServer = Server<ClientEvents, ServerEvents, DefaultEventsMap, Session>
+interface InterServerEvents {
+  deliveries: (deliveries: Delivery[]) => void
+}
+
+export type SocketServer = Server<ClientEvents, ServerEvents, InterServerEvents, Session>
 
 export interface ServerContext {
   config: ServerConfig

@@ -40,10 +40,12 @@ export async function startServer({ config, identityProviders, app = express() }
   /** Lets the requests in progress finish. */
   async function stopServer() {
     logger.info('Shutting down')
-    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref()
+    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS)
     clearInterval(expiryTimer)
     await io.close()
     await pool.end()
+    // A broadcast after `close` restarts the adapter's heartbeat timer, which would keep the process alive.
+    process.exit(0)
   }
   void Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]).then(stopServer)
 

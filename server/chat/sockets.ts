@@ -7,7 +7,7 @@ import { outgoingMessageSchema } from '@contracts/chat'
 import { MemoryStore } from 'express-rate-limit'
 import { reportError, RequestError } from '../errors'
 import { MS_PER_MINUTE } from '../routing'
-import { getUserRoom } from '../sockets/rooms'
+import { createMessageDispatcher } from './delivery'
 import { findDelivery, insertMessage, isThreadOpen } from './queries'
 
 /** A repeated ID returns the message that was stored first. */
@@ -21,17 +21,17 @@ async function storeMessage(executor: SqlExecutor, senderId: string, outgoing: O
 }
 
 export function handleChatSockets({ config, io, logger, pool }: ServerContext) {
+  const dispatchMessage = createMessageDispatcher(io)
   const sendCounts = new MemoryStore()
   sendCounts.init({ windowMs: MS_PER_MINUTE } as RateLimitOptions)
 
   async function sendMessage(senderId: string, payload: unknown): Promise<Acknowledgement> {
     if ((await sendCounts.increment(senderId)).totalHits > config.MESSAGES_PER_MINUTE)
       throw new RequestError('rate_limited', `At most ${config.MESSAGES_PER_MINUTE} messages per minute are allowed`)
-    const { message, recipientId } = await storeMessage(pool, senderId, outgoingMessageSchema.parse(payload))
+    const delivery = await storeMessage(pool, senderId, outgoingMessageSchema.parse(payload))
     // A duplicate is broadcast too, because the first attempt may have ended between the commit and the broadcast.
-    if (recipientId !== null)
-      io.to([getUserRoom(senderId), getUserRoom(recipientId)]).emit('message:new', message)
-    return { ok: true, id: message.id, sentAt: message.sentAt }
+    dispatchMessage(delivery)
+    return { ok: true, id: delivery.message.id, sentAt: delivery.message.sentAt }
   }
 
   io.on('connection', socket => socket.on('message:send', async (payload, acknowledge) => {

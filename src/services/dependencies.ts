@@ -19,7 +19,7 @@ export interface ServiceContext extends Dependencies {
   /** A service that writes outside a mutation hook emits the root key of the queries that it outdated. */
   dataChanges: Emitter<QueryKey>
   sessionStore: SessionStore
-  /** Names the queue that has something new to send. Nothing listens without a session. */
-  uploadRequests: Emitter<'messages' | 'trips'>
+  /** Asks for a resource to be synchronised, or for the outbox to be sent. Nothing listens without a session. */
+  syncRequests: Emitter<ResourceName | 'outbox'>
   syncMutexes: Record<ResourceName, Mutex>
 }

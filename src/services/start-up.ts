@@ -21,7 +21,7 @@ async function createServiceContext(dependencies: Dependencies): Promise<Service
     settingsStore: createSettingsStore(dependencies.keyValueStore),
     dataChanges: createEmitter(),
     sessionStore: createSessionStore(await loadSession(database, dependencies.secureStore)),
-    uploadRequests: createEmitter(),
+    syncRequests: createEmitter(),
     syncMutexes: { profile: new Mutex(), friends: new Mutex(), chat: new Mutex(), feed: new Mutex(), trips: new Mutex() },
   }
   watchPendingRequests(context)

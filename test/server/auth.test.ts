@@ -159,7 +159,7 @@ describe('account deletion', () => {
     await ana.api.callEndpoint(FRIEND_ENDPOINTS.sendRequest, { userId: chloe.userId })
     await dev.api.callEndpoint(FRIEND_ENDPOINTS.blockUser, { userId: ana.userId })
     await dev.api.callEndpoint(FRIEND_ENDPOINTS.reportUser, { userId: ana.userId, reason: 'spam', details: '' })
-    expect(await listTablesContaining(ana.userId)).toHaveLength(14)
+    await waitFor(async () => expect(await listTablesContaining(ana.userId)).toHaveLength(14))
 
     await ana.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteAccount, {})
 

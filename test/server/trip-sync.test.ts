@@ -109,6 +109,16 @@ describe('offline edits of a shared trip', () => {
 })
 
 describe('a trip restored from a backup', () => {
+  it('is linked again and takes the edits made since', async () => {
+    await seedExpense(anaContext, trip, { id: expenseId, description: 'Edited by Ana' })
+    await deleteOtherTripLinks(benContext.database, [])
+
+    await syncBothPhones()
+
+    expect(await readBothPhones(({ database }) => findExpense(database, tripId, expenseId)))
+      .toMatchObject([{ description: 'Edited by Ana' }, { description: 'Edited by Ana' }])
+  })
+
   it('does not bring back an expense that was deleted since', async () => {
     await deleteOtherTripLinks(benContext.database, [])
     await removeExpense(anaContext, { tripId, expenseId })

@@ -20,7 +20,7 @@ export function TripsScreen({ navigation }: ScreenProps<'Trips'>) {
         header={(
           <>
             <TripInvitations />
-            <VisitedCountriesCard trips={query.data ?? []} />
+            <VisitedCountriesCard />
           </>
         )}
         renderItem={trip => <TripCard trip={trip} />}

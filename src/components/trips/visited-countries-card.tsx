@@ -1,4 +1,3 @@
-import type { TripOverview } from '@/domain/trips/trip'
 import { union } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -8,10 +7,8 @@ import { Card } from '@/components/ui/card'
 import { Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'
 import { SPACING } from '@/config/tokens'
-import { listTripCountryCodes } from '@/domain/trips/trip'
-import { useMarkCountryMutation, useMarkedCountriesQuery } from '@/hooks/queries/trips'
+import { useMarkCountryMutation, useVisitedCountriesQuery } from '@/hooks/queries/trips'
 import { useCountries } from '@/hooks/trips/use-countries'
-import { useTodayDate } from '@/hooks/use-clock'
 import { CountrySheet } from './country-sheet'
 import { WorldMap } from './world-map'
 
@@ -20,13 +17,12 @@ const styles = StyleSheet.create({
   summary: { padding: SPACING.lg, paddingBottom: 0 },
 })
 
-export function VisitedCountriesCard({ trips }: { trips: readonly TripOverview[] }) {
+export function VisitedCountriesCard() {
   const { t } = useTranslation('trips')
   const countries = useCountries()
-  const { data: markedCodes = [] } = useMarkedCountriesQuery()
+  const { tripCodes = [], markedCodes = [] } = useVisitedCountriesQuery().data ?? {}
   const mark = useMarkCountryMutation()
   const [isListOpen, setIsListOpen] = useState(false)
-  const tripCodes = listTripCountryCodes(trips, useTodayDate())
   const visitedCodes = union(tripCodes, markedCodes)
   const visitedNames = countries.filter(country => visitedCodes.includes(country.code)).map(country => country.name)
   return (

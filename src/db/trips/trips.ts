@@ -2,22 +2,31 @@ import type { Member, MemberLink, TripDetails } from '@contracts/trips'
 import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { Trip, TripMember, TripOverview } from '@/domain/trips/trip'
+import { PAGE_SIZE } from '@/config/limits'
 import { deleteRow, upsertRows } from '@/db/rows'
 
+export interface StoredTrip extends TripOverview {
+  /** Together, the cursor of the list. */
+  sortDate: string
+  rowId: number
+}
+
 const SELECT_TRIPS = `
-  SELECT id, name, start_date AS startDate, end_date AS endDate, country_codes AS countryCodes,
+  SELECT coalesce(start_date, end_date, '9999-12-31') AS sortDate, rowid AS rowId,
+    id, name, start_date AS startDate, end_date AS endDate, country_codes AS countryCodes,
     EXISTS (SELECT 1 FROM trip_links WHERE trip_id = trips.id) AS isShared,
     (SELECT count(*) FROM trip_changes WHERE trip_id = trips.id) AS pendingChangeCount
   FROM trips`
 
-function parseTripRow(row: SqlRow<TripOverview>): TripOverview {
+function parseTripRow(row: SqlRow<StoredTrip>): StoredTrip {
   return { ...row, countryCodes: JSON.parse(row.countryCodes), isShared: row.isShared === 1 }
 }
 
 /** Trips without dates come first, then the latest. */
-export async function listTrips(executor: SqlExecutor): Promise<TripOverview[]> {
-  const rows = await executor.listRows<SqlRow<TripOverview>>(
-    `${SELECT_TRIPS} ORDER BY coalesce(start_date, end_date) DESC NULLS FIRST, rowid DESC`,
+export async function listTripPage(executor: SqlExecutor, lastTrip: StoredTrip | null): Promise<StoredTrip[]> {
+  const rows = await executor.listRows<SqlRow<StoredTrip>>(
+    `${SELECT_TRIPS} ${lastTrip ? 'WHERE (sortDate, rowid) < (?, ?)' : ''} ORDER BY sortDate DESC, rowid DESC LIMIT ${PAGE_SIZE}`,
+    lastTrip ? [lastTrip.sortDate, lastTrip.rowId] : [],
   )
   return rows.map(parseTripRow)
 }
@@ -53,7 +62,7 @@ export async function getMember(executor: SqlExecutor, tripId: string, memberId:
 }
 
 export async function findTrip(executor: SqlExecutor, tripId: string): Promise<Trip | null> {
-  const row = await executor.findRow<SqlRow<TripOverview>>(`${SELECT_TRIPS} WHERE id = ?`, [tripId])
+  const row = await executor.findRow<SqlRow<StoredTrip>>(`${SELECT_TRIPS} WHERE id = ?`, [tripId])
   return row && {
     ...parseTripRow(row),
     members: await listMembers(executor, tripId),

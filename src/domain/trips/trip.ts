@@ -48,10 +48,6 @@ export function isFutureTrip({ startDate, endDate }: TripDetails, todayDate: Loc
   return (startDate ?? endDate ?? todayDate) > todayDate
 }
 
-export function listTripCountryCodes(trips: readonly TripDetails[], todayDate: LocalDate): string[] {
-  return [...new Set(trips.filter(trip => !isFutureTrip(trip, todayDate)).flatMap(trip => trip.countryCodes))]
-}
-
 export function getMemberName({ members }: Trip, memberId: string): string {
   return members.find(member => member.id === memberId)?.name ?? ''
 }

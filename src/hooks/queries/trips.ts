@@ -1,16 +1,17 @@
 import type { StoredExpense } from '@/db/trips/expenses'
 import type { ServiceContext } from '@/services/dependencies'
 import { findExpense, listExpensePage } from '@/db/trips/expenses'
-import { listMarkedCountryCodes, updateCountryMark } from '@/db/trips/marked-countries'
 import { listInvitations } from '@/db/trips/trip-links'
-import { deleteTrip, findTrip, listTrips } from '@/db/trips/trips'
+import { deleteTrip, findTrip, listTripPage } from '@/db/trips/trips'
+import { getVisitedCountries, updateCountryMark } from '@/db/trips/visited-countries'
+import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
 import { loadSettlements } from '@/services/trips/load-settlements'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const tripKeys = {
   list: [...rootKeys.trips, 'list'],
-  markedCountries: [...rootKeys.trips, 'marked-countries'],
+  countries: [...rootKeys.trips, 'countries'],
   invitations: [...rootKeys.trips, 'invitations'],
   detail: (tripId: string) => [...rootKeys.trips, 'detail', tripId],
   expenses: (tripId: string) => [...rootKeys.trips, 'expenses', tripId],
@@ -19,11 +20,12 @@ const tripKeys = {
 }
 
 export function useTripsQuery() {
-  return useDatabaseQuery(tripKeys.list, listTrips)
+  return usePagedQuery(tripKeys.list, listTripPage)
 }
 
-export function useMarkedCountriesQuery() {
-  return useDatabaseQuery(tripKeys.markedCountries, listMarkedCountryCodes)
+export function useVisitedCountriesQuery() {
+  const todayDate = useTodayDate()
+  return useDatabaseQuery([...tripKeys.countries, todayDate], database => getVisitedCountries(database, todayDate))
 }
 
 export function useTripInvitationsQuery() {
@@ -50,7 +52,7 @@ export function useSettlementsQuery(tripId: string) {
 }
 
 export function useMarkCountryMutation() {
-  return useDatabaseMutation(updateCountryMark, [tripKeys.markedCountries])
+  return useDatabaseMutation(updateCountryMark, [tripKeys.countries])
 }
 
 export function useDeleteTripMutation() {

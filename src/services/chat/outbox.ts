@@ -76,7 +76,7 @@ export function startOutbox(context: ServiceContext, socket: ChatSocket, onError
   }
 
   const unsubscribeFunctions = [
-    context.uploadRequests.subscribe(queueName => queueName === 'messages' && flushOutbox()),
+    context.syncRequests.subscribe(scope => scope === 'outbox' && flushOutbox()),
     clock.subscribe(() => retryAt !== null && clock.getNow() >= retryAt && endBackoff()),
     connectivity.subscribe((isConnected) => {
       // Time offline uses no attempts, so one that was cut off does not count.

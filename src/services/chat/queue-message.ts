@@ -10,7 +10,7 @@ export interface VoiceNote {
 
 async function queueMessage(context: ServiceContext, message: Omit<MessageContent, 'audioRef' | 'sentAt'>) {
   await insertOutboxMessage(context.database, { ...message, audioRef: null, sentAt: context.clock.getNow() })
-  context.uploadRequests.emit('messages')
+  context.syncRequests.emit('outbox')
 }
 
 export function queueTextMessage(context: ServiceContext, { threadId, body }: { threadId: string, body: string }) {
@@ -27,7 +27,7 @@ export async function queueVoiceMessage(context: ServiceContext, params: VoiceNo
 /** The message keeps its ID, so the server stores it once even when an earlier attempt did arrive. */
 export async function resendMessage(context: ServiceContext, message: ChatMessage) {
   await updateFailedMessageToSending(context.database, message.id, context.clock.getNow())
-  context.uploadRequests.emit('messages')
+  context.syncRequests.emit('outbox')
 }
 
 export async function discardMessage({ database, fileStore }: ServiceContext, message: ChatMessage) {

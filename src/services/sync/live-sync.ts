@@ -71,7 +71,7 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
   const retryTimer = setInterval(updateConnection, RETRY_INTERVAL_MS)
   const unsubscribeFunctions = [
     context.connectivity.subscribe(updateConnection),
-    context.uploadRequests.subscribe(queueName => queueName === 'trips' && syncResources(['trips'])),
+    context.syncRequests.subscribe(scope => scope !== 'outbox' && syncResources([scope])),
     // A restore replaces all data, and its trips have no links until they are synchronised.
     context.dataChanges.subscribe(queryKey => queryKey === rootKeys.all && syncResources(['trips'])),
     startOutbox(context, socket, reportError),

@@ -27,7 +27,7 @@ async function editRecord(
     return upsertTripChange(transaction, record, context.generateId())
   })
   if (isQueued)
-    context.uploadRequests.emit('trips')
+    context.syncRequests.emit('trips')
 }
 
 function validateMemberNames(names: readonly string[]) {
