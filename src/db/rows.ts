@@ -1,6 +1,6 @@
 import type { SqlExecutor } from './database'
 import type { SqlValue } from '@/platform/sql-driver'
-import { chunk, snakeCase } from 'es-toolkit'
+import { chunk, snakeCase, without } from 'es-toolkit'
 
 /**
  * Writes for objects whose camelCase keys name a table's snake_case columns. Booleans are stored as 0 and 1.
@@ -65,7 +65,8 @@ export function upsertRows<Row extends object & RowValues<Row>>(
   rows: readonly Row[],
 ) {
   return writeRows(executor, tableName, rows, (columnNames) => {
-    const assignments = columnNames.map(columnName => `${columnName} = excluded.${columnName}`)
+    // Assigning `id`, even its own value, makes SQLite check every row that refers to it.
+    const assignments = without(columnNames, 'id').map(columnName => `${columnName} = excluded.${columnName}`)
     return `ON CONFLICT DO UPDATE SET ${assignments.join(', ')}`
   })
 }

@@ -1,3 +1,5 @@
+import { ACCOUNT_TABLE_NAMES } from '@/db/auth/account'
+
 /** The personal records, each after the tables that it refers to. */
 export const BACKUP_TABLES = [
   ...['exercises', 'routines', 'routine_items', 'workout_sessions', 'workout_exercises', 'set_entries', 'workout_photos'],
@@ -16,5 +18,5 @@ export const EXCLUDED_TABLES = [
   // Meaningful on this phone only.
   ...['watch_receipts', 'pending_restore'],
   // The account's, which the server holds.
-  ...['trip_links', 'trip_changes'],
+  ...ACCOUNT_TABLE_NAMES,
 ]

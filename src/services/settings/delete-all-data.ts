@@ -2,6 +2,7 @@ import type { ServiceContext } from '@/services/dependencies'
 import { deleteAllRows } from '@/db/settings/delete-all-rows'
 import { settingsSchema } from '@/domain/settings/settings'
 import { rootKeys } from '@/lib/query-keys'
+import { deleteAccountData } from '@/services/auth/delete-account-data'
 import { deleteActivityData } from '@/services/delete-activity-data'
 import { syncExerciseCatalogue } from '@/services/gym/exercise-catalogue'
 import { PHOTO_DIRECTORY } from '@/services/photos'
@@ -13,7 +14,7 @@ import { deleteStagedFiles } from './backup-staging'
  */
 export async function deleteAllData(context: ServiceContext): Promise<{ isDeletionPending: boolean }> {
   const { database, fileStore, documents, notifications, settingsStore, dataChanges } = context
-  const accountResult = { isDeletionPending: false }
+  const accountResult = await deleteAccountData(context)
   await deleteAllRows(database)
   await syncExerciseCatalogue(database)
   await deleteActivityData(context)
