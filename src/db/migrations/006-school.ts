@@ -1,9 +1,12 @@
+// A subject's sums are derived from its grades, in the transaction that changes them.
 export const SCHOOL_MIGRATION = `
 CREATE TABLE subjects (
   id TEXT PRIMARY KEY,
   name TEXT NOT NULL,
   color TEXT NOT NULL,
-  credit_weight REAL NOT NULL CHECK (credit_weight > 0)
+  credit_weight REAL NOT NULL CHECK (credit_weight > 0),
+  weighted_value_sum REAL NOT NULL DEFAULT 0,
+  weight_sum REAL NOT NULL DEFAULT 0
 ) STRICT;
 
 CREATE TABLE timetable_slots (

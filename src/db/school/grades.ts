@@ -16,10 +16,20 @@ export function listGradePage(executor: SqlExecutor, subjectId: string | null, l
   })
 }
 
-export function upsertGrade(executor: SqlExecutor, grade: Grade) {
-  return upsertRows(executor, 'grades', [grade])
+/** Updates every subject, because an edit can move a grade between two. */
+async function updateGradeTotals(transaction: SqlExecutor) {
+  await transaction.runStatement(
+    `UPDATE subjects SET (weighted_value_sum, weight_sum) =
+       (SELECT total(value * weight), total(weight) FROM grades WHERE subject_id = subjects.id)`,
+  )
 }
 
-export function deleteGrade(executor: SqlExecutor, gradeId: string) {
-  return deleteRow(executor, 'grades', gradeId)
+export async function upsertGrade(transaction: SqlExecutor, grade: Grade) {
+  await upsertRows(transaction, 'grades', [grade])
+  await updateGradeTotals(transaction)
+}
+
+export async function deleteGrade(transaction: SqlExecutor, gradeId: string) {
+  await deleteRow(transaction, 'grades', gradeId)
+  await updateGradeTotals(transaction)
 }

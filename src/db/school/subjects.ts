@@ -8,9 +8,8 @@ export const SUBJECT_COLUMNS = 'subject_id AS subjectId, subjects.name AS subjec
 
 export function listSubjects(executor: SqlExecutor) {
   return executor.listRows<SubjectOverview>(
-    `SELECT subjects.id, name, color, credit_weight AS creditWeight,
-       total(value * weight) AS weightedValueSum, total(weight) AS weightSum
-     FROM subjects LEFT JOIN grades ON subject_id = subjects.id GROUP BY subjects.id ORDER BY name COLLATE NOCASE`,
+    `SELECT id, name, color, credit_weight AS creditWeight, weighted_value_sum AS weightedValueSum, weight_sum AS weightSum
+     FROM subjects ORDER BY name COLLATE NOCASE`,
   )
 }
 
