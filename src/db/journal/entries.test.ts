@@ -17,10 +17,13 @@ describe('listJournalPage', () => {
   it.each([
     ['CAFE', ['Un café con Íñigo']],
     ['inigo café', ['Un café con Íñigo']],
-    ['%', ['Gave 100%']],
+    ['%', ['Gave 100% [really]']],
+    ['[really]', ['Gave 100% [really]']],
+    ['*', []],
+    ['?', []],
     ['\' OR 1=1 --', []],
   ])('matches %j literally, ignoring case and accents', async (searchText, expectedTexts) => {
-    await seedEntries(['Un café con Íñigo', 'Gave 100%'])
+    await seedEntries(['Un café con Íñigo', 'Gave 100% [really]'])
     const entries = await listJournalPage(context.database, searchText, null)
     expect(entries.map(entry => entry.text)).toEqual(expectedTexts)
   })
