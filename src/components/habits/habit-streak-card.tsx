@@ -1,18 +1,16 @@
 import type { DayPill } from '@/components/ui/day-pills'
 import type { LocalDate } from '@/domain/date'
-import type { Habit, HabitStatus } from '@/domain/habits/habit'
+import type { HabitStatus } from '@/domain/habits/habit'
 import { useTranslation } from 'react-i18next'
 import { Card, Divider } from '@/components/ui/card'
 import { DayPills } from '@/components/ui/day-pills'
 import { IconBadge } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'
-import { QueryState } from '@/components/ui/query-state'
 import { Text } from '@/components/ui/text'
 import { getWeekday, getWeekRange, listDates } from '@/domain/date'
 import { getLogCount, isPartialDay, isScheduledWeekday } from '@/domain/habits/habit'
 import { useHabitFormatters } from '@/hooks/habits/use-habit-formatters'
-import { useHabitStatisticsQuery } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useWeekStartsOn } from '@/hooks/use-settings'
@@ -40,30 +38,25 @@ function WeekPills({ status }: { status: HabitStatus }) {
   return <DayPills days={days} />
 }
 
-function StatisticsRow({ habit }: { habit: Habit }) {
+function StatisticsRow({ status: { habit, bestStreak, completionRate, totalCount } }: { status: HabitStatus }) {
   const { t } = useTranslation('habits')
   const { formatNumber } = useFormatters()
   const { formatStreak } = useHabitFormatters()
-  const query = useHabitStatisticsQuery(habit.id)
   const isAnti = habit.kind === 'anti'
   const formatRate = (rate: number | null) => rate === null ? '—' : t('statistics.percent', { percent: Math.round(rate * 100) })
 
   return (
-    <QueryState query={query}>
-      {({ bestStreak, completionRate, totalCount }) => (
-        <Row align="flex-start">
-          <Metric title={t(isAnti ? 'statistics.bestRun' : 'statistics.best')} value={formatStreak(habit.period, bestStreak)} />
-          {!isAnti && (
-            <Metric
-              title={t('statistics.rate')}
-              value={formatRate(completionRate)}
-              detail={t('statistics.total', { count: totalCount })}
-            />
-          )}
-          {isAnti && <Metric title={t('statistics.relapses')} value={formatNumber(totalCount)} />}
-        </Row>
+    <Row align="flex-start">
+      <Metric title={t(isAnti ? 'statistics.bestRun' : 'statistics.best')} value={formatStreak(habit.period, bestStreak)} />
+      {!isAnti && (
+        <Metric
+          title={t('statistics.rate')}
+          value={formatRate(completionRate)}
+          detail={t('statistics.total', { count: totalCount })}
+        />
       )}
-    </QueryState>
+      {isAnti && <Metric title={t('statistics.relapses')} value={formatNumber(totalCount)} />}
+    </Row>
   )
 }
 
@@ -86,7 +79,7 @@ export function HabitStreakCard({ status }: { status: HabitStatus }) {
       </Row>
       {!isAnti && <WeekPills status={status} />}
       <Divider />
-      <StatisticsRow habit={habit} />
+      <StatisticsRow status={status} />
     </Card>
   )
 }

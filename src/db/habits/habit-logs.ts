@@ -1,9 +1,8 @@
 import type { SqlExecutor } from '@/db/database'
 import type { DateRange } from '@/domain/date'
-import type { HabitLog } from '@/domain/habits/habit'
+import type { HabitDay, HabitLog } from '@/domain/habits/habit'
 import { insertRows } from '@/db/rows'
-
-type HabitDay = Pick<HabitLog, 'habitId' | 'date'>
+import { deleteOutdatedCheckpoint } from './habit-checkpoints'
 
 /** One log per date, newest first. */
 export function listHabitLogs(executor: SqlExecutor, habitId: string, { startDate, endDate }: DateRange) {
@@ -15,13 +14,15 @@ export function listHabitLogs(executor: SqlExecutor, habitId: string, { startDat
 }
 
 /** Adds one to the day's count. */
-export function insertHabitLog(executor: SqlExecutor, { habitId, date }: HabitDay) {
-  return insertRows(executor, 'habit_logs', [{ habitId, date }])
+export async function insertHabitLog(transaction: SqlExecutor, { habitId, date }: HabitDay) {
+  await deleteOutdatedCheckpoint(transaction, { habitId, date })
+  await insertRows(transaction, 'habit_logs', [{ habitId, date }])
 }
 
 /** Subtracts one from the day's count, taking a manual log before a linked one. */
-export async function deleteHabitLog(executor: SqlExecutor, { habitId, date }: HabitDay) {
-  await executor.runStatement(
+export async function deleteHabitLog(transaction: SqlExecutor, { habitId, date }: HabitDay) {
+  await deleteOutdatedCheckpoint(transaction, { habitId, date })
+  await transaction.runStatement(
     `DELETE FROM habit_logs WHERE rowid = (
        SELECT rowid FROM habit_logs WHERE habit_id = ? AND date = ?
        ORDER BY coalesce(workout_id, study_session_id) NULLS FIRST LIMIT 1

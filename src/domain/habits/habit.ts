@@ -31,9 +31,12 @@ export interface StoredHabit extends Habit {
   isArchived: boolean
 }
 
-export interface HabitLog {
+export interface HabitDay {
   habitId: string
   date: LocalDate
+}
+
+export interface HabitLog extends HabitDay {
   /** Completions, or relapses of an anti-habit. */
   count: number
 }
@@ -48,17 +51,37 @@ export interface HabitHistory extends HabitCalendar {
   habitLogs: readonly HabitLog[]
 }
 
-export interface HabitStatus {
-  /** The habit's ID. */
-  id: string
-  habit: StoredHabit
-  /** Newest first. Covers at least the heat map and the current streak. */
-  habitLogs: HabitLog[]
+/** The totals of the periods before `date`, which stand in for their logs. */
+export interface HabitCheckpoint {
+  /** The first date of a period. */
+  date: LocalDate
   streak: number
-  todayCount: number
+  bestStreak: number
+  metCount: number
+  scheduledCount: number
+  totalCount: number
+}
+
+export interface HabitStatistics {
+  streak: number
+  bestStreak: number
+  /** Completions, or relapses of an anti-habit. */
+  totalCount: number
+  /** Met periods over scheduled periods, 0 to 1. null for an anti-habit, and until a period is met or missed. */
+  completionRate: number | null
+  /** The completions in the current period. */
   periodCount: number
   /** Always false for an anti-habit. */
   isPeriodMet: boolean
+}
+
+export interface HabitStatus extends HabitStatistics {
+  /** The habit's ID. */
+  id: string
+  habit: StoredHabit
+  /** Newest first. Covers at least the heat map. */
+  habitLogs: HabitLog[]
+  todayCount: number
   isScheduledToday: boolean
 }
 

@@ -1,7 +1,12 @@
-import type { HabitHistory } from './habit'
-import { range, sumBy } from 'es-toolkit'
+import type { Habit, HabitCheckpoint, HabitHistory, HabitStatistics } from './habit'
 import { countDaysBetween } from '@/domain/date'
 import { getPeriodIndex, isScheduledPeriod } from './period'
+
+type HabitTotals = Omit<HabitCheckpoint, 'date'>
+
+/** Precedes every log. */
+export const INITIAL_CHECKPOINT: HabitCheckpoint
+  = { date: '0001-01-01', streak: 0, bestStreak: 0, metCount: 0, scheduledCount: 0, totalCount: 0 }
 
 /** Logs after `todayDate`, which a change of time zone can leave, are ignored. */
 function sumCountsByPeriod({ habit, habitLogs, todayDate, weekStartsOn }: HabitHistory): Map<number, number> {
@@ -15,33 +20,56 @@ function sumCountsByPeriod({ habit, habitLogs, todayDate, weekStartsOn }: HabitH
   return countByPeriod
 }
 
-interface HabitProgress {
-  streak: number
-  /** The sum of the counts in the current period. */
-  periodCount: number
-  /** The most recent missed period. Older logs cannot change `streak`. */
-  missedPeriodIndex: number
+/** Adds a scheduled period with `count` logs to `totals`. */
+function addPeriod(totals: HabitTotals, { kind, targetCount }: Habit, count: number) {
+  const isMet = kind === 'anti' ? count === 0 : count >= targetCount
+  // The day after a relapse is one day since it.
+  const resetStreak = kind === 'anti' ? 1 : 0
+  totals.streak = isMet ? totals.streak + 1 : resetStreak
+  totals.bestStreak = Math.max(totals.bestStreak, totals.streak)
+  totals.metCount += Number(isMet)
+  totals.scheduledCount++
 }
 
-export function computeHabitProgress(history: HabitHistory): HabitProgress {
+/** Adds the periods before the current one to `checkpoint`. A log before `startDate` moves the start back. */
+function sumClosedPeriods(history: HabitHistory, { date, ...totals }: HabitCheckpoint) {
   const { habit, todayDate, weekStartsOn } = history
+  const countByPeriod = sumCountsByPeriod(history)
+  const checkpointIndex = getPeriodIndex(habit.period, date, weekStartsOn)
   const currentIndex = getPeriodIndex(habit.period, todayDate, weekStartsOn)
+  const startIndex = Math.min(getPeriodIndex(habit.period, habit.startDate, weekStartsOn), ...countByPeriod.keys())
+  const firstIndex = totals.totalCount > 0 ? checkpointIndex : Math.max(checkpointIndex, startIndex)
+
+  for (let periodIndex = firstIndex; periodIndex < currentIndex; periodIndex++) {
+    const count = countByPeriod.get(periodIndex) ?? 0
+    totals.totalCount += count
+    if (isScheduledPeriod(habit, periodIndex))
+      addPeriod(totals, habit, count)
+  }
+  return { totals, currentIndex, currentCount: countByPeriod.get(currentIndex) ?? 0 }
+}
+
+/** Moves `checkpoint` to `history.todayDate`, which must start a period. `history` must hold the logs in between. */
+export function advanceHabitCheckpoint(history: HabitHistory, checkpoint: HabitCheckpoint): HabitCheckpoint {
+  return { ...sumClosedPeriods(history, checkpoint).totals, date: history.todayDate }
+}
+
+/** `history` must hold every log since `checkpoint`. */
+export function computeHabitStatistics(history: HabitHistory, checkpoint = INITIAL_CHECKPOINT): HabitStatistics {
+  const { habit, todayDate } = history
+  const { totals, currentIndex, currentCount } = sumClosedPeriods(history, checkpoint)
+  const totalCount = totals.totalCount + currentCount
   if (habit.kind === 'anti') {
     const streak = Math.max(0, countDaysBetween(habit.lastRelapse ?? habit.startDate, todayDate))
-    return { streak, periodCount: 0, missedPeriodIndex: currentIndex }
+    return { streak, bestStreak: totals.bestStreak, totalCount, completionRate: null, periodCount: 0, isPeriodMet: false }
   }
 
-  const countByPeriod = sumCountsByPeriod(history)
-  const periodCount = countByPeriod.get(currentIndex) ?? 0
-  let streak = periodCount >= habit.targetCount && isScheduledPeriod(habit, currentIndex) ? 1 : 0
-  for (let periodIndex = currentIndex - 1; ; periodIndex--) {
-    if (!isScheduledPeriod(habit, periodIndex))
-      continue
-    const count = countByPeriod.get(periodIndex)
-    if (count === undefined || count < habit.targetCount)
-      return { streak, periodCount, missedPeriodIndex: periodIndex }
-    streak++
-  }
+  const isPeriodMet = currentCount >= habit.targetCount
+  if (isPeriodMet && isScheduledPeriod(habit, currentIndex))
+    addPeriod(totals, habit, currentCount)
+  const { streak, bestStreak, metCount, scheduledCount } = totals
+  const completionRate = scheduledCount === 0 ? null : metCount / scheduledCount
+  return { streak, bestStreak, totalCount, completionRate, periodCount: currentCount, isPeriodMet }
 }
 
 /**
@@ -49,44 +77,5 @@ export function computeHabitProgress(history: HabitHistory): HabitProgress {
  * unscheduled weekdays are skipped. For an anti-habit, counts calendar days since the last relapse or the start.
  */
 export function computeHabitStreak(history: HabitHistory): number {
-  return computeHabitProgress(history).streak
-}
-
-export interface HabitStatistics {
-  bestStreak: number
-  /** Completions, or relapses of an anti-habit. */
-  totalCount: number
-  /** Met periods over scheduled periods, 0 to 1. null for an anti-habit, and until a period is met or missed. */
-  completionRate: number | null
-}
-
-function computeBestRun(history: HabitHistory): number {
-  const relapseDates = history.habitLogs.map(log => log.date).sort()
-  const endedRuns = relapseDates.map((date, index) => countDaysBetween(relapseDates[index - 1] ?? history.habit.startDate, date))
-  return Math.max(computeHabitStreak(history), ...endedRuns)
-}
-
-/** `history` must hold all of the habit's logs. A log before `startDate` moves the start back. */
-export function computeHabitStatistics(history: HabitHistory): HabitStatistics {
-  const { habit, todayDate, weekStartsOn } = history
-  const totalCount = sumBy(history.habitLogs, log => log.count)
-  if (habit.kind === 'anti')
-    return { bestStreak: computeBestRun(history), totalCount, completionRate: null }
-
-  const countByPeriod = sumCountsByPeriod(history)
-  const isMet = (periodIndex: number) => (countByPeriod.get(periodIndex) ?? 0) >= habit.targetCount
-  const currentIndex = getPeriodIndex(habit.period, todayDate, weekStartsOn)
-  const firstIndex = Math.min(getPeriodIndex(habit.period, habit.startDate, weekStartsOn), ...countByPeriod.keys())
-  const periodResults = range(firstIndex, isMet(currentIndex) ? currentIndex + 1 : currentIndex)
-    .filter(periodIndex => isScheduledPeriod(habit, periodIndex))
-    .map(isMet)
-
-  let streak = 0
-  let bestStreak = 0
-  for (const isPeriodMet of periodResults) {
-    streak = isPeriodMet ? streak + 1 : 0
-    bestStreak = Math.max(bestStreak, streak)
-  }
-  const metCount = periodResults.filter(Boolean).length
-  return { bestStreak, totalCount, completionRate: periodResults.length === 0 ? null : metCount / periodResults.length }
+  return computeHabitStatistics(history).streak
 }

@@ -5,7 +5,7 @@ import { deleteHabit, listHabits, updateHabitOrder, upsertHabit } from '@/db/hab
 import { useTodayDate } from '@/hooks/use-clock'
 import { useWeekStartsOn } from '@/hooks/use-settings'
 import { rootKeys } from '@/lib/query-keys'
-import { findHabitStatistics, findHabitStatus, loadHabitStatuses } from '@/services/habits/habit-status'
+import { findHabitStatus, loadHabitStatuses } from '@/services/habits/habit-status'
 import { useDatabaseMutation, useDatabaseQuery, useServiceQuery } from './base'
 import { useReminderSourceMutation } from './reminders'
 
@@ -13,7 +13,6 @@ const habitKeys = {
   list: (isArchived: boolean) => [...rootKeys.habits, 'list', isArchived],
   statuses: (calendar: HabitCalendar) => [...rootKeys.habits, 'statuses', calendar],
   status: (habitId: string, calendar: HabitCalendar) => [...rootKeys.habits, 'status', habitId, calendar],
-  statistics: (habitId: string, calendar: HabitCalendar) => [...rootKeys.habits, 'statistics', habitId, calendar],
   logs: (habitId: string, dateRange: DateRange) => [...rootKeys.habits, 'logs', habitId, dateRange],
 }
 
@@ -31,10 +30,6 @@ export function useHabitStatusesQuery() {
 
 export function useHabitStatusQuery(habitId: string) {
   return useServiceQuery(habitKeys.status(habitId, useHabitCalendar()), context => findHabitStatus(context, habitId))
-}
-
-export function useHabitStatisticsQuery(habitId: string) {
-  return useServiceQuery(habitKeys.statistics(habitId, useHabitCalendar()), context => findHabitStatistics(context, habitId))
 }
 
 export function useHabitLogsQuery(habitId: string, dateRange: DateRange) {
