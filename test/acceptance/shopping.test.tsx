@@ -84,6 +84,11 @@ describe('quick add', () => {
     expect(await listUncheckedShoppingItems(context.database)).toMatchObject([{ name: 'Plátanos' }, { quantity: '2 l' }])
   })
 
+  it('preselects the aisle of a common product', async () => {
+    await fillField('Add an item', 'Rye bread')
+    expect(screen.getByRole('radio', { name: 'Bakery' })).toBeChecked()
+  })
+
   it('ignores a blank name', async () => {
     await addItem('  ')
     expect(listLabels('checkbox')).toHaveLength(2)

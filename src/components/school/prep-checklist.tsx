@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/card'
 import { Checkbox } from '@/components/ui/checkbox'
 import { Column, Row } from '@/components/ui/layout'
 import { ListRow } from '@/components/ui/list-row'
+import { QuickAddInput } from '@/components/ui/quick-add-input'
 import { Text } from '@/components/ui/text'
-import { TextInput } from '@/components/ui/text-input'
 import { MAX_NAME_LENGTH } from '@/config/limits'
 import { deletePrepItem, upsertPrepItem } from '@/db/school/exams'
 import { MAX_PREP_ITEM_COUNT } from '@/domain/school/school'
@@ -32,12 +32,11 @@ function PrepItemInput({ examId }: { examId: string }) {
   return (
     <Row>
       <Column isFlexible>
-        <TextInput
+        <QuickAddInput
           label={t('prep.newItem')}
           placeholder={t('prep.newItem')}
           value={text}
           maxLength={MAX_NAME_LENGTH}
-          submitBehavior="submit"
           onChangeText={setText}
           onSubmitEditing={addItem}
         />

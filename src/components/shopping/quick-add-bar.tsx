@@ -1,5 +1,6 @@
 import type { TextInput as NativeTextInput } from 'react-native'
 import type { ShoppingItemInput } from '@/services/shopping/shopping-list'
+import { partition } from 'es-toolkit'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -7,12 +8,11 @@ import { IconButton } from '@/components/ui/button'
 import { Chip, ChipGroup } from '@/components/ui/chip'
 import { FilterChips } from '@/components/ui/filter-chips'
 import { Row } from '@/components/ui/layout'
-import { TextInput } from '@/components/ui/text-input'
+import { QuickAddInput } from '@/components/ui/quick-add-input'
 import { Toolbar } from '@/components/ui/toolbar'
 import { MAX_NAME_LENGTH } from '@/config/limits'
-import { MAX_QUANTITY_LENGTH } from '@/domain/shopping/shopping-list'
-import { normalizeText } from '@/domain/text'
-import { useAislesQuery, useShoppingMutation, useShoppingSuggestionsQuery } from '@/hooks/queries/shopping'
+import { MAX_QUANTITY_LENGTH, OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
+import { useAislesQuery, useResolvedAisleIdQuery, useShoppingMutation, useShoppingSuggestionsQuery } from '@/hooks/queries/shopping'
 import { useServices } from '@/hooks/use-services'
 import { addShoppingItem } from '@/services/shopping/shopping-list'
 
@@ -23,6 +23,16 @@ const styles = StyleSheet.create({
   quantity: { width: 76 },
 })
 
+/** The aisle that `name` resolves to comes first, so that it is visible without scrolling. */
+function AisleChips({ name, aisleId, onChange }: Omit<ShoppingItemInput, 'quantity'> & { onChange: (aisleId: string) => void }) {
+  const { data: aisles = [] } = useAislesQuery()
+  const { data: resolvedAisleId = OTHER_AISLE_ID } = useResolvedAisleIdQuery(name)
+  const options = partition(aisles, aisle => aisle.id === resolvedAisleId)
+    .flat()
+    .map(aisle => ({ value: aisle.id, label: aisle.name }))
+  return <FilterChips options={options} value={aisleId ?? resolvedAisleId} onChange={onChange} />
+}
+
 /** Adds items without closing the keyboard. While a name is typed, it offers past items and the aisles. */
 export function QuickAddBar() {
   const { t } = useTranslation('shopping')
@@ -31,9 +41,7 @@ export function QuickAddBar() {
   const nameInputRef = useRef<NativeTextInput>(null)
   const [input, setInput] = useState(EMPTY_INPUT)
   const typedName = input.name.trim()
-  const { data: aisles = [] } = useAislesQuery()
   const { data: suggestions = [] } = useShoppingSuggestionsQuery(typedName)
-  const rememberedAisleId = suggestions.find(item => normalizeText(item.name) === normalizeText(typedName))?.aisleId
 
   function addItem(name: string) {
     setInput(EMPTY_INPUT)
@@ -49,24 +57,22 @@ export function QuickAddBar() {
   return (
     <Toolbar>
       <Row>
-        <TextInput
+        <QuickAddInput
           ref={nameInputRef}
           label={t('addItem')}
           placeholder={t('addItem')}
           value={input.name}
           maxLength={MAX_NAME_LENGTH}
-          submitBehavior="submit"
           style={styles.name}
           onChangeText={name => setInput({ ...input, name })}
           onSubmitEditing={addTypedItem}
         />
-        <TextInput
+        <QuickAddInput
           label={t('quantity')}
           placeholder={t('quantityShort')}
           value={input.quantity}
           maxLength={MAX_QUANTITY_LENGTH}
           autoCapitalize="none"
-          submitBehavior="submit"
           style={styles.quantity}
           onChangeText={quantity => setInput({ ...input, quantity })}
           onSubmitEditing={addTypedItem}
@@ -79,11 +85,7 @@ export function QuickAddBar() {
         ))}
       </ChipGroup>
       {typedName !== '' && (
-        <FilterChips
-          options={aisles.map(aisle => ({ value: aisle.id, label: aisle.name }))}
-          value={input.aisleId ?? rememberedAisleId ?? null}
-          onChange={aisleId => setInput({ ...input, aisleId })}
-        />
+        <AisleChips name={typedName} aisleId={input.aisleId} onChange={aisleId => setInput({ ...input, aisleId })} />
       )}
     </Toolbar>
   )

@@ -15,5 +15,6 @@ CREATE TABLE shopping_items (
   state TEXT NOT NULL CHECK (state IN ('unchecked', 'checked', 'cleared')),
   added_count INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX shopping_items_by_state ON shopping_items (state, added_count);
+CREATE INDEX shopping_items_by_state ON shopping_items (state, added_count, search_text);
+CREATE INDEX shopping_items_by_name ON shopping_items (search_text);
 `

@@ -1,11 +1,12 @@
 import type { SqlExecutor } from '@/db/database'
 import { listShoppingSuggestions } from '@/db/shopping/shopping-items'
 import { rootKeys } from '@/lib/query-keys'
-import { listUncheckedShoppingItems, loadAisles, loadShoppingSections } from '@/services/shopping/shopping-list'
+import { listUncheckedShoppingItems, loadAisles, loadShoppingSections, resolveAisleId } from '@/services/shopping/shopping-list'
 import { useDatabaseMutation, useDatabaseQuery } from './base'
 
 const shoppingKeys = {
   aisles: [...rootKeys.shopping, 'aisles'],
+  resolvedAisleId: (itemName: string) => [...rootKeys.shopping, 'resolved-aisle-id', itemName],
   sections: [...rootKeys.shopping, 'sections'],
   unchecked: [...rootKeys.shopping, 'unchecked'],
   suggestions: (searchText: string) => [...rootKeys.shopping, 'suggestions', searchText],
@@ -13,6 +14,10 @@ const shoppingKeys = {
 
 export function useAislesQuery() {
   return useDatabaseQuery(shoppingKeys.aisles, loadAisles)
+}
+
+export function useResolvedAisleIdQuery(itemName: string) {
+  return useDatabaseQuery(shoppingKeys.resolvedAisleId(itemName), database => resolveAisleId(database, itemName))
 }
 
 export function useShoppingSectionsQuery() {

@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { Aisle, ShoppingItem, ShoppingSection } from '@/domain/shopping/shopping-list'
 import { listAisles, upsertAisles } from '@/db/shopping/aisles'
 import { listShoppingItems, listShoppingItemsNamed, upsertShoppingItems } from '@/db/shopping/shopping-items'
+import { findDefaultAisleId } from '@/domain/shopping/aisle-keywords'
 import { DEFAULT_AISLE_IDS, groupShoppingItems, OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
 import { i18n } from '@/lib/i18n'
 
@@ -25,8 +26,15 @@ export async function listUncheckedShoppingItems(executor: SqlExecutor): Promise
   return sections.flatMap(section => section.aisle ? section.items : [])
 }
 
+/** Returns the aisle that `itemName` had last time, or else its default aisle, or else Other. */
+export async function resolveAisleId(executor: SqlExecutor, itemName: string): Promise<string> {
+  const [similarItem] = await listShoppingItemsNamed(executor, itemName)
+  const aisleId = similarItem?.aisleId ?? findDefaultAisleId(itemName)
+  return (await loadAisles(executor)).find(aisle => aisle.id === aisleId)?.id ?? OTHER_AISLE_ID
+}
+
 export interface ShoppingItemInput extends Pick<ShoppingItem, 'name' | 'quantity'> {
-  /** null uses the aisle that the name had last time. */
+  /** null leaves the choice to `resolveAisleId`. */
   aisleId: string | null
 }
 
@@ -39,7 +47,7 @@ export async function addShoppingItem(
   const similarItems = await listShoppingItemsNamed(transaction, name)
   // Names that differ in accents can be different products, so they share only the aisle.
   const item: ShoppingItem = similarItems.find(similarItem => similarItem.name.toLowerCase() === name.toLowerCase())
-    ?? { id: newId, aisleId: similarItems[0]?.aisleId ?? OTHER_AISLE_ID, name, quantity: '', state: 'cleared', addedCount: 0 }
+    ?? { id: newId, aisleId: await resolveAisleId(transaction, name), name, quantity: '', state: 'cleared', addedCount: 0 }
   await upsertShoppingItems(transaction, [{
     ...item,
     aisleId: aisleId ?? item.aisleId,
