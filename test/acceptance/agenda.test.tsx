@@ -94,8 +94,29 @@ describe('a weekly series', () => {
     expect(await findEvent(context.database, eventId)).toMatchObject({ excludedDates: [] })
   })
 
+  it('keeps a detached occurrence when the series stops repeating and is deleted', async () => {
+    await seedEvent(context, { seriesId: eventId, startDate: '2027-01-30' })
+    await pressRole('radio', 'Whole series')
+    await pressButton('Repeat, Every week')
+    await pressRole('radio', 'Never')
+    await pressButton('Save')
+    await pressButton(/^Dentist/)
+    await pressButton('Delete')
+    await pressButton('Delete')
+    expect(await listJanuaryItems()).toEqual(['30 Dentist'])
+  })
+
+  it('deletes only the later detached occurrences with "this and all later"', async () => {
+    await seedEvent(context, { seriesId: eventId, startDate: '2027-01-15' })
+    await seedEvent(context, { seriesId: eventId, startDate: '2027-01-30' })
+    await pressButton('Delete')
+    await pressButton('Delete this and all later events')
+    expect(await listJanuaryItems()).toEqual(['14 Dentist', '15 Dentist'])
+  })
+
   it.each([
     ['Delete only this event', ['14 Dentist', '28 Dentist']],
+    ['Delete this and all later events', ['14 Dentist']],
     ['Delete the whole series', []],
   ])('applies "%s"', async (actionName, expectedItems) => {
     await pressButton('Delete')

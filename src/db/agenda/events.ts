@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { AgendaEvent } from '@/domain/agenda/event'
-import type { DateRange } from '@/domain/date'
+import type { DateRange, LocalDate } from '@/domain/date'
 import { deleteRow, upsertRows } from '@/db/rows'
 import { getLastEventDate } from '@/domain/agenda/event'
 
@@ -32,6 +32,16 @@ export async function findEvent(executor: SqlExecutor, eventId: string): Promise
 export function upsertEvent(executor: SqlExecutor, event: AgendaEvent) {
   const excludedDates = JSON.stringify(event.excludedDates)
   return upsertRows(executor, 'events', [{ ...event, excludedDates, lastDate: getLastEventDate(event) }])
+}
+
+/** Makes the detached occurrences of a series independent events. */
+export async function deleteSeriesLinks(executor: SqlExecutor, seriesId: string) {
+  await executor.runStatement('UPDATE events SET series_id = NULL WHERE series_id = ?', [seriesId])
+}
+
+/** Deletes those that start on or after `startDate`. */
+export async function deleteDetachedOccurrences(executor: SqlExecutor, seriesId: string, startDate: LocalDate) {
+  await executor.runStatement('DELETE FROM events WHERE series_id = ? AND start_date >= ?', [seriesId, startDate])
 }
 
 /** Deleting a series also deletes its detached occurrences. */

@@ -35,6 +35,11 @@ describe('applySeriesEdit', () => {
       .toEqual(['2027-03-31', '2027-04-30', '2027-05-31'])
   })
 
+  it('clears seriesId when a detached occurrence starts to repeat', () => {
+    const occurrence = { event: createEvent({ seriesId: 'series' }), date: '2027-01-14' }
+    expect(applySeriesEdit(occurrence, { ...getOccurrenceValues(occurrence), frequency: 'weekly' }).seriesId).toBeNull()
+  })
+
   it('keeps the edited occurrence when the frequency changes', () => {
     const event = createEvent({ frequency: 'daily' })
     expect(editSeries(event, '2027-01-23', { frequency: 'weekly' }, '2027-01-31'))

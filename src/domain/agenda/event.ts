@@ -69,8 +69,11 @@ function computeSeriesStartDate(date: LocalDate, frequency: Frequency, occurrenc
 /** Applies `values`, which were edited on one occurrence, to its whole series. Moving that occurrence moves them all. */
 export function applySeriesEdit({ event, date }: EventOccurrence, values: EventValues): AgendaEvent {
   const { frequency } = values
-  if (event.frequency === null || frequency === null)
+  if (frequency === null)
     return { ...event, ...values, excludedDates: [] }
+  // A detached occurrence that starts to repeat is a series of its own.
+  if (event.frequency === null)
+    return { ...event, ...values, seriesId: null }
   if (frequency === event.frequency && values.startDate === date)
     return { ...event, ...values, ...moveDateRange(values, event.startDate) }
 
