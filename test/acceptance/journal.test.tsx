@@ -85,6 +85,18 @@ describe('a draft', () => {
     expect(await listJournalDrafts(context.database)).toEqual([])
   })
 
+  it('keeps its date when an entry is added to another day', async () => {
+    await relaunchApp(context, { name: 'JournalEditor', params: { entryId: null, date: '2027-01-05' } })
+    expect(await screen.findByLabelText('Date')).toHaveDisplayValue('2027-01-13')
+  })
+
+  it('does not backdate the next day’s mood when it has no text', async () => {
+    await fillField('Entry', '')
+    await advanceClock(context, 24 * MS_PER_HOUR)
+    await relaunchApp(context, { name: 'JournalEditor', params: { entryId: null, mood: 5 } })
+    expect(await screen.findByLabelText('Date')).toHaveDisplayValue('2027-01-14')
+  })
+
   it('can be discarded', async () => {
     await pressButton('Discard')
     await pressButton('Discard')

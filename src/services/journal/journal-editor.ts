@@ -18,8 +18,9 @@ export async function loadJournalEditorState(
   { entryId, ...presets }: RootParamList['JournalEditor'],
 ): Promise<JournalEditorState | null> {
   const storedDraft = (await listJournalDrafts(database)).find(draft => draft.entryId === entryId)
-  if (storedDraft)
-    return { draft: { ...storedDraft, ...presets }, isDraftStored: true }
+  // Presets start a new entry, unless that would replace the text of a draft.
+  if (storedDraft && (storedDraft.text !== '' || Object.keys(presets).length === 0))
+    return { draft: { ...storedDraft, mood: storedDraft.mood ?? presets.mood ?? null }, isDraftStored: true }
   if (entryId === null) {
     const now = clock.getNow()
     const blankDraft = { entryId, date: toLocalDate(now), minuteOfDay: getMinuteOfDay(now), mood: null, text: '' }
