@@ -60,6 +60,32 @@ describe('goal progress', () => {
     expect(screen.getByText('11 of 12 books')).toBeOnTheScreen()
   })
 
+  it('announces a goal that an update completes', async () => {
+    await renderGoals()
+    await pressButton('Update Read books')
+    await fillField('Amount', '2')
+    await pressButton('Save')
+    expect(screen.getByText('You reached “Read books”!')).toBeOnTheScreen()
+  })
+
+  it('applies undo to the reached goal after another goal takes its row', async () => {
+    await seedGoal(context, { progress: 11 })
+    await renderGoals({ title: 'Run', unit: 'km' })
+    await pressButton('Add 1 books to Read books')
+    await pressButton('Undo')
+    expect(screen.getByText('11 of 12 books')).toBeOnTheScreen()
+  })
+
+  it('restores the previous total with undo', async () => {
+    await renderGoals()
+    await pressButton('Update Read books')
+    await pressRole('radio', 'Set total')
+    await fillField('Amount', '110')
+    await pressButton('Save')
+    await pressButton('Undo')
+    expect(screen.getByText('10 of 12 books')).toBeOnTheScreen()
+  })
+
   it.each([['Add', '11.5 of 12 books'], ['Set total', '1.5 of 12 books']])('applies 1.5 with %s', async (mode, expected) => {
     await renderGoals()
     await pressButton('Update Read books')

@@ -97,6 +97,15 @@ describe('exams and assignments', () => {
     expect(await listPendingSummaries(context)).toEqual(['2027-01-14 17:00 Lab report · Maths'])
   })
 
+  it('reopens a ticked assignment with undo', async () => {
+    await seedAssignment(context, mathsId)
+    await renderApp(context, { name: 'School' })
+    await pressRole('radio', 'Assignments')
+    await pressRole('checkbox', 'Essay')
+    await pressButton('Undo')
+    expect(screen.getByRole('checkbox', { name: 'Essay' })).not.toBeChecked()
+  })
+
   it('stops reminding of a done assignment', async () => {
     await seedAssignment(context, mathsId, { reminderLeadMin: 60 })
     await renderApp(context, { name: 'School' })
@@ -191,6 +200,11 @@ describe('timetable', () => {
     await fillField('Room', 'B12')
     await pressButton('Save')
     expect(await listSlots()).toMatchObject([{ startMinute: 555, room: 'B12' }])
+  })
+
+  it('treats a drag within one cell of a slot as a tap', async () => {
+    await dragTuesday(3, 3)
+    expect(screen.getByRole('heading', { name: 'Edit class' })).toBeOnTheScreen()
   })
 
   it('releases drags to the scroll view after Done', async () => {

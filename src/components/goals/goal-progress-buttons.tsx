@@ -1,31 +1,17 @@
 import type { Goal } from '@/domain/goals/goal'
-import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
-import { isGoalComplete } from '@/domain/goals/goal'
-import { useAddGoalProgressMutation } from '@/hooks/queries/goals'
+import { useGoalProgressChange } from '@/hooks/goals/use-goal-progress-change'
 import { useFormatters } from '@/hooks/use-formatters'
-import { showUndoToast } from '@/lib/toast'
 
 /** Quick add, with undo, and the button that opens `GoalProgressSheet` through `onUpdate`. */
 export function GoalProgressButtons({ goal, onUpdate }: { goal: Goal, onUpdate: () => void }) {
-  const { id: goalId, title, unit, quickAddAmount } = goal
+  const { title, unit, quickAddAmount } = goal
   const { t } = useTranslation('goals')
   const { formatNumber } = useFormatters()
-  const addition = useAddGoalProgressMutation()
+  const change = useGoalProgressChange()
   const amountText = `${formatNumber(quickAddAmount)} ${unit}`.trim()
-
-  // A reached goal leaves the list, which unmounts this component before the write settles. A callback passed to
-  // `mutate` would then be dropped, but that of `useMutation` still runs.
-  const quickAddition = useMutation({
-    mutationFn: () => addition.mutateAsync({ goalId, amount: quickAddAmount }),
-    meta: { isErrorHandled: true },
-    onSuccess: (progress) => {
-      const message = isGoalComplete({ ...goal, progress }) ? t('reached', { title }) : t('added', { amount: amountText })
-      showUndoToast(message, () => addition.mutate({ goalId, amount: -quickAddAmount }))
-    },
-  })
 
   return (
     <Row>
@@ -35,7 +21,7 @@ export function GoalProgressButtons({ goal, onUpdate }: { goal: Goal, onUpdate: 
         accessibilityLabel={t('quickAdd', { amount: amountText, title })}
         isCompact
         isFlexible
-        onPress={quickAddition.mutate}
+        onPress={() => change.mutate({ goal, amount: quickAddAmount })}
       />
       <Button
         label={t('update')}

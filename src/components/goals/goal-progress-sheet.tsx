@@ -7,7 +7,7 @@ import { SegmentedField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { NumberField } from '@/components/form/text-field'
 import { formatGoalProgress, GOAL_PROGRESS_RULE } from '@/domain/goals/goal'
-import { useAddGoalProgressMutation, useSaveGoalMutation } from '@/hooks/queries/goals'
+import { useGoalProgressChange } from '@/hooks/goals/use-goal-progress-change'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 
 const UPDATE_MODES = ['add', 'set'] as const
@@ -15,13 +15,12 @@ const UPDATE_MODES = ['add', 'set'] as const
 export function GoalProgressSheet({ goal, onClose }: { goal: Goal, onClose: () => void }) {
   const { t } = useTranslation('goals')
   const { requiredNumber } = useFieldSchemas()
-  const addition = useAddGoalProgressMutation()
-  const save = useSaveGoalMutation()
+  const change = useGoalProgressChange()
   const schema = z.object({ mode: z.enum(UPDATE_MODES), amount: requiredNumber(GOAL_PROGRESS_RULE) })
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { mode: UPDATE_MODES[0], amount: '' } })
 
   function saveProgress({ mode, amount }: z.output<typeof schema>) {
-    return mode === 'add' ? addition.mutateAsync({ goalId: goal.id, amount }) : save.mutateAsync({ ...goal, progress: amount })
+    return change.mutateAsync({ goal, amount: mode === 'add' ? amount : amount - goal.progress })
   }
 
   return (

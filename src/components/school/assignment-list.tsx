@@ -15,14 +15,14 @@ import { useAssignmentsQuery, useSchoolMutation } from '@/hooks/queries/school'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useClockValue } from '@/hooks/use-clock'
 import { useDateTimeFormatter } from '@/hooks/use-date-time-formatter'
+import { showUndoToast } from '@/lib/toast'
 import { ListControls } from './list-controls'
 
-function AssignmentRow({ assignment }: { assignment: AssignmentOverview }) {
+function AssignmentRow({ assignment, onToggle }: { assignment: AssignmentOverview, onToggle: () => void }) {
   const { id: assignmentId, title, subjectName, subjectColor, dueAt } = assignment
   const { t } = useTranslation('school')
   const navigation = useAppNavigation()
   const formatDateTime = useDateTimeFormatter()
-  const save = useSchoolMutation(upsertAssignment)
   const isOverdue = useClockValue(now => !assignment.isDone && dueAt < now)
 
   return (
@@ -30,9 +30,7 @@ function AssignmentRow({ assignment }: { assignment: AssignmentOverview }) {
       <ListRow
         title={title}
         subtitle={`${subjectName} · ${formatDateTime(dueAt)}`}
-        leading={(
-          <Checkbox label={title} isChecked={assignment.isDone} onChange={isDone => save.mutate({ ...assignment, isDone })} />
-        )}
+        leading={<Checkbox label={title} isChecked={assignment.isDone} onChange={onToggle} />}
         trailing={isOverdue
           ? <Text variant="smallBold" color="danger">{t('assignment.overdue')}</Text>
           : <ColorDot color={subjectColor} />}
@@ -48,6 +46,14 @@ export function AssignmentList({ header }: { header: ReactNode }) {
   const [isDone, setIsDone] = useState(false)
   const createAssignment = () => navigation.navigate('AssignmentEditor')
   const query = useAssignmentsQuery({ isDone })
+  const save = useSchoolMutation(upsertAssignment)
+
+  function toggleAssignment(assignment: AssignmentOverview) {
+    const message = t(assignment.isDone ? 'assignment.markedOpen' : 'assignment.markedDone', { title: assignment.title })
+    save.mutate({ ...assignment, isDone: !assignment.isDone }, {
+      onSuccess: () => showUndoToast(message, () => save.mutate(assignment)),
+    })
+  }
 
   return (
     <List
@@ -65,7 +71,7 @@ export function AssignmentList({ header }: { header: ReactNode }) {
           />
         </>
       )}
-      renderItem={assignment => <AssignmentRow assignment={assignment} />}
+      renderItem={assignment => <AssignmentRow assignment={assignment} onToggle={() => toggleAssignment(assignment)} />}
       emptyState={(
         <EmptyState
           icon="clipboard-outline"

@@ -1,6 +1,6 @@
 import type { Subject } from '@/domain/school/school'
 import type { Brush, GridCell, TimetableLayout, TimetableSlot } from '@/domain/school/timetable'
-import { compact } from 'es-toolkit'
+import { compact, isEqual } from 'es-toolkit'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector, ScrollView } from 'react-native-gesture-handler'
@@ -59,7 +59,9 @@ export function TimetableGrid({ layout, slots, subjects, brush, onChangeSlots, o
   const paintCells = (sampledCells: GridCell[]) => brush ? applyStroke(slots, { ...brush, sampledCells }, layout) : slots
 
   function handleStrokeEnd(sampledCells: GridCell[]) {
-    const tappedSlot = sampledCells.length === 1 ? findSlotAtCell(slots, sampledCells[0]!, layout) : undefined
+    // A tap that moves a few points arrives as a drag within one cell.
+    const isTap = sampledCells.every(cell => isEqual(cell, sampledCells[0]))
+    const tappedSlot = isTap ? findSlotAtCell(slots, sampledCells[0]!, layout) : undefined
     // Painting a slot with its own subject would change nothing, so that tap edits it.
     if (tappedSlot && tappedSlot.subjectId === brush?.subjectId)
       onEditSlot(tappedSlot)
