@@ -175,7 +175,14 @@ describe('editing', () => {
 
     await pressButton('More options')
     await pressButton('Archived habits')
-    expect(screen.getByRole('button', { name: 'Read' })).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Read, Started 1 Dec 2026' })).toBeOnTheScreen()
+  })
+
+  it('restores a habit from the archive', async () => {
+    await seedHabit(context, { isArchived: true })
+    await renderApp(context, { name: 'HabitArchive' })
+    await pressButton('Restore Read')
+    expect(await listHabits(context.database, { isArchived: false })).toMatchObject([{ name: 'Read' }])
   })
 
   it('deletes a habit after confirmation', async () => {

@@ -58,6 +58,14 @@ describe('study timer', () => {
     expect(screen.getByRole('timer', { name: '24:00' })).toBeOnTheScreen()
   })
 
+  it('shows the planned time and the subject’s progress after the end', async () => {
+    await renderRunningTimer({ subjectId: await seedSubject(context) })
+    await advanceClock(context, 40 * MS_PER_MINUTE)
+    await endSessionEarly()
+    expect(screen.getByLabelText('10:00–10:40: 35 min of 1 h 40 min')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Maths: 35 min')).toBeOnTheScreen()
+  })
+
   it('skips to the break', async () => {
     await renderRunningTimer()
     await pressButton('Skip phase')

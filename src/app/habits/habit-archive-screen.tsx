@@ -1,17 +1,20 @@
 import type { ScreenProps } from '@/config/routes'
 import { useTranslation } from 'react-i18next'
-import { HabitMenuButton } from '@/components/habits/habit-menu-button'
+import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { ColorDot } from '@/components/ui/color-dot'
 import { EmptyState } from '@/components/ui/empty-state'
 import { List } from '@/components/ui/list'
 import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
-import { useHabitsQuery } from '@/hooks/queries/habits'
+import { useHabitsQuery, useSaveHabitMutation } from '@/hooks/queries/habits'
+import { useFormatters } from '@/hooks/use-formatters'
 
 export function HabitArchiveScreen({ navigation }: ScreenProps<'HabitArchive'>) {
   const { t } = useTranslation('habits')
+  const { formatDate } = useFormatters()
   const query = useHabitsQuery({ isArchived: true })
+  const save = useSaveHabitMutation()
 
   return (
     <Screen title={t('archive.title')} isScrollable={false}>
@@ -21,8 +24,17 @@ export function HabitArchiveScreen({ navigation }: ScreenProps<'HabitArchive'>) 
           <Card isList>
             <ListRow
               title={habit.name}
+              subtitle={t('archive.started', { date: formatDate(habit.startDate) })}
               leading={<ColorDot color={habit.color} />}
-              trailing={<HabitMenuButton habit={habit} />}
+              trailing={(
+                <Button
+                  label={t('archive.restore')}
+                  accessibilityLabel={t('archive.restoreNamed', { name: habit.name })}
+                  variant="secondary"
+                  isCompact
+                  onPress={() => save.mutate({ ...habit, isArchived: false })}
+                />
+              )}
               onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id })}
             />
           </Card>

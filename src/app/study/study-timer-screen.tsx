@@ -1,15 +1,17 @@
 import type { StudySession, StudySessionOverview } from '@/domain/study/study-session'
 import { useTranslation } from 'react-i18next'
 import { NotificationNotice } from '@/components/permissions/notification-notice'
+import { StudyProgressCard } from '@/components/study/study-progress-card'
+import { StudySummaryCard } from '@/components/study/study-summary-card'
 import { StudyTimerCard } from '@/components/study/study-timer-card'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { EmptyState } from '@/components/ui/empty-state'
 import { Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/date'
+import { MS_PER_MINUTE } from '@/domain/date'
+import { isStudySessionActive } from '@/domain/study/study-session'
 import { advanceStudySession, computeStudyEndAt } from '@/domain/study/study-timer'
 import { useLatestStudySessionQuery, useStudyCommandMutation } from '@/hooks/queries/study'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
@@ -70,19 +72,13 @@ function SessionMetrics({ session }: { session: StudySession }) {
 function StudyTimerContent({ session }: { session: StudySessionOverview }) {
   const { t } = useTranslation('study')
   const navigation = useAppNavigation()
-  const { formatDuration } = useFormatters()
   const title = session.subjectName ?? t('areas.study')
 
-  if (session.state === 'done' || session.state === 'cancelled') {
+  if (!isStudySessionActive(session)) {
     return (
       <Screen title={title} footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
-        <Card>
-          <EmptyState
-            icon={session.state === 'done' ? 'trophy-outline' : 'flag-outline'}
-            title={t(`endStates.${session.state}`)}
-            message={t('timer.summary', { duration: formatDuration(session.focusMs / MS_PER_SECOND) })}
-          />
-        </Card>
+        <StudySummaryCard session={session} />
+        <StudyProgressCard />
       </Screen>
     )
   }

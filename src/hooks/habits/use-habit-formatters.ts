@@ -13,7 +13,7 @@ export function useHabitFormatters() {
         return t(habit.lastRelapse ? 'anti.sinceRelapse' : 'anti.sinceStart')
       if (!isScheduledToday)
         return t('restDay')
-      if (habit.period === 'daily' && habit.targetCount === 1)
+      if (habit.period === 'daily' && habit.targetCount === 1 && periodCount <= 1)
         return t(isPeriodMet ? 'doneToday' : 'dueToday')
       const progress = t(`progress.${habit.period}`, { periodCount, targetCount: habit.targetCount })
       return isPeriodMet ? t('progress.met', { progress }) : progress
