@@ -14,7 +14,7 @@ export const BACKUP_TABLES = [
 /** A test fails for a table that is in neither list. */
 export const EXCLUDED_TABLES = [
   // Derived from the catalogue or from other rows.
-  ...['exercise_catalogue', 'exercise_words', 'exercise_summaries', 'personal_records'],
+  ...['exercise_catalogue', 'exercise_words', 'exercise_summaries', 'personal_records', 'habit_checkpoints'],
   // Meaningful on this phone only.
   ...['watch_receipts', 'pending_restore'],
   // The account's, which the server holds.
