@@ -151,7 +151,7 @@ describe('text messages', () => {
     const socket = await server.connectSocket(ben)
     await renderApp(context, getChatTarget())
 
-    await act(() => sendText(socket, threadId, 'Gym at six?'))
+    await sendText(socket, threadId, 'Gym at six?')
 
     expect(await screen.findByText('Gym at six?')).toBeOnTheScreen()
   })
@@ -232,7 +232,7 @@ describe('a thread with unread messages', () => {
   })
 
   it('becomes read-only when the friendship ends', async () => {
-    await act(() => ben.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ana.userId }))
+    await ben.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ana.userId })
 
     expect(await screen.findByText('You’re no longer friends, so this chat is read-only.')).toBeOnTheScreen()
   })

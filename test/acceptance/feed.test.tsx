@@ -8,7 +8,7 @@ import { quitApp, relaunchApp, renderApp } from '@test/support/render-app'
 import { createSignedInApp, setConnected } from '@test/support/render-signed-in'
 import { fetchShares, seedShare } from '@test/support/social'
 import { setUpTestServer } from '@test/support/test-server'
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { listRoutines } from '@/db/gym/routines'
 import { addWorkoutPhotos } from '@/services/gym/workout-photos'
 
@@ -69,7 +69,7 @@ describe('sharing', () => {
 
     await shareWithBen()
 
-    expect(await act(() => fetchShares(chloe))).toEqual([])
+    expect(await fetchShares(chloe)).toEqual([])
   })
 
   it('shows the photos and results of a workout to the friend', async () => {
@@ -88,7 +88,7 @@ describe('sharing', () => {
 
     await shareWithBen()
 
-    expect(await act(() => fetchShares(ben))).toMatchObject([{ photoRefs: [] }])
+    expect(await fetchShares(ben)).toMatchObject([{ photoRefs: [] }])
   })
 
   it('keeps the sheet open with "No connection" offline', async () => {
@@ -121,7 +121,7 @@ describe('the feed', () => {
   ] as const)('shows %j as soon as it is shared', async (payload, expectedText) => {
     await renderApp(context, { name: 'Feed' })
 
-    await act(() => seedShare(ben, ana, { payload }))
+    await seedShare(ben, ana, { payload })
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen()
   })
@@ -151,7 +151,7 @@ describe('the owner of a share', () => {
     await pressButton('Withdraw')
 
     await screen.findByText('You haven’t shared anything')
-    expect(await act(() => fetchShares(ben))).toEqual([])
+    expect(await fetchShares(ben)).toEqual([])
   })
 
   it('can turn saving off afterwards', async () => {

@@ -13,7 +13,7 @@ import { createSignedInApp, setConnected } from '@test/support/render-signed-in'
 import { fetchFriends, seedSession } from '@test/support/social'
 import { setUpTestServer } from '@test/support/test-server'
 import { seedExpense, seedTrip } from '@test/support/trips'
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { listRoutines } from '@/db/gym/routines'
 import { toQrText } from '@/domain/friends/friend-code'
 import { parseServiceUuid, toServiceUuid } from '@/domain/friends/nearby-uuid'
@@ -27,12 +27,13 @@ beforeEach(async () => {
   [ana, ben] = await Promise.all([server.createUser('Ana'), server.createUser('Ben')])
 })
 
-/** Accepts connections and never answers. */
+const unansweredConnections: Socket[] = []
+afterEach(() => unansweredConnections.splice(0).forEach(socket => socket.destroy()))
+
 async function startUnresponsiveServer() {
-  const connections: Socket[] = []
-  const tcpServer = createServer(socket => connections.push(socket.unref().resume())).unref()
+  const tcpServer = createServer(socket => unansweredConnections.push(socket)).unref()
   await once(tcpServer.listen(0, '127.0.0.1'), 'listening')
-  return { url: `http://127.0.0.1:${(tcpServer.address() as AddressInfo).port}`, timeoutMs: 200, connections }
+  return { url: `http://127.0.0.1:${(tcpServer.address() as AddressInfo).port}`, timeoutMs: 200 }
 }
 
 async function renderAsAna(routeName: 'Friends' | 'Account' = 'Friends') {
@@ -71,8 +72,7 @@ describe('a solo user', () => {
   })
 
   it('makes no request to the server', async () => {
-    const unresponsiveServer = await startUnresponsiveServer()
-    context = await createAppContext({ server: unresponsiveServer })
+    context = await createAppContext({ server: await startUnresponsiveServer() })
     await renderApp(context)
 
     await seedExpense(context, await seedTrip(context))
@@ -81,7 +81,7 @@ describe('a solo user', () => {
     await pressTab('More')
     await pressButton('Trips')
 
-    expect(unresponsiveServer.connections).toHaveLength(0)
+    expect(unansweredConnections).toHaveLength(0)
   })
 })
 
@@ -165,7 +165,7 @@ describe('the account', () => {
   })
 
   it('says so when the server ends the session', async () => {
-    await act(() => ana.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteSession, {}))
+    await ana.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteSession, {})
 
     expect(await screen.findByText(/^You’ve been signed out/)).toBeOnTheScreen()
   })
@@ -178,7 +178,7 @@ describe('adding by code', () => {
     await pressButton('Send request')
     await waitForRequestToBen()
 
-    await act(() => ben.api.callEndpoint(FRIEND_ENDPOINTS.acceptRequest, { userId: ana.userId }))
+    await ben.api.callEndpoint(FRIEND_ENDPOINTS.acceptRequest, { userId: ana.userId })
 
     expect(await screen.findByRole('button', { name: 'Chat with Ben' })).toBeOnTheScreen()
   })
@@ -250,7 +250,7 @@ describe('adding nearby', () => {
   }
 
   it('sends a request to a person in range', async () => {
-    const { token } = await act(() => ben.api.callEndpoint(FRIEND_ENDPOINTS.createNearbyToken, {}))
+    const { token } = await ben.api.callEndpoint(FRIEND_ENDPOINTS.createNearbyToken, {})
     context.bluetoothDiscovery.addUuidInRange('0000180d-0000-1000-8000-00805f9b34fb')
     context.bluetoothDiscovery.addUuidInRange(toServiceUuid(token).toUpperCase())
 
@@ -263,7 +263,7 @@ describe('adding nearby', () => {
   it('advertises a token that the server resolves to the user', async () => {
     const token = parseServiceUuid(await openNearby())!
 
-    expect(await act(() => ben.api.callEndpoint(FRIEND_ENDPOINTS.findByNearbyToken, { token })))
+    expect(await ben.api.callEndpoint(FRIEND_ENDPOINTS.findByNearbyToken, { token }))
       .toEqual({ userId: ana.userId, displayName: 'Ana' })
   })
 
@@ -334,7 +334,7 @@ describe('the list', () => {
       await pressButton('Send report')
 
       await screen.findByText('Report sent. Thank you.')
-      expect(await act(() => server.getDatabase().queryRows('SELECT reason, details FROM reports')))
+      expect(await server.getDatabase().queryRows('SELECT reason, details FROM reports'))
         .toEqual([{ reason: 'spam', details: 'Adverts' }])
     })
   })

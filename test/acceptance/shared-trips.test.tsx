@@ -59,7 +59,7 @@ describe('a trip with friends', () => {
 
     await inviteMember('Chloe')
 
-    expect(await screen.findAllByText(/This friend still needs to add: Ben\.$/)).not.toHaveLength(0)
+    expect(await screen.findByText(/This friend still needs to add: Ben\.$/)).toBeOnTheScreen()
   })
 
   it('sends a repayment that was recorded offline on reconnection', async () => {

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { CheckMark } from '@/components/ui/checkbox'
 import { ListRow } from '@/components/ui/list-row'
-import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
-import { getFlagEmoji } from '@/domain/trips/countries'
 import { useCountries } from '@/hooks/trips/use-countries'
+import { CountryFlag } from './country-flag'
 import { SearchSheet } from './search-sheet'
 
 interface CountrySheetProps {
@@ -40,7 +39,7 @@ export function CountrySheet({ title, selectedCodes, lockedCodes = [], onToggle,
           onPress={() => onToggle(code)}
         >
           <ListRow
-            leading={<Text variant="title">{getFlagEmoji(code)}</Text>}
+            leading={<CountryFlag code={code} width={33} />}
             title={name}
             subtitle={lockedCodes.includes(code) ? t('countries.fromTrip') : undefined}
             trailing={<CheckMark isChecked={selectedCodes.includes(code)} />}

@@ -4,10 +4,9 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
-import { isApiError } from '@/api/api-error'
 import { SelectField } from '@/components/form/choice-fields'
-import { SubmitButton } from '@/components/form/submit-button'
 import { NoFriendsState } from '@/components/friends/no-friends-state'
+import { Button } from '@/components/ui/button'
 import { Column } from '@/components/ui/layout'
 import { Notice } from '@/components/ui/notice'
 import { QueryState } from '@/components/ui/query-state'
@@ -15,8 +14,8 @@ import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { useProfile } from '@/hooks/auth/use-profile'
 import { useAcceptedFriendsQuery } from '@/hooks/queries/friends'
-import { useTripMutation } from '@/hooks/queries/trips'
-import { inviteFriend } from '@/services/trips/share-trip'
+import { useInviteFriendMutation } from '@/hooks/queries/trips'
+import { getErrorMessage } from '@/lib/toast'
 
 interface InviteSheetProps {
   trip: Trip
@@ -27,7 +26,7 @@ interface InviteSheetProps {
 function InviteForm({ trip, member, friends, onClose }: InviteSheetProps & { friends: readonly Friend[] }) {
   const { t } = useTranslation('trips')
   const profile = useProfile()
-  const invitation = useTripMutation(inviteFriend)
+  const invitation = useInviteFriendMutation()
   const otherMembers = trip.members.filter(({ id }) => id !== member.id)
   const ownMember = otherMembers.find(({ link, name }) =>
     trip.isShared ? link?.userId === profile?.userId : name === profile?.displayName)
@@ -58,12 +57,11 @@ function InviteForm({ trip, member, friends, onClose }: InviteSheetProps & { fri
           />
         )}
       </Column>
-      {isApiError(invitation.error, 'not_mutual_friends') && <Notice tone="danger" message={invitation.error.userMessage} />}
-      <SubmitButton
-        form={form}
-        submitLabel={t('sharing.invite')}
-        onSubmit={values => invitation.mutateAsync({ ...values, trip, memberId: member.id })}
-        onSaved={onClose}
+      {invitation.error && <Notice tone="danger" icon="alert-circle-outline" message={getErrorMessage(invitation.error)} />}
+      <Button
+        label={t('sharing.invite')}
+        isLoading={invitation.isPending}
+        onPress={form.handleSubmit(values => invitation.mutate({ ...values, trip, memberId: member.id }, { onSuccess: onClose }))}
       />
     </>
   )

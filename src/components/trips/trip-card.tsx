@@ -4,22 +4,21 @@ import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
-import { getFlagEmoji } from '@/domain/trips/countries'
 import { isFutureTrip } from '@/domain/trips/trip'
 import { useCountries } from '@/hooks/trips/use-countries'
 import { useTripFormatters } from '@/hooks/trips/use-trip-formatters'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
+import { CountryFlag } from './country-flag'
+
+const MAX_FLAG_COUNT = 4
 
 export function TripCard({ trip }: { trip: TripOverview }) {
   const { t } = useTranslation('trips')
   const navigation = useAppNavigation()
   const todayDate = useTodayDate()
   const datesText = useTripFormatters().formatTripDates(trip)
-  const countriesText = useCountries()
-    .filter(country => trip.countryCodes.includes(country.code))
-    .map(country => `${getFlagEmoji(country.code)}\u00A0${country.name}`)
-    .join('  ')
+  const countries = useCountries().filter(country => trip.countryCodes.includes(country.code))
   const statusText = [isFutureTrip(trip, todayDate) && t('trip.upcoming'), trip.isShared && t('trip.shared')]
     .filter(Boolean)
     .join(' · ')
@@ -33,7 +32,14 @@ export function TripCard({ trip }: { trip: TripOverview }) {
           {statusText !== '' && <Text variant="caption" color="accent">{statusText}</Text>}
           <Text variant="subheading">{trip.name}</Text>
           {datesText !== undefined && <Text variant="small" color="textSecondary">{datesText}</Text>}
-          {countriesText !== '' && <Text variant="small" numberOfLines={2}>{countriesText}</Text>}
+          {countries.length > 0 && (
+            <Row>
+              <Row gap="xs">
+                {countries.slice(0, MAX_FLAG_COUNT).map(({ code }) => <CountryFlag key={code} code={code} width={21} />)}
+              </Row>
+              <Text variant="small" numberOfLines={1} isFlexible>{countries.map(country => country.name).join(', ')}</Text>
+            </Row>
+          )}
         </Column>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>

@@ -10,7 +10,6 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Chip, ChipGroup } from '@/components/ui/chip'
 import { Text } from '@/components/ui/text'
-import { getFlagEmoji } from '@/domain/trips/countries'
 import { MAX_MEMBER_COUNT } from '@/domain/trips/trip'
 import { useCountries } from '@/hooks/trips/use-countries'
 import { CountrySheet } from './country-sheet'
@@ -31,7 +30,7 @@ export function CountriesField({ control }: TripFieldProps) {
         {selectedCountries.map(({ code, name }) => (
           <Chip
             key={code}
-            label={`${getFlagEmoji(code)} ${name}`}
+            label={name}
             accessibilityLabel={t('actions.removeNamed', { name })}
             trailingIcon="close"
             isSelected

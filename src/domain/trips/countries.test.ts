@@ -1,8 +1,12 @@
-import { listCountries, loadWorldShapes } from './countries'
+import { findFlagSvg, listCountries, loadWorldShapes } from './countries'
 
 describe('countries', () => {
   it.each(['en', 'es'])('lists the 249 ISO 3166-1 countries and Kosovo in %s', (language) => {
     expect(listCountries(language)).toHaveLength(250)
+  })
+
+  it('has a flag for every country', () => {
+    expect(listCountries('en').filter(({ code }) => findFlagSvg(code) === null)).toEqual([])
   })
 
   it('has a shape or a marker for every country', () => {

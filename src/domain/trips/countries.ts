@@ -62,8 +62,7 @@ export function loadWorldShapes(): WorldShapes {
   return require('@/assets/country-shapes.json')
 }
 
-const REGIONAL_INDICATOR_OFFSET = 0x1F1E6 - 'A'.charCodeAt(0)
-
-export function getFlagEmoji(countryCode: string): string {
-  return String.fromCodePoint(...[...countryCode].map(letter => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET))
+export function findFlagSvg(countryCode: string): string | null {
+  const svgByCode: Record<string, string> = require('@/assets/country-flags.json')
+  return svgByCode[countryCode] ?? null
 }

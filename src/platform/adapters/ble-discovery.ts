@@ -3,7 +3,7 @@ import type { BluetoothDiscovery, BluetoothStatus, DiscoveryListener, DiscoveryS
 import { once } from 'es-toolkit'
 import { requireNativeModule } from 'expo'
 import { PermissionsAndroid, Platform } from 'react-native'
-import { BleManager, ScanMode, State } from 'react-native-ble-plx'
+import { BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx'
 
 /** Implemented in modules/ble-advertiser. */
 interface BleAdvertiserModule {
@@ -47,7 +47,8 @@ function startSession({ onStatusChange, onServiceUuid, onError }: DiscoveryListe
   function startScan() {
     // Unfiltered, because part of each UUID is random. Without duplicates, iOS would not report a changed UUID.
     manager.startDeviceScan(null, { scanMode: ScanMode.LowLatency, allowDuplicates: true }, (error, device) => {
-      if (error)
+      // The state listener reports that Bluetooth was turned off.
+      if (error && error.errorCode !== BleErrorCode.BluetoothPoweredOff)
         onError(error)
       device?.serviceUUIDs?.forEach(serviceUuid => onServiceUuid(serviceUuid))
     }).catch(onError)

@@ -7,7 +7,7 @@ import { toTripDetails } from '@/domain/trips/trip'
 import { createSessionApi } from '@/services/auth/session'
 import { syncTrips } from './sync-trips'
 
-interface InvitationParams {
+export interface InvitationParams {
   trip: Trip
   /** The member who is the signed-in user. */
   ownMemberId: string
