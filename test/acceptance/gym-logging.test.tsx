@@ -3,6 +3,7 @@ import { seedActiveWorkout, SQUAT_ID } from '@test/support/gym'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { advanceClock, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
+import { listRoutines } from '@/db/gym/routines'
 
 const BENCH_SET = 'Bench Press (Barbell) set 1'
 const SQUAT_SET = 'Squat (Barbell) set 1'
@@ -61,6 +62,20 @@ describe('logging', () => {
     await pressButton('Finish workout')
 
     expect(await screen.findByText('Longest set: 1:15')).toBeOnTheScreen()
+  })
+
+  it('updates the routine from a finished workout', async () => {
+    await pressButton('Squat (Barbell), Rest, 1:30')
+    await pressRole('radio', '3:00')
+    await pressRole('checkbox', SQUAT_SET)
+    await pressButton('Finish')
+    await pressButton('Finish workout')
+
+    await pressButton('More options')
+    await pressButton('Update routine “Push day”')
+    await pressButton('Save')
+
+    expect(await listRoutines(context.database)).toMatchObject([{ items: [{ exerciseId: SQUAT_ID, restSec: 180 }] }])
   })
 
   it('keeps an exercise note across a relaunch', async () => {

@@ -10,12 +10,13 @@ export interface WorkoutExerciseRow extends Required<WorkoutExerciseChanges> {
   sessionId: string
   exerciseId: string
   sortIndex: number
+  targetReps?: number | null
 }
 
 export async function listWorkoutExercises(executor: SqlExecutor, session: WorkoutSession): Promise<WorkoutExercise[]> {
   const rows = await executor.listRows<Omit<WorkoutExercise, 'sets' | 'previousSets'>>(
     `SELECT workout_exercises.id, exercise_id AS exerciseId, name, equipment, set_metric_kind AS setMetricKind,
-       rest_sec AS restSec, note, superset_id AS supersetId
+       rest_sec AS restSec, target_reps AS targetReps, note, superset_id AS supersetId
      FROM workout_exercises JOIN exercises ON exercises.id = exercise_id
      WHERE session_id = ? ORDER BY sort_index`,
     [session.id],
@@ -27,6 +28,16 @@ export async function listWorkoutExercises(executor: SqlExecutor, session: Worko
     sets: setsById.get(row.id) ?? [],
     previousSets: previousSetsByExerciseId.get(row.exerciseId) ?? [],
   }))
+}
+
+/** Returns the rest of the exercise's latest finished workout. */
+export async function findLastRestSec(executor: SqlExecutor, exerciseId: string): Promise<number | null> {
+  const row = await executor.findRow<{ restSec: number }>(
+    `SELECT rest_sec AS restSec FROM exercise_summaries JOIN workout_exercises USING (session_id, exercise_id)
+     WHERE exercise_id = ? ORDER BY started_at DESC LIMIT 1`,
+    [exerciseId],
+  )
+  return row?.restSec ?? null
 }
 
 export async function getNextExerciseSortIndex(executor: SqlExecutor, workoutId: string): Promise<number> {

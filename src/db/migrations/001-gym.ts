@@ -57,6 +57,7 @@ CREATE TABLE workout_exercises (
   exercise_id TEXT NOT NULL REFERENCES exercises,
   sort_index INTEGER NOT NULL,
   rest_sec INTEGER NOT NULL CHECK (rest_sec >= 0),
+  target_reps INTEGER CHECK (target_reps > 0),
   note TEXT NOT NULL DEFAULT '',
   superset_id TEXT
 ) STRICT;

@@ -35,7 +35,7 @@ export function createRoutineItem({ id, name, setMetricKind }: Pick<Exercise, 'i
   return item
 }
 
-/** The targets are the number of working sets and the result of the first one. */
+/** The targets are the number of working sets and, without a planned target, the result of the first one. */
 export function toRoutineItem(exercise: WorkoutExercise): RoutineItem {
   const defaultItem = createRoutineItem({ ...exercise, id: exercise.exerciseId })
   const workingSets = exercise.sets.filter(set => set.setType !== 'warm-up')
@@ -43,7 +43,7 @@ export function toRoutineItem(exercise: WorkoutExercise): RoutineItem {
   return {
     ...defaultItem,
     setCount: Math.max(1, workingSets.length),
-    reps: firstSet?.reps ?? firstSet?.durationSec ?? defaultItem.reps,
+    reps: exercise.targetReps ?? firstSet?.reps ?? firstSet?.durationSec ?? defaultItem.reps,
     restSec: exercise.restSec,
     supersetId: exercise.supersetId,
   }

@@ -42,6 +42,8 @@ export interface WorkoutExercise {
   equipment: Equipment
   setMetricKind: SetMetricKind
   restSec: number
+  /** The routine's target reps or seconds. null for an exercise that no routine planned. */
+  targetReps: number | null
   note: string
   supersetId: string | null
   sets: SetEntry[]

@@ -17,6 +17,8 @@ export function useStartWorkout() {
   const startAndOpenWorkout = (source: WorkoutSource) => start.mutate(source, { onSuccess: openWorkout })
 
   return (source: WorkoutSource) => {
+    if (start.isPending)
+      return
     if (!activeWorkout)
       return startAndOpenWorkout(source)
     showMenu({

@@ -42,6 +42,7 @@ async function planWorkout(executor: SqlExecutor, source: WorkoutSource, start: 
   const previousSets = await listPreviousSets(executor, routine.items.map(item => item.exerciseId), start)
   const exercises = routine.items.map(item => ({
     ...item,
+    targetReps: item.reps,
     sets: planSets(previousSets.get(item.exerciseId) ?? [], item),
   }))
   return { name: routine.name, routineId: routine.id, exercises }

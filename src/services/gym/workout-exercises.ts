@@ -6,6 +6,7 @@ import type { ServiceContext } from '@/services/dependencies'
 import { deleteExerciseSets, insertSetEntries, listPreviousSets } from '@/db/gym/set-entries'
 import {
   deleteWorkoutExercise,
+  findLastRestSec,
   getNextExerciseSortIndex,
   insertWorkoutExercises,
   listWorkoutExercises,
@@ -20,6 +21,7 @@ import { editWorkout } from './edit-workout'
 export interface PlannedExercise {
   exerciseId: string
   restSec: number
+  targetReps: number | null
   supersetId: string | null
   sets: readonly SetValues[]
 }
@@ -45,11 +47,11 @@ export async function appendPlannedExercises(
   workoutId: string,
   plannedExercises: readonly PlannedExercise[],
 ) {
-  for (const { exerciseId, restSec, supersetId, sets } of plannedExercises) {
+  for (const { exerciseId, restSec, targetReps, supersetId, sets } of plannedExercises) {
     const id = context.generateId()
     const sortIndex = await getNextExerciseSortIndex(transaction, workoutId)
     await insertWorkoutExercises(transaction, [
-      { id, sessionId: workoutId, exerciseId, sortIndex, restSec, supersetId, note: '' },
+      { id, sessionId: workoutId, exerciseId, sortIndex, restSec, targetReps, supersetId, note: '' },
     ])
     await insertSetEntries(transaction, toUndoneSetRows(context, id, sets))
   }
@@ -58,12 +60,14 @@ export async function appendPlannedExercises(
 export function addExercises(context: ServiceContext, params: WorkoutParams & { exerciseIds: string[] }) {
   return editWorkout(context, params.workoutId, async (transaction, session) => {
     const previousSets = await listPreviousSets(transaction, params.exerciseIds, session)
-    await appendPlannedExercises(context, transaction, session.id, params.exerciseIds.map(exerciseId => ({
+    const plannedExercises = await Promise.all(params.exerciseIds.map(async exerciseId => ({
       exerciseId,
-      restSec: DEFAULT_REST_SEC,
+      restSec: await findLastRestSec(transaction, exerciseId) ?? DEFAULT_REST_SEC,
+      targetReps: null,
       supersetId: null,
       sets: planSets(previousSets.get(exerciseId) ?? [], null),
     })))
+    await appendPlannedExercises(context, transaction, session.id, plannedExercises)
   })
 }
 
@@ -73,7 +77,7 @@ export function replaceExercise(context: ServiceContext, params: ExerciseParams 
   return editWorkout(context, workoutId, async (transaction, session) => {
     const previousSets = await listPreviousSets(transaction, [exerciseId], session)
     const sets = planSets(previousSets.get(exerciseId) ?? [], null)
-    await updateWorkoutExercise(transaction, workoutExerciseId, { exerciseId })
+    await updateWorkoutExercise(transaction, workoutExerciseId, { exerciseId, targetReps: null })
     await deleteExerciseSets(transaction, workoutExerciseId)
     await insertSetEntries(transaction, toUndoneSetRows(context, workoutExerciseId, sets))
   })

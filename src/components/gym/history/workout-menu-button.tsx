@@ -1,3 +1,4 @@
+import type { Routine } from '@/domain/gym/routine'
 import type { Workout } from '@/domain/gym/workout'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -5,7 +6,7 @@ import { NameSheet } from '@/components/form/name-sheet'
 import { IconButton } from '@/components/ui/button'
 import { toRoutineItem } from '@/domain/gym/routine'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
-import { useSaveRoutineMutation } from '@/hooks/queries/routines'
+import { useRoutinesQuery, useSaveRoutineMutation } from '@/hooks/queries/routines'
 import { useDeleteWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useConfirmations } from '@/hooks/use-confirmations'
@@ -24,10 +25,18 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
   const deletion = useDeleteWorkoutMutation()
   const [isNamingRoutine, setIsNamingRoutine] = useState(false)
   const workoutId = workout.id
+  const routine = useRoutinesQuery().data?.find(({ id }) => id === workout.routineId)
+  const items = workout.exercises.map(toRoutineItem)
+  const saveOptions = { onSuccess: () => showToast(t('history.routineSaved')) }
 
-  async function saveAsRoutine(name: string) {
-    await routineSave.mutateAsync({ id: generateId(), name, items: workout.exercises.map(toRoutineItem) })
-    showToast(t('history.routineSaved'))
+  async function requestRoutineUpdate({ id, name }: Routine) {
+    const isConfirmed = await requestConfirmation({
+      title: t('history.updateRoutine', { name }),
+      message: t('history.updateRoutineMessage'),
+      confirmLabel: t('actions.save'),
+    })
+    if (isConfirmed)
+      routineSave.mutate({ id, name, items }, saveOptions)
   }
 
   async function requestDeletion() {
@@ -43,6 +52,11 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
         { label: t('history.edit'), icon: 'create-outline', onPress: openEditor },
         { label: t('history.repeat'), icon: 'repeat', onPress: () => startWorkout({ kind: 'repeat', workoutId }) },
         { label: t('history.saveAsRoutine'), icon: 'bookmark-outline', onPress: () => setIsNamingRoutine(true) },
+        routine !== undefined && {
+          label: t('history.updateRoutine', { name: routine.name }),
+          icon: 'sync-outline',
+          onPress: () => requestRoutineUpdate(routine),
+        },
         { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
       ],
     })
@@ -56,7 +70,7 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
           title={t('history.saveAsRoutine')}
           label={t('routine.name')}
           defaultName={workout.name}
-          onSubmit={saveAsRoutine}
+          onSubmit={name => routineSave.mutateAsync({ id: generateId(), name, items }, saveOptions)}
           onClose={() => setIsNamingRoutine(false)}
         />
       )}

@@ -46,6 +46,11 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
           onPress={() => navigation.push('ExerciseDetail', { exerciseId: exercise.exerciseId })}
         >
           <Text variant="bodyBold" color="accent">{exercise.name}</Text>
+          {exercise.targetReps !== null && (
+            <Text variant="caption" color="textSecondary">
+              {t(exercise.setMetricKind === 'duration' ? 'set.targetSeconds' : 'set.targetReps', { count: exercise.targetReps })}
+            </Text>
+          )}
           <SupersetLabel letter={supersetLetter} />
         </Touchable>
         <RestChip exercise={exercise} onChange={restSec => edit.mutate({ ...params, changes: { restSec } })} />
