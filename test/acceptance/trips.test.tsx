@@ -66,7 +66,7 @@ describe('expenses', () => {
 
     await fillNewExpense('10.5')
     await pressButton('Currency, EUR')
-    await fillField('Search currencies', 'yen')
+    await fillField('Search currencies', 'japan')
     await pressButton('JPY, Yen')
     await pressButton('Save')
 

@@ -1,6 +1,7 @@
 import type { Control } from 'react-hook-form'
 import type { ExpenseDraft } from '@/domain/trips/trip'
 import type { ExpenseFormValues } from '@/domain/trips/trip-forms'
+import { partition } from 'es-toolkit'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -9,13 +10,22 @@ import { Icon } from '@/components/ui/icon'
 import { ListRow } from '@/components/ui/list-row'
 import { getFractionDigitCount, listCurrencies } from '@/domain/trips/money'
 import { useFormatters } from '@/hooks/use-formatters'
+import { useServices } from '@/hooks/use-services'
 import { SearchSheet } from './search-sheet'
 
 export type ExpenseFormControl = Control<ExpenseFormValues, unknown, ExpenseDraft>
 
+/** `preferredCodes` come first. A currency is also found by the countries that use it. */
+function listCurrencyItems(preferredCodes: readonly string[]) {
+  return partition(listCurrencies(), ({ code }) => preferredCodes.includes(code))
+    .flat()
+    .map(({ code, name, countryNames }) => ({ id: code, name, searchText: [code, name, ...countryNames].join('\n') }))
+}
+
 /** The amount and currency of an expense or a repayment. */
 export function AmountFields({ control }: { control: ExpenseFormControl }) {
   const { t } = useTranslation('trips')
+  const { deviceLocale } = useServices()
   const { formatNumber } = useFormatters()
   const { field: { value: currencyCode, onChange } } = useController({ control, name: 'currencyCode' })
   const [isOpen, setIsOpen] = useState(false)
@@ -40,7 +50,7 @@ export function AmountFields({ control }: { control: ExpenseFormControl }) {
         <SearchSheet
           title={t('expense.currency')}
           searchLabel={t('expense.searchCurrencies')}
-          items={listCurrencies().map(({ code, name }) => ({ id: code, name, searchText: `${code} ${name}` }))}
+          items={listCurrencyItems([currencyCode, deviceLocale.currencyCode])}
           renderItem={({ id: code, name }) => (
             <ListRow
               title={code}

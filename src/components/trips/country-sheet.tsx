@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { CheckMark } from '@/components/ui/checkbox'
+import { Icon } from '@/components/ui/icon'
 import { ListRow } from '@/components/ui/list-row'
 import { Touchable } from '@/components/ui/touchable'
 import { useCountries } from '@/hooks/trips/use-countries'
@@ -25,27 +26,25 @@ export function CountrySheet({ title, selectedCodes, lockedCodes = [], onToggle,
   const [items] = useState(() => partition(countries, country => selectedCodes.includes(country.code))
     .flat()
     .map(({ code, name, aliases }) => ({ id: code, name, searchText: [name, ...aliases].join('\n') })))
+
+  function renderCountry({ id: code, name }: typeof items[number]) {
+    const rowProps = { leading: <CountryFlag code={code} width={33} />, title: name }
+    const isSelected = selectedCodes.includes(code)
+    if (lockedCodes.includes(code))
+      return <ListRow {...rowProps} subtitle={t('countries.fromTrip')} trailing={<Icon name="airplane" color="success" />} />
+    return (
+      <Touchable role="checkbox" aria-label={name} aria-checked={isSelected} onPress={() => onToggle(code)}>
+        <ListRow {...rowProps} trailing={<CheckMark isChecked={isSelected} />} />
+      </Touchable>
+    )
+  }
+
   return (
     <SearchSheet
       title={title}
       searchLabel={t('countries.search')}
       items={items}
-      renderItem={({ id: code, name }) => (
-        <Touchable
-          role="checkbox"
-          aria-label={name}
-          aria-checked={selectedCodes.includes(code)}
-          disabled={lockedCodes.includes(code)}
-          onPress={() => onToggle(code)}
-        >
-          <ListRow
-            leading={<CountryFlag code={code} width={33} />}
-            title={name}
-            subtitle={lockedCodes.includes(code) ? t('countries.fromTrip') : undefined}
-            trailing={<CheckMark isChecked={selectedCodes.includes(code)} />}
-          />
-        </Touchable>
-      )}
+      renderItem={renderCountry}
       footer={<Button label={t('actions.done')} onPress={onClose} />}
       onClose={onClose}
     />

@@ -14,7 +14,7 @@ import { WorldMap } from './world-map'
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
-  summary: { padding: SPACING.lg, paddingBottom: 0 },
+  summary: { padding: SPACING.lg, paddingBottom: SPACING.sm },
 })
 
 export function VisitedCountriesCard() {

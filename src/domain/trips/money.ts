@@ -7,10 +7,10 @@ import { i18n } from '@/lib/i18n'
 const DEFAULT_FRACTION_DIGIT_COUNT = 2
 
 /** ISO 4217 assigns metals and test codes to the pseudo-countries ZZ01 to ZZ11. */
-export function listCurrencies(): { code: string, name: string }[] {
+export function listCurrencies() {
   return currencies
     .filter(({ countries }) => !countries[0]?.startsWith('Zz'))
-    .map(({ code, currency }) => ({ code, name: currency }))
+    .map(({ code, currency, countries }) => ({ code, name: currency, countryNames: countries }))
 }
 
 /** The ISO 4217 minor unit: 2 for EUR, 0 for JPY and 3 for KWD. */
