@@ -25,11 +25,7 @@ export const activityConfig: Partial<ExpoConfig> = {
   },
   // modules/health-rationale replaces react-native-health-connect's plugin, which would open the main screen instead.
   plugins: [
-    ['@kingstinct/react-native-healthkit', {
-      background: false,
-      NSHealthShareUsageDescription: 'Daykeel shows your heart rate and active calories for your workouts.',
-      NSHealthUpdateUsageDescription: 'Daykeel saves the workouts that you finish.',
-    }],
+    ['@kingstinct/react-native-healthkit', { background: false }],
     './app-config/plugins/with-shield-service.ts',
     './app-config/plugins/with-shared-shield-sources.ts',
     '@bacons/apple-targets',

@@ -1,7 +1,11 @@
 import type { ExpoConfig } from 'expo/config'
 import { version } from '../package.json'
+import { USAGE_DESCRIPTIONS } from './usage-descriptions'
 
 export const APP_ID = 'app.daykeel'
+
+// Both stores reject an upload whose build number is not higher than the previous one.
+const BUILD_NUMBER = 1
 
 export const coreConfig: ExpoConfig = {
   name: 'Daykeel',
@@ -12,12 +16,16 @@ export const coreConfig: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './src/assets/icon.png',
+  locales: { en: { ios: USAGE_DESCRIPTIONS.en }, es: { ios: USAGE_DESCRIPTIONS.es } },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    infoPlist: USAGE_DESCRIPTIONS.en,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './src/assets/icon-foreground.png',
       monochromeImage: './src/assets/icon-foreground.png',
@@ -29,14 +37,11 @@ export const coreConfig: ExpoConfig = {
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-image',
+    'expo-image-picker',
     'expo-sqlite',
     'expo-background-task',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: '#2563EB' }],
-    ['expo-image-picker', {
-      photosPermission: 'Daykeel adds the photos you choose to your workouts and albums.',
-      cameraPermission: 'Daykeel uses the camera for workout and album photos and to scan a friend’s QR code.',
-    }],
     ['expo-splash-screen', { image: './src/assets/icon-foreground.png', imageWidth: 220, backgroundColor: '#09090B' }],
     ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { deploymentTarget: '17.4' } }],
   ],

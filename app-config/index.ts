@@ -2,8 +2,9 @@ import type { ExpoConfig } from 'expo/config'
 import { cloneDeep, mergeWith } from 'es-toolkit'
 import { activityConfig } from './activity'
 import { coreConfig } from './core'
+import { withAndroidBackupRules } from './plugins/with-android-backup-rules'
+import { withoutUnusedPermissions } from './plugins/without-unused-permissions'
 import { socialConfig } from './social'
-import { withAndroidBackupRules } from './with-android-backup-rules'
 
 /** Returning undefined leaves other values to the default deep merge. */
 function concatenateArrays(targetValue: unknown, sourceValue: unknown) {
@@ -14,4 +15,4 @@ const config: ExpoConfig = cloneDeep(coreConfig)
 for (const partialConfig of [activityConfig, socialConfig])
   mergeWith(config, partialConfig, concatenateArrays)
 
-export default withAndroidBackupRules(config)
+export default withAndroidBackupRules(withoutUnusedPermissions(config))

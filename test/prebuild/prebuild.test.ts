@@ -1,7 +1,9 @@
+import { USAGE_DESCRIPTIONS } from '../../app-config/usage-descriptions'
 import { runPrebuild } from './run-prebuild'
 
 const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml'
 const APP_ENTITLEMENTS = 'ios/Daykeel/Daykeel.entitlements'
+const APP_INFO = 'ios/Daykeel/Info.plist'
 const XCODE_PROJECT = 'ios/Daykeel.xcodeproj/project.pbxproj'
 
 const EXTENSIONS = [
@@ -64,7 +66,7 @@ describe('screen time on Android', () => {
 
 describe('health', () => {
   it.each([
-    [APP_ENTITLEMENTS, 'ios/Daykeel/Info.plist'],
+    [APP_ENTITLEMENTS, APP_INFO],
     [getEntitlementsPath('DaykeelWatch'), 'targets/watch/Info.plist'],
   ])('enables HealthKit in %s, with both usage descriptions', (entitlementsPath, infoPath) => {
     expect(output.readFile(entitlementsPath)).toContain('<key>com.apple.developer.healthkit</key>')
@@ -92,10 +94,93 @@ describe('watch', () => {
   })
 })
 
+describe('permissions', () => {
+  function listAndroidPermissions(attributePattern: RegExp) {
+    const elements = [...output.readFile(ANDROID_MANIFEST).matchAll(/<uses-permission\S* android:name="([^"]+)"([^>]*)\/>/g)]
+    return elements
+      .filter(([, , attributes]) => attributePattern.test(attributes!))
+      .map(([, name]) => name!.replace('android.permission.', ''))
+  }
+
+  it('entitles the iOS app to four capabilities, without remote push', () => {
+    expect(output.readFile(APP_ENTITLEMENTS).match(/(?<=<key>)[^<]+/g)).toEqual([
+      'com.apple.developer.applesignin',
+      'com.apple.developer.family-controls',
+      'com.apple.developer.healthkit',
+      'com.apple.security.application-groups',
+    ])
+  })
+
+  it('declares only the processing background mode on iOS', () => {
+    expect(output.readFile(APP_INFO)).toMatch(/UIBackgroundModes<\/key>\s*<array>\s*<string>processing<\/string>\s*<\/array>/)
+  })
+
+  it('has no iOS usage description beyond its own, which replace the defaults of the libraries', () => {
+    const entries = [...output.readFile(APP_INFO).matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>([^<]*)/g)]
+
+    expect(Object.fromEntries(entries.map(([, key, text]) => [key, text]))).toEqual({
+      ...USAGE_DESCRIPTIONS.en,
+      // A build phase of expo-dev-client removes it from a release build.
+      NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
+    })
+  })
+
+  it('translates the iOS usage descriptions', () => {
+    expect(output.readFile('ios/Daykeel/Supporting/es.lproj/InfoPlist.strings'))
+      .toMatch(/NSHealthUpdateUsageDescription"? = "Daykeel guarda los entrenos que terminas\.";/)
+  })
+
+  it.each([
+    'ACCESS_WIFI_STATE',
+    'READ_EXTERNAL_STORAGE',
+    'USE_BIOMETRIC',
+    'com.google.android.c2dm.permission.RECEIVE',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  ])('removes %s from the merged Android manifest', (permission) => {
+    expect(listAndroidPermissions(/tools:node="remove"/)).toContain(permission)
+  })
+
+  it('requests location and the legacy Bluetooth permissions only up to Android 11', () => {
+    expect(listAndroidPermissions(/maxSdkVersion="30"/))
+      .toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'BLUETOOTH', 'BLUETOOTH_ADMIN'])
+  })
+
+  it('requests shared storage only up to Android 9', () => {
+    expect(listAndroidPermissions(/maxSdkVersion="28"/)).toEqual(['WRITE_EXTERNAL_STORAGE'])
+  })
+})
+
+describe('cloud backup', () => {
+  const readRules = (path: string) => output.readFile(`android/app/src/main/res/${path}`)
+
+  it.each([
+    'android:dataExtractionRules="@xml/data_extraction_rules"',
+    'android:fullBackupContent="@xml/backup_rules"',
+  ])('sets %s', (attribute) => {
+    expect(output.readFile(ANDROID_MANIFEST)).toContain(attribute)
+  })
+
+  it.each(['xml/data_extraction_rules.xml', 'xml/backup_rules.xml'])('excludes every storage domain in %s', (path) => {
+    const [cloudRules] = readRules(path).split('<device-transfer>')
+
+    expect(cloudRules!.match(/(?<=<exclude domain=")\w+(?=" path="\.")/g))
+      .toEqual(['root', 'file', 'database', 'sharedpref', 'external'])
+  })
+
+  it('copies files only between devices on Android 9 to 11', () => {
+    expect(readRules('xml-v28/backup_rules.xml').match(/<include[^>]*>/g))
+      .toEqual(['<include domain="file" path="." requireFlags="deviceToDeviceTransfer" />'])
+  })
+
+  it('links the subscriber that excludes the iOS directories', () => {
+    expect(output.resolveModules('apple')).toContain('"appDelegateSubscribers":["BackupExclusionSubscriber"]')
+  })
+})
+
 describe('autolinking', () => {
   it.each([
-    { platform: 'apple', expectedNames: ['DaykeelScreenTime', 'DaykeelWatchConnection'] },
-    { platform: 'android', expectedNames: ['app.daykeel.screentime.ScreenTimeModule', 'health-rationale'] },
+    { platform: 'apple', expectedNames: ['BleAdvertiser', 'DaykeelScreenTime', 'DaykeelWatchConnection'] },
+    { platform: 'android', expectedNames: ['ble-advertiser', 'exact-alarms', 'health-rationale', 'screen-time'] },
   ] as const)('links the local modules on $platform', ({ platform, expectedNames }) => {
     const modulesJson = output.resolveModules(platform)
 
