@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import type { FormProps } from './submit-button'
+import { NavigationContext } from '@react-navigation/native'
+import { use, useEffect } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
@@ -17,12 +19,28 @@ interface FormSheetProps<Values extends FieldValues, Output> extends FormProps<V
   onClose: () => void
 }
 
+/** Asks before the sheet's screen is removed, as a notification tap can do. A sheet within a sheet has no screen context. */
+function useScreenRemovalConfirmation(isEnabled: boolean) {
+  const navigation = use(NavigationContext)
+  const { confirmDiscard } = useConfirmations()
+  useEffect(() => {
+    if (!isEnabled)
+      return
+    return navigation?.addListener('beforeRemove', async (event) => {
+      event.preventDefault()
+      if (await confirmDiscard())
+        navigation.dispatch(event.data.action)
+    })
+  }, [isEnabled, navigation, confirmDiscard])
+}
+
 /** A sheet for a form of a few fields. Closing it with unsaved input asks first. */
 export function FormSheet<Values extends FieldValues, Output>(props: FormSheetProps<Values, Output>) {
   const { title, onDelete, onClose, children, ...formProps } = props
   const { t } = useTranslation()
   const { confirmDiscard } = useConfirmations()
-  const { isDirty } = useFormState({ control: props.form.control })
+  const { isDirty, isSubmitting } = useFormState({ control: props.form.control })
+  useScreenRemovalConfirmation(isDirty && !isSubmitting)
 
   async function requestClose() {
     if (!isDirty || await confirmDiscard())

@@ -1,28 +1,47 @@
 import type { ConfirmOptions } from '@/context/dialog-context'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, ScrollView, StyleSheet } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
+import Animated, { FadeIn } from 'react-native-reanimated'
 import { RADIUS, SPACING } from '@/config/tokens'
+import { useBackHandler } from '@/hooks/use-back-handler'
+import { useRouteChangeEffect } from '@/hooks/use-route-change'
 import { useTheme } from '@/hooks/use-theme'
 import { Button } from './button'
 import { Column } from './layout'
+import { Overlay } from './overlay'
 import { Text } from './text'
 
 interface ConfirmDialogProps extends ConfirmOptions {
   onResult: (isConfirmed: boolean) => void
 }
 
+const FADE_IN = FadeIn.duration(150)
+
 const styles = StyleSheet.create({
   backdrop: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xxl },
   dialog: { padding: SPACING.xl, borderRadius: RADIUS.xl },
 })
 
+/** Not a native `Modal`: while iOS dismisses one, it refuses to present the next dialog, picker or share sheet. */
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, confirmLabel, cancelLabel, isDestructive, onResult } = props
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const cancelRequest = () => onResult(false)
+
+  useEffect(() => Keyboard.dismiss(), [])
+  useBackHandler(cancelRequest)
+  useRouteChangeEffect(cancelRequest)
+
   return (
-    <Modal aria-modal transparent statusBarTranslucent animationType="fade" onRequestClose={() => onResult(false)}>
-      <ScrollView style={{ backgroundColor: colors.backdrop }} contentContainerStyle={styles.backdrop}>
+    <Overlay>
+      <Animated.ScrollView
+        entering={FADE_IN}
+        style={{ backgroundColor: colors.backdrop }}
+        contentContainerStyle={styles.backdrop}
+        keyboardShouldPersistTaps="handled"
+      >
         <Column role="alertdialog" gap="xl" style={[styles.dialog, { backgroundColor: colors.surface }]}>
           <Column gap="sm">
             <Text role="heading" variant="heading">{title}</Text>
@@ -34,10 +53,10 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={() => onResult(true)}
             />
-            <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={() => onResult(false)} />
+            <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={cancelRequest} />
           </Column>
         </Column>
-      </ScrollView>
-    </Modal>
+      </Animated.ScrollView>
+    </Overlay>
   )
 }

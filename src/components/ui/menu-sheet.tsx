@@ -1,10 +1,13 @@
 import type { MenuAction, MenuOptions } from '@/context/dialog-context'
 import { compact } from 'es-toolkit'
 import { View } from 'react-native'
+import { useRouteChangeEffect } from '@/hooks/use-route-change'
 import { ListRow } from './list-row'
 import { Sheet } from './sheet'
 
 export function MenuSheet({ title, actions, onClose }: MenuOptions & { onClose: () => void }) {
+  useRouteChangeEffect(onClose)
+
   function runAction(action: MenuAction) {
     onClose()
     action.onPress()

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { MAX_NAME_LENGTH } from '@/config/limits'
@@ -22,19 +23,29 @@ const styles = StyleSheet.create({
 export function SearchField({ label, value, onChange }: SearchFieldProps) {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  // In a sheet, `value` arrives one commit late through the portal, and the native input would revert the keystroke.
+  const [pendingEdit, setPendingEdit] = useState<{ previousValue: string, text: string } | null>(null)
+  if (pendingEdit && pendingEdit.previousValue !== value)
+    setPendingEdit(null)
+
+  function handleChangeText(text: string) {
+    setPendingEdit({ previousValue: value, text })
+    onChange(text)
+  }
+
   return (
     <Row style={[styles.field, { backgroundColor: colors.fill }]}>
       <Icon name="search" size={18} color="textSecondary" />
       <TextInput
         label={label}
         placeholder={label}
-        value={value}
+        value={pendingEdit?.text ?? value}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
-        onChangeText={onChange}
+        onChangeText={handleChangeText}
       />
       {value !== '' && <IconButton icon="close-circle" label={t('actions.clearSearch')} onPress={() => onChange('')} />}
     </Row>

@@ -3,12 +3,15 @@ import type { PropsWithChildren } from 'react'
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { useCallback, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { IsInSheetContext } from '@/context/sheet-context'
+import { useBackHandler } from '@/hooks/use-back-handler'
+import { useHasRouteChanged } from '@/hooks/use-route-change'
 import { useTheme } from '@/hooks/use-theme'
 import { IconButton } from './button'
+import { Overlay } from './overlay'
 import { SectionHeader } from './section-header'
 
 interface SheetProps extends PropsWithChildren {
@@ -33,6 +36,7 @@ function useSheetLifecycle(onClose: () => void) {
   const sheetRef = useRef<BottomSheetModal>(null)
   const onCloseRef = useRef<(() => void) | null>(null)
   const requestClose = useCallback(() => onCloseRef.current?.(), [])
+  const isVisible = !useHasRouteChanged()
 
   useEffect(() => {
     onCloseRef.current = onClose
@@ -42,17 +46,20 @@ function useSheetLifecycle(onClose: () => void) {
   }, [onClose])
 
   useEffect(() => {
+    const sheet = sheetRef.current
+    sheet?.present()
+    // Unmounting alone leaves the portal mounted when it precedes the opening animation or the keyboard is closing.
+    return () => sheet?.dismiss()
+  }, [])
+
+  useEffect(() => {
+    if (!isVisible)
+      return
     Keyboard.dismiss()
-    sheetRef.current?.present()
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose()
-      return true
-    })
-    return () => {
-      Keyboard.dismiss()
-      subscription.remove()
-    }
-  }, [requestClose])
+    return () => Keyboard.dismiss()
+  }, [isVisible])
+
+  useBackHandler(onClose, isVisible)
 
   return { sheetRef, requestClose }
 }
@@ -70,7 +77,11 @@ export function Sheet({ title, isFullHeight, isLocked, onClose, children }: Shee
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       pressBehavior={0}
-      onPress={requestClose}
+      onPress={() => {
+        // The press also returns the sheet to its resting position, where the keyboard would cover it.
+        Keyboard.dismiss()
+        requestClose()
+      }}
     />
   ), [requestClose])
 
@@ -99,6 +110,7 @@ export function Sheet({ title, isFullHeight, isLocked, onClose, children }: Shee
       enablePanDownToClose={!isLocked}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
+      containerComponent={Overlay}
       backdropComponent={renderBackdrop}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.xl }}
       handleIndicatorStyle={{ backgroundColor: colors.outline }}

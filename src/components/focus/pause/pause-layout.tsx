@@ -2,10 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react'
 import type { PauseRequest } from '@/domain/focus/pause'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppState, BackHandler } from 'react-native'
+import { AppState } from 'react-native'
 import { OnboardingLayout } from '@/components/onboarding/onboarding-layout'
 import { Button } from '@/components/ui/button'
 import { useResolvePauseMutation } from '@/hooks/queries/focus'
+import { useBackHandler } from '@/hooks/use-back-handler'
 
 interface PauseLayoutProps extends PropsWithChildren {
   request: PauseRequest
@@ -23,19 +24,13 @@ export function PauseLayout({ request, buttons, link, ...layoutProps }: PauseLay
   const { t } = useTranslation()
   const { mutate: resolveRequest } = useResolvePauseMutation(request)
 
+  useBackHandler(() => resolveRequest('close'))
   useEffect(() => {
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      resolveRequest('close')
-      return true
-    })
-    const stateSubscription = AppState.addEventListener('change', (state) => {
+    const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background')
         resolveRequest('dismiss')
     })
-    return () => {
-      backSubscription.remove()
-      stateSubscription.remove()
-    }
+    return () => subscription.remove()
   }, [resolveRequest])
 
   function followLink() {
