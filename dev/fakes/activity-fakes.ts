@@ -5,11 +5,11 @@ import { createFakeWatch } from './fake-watch'
 import { createFakeWatchConnection } from './fake-watch-connection'
 
 export function createActivityFakes(coreFakes: CoreFakes) {
-  const { clock, keyValueStore } = coreFakes
+  const { clock, keyValueStore, openSystemSettings } = coreFakes
   const watchConnection = createFakeWatchConnection()
   return {
     screenTime: createFakeScreenTime(clock, keyValueStore),
-    healthStore: createFakeHealthStore(keyValueStore),
+    healthStore: createFakeHealthStore(keyValueStore, openSystemSettings),
     watchConnection,
     watch: createFakeWatch(coreFakes, watchConnection),
   }

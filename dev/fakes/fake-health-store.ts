@@ -9,7 +9,7 @@ import { createFakePermission } from './fake-permission'
 
 type Sample = HeartRateSample & { kcal: number }
 
-export function createFakeHealthStore(keyValueStore: KeyValueStore) {
+export function createFakeHealthStore(keyValueStore: KeyValueStore, openSettings: () => Promise<void>) {
   const permission = createFakePermission(keyValueStore, 'healthStore')
   const samples = createStoredValue<Sample[]>(keyValueStore, 'healthStore.samples', [])
   const workoutsById = createStoredValue<Record<string, HealthStoreWorkout>>(keyValueStore, 'healthStore.workouts', {})
@@ -29,6 +29,7 @@ export function createFakeHealthStore(keyValueStore: KeyValueStore) {
 
   return {
     ...permission,
+    openSettings,
     async getValues(range: TimeRange) {
       const matches = listSamples(range)
       return toHealthValues(meanBy(matches, sample => sample.bpm), sumBy(matches, sample => sample.kcal))

@@ -10,6 +10,8 @@ export interface HealthStoreWorkout extends HealthWorkout {
 
 /** HealthKit or Health Connect. The permission status is that of saving workouts; a denied read yields null. */
 export interface HealthStore extends Permission {
+  /** Opens the store's own app, because the app's page in the system settings does not list these permissions. */
+  openSettings: () => Promise<void>
   getValues: (range: TimeRange) => Promise<HealthValues>
   findLatestHeartRate: (range: TimeRange) => Promise<HeartRateSample | null>
   /** Replaces a stored workout with the same ID and a lower version, so a repeated save adds nothing. */

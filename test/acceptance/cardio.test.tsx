@@ -108,9 +108,19 @@ describe('health store', () => {
 
     await finishThirtyMinuteRun()
 
-    for (const label of ['Time: 30:00', 'Avg heart rate: —', 'Calories: —', 'Open Settings'])
+    for (const label of ['Time: 30:00', 'Avg heart rate: —', 'Calories: —'])
       expect(screen.getByLabelText(label)).toBeOnTheScreen()
     expect(context.healthStore.savedWorkoutIds).toEqual([])
+  })
+
+  it('links to the health app when the permission is denied', async () => {
+    const openSettings = jest.spyOn(context.healthStore, 'openSettings')
+    context.healthStore.setPermissionStatus('denied')
+    await startRun()
+
+    await pressButton('Open Apple Health')
+
+    expect(openSettings).toHaveBeenCalledTimes(1)
   })
 
   it('saves a pending workout when the permission is granted later', async () => {
@@ -163,7 +173,7 @@ describe('cardio entered afterwards', () => {
     await fillField('Distance (mi)', '12,5')
     await pressButton('Save')
 
-    expect(screen.getByText('16.7 mph')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Speed: 16.7 mph')).toBeOnTheScreen()
     expect(context.healthStore.listWorkouts()).toMatchObject([
       { activity: 'cycling', startedAt: TEST_NOW - 45 * MS_PER_MINUTE, endedAt: TEST_NOW, distanceM: expect.closeTo(20_116.8) },
     ])

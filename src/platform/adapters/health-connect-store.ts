@@ -32,29 +32,29 @@ function toTimeRangeFilter({ startAt, endAt }: TimeRange) {
   return { operator: 'between', startTime: new Date(startAt).toISOString(), endTime } as const
 }
 
-// The Health Connect settings can be opened any number of times, so the status is never 'denied'.
-async function getPermissionStatus(): Promise<PermissionStatus> {
-  return (await listGrantedTypes()).includes('ExerciseSession') ? 'granted' : 'undetermined'
-}
-
 export function createHealthConnectStore(): HealthStore {
+  // Health Connect does not report a refusal, and after two it no longer shows the prompt.
   let hasPrompted = false
+
+  async function getPermissionStatus(): Promise<PermissionStatus> {
+    if ((await listGrantedTypes()).includes('ExerciseSession'))
+      return 'granted'
+    return hasPrompted ? 'denied' : 'undetermined'
+  }
+
   return {
     getPermissionStatus,
     async requestPermission() {
-      if (!await isAvailable()) {
-        await Linking.openURL(PROVIDER_STORE_URL)
-      }
-      else if (hasPrompted) {
-        // After two refusals the system no longer shows the prompt.
-        HealthConnect.openHealthConnectSettings()
+      if (await isAvailable()) {
+        await HealthConnect.requestPermission(PERMISSIONS)
+        hasPrompted = true
       }
       else {
-        hasPrompted = true
-        await HealthConnect.requestPermission(PERMISSIONS)
+        await Linking.openURL(PROVIDER_STORE_URL)
       }
       return getPermissionStatus()
     },
+    openSettings: async () => HealthConnect.openHealthConnectSettings(),
     async getValues(range) {
       const grantedTypes = await listGrantedTypes()
       const timeRangeFilter = toTimeRangeFilter(range)

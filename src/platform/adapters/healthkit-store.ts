@@ -2,6 +2,7 @@ import type { TimeRange } from '@/domain/date'
 import type { HealthStore } from '@/platform/health-store'
 import type { PermissionStatus } from '@/platform/permission'
 import * as HealthKit from '@kingstinct/react-native-healthkit'
+import { Linking } from 'react-native'
 import { toHealthValues } from '@/domain/health/health-record'
 import { SYNC_IDENTIFIER_KEY, toSaveWorkoutArguments } from './healthkit-mapping'
 
@@ -32,6 +33,7 @@ export function createHealthKitStore(): HealthStore {
       await HealthKit.requestAuthorization(REQUESTED_TYPES)
       return getPermissionStatus()
     },
+    openSettings: () => Linking.openURL('x-apple-health://'),
     async getValues(range) {
       if (!await hasRequestedAuthorization())
         return { avgHeartRateBpm: null, activeKcal: null }

@@ -10,6 +10,7 @@ import { deleteWorkout } from '@/services/gym/delete-workout'
 import { editWorkoutDetails } from '@/services/gym/edit-workout'
 import { finishWorkout } from '@/services/gym/finish-workout'
 import { completeSet } from '@/services/gym/sets'
+import { deleteAllData } from '@/services/settings/delete-all-data'
 import { refreshHealthRecord } from './health-values'
 import { syncHealthStore } from './sync-health-store'
 
@@ -106,6 +107,55 @@ describe('a saved gym workout', () => {
     context.healthStore.setPermissionStatus('denied')
 
     expect(await refreshHealthRecord(context, workoutId)).toMatchObject({ avgHeartRateBpm: 120, activeKcal: 50 })
+  })
+})
+
+describe('a sync that is waiting for the store', () => {
+  /** Runs `applyChange` during the next read of the store, which then yields values. */
+  function changeDuringNextRead(applyChange: () => Promise<unknown>) {
+    jest.spyOn(context.healthStore, 'getValues').mockImplementationOnce(async () => {
+      await applyChange()
+      return { avgHeartRateBpm: 120, activeKcal: 50 }
+    })
+  }
+
+  async function seedPendingWorkout(): Promise<string> {
+    context.healthStore.setPermissionStatus('denied')
+    const workoutId = await finishGymWorkout()
+    await syncHealthStore(context)
+    context.healthStore.setPermissionStatus('granted')
+    return workoutId
+  }
+
+  let workoutId: string
+  beforeEach(async () => {
+    workoutId = await seedPendingWorkout()
+  })
+
+  it('stores no values after all data was deleted', async () => {
+    changeDuringNextRead(() => deleteAllData(context))
+
+    await syncHealthStore(context)
+
+    expect((await getHealthRecord(context.database, workoutId)).avgHeartRateBpm).toBeNull()
+  })
+
+  it('deletes no workout from the store after all data was deleted', async () => {
+    await seedPendingWorkout()
+    const deleteStoreWorkout = jest.spyOn(context.healthStore, 'deleteWorkout')
+    changeDuringNextRead(() => deleteAllData(context))
+
+    await syncHealthStore(context)
+
+    expect(deleteStoreWorkout).not.toHaveBeenCalled()
+  })
+
+  it('stores no values for times that were edited meanwhile', async () => {
+    changeDuringNextRead(() => editWorkoutDetails(context, { workoutId, startedAt: TEST_NOW - MS_PER_HOUR, endedAt: TEST_NOW }))
+
+    await syncHealthStore(context)
+
+    expect((await getHealthRecord(context.database, workoutId)).avgHeartRateBpm).toBeNull()
   })
 })
 

@@ -1,7 +1,7 @@
 import type { HealthRecord } from '@/domain/health/health-record'
 import type { ServiceContext } from '@/services/dependencies'
 import { Mutex } from 'async-mutex'
-import { deleteHealthRecord, listPendingHealthRecords, updateHealthSyncState } from '@/db/health/health-records'
+import { deleteHealthRecord, getHealthRecord, listPendingHealthRecords, updateHealthSyncState } from '@/db/health/health-records'
 import { findHealthWorkout } from '@/db/health/health-workouts'
 import { canRetryDeletion, isAwaitingWatch } from '@/domain/health/health-record'
 import { rootKeys } from '@/lib/query-keys'
@@ -21,10 +21,15 @@ async function syncDeletion({ database, healthStore, clock }: ServiceContext, re
   await deleteHealthRecord(database, record.workoutId)
 }
 
-async function syncRecord(context: ServiceContext, record: HealthRecord) {
+async function syncRecord(context: ServiceContext, workoutId: string) {
   const { database, healthStore, clock } = context
-  const { workoutId, version } = record
-  const workout = await findHealthWorkout(database, workoutId)
+  const { record, workout } = await database.runTransaction(async transaction => ({
+    record: await getHealthRecord(transaction, workoutId),
+    workout: await findHealthWorkout(transaction, workoutId),
+  }))
+  // Deleting all data or restoring a backup during the run removes the record together with its workout.
+  if (record.syncState !== 'pending')
+    return
   if (!workout)
     return syncDeletion(context, record)
 
@@ -38,7 +43,7 @@ async function syncRecord(context: ServiceContext, record: HealthRecord) {
   }
 
   const { activeKcal } = await refreshHealthRecord(context, workoutId)
-  await healthStore.saveWorkout({ ...workout, endedAt, activeKcal, version })
+  await healthStore.saveWorkout({ ...workout, endedAt, activeKcal, version: record.version })
   await updateHealthSyncState(database, { ...record, syncState: 'synced', writer: 'phone' })
 }
 
@@ -47,8 +52,8 @@ export function syncHealthStore(context: ServiceContext): Promise<void> {
   return syncMutex.runExclusive(async () => {
     if (await context.healthStore.getPermissionStatus() === 'granted') {
       // The workout's summary shows that its save is pending.
-      for (const record of await listPendingHealthRecords(context.database))
-        await syncRecord(context, record).catch(console.warn)
+      for (const { workoutId } of await listPendingHealthRecords(context.database))
+        await syncRecord(context, workoutId).catch(console.warn)
     }
     context.dataChanges.emit(rootKeys.health)
   })
