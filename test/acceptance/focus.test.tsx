@@ -310,6 +310,19 @@ describe('usage', () => {
   })
 })
 
+describe('totals', () => {
+  it.each([
+    { behaviour: 'say', appToken: 'Instagram', expectedCount: 1 },
+    { behaviour: 'do not say', appToken: 'YouTube', expectedCount: 0 },
+  ])('$behaviour that an app counts twice when a second group has $appToken', async ({ appToken, expectedCount }) => {
+    await seedAppGroup(context, { name: 'Evening', appTokens: [appToken] })
+
+    await renderWithGroup()
+
+    expect(screen.queryAllByText('An app in several groups is counted once for each.')).toHaveLength(expectedCount)
+  })
+})
+
 describe('permission', () => {
   it('explains a revoked permission and links to Settings', async () => {
     const onSettingsOpened = jest.fn()
@@ -322,6 +335,14 @@ describe('permission', () => {
 
     expect(screen.getByRole('heading', { name: 'App limits are off' })).toBeOnTheScreen()
     expect(onSettingsOpened).toHaveBeenCalledTimes(1)
+  })
+
+  it('says that the iOS shield needs notifications', async () => {
+    context.notifications.setPermissionStatus('denied')
+
+    await renderWithGroup()
+
+    expect(screen.getByText(/^With notifications off/)).toBeOnTheScreen()
   })
 
   it('can be granted from Focus after onboarding skipped it', async () => {

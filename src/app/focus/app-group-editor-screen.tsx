@@ -2,7 +2,6 @@ import type { ScreenProps } from '@/config/routes'
 import type { AppGroup } from '@/domain/focus/app-group'
 import type { AppGroupFormOutput, AppGroupFormValues } from '@/domain/focus/app-group-form'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AppSelectionField } from '@/components/focus/app-selection-field'
@@ -17,17 +16,16 @@ import { createAppGroupSchema, toAppGroupFormValues } from '@/domain/focus/app-g
 import { useAppGroupQuery, useRemoveAppGroupMutation, useSaveAppGroupMutation, useStartChallengeMutation } from '@/hooks/queries/focus'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
-import { useServices } from '@/hooks/use-services'
+import { useGeneratedId } from '@/hooks/use-generated-id'
 
 function AppGroupForm({ group, isChallenge }: { group?: AppGroup, isChallenge?: boolean }) {
   const { t } = useTranslation('focus')
-  const { generateId } = useServices()
   const { confirmDelete } = useConfirmations()
   const save = useSaveAppGroupMutation()
   const removal = useRemoveAppGroupMutation()
   const challengeStart = useStartChallengeMutation()
-  // Fixed for the form's lifetime, so that a retry after a failed step creates no second group.
-  const [groupId] = useState(() => group?.id ?? generateId())
+  const newGroupId = useGeneratedId()
+  const groupId = group?.id ?? newGroupId
   const defaultName = isChallenge ? t('editor.nameExample') : ''
   const form = useForm<AppGroupFormValues, unknown, AppGroupFormOutput>({
     resolver: zodResolver(createAppGroupSchema(useFieldSchemas())),

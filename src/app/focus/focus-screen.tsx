@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { AppGroupCard } from '@/components/focus/app-group-card'
 import { ChallengeCard } from '@/components/focus/challenge-card'
 import { ScreenTimeGate } from '@/components/focus/screen-time-gate'
+import { ShieldNotificationNotice } from '@/components/focus/shield-notification-notice'
 import { UsageMetrics } from '@/components/focus/usage-metrics'
 import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -39,6 +40,7 @@ function GroupList({ groups }: { groups: AppGroupOverview[] }) {
   return (
     <>
       <ScreenTimeGate><Card><UsageMetrics groups={groups} /></Card></ScreenTimeGate>
+      <ShieldNotificationNotice />
       <ChallengeCard />
       <SectionHeader title={t('groups.title')}>
         <IconButton icon="add" label={t('groups.new')} isFilled isDisabled={isFull || !isGranted} onPress={createGroup} />

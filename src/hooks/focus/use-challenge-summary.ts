@@ -1,12 +1,14 @@
 import type { Challenge } from '@/domain/focus/challenge'
 import { useTranslation } from 'react-i18next'
 import { countDaysBetween } from '@/domain/date'
+import { CHALLENGE_DAY_COUNT } from '@/domain/focus/challenge'
 import { useTodayDate } from '@/hooks/use-clock'
 
 /** The badge and text that describe the state of `challenge`. */
 export function useChallengeSummary({ state, startDate, days, group: { name } }: Challenge) {
   const { t } = useTranslation('focus')
-  const dayNumber = countDaysBetween(startDate, useTodayDate()) + 1
+  // The date advances before the completed dates are judged.
+  const dayNumber = Math.min(countDaysBetween(startDate, useTodayDate()) + 1, CHALLENGE_DAY_COUNT)
 
   if (state === 'succeeded') {
     const message = t('challenge.succeeded.message', { name })
