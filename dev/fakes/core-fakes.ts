@@ -34,6 +34,7 @@ export function createCoreFakes(environment: FakeEnvironment) {
     photoPicker: createFakePhotoPicker(createFakePermission(keyValueStore, 'camera')),
     systemSettingsRequests,
     openSystemSettings: async () => systemSettingsRequests.emit(),
+    setNativeThemeMode: () => {},
   }
 }
 

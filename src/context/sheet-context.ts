@@ -1,4 +1,4 @@
 import { createContext } from 'react'
 
-/** True below a `Sheet`, where text inputs must report their focus to the sheet. */
-export const IsInSheetContext = createContext(false)
+/** The state of the surrounding `Sheet`, or null outside one. */
+export const SheetStateContext = createContext<'opening' | 'open' | null>(null)

@@ -10,6 +10,7 @@ import type { Notifications } from './notifications'
 import type { Permission } from './permission'
 import type { PhotoPicker } from './photo-picker'
 import type { SqlDriver } from './sql-driver'
+import type { Settings } from '@/domain/settings/settings'
 
 /** Device interfaces that several areas use. */
 export interface CoreDependencies {
@@ -28,5 +29,7 @@ export interface CoreDependencies {
   documents: Documents
   archiver: Archiver
   openSystemSettings: () => Promise<void>
+  /** Applies the theme to what the system draws: pickers, share sheets, scroll indicators and system bars. */
+  setNativeThemeMode: (themeMode: Settings['themeMode']) => void
   DateTimePicker: ComponentType<DateTimePickerProps>
 }

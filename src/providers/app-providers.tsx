@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import type { FallbackProps } from 'react-error-boundary'
 import type { Dependencies } from '@/services/dependencies'
+import { useEffect } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { I18nextProvider, useTranslation } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -8,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ErrorScreen } from '@/components/ui/error-screen'
 import { ToastHost } from '@/components/ui/toast-host'
+import { useServices } from '@/hooks/use-services'
 import { useSetting } from '@/hooks/use-settings'
 import { i18n } from '@/lib/i18n'
 import { QueryProvider } from './query-provider'
@@ -21,7 +23,11 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 
 /** The providers that need the service context. */
 function ContentProviders({ children }: PropsWithChildren) {
+  const { setNativeThemeMode } = useServices()
   const themeMode = useSetting('themeMode')
+
+  useEffect(() => setNativeThemeMode(themeMode), [setNativeThemeMode, themeMode])
+
   return (
     <ThemeProvider themeMode={themeMode}>
       <ErrorBoundary FallbackComponent={CrashScreen}>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react'
+import type { PropsWithChildren, ReactNode } from 'react'
 import type { IconName } from '@/config/icon-name'
 import { ScrollView, StyleSheet } from 'react-native'
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/config/tokens'
@@ -12,6 +12,8 @@ interface ChipProps {
   label: string
   accessibilityLabel?: string
   role?: 'button' | 'radio' | 'checkbox'
+  /** Shown before the label, such as a `ColorDot`. */
+  leading?: ReactNode
   icon?: IconName
   trailingIcon?: IconName
   isSelected?: boolean
@@ -50,6 +52,7 @@ export function Chip(props: ChipProps) {
       onPress={onPress}
     >
       <Row gap="xs" justify="center" style={[styles.pill, { backgroundColor: isSelected ? colors.text : colors.fill }]}>
+        {props.leading}
         {icon && <Icon name={icon} size={16} color={foreground} />}
         <Text variant="smallBold" color={foreground} numberOfLines={1} style={styles.label}>{label}</Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}

@@ -1,12 +1,12 @@
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet'
 import type { PropsWithChildren } from 'react'
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import { useCallback, useEffect, useRef } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADIUS, SPACING } from '@/config/tokens'
-import { IsInSheetContext } from '@/context/sheet-context'
+import { SheetStateContext } from '@/context/sheet-context'
 import { useBackHandler } from '@/hooks/use-back-handler'
 import { useHasRouteChanged } from '@/hooks/use-route-change'
 import { useTheme } from '@/hooks/use-theme'
@@ -70,6 +70,7 @@ export function Sheet({ title, isFullHeight, isLocked, onClose, children }: Shee
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const { sheetRef, requestClose } = useSheetLifecycle(onClose)
+  const [hasOpened, setHasOpened] = useState(false)
   const renderBackdrop = useCallback((props: BottomSheetBackdropProps) => (
     <BottomSheetBackdrop
       {...props}
@@ -92,9 +93,9 @@ export function Sheet({ title, isFullHeight, isLocked, onClose, children }: Shee
           <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
         </SectionHeader>
       </View>
-      <IsInSheetContext value>
+      <SheetStateContext value={hasOpened ? 'open' : 'opening'}>
         <View style={isFullHeight ? styles.fullHeight : styles.content}>{children}</View>
-      </IsInSheetContext>
+      </SheetStateContext>
     </View>
   )
 
@@ -114,6 +115,7 @@ export function Sheet({ title, isFullHeight, isLocked, onClose, children }: Shee
       backdropComponent={renderBackdrop}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.xl }}
       handleIndicatorStyle={{ backgroundColor: colors.outline }}
+      onChange={() => setHasOpened(true)}
       onDismiss={requestClose}
     >
       {isFullHeight ? body : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{body}</BottomSheetScrollView>}

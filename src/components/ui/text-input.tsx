@@ -1,10 +1,10 @@
 import type { Ref } from 'react'
 import type { TextInputProps as NativeTextInputProps } from 'react-native'
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
-import { use } from 'react'
+import { use, useEffect, useImperativeHandle, useRef } from 'react'
 import { TextInput as NativeTextInput, StyleSheet } from 'react-native'
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '@/config/tokens'
-import { IsInSheetContext } from '@/context/sheet-context'
+import { SheetStateContext } from '@/context/sheet-context'
 import { useTheme } from '@/hooks/use-theme'
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -26,10 +26,26 @@ const styles = StyleSheet.create({
   multiline: { minHeight: 88, textAlignVertical: 'top' },
 })
 
+// It forwards its ref and props to a React Native input, but declares gesture-handler's ref type.
+const KeyboardTrackingInput = BottomSheetTextInput as unknown as typeof NativeTextInput
+
+/** Reports its focus to the sheet. `autoFocus` waits for the opening animation, during which the input is off screen. */
+function SheetTextInput({ ref, autoFocus, ...inputProps }: Omit<TextInputProps, 'label'>) {
+  const inputRef = useRef<NativeTextInput>(null)
+  const isSheetOpen = use(SheetStateContext) === 'open'
+
+  useImperativeHandle(ref, () => inputRef.current!, [])
+  useEffect(() => {
+    if (autoFocus && isSheetOpen)
+      inputRef.current?.focus()
+  }, [autoFocus, isSheetOpen])
+
+  return <KeyboardTrackingInput ref={inputRef} {...inputProps} />
+}
+
 export function TextInput({ label, isInvalid, style, ...inputProps }: TextInputProps) {
   const { colors, isDark } = useTheme()
-  // The sheet's input forwards its ref and props to a React Native input, but declares gesture-handler's ref type.
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput as unknown as typeof NativeTextInput : NativeTextInput
+  const Input = use(SheetStateContext) === null ? NativeTextInput : SheetTextInput
   return (
     <Input
       aria-label={label}

@@ -1,6 +1,6 @@
 import type { CoreDependencies } from '@/platform/core-dependencies'
 import { randomUUID } from 'expo-crypto'
-import { Linking } from 'react-native'
+import { Appearance, Linking } from 'react-native'
 import { createExactAlarmPermission } from './exact-alarms'
 import { readDeviceLocale } from './expo-device-locale'
 import { createExpoDocuments } from './expo-documents'
@@ -29,6 +29,7 @@ export function createCoreAdapters(): CoreDependencies {
     documents: createExpoDocuments(),
     archiver: createZipArchiver(),
     openSystemSettings: () => Linking.openSettings(),
+    setNativeThemeMode: themeMode => Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
     DateTimePicker: NativeDateTimePicker,
   }
 }
