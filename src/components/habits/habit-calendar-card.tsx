@@ -14,7 +14,7 @@ import { useFormatters } from '@/hooks/use-formatters'
 import { useSelectedDate } from '@/hooks/use-selected-date'
 import { useTheme } from '@/hooks/use-theme'
 
-/** A month of logs, with a stepper that corrects the selected day. */
+/** A month of logs. The stepper that corrects the selected day is above it, so that a small screen shows both. */
 export function HabitCalendarCard({ habit }: { habit: StoredHabit }) {
   const { t } = useTranslation('habits')
   const { colors, swatches } = useTheme()
@@ -35,15 +35,6 @@ export function HabitCalendarCard({ habit }: { habit: StoredHabit }) {
 
   return (
     <Card>
-      <MonthCalendar
-        monthDate={date}
-        selectedDate={date}
-        maxDate={todayDate}
-        marks={Object.fromEntries(monthLogs.map(log => [log.date, createMark(log.count)]))}
-        onChangeMonth={setDate}
-        onSelectDate={setDate}
-      />
-      <Divider />
       <Row>
         <Metric title={dateText} value={t(`dayCounts.${habit.kind}`, { count: selectedCount })} />
         <IconButton
@@ -60,6 +51,15 @@ export function HabitCalendarCard({ habit }: { habit: StoredHabit }) {
           onPress={() => addition.mutate({ habitId: habit.id, date })}
         />
       </Row>
+      <Divider />
+      <MonthCalendar
+        monthDate={date}
+        selectedDate={date}
+        maxDate={todayDate}
+        marks={Object.fromEntries(monthLogs.map(log => [log.date, createMark(log.count)]))}
+        onChangeMonth={setDate}
+        onSelectDate={setDate}
+      />
     </Card>
   )
 }
