@@ -21,7 +21,7 @@ import { editWorkout } from './edit-workout'
 export interface PlannedExercise {
   exerciseId: string
   restSec: number
-  targetReps: number | null
+  targetReps?: number | null
   supersetId: string | null
   sets: readonly SetValues[]
 }

@@ -18,7 +18,7 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
   const { generateId } = useServices()
-  const { showMenu } = useDialogs()
+  const { showMenu, requestConfirmation } = useDialogs()
   const { confirmDelete } = useConfirmations()
   const startWorkout = useStartWorkout()
   const routineSave = useSaveRoutineMutation()
