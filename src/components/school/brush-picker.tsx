@@ -3,6 +3,7 @@ import type { Brush } from '@/domain/school/timetable'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Chip, ChipGroup } from '@/components/ui/chip'
+import { ColorDot } from '@/components/ui/color-dot'
 import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { MIN_TOUCH_SIZE } from '@/config/tokens'
@@ -31,7 +32,9 @@ export function BrushPicker({ subjects, brush, onChange }: BrushPickerProps) {
       </Row>
       <ChipGroup isScrollable>
         {subjects.length > 0 && <Chip icon="backspace-outline" label={t('timetable.eraser')} {...getChipProps(null)} />}
-        {subjects.map(subject => <Chip key={subject.id} label={subject.name} {...getChipProps(subject.id)} />)}
+        {subjects.map(({ id, name, color }) => (
+          <Chip key={id} label={name} leading={<ColorDot color={color} />} {...getChipProps(id)} />
+        ))}
         <NewSubjectChip onCreated={subjectId => onChange({ subjectId })} />
       </ChipGroup>
     </>
