@@ -1,5 +1,3 @@
-import type { DayPill } from '@/components/ui/day-pills'
-import type { LocalDate } from '@/domain/date'
 import type { HabitStatus } from '@/domain/habits/habit'
 import { useTranslation } from 'react-i18next'
 import { Card, Divider } from '@/components/ui/card'
@@ -8,8 +6,8 @@ import { IconBadge } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'
 import { Text } from '@/components/ui/text'
-import { getWeekday, getWeekRange, listDates } from '@/domain/date'
-import { getLogCount, isPartialDay, isScheduledWeekday } from '@/domain/habits/habit'
+import { getWeekRange, listDates } from '@/domain/date'
+import { getHabitDayStatus } from '@/domain/habits/day-status'
 import { useHabitFormatters } from '@/hooks/habits/use-habit-formatters'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
@@ -17,22 +15,11 @@ import { useWeekStartsOn } from '@/hooks/use-settings'
 import { HabitCheckButton } from './habit-check-button'
 import { RelapseButton } from './relapse-button'
 
-function getDayStatus({ habit, habitLogs }: HabitStatus, date: LocalDate, todayDate: LocalDate): DayPill['status'] {
-  const count = getLogCount(habitLogs, date)
-  if (count > 0 && !isPartialDay(habit, count))
-    return 'met'
-  if (date < habit.startDate || !isScheduledWeekday(habit, getWeekday(date)))
-    return 'skipped'
-  if (date >= todayDate)
-    return 'open'
-  return habit.period === 'daily' ? 'missed' : 'skipped'
-}
-
 function WeekPills({ status }: { status: HabitStatus }) {
   const { t } = useTranslation('habits')
   const todayDate = useTodayDate()
   const days = listDates(getWeekRange(todayDate, useWeekStartsOn())).map((date) => {
-    const dayStatus = getDayStatus(status, date, todayDate)
+    const dayStatus = getHabitDayStatus(status, date, todayDate)
     return { date, status: dayStatus, statusLabel: t(`dayStatuses.${dayStatus}`) }
   })
   return <DayPills days={days} />

@@ -95,6 +95,11 @@ describe('a stored checkpoint', () => {
     expect(await loadHabitStatuses(context)).toMatchObject([{ streak: 73 }])
   })
 
+  it('is replaced when the clock moves back before it', async () => {
+    context.clock.advanceBy(-60 * millisecondsInDay)
+    expect(await loadHabitStatuses(context)).toMatchObject([{ streak: 14 }])
+  })
+
   it('is replaced when targetCount changes', async () => {
     await upsertHabit(context.database, { ...habit, targetCount: 2 })
     expect(await loadHabitStatuses(context)).toMatchObject([{ bestStreak: 0 }])
