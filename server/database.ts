@@ -9,7 +9,6 @@ import { DatabaseError, Pool, TypeOverrides, types } from 'pg'
 export type SqlExecutor = Pool | PoolClient
 
 const CONNECTION_TIMEOUT_MS = 5000
-const UNIQUE_VIOLATION_CODE = '23505'
 
 export async function migrateDatabase(config: ServerConfig, logger: Logger) {
   await runMigrations({
@@ -73,6 +72,6 @@ export async function runTransaction<Result>(pool: Pool, callback: (transaction:
   }
 }
 
-export function isUniqueViolation(error: unknown): boolean {
-  return error instanceof DatabaseError && error.code === UNIQUE_VIOLATION_CODE
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof DatabaseError && error.constraint === constraintName
 }

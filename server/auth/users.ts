@@ -2,7 +2,7 @@ import type { Profile, ProviderName } from '@contracts/auth'
 import type { SqlExecutor } from '../database'
 import { randomInt } from 'node:crypto'
 import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH } from '@contracts/friends'
-import { findRow, isUniqueViolation } from '../database'
+import { findRow, isConstraintViolation } from '../database'
 import { RequestError } from '../errors'
 
 interface Identity {
@@ -38,7 +38,7 @@ export async function upsertUser(executor: SqlExecutor, identity: Identity): Pro
   }
   catch (error) {
     // The generated friend code belongs to another user.
-    if (isUniqueViolation(error))
+    if (isConstraintViolation(error, 'users_friend_code_key'))
       return upsertUser(executor, identity)
     throw error
   }

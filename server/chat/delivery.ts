@@ -1,26 +1,53 @@
-import type { SocketServer } from '../context'
-import type { Delivery } from './queries'
+import type { Message, OutgoingMessage } from '@contracts/chat'
+import type { ServerContext } from '../context'
+import type { Delivery, NewMessage } from './queries'
+import DataLoader from 'dataloader'
+import { compact } from 'es-toolkit'
+import { RequestError } from '../errors'
 import { getUserRoom } from '../sockets/rooms'
+import { findDelivery, insertMessages, isThreadOpen } from './queries'
 
-const RELAY_DELAY_MS = 5
+/** A batch of short messages fits in the 8,000 bytes of one NOTIFY. */
+const MAX_BATCH_SIZE = 20
 
 /**
- * Returns a function that emits `message:new` to the sockets of both users, on every process. The other processes
- * receive deliveries in batches, because a NOTIFY per message would double the queries and serialise their commits.
+ * Returns a function that stores a message and emits `message:new` to both users, on every process. The messages that
+ * arrive in one turn of the event loop share one commit and one broadcast.
  */
-export function createMessageDispatcher(io: SocketServer): (delivery: Delivery) => void {
-  const pendingDeliveries: Delivery[] = []
-
+export function createMessageDispatcher({ io, pool }: ServerContext) {
   function emitLocally({ message, recipientId }: Delivery) {
     if (recipientId !== null)
       io.local.to([getUserRoom(message.senderId), getUserRoom(recipientId)]).emit('message:new', message)
   }
 
+  function broadcastDeliveries(deliveries: Delivery[]) {
+    if (deliveries.length > 0)
+      io.serverSideEmit('deliveries', deliveries)
+    deliveries.forEach(emitLocally)
+  }
+
+  const batcher = new DataLoader<NewMessage, Delivery | null>(async (messages) => {
+    const deliveries = await insertMessages(pool, messages)
+    broadcastDeliveries(compact(deliveries))
+    return deliveries
+  }, { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate })
+
+  /** Returns the stored message for a duplicate, and throws the cause of any other skipped insert. */
+  async function resolveSkippedMessage({ senderId, id, threadId, audioRef }: NewMessage): Promise<Message> {
+    const delivery = await findDelivery(pool, senderId, id)
+    if (delivery) {
+      // The first attempt may have ended between the commit and the broadcast.
+      broadcastDeliveries([delivery])
+      return delivery.message
+    }
+    if (audioRef !== null && await isThreadOpen(pool, senderId, threadId))
+      throw new RequestError('media_not_found', `The sender has no audio with audioRef ${audioRef}`)
+    throw new RequestError('not_found', `No open thread has threadId ${threadId}`)
+  }
+
   io.on('deliveries', deliveries => deliveries.forEach(emitLocally))
-  return (delivery) => {
-    emitLocally(delivery)
-    if (pendingDeliveries.length === 0)
-      setTimeout(() => io.serverSideEmit('deliveries', pendingDeliveries.splice(0)), RELAY_DELAY_MS)
-    pendingDeliveries.push(delivery)
+  return async (senderId: string, outgoing: OutgoingMessage): Promise<Message> => {
+    const message = { body: null, audioRef: null, durationSec: null, ...outgoing, senderId }
+    return (await batcher.load(message))?.message ?? resolveSkippedMessage(message)
   }
 }

@@ -1,6 +1,9 @@
-import type { Message, OutgoingMessage, Thread } from '@contracts/chat'
+import type { Message, Thread } from '@contracts/chat'
+import type { Pool } from 'pg'
 import type { SqlExecutor } from '../database'
-import { findRow, isUniqueViolation, listRows, listValues } from '../database'
+import { findRow, isConstraintViolation, listRows, listValues } from '../database'
+
+export type NewMessage = Omit<Message, 'sequence' | 'sentAt'>
 
 export interface Delivery {
   message: Message
@@ -51,40 +54,57 @@ export async function findDelivery(executor: SqlExecutor, senderId: string, mess
   return { message, recipientId }
 }
 
-// The row lock on the thread makes sequence numbers commit in order, which a PostgreSQL sequence would not.
-const INSERT_MESSAGE = `
-  WITH thread AS (
-    UPDATE threads SET last_sequence = last_sequence + 1
-    FROM friendships
-    WHERE threads.id = $3 AND thread_id = $3 AND user_id = $1
-      AND NOT EXISTS (SELECT FROM messages WHERE sender_id = $1 AND id = $2)
-      AND ($6::uuid IS NULL OR EXISTS (SELECT FROM media WHERE id = $6 AND owner_id = $1 AND kind = 'audio'))
-    RETURNING last_sequence, friend_id
+// The row lock on a thread makes its sequence numbers commit in order, which a PostgreSQL sequence would not. The
+// counters are upserted because an INSERT, unlike an UPDATE, can take those locks in a fixed order. The checks are
+// scalar subqueries, so that they stay index lookups whatever the planner estimates for the batch.
+const INSERT_MESSAGES = `
+  WITH candidates AS MATERIALIZED (
+    SELECT DISTINCT ON ("senderId", id) *,
+      (SELECT friend_id FROM friendships WHERE thread_id = "threadId" AND user_id = "senderId") AS "recipientId",
+      (SELECT sequence FROM messages WHERE sender_id = "senderId" AND id = input.id) AS stored_sequence,
+      (SELECT id FROM media WHERE id = "audioRef" AND owner_id = "senderId" AND kind = 'audio') AS own_audio_id
+    FROM json_to_recordset($1) AS input (
+      index integer, "senderId" uuid, id uuid, "threadId" uuid, kind text, body text, "audioRef" uuid, "durationSec" integer
+    )
+  ), accepted AS (
+    SELECT * FROM candidates
+    WHERE "recipientId" IS NOT NULL AND stored_sequence IS NULL AND own_audio_id IS NOT DISTINCT FROM "audioRef"
+  ), counters AS (
+    INSERT INTO threads (id, first_user_id, second_user_id, last_sequence)
+    SELECT "threadId", least("senderId", "recipientId"), greatest("senderId", "recipientId"), count(*)
+    FROM accepted GROUP BY 1, 2, 3 ORDER BY 1
+    ON CONFLICT (id) DO UPDATE SET last_sequence = threads.last_sequence + excluded.last_sequence
+    RETURNING id AS "threadId", last_sequence
+  ), inserted AS (
+    INSERT INTO messages (sender_id, id, thread_id, kind, body, audio_id, duration_sec, sequence)
+    SELECT "senderId", id, "threadId", kind, body, "audioRef", "durationSec",
+      last_sequence + 1 - row_number() OVER (PARTITION BY "threadId" ORDER BY index DESC)
+    FROM accepted JOIN counters USING ("threadId")
+    RETURNING sender_id AS "senderId", id, sequence, sent_at AS "sentAt"
   )
-  INSERT INTO messages (sender_id, id, thread_id, kind, body, audio_id, duration_sec, sequence)
-  SELECT $1, $2, $3, $4, $5, $6, $7, last_sequence FROM thread
-  RETURNING sequence, sent_at AS "sentAt", (SELECT friend_id FROM thread) AS "recipientId"`
+  SELECT index, sequence, "sentAt", "recipientId" FROM inserted JOIN accepted USING ("senderId", id)`
 
-/** Returns null for a duplicate, for a thread without a friendship and for audio that is not the sender's. */
-export async function insertMessage(
-  executor: SqlExecutor,
-  senderId: string,
-  outgoing: OutgoingMessage,
-): Promise<Delivery | null> {
-  const content = { body: null, audioRef: null, durationSec: null, ...outgoing, senderId }
+/**
+ * Commits `messages` in one statement. A result is null for a duplicate, for a thread without a friendship and for
+ * audio that is not the sender's.
+ */
+export async function insertMessages(pool: Pool, messages: readonly NewMessage[]): Promise<(Delivery | null)[]> {
   try {
-    const { rows: [row] } = await executor.query<Pick<Message, 'sequence' | 'sentAt'> & { recipientId: string }>({
+    const { rows } = await pool.query<{ index: number, sequence: number, sentAt: number, recipientId: string }>({
       // A named statement is planned once per connection.
-      name: 'insert-message',
-      text: INSERT_MESSAGE,
-      values: [senderId, content.id, content.threadId, content.kind, content.body, content.audioRef, content.durationSec],
+      name: 'insert-messages',
+      text: INSERT_MESSAGES,
+      values: [JSON.stringify(messages.map((message, index) => ({ ...message, index })))],
     })
-    return row ? { message: { ...content, sequence: row.sequence, sentAt: row.sentAt }, recipientId: row.recipientId } : null
+    const deliveries: (Delivery | null)[] = messages.map(() => null)
+    for (const { index, sequence, sentAt, recipientId } of rows)
+      deliveries[index] = { message: { ...messages[index]!, sequence, sentAt }, recipientId }
+    return deliveries
   }
   catch (error) {
-    // A concurrent duplicate, which NOT EXISTS could not see yet.
-    if (isUniqueViolation(error))
-      return null
+    // A duplicate committed while the statement ran. The next attempt sees it.
+    if (isConstraintViolation(error, 'messages_sender_id_id_key'))
+      return insertMessages(pool, messages)
     throw error
   }
 }

@@ -68,6 +68,12 @@ describe('message:send', () => {
     expect((await fetchMessages(ana, threadId)).map(message => message.sequence)).toEqual(range(1, 41))
   })
 
+  it('answers each of several simultaneous messages on its own', async () => {
+    const threadIds = [threadId, randomUUID(), threadId]
+
+    expect(await Promise.all(threadIds.map(id => getOutcome(sendText(anaSocket, id, 'Hi'))))).toEqual(['ok', 'not_found', 'ok'])
+  })
+
   it('is refused on an open socket once the friendship has ended', async () => {
     await ben.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ana.userId })
 
@@ -146,6 +152,15 @@ describe('two server processes', () => {
     await sendText(anaSocket, threadId, body)
 
     await waitFor(() => expect(benSocket.receivedMessages).toMatchObject([{ body }]))
+  })
+
+  it('store the messages that reach both at once only once', async () => {
+    const sockets = [anaSocket, await server.connectSocket(ana, secondProcess)]
+
+    for (const id of range(20).map(() => randomUUID()))
+      await Promise.all(sockets.map(socket => sendText(socket, threadId, 'Hi', id)))
+
+    expect((await fetchMessages(ben, threadId)).map(message => message.sequence)).toEqual(range(1, 21))
   })
 
   it('disconnect a socket after a sign-out on the other process', async () => {
