@@ -43,7 +43,11 @@ export const coreConfig: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: '#2563EB' }],
     ['expo-splash-screen', { image: './src/assets/icon-foreground.png', imageWidth: 220, backgroundColor: '#09090B' }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { deploymentTarget: '17.4' } }],
+    ['expo-build-properties', {
+      android: { minSdkVersion: 26 },
+      // An app that is built with Xcode 27 terminates at launch without the scene life cycle.
+      ios: { deploymentTarget: '17.4', enableSceneSupport: true },
+    }],
   ],
   experiments: { reactCompiler: true },
 }

@@ -22,6 +22,12 @@ function getEntitlementsPath(targetName: string) {
   return `ios/.targets/${targetName}/generated.entitlements`
 }
 
+describe('launch on iOS', () => {
+  it('uses the scene life cycle, which Xcode 27 requires', () => {
+    expect(output.readFile(APP_INFO)).toContain('<key>UIApplicationSceneManifest</key>')
+  })
+})
+
 describe('screen time on iOS', () => {
   it.each(EXTENSIONS)('embeds $name in the app', ({ name }) => {
     expect(output.readFile(XCODE_PROJECT)).toContain(`${name}.appex in Embed Foundation Extensions`)
