@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
+import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list'
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
@@ -26,6 +27,8 @@ interface ReorderRowProps {
   children: ReactNode
   onMove: (offset: number) => void
 }
+
+const MIN_DRAG_DISTANCE = 10
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.sm },
@@ -63,6 +66,8 @@ function ReorderRow({ name, isFirst, isLast, children, onMove }: ReorderRowProps
 /** A list that is reordered by dragging a handle or with buttons, for a `Screen` with `isScrollable={false}`. */
 export function ReorderList<Item extends { id: string }>(props: ReorderListProps<Item>) {
   const { items, getItemName, renderItem, header, footer, onReorder } = props
+  // The default gesture also claims horizontal swipes, which navigate back on iOS.
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE]))
   // A dropped row must render in its new position at once, before the saved order arrives through `items`.
   const [pendingOrder, setPendingOrder] = useState<{ sourceItems: Item[], items: Item[] } | null>(null)
   const displayedItems = pendingOrder?.sourceItems === items ? pendingOrder.items : items
@@ -90,6 +95,7 @@ export function ReorderList<Item extends { id: string }>(props: ReorderListProps
       ListHeaderComponent={header ? <View style={styles.section}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.section}>{footer}</View> : null}
       contentContainerStyle={styles.content}
+      panGesture={panGesture}
       initialNumToRender={20}
       keyboardShouldPersistTaps="handled"
       onReorder={({ from, to }) => moveItem(from, to)}
