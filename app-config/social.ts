@@ -15,14 +15,8 @@ export const socialConfig: Partial<ExpoConfig> = {
     'expo-apple-authentication',
     ...googlePlugins,
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
-    ['expo-audio', {
-      microphonePermission: 'Daykeel uses the microphone to record the voice notes you send to friends.',
-      enableBackgroundPlayback: false,
-    }],
-    ['react-native-ble-plx', {
-      bluetoothAlwaysPermission: 'Daykeel uses Bluetooth to find friends next to you while the Nearby screen is open.',
-      neverForLocation: true,
-    }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    ['react-native-ble-plx', { neverForLocation: true }],
     './app-config/without-ml-kit-uploads.js',
   ],
 }
