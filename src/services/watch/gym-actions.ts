@@ -1,7 +1,6 @@
 import type { WatchActionOf } from '@/domain/watch/command'
-import type { WatchSet } from '@/domain/watch/snapshot'
+import type { WatchExercise, WatchSet } from '@/domain/watch/snapshot'
 import type { ServiceContext } from '@/services/dependencies'
-import type { PreparedExercise } from '@/services/gym/start-workout'
 import { pick } from 'es-toolkit'
 import { findExercise } from '@/db/gym/exercises'
 import { findRoutine } from '@/db/gym/routines'
@@ -22,13 +21,11 @@ function pickSetValues(set: WatchSet) {
 /** The routine, or a custom exercise of it, can have been deleted while the watch was apart. */
 export async function applyStartWorkout(context: ServiceContext, action: WatchActionOf<'startWorkout'>, issuedAt: number) {
   const { database } = context
-  const routine = await findRoutine(database, action.routineId)
-  const routineId = routine?.id ?? null
-  const exercises: PreparedExercise[] = []
+  const routineId = (await findRoutine(database, action.routineId))?.id ?? null
+  const exercises: WatchExercise[] = []
   for (const exercise of action.exercises) {
-    const targetReps = routine?.items.find(item => item.exerciseId === exercise.exerciseId)?.reps ?? null
     if (await findExercise(database, exercise.exerciseId))
-      exercises.push({ ...exercise, targetReps })
+      exercises.push(exercise)
   }
   await startPreparedWorkout(context, { id: action.workoutId, name: action.name, startedAt: issuedAt, routineId, exercises })
 }
