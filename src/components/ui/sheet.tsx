@@ -48,8 +48,8 @@ function useSheetLifecycle(onClose: () => void) {
   useEffect(() => {
     const sheet = sheetRef.current
     sheet?.present()
-    // Unmounting alone leaves the portal mounted when it precedes the opening animation or the keyboard is closing.
-    return () => sheet?.dismiss()
+    // A touch or a keyboard event interrupts a closing animation, and would leave a sheet that nothing can close.
+    return () => sheet?.dismiss({ duration: 1 })
   }, [])
 
   useEffect(() => {

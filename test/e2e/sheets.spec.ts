@@ -23,3 +23,21 @@ test('shows the pause screen above an open sheet, which keeps its input', async 
 
   await expect(searchField).toHaveValue('red')
 })
+
+test('closes a sheet that is dragged straight after Cancel', async ({ page }) => {
+  await openAppWithoutAccount(page)
+  await clickTab(page, 'More')
+  await clickButton(page, 'Albums')
+  await clickButton(page, 'New album')
+  const nameField = page.getByRole('textbox', { name: 'Name' })
+  await expect(nameField).toBeFocused()
+
+  await clickButton(page, 'Cancel')
+  await page.mouse.move(8, 830)
+  await page.mouse.down()
+  await page.mouse.move(8, 800)
+  await page.mouse.move(8, 500, { steps: 3 })
+  await page.mouse.up()
+
+  await expect(nameField).toBeHidden()
+})
