@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react'
-import type { DayPill } from '@/components/ui/day-pills'
 import type { RouteTarget } from '@/config/routes'
-import type { LocalDate } from '@/domain/date'
 import type { HabitPeriod, HabitStatus } from '@/domain/habits/habit'
 import { orderBy } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
@@ -13,8 +11,8 @@ import { ListRow } from '@/components/ui/list-row'
 import { QueryFallback } from '@/components/ui/query-state'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
-import { getTrailingRange, getWeekday, listDates } from '@/domain/date'
-import { getLogCount, isScheduledWeekday } from '@/domain/habits/habit'
+import { getTrailingRange, listDates } from '@/domain/date'
+import { getHabitDayStatus } from '@/domain/habits/day-status'
 import { useHabitFormatters } from '@/hooks/habits/use-habit-formatters'
 import { useAppGroupsQuery } from '@/hooks/queries/focus'
 import { useHabitStatusesQuery } from '@/hooks/queries/habits'
@@ -32,20 +30,6 @@ interface Streak {
 }
 
 const MAX_STREAK_COUNT = 3
-
-function getHabitDayStatus({ habit, habitLogs }: HabitStatus, date: LocalDate, todayDate: LocalDate): DayPill['status'] {
-  const count = getLogCount(habitLogs, date)
-  if (count === 0 && date < habit.startDate)
-    return 'skipped'
-  if (habit.kind === 'anti')
-    return count === 0 ? 'met' : 'missed'
-  const isDaily = habit.period === 'daily'
-  if (count >= (isDaily ? habit.targetCount : 1))
-    return 'met'
-  if (date === todayDate)
-    return 'open'
-  return isDaily && isScheduledWeekday(habit, getWeekday(date)) ? 'missed' : 'skipped'
-}
 
 function HabitPills({ habitStatus }: { habitStatus: HabitStatus }) {
   const { t } = useTranslation('dashboard')
