@@ -17,6 +17,6 @@ export const socialConfig: Partial<ExpoConfig> = {
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     ['expo-audio', { enableBackgroundPlayback: false }],
     ['react-native-ble-plx', { neverForLocation: true }],
-    './app-config/without-ml-kit-uploads.js',
+    './app-config/plugins/without-ml-kit-uploads.ts',
   ],
 }

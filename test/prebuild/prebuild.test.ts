@@ -156,6 +156,12 @@ describe('permissions', () => {
   })
 })
 
+describe('the QR scanner on Android', () => {
+  it('has no backend for ML Kit’s usage metrics', () => {
+    expect(output.readFile(ANDROID_MANIFEST)).toContain('TransportBackendDiscovery" tools:node="remove"')
+  })
+})
+
 describe('cloud backup', () => {
   const readRules = (path: string) => output.readFile(`android/app/src/main/res/${path}`)
 

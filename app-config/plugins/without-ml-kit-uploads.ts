@@ -1,9 +1,10 @@
-const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins')
+import type { ConfigPlugin } from 'expo/config-plugins'
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins'
 
 // ML Kit, which reads QR codes on Android, finds the backend for its usage metrics through this service.
 const BACKEND_DISCOVERY_SERVICE = 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery'
 
-module.exports = config => withAndroidManifest(config, (manifestConfig) => {
+const withoutMlKitUploads: ConfigPlugin = config => withAndroidManifest(config, (manifestConfig) => {
   const manifest = AndroidConfig.Manifest.ensureToolsAvailable(manifestConfig.modResults)
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest)
   application.service = [
@@ -12,3 +13,5 @@ module.exports = config => withAndroidManifest(config, (manifestConfig) => {
   ]
   return manifestConfig
 })
+
+export default withoutMlKitUploads
