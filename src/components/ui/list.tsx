@@ -9,7 +9,7 @@ import { QueryFallback } from './query-state'
 
 interface ListProps<Item> {
   /** A plain or paged query. A paged one loads its next page near the end of the list. */
-  query: QueryResult<readonly Item[]> & { hasNextPage?: boolean, fetchNextPage?: () => unknown }
+  query: QueryResult<readonly Item[]> & { hasNextPage?: boolean, isFetching?: boolean, fetchNextPage?: () => unknown }
   /** Rows are recycled, so a row must not keep item-specific state. */
   renderItem: (item: Item, index: number) => ReactElement
   header?: ReactNode
@@ -46,7 +46,8 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+      // `fetchNextPage` would cancel a running refetch and keep the outdated pages.
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
     />
   )
 }
