@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os')
 const expoPreset = require('jest-expo/jest-preset')
 
 // Packages that ship untranspiled JSX, Flow or ES modules.
@@ -14,6 +15,10 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 
 module.exports = {
   preset: 'jest-expo',
+  // More workers would exceed PostgreSQL's default limit of 100 connections in the server tests.
+  maxWorkers: Math.min(4, availableParallelism()),
+  // A worker's heap grows with each test file that renders the app.
+  workerIdleMemoryLimit: '1GB',
   // The React Native build of axios needs XMLHttpRequest, which Node lacks.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
   resolver: 'react-native-worklets/jest/resolver',

@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list'
+import type { FetchNextPageOptions } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
 import type { QueryResult } from './query-state'
 import { FlashList } from '@shopify/flash-list'
@@ -9,7 +10,7 @@ import { QueryFallback } from './query-state'
 
 interface ListProps<Item> {
   /** A plain or paged query. A paged one loads its next page near the end of the list. */
-  query: QueryResult<readonly Item[]> & { hasNextPage?: boolean, isFetching?: boolean, fetchNextPage?: () => unknown }
+  query: QueryResult<readonly Item[]> & { hasNextPage?: boolean, fetchNextPage?: (options: FetchNextPageOptions) => unknown }
   /** Rows are recycled, so a row must not keep item-specific state. */
   renderItem: (item: Item, index: number) => ReactElement
   header?: ReactNode
@@ -46,8 +47,8 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      // `fetchNextPage` would cancel a running refetch and keep the outdated pages.
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+      // Cancelling a running refetch would keep the outdated pages.
+      onEndReached={() => query.hasNextPage && query.fetchNextPage?.({ cancelRefetch: false })}
     />
   )
 }
