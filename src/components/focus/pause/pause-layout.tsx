@@ -22,20 +22,20 @@ interface PauseLayoutProps extends PropsWithChildren {
 /** A full screen with Close as its main action. Android Back closes too, and leaving the app dismisses the request. */
 export function PauseLayout({ request, buttons, link, ...layoutProps }: PauseLayoutProps) {
   const { t } = useTranslation()
-  const { mutate: resolveRequest } = useResolvePauseMutation(request)
+  const { mutate: resolvePause } = useResolvePauseMutation(request)
 
-  useBackHandler(() => resolveRequest('close'))
+  useBackHandler(() => resolvePause('close'))
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background')
-        resolveRequest('dismiss')
+        resolvePause('dismiss')
     })
     return () => subscription.remove()
-  }, [resolveRequest])
+  }, [resolvePause])
 
   function followLink() {
     link?.onPress()
-    resolveRequest('dismiss')
+    resolvePause('dismiss')
   }
 
   return (
@@ -43,7 +43,7 @@ export function PauseLayout({ request, buttons, link, ...layoutProps }: PauseLay
       {...layoutProps}
       buttons={(
         <>
-          <Button label={t('actions.close')} onPress={() => resolveRequest('close')} />
+          <Button label={t('actions.close')} onPress={() => resolvePause('close')} />
           {link && <Button label={link.label} variant="secondary" onPress={followLink} />}
           {buttons}
         </>
