@@ -113,6 +113,7 @@ CREATE TABLE share_recipients (
   FOREIGN KEY (owner_id, recipient_id) REFERENCES friendships ON DELETE CASCADE
 );
 CREATE INDEX ON share_recipients (share_position);
+CREATE INDEX ON share_recipients (owner_id, recipient_id);
 
 CREATE TABLE share_photos (
   media_id uuid PRIMARY KEY REFERENCES media ON DELETE CASCADE,

@@ -53,6 +53,16 @@ describe('the HTTP layer', () => {
   })
 })
 
+describe('the schema', () => {
+  it('has an index that starts with the columns of each foreign key', async () => {
+    expect(await server.getDatabase().queryRows(
+      `SELECT conname FROM pg_constraint WHERE contype = 'f' AND NOT EXISTS (
+         SELECT FROM pg_index WHERE indrelid = conrelid AND (indkey::smallint[])[0:cardinality(conkey) - 1] @> conkey
+       )`,
+    )).toEqual([])
+  })
+})
+
 describe('a server process', () => {
   it('exits cleanly on SIGTERM with a socket connected', async () => {
     const serverProcess = await server.startProcess()
