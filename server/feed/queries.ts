@@ -75,6 +75,11 @@ export async function updateAllowSave(executor: SqlExecutor, position: number, a
   await executor.query('UPDATE shares SET allow_save = $2 WHERE position = $1', [position, allowSave])
 }
 
+/** Its photos stay, unused, so that a replacement can attach them again. */
+export async function deleteShareWithoutPhotos(executor: SqlExecutor, position: number) {
+  await executor.query('DELETE FROM shares WHERE position = $1', [position])
+}
+
 export async function deleteShare(executor: SqlExecutor, position: number) {
   await executor.query(
     `WITH deleted_photos AS (DELETE FROM media WHERE id IN (SELECT media_id FROM share_photos WHERE share_position = $1))

@@ -9,21 +9,25 @@ import { RequestError } from '../errors'
 import { lockFriendships } from '../friends/queries'
 import { addRoute } from '../routing'
 import { notifyUsers } from '../sockets/rooms'
-import { deleteShare, findOwnShare, findReceivedShare, insertShare, insertSharePhotos, listShares, updateAllowSave } from './queries'
+import { deleteShare, deleteShareWithoutPhotos, findOwnShare, findReceivedShare, insertShare, insertSharePhotos, listShares, updateAllowSave } from './queries'
 
-/** Repeating a `shareId` changes nothing. */
-async function createShare(transaction: SqlExecutor, ownerId: string, share: NewShare) {
+/**
+ * A repeated `shareId` replaces the share, because a retry after a lost response can have other recipients or photos.
+ * Returns the recipients of the replaced share.
+ */
+async function upsertShare(transaction: SqlExecutor, ownerId: string, share: NewShare): Promise<string[]> {
   const [strangerId] = difference(share.recipientIds, await lockFriendships(transaction, ownerId, share.recipientIds))
   if (strangerId !== undefined)
     throw new RequestError('not_found', `recipientIds holds ${strangerId}, which is not a friend`)
+  const previousShare = await findOwnShare(transaction, ownerId, share.shareId)
+  if (previousShare)
+    await deleteShareWithoutPhotos(transaction, previousShare.position)
   const position = await insertShare(transaction, ownerId, share)
-  if (position === null) {
-    if (!await findOwnShare(transaction, ownerId, share.shareId))
-      throw new RequestError('conflict', `shareId ${share.shareId} belongs to another user`)
-    return
-  }
+  if (position === null)
+    throw new RequestError('conflict', `shareId ${share.shareId} is in use`)
   if (await insertSharePhotos(transaction, ownerId, position, share.photoRefs) !== share.photoRefs.length)
     throw new RequestError('media_not_found', 'photoRefs must be distinct, unused photos of the owner')
+  return previousShare?.recipientIds ?? []
 }
 
 export function createFeedRouter({ pool, io }: ServerContext): Router {
@@ -39,8 +43,8 @@ export function createFeedRouter({ pool, io }: ServerContext): Router {
 
   addRoute(router, FEED_ENDPOINTS.listShares, (params, { userId }) => listShares(pool, userId, params))
   addRoute(router, FEED_ENDPOINTS.createShare, async (share, { userId }) => {
-    await runTransaction(pool, transaction => createShare(transaction, userId, share))
-    notifyUsers(io, [userId, ...share.recipientIds], ['feed'])
+    const previousRecipientIds = await runTransaction(pool, transaction => upsertShare(transaction, userId, share))
+    notifyUsers(io, [userId, ...share.recipientIds, ...previousRecipientIds], ['feed'])
   })
   addRoute(router, FEED_ENDPOINTS.updateShare, ({ shareId, allowSave }, { userId }) =>
     editOwnShare(userId, shareId, position => updateAllowSave(pool, position, allowSave)))

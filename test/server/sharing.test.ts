@@ -29,6 +29,23 @@ describe('a share', () => {
     expect(await fetchShares(ben)).toHaveLength(1)
   })
 
+  it('leaves the feed of a recipient whom a repeat omits', async () => {
+    const chloe = await server.createUser('Chloe')
+    await createFriendship(ana, chloe)
+
+    await seedShare(ana, chloe, { shareId: await seedShare(ana, ben) })
+
+    expect(await fetchShares(ben)).toEqual([])
+  })
+
+  it('keeps the photos that a repeat names again', async () => {
+    const photoRefs = [await ana.api.uploadMedia('photo', PHOTO_BYTES)]
+
+    await seedShare(ana, ben, { photoRefs, shareId: await seedShare(ana, ben, { photoRefs }) })
+
+    expect(await fetchShares(ben)).toMatchObject([{ photoRefs }])
+  })
+
   it('cannot be replaced by another user', async () => {
     expect(await getOutcome(seedShare(ben, ana, { shareId: await seedShare(ana, ben) }))).toBe('conflict')
   })
