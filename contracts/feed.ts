@@ -3,7 +3,7 @@ import { defineEndpoint } from './endpoint'
 import { createTextSchema, cursorSchema, idSchema, MAX_NAME_LENGTH, nameSchema } from './fields'
 
 export const MAX_SHARE_PAGE_SIZE = 150
-const MAX_EXERCISE_COUNT = 200
+export const MAX_SHARED_EXERCISE_COUNT = 200
 const MAX_PHOTO_COUNT = 10
 const MAX_RECIPIENT_COUNT = 1000
 
@@ -11,10 +11,16 @@ const keySchema = z.string().regex(/^[\w-]{1,200}$/)
 const quantitySchema = z.number().nonnegative()
 const setMetricKindSchema = z.enum(['weight-reps', 'bodyweight', 'assisted', 'duration'])
 
+export const routineTargetsSchema = z.object({
+  setCount: z.int().min(1).max(100),
+  reps: z.int().min(1).max(86_400),
+  restSec: z.int().min(0).max(3600),
+})
+
 const routinePayloadSchema = z.object({
   kind: z.literal('routine'),
   name: nameSchema,
-  items: z.array(z.object({
+  items: z.array(routineTargetsSchema.extend({
     name: nameSchema,
     /** null for a custom exercise, which the recipient creates from the other fields. */
     catalogueId: keySchema.nullable(),
@@ -22,11 +28,8 @@ const routinePayloadSchema = z.object({
     secondaryMuscles: z.array(keySchema).max(50),
     equipment: keySchema,
     setMetricKind: setMetricKindSchema,
-    setCount: z.int().min(1).max(100),
-    reps: z.int().min(1).max(86_400),
-    restSec: z.int().min(0).max(3600),
     supersetLetter: createTextSchema(2).nullable(),
-  })).min(1).max(MAX_EXERCISE_COUNT),
+  })).min(1).max(MAX_SHARED_EXERCISE_COUNT),
 })
 
 const workoutPayloadSchema = z.object({
@@ -44,7 +47,7 @@ const workoutPayloadSchema = z.object({
       reps: quantitySchema.nullable(),
       durationSec: quantitySchema.nullable(),
     }),
-  })).max(MAX_EXERCISE_COUNT),
+  })).max(MAX_SHARED_EXERCISE_COUNT),
 })
 
 /** Parsing strips every field that is not listed here. */

@@ -3,7 +3,7 @@ import type { TestContext } from '@test/support/test-context'
 import type { ShareSubject } from '@/domain/feed/share-subject'
 import { FEED_ENDPOINTS } from '@contracts/feed'
 import { seedFinishedWorkout, seedRoutine } from '@test/support/gym'
-import { createSignedInContext, PHOTO_BYTES, seedShare } from '@test/support/social'
+import { createSignedInContext, fetchShares, PHOTO_BYTES, seedShare } from '@test/support/social'
 import { setUpTestServer } from '@test/support/test-server'
 import { range } from 'es-toolkit'
 import { findExercise, upsertCustomExercises } from '@/db/gym/exercises'
@@ -23,6 +23,14 @@ beforeEach(async () => {
   ({ ana, ben } = await server.createFriends())
   benContext = await createSignedInContext(server.getSettings(), ben)
 })
+
+/** Resolves with the share's ID. */
+async function shareSubject(context: TestContext, subject: ShareSubject, recipient: TestUser) {
+  const shareId = context.generateId()
+  const draft = await loadShareDraft(context.database, subject)
+  await publishShare(context, { ...draft!, shareId, recipientIds: [recipient.userId], allowSave: true })
+  return shareId
+}
 
 describe('a share draft', () => {
   it('holds only the results of a workout', async () => {
@@ -53,6 +61,37 @@ describe('a share draft', () => {
   })
 })
 
+describe('sharing past the limits of the contract', () => {
+  const longName = `${'a'.repeat(98)}💪 and more`
+  const expectedName = `${'a'.repeat(98)}…`
+  beforeEach(() => upsertCustomExercises(benContext.database, [{ ...CUSTOM_EXERCISE_DEFAULTS, id: 'custom', name: longName }]))
+
+  it('truncates the names in a workout', async () => {
+    const workoutId = await seedFinishedWorkout(benContext, { name: longName, exerciseId: 'custom', sets: [{ reps: 5 }] })
+
+    await shareSubject(benContext, { kind: 'workout', workoutId }, ana)
+
+    expect(await fetchShares(ana)).toMatchObject([{ payload: { name: expectedName, exercises: [{ name: expectedName }] } }])
+  })
+
+  it('truncates the names in a routine', async () => {
+    const routineId = await seedRoutine(benContext, [{ exerciseId: 'custom' }])
+
+    await shareSubject(benContext, { kind: 'routine', routineId }, ana)
+
+    expect(await fetchShares(ana)).toMatchObject([{ payload: { items: [{ name: expectedName }] } }])
+  })
+
+  it.each([
+    ['201 exercises', range(201).map(() => ({})), 'This has 201 exercises, and a post can hold up to 200.'],
+    ['101 sets', [{ setCount: 101 }], expect.stringMatching(/^The sets, reps or rest of Bench Press/)],
+  ])('names the cause for a routine with %s', async (_description, items, userMessage) => {
+    const routineId = await seedRoutine(benContext, items)
+
+    await expect(shareSubject(benContext, { kind: 'routine', routineId }, ana)).rejects.toMatchObject({ userMessage })
+  })
+})
+
 describe('saving a routine with a custom exercise', () => {
   let shareId: string
   beforeEach(async () => {
@@ -61,9 +100,7 @@ describe('saving a routine with a custom exercise', () => {
       { ...CUSTOM_EXERCISE_DEFAULTS, id: 'custom', name: 'Sofa Lift', primaryMuscles: ['glutes'], description: 'Private' },
     ])
     const routineId = await seedRoutine(anaContext, [{ exerciseId: 'custom' }, {}])
-    const draft = await loadShareDraft(anaContext.database, { kind: 'routine', routineId })
-    shareId = anaContext.generateId()
-    await publishShare(anaContext, { ...draft!, shareId, recipientIds: [ben.userId], allowSave: true })
+    shareId = await shareSubject(anaContext, { kind: 'routine', routineId }, ben)
     await saveSharedRoutine(benContext, shareId)
   })
 

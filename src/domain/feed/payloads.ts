@@ -6,6 +6,7 @@ import type { Photo } from '@/domain/photo'
 import { orderBy, pick } from 'es-toolkit'
 import { getSupersetLetter } from '@/domain/gym/superset'
 import { computeElapsedSec, isSetDone } from '@/domain/gym/workout'
+import { truncateName } from './payload-limits'
 
 /** Everything that leaves the phone when an item is shared. */
 export interface ShareDraft {
@@ -17,11 +18,12 @@ export interface ShareDraft {
 export function buildRoutinePayload(routine: Routine, exercises: readonly Exercise[]): RoutinePayload {
   return {
     kind: 'routine',
-    name: routine.name,
+    name: truncateName(routine.name),
     items: routine.items.map((item, index) => {
       const exercise = exercises[index]!
       return {
-        ...pick(exercise, ['name', 'primaryMuscles', 'secondaryMuscles', 'equipment', 'setMetricKind']),
+        name: truncateName(exercise.name),
+        ...pick(exercise, ['primaryMuscles', 'secondaryMuscles', 'equipment', 'setMetricKind']),
         ...pick(item, ['setCount', 'reps', 'restSec']),
         catalogueId: exercise.isCustom ? null : exercise.id,
         supersetLetter: getSupersetLetter(routine.items, item.supersetId),
@@ -38,15 +40,15 @@ function summarizeExercise({ name, setMetricKind, sets }: WorkoutExercise): Work
     [set => set.weightKg ?? 0, set => set.reps ?? set.durationSec],
     [setMetricKind === 'assisted' ? 'asc' : 'desc', 'desc'],
   )
-  return bestSet
-    ? [{ name, setMetricKind, setCount: workingSets.length, bestSet: pick(bestSet, ['weightKg', 'reps', 'durationSec']) }]
-    : []
+  const summary = { name: truncateName(name), setMetricKind, setCount: workingSets.length }
+  return bestSet ? [{ ...summary, bestSet: pick(bestSet, ['weightKg', 'reps', 'durationSec']) }] : []
 }
 
 export function buildWorkoutPayload(workout: Workout, overview: WorkoutOverview): WorkoutPayload {
   return {
     kind: 'workout',
-    ...pick(overview, ['name', 'volumeKg', 'recordCount']),
+    name: truncateName(overview.name),
+    ...pick(overview, ['volumeKg', 'recordCount']),
     durationSec: Math.round(computeElapsedSec(overview, overview.endedAt)),
     exercises: workout.exercises.flatMap(summarizeExercise),
   }

@@ -9,6 +9,7 @@ import { findExercise } from '@/db/gym/exercises'
 import { findWorkoutOverview } from '@/db/gym/history'
 import { findRoutine } from '@/db/gym/routines'
 import { findWorkout } from '@/db/gym/workouts'
+import { validatePayloadLimits } from '@/domain/feed/payload-limits'
 import { buildRoutinePayload, buildWorkoutPayload } from '@/domain/feed/payloads'
 import { createSessionApi } from '@/services/auth/session'
 import { syncFeed } from './sync-feed'
@@ -43,6 +44,7 @@ export async function loadShareDraft(executor: SqlExecutor, subject: ShareSubjec
 
 /** The stored photos were re-encoded without metadata when they were added. */
 export async function publishShare(context: ServiceContext, { photos, ...share }: ShareDraft & Omit<NewShare, 'photoRefs'>) {
+  validatePayloadLimits(share.payload)
   const api = createSessionApi(context)
   const photoRefs: string[] = []
   for (const photo of photos)

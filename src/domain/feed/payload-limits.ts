@@ -1,0 +1,35 @@
+import type { SharePayload } from '@contracts/feed'
+import { MAX_SHARED_EXERCISE_COUNT, routineTargetsSchema } from '@contracts/feed'
+import { MAX_NAME_LENGTH } from '@contracts/fields'
+import { i18n } from '@/lib/i18n'
+import { UserFacingError } from '@/lib/user-facing-error'
+
+const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/
+
+/** An imported name can be longer than the contract allows. */
+export function truncateName(name: string): string {
+  return name.length <= MAX_NAME_LENGTH ? name : `${name.slice(0, MAX_NAME_LENGTH - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`
+}
+
+function validateExerciseCount(exerciseCount: number) {
+  if (exerciseCount > MAX_SHARED_EXERCISE_COUNT) {
+    throw new UserFacingError(
+      `exerciseCount must be at most ${MAX_SHARED_EXERCISE_COUNT}, got ${exerciseCount}`,
+      i18n.t('share.tooManyExercises', { ns: 'feed', exerciseCount, maxCount: MAX_SHARED_EXERCISE_COUNT }),
+    )
+  }
+}
+
+/** Names the limit of the contract that an imported workout, or a routine made from one, exceeds. */
+export function validatePayloadLimits(payload: SharePayload) {
+  if (payload.kind === 'workout')
+    validateExerciseCount(payload.exercises.length)
+  if (payload.kind !== 'routine')
+    return
+  validateExerciseCount(payload.items.length)
+  for (const item of payload.items) {
+    const { error } = routineTargetsSchema.safeParse(item)
+    if (error)
+      throw new UserFacingError(error.message, i18n.t('share.targetsTooHigh', { ns: 'feed', name: item.name }))
+  }
+}
