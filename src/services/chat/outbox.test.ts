@@ -95,6 +95,28 @@ describe('the outbox', () => {
     expect(server.receivedMessages).toHaveLength(1)
   })
 
+  it('ends the backoff when the clock is set back', async () => {
+    server.setBehavior({ kind: 'refuse' })
+    await queueText('Hi')
+    await waitForOutbox([{ state: 'sending', failureCount: 1 }])
+
+    context.clock.advanceBy(-MS_PER_HOUR)
+
+    await waitForOutbox([{ state: 'sending', failureCount: 2 }])
+  })
+
+  it('retries on a new connection after a timeout', async () => {
+    await queueText('One')
+    await waitForOutbox([{ state: 'sent', failureCount: 0 }])
+    server.ignoreOpenConnections()
+    await queueText('Two')
+    await waitForOutbox([{ state: 'sent', failureCount: 0 }, { state: 'sending', failureCount: 1 }])
+
+    context.clock.advanceBy(3000)
+
+    await waitForOutbox([{ state: 'sent', failureCount: 0 }, { state: 'sent', failureCount: 1 }])
+  })
+
   it('resends a failed message with the same ID', async () => {
     server.setBehavior({ kind: 'refuse' })
     await queueText('Hi')

@@ -11,6 +11,11 @@ import { rootKeys } from '@/lib/query-keys'
 import { createSessionApi } from '@/services/auth/session'
 import { getVoicePath } from './voice-files'
 
+interface Backoff {
+  startedAt: number
+  delayMs: number
+}
+
 /** The reference is stored before the message is sent, so that a retry does not upload again. */
 async function uploadVoiceNote(context: ServiceContext, message: OutboxMessage): Promise<string> {
   const audioRef = await createSessionApi(context).uploadMedia('audio', await context.fileStore.readFile(getVoicePath(message)))
@@ -27,38 +32,42 @@ async function sendMessage(context: ServiceContext, socket: ChatSocket, message:
   await updateOutboxMessage(context.database, id, { state: 'sent', sentAt })
 }
 
-/** Returns the time of the next attempt, or null when the message has failed for good. */
+/** Returns the backoff before the next attempt, or null after the last attempt. */
 async function recordFailure({ database, clock }: ServiceContext, message: OutboxMessage, error: unknown) {
   const delayMs = RETRY_DELAYS_MS[message.failureCount]
-  const retryAt = delayMs === undefined ? null : clock.getNow() + delayMs
+  const backoff = delayMs === undefined ? null : { startedAt: clock.getNow(), delayMs }
   await updateOutboxMessage(database, message.id, {
     failureCount: message.failureCount + 1,
-    state: retryAt === null ? 'failed' : 'sending',
+    state: backoff === null ? 'failed' : 'sending',
     // The server deletes an upload that no message refers to after a week.
     audioRef: isApiError(error, 'media_not_found') ? null : undefined,
   })
-  return retryAt
+  return backoff
 }
 
 /** Sends the queued messages one at a time, in order, until the returned function is called. */
 export function startOutbox(context: ServiceContext, socket: ChatSocket, onError: (error: unknown) => void): () => void {
   const { clock, connectivity, database } = context
   const mutex = new Mutex()
-  let retryAt: number | null = null
+  let backoff: Backoff | null = null
   let isAttemptInterrupted = false
   let isStopped = false
 
   /** Resolves with false when nothing can be sent now. */
   async function attemptNextMessage(): Promise<boolean> {
     isAttemptInterrupted = false
-    const message = !isStopped && retryAt === null && connectivity.isConnected() && await findNextOutboxMessage(database)
+    const message = !isStopped && backoff === null && connectivity.isConnected() && await findNextOutboxMessage(database)
     if (!message)
       return false
     await sendMessage(context, socket, message).catch(async (error) => {
       if (!(error instanceof ApiError))
         onError(error)
-      if (!isAttemptInterrupted)
-        retryAt = await recordFailure(context, message, error)
+      if (isAttemptInterrupted)
+        return
+      // After a change of network, the socket reports a connection until its heartbeat times out.
+      if (isApiError(error, 'no_connection') && socket.connected)
+        socket.disconnect().connect()
+      backoff = await recordFailure(context, message, error)
     })
     return true
   }
@@ -71,13 +80,14 @@ export function startOutbox(context: ServiceContext, socket: ChatSocket, onError
   }
 
   function endBackoff() {
-    retryAt = null
+    backoff = null
     flushOutbox()
   }
 
   const unsubscribeFunctions = [
     context.syncRequests.subscribe(scope => scope === 'outbox' && flushOutbox()),
-    clock.subscribe(() => retryAt !== null && clock.getNow() >= retryAt && endBackoff()),
+    // The absolute difference, because the clock can be set back.
+    clock.subscribe(() => backoff && Math.abs(clock.getNow() - backoff.startedAt) >= backoff.delayMs && endBackoff()),
     connectivity.subscribe((isConnected) => {
       // Time offline uses no attempts, so one that was cut off does not count.
       isAttemptInterrupted ||= !isConnected
