@@ -10,12 +10,10 @@ import { findLastSequence, listMessagePage } from '@/db/chat/messages'
 import { findThread, listThreads } from '@/db/chat/threads'
 import { queueTextMessage, queueVoiceMessage } from '@/services/chat/queue-message'
 import { receiveMessage, syncChat } from '@/services/chat/sync-chat'
-import { startLiveSync } from '@/services/sync/live-sync'
 
 const RECOVERY_OPTIONS = { timeout: 40_000 }
 
 const server = setUpTestServer({ MESSAGES_PER_MINUTE: '1000000' })
-const stopFunctions: (() => void)[] = []
 
 let ana: TestUser
 let ben: TestUser
@@ -26,13 +24,6 @@ beforeEach(async () => {
   anaContext = await createSignedInContext(server.getSettings(), ana)
   await syncChat(anaContext)
 })
-afterEach(() => stopFunctions.splice(0).forEach(stopSync => stopSync()))
-
-function connectAna() {
-  stopFunctions.push(startLiveSync(anaContext, ana.token, (error) => {
-    throw error
-  }))
-}
 
 async function listLocalMessages() {
   return (await listMessagePage(anaContext.database, threadId, null)).reverse()
@@ -48,7 +39,7 @@ describe('catching up', () => {
   it('downloads more than one page on connect', async () => {
     await sendFromBen(range(205).map(String))
 
-    connectAna()
+    server.connectContext(anaContext)
 
     await waitFor(async () => expect(await findThread(anaContext.database, threadId)).toMatchObject({ unreadCount: 205 }))
   })
@@ -90,7 +81,7 @@ describe('the outbox', () => {
     await sendText(await server.connectSocket(ana), threadId, 'Hi', queuedMessage!.id)
     await queueTextMessage(anaContext, { threadId, body: 'Again' })
 
-    connectAna()
+    server.connectContext(anaContext)
 
     await waitFor(async () => expect(await listLocalMessages())
       .toMatchObject([{ body: 'Hi', sequence: 1 }, { body: 'Again', sequence: 2 }]))
@@ -101,7 +92,7 @@ describe('the outbox', () => {
     await queueVoiceMessage(anaContext, { threadId, bytes: VOICE_BYTES, durationSec: 5 })
     await queryRows('DELETE FROM friendships WHERE thread_id = $1', [threadId])
 
-    connectAna()
+    server.connectContext(anaContext)
     await waitFor(async () => {
       anaContext.clock.advanceBy(9000)
       expect(await listLocalMessages()).toMatchObject([{ state: 'failed' }])
@@ -116,7 +107,7 @@ describe('the outbox', () => {
       await queueTextMessage(anaContext, { threadId, body })
     const benSocket = await server.connectSocket(ben)
 
-    connectAna()
+    server.connectContext(anaContext)
     await new Promise(resolve => benSocket.once('message:new', resolve))
     await server.restartMainProcess()
     expect((await fetchMessages(ben, threadId)).length).toBeLessThan(150)
@@ -133,7 +124,7 @@ describe('when PostgreSQL drops every connection under load', () => {
 
   beforeEach(async () => {
     acknowledgedIds.length = 0
-    connectAna()
+    server.connectContext(anaContext)
     const benSocket = await server.connectSocket(ben, await server.startProcess())
     let isLoadRunning = true
     const pendingLoad = Promise.all(range(8).map(async function sendRepeatedly(): Promise<void> {

@@ -1,13 +1,17 @@
 import type { TestUser } from '@dev/test-users'
 import type { TestContext } from '@test/support/test-context'
 import type { SeededTrip } from '@test/support/trips'
+import { FRIEND_ENDPOINTS } from '@contracts/friends'
+import { exportDocument } from '@test/support/backup'
 import { createSignedInContext } from '@test/support/social'
 import { setUpTestServer } from '@test/support/test-server'
 import { seedExpense, seedTrip } from '@test/support/trips'
+import { waitFor } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 import { findExpense, listExpensePage } from '@/db/trips/expenses'
-import { deleteOtherTripLinks } from '@/db/trips/trip-links'
-import { findTrip } from '@/db/trips/trips'
+import { deleteTrip, findTrip } from '@/db/trips/trips'
+import { restoreBackup } from '@/services/settings/restore-backup'
+import { stageBackup } from '@/services/settings/stage-backup'
 import { removeExpense, removeMember, saveTripDetails } from '@/services/trips/edit-trip'
 import { loadSettlements } from '@/services/trips/load-settlements'
 import { inviteFriend, joinTrip, leaveTrip } from '@/services/trips/share-trip'
@@ -15,6 +19,7 @@ import { syncTrips } from '@/services/trips/sync-trips'
 
 const server = setUpTestServer()
 
+let ana: TestUser
 let ben: TestUser
 let anaContext: TestContext
 let benContext: TestContext
@@ -29,9 +34,8 @@ async function inviteBen() {
 }
 
 beforeEach(async () => {
-  const friends = await server.createFriends()
-  ben = friends.ben
-  anaContext = await createSignedInContext(server.getSettings(), friends.ana)
+  ({ ana, ben } = await server.createFriends())
+  anaContext = await createSignedInContext(server.getSettings(), ana)
   benContext = await createSignedInContext(server.getSettings(), ben)
   trip = await seedTrip(anaContext, { memberNames: ['Ana', 'Ben', 'Chloe', 'Dev'] })
   tripId = trip.tripId
@@ -48,6 +52,10 @@ async function syncBothPhones() {
 
 function readBothPhones<Result>(readData: (context: TestContext) => Promise<Result>) {
   return Promise.all([readData(anaContext), readData(benContext)])
+}
+
+function countExpenses() {
+  return readBothPhones(async ({ database }) => (await listExpensePage(database, tripId, null)).length)
 }
 
 describe('offline edits of a shared trip', () => {
@@ -109,10 +117,43 @@ describe('offline edits of a shared trip', () => {
 })
 
 describe('a trip restored from a backup', () => {
-  it('is linked again and takes the edits made since', async () => {
-    await seedExpense(anaContext, trip, { id: expenseId, description: 'Edited by Ana' })
-    await deleteOtherTripLinks(benContext.database, [])
+  /** Exports Ben's data now, and resolves with the function that restores it. */
+  async function prepareRestore() {
+    const manifest = await stageBackup(benContext, await exportDocument(benContext))
+    return () => restoreBackup(benContext, manifest)
+  }
 
+  it('is linked again without a reconnection', async () => {
+    const runRestore = await prepareRestore()
+    await seedExpense(anaContext, trip)
+    await syncTrips(anaContext)
+    server.connectContext(benContext)
+    await waitFor(async () => expect(await countExpenses()).toEqual([2, 2]))
+
+    await runRestore()
+
+    await waitFor(async () => expect(await countExpenses()).toEqual([2, 2]))
+  })
+
+  it('uploads an expense that the server has never seen, also when restored during a download', async () => {
+    await seedExpense(benContext, trip)
+    const runRestore = await prepareRestore()
+    await deleteTrip(benContext.database, tripId)
+    // The client checks the connection before each request, and the second request downloads the trip.
+    const isConnected = jest.fn(() => true).mockReturnValueOnce(true).mockImplementationOnce(() => Boolean(runRestore()))
+    await syncTrips({ ...benContext, connectivity: { ...benContext.connectivity, isConnected } })
+
+    await syncBothPhones()
+
+    expect(await countExpenses()).toEqual([2, 2])
+  })
+
+  it('takes the edits made since', async () => {
+    const runRestore = await prepareRestore()
+    await seedExpense(anaContext, trip, { id: expenseId, description: 'Edited by Ana' })
+    await syncBothPhones()
+
+    await runRestore()
     await syncBothPhones()
 
     expect(await readBothPhones(({ database }) => findExpense(database, tripId, expenseId)))
@@ -120,12 +161,34 @@ describe('a trip restored from a backup', () => {
   })
 
   it('does not bring back an expense that was deleted since', async () => {
-    await deleteOtherTripLinks(benContext.database, [])
+    const runRestore = await prepareRestore()
     await removeExpense(anaContext, { tripId, expenseId })
+    await syncBothPhones()
 
+    await runRestore()
     await syncBothPhones()
 
     expect(await readBothPhones(({ database }) => listExpensePage(database, tripId, null))).toEqual([[], []])
+  })
+})
+
+describe('an expense that has not been uploaded', () => {
+  beforeEach(() => seedExpense(benContext, trip))
+
+  it('reaches the others when its author leaves', async () => {
+    await leaveTrip(benContext, tripId)
+
+    await syncBothPhones()
+
+    expect(await countExpenses()).toEqual([2, 2])
+  })
+
+  it('stays only on its phone when the friendship ends first', async () => {
+    await ana.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ben.userId })
+
+    await syncBothPhones()
+
+    expect(await countExpenses()).toEqual([1, 2])
   })
 })
 

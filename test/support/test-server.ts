@@ -3,10 +3,13 @@ import type { Message } from '@contracts/chat'
 import type { TestUser } from '@dev/test-users'
 import type { ServerProcess, TestDatabase } from './server-process'
 import type { ChatSocket } from '@/api/chat-socket'
+import type { ServiceContext } from '@/services/dependencies'
 import { randomUUID } from 'node:crypto'
 import { createFriendship, signInTestUser } from '@dev/test-users'
 import { createChatSocket, emitMessage, waitForConnection } from '@/api/chat-socket'
 import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
+import { getSession } from '@/services/auth/session'
+import { startLiveSync } from '@/services/sync/live-sync'
 import { createTestDatabase, startServerProcess } from './server-process'
 
 // Every test user comes from one address.
@@ -15,7 +18,7 @@ const ADDRESS_LIMITS = { SIGN_INS_PER_MINUTE: '100000', REQUESTS_PER_MINUTE: '10
 /** Runs the real server, with test logins, on a temporary database for the duration of a test file. */
 export function setUpTestServer(variables: Record<string, string> = {}) {
   const serverProcesses: ServerProcess[] = []
-  const sockets: ChatSocket[] = []
+  const disconnectFunctions: (() => void)[] = []
   let database: TestDatabase
   let mainProcess: ServerProcess
   const getSettings = ({ url }: { url: string } = mainProcess) => ({ url, timeoutMs: SERVER_TIMEOUT_MS })
@@ -37,7 +40,7 @@ export function setUpTestServer(variables: Record<string, string> = {}) {
     database = await createTestDatabase()
     mainProcess = await startProcess()
   })
-  afterEach(() => sockets.splice(0).forEach(socket => socket.disconnect()))
+  afterEach(() => disconnectFunctions.splice(0).forEach(disconnectClient => disconnectClient()))
   afterAll(async () => {
     await Promise.all(serverProcesses.map(serverProcess => serverProcess.stop()))
     await database?.drop()
@@ -59,10 +62,17 @@ export function setUpTestServer(variables: Record<string, string> = {}) {
       const [ana, ben] = await Promise.all([createUser('Ana'), createUser('Ben')])
       return { ana, ben, threadId: await createFriendship(ana, ben) }
     },
+    /** Runs the live sync of a signed-in context until the test ends. */
+    connectContext(context: ServiceContext) {
+      disconnectFunctions.push(startLiveSync(context, getSession(context).token, (error) => {
+        throw error
+      }))
+    },
     async connectSocket(user: Pick<TestUser, 'token'>, serverProcess?: ServerProcess) {
       const socket = createChatSocket(getSettings(serverProcess), user.token)
       const receivedMessages: Message[] = []
-      sockets.push(socket.on('message:new', message => receivedMessages.push(message)))
+      socket.on('message:new', message => receivedMessages.push(message))
+      disconnectFunctions.push(() => socket.disconnect())
       await waitForConnection(socket.connect(), SERVER_TIMEOUT_MS)
       return Object.assign(socket, { receivedMessages })
     },

@@ -24,10 +24,14 @@ async function loadChange(executor: SqlExecutor, pendingChange: PendingChange): 
   return expense ? { ...fields, kind: 'expense', expense } : { ...fields, kind: 'expense-deletion', expenseId: recordId }
 }
 
-/** Links a trip that is on the phone but not yet shared: one that was just shared, restored or joined again. */
+/** True for a trip that is on the phone without a link: one that was just shared, restored or joined again. */
+async function isUnlinkedTrip(executor: SqlExecutor, tripId: string): Promise<boolean> {
+  return (await findTrip(executor, tripId))?.isShared === false
+}
+
 async function linkLocalTrip({ database, generateId }: ServiceContext, tripId: string) {
   await database.runTransaction(async (transaction) => {
-    if ((await findTrip(transaction, tripId))?.isShared === false) {
+    if (await isUnlinkedTrip(transaction, tripId)) {
       await upsertTripLink(transaction, tripId, 0, [])
       await insertInitialChanges(transaction, tripId, generateId)
     }
@@ -61,12 +65,14 @@ async function storePage(transaction: SqlExecutor, tripId: string, page: TripPag
 async function downloadChanges(context: ServiceContext, api: ApiClient, tripId: string) {
   const afterVersion = await getTripVersion(context.database, tripId)
   const page = await api.callEndpoint(TRIP_ENDPOINTS.getTripPage, { tripId, afterVersion })
-  await context.database.runTransaction(async (transaction) => {
-    // The version differs when the trip was deleted or restored during the request.
-    if (await getTripVersion(transaction, tripId) === afterVersion)
-      await storePage(transaction, tripId, page)
+  const isStored = await context.database.runTransaction(async (transaction) => {
+    // A restore has replaced the trip meanwhile, and starts another sync.
+    if (await getTripVersion(transaction, tripId) !== afterVersion || await isUnlinkedTrip(transaction, tripId))
+      return false
+    await storePage(transaction, tripId, page)
+    return true
   })
-  if (page.hasMore)
+  if (isStored && page.hasMore)
     await downloadChanges(context, api, tripId)
 }
 
