@@ -74,6 +74,30 @@ describe('a trip with friends', () => {
     await waitFor(async () => expect((await fetchTrip(ben, tripId)).expenses.at(-1)?.kind).toBe('repayment'))
   })
 
+  it('starts a new expense with the signed-in member as the payer', async () => {
+    await seedJoinedTrip(ben, ana)
+    await openTripSection('Expenses')
+
+    await pressButton('Add expense')
+
+    expect(screen.getByRole('button', { name: 'Paid by, Ana' })).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['expense', [/^Dinner/]],
+    ['trip', ['More options', 'Edit trip']],
+  ])('queues nothing when an unchanged %s is saved', async (_description, buttonNames) => {
+    await seedJoinedTrip(ben, ana)
+    await openTripSection('Expenses')
+    await setConnected(context, false)
+    for (const buttonName of buttonNames)
+      await pressButton(buttonName)
+
+    await pressButton('Save')
+
+    expect(screen.getByText('Shared · your changes are sent')).toBeOnTheScreen()
+  })
+
   it('can be left', async () => {
     const { tripId } = await seedJoinedTrip(ben, ana)
     await openTripSection('Members')

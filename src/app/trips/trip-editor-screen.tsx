@@ -3,7 +3,7 @@ import type { Trip } from '@/domain/trips/trip'
 import type { TripFormValues } from '@/domain/trips/trip-forms'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { compact } from 'es-toolkit'
-import { useForm, useWatch } from 'react-hook-form'
+import { useForm, useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { DateField } from '@/components/form/date-fields'
 import { FormScreen } from '@/components/form/form-screen'
@@ -36,11 +36,13 @@ function TripForm({ trip }: { trip?: Trip }) {
     defaultValues: trip ? { ...toTripDetails(trip), members: [] } : NEW_TRIP_VALUES,
   })
   const startDate = useWatch({ control: form.control, name: 'startDate' })
+  const { isDirty } = useFormState({ control: form.control })
 
-  function saveTrip({ members, ...details }: TripFormValues) {
-    return trip
-      ? save.mutateAsync({ tripId: trip.id, details })
-      : creation.mutateAsync({ details, memberNames: compact(members.map(member => member.name)) })
+  async function saveTrip({ members, ...details }: TripFormValues) {
+    if (!trip)
+      await creation.mutateAsync({ details, memberNames: compact(members.map(member => member.name)) })
+    else if (isDirty)
+      await save.mutateAsync({ tripId: trip.id, details })
   }
 
   return (

@@ -21,7 +21,7 @@ export interface TripOverview extends TripDetails {
 
 export interface Trip extends TripOverview {
   members: TripMember[]
-  /** The payer and currency of the latest expense, which a new one starts with. */
+  /** The payer and currency of the latest expense, as defaults for a new one. */
   lastExpense: Pick<Expense, 'payerId' | 'currencyCode'> | null
 }
 

@@ -3,9 +3,10 @@ import type { ExpenseDraft, Trip } from '@/domain/trips/trip'
 import type { ExpenseFormValues } from '@/domain/trips/trip-forms'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
-import { useForm } from 'react-hook-form'
+import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { createExpenseSchema, toExpenseFormValues } from '@/domain/trips/trip-forms'
+import { useProfile } from '@/hooks/auth/use-profile'
 import { useTripMutation } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useConfirmations } from '@/hooks/use-confirmations'
@@ -19,13 +20,15 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
   const { generateId, deviceLocale } = useServices()
   const { confirmDelete } = useConfirmations()
   const fieldSchemas = useFieldSchemas()
+  const profile = useProfile()
   const todayDate = useTodayDate()
   const save = useTripMutation(saveExpense)
   const removal = useTripMutation(removeExpense)
 
   function createEmptyValues(): ExpenseFormValues {
     const memberIds = trip.members.map(member => member.id)
-    const payerId = trip.lastExpense?.payerId ?? memberIds[0] ?? ''
+    const ownMember = profile && trip.members.find(member => member.link?.userId === profile.userId)
+    const payerId = ownMember?.id ?? trip.lastExpense?.payerId ?? memberIds[0] ?? ''
     return {
       id: generateId(),
       description: '',
@@ -39,6 +42,13 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
 
   const [defaultValues] = useState(() => expense ? toExpenseFormValues(expense, fieldSchemas) : createEmptyValues())
   const form = useForm({ resolver: zodResolver(createExpenseSchema(fieldSchemas, kind)), defaultValues })
+  const { isDirty } = useFormState({ control: form.control })
+
+  async function saveDraft(draft: ExpenseDraft) {
+    // Uploading unchanged values would undo a friend's edit.
+    if (!expense || isDirty)
+      await save.mutateAsync({ tripId: trip.id, draft })
+  }
 
   async function requestDeletion(onDeleted?: () => void) {
     if (await confirmDelete(defaultValues.description || t('repayment.title'), t('expense.deleteMessage')))
@@ -48,7 +58,7 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
   return {
     form,
     memberOptions: trip.members.map(member => ({ value: member.id, label: member.name })),
-    saveDraft: (draft: ExpenseDraft) => save.mutateAsync({ tripId: trip.id, draft }),
+    saveDraft,
     requestDeletion,
   }
 }
