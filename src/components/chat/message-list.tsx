@@ -68,7 +68,8 @@ export function MessageList({ threadId, playback }: { threadId: string, playback
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      // `fetchNextPage` would cancel a refetch in progress, and with it a new message.
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
     />
   )
 }
