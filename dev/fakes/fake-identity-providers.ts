@@ -3,6 +3,10 @@ import type { Network } from '@/api/api-client'
 import type { IdentityProvider } from '@/platform/identity-provider'
 import { TEST_LOGIN_ENDPOINTS, TEST_LOGIN_NAMES } from '@dev/test-logins'
 import { createApiClient } from '@/api/api-client'
+import { isApiError } from '@/api/api-error'
+import { UserFacingError } from '@/lib/user-facing-error'
+
+const NO_SERVER_MESSAGE = 'Test logins need the dev server. Set DATABASE_URL, then restart “npm run dev”.'
 
 export const SIGN_IN_OUTCOMES = ['accepted', 'cancelled', 'refused'] as const
 
@@ -23,7 +27,13 @@ export function createFakeIdentityProviders(network: Network) {
         if (outcome === 'cancelled')
           return null
         const input = { provider, subject, claims: outcome === 'refused' ? { exp: 0 } : {} }
-        return { ...await createApiClient(network).callEndpoint(TEST_LOGIN_ENDPOINTS.createCredential, input), displayName }
+        try {
+          return { ...await createApiClient(network).callEndpoint(TEST_LOGIN_ENDPOINTS.createCredential, input), displayName }
+        }
+        catch (error) {
+          const isServerDown = isApiError(error, 'no_connection') && network.connectivity.isConnected()
+          throw isServerDown ? new UserFacingError(error.message, NO_SERVER_MESSAGE) : error
+        }
       },
     }
   }

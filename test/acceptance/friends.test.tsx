@@ -126,6 +126,7 @@ describe('sign-in', () => {
 
   it('shows a retry message when it times out', async () => {
     await renderOnboarding(await startUnresponsiveServer())
+    jest.spyOn(context.identityProviders.google, 'requestCredential').mockResolvedValue({ idToken: 'token' })
 
     await pressButton('Sign in with Google')
 
@@ -181,6 +182,15 @@ describe('adding by code', () => {
     await ben.api.callEndpoint(FRIEND_ENDPOINTS.acceptRequest, { userId: ana.userId })
 
     expect(await screen.findByRole('button', { name: 'Chat with Ben' })).toBeOnTheScreen()
+  })
+
+  it('confirms that the request was sent', async () => {
+    await renderAsAna()
+    await lookUpCode(ben.friendCode)
+
+    await pressButton('Send request')
+
+    expect(await screen.findByText('Request sent to Ben')).toBeOnTheScreen()
   })
 
   it.each([

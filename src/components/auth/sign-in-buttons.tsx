@@ -1,7 +1,7 @@
 import type { ProviderName } from '@contracts/auth'
 import { noop } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
-import { isApiError } from '@/api/api-error'
+import { ApiError } from '@/api/api-error'
 import { Button } from '@/components/ui/button'
 import { Column } from '@/components/ui/layout'
 import { Notice } from '@/components/ui/notice'
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text'
 import { useSignInMutation } from '@/hooks/queries/account'
 import { useServices } from '@/hooks/use-services'
 import { useTheme } from '@/hooks/use-theme'
+import { UserFacingError } from '@/lib/user-facing-error'
 
 /** One button for each provider that this platform and build offer. */
 export function SignInButtons({ caption, onSignedIn }: { caption?: string, onSignedIn?: () => void }) {
@@ -21,6 +22,12 @@ export function SignInButtons({ caption, onSignedIn }: { caption?: string, onSig
     signIn.mutate(provider, { onSuccess: isSignedIn => isSignedIn && onSignedIn?.() })
   }
 
+  function describeFailure(error: Error) {
+    if (error instanceof ApiError)
+      return t(error.code === 'no_connection' ? 'signIn.unreachable' : 'signIn.failed')
+    return error instanceof UserFacingError ? error.userMessage : t('signIn.failed')
+  }
+
   if (!identityProviders.apple && !identityProviders.google)
     return <Text variant="small" color="textSecondary" isCentered>{t('signIn.unavailable')}</Text>
   if (signIn.isPending)
@@ -28,13 +35,7 @@ export function SignInButtons({ caption, onSignedIn }: { caption?: string, onSig
   return (
     <Column gap="sm">
       {caption !== undefined && <Text variant="small" color="textSecondary" isCentered>{caption}</Text>}
-      {signIn.error && (
-        <Notice
-          tone="danger"
-          icon="alert-circle-outline"
-          message={t(isApiError(signIn.error, 'no_connection') ? 'signIn.unreachable' : 'signIn.failed')}
-        />
-      )}
+      {signIn.error && <Notice tone="danger" icon="alert-circle-outline" message={describeFailure(signIn.error)} />}
       {identityProviders.apple && <AppleSignInButton isDark={isDark} onPress={() => signInWith('apple')} />}
       {identityProviders.google && (
         <Button label={t('signIn.google')} icon="logo-google" variant="secondary" onPress={() => signInWith('google')} />

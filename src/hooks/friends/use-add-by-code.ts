@@ -2,7 +2,7 @@ import type { User } from '@contracts/friends'
 import { useTranslation } from 'react-i18next'
 import { useCodeLookupMutation, useRelationshipMutation } from '@/hooks/queries/friends'
 import { useDialogs } from '@/hooks/use-dialogs'
-import { getErrorMessage } from '@/lib/toast'
+import { getErrorMessage, showToast } from '@/lib/toast'
 
 /** Looks a code up, shows whose it is, and sends a request when the user confirms. */
 export function useAddByCode(onRequestSent: () => void) {
@@ -13,8 +13,14 @@ export function useAddByCode(onRequestSent: () => void) {
 
   async function offerRequest({ userId, displayName: name }: User) {
     const options = { title: t('add.confirmTitle', { name }), message: t('add.confirmMessage'), confirmLabel: t('add.send') }
-    if (await requestConfirmation(options))
-      relationship.mutate({ action: 'sendRequest', userId }, { onSuccess: () => onRequestSent() })
+    if (!await requestConfirmation(options))
+      return
+    relationship.mutate({ action: 'sendRequest', userId }, {
+      onSuccess() {
+        showToast(t('add.sent', { name }))
+        onRequestSent()
+      },
+    })
   }
 
   return {

@@ -1,6 +1,4 @@
-import { useMutation } from '@tanstack/react-query'
 import { listFriends } from '@/db/friends/friends'
-import { useServices } from '@/hooks/use-services'
 import { rootKeys } from '@/lib/query-keys'
 import { changeRelationship, lookUpFriendCode, reportUser } from '@/services/friends/friends'
 import { useDatabaseQuery, useServiceMutation } from './base'
@@ -16,8 +14,7 @@ export function useAcceptedFriendsQuery() {
 }
 
 export function useCodeLookupMutation() {
-  const context = useServices()
-  return useMutation({ mutationFn: (code: string) => lookUpFriendCode(context, code), meta: { isErrorHandled: true } })
+  return useServiceMutation(lookUpFriendCode, [], { isErrorHandled: true })
 }
 
 export function useRelationshipMutation() {

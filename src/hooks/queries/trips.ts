@@ -1,13 +1,10 @@
 import type { StoredExpense } from '@/db/trips/expenses'
 import type { ServiceContext } from '@/services/dependencies'
-import type { InvitationParams } from '@/services/trips/share-trip'
-import { useMutation } from '@tanstack/react-query'
 import { findExpense, listExpensePage } from '@/db/trips/expenses'
 import { listInvitations } from '@/db/trips/trip-links'
 import { deleteTrip, findTrip, listTripPage } from '@/db/trips/trips'
 import { getVisitedCountries, updateCountryMark } from '@/db/trips/visited-countries'
 import { useTodayDate } from '@/hooks/use-clock'
-import { useServices } from '@/hooks/use-services'
 import { rootKeys } from '@/lib/query-keys'
 import { loadSettlements } from '@/services/trips/load-settlements'
 import { inviteFriend } from '@/services/trips/share-trip'
@@ -64,8 +61,7 @@ export function useDeleteTripMutation() {
 }
 
 export function useInviteFriendMutation() {
-  const context = useServices()
-  return useMutation({ mutationFn: (params: InvitationParams) => inviteFriend(context, params), meta: { isErrorHandled: true } })
+  return useServiceMutation(inviteFriend, [], { isErrorHandled: true })
 }
 
 export function useTripMutation<Result, Params>(runService: (context: ServiceContext, params: Params) => Promise<Result>) {
