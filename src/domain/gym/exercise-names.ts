@@ -2,11 +2,16 @@ import { uniq } from 'es-toolkit'
 import Fuse from 'fuse.js'
 import { tokenizeText } from '@/domain/text'
 
-/** Abbreviations, irregular plurals and compounds that are also written as two words. */
+/** Abbreviations, synonyms, other spellings, irregular plurals and compounds that are also written as two words. */
 const CANONICAL_WORDS = new Map(Object.entries({
   bb: ['barbell'],
   db: ['dumbbell'],
   kb: ['kettlebell'],
+  trx: ['suspension'],
+  paused: ['pause'],
+  pulley: ['cable'],
+  sitting: ['seated'],
+  dumbell: ['dumbbell'],
   calve: ['calf'],
   crunche: ['crunch'],
   flie: ['fly'],
@@ -15,7 +20,9 @@ const CANONICAL_WORDS = new Map(Object.entries({
   benchpress: ['bench', 'press'],
   chinup: ['chin', 'up'],
   deadlift: ['dead', 'lift'],
+  pressdown: ['press', 'down'],
   pulldown: ['pull', 'down'],
+  pullthrough: ['pull', 'through'],
   pullup: ['pull', 'up'],
   pushdown: ['push', 'down'],
   pushup: ['push', 'up'],
@@ -32,7 +39,7 @@ function removePluralSuffix(word: string): string {
 
 export function tokenizeExerciseName(name: string): string[] {
   // "Low to high" and "high to low" name different exercises, so they must differ by more than word order.
-  const words = tokenizeText(name.replace(/low[ -]to[ -]high/i, '$& upward'))
+  const words = tokenizeText(name.replace(/low[ -]to[ -]high/i, '$& upward').replace(/\bone(?=[ -](?:arm|leg))/i, 'single'))
   return uniq(words.map(removePluralSuffix).flatMap(word => CANONICAL_WORDS.get(word) ?? word))
 }
 

@@ -31,6 +31,9 @@ describe('planWorkoutImport', () => {
     ['Lat Pulldown - Wide Grip (Cable)', 'wide-grip-lat-pulldown-cable'],
     ['Triceps Pushdown (Cable - Straight Bar)', 'triceps-pushdown-cable'],
     ['Butterfly (Pec Deck)', 'chest-fly-machine'],
+    ['Incline Hammer Strength Chest Press', 'incline-chest-press-machine'],
+    ['One-Arm Tricep Pushdown', 'single-arm-triceps-pushdown-cable'],
+    ['Paused Squat', 'pause-squat-barbell'],
   ])('matches "%s" to the catalogue', async (name, exerciseId) => {
     const plan = await planSets(`${name},50,5,0,0`)
 

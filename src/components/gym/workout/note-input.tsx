@@ -25,7 +25,8 @@ export function NoteInput({ label, initialNote, autoFocus, onSave }: NoteInputPr
       placeholder={label}
       value={note}
       autoFocus={autoFocus}
-      maxLength={MAX_NOTE_LENGTH}
+      // An import joins the notes of all sets, and Android would truncate a value above maxLength.
+      maxLength={Math.max(MAX_NOTE_LENGTH, note.length)}
       multiline
       style={{ minHeight: MIN_TOUCH_SIZE }}
       onChangeText={handleChangeText}

@@ -63,6 +63,16 @@ function parseHeader(line: string) {
   return appName && hasRequiredColumns ? { appName, delimiter, columns, columnCount: cells.length } : null
 }
 
+/** FitNotes does not quote names, so a comma in one splits it and shifts text into the weight column. */
+function joinSplitName(row: string[], { columns, columnCount }: Pick<CsvTable, 'columns' | 'columnCount'>): string[] {
+  const surplusCount = row.length - columnCount
+  if (surplusCount <= 0 || !columns.exerciseName || !/\p{L}/u.test(readCell({ columns }, row, 'weight')))
+    return row
+  const startIndex = columns.exerciseName.index
+  const endIndex = startIndex + surplusCount + 1
+  return [...row.slice(0, startIndex), row.slice(startIndex, endIndex).join(','), ...row.slice(endIndex)]
+}
+
 /** Finds the header, which title rows may precede, and splits the rows below it. */
 export function parseCsvTable(text: string): CsvTable {
   if (text.includes('\uFFFD') || text.includes('\0'))
@@ -79,11 +89,11 @@ export function parseCsvTable(text: string): CsvTable {
   const { data: rows, errors: [quoteError] } = Papa.parse<string[]>(body, { delimiter: header.delimiter, newline: '\n' })
   if (quoteError)
     throw createImportError('quotes', { rowNumber: firstRowNumber + (quoteError.row ?? 0) })
-  return { ...header, rows, firstRowNumber }
+  return { ...header, firstRowNumber, rows: header.appName === 'FitNotes' ? rows.map(row => joinSplitName(row, header)) : rows }
 }
 
 /** Returns '' for a column that the file does not have. */
-export function readCell({ columns }: CsvTable, row: string[], field: Field): string {
+export function readCell({ columns }: Pick<CsvTable, 'columns'>, row: string[], field: Field): string {
   const column = columns[field]
   return column ? row[column.index]?.trim() ?? '' : ''
 }

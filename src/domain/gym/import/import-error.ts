@@ -5,6 +5,8 @@ import { UserFacingError } from '@/lib/user-facing-error'
 type ImportErrorCode = keyof typeof en.settings.import.errors
 export type SkipReason = keyof typeof en.settings.import.skipReasons
 
+const MAX_QUOTED_LENGTH = 60
+
 /** Rejects the whole file. */
 export function createImportError(code: ImportErrorCode, values: Record<string, string | number> = {}): UserFacingError {
   return new UserFacingError(
@@ -13,7 +15,7 @@ export function createImportError(code: ImportErrorCode, values: Record<string, 
   )
 }
 
-/** Skips one row. `value` is the offending cell. */
+/** Skips one row. `value` is the start of the offending cell. */
 export class InvalidRowError extends Error {
   readonly reason: SkipReason
   readonly value: string
@@ -21,6 +23,6 @@ export class InvalidRowError extends Error {
   constructor(reason: SkipReason, value: string) {
     super(`Row is invalid with ${reason}: ${value}`)
     this.reason = reason
-    this.value = value
+    this.value = value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value
   }
 }

@@ -52,6 +52,12 @@ describe('export formats', () => {
     expect(listFixtureSets('strong-mixed-units.csv')[0]?.note).toBe('Belt on\nPins at 7')
   })
 
+  it('unescapes a line break in a note', () => {
+    const { workouts } = parseLines(`${STRONG_HEADER},Notes`, String.raw`${STRONG_ROW},Belt on\nPins at 7`)
+
+    expect(workouts).toMatchObject([{ sets: [{ note: 'Belt on\nPins at 7' }] }])
+  })
+
   it('reads Portuguese month names', () => {
     expect(parseFixture('hevy-portuguese.csv').workouts.map(workout => new Date(workout.startedAt)))
       .toEqual([new Date(2025, 11, 3, 19, 10), new Date(2025, 1, 14, 23, 30)])
@@ -59,6 +65,24 @@ describe('export formats', () => {
 
   it('keeps a bare quote in a name', () => {
     expect(listFixtureSets('fitnotes.csv')[2]?.exerciseName).toBe('Deficit Deadlift 2"')
+  })
+
+  it('keeps an unquoted comma in a FitNotes name', () => {
+    const { workouts } = parseLines('Date,Exercise,Category,Weight (kgs),Reps', '2026-03-14,Row (Wide, Seated),Back,40,8')
+
+    expect(workouts).toMatchObject([{ sets: [{ exerciseName: 'Row (Wide, Seated)', weightKg: 40, reps: 8 }] }])
+  })
+
+  it('attaches a Strong note row to the first set of its exercise', () => {
+    const noteRow = '2026-03-14 18:05:00,Upper,Bench Press,Note,,,,,Pins at 7'
+
+    expect(parseLines(`${STRONG_HEADER},Notes`, noteRow, STRONG_ROW).workouts).toMatchObject([{ sets: [{ note: 'Pins at 7' }] }])
+  })
+
+  it('joins workouts with the same name and start minute', () => {
+    const { workouts } = parseLines(STRONG_HEADER, STRONG_ROW, STRONG_ROW.replace('18:05:00', '18:05:40'))
+
+    expect(workouts.map(workout => workout.sets.length)).toEqual([2])
   })
 
   it.each([
@@ -78,6 +102,18 @@ describe('export formats', () => {
     const { workouts } = parseLines(`${STRONG_HEADER},Duration`, `${STRONG_ROW},${text}`)
 
     expect(workouts[0]?.endedAt).toBe(STRONG_START + durationSec * 1000)
+  })
+})
+
+describe('limits', () => {
+  it.each([
+    ['longName', STRONG_ROW.replace('Bench Press', 'a'.repeat(101))],
+    ['longName', STRONG_ROW.replace('Upper', 'a'.repeat(101))],
+    ['longNote', `${STRONG_ROW},${'a'.repeat(2001)}`],
+    ['invalidWeight', STRONG_ROW.replace('82.5', '5001')],
+    ['invalidReps', STRONG_ROW.replace(',5,', ',10000,')],
+  ])('skips a row as %s', (reason, row) => {
+    expect(parseLines(`${STRONG_HEADER},Notes`, row).skippedRows).toMatchObject([{ rowNumber: 2, reason }])
   })
 })
 

@@ -1,7 +1,9 @@
-import type { CsvTable } from './csv-table'
+import type { CsvTable, Field } from './csv-table'
 import type { SetType, SetValues } from '@/domain/gym/workout'
 import type { DistanceUnit, WeightUnit } from '@/domain/units'
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/config/limits'
 import { MS_PER_SECOND } from '@/domain/date'
+import { REPS_RULE, WEIGHT_RULE } from '@/domain/gym/workout'
 import { convertToKg, convertToMeters } from '@/domain/units'
 import { readCell } from './csv-table'
 import { createDateParser } from './date-parser'
@@ -50,7 +52,32 @@ const SET_TYPE_BY_LABEL = new Map<string, SetType>([
   ['é', 'failure'],
   ['failure', 'failure'],
 ])
-const REST_ROW_LABELS = new Set(['rest timer', 'ruhezeit'])
+/** Strong writes these labels in the set order column of a row that is not a set. */
+const ROW_KIND_BY_LABEL = new Map<string, 'rest' | 'note'>([
+  ['rest timer', 'rest'],
+  ['ruhezeit', 'rest'],
+  ['note', 'note'],
+  ['notiz', 'note'],
+])
+
+export function getRowKind(table: CsvTable, row: string[]) {
+  return ROW_KIND_BY_LABEL.get(readCell(table, row, 'setOrder').toLowerCase()) ?? 'set'
+}
+
+function readName(table: CsvTable, row: string[], field: Field): string {
+  const name = readCell(table, row, field)
+  if (name.length > MAX_NAME_LENGTH)
+    throw new InvalidRowError('longName', name)
+  return name
+}
+
+/** Strong and Hevy write a line break as a backslash and `n`. */
+export function readNote(table: CsvTable, row: string[], field: Field): string {
+  const note = readCell(table, row, field).replaceAll('\\n', '\n').trim()
+  if (note.length > MAX_NOTE_LENGTH)
+    throw new InvalidRowError('longNote', note)
+  return note
+}
 
 function parseSetType(label: string): SetType {
   const setType = /^[\d.,]*$/.test(label) ? 'normal' : SET_TYPE_BY_LABEL.get(label.toLowerCase())
@@ -59,15 +86,20 @@ function parseSetType(label: string): SetType {
   return setType
 }
 
-function validateSet(set: ImportedSet) {
+function validateRequiredValues(set: ImportedSet) {
   if (set.exerciseName === '')
     throw new InvalidRowError('missingExercise', '')
   if (set.reps === null && set.durationSec === null && set.distanceM === null)
     throw new InvalidRowError('emptySet', set.exerciseName)
-  if (set.reps !== null && !Number.isInteger(set.reps))
-    throw new InvalidRowError('invalidReps', String(set.reps))
-  if (set.rpe !== null && (set.rpe < 1 || set.rpe > 10))
-    throw new InvalidRowError('invalidRpe', String(set.rpe))
+}
+
+function validateRanges({ weightKg, reps, rpe }: ImportedSet) {
+  if (weightKg !== null && weightKg > WEIGHT_RULE.max)
+    throw new InvalidRowError('invalidWeight', String(Math.round(weightKg)))
+  if (reps !== null && (!Number.isInteger(reps) || reps > REPS_RULE.max))
+    throw new InvalidRowError('invalidReps', String(reps))
+  if (rpe !== null && (rpe < 1 || rpe > 10))
+    throw new InvalidRowError('invalidRpe', String(rpe))
 }
 
 /** Reads the rows of `table`. Its functions throw `InvalidRowError` for a cell that they cannot read. */
@@ -91,26 +123,23 @@ export function createRowParser(table: CsvTable, defaultUnits: ImportUnits) {
     return value * factor
   }
 
-  /** Returns null for a rest timer row. */
-  function parseSet(row: string[]): ImportedSet | null {
-    const setTypeLabel = readCell(table, row, 'setOrder') || readCell(table, row, 'setType')
-    if (REST_ROW_LABELS.has(setTypeLabel.toLowerCase()))
-      return null
+  function parseSet(row: string[]): ImportedSet {
     if (row.length > table.columnCount && row.slice(table.columnCount).join('').trim() !== '')
       throw new InvalidRowError('extraCells', '')
     const set = {
-      exerciseName: readCell(table, row, 'exerciseName'),
-      setType: parseSetType(setTypeLabel),
+      exerciseName: readName(table, row, 'exerciseName'),
+      setType: parseSetType(readCell(table, row, 'setOrder') || readCell(table, row, 'setType')),
       weightKg: parseMeasure(row, 'weight', 'weightUnit'),
       reps: parseNumber(readCell(table, row, 'reps')),
       durationSec: parseDurationSec(readCell(table, row, 'setDuration')),
       distanceM: parseMeasure(row, 'distance', 'distanceUnit'),
       rpe: parseNumber(readCell(table, row, 'rpe')),
-      note: readCell(table, row, 'note'),
+      note: readNote(table, row, 'note'),
       supersetKey: readCell(table, row, 'supersetKey'),
       category: readCell(table, row, 'category'),
     }
-    validateSet(set)
+    validateRequiredValues(set)
+    validateRanges(set)
     return set
   }
 
@@ -119,8 +148,8 @@ export function createRowParser(table: CsvTable, defaultUnits: ImportUnits) {
     const endText = readCell(table, row, 'end')
     const durationSec = parseDurationSec(readCell(table, row, 'workoutDuration')) ?? 0
     return {
-      name: readCell(table, row, 'workoutName'),
-      note: readCell(table, row, 'workoutNote'),
+      name: readName(table, row, 'workoutName'),
+      note: readNote(table, row, 'workoutNote'),
       startedAt,
       endedAt: endText ? Math.max(startedAt, parseDate(endText)) : startedAt + durationSec * MS_PER_SECOND,
     }

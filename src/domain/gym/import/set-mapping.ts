@@ -14,6 +14,7 @@ const CARDIO_NAME_PATTERNS: [CardioType, RegExp][] = [
   ['elliptical', /\b(?:elliptical|cross ?trainer)/i],
   ['stairs', /\bstair/i],
   ['hiking', /\bhik/i],
+  ['other', /^(?:aerobics|boxing|climbing|hiit|skating|skiing|snowboarding)$/i],
 ]
 
 /** Returns null for a strength set. Call it only for a set whose name matches no exercise of the library. */
