@@ -3,6 +3,7 @@ import { syncFocus } from './focus/sync-focus'
 import { syncRestNotification } from './gym/rest-timer'
 import { syncHealthStore } from './health/sync-health-store'
 import { syncReminders } from './reminders/sync-reminders'
+import { startExportSuggestionInterval } from './settings/export-suggestion'
 import { syncStudy } from './study/sync-study'
 
 const MAINTENANCE_TASKS: ((context: ServiceContext) => Promise<void>)[] = [
@@ -11,6 +12,7 @@ const MAINTENANCE_TASKS: ((context: ServiceContext) => Promise<void>)[] = [
   syncHealthStore,
   syncStudy,
   syncReminders,
+  startExportSuggestionInterval,
 ]
 
 /**

@@ -4,7 +4,6 @@ import { seedFinishedWorkout } from '@test/support/gym'
 import { seedHabit } from '@test/support/habits'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { advanceClock, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
-import { TEST_NOW } from '@test/support/test-context'
 import { screen } from '@testing-library/react-native'
 import { CARD_TYPES } from '@/domain/dashboard/layout'
 import { MS_PER_HOUR } from '@/domain/date'
@@ -105,10 +104,21 @@ describe('edit mode, after a relaunch', () => {
   })
 })
 
+describe('export suggestion without records', () => {
+  it('does not appear', async () => {
+    await renderApp(context)
+
+    await advanceClock(context, 60 * MS_PER_DAY)
+
+    expect(screen.queryByText('Time for a backup')).toBeNull()
+  })
+})
+
 describe('export suggestion', () => {
   beforeEach(async () => {
-    context.settingsStore.setState({ exportSuggestionResetAt: TEST_NOW - 29 * MS_PER_DAY })
+    await seedHabit(context, { name: 'Read' })
     await renderApp(context)
+    await advanceClock(context, 29 * MS_PER_DAY)
   })
 
   it('appears on the 30th day without an export', async () => {

@@ -1,11 +1,9 @@
 import { useState } from 'react'
 import { PERMISSION_STEPS, PermissionStep } from '@/components/onboarding/permission-step'
 import { WelcomeStep } from '@/components/onboarding/welcome-step'
-import { useServices } from '@/hooks/use-services'
 import { useUpdateSettings } from '@/hooks/use-settings'
 
 export function OnboardingScreen() {
-  const { clock } = useServices()
   const updateSettings = useUpdateSettings()
   // -1 is the welcome step.
   const [stepIndex, setStepIndex] = useState(-1)
@@ -13,7 +11,7 @@ export function OnboardingScreen() {
 
   function advanceStep() {
     if (stepIndex === PERMISSION_STEPS.length - 1)
-      updateSettings({ isOnboardingComplete: true, exportSuggestionResetAt: clock.getNow() })
+      updateSettings({ isOnboardingComplete: true })
     else
       setStepIndex(stepIndex + 1)
   }

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ListRow } from '@/components/ui/list-row'
+import { Notice } from '@/components/ui/notice'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Screen } from '@/components/ui/screen'
 import { useExportBackupMutation } from '@/hooks/queries/data-transfer'
@@ -13,7 +14,8 @@ export function ExportScreen() {
   const { t } = useTranslation('settings')
   const lastExportText = useLastExportText()
   const [fraction, setFraction] = useState(0)
-  const { mutate: startExport, isPending } = useExportBackupMutation()
+  const { mutate: startExport, data: manifest, isPending } = useExportBackupMutation()
+  const missingPhotoCount = manifest?.missingPhotoPaths.length ?? 0
   return (
     <Screen
       title={t('export.title')}
@@ -26,6 +28,9 @@ export function ExportScreen() {
       )}
     >
       <EmptyState icon="shield-checkmark-outline" title={t('export.heading')} message={t('export.message')} />
+      {missingPhotoCount > 0 && (
+        <Notice icon="images-outline" tone="streak" message={t('export.missingPhotos', { count: missingPhotoCount })} />
+      )}
       <Card isList>
         <ListRow icon="time-outline" title={lastExportText} />
         <ListRow icon="lock-open-outline" title={t('export.unencrypted')} />

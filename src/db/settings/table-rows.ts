@@ -1,16 +1,25 @@
 import type { SqlExecutor } from '@/db/database'
 import type { TableRow } from '@/domain/settings/backup'
-import { difference } from 'es-toolkit'
+import { difference, without } from 'es-toolkit'
 import { insertRows, upsertRows } from '@/db/rows'
 import { BACKUP_TABLES } from './backup-tables'
 
 // The bundled catalogue is not part of a backup, except for entries that a catalogue update has archived.
 const EXPORT_CONDITION_BY_TABLE: Record<string, string> = { exercises: 'catalogue_index IS NULL OR is_archived' }
 
-/** Rows are in storage order, which some lists rely on. `NOT INDEXED` keeps a covering index from changing it. */
+/** Selects in storage order, which some lists rely on. `NOT INDEXED` keeps a covering index from changing it. */
+function buildExportQuery(tableName: string): string {
+  return `SELECT * FROM ${tableName} NOT INDEXED WHERE ${EXPORT_CONDITION_BY_TABLE[tableName] ?? 'TRUE'}`
+}
+
 export function listTableRows(executor: SqlExecutor, tableName: string) {
-  const condition = EXPORT_CONDITION_BY_TABLE[tableName] ?? 'TRUE'
-  return executor.listRows<TableRow>(`SELECT * FROM ${tableName} NOT INDEXED WHERE ${condition}`)
+  return executor.listRows<TableRow>(buildExportQuery(tableName))
+}
+
+export async function hasPersonalRecords(executor: SqlExecutor): Promise<boolean> {
+  // The app inserts the default aisles itself.
+  const conditions = without(BACKUP_TABLES, 'aisles').map(tableName => `EXISTS (${buildExportQuery(tableName)})`)
+  return await executor.findRow(`SELECT 1 WHERE ${conditions.join(' OR ')}`) !== null
 }
 
 /** Deletes every personal record. Foreign keys are then checked at the end of the transaction. */

@@ -17,7 +17,12 @@ const MAX_ENTRY_BYTES = 200e6
 
 /** The fields that every format version has. */
 const manifestHeaderSchema = z.object({ app: z.literal('daykeel'), formatVersion: z.int().positive() })
-const manifestSchema = manifestHeaderSchema.extend({ exportedAt: z.int(), rowCounts: z.record(z.string(), z.int()) })
+const manifestSchema = manifestHeaderSchema.extend({
+  exportedAt: z.int(),
+  rowCounts: z.record(z.string(), z.int()),
+  /** Paths that a row names, but whose file was not on the phone at the export. */
+  missingPhotoPaths: z.array(z.string()),
+})
 export type BackupManifest = z.infer<typeof manifestSchema>
 
 export const tableRowsSchema = z.array(z.record(z.string(), z.union([z.string(), z.number(), z.null()])))

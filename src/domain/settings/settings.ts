@@ -24,7 +24,7 @@ export const settingsSchema = z.object({
   dashboardShortcuts: z.array(z.enum(SHORTCUT_TYPES)).default(['workout', 'study', 'journal', 'shopping']),
   dashboardMetrics: z.array(z.enum(METRIC_TYPES)).default(['workoutCount', 'volume', 'studyTime', 'screenTime']),
   lastExportAt: z.int().nullable().default(null),
-  /** The end of onboarding, or the last dismissal of the export suggestion. */
+  /** When the first record was found or the export suggestion was last dismissed. null until there is a record. */
   exportSuggestionResetAt: z.int().nullable().default(null),
 })
 

@@ -6,11 +6,13 @@ import { loadSampleData } from '@dev/sample-data'
 import { exportDocument, readFixtureDocument } from '@test/support/backup'
 import { seedFinishedWorkout } from '@test/support/gym'
 import { createTestContext } from '@test/support/test-context'
+import { noop } from 'es-toolkit'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { BACKUP_TABLES, EXCLUDED_TABLES } from '@/db/settings/backup-tables'
 import { listTableNames } from '@/db/settings/table-rows'
 import { importWorkouts, planWorkoutImport } from '@/services/gym/import-workouts'
 import { deleteAllData } from './delete-all-data'
+import { exportBackup } from './export-backup'
 import { finalizeRestore, restoreBackup } from './restore-backup'
 import { stageBackup } from './stage-backup'
 
@@ -86,6 +88,30 @@ describe('export, delete all data and restore', () => {
     await restoreDocument(context, document)
 
     expect(context.settingsStore.getState()).toMatchObject({ weightUnit: 'lb', greeting: 'Hi, Ana' })
+  })
+})
+
+describe('a photo whose file is missing', () => {
+  let context: TestContext
+  let missingPath: string
+  beforeEach(async () => {
+    context = await createPopulatedContext()
+    missingPath = (await context.fileStore.listFiles('photos'))[0]!
+    await context.fileStore.deleteFile(missingPath)
+  })
+
+  it('is listed in the manifest', async () => {
+    expect(await exportBackup(context, noop)).toMatchObject({ missingPhotoPaths: [missingPath] })
+  })
+
+  it('does not prevent restoring all rows and the other photos', async () => {
+    const expectedSnapshot = await readSnapshot(context)
+    const document = await exportDocument(context)
+
+    await deleteAllData(context)
+    await restoreDocument(context, document)
+
+    expect(await readSnapshot(context)).toEqual(expectedSnapshot)
   })
 })
 

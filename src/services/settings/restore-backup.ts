@@ -40,8 +40,9 @@ export async function restoreBackup(context: ServiceContext, manifest: BackupMan
   try {
     await database.runTransaction(async (transaction) => {
       await restoreRows(context, transaction, manifest)
+      const stagedPhotoPaths = difference(await listPhotoPaths(transaction), manifest.missingPhotoPaths)
       // Photo files are named by a random ID and never change, so an existing one already has the right content.
-      for (const path of difference(await listPhotoPaths(transaction), await fileStore.listFiles(PHOTO_DIRECTORY)))
+      for (const path of difference(stagedPhotoPaths, await fileStore.listFiles(PHOTO_DIRECTORY)))
         await fileStore.importFile(fileStore.getFileUri(getStagedPath(path)), path)
     })
   }

@@ -20,7 +20,8 @@ function validateStagedContent(context: ServiceContext, manifest: BackupManifest
     await transaction.executeScript('SAVEPOINT validation')
     await restoreRows(context, transaction, manifest)
     for (const path of await listPhotoPaths(transaction)) {
-      if (!PHOTO_PATH_PATTERN.test(path) || !await context.fileStore.hasFile(getStagedPath(path)))
+      const isAccountedFor = await context.fileStore.hasFile(getStagedPath(path)) || manifest.missingPhotoPaths.includes(path)
+      if (!PHOTO_PATH_PATTERN.test(path) || !isAccountedFor)
         throw new Error(`The archive has no photo at path ${path}`)
     }
     await transaction.executeScript('ROLLBACK TO validation')
