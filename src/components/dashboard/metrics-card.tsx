@@ -1,9 +1,11 @@
 import type { MetricType } from '@/domain/dashboard/layout'
 import { chunk } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
+import { SharedAppNote } from '@/components/focus/shared-app-note'
 import { Column, Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'
 import { QueryFallback } from '@/components/ui/query-state'
+import { useAppGroupsQuery } from '@/hooks/queries/focus'
 import { useWeeklyMetricQuery } from '@/hooks/queries/metrics'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useSetting } from '@/hooks/use-settings'
@@ -40,6 +42,7 @@ function MetricTile({ type }: { type: MetricType }) {
 export function MetricsCard() {
   const { t } = useTranslation('dashboard')
   const types = useVisibleItems(useSetting('dashboardMetrics'))
+  const { data: groups = [] } = useAppGroupsQuery()
   return (
     <DashboardCard type="metrics">
       <Column gap="lg">
@@ -47,6 +50,7 @@ export function MetricsCard() {
         {chunk(types, 2).map(rowTypes => (
           <Row key={rowTypes.join()} align="flex-start">{rowTypes.map(type => <MetricTile key={type} type={type} />)}</Row>
         ))}
+        {types.includes('screenTime') && <SharedAppNote groups={groups} />}
       </Column>
     </DashboardCard>
   )
