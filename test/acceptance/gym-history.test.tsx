@@ -1,9 +1,10 @@
 import type { TestContext } from '@test/support/test-context'
-import { seedFinishedWorkout } from '@test/support/gym'
+import { BENCH_PRESS_ID, seedFinishedWorkout } from '@test/support/gym'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { createAppContext, renderApp } from '@test/support/render-app'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { upsertCustomExercises } from '@/db/gym/exercises'
+import { findLastWorkout } from '@/db/gym/history'
 import { listRoutines } from '@/db/gym/routines'
 import { CUSTOM_EXERCISE_DEFAULTS } from '@/domain/gym/exercise'
 
@@ -110,6 +111,15 @@ describe('exercise library', () => {
     expect(await screen.findByLabelText('Heaviest weight, —')).toBeOnTheScreen()
   })
 
+  it('lists the sets of each session in the history of an exercise', async () => {
+    await seedFinishedWorkout(context, { daysAgo: 400, sets: [{ weightKg: 60, reps: 8 }, { weightKg: 60, reps: 7 }] })
+    await renderApp(context, { name: 'ExerciseDetail', params: { exerciseId: BENCH_PRESS_ID } })
+
+    await pressRole('radio', 'History')
+
+    expect((await screen.findAllByText(/ × /)).map(text => text.children[0])).toEqual(['80 kg × 5', '60 kg × 8', '60 kg × 7'])
+  })
+
   it('creates a custom exercise from a search without results', async () => {
     await renderApp(context, { name: 'ExerciseLibrary' })
 
@@ -133,5 +143,29 @@ describe('exercise library', () => {
     await pressButton('Back')
 
     expect(screen.queryByText('Xylophone Lift')).toBeNull()
+  })
+})
+
+describe('merging a custom exercise', () => {
+  beforeEach(async () => {
+    await upsertCustomExercises(context.database, [{ ...CUSTOM_EXERCISE_DEFAULTS, id: 'custom', name: 'Sqat' }])
+    await seedFinishedWorkout(context, { exerciseId: 'custom', daysAgo: 1, sets: [{ weightKg: 100, reps: 5 }] })
+    await renderApp(context, { name: 'ExerciseDetail', params: { exerciseId: 'custom' } })
+    await pressButton('More options')
+    await pressButton('Merge into another exercise')
+  })
+
+  it('moves its history to the chosen exercise', async () => {
+    await pressButton(/^Squat \(Barbell\)/)
+    await pressButton('Merge')
+
+    expect(await findLastWorkout(context.database)).toMatchObject({ exercises: [{ name: 'Squat (Barbell)' }] })
+  })
+
+  it('refuses an exercise whose weight is assistance', async () => {
+    await fillField('Search exercises', 'assisted pull up')
+    await pressButton(/^Pull Up \(Assisted\)/)
+
+    expect(await screen.findByText('Choose another exercise that is logged the same way.')).toBeOnTheScreen()
   })
 })

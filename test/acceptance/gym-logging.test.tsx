@@ -1,9 +1,10 @@
 import type { TestContext } from '@test/support/test-context'
-import { seedActiveWorkout, SQUAT_ID } from '@test/support/gym'
+import { loadWorkout, seedActiveWorkout, seedFinishedWorkout, SQUAT_ID } from '@test/support/gym'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { advanceClock, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { listRoutines } from '@/db/gym/routines'
+import { editExercise } from '@/services/gym/workout-exercises'
 
 const BENCH_SET = 'Bench Press (Barbell) set 1'
 const SQUAT_SET = 'Squat (Barbell) set 1'
@@ -76,6 +77,29 @@ describe('logging', () => {
     await pressButton('Save')
 
     expect(await listRoutines(context.database)).toMatchObject([{ items: [{ exerciseId: SQUAT_ID, restSec: 180 }] }])
+  })
+
+  it('offers to update the routine after a workout with another exercise', async () => {
+    await pressButton('Options for Plank')
+    await pressButton('Replace exercise')
+    await pressButton(/^Deadlift \(Barbell\)/)
+    await fillField('Deadlift (Barbell) set 1, Reps', '5')
+    await pressRole('checkbox', 'Deadlift (Barbell) set 1')
+
+    await pressButton('Finish')
+    await pressButton('Finish workout')
+
+    expect(await screen.findByRole('button', { name: 'Update routine “Push day”' })).toBeOnTheScreen()
+  })
+
+  it('shows the exercise note of the previous workout', async () => {
+    const workoutId = await seedFinishedWorkout(context, { sets: [{ reps: 5 }] })
+    const { exercises: [exercise] } = await loadWorkout(context, workoutId)
+    await act(() => editExercise(context, { workoutId, workoutExerciseId: exercise!.id, changes: { note: 'Rack at 7' } }))
+
+    await relaunchApp(context)
+
+    expect(screen.getByText('Last time: Rack at 7')).toBeOnTheScreen()
   })
 
   it('keeps an exercise note across a relaunch', async () => {

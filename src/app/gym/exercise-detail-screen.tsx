@@ -3,6 +3,7 @@ import type { Exercise } from '@/domain/gym/exercise'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { CustomExerciseMenuButton } from '@/components/gym/exercise/custom-exercise-menu-button'
+import { ExerciseHistory } from '@/components/gym/exercise/exercise-history'
 import { ExerciseMusclesCard } from '@/components/gym/exercise/exercise-muscles-card'
 import { ExerciseRecords } from '@/components/gym/exercise/exercise-records'
 import { Card } from '@/components/ui/card'
@@ -14,7 +15,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
 import { useExerciseQuery } from '@/hooks/queries/exercises'
 
-const SEGMENTS = ['summary', 'guide'] as const
+const SEGMENTS = ['summary', 'history', 'guide'] as const
 
 function ExerciseGuide({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation('gym')
@@ -32,25 +33,37 @@ function ExerciseGuide({ exercise }: { exercise: Exercise }) {
   )
 }
 
+function ExerciseDetail({ exercise }: { exercise: Exercise }) {
+  const { t } = useTranslation('gym')
+  const [segment, setSegment] = useState<typeof SEGMENTS[number]>('summary')
+  const screenProps = { title: exercise.name, actions: exercise.isCustom && <CustomExerciseMenuButton exercise={exercise} /> }
+  const segmentedControl = (
+    <SegmentedControl
+      label={exercise.name}
+      options={SEGMENTS.map(value => ({ value, label: t(`exercise.${value}`) }))}
+      value={segment}
+      onChange={setSegment}
+    />
+  )
+  if (segment === 'history') {
+    return (
+      <Screen {...screenProps} isScrollable={false}>
+        <ExerciseHistory exercise={exercise} header={segmentedControl} />
+      </Screen>
+    )
+  }
+  return (
+    <Screen {...screenProps}>
+      {segmentedControl}
+      {exercise.isArchived && <Notice icon="archive-outline" message={t('exercise.archivedNotice')} />}
+      <ExerciseMusclesCard exercise={exercise} />
+      {segment === 'summary' ? <ExerciseRecords exercise={exercise} /> : <ExerciseGuide exercise={exercise} />}
+    </Screen>
+  )
+}
+
 export function ExerciseDetailScreen({ route }: ScreenProps<'ExerciseDetail'>) {
   const { t } = useTranslation('gym')
   const query = useExerciseQuery(route.params.exerciseId)
-  const [segment, setSegment] = useState<typeof SEGMENTS[number]>('summary')
-  return (
-    <QueryScreen title={t('library.title')} query={query}>
-      {exercise => (
-        <Screen title={exercise.name} actions={exercise.isCustom && <CustomExerciseMenuButton exercise={exercise} />}>
-          {exercise.isArchived && <Notice icon="archive-outline" message={t('exercise.archivedNotice')} />}
-          <SegmentedControl
-            label={exercise.name}
-            options={SEGMENTS.map(value => ({ value, label: t(`exercise.${value}`) }))}
-            value={segment}
-            onChange={setSegment}
-          />
-          <ExerciseMusclesCard exercise={exercise} />
-          {segment === 'summary' ? <ExerciseRecords exercise={exercise} /> : <ExerciseGuide exercise={exercise} />}
-        </Screen>
-      )}
-    </QueryScreen>
-  )
+  return <QueryScreen title={t('library.title')} query={query}>{exercise => <ExerciseDetail exercise={exercise} />}</QueryScreen>
 }

@@ -1,4 +1,5 @@
 import type { ScreenProps } from '@/config/routes'
+import type { Workout } from '@/domain/gym/workout'
 import { useTranslation } from 'react-i18next'
 import { ShareButton } from '@/components/feed/share-button'
 import { LoggedExerciseCard } from '@/components/gym/history/logged-exercise-card'
@@ -10,11 +11,14 @@ import { Button } from '@/components/ui/button'
 import { Card, Divider } from '@/components/ui/card'
 import { IconBadge } from '@/components/ui/icon'
 import { Column } from '@/components/ui/layout'
+import { Notice } from '@/components/ui/notice'
 import { QueryScreen, QueryState } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { toLocalDate } from '@/domain/date'
 import { getSupersetLetter } from '@/domain/gym/superset'
+import { isSetDone } from '@/domain/gym/workout'
+import { useRoutineUpdate } from '@/hooks/gym/use-routine-update'
 import { useWorkoutRecordsQuery } from '@/hooks/queries/records'
 import { useWorkoutOverviewQuery, useWorkoutQuery } from '@/hooks/queries/workouts'
 import { useFormatters } from '@/hooks/use-formatters'
@@ -28,6 +32,12 @@ function CompletionBanner({ recordCount }: { recordCount: number }) {
       {recordCount > 0 && <Text variant="bodyBold" color="streak">{t('summary.newRecords', { count: recordCount })}</Text>}
     </Column>
   )
+}
+
+function RoutineUpdateNotice({ workout }: { workout: Workout }) {
+  const { t } = useTranslation('gym')
+  const update = useRoutineUpdate(workout)
+  return update?.hasNewExercise && <Notice icon="sync-outline" message={t('summary.routineChanged')} action={update.action} />
 }
 
 export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'WorkoutSummary'>) {
@@ -59,8 +69,9 @@ export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'Workout
             <HealthSummary workoutId={workoutId} />
             {workout.note !== '' && <Text color="textSecondary">{workout.note}</Text>}
           </Card>
+          {isJustFinished && <RoutineUpdateNotice workout={workout} />}
           <WorkoutPhotos workout={workout} />
-          {workout.exercises.map(exercise => (
+          {workout.exercises.filter(exercise => exercise.sets.some(isSetDone)).map(exercise => (
             <LoggedExerciseCard
               key={exercise.id}
               exercise={exercise}

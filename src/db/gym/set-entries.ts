@@ -9,6 +9,12 @@ export interface SetEntryRow extends SetEntry {
 
 const SET_VALUE_COLUMNS = 'set_type AS setType, weight_kg AS weightKg, reps, duration_sec AS durationSec'
 
+/** A subquery for the latest other workout with an exercise. Its parameters are a session's `startedAt` and `id`. */
+export function buildPreviousSessionQuery(exerciseIdColumn: string): string {
+  return `SELECT session_id FROM exercise_summaries
+    WHERE exercise_id = ${exerciseIdColumn} AND started_at <= ? AND session_id <> ? ORDER BY started_at DESC LIMIT 1`
+}
+
 function groupByParentId<Row extends { parentId: string }>(rows: Row[]) {
   const groups = new Map<string, Omit<Row, 'parentId'>[]>()
   for (const { parentId, ...values } of rows)
@@ -35,11 +41,7 @@ export async function listPreviousSets(
   return groupByParentId(await executor.listRows<SetValues & { parentId: string }>(
     `SELECT exercise_id AS parentId, ${SET_VALUE_COLUMNS}
      FROM (SELECT DISTINCT value AS id FROM json_each(?)) AS requested
-     CROSS JOIN workout_exercises ON exercise_id = requested.id AND session_id = (
-       SELECT session_id FROM exercise_summaries
-       WHERE exercise_id = requested.id AND started_at <= ? AND session_id <> ?
-       ORDER BY started_at DESC LIMIT 1
-     )
+     CROSS JOIN workout_exercises ON exercise_id = requested.id AND session_id = (${buildPreviousSessionQuery('requested.id')})
      CROSS JOIN set_entries ON workout_exercise_id = workout_exercises.id AND done_at IS NOT NULL
      ORDER BY workout_exercises.sort_index, set_entries.sort_index`,
     [JSON.stringify(exerciseIds), session.startedAt, session.id],

@@ -4,6 +4,10 @@ import type { TimeRange } from '@/domain/date'
 import type { ExerciseSetCount } from '@/domain/gym/body-map'
 import type { ExerciseSummary } from '@/domain/gym/records'
 
+const SUMMARY_COLUMNS = `
+  session_id AS sessionId, started_at AS startedAt, set_count AS setCount, max_weight_kg AS maxWeight,
+  best_set_kg AS bestSet, volume_kg AS bestSession, max_reps AS maxReps, max_duration_sec AS maxDuration`
+
 /**
  * Warm-ups count for nothing, assistance is not load, and a duration exercise has only its longest set.
  * Products are rounded, so that equal lifts entered in pounds tie despite the conversion.
@@ -33,27 +37,24 @@ export async function insertSummaries(executor: SqlExecutor, workoutIds: readonl
   )
 }
 
-/** Returns the exercise IDs of the deleted summaries. */
-export async function deleteSummaries(executor: SqlExecutor, workoutId: string): Promise<string[]> {
-  const exerciseIds = await listSummarisedExerciseIds(executor, workoutId)
-  await executor.runStatement('DELETE FROM exercise_summaries WHERE session_id = ?', [workoutId])
-  return exerciseIds
+export async function deleteSummaries(executor: SqlExecutor, workoutIds: readonly string[]) {
+  await executor.runStatement(
+    'DELETE FROM exercise_summaries WHERE session_id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(workoutIds)],
+  )
 }
 
-export async function listSummarisedExerciseIds(executor: SqlExecutor, workoutId: string): Promise<string[]> {
-  const rows = await executor.listRows<{ exerciseId: string }>(
-    'SELECT exercise_id AS exerciseId FROM exercise_summaries WHERE session_id = ?',
+export function listWorkoutSummaries(executor: SqlExecutor, workoutId: string) {
+  return executor.listRows<ExerciseSummary & { exerciseId: string }>(
+    `SELECT exercise_id AS exerciseId, ${SUMMARY_COLUMNS} FROM exercise_summaries WHERE session_id = ?`,
     [workoutId],
   )
-  return rows.map(row => row.exerciseId)
 }
 
 /** Returns the sessions from `startAt` onwards, oldest first. */
 export function listExerciseSummaries(executor: SqlExecutor, exerciseId: string, startAt: number) {
   return executor.listRows<ExerciseSummary>(
-    `SELECT session_id AS sessionId, started_at AS startedAt, set_count AS setCount, max_weight_kg AS maxWeight,
-       best_set_kg AS bestSet, volume_kg AS bestSession, max_reps AS maxReps, max_duration_sec AS maxDuration
-     FROM exercise_summaries WHERE exercise_id = ? AND started_at >= ? ORDER BY started_at`,
+    `SELECT ${SUMMARY_COLUMNS} FROM exercise_summaries WHERE exercise_id = ? AND started_at >= ? ORDER BY started_at`,
     [exerciseId, startAt],
   )
 }

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/db/database'
 import type { WorkoutExercise, WorkoutSession } from '@/domain/gym/workout'
 import { deleteRow, insertRows, updateRow, updateSortOrder } from '@/db/rows'
-import { listPreviousSets, listWorkoutSets } from './set-entries'
+import { buildPreviousSessionQuery, listPreviousSets, listWorkoutSets } from './set-entries'
 
 export type WorkoutExerciseChanges = Partial<Pick<WorkoutExercise, 'restSec' | 'note' | 'supersetId'>>
 
@@ -15,11 +15,14 @@ export interface WorkoutExerciseRow extends Required<WorkoutExerciseChanges> {
 
 export async function listWorkoutExercises(executor: SqlExecutor, session: WorkoutSession): Promise<WorkoutExercise[]> {
   const rows = await executor.listRows<Omit<WorkoutExercise, 'sets' | 'previousSets'>>(
-    `SELECT workout_exercises.id, exercise_id AS exerciseId, name, equipment, set_metric_kind AS setMetricKind,
-       rest_sec AS restSec, target_reps AS targetReps, note, superset_id AS supersetId
-     FROM workout_exercises JOIN exercises ON exercises.id = exercise_id
+    `SELECT entry.id, exercise_id AS exerciseId, name, equipment, set_metric_kind AS setMetricKind,
+       rest_sec AS restSec, target_reps AS targetReps, note, superset_id AS supersetId, (
+         SELECT note FROM workout_exercises
+         WHERE exercise_id = entry.exercise_id AND note <> '' AND session_id = (${buildPreviousSessionQuery('entry.exercise_id')})
+       ) AS previousNote
+     FROM workout_exercises AS entry JOIN exercises ON exercises.id = exercise_id
      WHERE session_id = ? ORDER BY sort_index`,
-    [session.id],
+    [session.startedAt, session.id, session.id],
   )
   const setsById = await listWorkoutSets(executor, session.id)
   const previousSetsByExerciseId = await listPreviousSets(executor, rows.map(row => row.exerciseId), session)

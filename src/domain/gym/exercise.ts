@@ -96,3 +96,11 @@ export interface ExerciseFilter {
   muscles: readonly Muscle[]
   equipment: Equipment | null
 }
+
+type MergeCandidate = Pick<Exercise, 'id' | 'setMetricKind'>
+
+/** False when logged values would change their meaning: seconds are not reps, and assistance is not load. */
+export function canMergeExercises(source: MergeCandidate, target: MergeCandidate): boolean {
+  const hasLoad = ({ setMetricKind }: MergeCandidate) => setMetricKind === 'weight-reps' || setMetricKind === 'bodyweight'
+  return source.id !== target.id && (source.setMetricKind === target.setMetricKind || (hasLoad(source) && hasLoad(target)))
+}

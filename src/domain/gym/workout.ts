@@ -49,6 +49,8 @@ export interface WorkoutExercise {
   sets: SetEntry[]
   /** The sets of this exercise in the latest earlier workout. */
   previousSets: SetValues[]
+  /** Its note in that workout. */
+  previousNote: string | null
 }
 
 export interface WorkoutSession {

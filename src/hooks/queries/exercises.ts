@@ -1,6 +1,7 @@
 import type { ExerciseFilter, ExerciseSearchResult } from '@/domain/gym/exercise'
 import { listMatchingExercises } from '@/db/gym/exercise-search'
 import { deleteExercise, findExercise, updateExerciseArchived, upsertCustomExercises } from '@/db/gym/exercises'
+import { mergeExercise } from '@/db/gym/merge-exercise'
 import { rootKeys } from '@/lib/query-keys'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery } from './base'
 
@@ -8,6 +9,8 @@ const exerciseKeys = {
   search: (filter: ExerciseFilter) => [...rootKeys.exercises, 'search', filter],
   detail: (exerciseId: string) => [...rootKeys.exercises, 'detail', exerciseId],
 }
+
+const EXERCISE_CHANGE_KEYS = [rootKeys.exercises, rootKeys.routines, rootKeys.activeWorkout, rootKeys.workouts]
 
 export function useExerciseSearchQuery(filter: ExerciseFilter) {
   return usePagedQuery<ExerciseSearchResult>(
@@ -21,10 +24,11 @@ export function useExerciseQuery(exerciseId: string) {
 }
 
 export function useSaveExercisesMutation() {
-  return useDatabaseMutation(
-    upsertCustomExercises,
-    [rootKeys.exercises, rootKeys.routines, rootKeys.activeWorkout, rootKeys.workouts],
-  )
+  return useDatabaseMutation(upsertCustomExercises, EXERCISE_CHANGE_KEYS)
+}
+
+export function useMergeExerciseMutation() {
+  return useDatabaseMutation(mergeExercise, EXERCISE_CHANGE_KEYS)
 }
 
 export function useArchiveExerciseMutation() {

@@ -1,7 +1,9 @@
 import type { DateRange } from '@/domain/date'
+import type { ExerciseSession } from '@/domain/gym/exercise-session'
 import type { ServiceContext } from '@/services/dependencies'
 import type { WorkoutParams } from '@/services/gym/edit-workout'
 import type { WorkoutSource } from '@/services/gym/start-workout'
+import { listExerciseSessionPage } from '@/db/gym/exercise-history'
 import { findLastWorkout, findWorkoutOverview, listWorkoutPage, listWorkoutsInRange } from '@/db/gym/history'
 import { findActiveWorkout, findWorkout } from '@/db/gym/workouts'
 import { toTimeRange } from '@/domain/date'
@@ -16,6 +18,7 @@ const workoutKeys = {
   detail: (workoutId: string) => [...rootKeys.workouts, 'detail', workoutId],
   overview: (workoutId: string) => [...rootKeys.workouts, 'overview', workoutId],
   range: (range: DateRange) => [...rootKeys.workouts, 'range', range],
+  exerciseHistory: (exerciseId: string) => [...rootKeys.workouts, 'exercise-history', exerciseId],
   history: [...rootKeys.workouts, 'history'],
   last: [...rootKeys.workouts, 'last'],
 }
@@ -36,6 +39,13 @@ export function useWorkoutOverviewQuery(workoutId: string) {
 
 export function useWorkoutHistoryQuery() {
   return usePagedQuery(workoutKeys.history, listWorkoutPage)
+}
+
+export function useExerciseHistoryQuery(exerciseId: string) {
+  return usePagedQuery<ExerciseSession>(
+    workoutKeys.exerciseHistory(exerciseId),
+    (database, lastSession) => listExerciseSessionPage(database, exerciseId, lastSession),
+  )
 }
 
 export function useWorkoutsInRangeQuery(range: DateRange) {

@@ -1,7 +1,7 @@
 import type { WorkoutParams } from './edit-workout'
 import type { ServiceContext } from '@/services/dependencies'
 import { updateExerciseRecords } from '@/db/gym/records'
-import { listSummarisedExerciseIds } from '@/db/gym/summaries'
+import { listWorkoutSummaries } from '@/db/gym/summaries'
 import { deleteWorkoutSession, listWorkoutPhotos } from '@/db/gym/workouts'
 import { invalidateHealthRecord } from '@/services/health/health-changes'
 import { deletePhotoFiles } from '@/services/photos'
@@ -12,9 +12,9 @@ import { refreshWorkoutDependents } from './workout-dependents'
 export async function deleteWorkout(context: ServiceContext, { workoutId }: WorkoutParams) {
   const photos = await context.database.runTransaction(async (transaction) => {
     const workoutPhotos = await listWorkoutPhotos(transaction, workoutId)
-    const exerciseIds = await listSummarisedExerciseIds(transaction, workoutId)
+    const summaries = await listWorkoutSummaries(transaction, workoutId)
     await deleteWorkoutSession(transaction, workoutId)
-    await updateExerciseRecords(transaction, exerciseIds)
+    await updateExerciseRecords(transaction, summaries.map(summary => summary.exerciseId))
     await invalidateHealthRecord(context, transaction, workoutId)
     return workoutPhotos
   })

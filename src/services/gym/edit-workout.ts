@@ -1,8 +1,9 @@
 import type { SqlExecutor } from '@/db/database'
 import type { WorkoutSession } from '@/domain/gym/workout'
 import type { ServiceContext } from '@/services/dependencies'
+import { isEqual, xorWith } from 'es-toolkit'
 import { updateExerciseRecords } from '@/db/gym/records'
-import { deleteSummaries, insertSummaries, listSummarisedExerciseIds } from '@/db/gym/summaries'
+import { deleteSummaries, insertSummaries, listWorkoutSummaries } from '@/db/gym/summaries'
 import { deleteOrphanedRest, findWorkoutSession, updateWorkoutSession } from '@/db/gym/workouts'
 import { upsertWorkoutHabitLogs } from '@/db/habits/linked-logs'
 import { MS_PER_SECOND } from '@/domain/date'
@@ -15,11 +16,13 @@ export interface WorkoutParams {
   workoutId: string
 }
 
+/** Recomputing records reads an exercise's whole history, so it is done only where the summary has changed. */
 async function recomputeDerivedRows(transaction: SqlExecutor, workoutId: string) {
-  const previousExerciseIds = await deleteSummaries(transaction, workoutId)
+  const previousSummaries = await listWorkoutSummaries(transaction, workoutId)
+  await deleteSummaries(transaction, [workoutId])
   await insertSummaries(transaction, [workoutId])
-  const currentExerciseIds = await listSummarisedExerciseIds(transaction, workoutId)
-  await updateExerciseRecords(transaction, [...previousExerciseIds, ...currentExerciseIds])
+  const changedSummaries = xorWith(previousSummaries, await listWorkoutSummaries(transaction, workoutId), isEqual)
+  await updateExerciseRecords(transaction, changedSummaries.map(summary => summary.exerciseId))
 }
 
 export async function getWorkoutSession(executor: SqlExecutor, workoutId: string): Promise<WorkoutSession> {

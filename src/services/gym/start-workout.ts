@@ -67,9 +67,9 @@ export function startWorkout(context: ServiceContext, params: WorkoutSource & Pa
 }
 
 export async function insertPreparedExercise(transaction: SqlExecutor, sessionId: string, exercise: PreparedExercise) {
-  const { id, exerciseId, restSec, supersetId, sets } = exercise
+  const { id, exerciseId, restSec, targetReps, supersetId, sets } = exercise
   const sortIndex = await getNextExerciseSortIndex(transaction, sessionId)
-  await insertWorkoutExercises(transaction, [{ id, sessionId, exerciseId, sortIndex, restSec, supersetId, note: '' }])
+  await insertWorkoutExercises(transaction, [{ id, sessionId, exerciseId, sortIndex, restSec, targetReps, supersetId, note: '' }])
   await insertSetEntries(transaction, sets.map((set, setIndex) => (
     { ...set, workoutExerciseId: id, sortIndex: setIndex, rpe: null, doneAt: null }
   )))
@@ -80,7 +80,12 @@ export function startPreparedWorkout({ database }: ServiceContext, workout: NewS
   const { exercises, ...session } = workout
   return database.runTransaction(async (transaction) => {
     await insertActiveSession(transaction, session)
-    for (const exercise of exercises)
-      await insertPreparedExercise(transaction, session.id, exercise)
+    const routine = session.routineId === null ? null : await findRoutine(transaction, session.routineId)
+    for (const [exerciseIndex, exercise] of exercises.entries()) {
+      // The routine can have changed since the watch received it.
+      const item = routine?.items[exerciseIndex]
+      const targetReps = item?.exerciseId === exercise.exerciseId ? item.reps : null
+      await insertPreparedExercise(transaction, session.id, { ...exercise, targetReps })
+    }
   })
 }

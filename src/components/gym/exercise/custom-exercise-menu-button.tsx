@@ -7,6 +7,7 @@ import { useArchiveExerciseMutation, useDeleteExerciseMutation } from '@/hooks/q
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { ExerciseFormSheet } from './exercise-form-sheet'
+import { MergeExerciseSheet } from './merge-exercise-sheet'
 
 /** An exercise that a workout or routine refers to can be archived; any other can be deleted. */
 export function CustomExerciseMenuButton({ exercise }: { exercise: Exercise }) {
@@ -15,7 +16,7 @@ export function CustomExerciseMenuButton({ exercise }: { exercise: Exercise }) {
   const { confirmDelete } = useConfirmations()
   const archiving = useArchiveExerciseMutation()
   const deletion = useDeleteExerciseMutation()
-  const [isEditing, setIsEditing] = useState(false)
+  const [openSheet, setOpenSheet] = useState<'form' | 'merge' | null>(null)
 
   async function requestDeletion() {
     if (await confirmDelete(exercise.name))
@@ -23,7 +24,8 @@ export function CustomExerciseMenuButton({ exercise }: { exercise: Exercise }) {
   }
 
   const actions: MenuAction[] = [
-    { label: t('actions.edit'), icon: 'create-outline', onPress: () => setIsEditing(true) },
+    { label: t('actions.edit'), icon: 'create-outline', onPress: () => setOpenSheet('form') },
+    { label: t('merge.title'), icon: 'git-merge-outline', onPress: () => setOpenSheet('merge') },
     exercise.isReferenced
       ? {
           label: t(exercise.isArchived ? 'exercise.unarchive' : 'exercise.archive'),
@@ -40,7 +42,8 @@ export function CustomExerciseMenuButton({ exercise }: { exercise: Exercise }) {
         label={t('actions.moreOptions')}
         onPress={() => showMenu({ title: exercise.name, actions })}
       />
-      {isEditing && <ExerciseFormSheet exercise={exercise} onClose={() => setIsEditing(false)} />}
+      {openSheet === 'form' && <ExerciseFormSheet exercise={exercise} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'merge' && <MergeExerciseSheet source={exercise} onClose={() => setOpenSheet(null)} />}
     </>
   )
 }

@@ -1,5 +1,5 @@
 import type { Exercise } from '@/domain/gym/exercise'
-import type { ExerciseSummary, PersonalRecord, RecordKind } from '@/domain/gym/records'
+import type { PersonalRecord, RecordKind } from '@/domain/gym/records'
 import type { NumberRange } from '@/domain/number'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
@@ -10,11 +10,8 @@ import { toLocalDate } from '@/domain/date'
 import { computeRecordRange, computeRecordSeries, RECORD_KINDS, RECORD_RANGE_DAY_COUNT } from '@/domain/gym/records'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useExerciseRecordsQuery, useExerciseSummariesQuery } from '@/hooks/queries/records'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useFormatters } from '@/hooks/use-formatters'
 import { RecordChartCard } from './record-chart-card'
-
-const RECENT_SESSION_COUNT = 5
 
 function RecordRow({ kind, record, range }: { kind: RecordKind, record?: PersonalRecord, range: NumberRange | null }) {
   const { t } = useTranslation('gym')
@@ -31,29 +28,6 @@ function RecordRow({ kind, record, range }: { kind: RecordKind, record?: Persona
   })
   const subtitle = [dateText, rangeText].filter(Boolean).join('\n')
   return <ListRow title={title} subtitle={subtitle} value={formatRecord(kind, record.value)} />
-}
-
-function RecentSessions({ summaries }: { summaries: readonly ExerciseSummary[] }) {
-  const { t } = useTranslation('gym')
-  const navigation = useAppNavigation()
-  const { formatDate, formatWeight } = useFormatters()
-  return (
-    <>
-      <SectionHeader title={t('exercise.recentSessions')} />
-      <Card isList>
-        {summaries.slice(-RECENT_SESSION_COUNT).reverse().map(summary => (
-          <ListRow
-            key={summary.sessionId}
-            title={formatDate(toLocalDate(summary.startedAt))}
-            subtitle={t('setCount', { count: summary.setCount })}
-            value={summary.maxWeight === null ? undefined : formatWeight(summary.maxWeight)}
-            hasChevron
-            onPress={() => navigation.push('WorkoutSummary', { workoutId: summary.sessionId })}
-          />
-        ))}
-      </Card>
-    </>
-  )
 }
 
 export function ExerciseRecords({ exercise }: { exercise: Exercise }) {
@@ -84,7 +58,6 @@ export function ExerciseRecords({ exercise }: { exercise: Exercise }) {
       {records.length > 0 && (
         <RecordChartCard exerciseId={exercise.id} kinds={kinds.filter(findRecord)} totalVolumeKg={totalVolumeKg} />
       )}
-      {summaries.length > 0 && <RecentSessions summaries={summaries} />}
     </>
   )
 }

@@ -10,7 +10,7 @@ import { SPACING } from '@/config/tokens'
 import { isSetDone } from '@/domain/gym/workout'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useFormatters } from '@/hooks/use-formatters'
+import { LoggedSets } from './logged-sets'
 
 interface LoggedExerciseCardProps {
   exercise: WorkoutExercise
@@ -22,9 +22,7 @@ interface LoggedExerciseCardProps {
 export function LoggedExerciseCard({ exercise, supersetLetter, records }: LoggedExerciseCardProps) {
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
-  const { formatNumber } = useFormatters()
-  const { formatRecord, formatSet, formatSetBadge } = useGymFormatters()
-  const doneSets = exercise.sets.filter(isSetDone)
+  const { formatRecord } = useGymFormatters()
   return (
     <Card
       style={{ gap: SPACING.sm }}
@@ -35,15 +33,7 @@ export function LoggedExerciseCard({ exercise, supersetLetter, records }: Logged
         <SupersetLabel letter={supersetLetter} />
         {exercise.note !== '' && <Text variant="small" color="textSecondary">{exercise.note}</Text>}
       </Column>
-      {doneSets.map(set => (
-        <Row key={set.id}>
-          <Text variant="smallBold" color="textSecondary" style={{ minWidth: SPACING.xl }}>
-            {formatSetBadge(doneSets, set)}
-          </Text>
-          <Text isTabular isFlexible>{formatSet(set, exercise.setMetricKind)}</Text>
-          {set.rpe !== null && <Text variant="small" color="textSecondary">{`RPE ${formatNumber(set.rpe)}`}</Text>}
-        </Row>
-      ))}
+      <LoggedSets sets={exercise.sets.filter(isSetDone)} setMetricKind={exercise.setMetricKind} />
       {records.length > 0 && <Divider />}
       {records.map(({ kind, value }) => (
         <Row key={kind}>

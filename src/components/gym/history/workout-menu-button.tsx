@@ -1,12 +1,12 @@
-import type { Routine } from '@/domain/gym/routine'
 import type { Workout } from '@/domain/gym/workout'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { NameSheet } from '@/components/form/name-sheet'
 import { IconButton } from '@/components/ui/button'
 import { toRoutineItem } from '@/domain/gym/routine'
+import { useRoutineUpdate } from '@/hooks/gym/use-routine-update'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
-import { useRoutinesQuery, useSaveRoutineMutation } from '@/hooks/queries/routines'
+import { useSaveRoutineMutation } from '@/hooks/queries/routines'
 import { useDeleteWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useConfirmations } from '@/hooks/use-confirmations'
@@ -18,26 +18,16 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
   const { generateId } = useServices()
-  const { showMenu, requestConfirmation } = useDialogs()
+  const { showMenu } = useDialogs()
   const { confirmDelete } = useConfirmations()
   const startWorkout = useStartWorkout()
   const routineSave = useSaveRoutineMutation()
   const deletion = useDeleteWorkoutMutation()
   const [isNamingRoutine, setIsNamingRoutine] = useState(false)
   const workoutId = workout.id
-  const routine = useRoutinesQuery().data?.find(({ id }) => id === workout.routineId)
+  const routineUpdate = useRoutineUpdate(workout)
   const items = workout.exercises.map(toRoutineItem)
   const saveOptions = { onSuccess: () => showToast(t('history.routineSaved')) }
-
-  async function requestRoutineUpdate({ id, name }: Routine) {
-    const isConfirmed = await requestConfirmation({
-      title: t('history.updateRoutine', { name }),
-      message: t('history.updateRoutineMessage'),
-      confirmLabel: t('actions.save'),
-    })
-    if (isConfirmed)
-      routineSave.mutate({ id, name, items }, saveOptions)
-  }
 
   async function requestDeletion() {
     if (await confirmDelete(workout.name, t('history.deleteMessage')))
@@ -52,11 +42,7 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
         { label: t('history.edit'), icon: 'create-outline', onPress: openEditor },
         { label: t('history.repeat'), icon: 'repeat', onPress: () => startWorkout({ kind: 'repeat', workoutId }) },
         { label: t('history.saveAsRoutine'), icon: 'bookmark-outline', onPress: () => setIsNamingRoutine(true) },
-        routine !== undefined && {
-          label: t('history.updateRoutine', { name: routine.name }),
-          icon: 'sync-outline',
-          onPress: () => requestRoutineUpdate(routine),
-        },
+        routineUpdate !== null && { ...routineUpdate.action, icon: 'sync-outline' },
         { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
       ],
     })

@@ -56,6 +56,11 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
         <RestChip exercise={exercise} onChange={restSec => edit.mutate({ ...params, changes: { restSec } })} />
         <ExerciseMenuButton {...props} onAddNote={isNoteVisible ? null : () => setIsNoteVisible(true)} />
       </Row>
+      {exercise.previousNote !== null && (
+        <Text variant="small" color="textSecondary" numberOfLines={3}>
+          {t('workout.previousNote', { note: exercise.previousNote })}
+        </Text>
+      )}
       {isNoteVisible && (
         <NoteInput
           label={t('workout.exerciseNote', { name: exercise.name })}
