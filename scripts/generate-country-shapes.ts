@@ -2,7 +2,6 @@ import type { Feature, MultiPolygon, Polygon } from 'geojson'
 import type { GeometryCollection, Topology } from 'topojson-specification'
 import type { CountryShape, WorldShapes } from '@/domain/trips/countries'
 import { writeFileSync } from 'node:fs'
-import * as flagSvgs from 'country-flag-icons/string/3x2'
 import { geoCentroid, geoDistance, geoNaturalEarth1, geoPath } from 'd3-geo'
 import { maxBy, round, sumBy } from 'es-toolkit'
 import { getAlpha2Codes, numericToAlpha2 } from 'i18n-iso-countries'
@@ -11,7 +10,6 @@ import { feature } from 'topojson-client'
 type Coordinates = [longitude: number, latitude: number]
 
 const SHAPES_PATH = 'src/assets/country-shapes.json'
-const FLAGS_PATH = 'src/assets/country-flags.json'
 const MAP_WIDTH = 1000
 const MAP_HEIGHT = 520
 /** In square map units. A smaller country also gets a marker. */
@@ -83,5 +81,4 @@ function projectCountry(code: string): CountryShape {
 
 const countries = Object.keys(getAlpha2Codes()).map(projectCountry)
 writeFileSync(SHAPES_PATH, `${JSON.stringify({ width: MAP_WIDTH, height: MAP_HEIGHT, countries } satisfies WorldShapes)}\n`)
-writeFileSync(FLAGS_PATH, `${JSON.stringify(flagSvgs, countries.map(country => country.code))}\n`)
-console.log(`Wrote ${countries.length} countries to ${SHAPES_PATH} and ${FLAGS_PATH}`)
+console.log(`Wrote ${countries.length} countries to ${SHAPES_PATH}`)

@@ -1,4 +1,5 @@
-import { findFlagSvg, listCountries, loadWorldShapes } from './countries'
+import * as flagSvgs from 'country-flag-icons/string/3x2'
+import { listCountries, loadWorldShapes } from './countries'
 
 describe('countries', () => {
   it.each(['en', 'es'])('lists the 249 ISO 3166-1 countries and Kosovo in %s', (language) => {
@@ -6,7 +7,7 @@ describe('countries', () => {
   })
 
   it('has a flag for every country', () => {
-    expect(listCountries('en').filter(({ code }) => findFlagSvg(code) === null)).toEqual([])
+    expect(listCountries('en').filter(({ code }) => !(code in flagSvgs))).toEqual([])
   })
 
   it('has a shape or a marker for every country', () => {

@@ -61,8 +61,3 @@ export const listCountries = memoize((language: string): Country[] => {
 export function loadWorldShapes(): WorldShapes {
   return require('@/assets/country-shapes.json')
 }
-
-export function findFlagSvg(countryCode: string): string | null {
-  const svgByCode: Record<string, string> = require('@/assets/country-flags.json')
-  return svgByCode[countryCode] ?? null
-}
