@@ -68,8 +68,7 @@ export function MessageList({ threadId, playback }: { threadId: string, playback
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      // `fetchNextPage` would cancel a refetch in progress, and with it a new message.
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
     />
   )
 }
