@@ -9,7 +9,7 @@ export async function deleteAccount({ pool, io, logger, identityProviders }: Ser
   const relatedUserIds = await listRelatedUserIds(pool, userId)
   const identity = await runTransaction(pool, async (transaction) => {
     await unlinkUserFromAllTrips(transaction, userId)
-    // The adapter keeps long broadcasts, which hold user IDs, for up to a minute.
+    // The adapter keeps long broadcasts, which hold user IDs, until its next clean-up.
     await transaction.query('DELETE FROM socket_io_attachments WHERE position($1::bytea IN payload) > 0', [userId])
     return deleteUser(transaction, userId)
   })

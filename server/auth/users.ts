@@ -2,7 +2,7 @@ import type { Profile, ProviderName } from '@contracts/auth'
 import type { SqlExecutor } from '../database'
 import { randomInt } from 'node:crypto'
 import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH } from '@contracts/friends'
-import { findRow, isConstraintViolation } from '../database'
+import { findRow, isConstraintViolation, listValues } from '../database'
 import { RequestError } from '../errors'
 
 interface Identity {
@@ -54,6 +54,11 @@ export function updateDisplayName(executor: SqlExecutor, userId: string, display
     `UPDATE users SET display_name = $2 WHERE id = $1 RETURNING ${PROFILE_COLUMNS}`,
     [userId, displayName],
   )
+}
+
+/** Returns the IDs that exist. Locking in ID order keeps two opposite calls from deadlocking. */
+export function lockUsers(transaction: SqlExecutor, userIds: readonly string[]) {
+  return listValues(transaction, 'SELECT id FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [userIds])
 }
 
 /** Foreign keys delete everything that the user owns. */

@@ -4,6 +4,7 @@ import type { SqlExecutor } from '../database'
 import { FEED_ENDPOINTS } from '@contracts/feed'
 import { difference } from 'es-toolkit'
 import { Router } from 'express'
+import { lockUsers } from '../auth/users'
 import { runTransaction } from '../database'
 import { RequestError } from '../errors'
 import { lockFriendships } from '../friends/queries'
@@ -16,6 +17,7 @@ import { deleteShare, deleteShareWithoutPhotos, findOwnShare, findReceivedShare,
  * Returns the recipients of the replaced share.
  */
 async function upsertShare(transaction: SqlExecutor, ownerId: string, share: NewShare): Promise<string[]> {
+  await lockUsers(transaction, [ownerId])
   const [strangerId] = difference(share.recipientIds, await lockFriendships(transaction, ownerId, share.recipientIds))
   if (strangerId !== undefined)
     throw new RequestError('not_found', `recipientIds holds ${strangerId}, which is not a friend`)

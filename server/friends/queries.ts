@@ -34,11 +34,6 @@ export function lockFriendships(transaction: SqlExecutor, userId: string, candid
   )
 }
 
-/** Returns the IDs that exist. Locking in ID order keeps two opposite calls from deadlocking. */
-export function lockUsers(transaction: SqlExecutor, pair: UserPair) {
-  return listValues(transaction, 'SELECT id FROM users WHERE id IN ($1, $2) ORDER BY id FOR NO KEY UPDATE', pair)
-}
-
 export async function getRelationship(executor: SqlExecutor, pair: UserPair) {
   const [relationship] = await listValues<'blocked' | 'friends' | 'incoming' | 'none'>(
     executor,

@@ -1,8 +1,9 @@
 import type { SqlExecutor } from '../database'
 import type { UserPair } from './queries'
+import { lockUsers } from '../auth/users'
 import { RequestError } from '../errors'
 import { separateTripMembers } from '../trips/membership'
-import { deleteFriendship, deleteRequests, getRelationship, insertBlock, insertFriendship, insertRequest, lockUsers } from './queries'
+import { deleteFriendship, deleteRequests, getRelationship, insertBlock, insertFriendship, insertRequest } from './queries'
 
 function createUnknownUserError([, otherUserId]: UserPair) {
   return new RequestError('not_found', `No user has userId ${otherUserId}`)

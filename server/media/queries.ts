@@ -1,11 +1,12 @@
 import type { MediaKind } from '@contracts/media'
 import type { Buffer } from 'node:buffer'
 import type { SqlExecutor } from '../database'
+import { lockUsers } from '../auth/users'
 import { listValues } from '../database'
 
 /** Locks the owner, so that concurrent uploads are counted one after another. */
 export async function countRecentUploadBytes(transaction: SqlExecutor, ownerId: string): Promise<number> {
-  await transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [ownerId])
+  await lockUsers(transaction, [ownerId])
   const [byteCount] = await listValues(
     transaction,
     `SELECT coalesce(sum(octet_length(bytes)), 0) FROM media WHERE owner_id = $1 AND created_at > now() - interval '1 day'`,

@@ -7,6 +7,7 @@ import { createFriendship } from '@dev/test-users'
 import { createExpenseChange, fetchTrip, seedJoinedTrip, seedTripInvitation } from '@test/support/shared-trips'
 import { fetchShares, getOutcome, PHOTO_BYTES, seedShare } from '@test/support/social'
 import { setUpTestServer } from '@test/support/test-server'
+import { range } from 'es-toolkit'
 
 const server = setUpTestServer()
 
@@ -23,8 +24,10 @@ describe('a share', () => {
     expect(await getOutcome(ben.api.callEndpoint(FEED_ENDPOINTS.saveRoutine, { shareId }))).toBe('save_not_allowed')
   })
 
-  it('is stored once when its ID is repeated', async () => {
-    await seedShare(ana, ben, { shareId: await seedShare(ana, ben) })
+  it('is stored once when its ID is repeated concurrently', async () => {
+    const shareId = randomUUID()
+
+    await Promise.all(range(5).map(() => seedShare(ana, ben, { shareId })))
 
     expect(await fetchShares(ben)).toHaveLength(1)
   })

@@ -2,7 +2,6 @@ import type { Friend } from '@contracts/friends'
 import type { ShareDraft } from '@/domain/feed/payloads'
 import type { ShareSubject } from '@/domain/feed/share-subject'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -16,7 +15,7 @@ import { QueryState } from '@/components/ui/query-state'
 import { Sheet } from '@/components/ui/sheet'
 import { useFeedMutation, useShareDraftQuery } from '@/hooks/queries/feed'
 import { useAcceptedFriendsQuery } from '@/hooks/queries/friends'
-import { useServices } from '@/hooks/use-services'
+import { useGeneratedId } from '@/hooks/use-generated-id'
 import { useTheme } from '@/hooks/use-theme'
 import { showToast } from '@/lib/toast'
 import { publishShare } from '@/services/feed/shares'
@@ -27,7 +26,7 @@ function ShareForm({ draft, friends, onShared }: { draft: ShareDraft, friends: r
   const { colors } = useTheme()
   const publication = useFeedMutation(publishShare)
   // One ID for every attempt, so that a retry after a lost response shares once.
-  const [shareId] = useState(useServices().generateId)
+  const shareId = useGeneratedId()
   const schema = z.object({
     recipientIds: z.array(z.string()).min(1, t('share.recipientsRequired')),
     allowSave: z.boolean(),
