@@ -47,7 +47,7 @@ CREATE TABLE expense_shares (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX expense_shares_by_member ON expense_shares (trip_id, member_id, currency_code, amount_minor_units);
 
--- One row per shared trip. version is the server's version of the last expense received.
+-- One row per shared trip. version is the server's trip version up to which changes were downloaded.
 CREATE TABLE trip_links (
   trip_id TEXT PRIMARY KEY REFERENCES trips ON DELETE CASCADE,
   version INTEGER NOT NULL,

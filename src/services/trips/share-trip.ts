@@ -15,7 +15,7 @@ export interface InvitationParams {
   userId: string
 }
 
-/** The first invitation uploads the trip. The friend receives only its name until they accept. */
+/** The first invitation uploads the trip. The friend receives its expenses only after accepting. */
 export async function inviteFriend(context: ServiceContext, { trip, ownMemberId, memberId, userId }: InvitationParams) {
   const api = createSessionApi(context)
   if (!trip.isShared) {
