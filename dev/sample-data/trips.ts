@@ -38,7 +38,8 @@ export async function loadTripsSamples(context: ServiceContext) {
   for (const { name, startOffsetDays, countryCodes, memberNames, expenses } of SAMPLE_TRIPS) {
     const startDate = addDaysToDate(getTodayDate(context), startOffsetDays)
     const details = { name, startDate, endDate: addDaysToDate(startDate, TRIP_DAY_COUNT), countryCodes }
-    const tripId = await createTrip(context, { details, memberNames })
+    const tripId = context.generateId()
+    await createTrip(context, { tripId, details, memberNames })
     const participantIds = (await listMembers(context.database, tripId)).map(member => member.id)
     for (const [index, [description, amountMinorUnits, currencyCode]] of expenses.entries()) {
       await saveExpense(context, {

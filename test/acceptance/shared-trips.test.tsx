@@ -41,6 +41,15 @@ describe('a trip with friends', () => {
     expect(await screen.findByText('Waiting for Ben to accept')).toBeOnTheScreen()
   })
 
+  it('closes the sheet after the only friend is invited', async () => {
+    await seedTrip(context)
+    await openTripSection('Members')
+
+    await inviteMember('Ben')
+
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Link to a friend' })).toBeNull())
+  })
+
   it('shows its balances once the invitation is accepted', async () => {
     await seedTripInvitation(ben, ana)
     await renderApp(context, { name: 'Trips' })
@@ -67,6 +76,7 @@ describe('a trip with friends', () => {
     await openTripSection('Balances')
     await setConnected(context, false)
     await pressButton('Mark paid: Ana to Ben')
+    await pressButton('Save')
     expect(screen.getByText('1 change waiting to be sent')).toBeOnTheScreen()
 
     await setConnected(context, true)

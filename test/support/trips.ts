@@ -16,7 +16,8 @@ export async function seedTrip(
   { memberNames = ['Ana', 'Ben', 'Chloe'], ...overrides }: Partial<TripDetails> & { memberNames?: string[] } = {},
 ): Promise<SeededTrip> {
   const details = { name: 'Lisbon', startDate: null, endDate: null, countryCodes: [], ...overrides }
-  const tripId = await createTrip(context, { details, memberNames })
+  const tripId = context.generateId()
+  await createTrip(context, { tripId, details, memberNames })
   return { tripId, memberIds: (await listMembers(context.database, tripId)).map(member => member.id) }
 }
 

@@ -16,6 +16,7 @@ import { createTripSchema } from '@/domain/trips/trip-forms'
 import { useTripMutation, useTripQuery } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
+import { useGeneratedId } from '@/hooks/use-generated-id'
 import { createTrip, saveTripDetails } from '@/services/trips/edit-trip'
 
 const NEW_TRIP_VALUES: TripFormValues = {
@@ -29,6 +30,7 @@ const NEW_TRIP_VALUES: TripFormValues = {
 function TripForm({ trip }: { trip?: Trip }) {
   const { t } = useTranslation('trips')
   const todayDate = useTodayDate()
+  const newTripId = useGeneratedId()
   const creation = useTripMutation(createTrip)
   const save = useTripMutation(saveTripDetails)
   const form = useForm({
@@ -40,7 +42,7 @@ function TripForm({ trip }: { trip?: Trip }) {
 
   async function saveTrip({ members, ...details }: TripFormValues) {
     if (!trip)
-      await creation.mutateAsync({ details, memberNames: compact(members.map(member => member.name)) })
+      await creation.mutateAsync({ tripId: newTripId, details, memberNames: compact(members.map(member => member.name)) })
     else if (isDirty)
       await save.mutateAsync({ tripId: trip.id, details })
   }

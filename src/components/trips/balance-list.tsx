@@ -1,5 +1,6 @@
-import type { Balance, Transfer } from '@/domain/trips/settlement'
-import type { Settlement, Trip } from '@/domain/trips/trip'
+import type { Balance } from '@/domain/trips/settlement'
+import type { Settlement, SuggestedTransfer, Trip } from '@/domain/trips/trip'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Avatar } from '@/components/ui/avatar'
 import { Button } from '@/components/ui/button'
@@ -12,16 +13,14 @@ import { Metric } from '@/components/ui/metric'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { getMemberName } from '@/domain/trips/trip'
-import { useSettlementsQuery, useTripMutation } from '@/hooks/queries/trips'
+import { useSettlementsQuery } from '@/hooks/queries/trips'
 import { useTripFormatters } from '@/hooks/trips/use-trip-formatters'
-import { useTodayDate } from '@/hooks/use-clock'
-import { useServices } from '@/hooks/use-services'
-import { showUndoToast } from '@/lib/toast'
-import { removeExpense, saveExpense } from '@/services/trips/edit-trip'
+import { RepaymentSheet } from './repayment-sheet'
 
 interface SettlementProps {
   trip: Trip
   settlement: Settlement
+  onMarkPaid: (transfer: SuggestedTransfer) => void
 }
 
 function getBalanceStyle(amountMinorUnits: number) {
@@ -44,23 +43,10 @@ function BalanceRow({ trip, settlement, balance }: SettlementProps & { balance: 
   )
 }
 
-function TransferList({ trip, settlement }: SettlementProps) {
+function TransferList({ trip, settlement, onMarkPaid }: SettlementProps) {
   const { t } = useTranslation('trips')
-  const { generateId } = useServices()
   const { formatMoney } = useTripFormatters()
-  const date = useTodayDate()
-  const save = useTripMutation(saveExpense)
-  const removal = useTripMutation(removeExpense)
   const { currencyCode, transfers, isMinimal } = settlement
-
-  function markAsPaid({ fromMemberId: payerId, toMemberId, amountMinorUnits }: Transfer) {
-    const id = generateId()
-    const values = { id, description: '', date, payerId, participantIds: [toMemberId], amountMinorUnits, currencyCode }
-    save.mutate({ tripId: trip.id, draft: { ...values, kind: 'repayment' } }, {
-      onSuccess: () => showUndoToast(t('repayment.recorded'), () => removal.mutate({ tripId: trip.id, expenseId: id })),
-    })
-  }
-
   if (transfers.length === 0)
     return <Notice tone="success" icon="checkmark-circle-outline" message={t('balances.settled')} />
   return (
@@ -79,8 +65,7 @@ function TransferList({ trip, settlement }: SettlementProps) {
                 accessibilityLabel={t('balances.markPaidNamed', names)}
                 variant="secondary"
                 isCompact
-                isDisabled={save.isPending}
-                onPress={() => markAsPaid(transfer)}
+                onPress={() => onMarkPaid({ ...transfer, currencyCode })}
               />
             )}
           />
@@ -107,11 +92,15 @@ function SettlementCard(props: SettlementProps) {
 export function BalanceList({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
   const { data, error, refetch } = useSettlementsQuery(trip.id)
+  const [paidTransfer, setPaidTransfer] = useState<SuggestedTransfer | null>(null)
   return (
-    <List
-      query={{ data: data?.map(settlement => ({ ...settlement, id: settlement.currencyCode })), error, refetch }}
-      renderItem={settlement => <SettlementCard trip={trip} settlement={settlement} />}
-      emptyState={<EmptyState icon="swap-horizontal" title={t('balances.emptyTitle')} message={t('balances.emptyMessage')} />}
-    />
+    <>
+      <List
+        query={{ data: data?.map(settlement => ({ ...settlement, id: settlement.currencyCode })), error, refetch }}
+        renderItem={settlement => <SettlementCard trip={trip} settlement={settlement} onMarkPaid={setPaidTransfer} />}
+        emptyState={<EmptyState icon="swap-horizontal" title={t('balances.emptyTitle')} message={t('balances.emptyMessage')} />}
+      />
+      {paidTransfer && <RepaymentSheet trip={trip} transfer={paidTransfer} onClose={() => setPaidTransfer(null)} />}
+    </>
   )
 }

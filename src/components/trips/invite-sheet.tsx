@@ -70,7 +70,8 @@ function InviteForm({ trip, member, friends, onClose }: InviteSheetProps & { fri
 export function InviteSheet(props: InviteSheetProps) {
   const { t } = useTranslation('trips')
   const query = useAcceptedFriendsQuery()
-  const linkedUserIds = props.trip.members.map(member => member.link?.userId)
+  // Without `member`, whose new link would replace the form before the form has closed the sheet.
+  const linkedUserIds = props.trip.members.filter(({ id }) => id !== props.member.id).map(({ link }) => link?.userId)
   return (
     <Sheet title={t('sharing.link')} onClose={props.onClose}>
       <QueryState query={{ ...query, data: query.data?.filter(friend => !linkedUserIds.includes(friend.userId)) }}>

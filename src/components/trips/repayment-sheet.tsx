@@ -1,5 +1,5 @@
 import type { Expense } from '@contracts/trips'
-import type { Trip } from '@/domain/trips/trip'
+import type { SuggestedTransfer, Trip } from '@/domain/trips/trip'
 import { useTranslation } from 'react-i18next'
 import { SelectField } from '@/components/form/choice-fields'
 import { DateField } from '@/components/form/date-fields'
@@ -8,9 +8,18 @@ import { Column } from '@/components/ui/layout'
 import { useExpenseForm } from '@/hooks/trips/use-expense-form'
 import { AmountFields } from './amount-fields'
 
-export function RepaymentSheet({ trip, repayment, onClose }: { trip: Trip, repayment?: Expense, onClose: () => void }) {
+interface RepaymentSheetProps {
+  trip: Trip
+  /** The stored repayment to edit. */
+  repayment?: Expense
+  /** Fills in a new repayment. */
+  transfer?: SuggestedTransfer
+  onClose: () => void
+}
+
+export function RepaymentSheet({ trip, repayment, transfer, onClose }: RepaymentSheetProps) {
   const { t } = useTranslation('trips')
-  const { form, memberOptions, saveDraft, requestDeletion } = useExpenseForm(trip, 'repayment', repayment)
+  const { form, memberOptions, saveDraft, requestDeletion } = useExpenseForm(trip, 'repayment', repayment, transfer)
   return (
     <FormSheet
       title={t('repayment.title')}

@@ -1,5 +1,5 @@
 import type { Expense } from '@contracts/trips'
-import type { ExpenseDraft } from './trip'
+import type { ExpenseDraft, SuggestedTransfer } from './trip'
 import type { FieldSchemas } from '@/domain/field-schemas'
 import { z } from 'zod'
 import { MAX_NAME_LENGTH } from '@/config/limits'
@@ -56,6 +56,12 @@ export function createExpenseSchema(fieldSchemas: FieldSchemas, kind: Expense['k
 }
 
 export type ExpenseFormValues = z.input<ReturnType<typeof createExpenseSchema>>
+
+export function toTransferFormValues(transfer: SuggestedTransfer, { formatNumberInput }: FieldSchemas) {
+  const { fromMemberId, toMemberId, amountMinorUnits, currencyCode } = transfer
+  const amount = formatNumberInput(toMajorUnits(amountMinorUnits, currencyCode))
+  return { amount, currencyCode, payerId: fromMemberId, participantIds: [toMemberId] }
+}
 
 export function toExpenseFormValues(expense: Expense, { formatNumberInput }: FieldSchemas): ExpenseFormValues {
   const { id, description, currencyCode, date, payerId } = expense

@@ -29,6 +29,10 @@ export interface ExpenseDraft extends Omit<Expense, 'shares'> {
   participantIds: string[]
 }
 
+export interface SuggestedTransfer extends Transfer {
+  currencyCode: string
+}
+
 /** The state of one currency in a trip. */
 export interface Settlement {
   currencyCode: string

@@ -1,11 +1,11 @@
 import type { Expense } from '@contracts/trips'
-import type { ExpenseDraft, Trip } from '@/domain/trips/trip'
+import type { ExpenseDraft, SuggestedTransfer, Trip } from '@/domain/trips/trip'
 import type { ExpenseFormValues } from '@/domain/trips/trip-forms'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { createExpenseSchema, toExpenseFormValues } from '@/domain/trips/trip-forms'
+import { createExpenseSchema, toExpenseFormValues, toTransferFormValues } from '@/domain/trips/trip-forms'
 import { useProfile } from '@/hooks/auth/use-profile'
 import { useTripMutation } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
@@ -15,19 +15,19 @@ import { useServices } from '@/hooks/use-services'
 import { removeExpense, saveExpense } from '@/services/trips/edit-trip'
 
 /** The form state and actions that the expense screen and the repayment sheet share. */
-export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expense) {
+export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expense, transfer?: SuggestedTransfer) {
   const { t } = useTranslation('trips')
   const { generateId, deviceLocale } = useServices()
   const { confirmDelete } = useConfirmations()
   const fieldSchemas = useFieldSchemas()
   const profile = useProfile()
+  const ownMember = profile && trip.members.find(member => member.link?.userId === profile.userId)
   const todayDate = useTodayDate()
   const save = useTripMutation(saveExpense)
   const removal = useTripMutation(removeExpense)
 
-  function createEmptyValues(): ExpenseFormValues {
+  function createInitialValues(): ExpenseFormValues {
     const memberIds = trip.members.map(member => member.id)
-    const ownMember = profile && trip.members.find(member => member.link?.userId === profile.userId)
     const payerId = ownMember?.id ?? trip.lastExpense?.payerId ?? memberIds[0] ?? ''
     return {
       id: generateId(),
@@ -37,10 +37,11 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
       date: todayDate,
       payerId,
       participantIds: kind === 'expense' ? memberIds : memberIds.filter(memberId => memberId !== payerId).slice(0, 1),
+      ...transfer && toTransferFormValues(transfer, fieldSchemas),
     }
   }
 
-  const [defaultValues] = useState(() => expense ? toExpenseFormValues(expense, fieldSchemas) : createEmptyValues())
+  const [defaultValues] = useState(() => expense ? toExpenseFormValues(expense, fieldSchemas) : createInitialValues())
   const form = useForm({ resolver: zodResolver(createExpenseSchema(fieldSchemas, kind)), defaultValues })
   const { isDirty } = useFormState({ control: form.control })
 

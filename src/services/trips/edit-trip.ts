@@ -5,11 +5,16 @@ import type { ExpenseDraft } from '@/domain/trips/trip'
 import type { ServiceContext } from '@/services/dependencies'
 import { deleteExpenses, upsertExpenses } from '@/db/trips/expenses'
 import { upsertTripChange } from '@/db/trips/trip-changes'
-import { listMembers, upsertMembers, upsertTrip } from '@/db/trips/trips'
+import { findTrip, listMembers, upsertMembers, upsertTrip } from '@/db/trips/trips'
 import { computeShares } from '@/domain/trips/shares'
 import { hasDuplicateName, MAX_MEMBER_COUNT } from '@/domain/trips/trip'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
+
+interface TripParams {
+  tripId: string
+  details: TripDetails
+}
 
 export interface MemberParams {
   tripId: string
@@ -41,19 +46,20 @@ function validateMemberNames(names: readonly string[]) {
     throw new UserFacingError('names must be unique within a trip', i18n.t('members.duplicate', { ns: 'trips' }))
 }
 
-/** Returns the new trip's ID. */
-export async function createTrip(context: ServiceContext, params: { details: TripDetails, memberNames: string[] }) {
-  validateMemberNames(params.memberNames)
-  const tripId = context.generateId()
-  const members = params.memberNames.map(name => ({ id: context.generateId(), name, isRemoved: false }))
+/** Repeating a `tripId` changes nothing. */
+export async function createTrip(context: ServiceContext, params: TripParams & { memberNames: string[] }) {
+  const { tripId, details, memberNames } = params
+  validateMemberNames(memberNames)
+  const members = memberNames.map(name => ({ id: context.generateId(), name, isRemoved: false }))
   await context.database.runTransaction(async (transaction) => {
-    await upsertTrip(transaction, tripId, params.details)
+    if (await findTrip(transaction, tripId))
+      return
+    await upsertTrip(transaction, tripId, details)
     await upsertMembers(transaction, tripId, members)
   })
-  return tripId
 }
 
-export function saveTripDetails(context: ServiceContext, { tripId, details }: { tripId: string, details: TripDetails }) {
+export function saveTripDetails(context: ServiceContext, { tripId, details }: TripParams) {
   const record = { tripId, recordKind: 'details', recordId: tripId } as const
   return editRecord(context, record, transaction => upsertTrip(transaction, tripId, details))
 }

@@ -1,11 +1,12 @@
 import type { TestContext } from '@test/support/test-context'
+import { TRIP_DETAILS } from '@test/support/shared-trips'
 import { createTestContext } from '@test/support/test-context'
 import { seedExpense, seedTrip } from '@test/support/trips'
 import { range, sumBy } from 'es-toolkit'
 import fc from 'fast-check'
 import { listBalances, listExpensePage } from '@/db/trips/expenses'
-import { deleteTrip } from '@/db/trips/trips'
-import { saveMember } from './edit-trip'
+import { deleteTrip, listMembers } from '@/db/trips/trips'
+import { createTrip, saveMember } from './edit-trip'
 import { loadSettlements } from './load-settlements'
 
 let context: TestContext
@@ -78,5 +79,15 @@ describe('trip storage', () => {
     await deleteTrip(context.database, trip.tripId)
 
     expect(await listBalances(context.database, trip.tripId)).toEqual([])
+  })
+})
+
+describe('createTrip', () => {
+  it('stores the members once when tripId is repeated', async () => {
+    const params = { tripId: context.generateId(), details: TRIP_DETAILS, memberNames: ['Ana'] }
+
+    await Promise.all([createTrip(context, params), createTrip(context, params)])
+
+    expect(await listMembers(context.database, params.tripId)).toMatchObject([{ name: 'Ana' }])
   })
 })
