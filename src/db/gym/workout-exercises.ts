@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/db/database'
-import type { WorkoutExercise, WorkoutSession } from '@/domain/gym/workout'
+import type { ExerciseProgress, WorkoutExercise, WorkoutSession } from '@/domain/gym/workout'
 import { deleteRow, insertRows, updateRow, updateSortOrder } from '@/db/rows'
 import { buildPreviousSessionQuery, listPreviousSets, listWorkoutSets } from './set-entries'
 
@@ -31,6 +31,15 @@ export async function listWorkoutExercises(executor: SqlExecutor, session: Worko
     sets: setsById.get(row.id) ?? [],
     previousSets: previousSetsByExerciseId.get(row.exerciseId) ?? [],
   }))
+}
+
+export async function listExerciseProgress(executor: SqlExecutor, workoutId: string): Promise<ExerciseProgress[]> {
+  const rows = await executor.listRows<Omit<ExerciseProgress, 'sets'>>(
+    'SELECT id, rest_sec AS restSec, superset_id AS supersetId FROM workout_exercises WHERE session_id = ?',
+    [workoutId],
+  )
+  const setsById = await listWorkoutSets(executor, workoutId)
+  return rows.map(row => ({ ...row, sets: setsById.get(row.id) ?? [] }))
 }
 
 /** Returns the rest of the exercise's latest finished workout. */

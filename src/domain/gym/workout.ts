@@ -53,6 +53,9 @@ export interface WorkoutExercise {
   previousNote: string | null
 }
 
+/** The part of an exercise that decides the rest after a tick. */
+export type ExerciseProgress = Pick<WorkoutExercise, 'id' | 'restSec' | 'supersetId' | 'sets'>
+
 export interface WorkoutSession {
   id: string
   routineId: string | null
@@ -123,8 +126,8 @@ export function findMatchingSet<Entry extends SetValues>(
 }
 
 /** False while another exercise of the same superset has an undone set in the round of `set`. */
-export function isRoundComplete(workout: Workout, exercise: WorkoutExercise, set: SetEntry): boolean {
-  return workout.exercises
+export function isRoundComplete(exercises: readonly ExerciseProgress[], exercise: ExerciseProgress, set: SetEntry): boolean {
+  return exercises
     .filter(other => other !== exercise && other.supersetId !== null && other.supersetId === exercise.supersetId)
     .every(other => findMatchingSet(exercise.sets, set, other.sets)?.doneAt !== null)
 }

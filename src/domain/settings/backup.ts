@@ -1,4 +1,5 @@
 import type { en } from '@/locales/en'
+import { isPlainObject } from 'es-toolkit'
 import { z } from 'zod'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
@@ -25,8 +26,14 @@ const manifestSchema = manifestHeaderSchema.extend({
 })
 export type BackupManifest = z.infer<typeof manifestSchema>
 
-export const tableRowsSchema = z.array(z.record(z.string(), z.union([z.string(), z.number(), z.null()])))
-export type TableRow = z.infer<typeof tableRowsSchema>[number]
+export type TableRow = Record<string, string | number | null>
+
+function isColumnValue(value: unknown): boolean {
+  return value === null || typeof value === 'string' || typeof value === 'number'
+}
+
+// A zod union per value would take half the time of a restore.
+export const tableRowsSchema = z.array(z.custom<TableRow>(row => isPlainObject(row) && Object.values(row).every(isColumnValue)))
 
 export function getTablePath(tableName: string): string {
   return `tables/${tableName}.json`

@@ -3,10 +3,11 @@ import type { PreparedExercise } from './start-workout'
 import type { SetEntry, SetValues } from '@/domain/gym/workout'
 import type { ServiceContext } from '@/services/dependencies'
 import { deleteSetEntry, findLastSet, insertSetEntries, updateLaterEmptySets, updateSetEntry } from '@/db/gym/set-entries'
+import { listExerciseProgress } from '@/db/gym/workout-exercises'
 import { getWorkout, updateWorkoutSession } from '@/db/gym/workouts'
 import { MS_PER_SECOND } from '@/domain/date'
 import { EMPTY_SET } from '@/domain/gym/set-plan'
-import { isRoundComplete, listSets } from '@/domain/gym/workout'
+import { isRoundComplete } from '@/domain/gym/workout'
 import { editWorkout } from './edit-workout'
 import { insertPreparedExercise } from './start-workout'
 
@@ -31,14 +32,14 @@ export function completeSet(context: ServiceContext, params: SetParams & { doneA
     if (session.state === 'finished')
       return
 
-    const workout = await getWorkout(transaction, session)
-    const exercise = workout.exercises.find(({ sets }) => sets.some(set => set.id === setId))
+    const exercises = await listExerciseProgress(transaction, workoutId)
+    const exercise = exercises.find(({ sets }) => sets.some(set => set.id === setId))
     const set = exercise?.sets.find(({ id }) => id === setId)
     if (!exercise || !set)
       throw new Error(`Workout ${workoutId} has no set with setId ${setId}`)
-    if (doneAt < now && listSets(workout).some(other => other.doneAt !== null && other.doneAt > doneAt))
+    if (doneAt < now && exercises.flatMap(({ sets }) => sets).some(other => other.doneAt !== null && other.doneAt > doneAt))
       return
-    const restSec = isRoundComplete(workout, exercise, set) ? exercise.restSec : 0
+    const restSec = isRoundComplete(exercises, exercise, set) ? exercise.restSec : 0
     await updateWorkoutSession(transaction, workoutId, { restEndsAt: doneAt + restSec * MS_PER_SECOND, restSetId: setId })
   })
 }

@@ -139,6 +139,7 @@ describe('restoring over existing data', () => {
     ['invalid JSON', 'corrupt', () => editEntry('tables/notes.json', /\]$/, '')],
     ['missing rows', 'corrupt', () => editEntry('tables/notes.json', /.+/s, '[]')],
     ['a value outside its constraint', 'corrupt', () => editEntry('tables/journal_entries.json', /"mood":\d/, '"mood":9')],
+    ['a nested value', 'corrupt', () => editEntry('tables/journal_entries.json', /"mood":\d/, '"mood":[3]')],
     ['a dangling reference', 'corrupt', () => editEntry('tables/routines.json', '"id":"', '"id":"other')],
     ['an unknown column', 'corrupt', () => editEntry('tables/routines.json', '"name"', '"name) --"')],
     ['a photo path outside photos/', 'corrupt', () => editEntry('tables/album_photos.json', /photos\/[^"]+/, 'manifest.json')],
