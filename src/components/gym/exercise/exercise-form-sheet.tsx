@@ -1,12 +1,14 @@
 import type { Exercise } from '@/domain/gym/exercise'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { difference } from 'es-toolkit'
+import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { MultiSelectField, SelectField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { TextField } from '@/components/form/text-field'
+import { Button } from '@/components/ui/button'
 import { MAX_NOTE_LENGTH } from '@/config/limits'
 import { CUSTOM_EXERCISE_DEFAULTS, EQUIPMENT_TYPES, MUSCLES, SET_METRIC_KINDS } from '@/domain/gym/exercise'
 import { useExerciseOptions } from '@/hooks/gym/use-exercise-options'
@@ -37,6 +39,7 @@ export function ExerciseFormSheet({ exercise, onSaved, onClose }: ExerciseFormSh
   })
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { ...CUSTOM_EXERCISE_DEFAULTS, ...exercise } })
   const { control } = form
+  const [isExpanded, setIsExpanded] = useState(exercise.id !== undefined)
 
   async function saveExercise(values: z.output<typeof schema>) {
     const secondaryMuscles = difference(values.secondaryMuscles, values.primaryMuscles)
@@ -58,13 +61,13 @@ export function ExerciseFormSheet({ exercise, onSaved, onClose }: ExerciseFormSh
         <SelectField control={control} name="setMetricKind" label={t('exercise.metric')} options={metricKindOptions} />
       )}
       <MultiSelectField control={control} name="primaryMuscles" label={t('exercise.primary')} options={muscleOptions} />
-      <MultiSelectField
-        control={control}
-        name="secondaryMuscles"
-        label={t('exercise.secondary')}
-        options={muscleOptions}
-      />
-      <TextField control={control} name="description" label={t('exercise.description')} multiline />
+      {!isExpanded && <Button label={t('exercise.moreDetails')} variant="ghost" isCompact onPress={() => setIsExpanded(true)} />}
+      {isExpanded && (
+        <>
+          <MultiSelectField control={control} name="secondaryMuscles" label={t('exercise.secondary')} options={muscleOptions} />
+          <TextField control={control} name="description" label={t('exercise.description')} multiline />
+        </>
+      )}
     </FormSheet>
   )
 }

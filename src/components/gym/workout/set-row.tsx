@@ -90,6 +90,7 @@ export function SetRow({ workoutId, exercise, set, onShowOptions }: SetRowProps)
         <TextInput
           label={`${name}, ${t('set.weight')}`}
           inputMode="decimal"
+          placeholder="0"
           selectTextOnFocus
           style={inputStyle}
           {...weightField.inputProps}
