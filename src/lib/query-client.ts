@@ -1,5 +1,5 @@
 import type { QueryKey } from '@tanstack/react-query'
-import { MutationCache, QueryClient } from '@tanstack/react-query'
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query'
 import { showErrorToast } from './toast'
 
 declare module '@tanstack/react-query' {
@@ -12,6 +12,9 @@ declare module '@tanstack/react-query' {
     }
   }
 }
+
+// With the default `setTimeout`, a second tap can arrive before a button knows that its mutation is pending.
+notifyManager.setScheduler(queueMicrotask)
 
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({

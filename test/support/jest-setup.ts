@@ -1,12 +1,10 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query'
+import { timeoutManager } from '@tanstack/react-query'
 import { configure } from '@testing-library/react-native'
 import { setUpTests } from 'react-native-reanimated'
 
 setUpTests()
 configure({ asyncUtilTimeout: 10_000 })
 
-// Query results reach components in the same task, so that `act` covers them.
-notifyManager.setScheduler(queueMicrotask)
 // Cache expiry timers must not keep the Jest worker alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

@@ -1,5 +1,6 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 import { useMutation } from '@tanstack/react-query'
+import { useId, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 
@@ -10,14 +11,21 @@ export interface FormProps<Values extends FieldValues, Output> {
   onSubmit: (values: Output) => unknown
 }
 
-/** Validates and submits `form`, then calls `onSaved`. It is disabled meanwhile, so a double tap saves once. */
+/** Validates and submits `form`, then calls `onSaved`. A double tap saves once. */
 export function SubmitButton<Values extends FieldValues, Output>(
   { form, submitLabel, onSubmit, onSaved }: FormProps<Values, Output> & { onSaved: () => void },
 ) {
   const { t } = useTranslation()
+  // The button can be tapped again before it renders as busy, and while its screen slides away.
+  const isSavedRef = useRef(false)
   const submission = useMutation({
+    // Mutations of one scope run in sequence.
+    scope: { id: useId() },
     mutationFn: () => form.handleSubmit(async (values) => {
+      if (isSavedRef.current)
+        return
       await onSubmit(values)
+      isSavedRef.current = true
       onSaved()
     })(),
   })
