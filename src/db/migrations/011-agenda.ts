@@ -18,4 +18,5 @@ CREATE TABLE events (
   last_date TEXT NOT NULL
 ) STRICT;
 CREATE INDEX events_by_last_date ON events (last_date, start_date);
+CREATE INDEX events_by_series ON events (series_id) WHERE series_id IS NOT NULL;
 `
