@@ -21,6 +21,7 @@ export function createCoreFakes(environment: FakeEnvironment) {
   const { keyValueStore } = environment
   const clock = createFakeClock(environment.clock, keyValueStore)
   const fileStore = createFakeFileStore(keyValueStore)
+  const reportedCrashes: unknown[] = []
   const systemSettingsRequests = createEmitter()
   return {
     ...environment,
@@ -35,6 +36,8 @@ export function createCoreFakes(environment: FakeEnvironment) {
     systemSettingsRequests,
     openSystemSettings: async () => systemSettingsRequests.emit(),
     setNativeThemeMode: () => {},
+    reportedCrashes,
+    reportCrash: (error: unknown) => reportedCrashes.push(error),
   }
 }
 

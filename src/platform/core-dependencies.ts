@@ -31,5 +31,7 @@ export interface CoreDependencies {
   openSystemSettings: () => Promise<void>
   /** Applies the theme to what the system draws: pickers, share sheets, scroll indicators and system bars. */
   setNativeThemeMode: (themeMode: Settings['themeMode']) => void
+  /** Reports an error that replaced the screens. Errors that nothing catches are reported without this call. */
+  reportCrash: (error: unknown) => void
   DateTimePicker: ComponentType<DateTimePickerProps>
 }

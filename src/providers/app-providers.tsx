@@ -23,14 +23,14 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 
 /** The providers that need the service context. */
 function ContentProviders({ children }: PropsWithChildren) {
-  const { setNativeThemeMode } = useServices()
+  const { reportCrash, setNativeThemeMode } = useServices()
   const themeMode = useSetting('themeMode')
 
   useEffect(() => setNativeThemeMode(themeMode), [setNativeThemeMode, themeMode])
 
   return (
     <ThemeProvider themeMode={themeMode}>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={error => reportCrash(error)}>
         <QueryProvider>{children}</QueryProvider>
       </ErrorBoundary>
       <ToastHost />

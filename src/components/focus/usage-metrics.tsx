@@ -3,8 +3,8 @@ import { sumBy } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
 import { Column, Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'
-import { Text } from '@/components/ui/text'
 import { useFocusFormatters } from '@/hooks/focus/use-focus-formatters'
+import { SharedAppNote } from './shared-app-note'
 
 function UsageMetric({ title, days }: { title: string, days: readonly UsageDay[] }) {
   const { t } = useTranslation('focus')
@@ -21,15 +21,13 @@ function UsageMetric({ title, days }: { title: string, days: readonly UsageDay[]
 /** Totals over `groups`. Use is measured per group, so an app that two groups share counts twice. */
 export function UsageMetrics({ groups }: { groups: readonly AppGroupOverview[] }) {
   const { t } = useTranslation('focus')
-  const appTokens = groups.flatMap(group => group.restriction.appTokens)
-  const hasSharedApp = new Set(appTokens).size < appTokens.length
   return (
     <Column gap="sm">
       <Row align="flex-start">
         <UsageMetric title={t('dates.today')} days={groups.map(group => group.today)} />
         <UsageMetric title={t('usage.lastSevenDays')} days={groups.flatMap(group => group.recentDays)} />
       </Row>
-      {hasSharedApp && <Text variant="caption" color="textSecondary">{t('usage.sharedAppNote')}</Text>}
+      <SharedAppNote groups={groups} />
     </Column>
   )
 }

@@ -1,6 +1,7 @@
 import type { CoreDependencies } from '@/platform/core-dependencies'
 import { randomUUID } from 'expo-crypto'
 import { Appearance, Linking } from 'react-native'
+import { reportCrash } from './crash-reporting'
 import { createExactAlarmPermission } from './exact-alarms'
 import { readDeviceLocale } from './expo-device-locale'
 import { createExpoDocuments } from './expo-documents'
@@ -30,6 +31,7 @@ export function createCoreAdapters(): CoreDependencies {
     archiver: createZipArchiver(),
     openSystemSettings: () => Linking.openSettings(),
     setNativeThemeMode: themeMode => Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
+    reportCrash,
     DateTimePicker: NativeDateTimePicker,
   }
 }
