@@ -29,31 +29,40 @@ function pairOpposites(balances: readonly Balance[]) {
   return { pairs, unpairedBalances }
 }
 
-/** For each subset of `balances`, indexed by bit mask: its sum, and the most disjoint zero-sum groups that it holds. */
-function tabulateSubsets(balances: readonly Balance[]) {
-  const subsetCount = 2 ** balances.length
-  const sums = new Float64Array(subsetCount)
-  const groupCounts = new Uint8Array(subsetCount)
+/** The sum of each subset of `balances`, indexed by bit mask. */
+function computeSubsetSums(balances: readonly Balance[]): Float64Array {
+  const sums = new Float64Array(2 ** balances.length)
   balances.forEach(({ amountMinorUnits }, index) => {
-    const highestBit = 1 << index
-    for (let mask = highestBit; mask < highestBit * 2; mask++) {
-      let maxGroupCount = 0
-      for (let remainingBits = mask; remainingBits > 0; remainingBits &= remainingBits - 1) {
-        const lowestBit = remainingBits & -remainingBits
-        const groupCount = groupCounts[mask ^ lowestBit]!
-        if (groupCount > maxGroupCount)
-          maxGroupCount = groupCount
-      }
-      sums[mask] = sums[mask ^ highestBit]! + amountMinorUnits
-      groupCounts[mask] = maxGroupCount + (sums[mask] === 0 ? 1 : 0)
-    }
+    const bit = 1 << index
+    for (let mask = 0; mask < bit; mask++)
+      sums[mask | bit] = sums[mask]! + amountMinorUnits
   })
-  return { sums, groupCounts }
+  return sums
+}
+
+/** The most disjoint zero-sum groups that each subset holds, indexed by bit mask. */
+function computeGroupCounts(sums: Float64Array): Uint8Array {
+  const groupCounts = new Uint8Array(sums.length)
+  for (let mask = 1; mask < sums.length; mask++) {
+    let maxGroupCount = 0
+    for (let remainingBits = mask; remainingBits > 0; remainingBits &= remainingBits - 1) {
+      const lowestBit = remainingBits & -remainingBits
+      const groupCount = groupCounts[mask ^ lowestBit]!
+      if (groupCount > maxGroupCount)
+        maxGroupCount = groupCount
+    }
+    groupCounts[mask] = maxGroupCount + (sums[mask] === 0 ? 1 : 0)
+  }
+  return groupCounts
 }
 
 /** A zero-sum group of n members needs n − 1 transfers, so the most groups give the fewest transfers. */
 function partitionIntoZeroSumGroups(balances: readonly Balance[]): Balance[][] {
-  const { sums, groupCounts } = tabulateSubsets(balances)
+  const sums = computeSubsetSums(balances)
+  // The usual case: only the empty set and the whole set sum to zero.
+  if (!sums.subarray(1, -1).includes(0))
+    return [[...balances]]
+  const groupCounts = computeGroupCounts(sums)
   const groups: Balance[][] = []
   let mask = sums.length - 1
   while (mask > 0) {
