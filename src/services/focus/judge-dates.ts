@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { LocalDate } from '@/domain/date'
 import type { AppGroup } from '@/domain/focus/app-group'
 import type { UsageReport } from '@/domain/focus/day-result'
-import { isEqual } from 'es-toolkit'
+import { groupBy, isEqual } from 'es-toolkit'
 import { listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
 import { deletePassedResultsFrom, listResultsBefore, listUsageDays, upsertUsageDays } from '@/db/focus/usage-days'
 import { listDates, MS_PER_MINUTE, toLocalDate } from '@/domain/date'
@@ -26,8 +26,8 @@ async function judgeGroupDates(transaction: SqlExecutor, group: AppGroup, report
   if (group.firstUnjudgedDate > todayDate)
     return group
   const range = { startDate: group.firstUnjudgedDate, endDate: todayDate }
-  const storedDays = await listUsageDays(transaction, range)
-  const previousDays = listDates(range).map(date => getUsageDay(storedDays, group.id, date))
+  const storedDaysByDate = groupBy(await listUsageDays(transaction, range), day => day.date)
+  const previousDays = listDates(range).map(date => getUsageDay(storedDaysByDate[date] ?? [], group.id, date))
   const days = previousDays.map(day => judgeDay(group, day, report, todayDate))
   await upsertUsageDays(transaction, days.filter((day, index) => !isEqual(day, previousDays[index])))
   return { ...group, ...computeStreaks(group, days.slice(0, -1)), firstUnjudgedDate: todayDate }
