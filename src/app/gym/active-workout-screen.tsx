@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { NameSheet } from '@/components/form/name-sheet'
 import { RestBar } from '@/components/gym/workout/rest-bar'
-import { WorkoutEditor } from '@/components/gym/workout/workout-editor'
+import { WorkoutLog } from '@/components/gym/workout/workout-log'
 import { LiveHealthCard } from '@/components/health/live-health-card'
 import { NotificationNotice } from '@/components/permissions/notification-notice'
 import { Button } from '@/components/ui/button'
@@ -78,7 +78,7 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
       footer={isResting && <RestBar session={workout} />}
     >
       <LiveHealthCard session={workout} isHiddenWhenBlank />
-      <WorkoutEditor workout={workout} />
+      <WorkoutLog workout={workout} />
       <NotificationNotice />
       <Row>
         <Button label={t('workout.rename')} variant="secondary" onPress={() => setIsRenaming(true)} />

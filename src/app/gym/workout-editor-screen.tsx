@@ -2,7 +2,7 @@ import type { ScreenProps } from '@/config/routes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { WorkoutDetailsSheet } from '@/components/gym/history/workout-details-sheet'
-import { WorkoutEditor } from '@/components/gym/workout/workout-editor'
+import { WorkoutLog } from '@/components/gym/workout/workout-log'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
@@ -32,7 +32,7 @@ export function WorkoutEditorScreen({ route, navigation }: ScreenProps<'WorkoutE
               onPress={() => setIsEditingDetails(true)}
             />
           </Card>
-          <WorkoutEditor workout={workout} />
+          <WorkoutLog workout={workout} />
           {isEditingDetails && <WorkoutDetailsSheet session={workout} onClose={() => setIsEditingDetails(false)} />}
         </Screen>
       )}

@@ -7,11 +7,11 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
-import { useWorkoutHistoryQuery } from '@/hooks/queries/workouts'
+import { useFinishedWorkoutsQuery } from '@/hooks/queries/workouts'
 
 function WorkoutList() {
   const { t } = useTranslation('gym')
-  const query = useWorkoutHistoryQuery()
+  const query = useFinishedWorkoutsQuery()
   const startWorkout = useStartWorkout()
   return (
     <List

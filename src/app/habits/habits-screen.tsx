@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { HabitHeatMap } from '@/components/habits/habit-heat-map'
 import { HabitRow } from '@/components/habits/habit-row'
+import { RecentDaysStrip } from '@/components/habits/recent-days-strip'
 import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
@@ -57,7 +57,7 @@ export function HabitsScreen() {
         renderItem={status => (
           <Card>
             <HabitRow status={status} />
-            <HabitHeatMap status={status} />
+            <RecentDaysStrip status={status} />
           </Card>
         )}
         emptyState={(

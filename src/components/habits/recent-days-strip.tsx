@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1, height: 18, borderRadius: 3 },
 })
 
-export function HabitHeatMap({ status: { habit, habitLogs } }: { status: HabitStatus }) {
+export function RecentDaysStrip({ status: { habit, habitLogs } }: { status: HabitStatus }) {
   const { t } = useTranslation('habits')
   const theme = useTheme()
   const dates = listDates(getTrailingRange(useTodayDate(), HEAT_MAP_DAY_COUNT))

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { IconBadge } from '@/components/ui/icon'
+import { PromptLayout } from '@/components/ui/prompt-layout'
 import { Text } from '@/components/ui/text'
 import { useRequestPermissionMutation } from '@/hooks/queries/permissions'
-import { OnboardingLayout } from './onboarding-layout'
 
 export const PERMISSION_STEPS = [
   { name: 'healthStore', icon: 'heart-outline' },
@@ -20,7 +20,7 @@ export function PermissionStep({ step, onContinue }: PermissionStepProps) {
   const { t } = useTranslation('onboarding')
   const request = useRequestPermissionMutation(step.name)
   return (
-    <OnboardingLayout
+    <PromptLayout
       illustration={<IconBadge name={step.icon} tone="accent" size={96} />}
       title={t(`${step.name}.title`)}
       message={t(`${step.name}.message`)}

@@ -4,12 +4,12 @@ import { AppLogo } from '@/components/ui/app-logo'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
-import { OnboardingLayout } from './onboarding-layout'
+import { PromptLayout } from '@/components/ui/prompt-layout'
 
 export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation(['onboarding', 'auth'])
   return (
-    <OnboardingLayout
+    <PromptLayout
       illustration={<AppLogo size={80} />}
       title={t('appName')}
       message={t('welcome.message')}
@@ -24,6 +24,6 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }) {
         <ListRow icon="heart-outline" title={t('welcome.freeTitle')} subtitle={t('welcome.freeMessage')} />
         <ListRow icon="lock-closed-outline" title={t('welcome.privateTitle')} subtitle={t('welcome.privateMessage')} />
       </Card>
-    </OnboardingLayout>
+    </PromptLayout>
   )
 }

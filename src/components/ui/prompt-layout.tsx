@@ -5,7 +5,7 @@ import { Column } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
 
-interface OnboardingLayoutProps extends PropsWithChildren {
+interface PromptLayoutProps extends PropsWithChildren {
   illustration: ReactNode
   title: string
   message: string
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1 },
 })
 
-export function OnboardingLayout({ illustration, title, message, buttons, children }: OnboardingLayoutProps) {
+export function PromptLayout({ illustration, title, message, buttons, children }: PromptLayoutProps) {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>

@@ -5,7 +5,7 @@ import { buildPreviousSessionQuery, listPreviousSets, listWorkoutSets } from './
 
 export type WorkoutExerciseChanges = Partial<Pick<WorkoutExercise, 'restSec' | 'note' | 'supersetId'>>
 
-export interface WorkoutExerciseRow extends Required<WorkoutExerciseChanges> {
+export interface StoredWorkoutExercise extends Required<WorkoutExerciseChanges> {
   id: string
   sessionId: string
   exerciseId: string
@@ -60,11 +60,11 @@ export async function getNextExerciseSortIndex(executor: SqlExecutor, workoutId:
   return sortIndex
 }
 
-export function insertWorkoutExercises(executor: SqlExecutor, rows: readonly WorkoutExerciseRow[]) {
+export function insertWorkoutExercises(executor: SqlExecutor, rows: readonly StoredWorkoutExercise[]) {
   return insertRows(executor, 'workout_exercises', rows)
 }
 
-export function updateWorkoutExercise(executor: SqlExecutor, id: string, changes: Partial<WorkoutExerciseRow>) {
+export function updateWorkoutExercise(executor: SqlExecutor, id: string, changes: Partial<StoredWorkoutExercise>) {
   return updateRow(executor, 'workout_exercises', id, changes)
 }
 

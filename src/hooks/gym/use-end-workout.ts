@@ -1,7 +1,7 @@
 import type { Workout } from '@/domain/gym/workout'
 import { useTranslation } from 'react-i18next'
 import { isSetDone, listSets } from '@/domain/gym/workout'
-import { useDeleteWorkoutMutation, useFinishWorkoutMutation } from '@/hooks/queries/workouts'
+import { useFinishWorkoutMutation, useRemoveWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useDialogs } from '@/hooks/use-dialogs'
 
@@ -11,7 +11,7 @@ export function useEndWorkout() {
   const navigation = useAppNavigation()
   const { requestConfirmation } = useDialogs()
   const finish = useFinishWorkoutMutation()
-  const deletion = useDeleteWorkoutMutation()
+  const deletion = useRemoveWorkoutMutation()
 
   async function requestDiscard(workout: Workout) {
     const hasDoneSets = listSets(workout).some(isSetDone)

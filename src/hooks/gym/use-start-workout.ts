@@ -1,6 +1,6 @@
 import type { WorkoutSource } from '@/services/gym/start-workout'
 import { useTranslation } from 'react-i18next'
-import { useActiveWorkoutQuery, useDeleteWorkoutMutation, useStartWorkoutMutation } from '@/hooks/queries/workouts'
+import { useActiveWorkoutQuery, useRemoveWorkoutMutation, useStartWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useDialogs } from '@/hooks/use-dialogs'
 
@@ -11,7 +11,7 @@ export function useStartWorkout() {
   const { showMenu } = useDialogs()
   const { data: activeWorkout } = useActiveWorkoutQuery()
   const start = useStartWorkoutMutation()
-  const deletion = useDeleteWorkoutMutation()
+  const deletion = useRemoveWorkoutMutation()
 
   const openWorkout = () => navigation.navigate('ActiveWorkout', undefined, { pop: true })
   const startAndOpenWorkout = (source: WorkoutSource) => start.mutate(source, { onSuccess: openWorkout })

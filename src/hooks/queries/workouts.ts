@@ -37,7 +37,7 @@ export function useWorkoutOverviewQuery(workoutId: string) {
   return useDatabaseQuery(workoutKeys.overview(workoutId), database => findWorkoutOverview(database, workoutId))
 }
 
-export function useWorkoutHistoryQuery() {
+export function useFinishedWorkoutsQuery() {
   return usePagedQuery(workoutKeys.history, listWorkoutPage)
 }
 
@@ -67,7 +67,7 @@ export function useFinishWorkoutMutation() {
   return useServiceMutation(finishWorkout, WORKOUT_END_KEYS)
 }
 
-export function useDeleteWorkoutMutation() {
+export function useRemoveWorkoutMutation() {
   return useServiceMutation(deleteWorkout, WORKOUT_END_KEYS)
 }
 

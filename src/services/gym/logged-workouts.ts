@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database'
 import type { SetEntryRow } from '@/db/gym/set-entries'
-import type { WorkoutExerciseRow } from '@/db/gym/workout-exercises'
+import type { StoredWorkoutExercise } from '@/db/gym/workout-exercises'
 import type { SetEntry } from '@/domain/gym/workout'
 import type { ServiceContext } from '@/services/dependencies'
 import { uniq } from 'es-toolkit'
@@ -32,7 +32,7 @@ export async function storeLoggedWorkouts(
   loggedWorkouts: readonly LoggedWorkout[],
 ): Promise<string[]> {
   const workouts = loggedWorkouts.map(workout => ({ ...workout, id: generateId() }))
-  const exerciseRows: WorkoutExerciseRow[] = []
+  const exerciseRows: StoredWorkoutExercise[] = []
   const setRows: SetEntryRow[] = []
   for (const { id: sessionId, endedAt: doneAt, exercises } of workouts) {
     exercises.forEach(({ exerciseId, note, supersetId, sets }, exerciseIndex) => {

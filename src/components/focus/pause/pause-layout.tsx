@@ -3,8 +3,8 @@ import type { PauseRequest } from '@/domain/focus/pause'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppState } from 'react-native'
-import { OnboardingLayout } from '@/components/onboarding/onboarding-layout'
 import { Button } from '@/components/ui/button'
+import { PromptLayout } from '@/components/ui/prompt-layout'
 import { useResolvePauseMutation } from '@/hooks/queries/focus'
 import { useBackHandler } from '@/hooks/use-back-handler'
 
@@ -39,7 +39,7 @@ export function PauseLayout({ request, buttons, link, ...layoutProps }: PauseLay
   }
 
   return (
-    <OnboardingLayout
+    <PromptLayout
       {...layoutProps}
       buttons={(
         <>

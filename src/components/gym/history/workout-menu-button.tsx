@@ -7,7 +7,7 @@ import { toRoutineItem } from '@/domain/gym/routine'
 import { useRoutineUpdate } from '@/hooks/gym/use-routine-update'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
 import { useSaveRoutineMutation } from '@/hooks/queries/routines'
-import { useDeleteWorkoutMutation } from '@/hooks/queries/workouts'
+import { useRemoveWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
@@ -22,7 +22,7 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
   const { confirmDelete } = useConfirmations()
   const startWorkout = useStartWorkout()
   const routineSave = useSaveRoutineMutation()
-  const deletion = useDeleteWorkoutMutation()
+  const deletion = useRemoveWorkoutMutation()
   const [isNamingRoutine, setIsNamingRoutine] = useState(false)
   const workoutId = workout.id
   const routineUpdate = useRoutineUpdate(workout)

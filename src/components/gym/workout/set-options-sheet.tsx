@@ -20,7 +20,7 @@ interface SetOptionsSheetProps {
   onClose: () => void
 }
 
-const RPE_VALUES = [6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10]
+const RPE_OPTIONS = [6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10]
 
 export function SetOptionsSheet({ workoutId, exercise, set, onClose }: SetOptionsSheetProps) {
   const { t } = useTranslation('gym')
@@ -48,7 +48,7 @@ export function SetOptionsSheet({ workoutId, exercise, set, onClose }: SetOption
       </FieldLayout>
       <FieldLayout label={t('set.rpe')} isStacked>
         <ChipGroup>
-          {RPE_VALUES.map(rpe => (
+          {RPE_OPTIONS.map(rpe => (
             <Chip
               key={rpe}
               role="radio"

@@ -16,7 +16,7 @@ import { WorkoutExerciseCard } from './workout-exercise-card'
 import { WorkoutPhotos } from './workout-photos'
 
 /** The exercises, note and photos of an active or a finished workout. Every change is saved at once. */
-export function WorkoutEditor({ workout }: { workout: Workout }) {
+export function WorkoutLog({ workout }: { workout: Workout }) {
   const { t } = useTranslation('gym')
   const { id: workoutId, exercises } = workout
   const [openSheet, setOpenSheet] = useState<'picker' | 'reorder' | null>(null)
