@@ -14,12 +14,11 @@ describe('a launch with the current catalogue installed', () => {
   const openSqlDriver = () => openBetterSqliteDriver(join(databaseDirectory, 'launch.db'))
   afterAll(() => rmSync(databaseDirectory, { recursive: true }))
 
-  it('evaluates the locale, but neither the catalogue nor the country assets', async () => {
+  it('evaluates the locale, but neither the catalogue nor the country shapes', async () => {
     const modulePaths = [
       '@/locales/en/common.json',
       '@/assets/exercises.json',
       '@/assets/country-shapes.json',
-      '@/assets/country-flags.json',
     ]
     await upsertCatalogue(await openDatabase(await openSqlDriver()), CATALOGUE_VERSION, [])
     const context = await createAppContext({ openSqlDriver })
