@@ -9,17 +9,19 @@ import { reportError } from '../errors'
 import { getSessionRoom, getUserRoom } from './rooms'
 
 const MAX_PACKET_BYTE_COUNT = 32 * 1024
+// PostgreSQL refuses a NOTIFY payload of 8,000 bytes, which the adapter's default threshold lets through.
+const MAX_NOTIFY_BYTE_COUNT = 7999
 
 /**
- * The two pool methods that the adapter uses. It calls `connect` only for its LISTEN connection, which it replaces
- * after a failure without releasing it. `onListening` is called each time LISTEN has completed.
+ * Calls `onListening` each time the adapter's LISTEN has completed, which is the only statement on its connection.
+ * Also releases that connection after a failure, because the adapter replaces it without doing so.
  */
-function createAdapterPool(pool: Pool, onListening: () => void): Pool {
-  async function connect() {
-    const client = await pool.connect()
-    return client.once('drain', onListening).once('error', error => client.release(error))
-  }
-  return { query: pool.query.bind(pool), connect } as Pool
+function watchListenConnection(pool: Pool, onListening: () => void) {
+  pool.on('connect', (client) => {
+    const isListenConnection = () => client.listenerCount('notification') > 0
+    client.on('drain', () => isListenConnection() && onListening())
+    client.once('error', error => isListenConnection() && client.release(error))
+  })
 }
 
 /** Resolves once this process receives the broadcasts of the others. */
@@ -31,12 +33,15 @@ export async function createSocketServer(httpServer: HttpServer, pool: Pool, log
     maxHttpBufferSize: MAX_PACKET_BYTE_COUNT,
   })
   await new Promise<void>((resolve) => {
-    const adapterPool = createAdapterPool(pool, () => {
+    watchListenConnection(pool, () => {
       // Broadcasts were missed while LISTEN was down. A closed transport makes a client reconnect and catch up.
       io.sockets.sockets.forEach(socket => socket.conn.close())
       resolve()
     })
-    io.adapter(createAdapter(adapterPool, { errorHandler: error => logger.warn({ err: error }, 'Broadcast failed') }))
+    io.adapter(createAdapter(pool, {
+      payloadThreshold: MAX_NOTIFY_BYTE_COUNT,
+      errorHandler: error => logger.warn({ err: error }, 'Broadcast failed'),
+    }))
   })
 
   io.use(async (socket, next) => {

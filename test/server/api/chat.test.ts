@@ -154,6 +154,17 @@ describe('two server processes', () => {
     await waitFor(() => expect(benSocket.receivedMessages).toMatchObject([{ body }]))
   })
 
+  it('deliver a broadcast of every size around 8,000 bytes', async () => {
+    const senderSocket = await server.connectSocket(ana, await server.startProcess({ MESSAGES_PER_MINUTE: '1000' }))
+    const benSocket = await server.connectSocket(ben, secondProcess)
+
+    // The envelope adds between 300 and 600 bytes to the body.
+    for (const paddingLength of range(300))
+      await sendText(senderSocket, threadId, '語'.repeat(2467) + 'a'.repeat(paddingLength))
+
+    await waitFor(() => expect(benSocket.receivedMessages.length).toBe(300))
+  })
+
   it('store the messages that reach both at once only once', async () => {
     const sockets = [anaSocket, await server.connectSocket(ana, secondProcess)]
 
