@@ -14,7 +14,7 @@ export function decodeDataUri(uri: string): Uint8Array {
   return toByteArray(uri.slice(uri.indexOf(',') + 1))
 }
 
-export function createFakeFileStore(keyValueStore: KeyValueStore): FileStore {
+export function createFakeFileStore(keyValueStore: KeyValueStore) {
   const paths = createStoredValue<string[]>(keyValueStore, 'filePaths', [])
   const findUri = (path: string) => keyValueStore.getItem(`fake.file.${path}`)
   const listDescendants = (directoryPath: string) => paths.getValue().filter(path => path.startsWith(`${directoryPath}/`))
@@ -29,7 +29,7 @@ export function createFakeFileStore(keyValueStore: KeyValueStore): FileStore {
     paths.setValue(without(paths.getValue(), path))
   }
 
-  return {
+  const fileStore: FileStore = {
     getFileUri: path => findUri(path) ?? '',
     importFile: async (sourceUri, path) => storeUri(path, sourceUri),
     hasFile: async path => findUri(path) !== null,
@@ -45,4 +45,5 @@ export function createFakeFileStore(keyValueStore: KeyValueStore): FileStore {
       listDescendants(directoryPath).filter(path => path.lastIndexOf('/') === directoryPath.length),
     deleteDirectory: async directoryPath => listDescendants(directoryPath).forEach(removePath),
   }
+  return { ...fileStore, listAllFiles: paths.getValue }
 }

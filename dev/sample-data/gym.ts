@@ -1,11 +1,13 @@
 import type { ServiceContext } from '@/services/dependencies'
 import type { LoggedWorkout } from '@/services/gym/logged-workouts'
+import { createSamplePhotoUri } from '@dev/fakes/fake-photo-picker'
 import { range } from 'es-toolkit'
 import { upsertRoutine } from '@/db/gym/routines'
 import { addDaysToDate, MS_PER_MINUTE, toInstant } from '@/domain/date'
 import { createRoutineItem } from '@/domain/gym/routine'
 import { getTodayDate } from '@/services/calendar'
 import { storeLoggedWorkouts } from '@/services/gym/logged-workouts'
+import { addWorkoutPhotos } from '@/services/gym/workout-photos'
 import { createRandom } from './random'
 
 const CYCLE_COUNT = 16
@@ -56,11 +58,12 @@ export async function loadGymSamples(context: ServiceContext) {
     return { name, note: '', startedAt, endedAt: startedAt + random.getInteger(45, 75) * MS_PER_MINUTE, exercises }
   }))
 
-  await context.database.runTransaction(async (transaction) => {
-    await storeLoggedWorkouts(context, transaction, workouts)
+  const workoutIds = await context.database.runTransaction(async (transaction) => {
     for (const [name, weights] of SAMPLE_ROUTINES) {
       const items = Object.keys(weights).map(id => createRoutineItem({ id, name: id, setMetricKind: 'weight-reps' }))
       await upsertRoutine(transaction, { id: context.generateId(), name, items })
     }
+    return storeLoggedWorkouts(context, transaction, workouts)
   })
+  await addWorkoutPhotos(context, { workoutId: workoutIds.at(-1)!, sourceUris: [createSamplePhotoUri(2)] })
 }

@@ -7,6 +7,7 @@ import { loadFocusSamples } from './focus'
 import { loadGoalsSamples } from './goals'
 import { loadGymSamples } from './gym'
 import { loadHabitsSamples } from './habits'
+import { loadImportSamples } from './import'
 import { loadJournalSamples } from './journal'
 import { loadNotesSamples } from './notes'
 import { loadSchoolSamples } from './school'
@@ -17,6 +18,7 @@ import { loadTripsSamples } from './trips'
 export async function loadSampleData(context: ServiceContext) {
   await loadGymSamples(context)
   await loadCardioSamples(context)
+  await loadImportSamples(context)
   await loadFocusSamples(context)
   await loadHabitsSamples(context)
   await loadGoalsSamples(context)

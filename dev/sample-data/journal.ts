@@ -1,5 +1,6 @@
 import type { JournalEntry } from '@/domain/journal/journal-entry'
 import type { ServiceContext } from '@/services/dependencies'
+import { upsertJournalDraft } from '@/db/journal/drafts'
 import { upsertJournalEntry } from '@/db/journal/entries'
 import { addDaysToDate, getTrailingRange, listDates } from '@/domain/date'
 import { getTodayDate } from '@/services/calendar'
@@ -20,4 +21,6 @@ export async function loadJournalSamples(context: ServiceContext) {
     const entry = { ...random.pickItem(SAMPLE_JOURNAL_ENTRIES), id: context.generateId(), date, minuteOfDay }
     await upsertJournalEntry(context.database, entry)
   }
+  const draft = { entryId: null, date: getTodayDate(context), minuteOfDay: 8 * 60, mood: null, text: 'Woke up early and' }
+  await upsertJournalDraft(context.database, draft)
 }

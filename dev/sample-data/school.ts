@@ -4,8 +4,9 @@ import { upsertAssignment } from '@/db/school/assignments'
 import { upsertExam, upsertPrepItem } from '@/db/school/exams'
 import { upsertGrade } from '@/db/school/grades'
 import { upsertSubject } from '@/db/school/subjects'
-import { updateTimetableSlots } from '@/db/school/timetable'
+import { updateTimetableSlots, upsertTimetableSettings } from '@/db/school/timetable'
 import { addDaysToDate, toInstant } from '@/domain/date'
+import { DEFAULT_TIMETABLE_SETTINGS } from '@/domain/school/timetable'
 import { getTodayDate } from '@/services/calendar'
 
 const SAMPLE_SUBJECTS = [
@@ -43,4 +44,5 @@ export async function loadSchoolSamples(context: ServiceContext) {
     slots.push(...weekdays.map(weekday => ({ subjectId, weekday, startMinute, endMinute: startMinute + 90, room })))
   }
   await updateTimetableSlots(database, slots)
+  await upsertTimetableSettings(database, { ...DEFAULT_TIMETABLE_SETTINGS, endHour: 16 })
 }

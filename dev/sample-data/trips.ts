@@ -1,5 +1,6 @@
 import type { ServiceContext } from '@/services/dependencies'
 import { listMembers } from '@/db/trips/trips'
+import { updateCountryMark } from '@/db/trips/visited-countries'
 import { addDaysToDate } from '@/domain/date'
 import { getTodayDate } from '@/services/calendar'
 import { createTrip, saveExpense } from '@/services/trips/edit-trip'
@@ -35,6 +36,7 @@ const SAMPLE_TRIPS: SampleTrip[] = [
 ]
 
 export async function loadTripsSamples(context: ServiceContext) {
+  await updateCountryMark(context.database, { code: 'ES', isMarked: true })
   for (const { name, startOffsetDays, countryCodes, memberNames, expenses } of SAMPLE_TRIPS) {
     const startDate = addDaysToDate(getTodayDate(context), startOffsetDays)
     const details = { name, startDate, endDate: addDaysToDate(startDate, TRIP_DAY_COUNT), countryCodes }

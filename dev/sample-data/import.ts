@@ -1,0 +1,15 @@
+import type { ServiceContext } from '@/services/dependencies'
+import { createDocument } from '@dev/fakes/fake-documents'
+import { addDaysToDate } from '@/domain/date'
+import { getTodayDate } from '@/services/calendar'
+import { importWorkouts, planWorkoutImport } from '@/services/gym/import-workouts'
+
+/** A FitNotes workout with a custom exercise, older than the other sample workouts. */
+export async function loadImportSamples(context: ServiceContext) {
+  const csvText = [
+    'Date,Exercise,Category,Weight (kgs),Reps,Distance,Distance Unit,Time',
+    `${addDaysToDate(getTodayDate(context), -130)},Garden Log Lift,Back,40.0,8,,,`,
+  ].join('\n')
+  const document = createDocument('fitnotes.csv', new TextEncoder().encode(csvText))
+  await importWorkouts(context, await planWorkoutImport(context, document, { weightUnit: 'kg', distanceUnit: 'km' }))
+}
