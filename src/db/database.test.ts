@@ -1,3 +1,5 @@
+import type { SqlExecutor } from './database'
+import type { Migration } from './migrate'
 import { openBetterSqliteDriver } from '@test/support/better-sqlite-driver'
 import { openDatabase } from './open-database'
 
@@ -64,5 +66,53 @@ describe('openDatabase', () => {
     await driver.executeScript('PRAGMA user_version = 2')
 
     await expect(openDatabase(driver, [ITEMS_MIGRATION])).rejects.toThrow('user_version must be at most 1, got 2')
+  })
+})
+
+describe('a migration of a table with child rows', () => {
+  const LISTS_MIGRATION = `
+    CREATE TABLE lists (name TEXT PRIMARY KEY);
+    CREATE TABLE entries (list_name TEXT REFERENCES lists ON DELETE CASCADE);
+    INSERT INTO lists VALUES ('Café');
+    INSERT INTO entries VALUES ('Café')`
+  const REBUILD_MIGRATION = `
+    CREATE TABLE new_lists (name TEXT PRIMARY KEY CHECK (name <> ''), label TEXT);
+    INSERT INTO new_lists (name) SELECT name FROM lists;
+    DROP TABLE lists;
+    ALTER TABLE new_lists RENAME TO lists`
+
+  async function migrateLists(...migrations: Migration[]) {
+    const driver = await createReusableDriver()
+    await openDatabase(driver, [LISTS_MIGRATION])
+    return openDatabase(driver, [LISTS_MIGRATION, ...migrations])
+  }
+
+  it('keeps the child rows through a rebuild', async () => {
+    const database = await migrateLists(REBUILD_MIGRATION)
+
+    expect(await database.listRows('SELECT * FROM entries')).toEqual([{ list_name: 'Café' }])
+  })
+
+  it('enforces foreign keys afterwards', async () => {
+    const database = await migrateLists(REBUILD_MIGRATION)
+
+    await expect(database.runStatement(`INSERT INTO entries VALUES ('Unknown')`))
+      .rejects
+      .toMatchObject({ code: 'SQLITE_CONSTRAINT_FOREIGNKEY' })
+  })
+
+  it('fails when it leaves a child row without its parent', async () => {
+    await expect(migrateLists('DELETE FROM lists')).rejects.toThrow('A row of entries has no parent in lists')
+  })
+
+  it('can be a function', async () => {
+    async function updateLabels(transaction: SqlExecutor) {
+      const { name } = await transaction.getRow<{ name: string }>('SELECT name FROM lists')
+      await transaction.runStatement('UPDATE lists SET label = ?', [name.toUpperCase()])
+    }
+
+    const database = await migrateLists(REBUILD_MIGRATION, updateLabels)
+
+    expect(await database.listRows('SELECT label FROM lists')).toEqual([{ label: 'CAFÉ' }])
   })
 })

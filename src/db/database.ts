@@ -12,12 +12,16 @@ export interface SqlExecutor {
   getRow: <Row>(sql: string, params?: SqlValue[]) => Promise<Row>
 }
 
+type TransactionCallback<Result> = (transaction: SqlExecutor) => Promise<Result>
+
 export interface Database extends SqlExecutor {
   /**
    * Commits when `callback` resolves and rolls back when it rejects.
    * `callback` must use `transaction`: a call on the database waits for the transaction to end.
    */
-  runTransaction: <Result>(callback: (transaction: SqlExecutor) => Promise<Result>) => Promise<Result>
+  runTransaction: <Result>(callback: TransactionCallback<Result>) => Promise<Result>
+  /** `runTransaction` in which no foreign key is checked and no deletion cascades. */
+  runTransactionWithoutForeignKeys: <Result>(callback: TransactionCallback<Result>) => Promise<Result>
   close: () => Promise<void>
 }
 
@@ -65,19 +69,26 @@ export function createDatabase(driver: SqlDriver): Database {
   const mutex = new Mutex()
   const transaction = createExecutor(driver, operation => operation())
 
+  async function runTransaction<Result>(callback: TransactionCallback<Result>) {
+    await driver.executeScript('BEGIN IMMEDIATE')
+    try {
+      const result = await callback(transaction)
+      await driver.executeScript('COMMIT')
+      return result
+    }
+    catch (error) {
+      await rollBackTransaction(driver)
+      throw error
+    }
+  }
+
   return {
     ...createExecutor(driver, operation => mutex.runExclusive(operation)),
-    runTransaction: callback => mutex.runExclusive(async () => {
-      await driver.executeScript('BEGIN IMMEDIATE')
-      try {
-        const result = await callback(transaction)
-        await driver.executeScript('COMMIT')
-        return result
-      }
-      catch (error) {
-        await rollBackTransaction(driver)
-        throw error
-      }
+    runTransaction: callback => mutex.runExclusive(() => runTransaction(callback)),
+    runTransactionWithoutForeignKeys: callback => mutex.runExclusive(async () => {
+      // SQLite ignores this pragma inside a transaction.
+      await driver.executeScript('PRAGMA foreign_keys = OFF')
+      return runTransaction(callback).finally(() => driver.executeScript('PRAGMA foreign_keys = ON'))
     }),
     close: () => mutex.runExclusive(driver.close),
   }

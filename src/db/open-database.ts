@@ -1,11 +1,13 @@
 import type { Database } from './database'
+import type { Migration } from './migrate'
 import type { SqlDriver } from '@/platform/sql-driver'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
 import { createDatabase } from './database'
+import { runMigrations } from './migrate'
 import { MIGRATIONS } from './migrations'
 
-async function migrateDatabase(database: Database, migrations: readonly string[]) {
+async function migrateDatabase(database: Database, migrations: readonly Migration[]) {
   const { user_version: version } = await database.getRow<{ user_version: number }>('PRAGMA user_version')
   if (version > migrations.length) {
     throw new UserFacingError(
@@ -14,15 +16,8 @@ async function migrateDatabase(database: Database, migrations: readonly string[]
     )
   }
   await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON')
-  if (version === migrations.length)
-    return
-
-  // One transaction for all pending migrations, so that a failure leaves the previous release's schema.
-  await database.runTransaction(async (transaction) => {
-    for (const migration of migrations.slice(version))
-      await transaction.executeScript(migration)
-    await transaction.executeScript(`PRAGMA user_version = ${migrations.length}`)
-  })
+  if (version < migrations.length)
+    await runMigrations(database, migrations.slice(version), migrations.length)
 }
 
 export async function openDatabase(driver: SqlDriver, migrations = MIGRATIONS): Promise<Database> {

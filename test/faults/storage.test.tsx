@@ -25,8 +25,8 @@ describe('start-up', () => {
   })
 
   it('opens on a retry after a failed migration', async () => {
-    // The last migration fails, because its tables exist.
-    await launchWithUserVersion(MIGRATIONS.length - 1)
+    // The first migration fails, because its tables exist.
+    await launchWithUserVersion(0)
     await context.database.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`)
 
     await pressButton('Try again')

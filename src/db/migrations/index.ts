@@ -1,3 +1,4 @@
+import type { Migration } from '@/db/migrate'
 import { GYM_MIGRATION } from './001-gym'
 import { CARDIO_MIGRATION } from './002-cardio'
 import { HEALTH_MIGRATION } from './003-health'
@@ -17,7 +18,7 @@ import { SOCIAL_MIGRATION } from './016-social'
 import { SETTINGS_MIGRATION } from './017-settings'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
-export const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly Migration[] = [
   GYM_MIGRATION,
   CARDIO_MIGRATION,
   HEALTH_MIGRATION,

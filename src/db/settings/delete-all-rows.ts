@@ -1,15 +1,15 @@
-import type { Database } from '@/db/database'
+import type { Database, SqlExecutor } from '@/db/database'
+import { runMigrations } from '@/db/migrate'
 import { MIGRATIONS } from '@/db/migrations'
-import { listTableNames } from './table-rows'
+import { listTableNames } from '@/db/schema'
+
+async function deleteTables(transaction: SqlExecutor) {
+  for (const tableName of await listTableNames(transaction))
+    await transaction.executeScript(`DROP TABLE ${tableName}`)
+}
 
 /** Recreates the schema, with the default rows that migrations insert, and removes the deleted content from the file. */
 export async function deleteAllRows(database: Database) {
-  await database.runTransaction(async (transaction) => {
-    await transaction.executeScript('PRAGMA defer_foreign_keys = ON')
-    for (const tableName of (await listTableNames(transaction)).reverse())
-      await transaction.executeScript(`DROP TABLE ${tableName}`)
-    for (const migration of MIGRATIONS)
-      await transaction.executeScript(migration)
-  })
+  await runMigrations(database, [deleteTables, ...MIGRATIONS], MIGRATIONS.length)
   await database.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')
 }

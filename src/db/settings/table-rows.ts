@@ -49,11 +49,3 @@ export async function listPhotoPaths(executor: SqlExecutor): Promise<string[]> {
   const rows = await executor.listRows<{ path: string }>('SELECT path FROM workout_photos UNION SELECT path FROM album_photos')
   return rows.map(row => row.path)
 }
-
-/** In order of creation. */
-export async function listTableNames(executor: SqlExecutor): Promise<string[]> {
-  const rows = await executor.listRows<{ name: string }>(
-    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%' ORDER BY rowid`,
-  )
-  return rows.map(row => row.name)
-}

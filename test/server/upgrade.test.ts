@@ -1,0 +1,73 @@
+import type { ServerProcess, TestDatabase } from '@test/support/server-process'
+import type { TestContext } from '@test/support/test-context'
+import { CHAT_ENDPOINTS } from '@contracts/chat'
+import { FEED_ENDPOINTS } from '@contracts/feed'
+import { FRIEND_ENDPOINTS } from '@contracts/friends'
+import { TRIP_ENDPOINTS } from '@contracts/trips'
+import { openReleaseFixture, readReleaseFile } from '@test/support/release-fixture'
+import { createTestDatabase, startServerProcess } from '@test/support/server-process'
+import { waitFor } from '@testing-library/react-native'
+import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
+import { createSessionApi, getSession } from '@/services/auth/session'
+import { startLiveSync } from '@/services/sync/live-sync'
+import { syncTrips } from '@/services/trips/sync-trips'
+
+let database: TestDatabase
+let serverProcess: ServerProcess
+let context: TestContext
+
+beforeAll(async () => {
+  database = await createTestDatabase()
+  await database.queryRows(readReleaseFile('1.0.0', 'server.sql').toString())
+  // The server uses the real clock, on which the recorded sessions expire.
+  await database.queryRows(`UPDATE sessions SET expires_at = now() + interval '1 day'`)
+  serverProcess = await startServerProcess({ DATABASE_URL: database.url })
+  context = await openReleaseFixture('1.0.0', { server: { url: serverProcess.url, timeoutMs: SERVER_TIMEOUT_MS } })
+})
+afterAll(async () => {
+  await serverProcess?.stop()
+  await database?.drop()
+})
+
+async function fetchMessagesWith(friendName: string) {
+  const api = createSessionApi(context)
+  const { threads } = await api.callEndpoint(CHAT_ENDPOINTS.listThreads, {})
+  const threadId = threads.find(thread => thread.friendName === friendName)!.id
+  return api.callEndpoint(CHAT_ENDPOINTS.listMessages, { threadId, afterSequence: 0 })
+}
+
+describe('the server on the database of release 1.0.0', () => {
+  it('lists the friends', async () => {
+    const friends = await createSessionApi(context).callEndpoint(FRIEND_ENDPOINTS.listFriends, {})
+
+    expect(friends.map(({ displayName, status }) => `${displayName}: ${status}`).sort())
+      .toEqual(['Ben: accepted', 'Maya Okafor: accepted', 'Priya: incoming', 'Spammer: blocked', 'Tomás: accepted'])
+  })
+
+  it('lists the messages', async () => {
+    expect(await fetchMessagesWith('Maya Okafor')).toMatchObject([{ durationSec: 8 }, { body: 'Gym at six tomorrow?' }])
+  })
+
+  it('lists the shares', async () => {
+    const shares = await createSessionApi(context).callEndpoint(FEED_ENDPOINTS.listShares, { listName: 'received', limit: 10 })
+
+    expect(shares.map(share => share.payload.name)).toEqual(['Saturday session', 'Full body A', 'Read more', 'Social media'])
+  })
+
+  it('receives the trip change that the 1.0.0 app had not sent', async () => {
+    const { tripId } = await context.database.getRow<{ tripId: string }>(`SELECT id AS tripId FROM trips WHERE name = 'Lisbon'`)
+
+    await syncTrips(context)
+
+    const { expenses } = await createSessionApi(context).callEndpoint(TRIP_ENDPOINTS.getTripPage, { tripId, afterVersion: 0 })
+    expect(expenses).toMatchObject([{ description: 'Dinner' }, { description: 'Tram tickets', amountMinorUnits: 900 }])
+  })
+
+  it('receives the messages that the 1.0.0 app had not sent', async () => {
+    const stopLiveSync = startLiveSync(context, getSession(context).token, context.reportCrash)
+
+    await waitFor(
+      async () => expect(await fetchMessagesWith('Ben')).toMatchObject([{ body: 'See you at the station' }, { durationSec: 5 }]),
+    ).finally(stopLiveSync)
+  })
+})
