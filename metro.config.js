@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config')
+
+const config = getDefaultConfig(__dirname)
+
+// `inlineRequires` evaluates a module when one of its exports is first used, instead of at launch.
+config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } })
+
+module.exports = config
