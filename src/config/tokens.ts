@@ -91,6 +91,17 @@ export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const
 
 export const MIN_TOUCH_SIZE = 44
 
+export const MAX_FONT_SCALE = 2
+
+export const DURATION_MS = {
+  /** A sheet closing, or a row moving. */
+  transition: 250,
+  /** The longest interval between the two taps of a double tap. */
+  doubleTap: 500,
+  /** How long a checked row keeps its position. */
+  rowRetention: 900,
+} as const
+
 export const TYPOGRAPHY = {
   display: { fontSize: 32, lineHeight: 40, fontWeight: '700' },
   title: { fontSize: 24, lineHeight: 32, fontWeight: '700' },

@@ -24,20 +24,44 @@ test('shows the pause screen above an open sheet, which keeps its input', async 
   await expect(searchField).toHaveValue('red')
 })
 
-test('closes a sheet that is dragged straight after Cancel', async ({ page }) => {
-  await openAppWithoutAccount(page)
-  await clickTab(page, 'More')
-  await clickButton(page, 'Albums')
-  await clickButton(page, 'New album')
-  const nameField = page.getByRole('textbox', { name: 'Name' })
-  await expect(nameField).toBeFocused()
+test.describe('a closing sheet', () => {
+  test.beforeEach(async ({ page }) => {
+    await openAppWithoutAccount(page)
+    await clickTab(page, 'More')
+    await clickButton(page, 'Albums')
+    await clickButton(page, 'New album')
+    await expect(page.getByLabel('Name')).toBeFocused()
+  })
 
-  await clickButton(page, 'Cancel')
-  await page.mouse.move(8, 830)
-  await page.mouse.down()
-  await page.mouse.move(8, 800)
-  await page.mouse.move(8, 500, { steps: 3 })
-  await page.mouse.up()
+  test('slides down before it unmounts', async ({ page }) => {
+    const positionCount = page.getByLabel('Name').evaluate(async (element) => {
+      const positions = new Set<number>()
+      while (element.isConnected) {
+        positions.add(element.getBoundingClientRect().top)
+        await new Promise(requestAnimationFrame)
+      }
+      return positions.size
+    })
 
-  await expect(nameField).toBeHidden()
+    await clickButton(page, 'Cancel')
+
+    expect(await positionCount).toBeGreaterThan(2)
+  })
+
+  test('ignores a drag', async ({ page }) => {
+    await clickButton(page, 'Cancel')
+    await page.mouse.move(8, 830)
+    await page.mouse.down()
+    await page.mouse.move(8, 800)
+    await page.mouse.move(8, 500, { steps: 3 })
+    await page.mouse.up()
+
+    await expect(page.getByLabel('Name')).not.toBeAttached()
+  })
+
+  test('unmounts after a tap on its backdrop', async ({ page }) => {
+    await page.mouse.click(20, 200)
+
+    await expect(page.getByLabel('Name')).not.toBeAttached()
+  })
 })

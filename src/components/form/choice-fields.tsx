@@ -8,6 +8,10 @@ import { Column } from '@/components/ui/layout'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { SelectRow } from '@/components/ui/select-row'
 import { SwitchRow } from '@/components/ui/switch-row'
+import { listWeekdays } from '@/domain/date'
+import { useFontScale } from '@/hooks/use-font-scale'
+import { useFormatters } from '@/hooks/use-formatters'
+import { useWeekStartsOn } from '@/hooks/use-settings'
 import { FieldError, FieldLayout } from './field'
 
 interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
@@ -36,17 +40,20 @@ export function SelectField<Values extends FieldValues, Output>(props: ChoiceFie
 }
 
 /** Any number of options. The field's value is an array. */
-export function MultiSelectField<Values extends FieldValues, Output>(props: ChoiceFieldProps<Values, Output>) {
+export function MultiSelectField<Values extends FieldValues, Output>(
+  props: ChoiceFieldProps<Values, Output> & { isCompact?: boolean },
+) {
   const { field, fieldState } = useController(props)
   const selectedValues: unknown[] = field.value
   return (
     <FieldLayout label={props.label} errorMessage={fieldState.error?.message} isStacked>
-      <ChipGroup>
+      <ChipGroup isCompact={props.isCompact}>
         {props.options.map(option => (
           <Chip
             key={String(option.value)}
             role="checkbox"
             label={option.label}
+            isCompact={props.isCompact}
             isSelected={selectedValues.includes(option.value)}
             onPress={() => field.onChange(xor(selectedValues, [option.value]))}
           />
@@ -54,6 +61,14 @@ export function MultiSelectField<Values extends FieldValues, Output>(props: Choi
       </ChipGroup>
     </FieldLayout>
   )
+}
+
+/** Any number of weekdays, on one line unless text is large. The field's value is an array. */
+export function WeekdaysField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
+  const { formatWeekday } = useFormatters()
+  const { isLargeText } = useFontScale()
+  const options = listWeekdays(useWeekStartsOn()).map(value => ({ value, label: formatWeekday(value, 'weekdayShort') }))
+  return <MultiSelectField {...props} options={options} isCompact={!isLargeText} />
 }
 
 export function SwitchField<Values extends FieldValues, Output>(

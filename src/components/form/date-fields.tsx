@@ -53,7 +53,7 @@ function PickerField<Values extends FieldValues, Output, Value>(props: PickerFie
   }
   return (
     <FieldLayout label={label} errorMessage={fieldState.error?.message} isStacked={isStacked}>
-      <Row gap="xs" isWrapping>
+      <Row gap="xs" isWrapping style={{ flexShrink: 1 }}>
         {children(value, onChange)}
         {initialValue !== undefined && (
           <IconButton icon="close" label={t('actions.removeNamed', { name: label })} onPress={() => onChange(null)} />

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import type { Control, FieldPath, FieldValues } from 'react-hook-form'
-import { Column, Row } from '@/components/ui/layout'
+import { Column } from '@/components/ui/layout'
+import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { MIN_TOUCH_SIZE } from '@/config/tokens'
 
@@ -32,12 +33,7 @@ export function FieldLayout({ label, errorMessage, isStacked, children }: FieldL
               {children}
             </>
           )
-        : (
-            <Row style={{ minHeight: MIN_TOUCH_SIZE }}>
-              <Text isFlexible>{label}</Text>
-              {children}
-            </Row>
-          )}
+        : <StackingRow trailing={children} style={{ minHeight: MIN_TOUCH_SIZE }}><Text>{label}</Text></StackingRow>}
       <FieldError message={errorMessage} />
     </Column>
   )

@@ -50,11 +50,11 @@ export function FormSheet<Values extends FieldValues, Output>(props: FormSheetPr
   return (
     <Sheet title={title} isLocked={isDirty} onClose={requestClose}>
       {children}
-      <Row>
+      <Row isWrapping>
         {onDelete
           ? <Button label={t('actions.delete')} variant="danger" onPress={onDelete} />
           : <Button label={t('actions.cancel')} variant="secondary" onPress={requestClose} />}
-        <Column isFlexible><SubmitButton {...formProps} onSaved={onClose} /></Column>
+        <Column style={{ flexGrow: 1 }}><SubmitButton {...formProps} onSaved={onClose} /></Column>
       </Row>
     </Sheet>
   )

@@ -2,17 +2,15 @@ import type { FieldValues } from 'react-hook-form'
 import type { FieldProps } from './field'
 import type { TextInputProps } from '@/components/ui/text-input'
 import { useController } from 'react-hook-form'
-import { StyleSheet } from 'react-native'
 import { TextInput } from '@/components/ui/text-input'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { FieldLayout } from './field'
 
 type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> & TextInputProps & {
   isStacked?: boolean
 }
 
-const styles = StyleSheet.create({
-  number: { width: 120, textAlign: 'right' },
-})
+const NUMBER_INPUT_WIDTH = 120
 
 export function TextField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
   const { control, name, isStacked = true, ...inputProps } = props
@@ -35,12 +33,13 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
 export function NumberField<Values extends FieldValues, Output>(
   { isInteger, ...props }: TextFieldProps<Values, Output> & { isInteger?: boolean },
 ) {
+  const { fontScale } = useFontScale()
   return (
     <TextField
       isStacked={false}
       inputMode={isInteger ? 'numeric' : 'decimal'}
       selectTextOnFocus
-      style={styles.number}
+      style={{ width: NUMBER_INPUT_WIDTH * fontScale, textAlign: 'right' }}
       {...props}
     />
   )

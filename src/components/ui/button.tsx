@@ -22,16 +22,19 @@ interface ButtonProps {
   icon?: IconName
   variant?: keyof typeof VARIANT_COLORS
   isCompact?: boolean
-  /** Takes the remaining width of a `Row`. */
+  /** Takes the remaining width of a `Row`, which needs `isWrapping` for large text. */
   isFlexible?: boolean
   isDisabled?: boolean
   isLoading?: boolean
+  /** Counts every tap of a rapid series, as a stepper does. */
+  isRepeatable?: boolean
   onPress: () => void
 }
 
 const styles = StyleSheet.create({
   button: {
     minHeight: 50,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -41,7 +44,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, gap: SPACING.xs },
-  flexible: { flex: 1, paddingHorizontal: SPACING.md },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
   iconButton: {
     width: MIN_TOUCH_SIZE,
@@ -67,6 +70,7 @@ export function Button(props: ButtonProps) {
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      isRepeatable={props.isRepeatable}
       style={[
         styles.button,
         isCompact && styles.compact,
@@ -90,15 +94,17 @@ interface IconButtonProps {
   color?: ColorName
   isFilled?: boolean
   isDisabled?: boolean
+  isRepeatable?: boolean
   onPress: () => void
 }
 
-export function IconButton({ icon, label, color, isFilled, isDisabled, onPress }: IconButtonProps) {
+export function IconButton({ icon, label, color, isFilled, isDisabled, isRepeatable, onPress }: IconButtonProps) {
   const { colors } = useTheme()
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       style={[styles.iconButton, isFilled && { backgroundColor: colors.fill }]}
       onPress={onPress}
     >

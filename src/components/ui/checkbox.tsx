@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { MIN_TOUCH_SIZE, RADIUS } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 import { playHaptic } from '@/lib/haptics'
+import { Pulse } from './feedback'
 import { Icon } from './icon'
 import { Touchable } from './touchable'
 
@@ -15,9 +16,11 @@ export function CheckMark({ isChecked }: { isChecked: boolean }) {
   const { colors } = useTheme()
   const stateStyle = isChecked ? { backgroundColor: colors.success } : { borderWidth: 2, borderColor: colors.outline }
   return (
-    <View style={[styles.box, stateStyle]}>
-      {isChecked && <Icon name="checkmark" size={20} color="textInverse" />}
-    </View>
+    <Pulse isActive={isChecked}>
+      <View style={[styles.box, stateStyle]}>
+        {isChecked && <Icon name="checkmark" size={20} color="textInverse" />}
+      </View>
+    </Pulse>
   )
 }
 

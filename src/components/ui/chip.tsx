@@ -17,21 +17,32 @@ interface ChipProps {
   icon?: IconName
   trailingIcon?: IconName
   isSelected?: boolean
+  /** Narrow padding and an equal share of the line, so that seven short labels fit on one. */
+  isCompact?: boolean
   onPress: () => void
+}
+
+interface ChipGroupProps extends PropsWithChildren {
+  isScrollable?: boolean
+  /** For chips with `isCompact`. */
+  isCompact?: boolean
 }
 
 const styles = StyleSheet.create({
   touchArea: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   pill: { minHeight: 36, paddingHorizontal: SPACING.md, borderRadius: RADIUS.pill },
+  compactTouchArea: { flexGrow: 1, minWidth: '14%', paddingHorizontal: 1 },
+  compactPill: { paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1 },
   group: { rowGap: 0 },
+  compactGroup: { gap: 0 },
   scroller: { flexGrow: 0, flexShrink: 0 },
 })
 
 /** Chips that wrap onto further lines or, with `isScrollable`, scroll sideways on one. */
-export function ChipGroup({ isScrollable, children }: PropsWithChildren<{ isScrollable?: boolean }>) {
+export function ChipGroup({ isScrollable, isCompact, children }: ChipGroupProps) {
   if (!isScrollable)
-    return <Row isWrapping style={styles.group}>{children}</Row>
+    return <Row isWrapping style={isCompact ? styles.compactGroup : styles.group}>{children}</Row>
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
       <Row>{children}</Row>
@@ -40,21 +51,22 @@ export function ChipGroup({ isScrollable, children }: PropsWithChildren<{ isScro
 }
 
 export function Chip(props: ChipProps) {
-  const { label, accessibilityLabel = label, role = 'button', icon, trailingIcon, isSelected, onPress } = props
+  const { label, accessibilityLabel = label, role = 'button', icon, trailingIcon, isSelected, isCompact, onPress } = props
   const { colors } = useTheme()
   const foreground = isSelected ? 'textInverse' : 'text'
+  const backgroundColor = isSelected ? colors.text : colors.fill
   return (
     <Touchable
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={styles.touchArea}
+      style={[styles.touchArea, isCompact && styles.compactTouchArea]}
       onPress={onPress}
     >
-      <Row gap="xs" justify="center" style={[styles.pill, { backgroundColor: isSelected ? colors.text : colors.fill }]}>
+      <Row gap="xs" justify="center" style={[styles.pill, isCompact && styles.compactPill, { backgroundColor }]}>
         {props.leading}
         {icon && <Icon name={icon} size={16} color={foreground} />}
-        <Text variant="smallBold" color={foreground} numberOfLines={1} style={styles.label}>{label}</Text>
+        <Text variant="smallBold" color={foreground} style={styles.label}>{label}</Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}
       </Row>
     </Touchable>

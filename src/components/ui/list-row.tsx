@@ -3,7 +3,8 @@ import type { IconName } from '@/config/icon-name'
 import { StyleSheet } from 'react-native'
 import { SPACING } from '@/config/tokens'
 import { Icon } from './icon'
-import { Column, Row } from './layout'
+import { Row } from './layout'
+import { StackingRow } from './stacking-row'
 import { Text } from './text'
 import { Touchable } from './touchable'
 
@@ -24,14 +25,14 @@ interface ListRowProps {
 
 const styles = StyleSheet.create({
   content: {
-    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  value: { flexShrink: 1 },
+  trailing: { maxWidth: '100%', paddingVertical: SPACING.xs },
 })
 
 export function ListRow(props: ListRowProps) {
@@ -41,21 +42,22 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {icon && <Icon name={icon} color={color} />}
-      <Column isFlexible>
+      <StackingRow
+        gap="md"
+        isFlexible
+        trailing={Boolean(value) && <Text variant="bodyBold" isTabular style={styles.value}>{value}</Text>}
+      >
         <Text variant={subtitle ? 'bodyBold' : 'body'} color={color}>{title}</Text>
         {Boolean(subtitle) && <Text variant="small" color="textSecondary">{subtitle}</Text>}
-      </Column>
-      {Boolean(value) && <Text variant="bodyBold" isTabular style={styles.value}>{value}</Text>}
+      </StackingRow>
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   )
   return (
-    <Row gap="md">
-      {leading}
+    <StackingRow gap="md" leading={leading} trailing={Boolean(trailing) && <Row style={styles.trailing}>{trailing}</Row>}>
       {onPress
         ? <Touchable aria-label={label} style={styles.content} onPress={onPress}>{content}</Touchable>
         : <Row accessible aria-label={label} style={styles.content}>{content}</Row>}
-      {trailing}
-    </Row>
+    </StackingRow>
   )
 }

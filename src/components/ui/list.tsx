@@ -6,6 +6,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '@/config/tokens'
+import { AnimatedCell, CellAnimationContext, useAnimatedItems } from './animated-cell'
 import { QueryFallback } from './query-state'
 
 interface ListProps<Item> {
@@ -21,6 +22,8 @@ interface ListProps<Item> {
   scrollResetKey?: string
 }
 
+const NO_ITEMS: readonly never[] = []
+
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.sm },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
@@ -30,25 +33,30 @@ const styles = StyleSheet.create({
 export function List<Item extends { id: string }>(props: ListProps<Item>) {
   const { query, renderItem, header, emptyState, gap = SPACING.md, scrollResetKey } = props
   const listRef = useRef<FlashListRef<Item>>(null)
+  const { items, isAnimationEnabled, disableAnimation } = useAnimatedItems(query.data ?? NO_ITEMS, listRef)
 
   useEffect(() => {
     listRef.current?.scrollToTop()
   }, [scrollResetKey])
 
   return (
-    <FlashList
-      ref={listRef}
-      data={query.data ?? []}
-      keyExtractor={item => item.id}
-      renderItem={({ item, index }) => <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
-      contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      // Cancelling a running refetch would keep the outdated pages.
-      onEndReached={() => query.hasNextPage && query.fetchNextPage?.({ cancelRefetch: false })}
-    />
+    <CellAnimationContext value={isAnimationEnabled}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={({ item, index }) => <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>}
+        CellRendererComponent={AnimatedCell}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+        contentContainerStyle={styles.content}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={disableAnimation}
+        // Cancelling a running refetch would keep the outdated pages.
+        onEndReached={() => query.hasNextPage && query.fetchNextPage?.({ cancelRefetch: false })}
+      />
+    </CellAnimationContext>
   )
 }

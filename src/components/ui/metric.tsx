@@ -1,5 +1,8 @@
-import type { ColorName } from '@/config/tokens'
-import { Column } from './layout'
+import type { PropsWithChildren } from 'react'
+import type { ColorName, TextVariant } from '@/config/tokens'
+import { TYPOGRAPHY } from '@/config/tokens'
+import { useFontScale } from '@/hooks/use-font-scale'
+import { Column, Row } from './layout'
 import { Text } from './text'
 
 interface MetricProps {
@@ -10,13 +13,29 @@ interface MetricProps {
   detailColor?: ColorName
 }
 
-/** A titled figure. Metrics in a `Row` share its width. */
+const MIN_WIDTH = 88
+const CHARACTER_WIDTH_EM = 0.55
+
+function estimateTextWidth(text: string, variant: TextVariant): number {
+  return text.length * CHARACTER_WIDTH_EM * TYPOGRAPHY[variant].fontSize
+}
+
+/** A titled figure, which stays on one line. Its parent is a `MetricRow`. */
 export function Metric({ title, value, detail, detailColor = 'textSecondary' }: MetricProps) {
+  const { fontScale } = useFontScale()
+  const titleWordWidths = title.split(' ').map(word => estimateTextWidth(word, 'small'))
+  const flexBasis = Math.max(MIN_WIDTH, estimateTextWidth(value, 'subheading'), ...titleWordWidths) * fontScale
+  const label = [`${title}: ${value}`, detail].filter(Boolean).join(', ')
   return (
-    <Column accessible aria-label={[`${title}: ${value}`, detail].filter(Boolean).join(', ')} isFlexible>
+    <Column accessible aria-label={label} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
       <Text variant="small" color="textSecondary">{title}</Text>
-      <Text variant="subheading" isTabular>{value}</Text>
+      <Text variant="subheading" isTabular numberOfLines={1} adjustsFontSizeToFit>{value}</Text>
       {detail !== undefined && <Text variant="caption" color={detailColor}>{detail}</Text>}
     </Column>
   )
+}
+
+/** `Metric`s share its width, and continue on a further line when they do not fit. */
+export function MetricRow({ children }: PropsWithChildren) {
+  return <Row align="flex-start" isWrapping>{children}</Row>
 }

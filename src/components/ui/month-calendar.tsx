@@ -118,6 +118,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
           icon="chevron-back"
           label={t('calendar.previousMonth')}
           isDisabled={isDateDisabled(previousMonthDate, props)}
+          isRepeatable
           onPress={() => props.onChangeMonth(previousMonthDate)}
         />
         <Text role="heading" variant="subheading" isCentered isFlexible>{formatDate(startDate, 'month')}</Text>
@@ -125,6 +126,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
           icon="chevron-forward"
           label={t('calendar.nextMonth')}
           isDisabled={isDateDisabled(nextMonthDate, props)}
+          isRepeatable
           onPress={() => props.onChangeMonth(nextMonthDate)}
         />
       </Row>

@@ -8,7 +8,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 import { IconButton } from './button'
 import { Icon } from './icon'
-import { Column, Row } from './layout'
+import { Row } from './layout'
+import { StackingRow } from './stacking-row'
 
 interface ReorderListProps<Item> {
   items: Item[]
@@ -34,6 +35,7 @@ const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.sm },
   section: { gap: SPACING.md, paddingBottom: SPACING.md },
   row: { gap: 0, marginBottom: SPACING.sm, borderRadius: RADIUS.lg },
+  gapless: { gap: 0 },
   handle: { width: MIN_TOUCH_SIZE, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 })
 
@@ -41,24 +43,18 @@ function ReorderRow({ name, isFirst, isLast, children, onMove }: ReorderRowProps
   const { t } = useTranslation()
   const { colors } = useTheme()
   const startDrag = useReorderableDrag()
+  const moveButtons = (
+    <Row style={styles.gapless}>
+      <IconButton icon="chevron-up" label={t('actions.moveUp', { name })} isDisabled={isFirst} onPress={() => onMove(-1)} />
+      <IconButton icon="chevron-down" label={t('actions.moveDown', { name })} isDisabled={isLast} onPress={() => onMove(1)} />
+    </Row>
+  )
   return (
     <Row style={[styles.row, { backgroundColor: colors.surface }]}>
       <Pressable aria-hidden style={styles.handle} onPressIn={startDrag}>
         <Icon name="reorder-three" color="textSecondary" />
       </Pressable>
-      <Column isFlexible>{children}</Column>
-      <IconButton
-        icon="chevron-up"
-        label={t('actions.moveUp', { name })}
-        isDisabled={isFirst}
-        onPress={() => onMove(-1)}
-      />
-      <IconButton
-        icon="chevron-down"
-        label={t('actions.moveDown', { name })}
-        isDisabled={isLast}
-        onPress={() => onMove(1)}
-      />
+      <StackingRow isFlexible justify="flex-end" trailing={moveButtons} style={styles.gapless}>{children}</StackingRow>
     </Row>
   )
 }

@@ -8,6 +8,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACING } from '@/config/tokens'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useTheme } from '@/hooks/use-theme'
 import { IconButton } from './button'
 import { Column, Row } from './layout'
@@ -36,6 +37,10 @@ export interface ScreenLayoutProps extends HeaderProps, PropsWithChildren {
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingLeft: SPACING.xs, paddingRight: SPACING.md, paddingVertical: SPACING.xs },
   tabHeader: { paddingLeft: SPACING.lg, paddingTop: SPACING.md },
+  // Wide enough for a long word at the title's largest size.
+  largeTitle: { minWidth: 190 },
+  largeSubtitle: { width: '100%' },
+  indented: { paddingLeft: SPACING.md },
   content: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.md },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 })
@@ -43,16 +48,19 @@ const styles = StyleSheet.create({
 function Header({ title, subtitle, isTab, actions, onBack }: HeaderProps) {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
+  const { isLargeText } = useFontScale()
+  const subtitleText = subtitle !== undefined && <Text variant="small" color="textSecondary">{subtitle}</Text>
   return (
-    <Row gap="xs" style={[styles.header, isTab && styles.tabHeader]}>
+    <Row gap="xs" justify="flex-end" isWrapping={isLargeText} style={[styles.header, isTab && styles.tabHeader]}>
       {!isTab && <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack ?? navigation.goBack} />}
-      <Column isFlexible>
+      <Column isFlexible style={isLargeText && styles.largeTitle}>
         <Text role="heading" variant={isTab ? 'display' : 'heading'} numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
-        {subtitle !== undefined && <Text variant="small" color="textSecondary" numberOfLines={1}>{subtitle}</Text>}
+        {!isLargeText && subtitleText}
       </Column>
-      {actions}
+      {Boolean(actions) && <Row gap="xs">{actions}</Row>}
+      {isLargeText && subtitleText && <Column style={[styles.largeSubtitle, !isTab && styles.indented]}>{subtitleText}</Column>}
     </Row>
   )
 }

@@ -13,7 +13,7 @@ interface SegmentedControlProps<Value> {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADIUS.pill },
+  track: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.xl },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -22,10 +22,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderWidth: 3,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.xl,
   },
 })
 
+/** Segments that do not fit on one line continue on the next. */
 export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
   const { colors, isDark } = useTheme()
   const selectedStyle = { backgroundColor: isDark ? colors.outline : colors.surface }

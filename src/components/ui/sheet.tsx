@@ -4,15 +4,17 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
+import { Easing } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { RADIUS, SPACING } from '@/config/tokens'
+import { DURATION_MS, RADIUS, SPACING } from '@/config/tokens'
 import { SheetStateContext } from '@/context/sheet-context'
 import { useBackHandler } from '@/hooks/use-back-handler'
 import { useHasRouteChanged } from '@/hooks/use-route-change'
 import { useTheme } from '@/hooks/use-theme'
 import { IconButton } from './button'
-import { Overlay } from './overlay'
 import { SectionHeader } from './section-header'
+import { createSheetContainer } from './sheet-container'
+import { Touchable } from './touchable'
 
 interface SheetProps extends PropsWithChildren {
   title: string
@@ -24,6 +26,7 @@ interface SheetProps extends PropsWithChildren {
 }
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%']
+const CLOSE_ANIMATION = { duration: DURATION_MS.transition, easing: Easing.out(Easing.quad) }
 
 const styles = StyleSheet.create({
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
@@ -34,6 +37,7 @@ const styles = StyleSheet.create({
 /** Presents the sheet while the caller is mounted. `requestClose` calls the latest `onClose`, until unmounting. */
 function useSheetLifecycle(onClose: () => void) {
   const sheetRef = useRef<BottomSheetModal>(null)
+  const [{ SheetContainer, startClosing }] = useState(createSheetContainer)
   const onCloseRef = useRef<(() => void) | null>(null)
   const requestClose = useCallback(() => onCloseRef.current?.(), [])
   const isVisible = !useHasRouteChanged()
@@ -48,9 +52,11 @@ function useSheetLifecycle(onClose: () => void) {
   useEffect(() => {
     const sheet = sheetRef.current
     sheet?.present()
-    // A touch or a keyboard event interrupts a closing animation, and would leave a sheet that nothing can close.
-    return () => sheet?.dismiss({ duration: 1 })
-  }, [])
+    return () => {
+      startClosing()
+      sheet?.dismiss(CLOSE_ANIMATION)
+    }
+  }, [startClosing])
 
   useEffect(() => {
     if (!isVisible)
@@ -61,29 +67,20 @@ function useSheetLifecycle(onClose: () => void) {
 
   useBackHandler(onClose, isVisible)
 
-  return { sheetRef, requestClose }
+  return { sheetRef, SheetContainer, requestClose }
 }
 
-/** A bottom sheet that is open for as long as it is mounted: `{isOpen && <Sheet … />}`. */
+/** A bottom sheet, used as `{isOpen && <Sheet … />}`. Its content unmounts after the closing animation. */
 export function Sheet({ title, isFullHeight, isLocked, onClose, children }: SheetProps) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
-  const { sheetRef, requestClose } = useSheetLifecycle(onClose)
+  const { sheetRef, SheetContainer, requestClose } = useSheetLifecycle(onClose)
   const [hasOpened, setHasOpened] = useState(false)
   const renderBackdrop = useCallback((props: BottomSheetBackdropProps) => (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior={0}
-      onPress={() => {
-        // The press also returns the sheet to its resting position, where the keyboard would cover it.
-        Keyboard.dismiss()
-        requestClose()
-      }}
-    />
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior="none">
+      <Touchable aria-hidden style={StyleSheet.absoluteFill} onPress={requestClose} />
+    </BottomSheetBackdrop>
   ), [requestClose])
 
   const body = (
@@ -111,7 +108,7 @@ export function Sheet({ title, isFullHeight, isLocked, onClose, children }: Shee
       enablePanDownToClose={!isLocked}
       keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
-      containerComponent={Overlay}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADIUS.xl }}
       handleIndicatorStyle={{ backgroundColor: colors.outline }}

@@ -3,7 +3,7 @@ import type { TextInputProps as NativeTextInputProps } from 'react-native'
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import { use, useEffect, useImperativeHandle, useRef } from 'react'
 import { TextInput as NativeTextInput, StyleSheet } from 'react-native'
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '@/config/tokens'
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '@/config/tokens'
 import { SheetStateContext } from '@/context/sheet-context'
 import { useTheme } from '@/hooks/use-theme'
 
@@ -16,7 +16,6 @@ export interface TextInputProps extends NativeTextInputProps {
 const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: 0,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
@@ -50,7 +49,7 @@ export function TextInput({ label, isInvalid, style, ...inputProps }: TextInputP
     <Input
       aria-label={label}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       style={[
         styles.input,

@@ -1,7 +1,7 @@
 import type { TextProps as NativeTextProps } from 'react-native'
 import type { ColorName, TextVariant } from '@/config/tokens'
 import { Text as NativeText, StyleSheet } from 'react-native'
-import { TYPOGRAPHY } from '@/config/tokens'
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
 
 interface TextProps extends NativeTextProps {
@@ -25,7 +25,7 @@ export function Text(props: TextProps) {
   const { colors } = useTheme()
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },

@@ -4,6 +4,7 @@ import { chunk } from 'es-toolkit'
 import { StyleSheet } from 'react-native'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { useOpenTarget } from '@/hooks/use-app-navigation'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useTheme } from '@/hooks/use-theme'
 import { Icon } from './icon'
 import { Column, Row } from './layout'
@@ -26,6 +27,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.lg,
   },
+  largeCell: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
 })
 
 function TileButton({ label, icon, target, isDisabled }: Tile) {
@@ -44,8 +46,16 @@ function TileButton({ label, icon, target, isDisabled }: Tile) {
   )
 }
 
-/** A grid of links to screens. */
+/** A grid of links to screens. With large text, a line holds the one or two tiles whose labels fit. */
 export function TileGrid({ tiles, columnCount = 3 }: { tiles: readonly Tile[], columnCount?: number }) {
+  const { isLargeText } = useFontScale()
+  if (isLargeText) {
+    return (
+      <Row align="stretch" isWrapping>
+        {tiles.map(tile => <Column key={tile.label} style={styles.largeCell}><TileButton {...tile} /></Column>)}
+      </Row>
+    )
+  }
   return (
     <Column gap="sm">
       {chunk(tiles, columnCount).map((rowTiles, rowIndex) => (

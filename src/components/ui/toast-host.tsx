@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'
-import { Row } from './layout'
+import { StackingRow } from './stacking-row'
 import { Text } from './text'
 import { Touchable } from './touchable'
 
@@ -35,15 +35,16 @@ function ToastMessage({ type, text1 = '', props, isVisible, hide }: ToastConfigP
 
   if (!isVisible)
     return null
+  const undoButton = props.onUndo && (
+    <Touchable style={styles.undo} onPress={handleUndo}>
+      <Text variant="bodyBold" color="textInverse">{t('actions.undo')}</Text>
+    </Touchable>
+  )
+  const backgroundColor = type === 'error' ? colors.danger : colors.text
   return (
-    <Row style={[styles.toast, { backgroundColor: type === 'error' ? colors.danger : colors.text }]}>
-      <Text role="alert" variant="small" color="textInverse" isFlexible style={styles.message}>{text1}</Text>
-      {props.onUndo && (
-        <Touchable style={styles.undo} onPress={handleUndo}>
-          <Text variant="bodyBold" color="textInverse">{t('actions.undo')}</Text>
-        </Touchable>
-      )}
-    </Row>
+    <StackingRow justify="flex-end" trailing={undoButton} style={[styles.toast, { backgroundColor }]}>
+      <Text role="alert" variant="small" color="textInverse" style={styles.message}>{text1}</Text>
+    </StackingRow>
   )
 }
 

@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react'
+import { DURATION_MS } from '@/config/tokens'
+
+/**
+ * Keeps a row in position after a tap that moves or removes it. `retainItem` freezes the list, with `updatedItem` in
+ * place of the item with its ID, until `DURATION_MS.rowRetention` after the last call.
+ */
+export function useRetainedItems<Item extends { id: string }>(currentItems: readonly Item[] | undefined) {
+  const [retainedItems, setRetainedItems] = useState<readonly Item[]>()
+  const items = retainedItems ?? currentItems
+
+  useEffect(() => {
+    if (!retainedItems)
+      return
+    const timeout = setTimeout(() => setRetainedItems(undefined), DURATION_MS.rowRetention)
+    return () => clearTimeout(timeout)
+  }, [retainedItems])
+
+  function retainItem(updatedItem: Item) {
+    setRetainedItems(items?.map(item => item.id === updatedItem.id ? updatedItem : item))
+  }
+
+  return { items, retainItem }
+}
