@@ -28,6 +28,14 @@ const SERVER_IMPORTS = { regex: '^(\\.\\./)+server/', message: 'src/ and server/
 const APP_IMPORTS = { regex: '^(@|(\\.\\./)+src)/', message: 'src/ and server/ share only contracts/.' }
 const ADAPTER_IMPORTS = { regex: '/adapters/', message: 'Only an entry point imports an adapter.' }
 const PARENT_IMPORTS = { regex: '^\\.\\./', message: 'Import from another directory through the @/ alias.' }
+const WRITE_PATH_IMPORTS = {
+  regex: '^@/(services|db)/',
+  allowTypeImports: true,
+  message: 'Screens and components reach services/ and db/ only through a named hook.',
+}
+const BASE_HOOK_IMPORTS = { regex: '^@/hooks/queries/base$', message: 'Use a named hook from the file of its resource.' }
+const I18N_IMPORTS = { regex: '^@/lib/i18n$', message: 'domain/ returns codes or takes `t` as a parameter.' }
+const PATTERNS_BY_LAYER = { app: [WRITE_PATH_IMPORTS], components: [WRITE_PATH_IMPORTS], domain: [I18N_IMPORTS] }
 
 function restrictImports(files, patterns) {
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } }
@@ -38,9 +46,10 @@ function restrictLayerImports(layer, layerIndex) {
     regex: `^@/${higherLayer}/`,
     message: `src/${layer} must not import the higher layer src/${higherLayer}.`,
   }))
+  const commonPatterns = [DEV_IMPORTS, SERVER_IMPORTS, ADAPTER_IMPORTS, PARENT_IMPORTS, BASE_HOOK_IMPORTS]
   return restrictImports(
     [`src/${layer}/**`],
-    [...higherLayerImports, DEV_IMPORTS, SERVER_IMPORTS, ADAPTER_IMPORTS, PARENT_IMPORTS],
+    [...higherLayerImports, ...commonPatterns, ...PATTERNS_BY_LAYER[layer] ?? []],
   )
 }
 

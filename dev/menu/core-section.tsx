@@ -5,7 +5,6 @@ import { Chip } from '@/components/ui/chip'
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
 import { useServiceMutation } from '@/hooks/queries/base'
 import { useClockValue } from '@/hooks/use-clock'
-import { rootKeys } from '@/lib/query-keys'
 import { DevGroup, DevToggle, PermissionToggle } from './dev-controls'
 
 const CLOCK_STEPS = [
@@ -19,13 +18,16 @@ const CLOCK_STEPS = [
 export function CoreSection({ fakes, onClose }: DevSectionProps) {
   const { clock, connectivity } = fakes
   const clockText = useClockValue(now => new Date(now).toLocaleString())
-  const sampleLoad = useServiceMutation(loadSampleData, [rootKeys.all])
+  const loadSampleDataMutation = useServiceMutation(async (context) => {
+    await loadSampleData(context)
+    context.dataChanges.emit('all')
+  })
   return (
     <>
       <Button
         label="Load sample data"
-        isLoading={sampleLoad.isPending}
-        onPress={() => sampleLoad.mutate(undefined, { onSuccess: onClose })}
+        isLoading={loadSampleDataMutation.isPending}
+        onPress={() => loadSampleDataMutation.mutate(undefined, { onSuccess: onClose })}
       />
       <DevGroup title={`Clock: ${clockText}`}>
         {CLOCK_STEPS.map(step => (

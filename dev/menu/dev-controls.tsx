@@ -5,7 +5,6 @@ import { useState } from 'react'
 import { FieldLayout } from '@/components/form/field'
 import { Chip, ChipGroup } from '@/components/ui/chip'
 import { useServices } from '@/hooks/use-services'
-import { rootKeys } from '@/lib/query-keys'
 import { showErrorToast } from '@/lib/toast'
 import { runMaintenanceTasks } from '@/services/maintenance'
 
@@ -41,7 +40,7 @@ export function PermissionToggle({ label, permission }: { label: string, permiss
 
   function setIsGranted(isGranted: boolean) {
     permission.setPermissionStatus(isGranted ? 'granted' : 'denied')
-    context.dataChanges.emit(rootKeys.permissions)
+    context.dataChanges.emit('permissions')
     runMaintenanceTasks(context).catch(showErrorToast)
   }
 

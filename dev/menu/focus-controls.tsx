@@ -9,20 +9,20 @@ import { DevGroup, PermissionToggle } from './dev-controls'
 const USAGE_STEP_MIN = 10
 
 export function FocusControls({ fakes: { screenTime }, onClose }: DevSectionProps) {
-  const sync = useServiceMutation(syncFocus, [])
+  const syncFocusMutation = useServiceMutation(syncFocus)
   const appTokens = uniq(screenTime.listShieldRules().flatMap(rule => rule.appTokens))
 
   function openApp(appToken: string) {
     if (!screenTime.isAppShielded(appToken))
       showToast(`${appToken} opened without a pause`)
     screenTime.openApp(appToken)
-    sync.mutate()
+    syncFocusMutation.mutate()
     onClose()
   }
 
   function addUsage(appToken: string) {
     screenTime.addUsage(appToken, USAGE_STEP_MIN)
-    sync.mutate()
+    syncFocusMutation.mutate()
   }
 
   return (

@@ -2,7 +2,6 @@ import type { DevSectionProps } from './dev-controls'
 import { randomInt } from 'es-toolkit'
 import { Chip } from '@/components/ui/chip'
 import { useServices } from '@/hooks/use-services'
-import { rootKeys } from '@/lib/query-keys'
 import { DevGroup, DevToggle, PermissionToggle } from './dev-controls'
 
 export function HealthControls({ fakes: { healthStore, clock }, onClose }: DevSectionProps) {
@@ -10,7 +9,7 @@ export function HealthControls({ fakes: { healthStore, clock }, onClose }: DevSe
 
   function addSample() {
     healthStore.addSample({ measuredAt: clock.getNow() - 1, bpm: randomInt(120, 160), kcal: randomInt(8, 16) })
-    dataChanges.emit(rootKeys.health)
+    dataChanges.emit('healthRecords')
     onClose()
   }
 

@@ -42,8 +42,8 @@ function ChoiceGroup<Value extends string>({ title, values, initialValue, onChan
 export function SocialSection({ fakes, onClose }: DevSectionProps) {
   const { testLogin, bluetoothDiscovery, voiceRecorder } = fakes
   const isSignedIn = useProfile() !== null
-  const sampleLoad = useServiceMutation(loadSampleFriends, [])
-  const nearbyUser = useServiceMutation(createSampleNearbyUuid, [])
+  const loadFriendsMutation = useServiceMutation(loadSampleFriends)
+  const createNearbyUserMutation = useServiceMutation(createSampleNearbyUuid)
   return (
     <>
       <ChoiceGroup<string>
@@ -69,10 +69,13 @@ export function SocialSection({ fakes, onClose }: DevSectionProps) {
         <Chip label="Interrupt recording" onPress={voiceRecorder.interruptRecording} />
         {isSignedIn && (
           <>
-            <Chip label="Add sample friends" onPress={() => sampleLoad.mutate(undefined, { onSuccess: onClose })} />
+            <Chip label="Add sample friends" onPress={() => loadFriendsMutation.mutate(undefined, { onSuccess: onClose })} />
             <Chip
               label="Add a person nearby"
-              onPress={() => nearbyUser.mutate(undefined, { onSuccess: bluetoothDiscovery.addUuidInRange, onSettled: onClose })}
+              onPress={() => createNearbyUserMutation.mutate(undefined, {
+                onSuccess: bluetoothDiscovery.addUuidInRange,
+                onSettled: onClose,
+              })}
             />
           </>
         )}

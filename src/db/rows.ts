@@ -1,6 +1,6 @@
 import type { SqlExecutor } from './database'
 import type { SqlValue } from '@/platform/sql-driver'
-import { chunk, snakeCase, without } from 'es-toolkit'
+import { chunk, memoize, snakeCase, without } from 'es-toolkit'
 
 /**
  * Writes for objects whose camelCase keys name a table's snake_case columns. Booleans are stored as 0 and 1.
@@ -13,8 +13,10 @@ type SqlColumn<Value> = Value extends boolean ? number : Value extends object ? 
 /** The row that SQLite returns for `Entity`: booleans arrive as 0 or 1, and arrays and objects as JSON text. */
 export type SqlRow<Entity> = { [Key in keyof Entity]: SqlColumn<Entity[Key]> }
 
-// Keeps a statement below SQLite's limit of 32,766 parameters.
-const ROWS_PER_STATEMENT = 500
+// Bounds the size of a statement's JSON string.
+const ROWS_PER_STATEMENT = 2000
+
+const toColumnName = memoize((key: string) => snakeCase(key))
 
 function toSqlValue(value: SqlValue | boolean | undefined): SqlValue {
   return typeof value === 'boolean' ? Number(value) : value ?? null
@@ -22,6 +24,19 @@ function toSqlValue(value: SqlValue | boolean | undefined): SqlValue {
 
 function listKeys<Row extends object>(row: Row) {
   return Object.keys(row) as (keyof Row & string)[]
+}
+
+/**
+ * A SELECT that yields the values of `keys`, one row per element of `rows`. Several rows are bound as one JSON string,
+ * because each parameter is a native call on a phone.
+ */
+function buildRowSource<Row extends object & RowValues<Row>>(rows: readonly Row[], keys: readonly (keyof Row & string)[]) {
+  const valueLists = rows.map(row => keys.map(key => toSqlValue(row[key])))
+  if (valueLists.length === 1)
+    return { sql: `SELECT ${keys.map(key => `? AS ${toColumnName(key)}`).join(', ')}`, params: valueLists[0] }
+  const columns = keys.map((key, keyIndex) => `value ->> ${keyIndex} AS ${toColumnName(key)}`)
+  // Without a WHERE clause, SQLite parses a following ON CONFLICT as a join constraint.
+  return { sql: `SELECT ${columns.join(', ')} FROM json_each(?) WHERE TRUE`, params: [JSON.stringify(valueLists)] }
 }
 
 async function writeRows<Row extends object & RowValues<Row>>(
@@ -33,17 +48,11 @@ async function writeRows<Row extends object & RowValues<Row>>(
   if (rows[0] === undefined)
     return
   const keys = listKeys(rows[0])
-  const columnNames = keys.map(snakeCase)
-  const placeholders = `(${keys.map(() => '?').join(', ')})`
+  const columnNames = keys.map(toColumnName)
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    const params: SqlValue[] = []
-    for (const row of batch) {
-      for (const key of keys)
-        params.push(toSqlValue(row[key]))
-    }
+    const { sql, params } = buildRowSource(batch, keys)
     await executor.runStatement(
-      `INSERT INTO ${tableName} (${columnNames.join(', ')})
-       VALUES ${batch.map(() => placeholders).join(', ')} ${buildConflictClause(columnNames)}`,
+      `INSERT INTO ${tableName} (${columnNames.join(', ')}) ${sql} ${buildConflictClause(columnNames)}`,
       params,
     )
   }
@@ -82,8 +91,25 @@ export async function updateRow<Changes extends object & RowValues<Changes>>(
   if (keys.length === 0)
     return
   await executor.runStatement(
-    `UPDATE ${tableName} SET ${keys.map(key => `${snakeCase(key)} = ?`).join(', ')} WHERE id = ?`,
+    `UPDATE ${tableName} SET ${keys.map(key => `${toColumnName(key)} = ?`).join(', ')} WHERE id = ?`,
     [...keys.map(key => toSqlValue(changes[key])), id],
+  )
+}
+
+/** Updates the row with each element's `id`. The first element's keys define the columns. */
+export async function updateRows<Row extends { id: string } & RowValues<Row>>(
+  executor: SqlExecutor,
+  tableName: string,
+  rows: readonly Row[],
+) {
+  if (rows[0] === undefined)
+    return
+  const keys = listKeys(rows[0])
+  const assignments = without(keys.map(toColumnName), 'id').map(columnName => `${columnName} = source.${columnName}`)
+  const { sql, params } = buildRowSource(rows, keys)
+  await executor.runStatement(
+    `UPDATE ${tableName} SET ${assignments.join(', ')} FROM (${sql}) AS source WHERE source.id = ${tableName}.id`,
+    params,
   )
 }
 

@@ -1,7 +1,7 @@
 import type { NumberRange } from './number'
+import type { Translate } from './translate'
 import { z } from 'zod'
 import { MAX_NAME_LENGTH } from '@/config/limits'
-import { i18n } from '@/lib/i18n'
 import { formatDecimalInput, parseDecimalInput } from './number'
 
 export interface NumberRule extends NumberRange {
@@ -9,18 +9,18 @@ export interface NumberRule extends NumberRange {
 }
 
 /** Returns the message for the user when `value`, a result of `parseDecimalInput`, breaks `rule`. */
-function findNumberError(value: number | null, rule: NumberRule, decimalSeparator: string): string | null {
+function findNumberError(value: number | null, rule: NumberRule, decimalSeparator: string, t: Translate): string | null {
   if (value === null)
-    return i18n.t(rule.isInteger ? 'validation.integer' : 'validation.number', { separator: decimalSeparator })
+    return t(rule.isInteger ? 'validation.integer' : 'validation.number', { separator: decimalSeparator })
   if (rule.isInteger && !Number.isInteger(value))
-    return i18n.t('validation.integer')
-  return value < rule.min || value > rule.max ? i18n.t('validation.range', { min: rule.min, max: rule.max }) : null
+    return t('validation.integer')
+  return value < rule.min || value > rule.max ? t('validation.range', { min: rule.min, max: rule.max }) : null
 }
 
 /** zod schemas for typed text, with translated messages. The number schemas turn text into numbers. */
-export function createFieldSchemas(decimalSeparator: string) {
+export function createFieldSchemas(decimalSeparator: string, t: Translate) {
   function optionalText(maxLength: number) {
-    return z.string().trim().max(maxLength, i18n.t('validation.tooLong', { maxLength }))
+    return z.string().trim().max(maxLength, t('validation.tooLong', { maxLength }))
   }
 
   function optionalNumber(rule: NumberRule) {
@@ -28,7 +28,7 @@ export function createFieldSchemas(decimalSeparator: string) {
       if (text === '')
         return null
       const value = parseDecimalInput(text, decimalSeparator)
-      const message = findNumberError(value, rule, decimalSeparator)
+      const message = findNumberError(value, rule, decimalSeparator, t)
       if (message !== null)
         context.addIssue({ code: 'custom', message })
       return value
@@ -36,10 +36,12 @@ export function createFieldSchemas(decimalSeparator: string) {
   }
 
   return {
+    /** Translates the messages of a form's own rules. */
+    t,
     optionalText,
-    requiredText: (maxLength = MAX_NAME_LENGTH) => optionalText(maxLength).min(1, i18n.t('validation.required')),
+    requiredText: (maxLength = MAX_NAME_LENGTH) => optionalText(maxLength).min(1, t('validation.required')),
     optionalNumber,
-    requiredNumber: (rule: NumberRule) => optionalNumber(rule).pipe(z.number(i18n.t('validation.required'))),
+    requiredNumber: (rule: NumberRule) => optionalNumber(rule).pipe(z.number(t('validation.required'))),
     /** The default text of a number field. */
     formatNumberInput: (value: number | null) => formatDecimalInput(value, decimalSeparator),
   }

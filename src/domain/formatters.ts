@@ -1,7 +1,7 @@
 import type { LocalDate, Weekday } from './date'
+import type { Translate } from './translate'
 import type { DistanceUnit, WeightUnit } from './units'
 import { memoize } from 'es-toolkit'
-import { i18n } from '@/lib/i18n'
 import { addDaysToDate, countDaysBetween, toInstant } from './date'
 import { convertFromKg, convertFromMeters } from './units'
 
@@ -29,14 +29,14 @@ type WeekdayStyle = 'weekdayLong' | 'weekdayShort' | 'weekdayNarrow'
 const REFERENCE_SUNDAY = '2023-01-01'
 const RELATIVE_DATE_KEYS = new Map([[-1, 'dates.yesterday'], [0, 'dates.today'], [1, 'dates.tomorrow']] as const)
 
-interface FormatterOptions {
+export interface FormatterOptions {
   languageTag: string
   uses24HourClock: boolean
   weightUnit: WeightUnit
   distanceUnit: DistanceUnit
 }
 
-function createDateFormatters({ languageTag, uses24HourClock }: FormatterOptions) {
+function createDateFormatters({ languageTag, uses24HourClock }: FormatterOptions, t: Translate) {
   // A cached formatter keeps the time zone of its creation, so it formats the local wall time as UTC.
   const createFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' })
@@ -62,25 +62,25 @@ function createDateFormatters({ languageTag, uses24HourClock }: FormatterOptions
     formatRelativeDate(date: LocalDate, todayDate: LocalDate): string {
       const key = RELATIVE_DATE_KEYS.get(countDaysBetween(todayDate, date) as -1 | 0 | 1)
       if (key)
-        return i18n.t(key)
+        return t(key)
       return formatDate(date, date.slice(0, 4) === todayDate.slice(0, 4) ? 'weekdayAndDate' : 'medium')
     },
   }
 }
 
 /** "45 s", "12 min", "2 h" or "1 h 5 min". */
-function formatDuration(durationSec: number): string {
+function formatDuration(durationSec: number, t: Translate): string {
   if (durationSec > 0 && durationSec < 60)
-    return i18n.t('units.seconds', { seconds: Math.floor(durationSec) })
+    return t('units.seconds', { seconds: Math.floor(durationSec) })
   const totalMinutes = Math.round(durationSec / 60)
   const hours = Math.floor(totalMinutes / 60)
   const minutes = totalMinutes % 60
   if (hours === 0)
-    return i18n.t('units.minutes', { minutes })
-  return minutes === 0 ? i18n.t('units.hours', { hours }) : i18n.t('units.hoursMinutes', { hours, minutes })
+    return t('units.minutes', { minutes })
+  return minutes === 0 ? t('units.hours', { hours }) : t('units.hoursMinutes', { hours, minutes })
 }
 
-function createFormatters(options: FormatterOptions) {
+export function createFormatters(options: FormatterOptions, t: Translate) {
   const { languageTag, weightUnit, distanceUnit } = options
   const getNumberFormat = memoize((fractionDigitCount: number | undefined) => new Intl.NumberFormat(languageTag, {
     minimumFractionDigits: fractionDigitCount ?? 0,
@@ -93,8 +93,8 @@ function createFormatters(options: FormatterOptions) {
   }
 
   return {
-    ...createDateFormatters(options),
-    formatDuration,
+    ...createDateFormatters(options, t),
+    formatDuration: (durationSec: number) => formatDuration(durationSec, t),
     formatNumber,
     formatWeight: (weightKg: number) => `${formatNumber(convertFromKg(weightKg, weightUnit))} ${weightUnit}`,
     /** A total of weight × reps, without decimals. */
@@ -105,6 +105,3 @@ function createFormatters(options: FormatterOptions) {
 }
 
 export type Formatters = ReturnType<typeof createFormatters>
-
-/** Cached per option set, because creating an `Intl` formatter is slow on Hermes. */
-export const getFormatters = memoize(createFormatters, { getCacheKey: options => Object.values(options).join() })

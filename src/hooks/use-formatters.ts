@@ -1,11 +1,9 @@
 import type { Formatters } from '@/domain/formatters'
-import { getFormatters } from '@/domain/formatters'
+import { useStore } from 'zustand'
+import { getFormatters } from '@/services/formatters'
 import { useServices } from './use-services'
-import { useSetting } from './use-settings'
 
 export function useFormatters(): Formatters {
-  const { languageTag, uses24HourClock } = useServices().deviceLocale
-  const weightUnit = useSetting('weightUnit')
-  const distanceUnit = useSetting('distanceUnit')
-  return getFormatters({ languageTag, uses24HourClock, weightUnit, distanceUnit })
+  const context = useServices()
+  return useStore(context.settingsStore, () => getFormatters(context))
 }

@@ -8,9 +8,9 @@ export function usePermissionAction(name: PermissionName): { label: string, onPr
   const { t } = useTranslation()
   const { openSystemSettings } = useServices()
   const { data: status } = usePermissionQuery(name)
-  const request = useRequestPermissionMutation(name)
+  const requestPermissionMutation = useRequestPermissionMutation(name)
   if (status === 'undetermined')
-    return { label: t('actions.allow'), onPress: request.mutate }
+    return { label: t('actions.allow'), onPress: requestPermissionMutation.mutate }
   if (status === 'denied')
     return { label: t('actions.openSettings'), onPress: openSystemSettings }
   return null

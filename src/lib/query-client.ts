@@ -1,12 +1,12 @@
-import type { QueryKey } from '@tanstack/react-query'
-import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query'
+import type { Query, QueryKey } from '@tanstack/react-query'
+import type { DataChange } from './data-change'
+import { MutationCache, notifyManager, partialMatchKey, QueryClient } from '@tanstack/react-query'
+import { QUERY_KEYS_BY_CHANGE } from './query-keys'
 import { showErrorToast } from './toast'
 
 declare module '@tanstack/react-query' {
   interface Register {
     mutationMeta: {
-      /** Queries that refetch before the mutation settles. */
-      invalidates?: readonly QueryKey[]
       /** The caller renders the error itself, so no toast is shown. */
       isErrorHandled?: boolean
     }
@@ -16,29 +16,48 @@ declare module '@tanstack/react-query' {
 // With the default `setTimeout`, a second tap can arrive before a button knows that its mutation is pending.
 notifyManager.setScheduler(queueMicrotask)
 
-export function createQueryClient(): QueryClient {
-  const queryClient: QueryClient = new QueryClient({
-    // Local data needs no connection and changes only through writes that invalidate it.
+/** Refetches the mounted queries under `queryKeys` and drops the rest, so that no form opens on outdated data. */
+async function refreshQueries(queryClient: QueryClient, queryKeys: readonly QueryKey[]): Promise<void> {
+  const isOutdated = (query: Query) => queryKeys.some(queryKey => partialMatchKey(query.queryKey, queryKey))
+  // Invalidation alone lets a first fetch finish, although it may have read before the write.
+  await queryClient.cancelQueries({ predicate: isOutdated })
+  queryClient.removeQueries({ predicate: query => isOutdated(query) && query.getObserversCount() === 0 })
+  await queryClient.invalidateQueries({ predicate: isOutdated })
+}
+
+/** `handleDataChange` refreshes the client's outdated queries. A mutation settles after the refreshes that began during it. */
+export function createQueryClient() {
+  const pendingChanges: DataChange[] = []
+  const refreshesByMutation = new WeakMap<object, Promise<void>[]>()
+
+  const queryClient = new QueryClient({
+    // Local data needs no connection and changes only through writes that emit a change.
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
     mutationCache: new MutationCache({
-      onSuccess: (_data, _variables, _result, { meta }) =>
-        Promise.all((meta?.invalidates ?? []).map(queryKey => refreshQueries(queryClient, queryKey))),
+      onSuccess: (_data, _variables, _result, mutation) => Promise.all(refreshesByMutation.get(mutation) ?? []),
       onError: (error, _variables, _result, { meta }) => {
         if (!meta?.isErrorHandled)
           showErrorToast(error)
       },
     }),
   })
-  return queryClient
-}
 
-/** Refetches the mounted queries under `queryKey` and drops the rest, so that no form opens on outdated data. */
-export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  // Invalidation alone lets a first fetch finish, although it may have read before the write.
-  await queryClient.cancelQueries({ queryKey, predicate: query => query.state.data === undefined })
-  queryClient.removeQueries({ queryKey, predicate: query => query.getObserversCount() === 0 })
-  return queryClient.invalidateQueries({ queryKey })
+  function refreshPendingQueries() {
+    return refreshQueries(queryClient, pendingChanges.splice(0).flatMap(change => QUERY_KEYS_BY_CHANGE[change]))
+  }
+
+  function handleDataChange(change: DataChange) {
+    // The refresh starts in a microtask, so that the changes of one write share it.
+    if (pendingChanges.length === 0) {
+      const refresh = Promise.resolve().then(refreshPendingQueries)
+      for (const mutation of queryClient.getMutationCache().findAll({ status: 'pending' }))
+        refreshesByMutation.set(mutation, [...refreshesByMutation.get(mutation) ?? [], refresh])
+    }
+    pendingChanges.push(change)
+  }
+
+  return { queryClient, handleDataChange }
 }

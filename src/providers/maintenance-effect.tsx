@@ -6,12 +6,13 @@ import { useWeekStartsOn } from '@/hooks/use-settings'
 import { showErrorToast } from '@/lib/toast'
 import { runMaintenanceTasks } from '@/services/maintenance'
 
-/** Runs the maintenance tasks at launch, when the date or the week start changes, and on foreground. */
+/** Runs the maintenance tasks at launch, when the date or the week start changes, and on foreground. Shows their failures. */
 export function MaintenanceEffect() {
   const context = useServices()
   const todayDate = useTodayDate()
   const weekStartsOn = useWeekStartsOn()
 
+  useEffect(() => context.taskScheduler.errors.subscribe(showErrorToast), [context])
   useEffect(() => {
     runMaintenanceTasks(context).catch(showErrorToast)
   }, [context, todayDate, weekStartsOn])

@@ -3,16 +3,14 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useForegroundEffect } from '@/hooks/use-foreground-effect'
 import { useServices } from '@/hooks/use-services'
-import { createQueryClient, refreshQueries } from '@/lib/query-client'
-import { rootKeys } from '@/lib/query-keys'
+import { createQueryClient } from '@/lib/query-client'
 
 export function QueryProvider({ children }: PropsWithChildren) {
   const { dataChanges } = useServices()
-  const [queryClient] = useState(createQueryClient)
+  const [{ queryClient, handleDataChange }] = useState(createQueryClient)
 
-  useEffect(() => dataChanges.subscribe(queryKey => refreshQueries(queryClient, queryKey)), [dataChanges, queryClient])
-  // Permissions change in the system settings, while the app is in the background.
-  useForegroundEffect(() => dataChanges.emit(rootKeys.permissions))
+  useEffect(() => dataChanges.subscribe(handleDataChange), [dataChanges, handleDataChange])
+  useForegroundEffect(() => dataChanges.emit('foreground'))
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
 }

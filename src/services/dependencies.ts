@@ -1,8 +1,9 @@
 import type { ResourceName } from '@contracts/socket-events'
-import type { QueryKey } from '@tanstack/react-query'
 import type { Mutex } from 'async-mutex'
 import type { Database } from '@/db/database'
+import type { DataChange } from '@/lib/data-change'
 import type { Emitter } from '@/lib/emitter'
+import type { TaskScheduler } from '@/lib/task-scheduler'
 import type { ActivityDependencies } from '@/platform/activity-dependencies'
 import type { CoreDependencies } from '@/platform/core-dependencies'
 import type { SocialDependencies } from '@/platform/social-dependencies'
@@ -16,10 +17,10 @@ export type Dependencies = CoreDependencies & ActivityDependencies & SocialDepen
 export interface ServiceContext extends Dependencies {
   database: Database
   settingsStore: SettingsStore
-  /** A service that writes outside a mutation hook emits the root key of the queries that it outdated. */
-  dataChanges: Emitter<QueryKey>
+  /** Every writer emits here. Queries, side effects and sync subscribe. */
+  dataChanges: Emitter<DataChange>
+  /** Runs the side effects. */
+  taskScheduler: TaskScheduler
   sessionStore: SessionStore
-  /** Asks for a resource to be synchronised, or for the outbox to be sent. Nothing listens without a session. */
-  syncRequests: Emitter<ResourceName | 'outbox'>
   syncMutexes: Record<ResourceName, Mutex>
 }

@@ -5,6 +5,7 @@ import { syncHealthStore } from './health/sync-health-store'
 import { syncReminders } from './reminders/sync-reminders'
 import { startExportSuggestionInterval } from './settings/export-suggestion'
 import { syncStudy } from './study/sync-study'
+import { syncWatch } from './watch/sync-watch'
 
 const MAINTENANCE_TASKS: ((context: ServiceContext) => Promise<void>)[] = [
   syncRestNotification,
@@ -12,6 +13,7 @@ const MAINTENANCE_TASKS: ((context: ServiceContext) => Promise<void>)[] = [
   syncHealthStore,
   syncStudy,
   syncReminders,
+  syncWatch,
   startExportSuggestionInterval,
 ]
 
@@ -21,6 +23,7 @@ const MAINTENANCE_TASKS: ((context: ServiceContext) => Promise<void>)[] = [
  */
 export async function runMaintenanceTasks(context: ServiceContext): Promise<void> {
   const results = await Promise.allSettled(MAINTENANCE_TASKS.map(runTask => runTask(context)))
+  await context.taskScheduler.waitUntilIdle()
   const failure = results.find(result => result.status === 'rejected')
   if (failure)
     throw failure.reason

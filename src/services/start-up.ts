@@ -3,11 +3,14 @@ import { Mutex } from 'async-mutex'
 import { openDatabase } from '@/db/open-database'
 import { createEmitter } from '@/lib/emitter'
 import { i18n } from '@/lib/i18n'
+import { createTaskScheduler } from '@/lib/task-scheduler'
 import { createSessionStore } from '@/stores/session-store'
 import { createSettingsStore } from '@/stores/settings-store'
 import { watchPendingRequests } from './auth/pending-requests'
 import { loadSession } from './auth/session'
 import { syncExerciseCatalogue } from './gym/exercise-catalogue'
+import { subscribeSettingChanges } from './setting-changes'
+import { subscribeSideEffects } from './side-effects'
 
 const contextByDependencies = new WeakMap<Dependencies, Promise<ServiceContext>>()
 
@@ -20,10 +23,12 @@ async function createServiceContext(dependencies: Dependencies): Promise<Service
     database,
     settingsStore: createSettingsStore(dependencies.keyValueStore),
     dataChanges: createEmitter(),
+    taskScheduler: createTaskScheduler(),
     sessionStore: createSessionStore(await loadSession(database, dependencies.secureStore)),
-    syncRequests: createEmitter(),
     syncMutexes: { profile: new Mutex(), friends: new Mutex(), chat: new Mutex(), feed: new Mutex(), trips: new Mutex() },
   }
+  subscribeSettingChanges(context)
+  subscribeSideEffects(context)
   watchPendingRequests(context)
   return context
 }

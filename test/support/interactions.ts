@@ -1,15 +1,24 @@
-import { setImmediate as waitForNextTask } from 'node:timers/promises'
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { sqlProbe, waitUntilAppIsIdle } from './app-activity'
 
 type Name = string | RegExp
 
-// A write, the refetch that it causes and the queries of the components that then mount.
-const FLUSH_ROUND_COUNT = 3
-
-/** Waits for pending local reads and writes and for the renders that follow them. */
+/** Waits for local reads, writes and side effects, until the renders that follow them start no further statement. */
 export async function flushUpdates() {
-  for (let roundIndex = 0; roundIndex < FLUSH_ROUND_COUNT; roundIndex++)
-    await act(() => waitForNextTask())
+  let statementCount: number
+  do {
+    statementCount = sqlProbe.statements.length
+    await act(waitUntilAppIsIdle)
+  } while (sqlProbe.statements.length > statementCount)
+}
+
+/** Runs `action` and the work that it starts inside `act`, then waits as `flushUpdates` does. */
+export async function runAndFlush(action: () => unknown) {
+  await act(async () => {
+    await action()
+    await waitUntilAppIsIdle()
+  })
+  await flushUpdates()
 }
 
 /** Presses the last match, which is the one in the topmost sheet or dialog. */

@@ -7,12 +7,14 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { FakeDateTimePicker } from '@dev/fakes/fake-date-time-picker'
 import { FakeAppleSignInButton, FakeQrScanner } from '@dev/fakes/fake-social-components'
-import { act, render, screen } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { App } from '@/app/app'
 import { createEmitter } from '@/lib/emitter'
+import { sqlProbe, trackTaskScheduler } from './app-activity'
 import { openBetterSqliteDriver } from './better-sqlite-driver'
-import { flushUpdates } from './interactions'
+import { flushUpdates, runAndFlush } from './interactions'
+import { createLatencyDriver } from './latency-driver'
 import { createTestContext, openTestContext } from './test-context'
 
 const databaseDirectory = mkdtempSync(join(tmpdir(), 'daykeel-test-'))
@@ -28,7 +30,7 @@ beforeEach(() => {
 export async function createAppContext(overrides?: EnvironmentOverrides): Promise<TestContext> {
   const databasePath = join(databaseDirectory, `${randomUUID()}.db`)
   const context = await createTestContext({
-    openSqlDriver: () => openBetterSqliteDriver(databasePath),
+    openSqlDriver: async () => createLatencyDriver(await openBetterSqliteDriver(databasePath), sqlProbe),
     DateTimePicker: FakeDateTimePicker,
     AppleSignInButton: FakeAppleSignInButton,
     QrScanner: FakeQrScanner,
@@ -43,6 +45,7 @@ export async function createAppContext(overrides?: EnvironmentOverrides): Promis
 export async function renderApp(context: TestContext, target?: RouteTarget) {
   if (target)
     context.notifications.setLaunchTarget(target)
+  trackTaskScheduler(context.taskScheduler)
   await render(<App dependencies={context.dependencies} />)
   await screen.findAllByRole('heading')
   await flushUpdates()
@@ -67,11 +70,9 @@ export async function relaunchApp(context: TestContext, target?: RouteTarget): P
 }
 
 export async function changeAppState(state: AppStateStatus) {
-  await act(async () => appStateChanges.emit(state))
-  await flushUpdates()
+  await runAndFlush(() => appStateChanges.emit(state))
 }
 
 export async function advanceClock(context: TestContext, durationMs: number) {
-  await act(async () => context.clock.advanceBy(durationMs))
-  await flushUpdates()
+  await runAndFlush(() => context.clock.advanceBy(durationMs))
 }

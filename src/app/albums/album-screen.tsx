@@ -13,22 +13,22 @@ import { GridList } from '@/components/ui/grid-list'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
 import { SPACING } from '@/config/tokens'
-import { useAlbumQuery, useRemoveAlbumMutation, useRemoveAlbumPhotoMutation, useSaveAlbumMutation } from '@/hooks/queries/albums'
+import { useAlbumQuery, useDeleteAlbumMutation, useDeleteAlbumPhotoMutation, useSaveAlbumMutation } from '@/hooks/queries/albums'
 import { useConfirmations } from '@/hooks/use-confirmations'
 
 function AlbumContent({ album, query }: { album: Album, query: QueryResult<Album> }) {
   const { id, name, photos } = album
   const { t } = useTranslation('albums')
   const { confirmDelete } = useConfirmations()
-  const save = useSaveAlbumMutation()
-  const albumRemoval = useRemoveAlbumMutation()
-  const photoRemoval = useRemoveAlbumPhotoMutation()
+  const saveAlbumMutation = useSaveAlbumMutation()
+  const deleteAlbumMutation = useDeleteAlbumMutation()
+  const deleteAlbumPhotoMutation = useDeleteAlbumPhotoMutation()
   const [openIndex, setOpenIndex] = useState<number | null>(null)
   const [isEditing, setIsEditing] = useState(false)
 
   async function requestDeletion() {
     if (await confirmDelete(name, t('deleteMessage')))
-      albumRemoval.mutate(id)
+      deleteAlbumMutation.mutate(id)
   }
 
   return (
@@ -53,14 +53,19 @@ function AlbumContent({ album, query }: { album: Album, query: QueryResult<Album
         emptyState={<EmptyState icon="camera-outline" title={t('noPhotosTitle')} message={t('noPhotosMessage')} />}
       />
       {openIndex !== null && (
-        <PhotoViewer photos={photos} initialIndex={openIndex} onRemove={photoRemoval.mutate} onClose={() => setOpenIndex(null)} />
+        <PhotoViewer
+          photos={photos}
+          initialIndex={openIndex}
+          onRemove={deleteAlbumPhotoMutation.mutate}
+          onClose={() => setOpenIndex(null)}
+        />
       )}
       {isEditing && (
         <NameSheet
           title={t('edit')}
           label={t('name')}
           defaultName={name}
-          onSubmit={nextName => save.mutateAsync({ id, name: nextName })}
+          onSubmit={nextName => saveAlbumMutation.mutateAsync({ id, name: nextName })}
           onDelete={requestDeletion}
           onClose={() => setIsEditing(false)}
         />

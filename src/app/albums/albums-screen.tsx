@@ -14,13 +14,13 @@ export function AlbumsScreen({ navigation }: ScreenProps<'Albums'>) {
   const { t } = useTranslation('albums')
   const { generateId } = useServices()
   const query = useAlbumsQuery()
-  const save = useSaveAlbumMutation()
+  const saveAlbumMutation = useSaveAlbumMutation()
   const [isCreating, setIsCreating] = useState(false)
   const createAction = { label: t('new'), onPress: () => setIsCreating(true) }
 
   async function createAlbum(name: string) {
     const albumId = generateId()
-    await save.mutateAsync({ id: albumId, name })
+    await saveAlbumMutation.mutateAsync({ id: albumId, name })
     navigation.navigate('Album', { albumId })
   }
 

@@ -10,21 +10,21 @@ import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { formatFriendCode } from '@/domain/friends/friend-code'
 import { useProfile } from '@/hooks/auth/use-profile'
-import { useDisplayNameMutation, useSignOutMutation } from '@/hooks/queries/account'
+import { useChangeDisplayNameMutation, useSignOutMutation } from '@/hooks/queries/account'
 import { useDialogs } from '@/hooks/use-dialogs'
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation('auth')
   const { requestConfirmation } = useDialogs()
   const profile = useProfile()
-  const rename = useDisplayNameMutation()
-  const signOut = useSignOutMutation()
+  const changeDisplayNameMutation = useChangeDisplayNameMutation()
+  const signOutMutation = useSignOutMutation()
   const [isRenaming, setIsRenaming] = useState(false)
 
   async function requestSignOut() {
     const options = { title: t('signOut.title'), message: t('signOut.message'), confirmLabel: t('signOut.action') }
     if (await requestConfirmation(options))
-      signOut.mutate()
+      signOutMutation.mutate()
   }
 
   return profile && (
@@ -53,7 +53,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           title={t('account.rename')}
           label={t('account.displayName')}
           defaultName={profile.displayName}
-          onSubmit={rename.mutateAsync}
+          onSubmit={changeDisplayNameMutation.mutateAsync}
           onClose={() => setIsRenaming(false)}
         />
       )}

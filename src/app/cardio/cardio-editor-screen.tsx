@@ -12,10 +12,9 @@ import { Card } from '@/components/ui/card'
 import { QueryScreen } from '@/components/ui/query-state'
 import { toEditedSession, toNewSession } from '@/domain/cardio/cardio-form'
 import { useCardioForms } from '@/hooks/cardio/use-cardio-forms'
-import { useCardioMutation, useCardioSessionQuery } from '@/hooks/queries/cardio'
+import { useCardioSessionQuery, useSaveCardioMutation } from '@/hooks/queries/cardio'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useServices } from '@/hooks/use-services'
-import { saveCardio } from '@/services/cardio/cardio-history'
 
 const EMPTY_SEGMENT: CardioSegment = { type: 'running', durationSec: 0, distanceM: null }
 
@@ -24,7 +23,7 @@ function CardioForm({ session }: { session?: CardioSession }) {
   const { clock, generateId } = useServices()
   const { sessionSchema, toSegmentValues } = useCardioForms()
   const todayDate = useTodayDate()
-  const save = useCardioMutation(saveCardio)
+  const saveCardioMutation = useSaveCardioMutation()
   const [openedAt] = useState(clock.getNow)
   const form = useForm({
     resolver: zodResolver(sessionSchema),
@@ -40,7 +39,8 @@ function CardioForm({ session }: { session?: CardioSession }) {
     <FormScreen
       title={t(session ? 'editor.editTitle' : 'log')}
       form={form}
-      onSubmit={values => save.mutateAsync(session ? toEditedSession(session, values) : toNewSession(generateId(), values))}
+      onSubmit={values =>
+        saveCardioMutation.mutateAsync(session ? toEditedSession(session, values) : toNewSession(generateId(), values))}
     >
       <SegmentsField control={control} emptySegment={toSegmentValues(EMPTY_SEGMENT)} />
       <Card>

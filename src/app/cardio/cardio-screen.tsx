@@ -15,9 +15,9 @@ export function CardioScreen({ navigation }: ScreenProps<'Cardio'>) {
   const { t } = useTranslation('cardio')
   const historyQuery = useCardioHistoryQuery()
   const { data: activeSession } = useActiveCardioQuery()
-  const start = useStartCardioMutation()
+  const startCardioMutation = useStartCardioMutation()
   const openSession = (sessionId: string) => navigation.navigate('CardioSession', { sessionId })
-  const showStartMenu = useCardioTypeMenu(t('start'), type => start.mutate(type, { onSuccess: openSession }))
+  const showStartMenu = useCardioTypeMenu(t('start'), type => startCardioMutation.mutate(type, { onSuccess: openSession }))
 
   return (
     <Screen

@@ -13,7 +13,7 @@ import { Card } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
 import { createAppGroupSchema, toAppGroupFormValues } from '@/domain/focus/app-group-form'
-import { useAppGroupQuery, useRemoveAppGroupMutation, useSaveAppGroupMutation, useStartChallengeMutation } from '@/hooks/queries/focus'
+import { useAppGroupQuery, useDeleteAppGroupMutation, useSaveAppGroupMutation, useStartChallengeMutation } from '@/hooks/queries/focus'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useGeneratedId } from '@/hooks/use-generated-id'
@@ -21,9 +21,9 @@ import { useGeneratedId } from '@/hooks/use-generated-id'
 function AppGroupForm({ group, isChallenge }: { group?: AppGroup, isChallenge?: boolean }) {
   const { t } = useTranslation('focus')
   const { confirmDelete } = useConfirmations()
-  const save = useSaveAppGroupMutation()
-  const removal = useRemoveAppGroupMutation()
-  const challengeStart = useStartChallengeMutation()
+  const saveAppGroupMutation = useSaveAppGroupMutation()
+  const deleteAppGroupMutation = useDeleteAppGroupMutation()
+  const startChallengeMutation = useStartChallengeMutation()
   const newGroupId = useGeneratedId()
   const groupId = group?.id ?? newGroupId
   const defaultName = isChallenge ? t('editor.nameExample') : ''
@@ -34,14 +34,14 @@ function AppGroupForm({ group, isChallenge }: { group?: AppGroup, isChallenge?: 
   const editorTitle = t(group ? 'editor.editTitle' : 'groups.new')
 
   async function saveGroup(values: AppGroupFormOutput) {
-    await save.mutateAsync({ ...values, id: groupId })
+    await saveAppGroupMutation.mutateAsync({ ...values, id: groupId })
     if (isChallenge)
-      await challengeStart.mutateAsync(groupId)
+      await startChallengeMutation.mutateAsync(groupId)
   }
 
   async function requestRemoval(name: string) {
     if (await confirmDelete(name, t('editor.deleteMessage')))
-      removal.mutate(groupId)
+      deleteAppGroupMutation.mutate(groupId)
   }
 
   return (

@@ -19,8 +19,8 @@ import { useDialogs } from '@/hooks/use-dialogs'
 function ChallengeActions({ challenge: { state, group } }: { challenge: Challenge }) {
   const { t } = useTranslation('focus')
   const { requestConfirmation } = useDialogs()
-  const restart = useStartChallengeMutation()
-  const deletion = useDeleteChallengeMutation()
+  const startChallengeMutation = useStartChallengeMutation()
+  const deleteChallengeMutation = useDeleteChallengeMutation()
 
   async function requestCancellation() {
     const isConfirmed = await requestConfirmation({
@@ -30,15 +30,19 @@ function ChallengeActions({ challenge: { state, group } }: { challenge: Challeng
       isDestructive: true,
     })
     if (isConfirmed)
-      deletion.mutate()
+      deleteChallengeMutation.mutate()
   }
 
   if (state === 'running')
     return <Button label={t('challenge.giveUp')} variant="secondary" onPress={requestCancellation} />
   return (
     <>
-      <Button label={t(`challenge.${state}.restart`)} isLoading={restart.isPending} onPress={() => restart.mutate(group.id)} />
-      <Button label={t('challenge.dismiss')} variant="secondary" onPress={deletion.mutate} />
+      <Button
+        label={t(`challenge.${state}.restart`)}
+        isLoading={startChallengeMutation.isPending}
+        onPress={() => startChallengeMutation.mutate(group.id)}
+      />
+      <Button label={t('challenge.dismiss')} variant="secondary" onPress={deleteChallengeMutation.mutate} />
     </>
   )
 }

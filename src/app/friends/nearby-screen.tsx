@@ -9,14 +9,14 @@ import { ListRow } from '@/components/ui/list-row'
 import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { useNearbyUsers } from '@/hooks/friends/use-nearby-users'
-import { useFriendsQuery, useRelationshipMutation } from '@/hooks/queries/friends'
+import { useChangeRelationshipMutation, useFriendsQuery } from '@/hooks/queries/friends'
 import { useServices } from '@/hooks/use-services'
 import { useTheme } from '@/hooks/use-theme'
 import { getErrorMessage } from '@/lib/toast'
 
 function NearbyUserRow({ user: { userId, displayName: name } }: { user: User }) {
   const { t } = useTranslation('friends')
-  const relationship = useRelationshipMutation()
+  const changeRelationshipMutation = useChangeRelationshipMutation()
   const status = useFriendsQuery().data?.find(friend => friend.userId === userId)?.status
   const label = t(status === 'incoming' ? 'request.accept' : 'actions.add')
   return (
@@ -29,8 +29,8 @@ function NearbyUserRow({ user: { userId, displayName: name } }: { user: User }) 
           label={label}
           accessibilityLabel={`${label}: ${name}`}
           isCompact
-          isLoading={relationship.isPending}
-          onPress={() => relationship.mutate({ action: 'sendRequest', userId })}
+          isLoading={changeRelationshipMutation.isPending}
+          onPress={() => changeRelationshipMutation.mutate({ action: 'sendRequest', userId })}
         />
       )}
     />

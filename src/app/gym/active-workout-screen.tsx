@@ -17,10 +17,10 @@ import { EndedWorkoutRedirect } from '@/components/watch/ended-workout-redirect'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { computeElapsedSec, computeRemainingRestSec, isSetDone, isWorkoutStale, listSets } from '@/domain/gym/workout'
 import { useEndWorkout } from '@/hooks/gym/use-end-workout'
-import { useActiveWorkoutQuery, useWorkoutEditMutation } from '@/hooks/queries/workouts'
+import { useEditWorkoutDetailsMutation } from '@/hooks/queries/workout-edits'
+import { useActiveWorkoutQuery } from '@/hooks/queries/workouts'
 import { useClockValue } from '@/hooks/use-clock'
 import { useTheme } from '@/hooks/use-theme'
-import { editWorkoutDetails } from '@/services/gym/edit-workout'
 
 interface WorkoutViewProps {
   workout: Workout
@@ -58,7 +58,7 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
   const { t } = useTranslation('gym')
   const { colors } = useTheme()
   const isResting = useClockValue(now => computeRemainingRestSec(workout, now) > 0)
-  const detailsEdit = useWorkoutEditMutation(editWorkoutDetails)
+  const editWorkoutDetailsMutation = useEditWorkoutDetailsMutation()
   const [isRenaming, setIsRenaming] = useState(false)
   return (
     <Screen
@@ -89,7 +89,7 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
           title={t('workout.rename')}
           label={t('workout.name')}
           defaultName={workout.name}
-          onSubmit={name => detailsEdit.mutateAsync({ workoutId: workout.id, name })}
+          onSubmit={name => editWorkoutDetailsMutation.mutateAsync({ workoutId: workout.id, name })}
           onClose={() => setIsRenaming(false)}
         />
       )}

@@ -15,7 +15,7 @@ import { useServices } from '@/hooks/use-services'
 function RoutineForm({ routine }: { routine?: Routine }) {
   const { t } = useTranslation('gym')
   const { generateId } = useServices()
-  const save = useSaveRoutineMutation()
+  const saveRoutineMutation = useSaveRoutineMutation()
   const form = useForm({
     resolver: zodResolver(createRoutineSchema(useFieldSchemas())),
     defaultValues: { name: routine?.name ?? '', items: routine?.items.map(toRoutineFormItem) ?? [] },
@@ -24,7 +24,7 @@ function RoutineForm({ routine }: { routine?: Routine }) {
     <FormScreen
       title={t(routine ? 'routine.edit' : 'routine.new')}
       form={form}
-      onSubmit={values => save.mutateAsync({ ...values, id: routine?.id ?? generateId() })}
+      onSubmit={values => saveRoutineMutation.mutateAsync({ ...values, id: routine?.id ?? generateId() })}
     >
       <TextField control={form.control} name="name" label={t('routine.name')} placeholder={t('routine.nameExample')} />
       <RoutineItemsField form={form} />

@@ -4,12 +4,12 @@ import { ListRow } from '@/components/ui/list-row'
 import { QueryState } from '@/components/ui/query-state'
 import { ReorderList } from '@/components/ui/reorder-list'
 import { Screen } from '@/components/ui/screen'
-import { useHabitsQuery, useReorderHabitsMutation } from '@/hooks/queries/habits'
+import { useHabitListQuery, useReorderHabitsMutation } from '@/hooks/queries/habits'
 
 export function HabitOrderScreen() {
   const { t } = useTranslation('habits')
-  const query = useHabitsQuery({ isArchived: false })
-  const reordering = useReorderHabitsMutation()
+  const query = useHabitListQuery({ isArchived: false })
+  const reorderHabitsMutation = useReorderHabitsMutation()
 
   return (
     <Screen title={t('reorder')} isScrollable={false}>
@@ -19,7 +19,7 @@ export function HabitOrderScreen() {
             items={habits}
             getItemName={habit => habit.name}
             renderItem={habit => <ListRow title={habit.name} leading={<ColorDot color={habit.color} />} />}
-            onReorder={orderedHabits => reordering.mutate(orderedHabits.map(habit => habit.id))}
+            onReorder={orderedHabits => reorderHabitsMutation.mutate(orderedHabits.map(habit => habit.id))}
           />
         )}
       </QueryState>

@@ -45,9 +45,9 @@ function JournalForm({ draft: { entryId, ...defaultValues }, isDraftStored }: Jo
   const { formatDate } = useFormatters()
   const todayDate = useTodayDate()
   const { mutate: saveDraft } = useSaveJournalDraftMutation()
-  const draftDeletion = useDeleteJournalDraftMutation()
-  const save = useSaveJournalEntryMutation()
-  const deletion = useDeleteJournalEntryMutation()
+  const deleteJournalDraftMutation = useDeleteJournalDraftMutation()
+  const saveJournalEntryMutation = useSaveJournalEntryMutation()
+  const deleteJournalEntryMutation = useDeleteJournalEntryMutation()
   const form = useForm({ resolver: zodResolver(createJournalEntrySchema(useFieldSchemas())), defaultValues })
   const { control, subscribe } = form
 
@@ -61,12 +61,12 @@ function JournalForm({ draft: { entryId, ...defaultValues }, isDraftStored }: Jo
 
   async function requestDiscard() {
     if (await confirmDiscard())
-      draftDeletion.mutate(entryId, { onSuccess: () => navigation.goBack() })
+      deleteJournalDraftMutation.mutate(entryId, { onSuccess: () => navigation.goBack() })
   }
 
   async function requestDeletion() {
     if (entryId !== null && await confirmDelete(t('entryOfDate', { date: formatDate(defaultValues.date) })))
-      deletion.mutate(entryId)
+      deleteJournalEntryMutation.mutate(entryId)
   }
 
   return (
@@ -82,7 +82,11 @@ function JournalForm({ draft: { entryId, ...defaultValues }, isDraftStored }: Jo
         </>
       )}
       footer={(
-        <SubmitButton form={form} onSubmit={values => save.mutateAsync({ ...values, entryId })} onSaved={navigation.goBack} />
+        <SubmitButton
+          form={form}
+          onSubmit={values => saveJournalEntryMutation.mutateAsync({ ...values, entryId })}
+          onSaved={navigation.goBack}
+        />
       )}
     >
       <Card>

@@ -27,18 +27,18 @@ function NoteEditor({ initialNote }: { initialNote: Note }) {
   const navigation = useAppNavigation()
   const { clock } = useServices()
   const { colors } = useTheme()
-  const save = useSaveNoteMutation()
-  const deletion = useDeleteNoteMutation()
+  const saveNoteMutation = useSaveNoteMutation()
+  const deleteNoteMutation = useDeleteNoteMutation()
   const [note, setNote] = useState(initialNote)
 
   function changeNote(changes: Partial<Note>) {
     setNote({ ...note, ...changes })
-    save.mutate({ ...note, ...changes })
+    saveNoteMutation.mutate({ ...note, ...changes })
   }
 
   function handleDeleted() {
     navigation.goBack()
-    showUndoToast(t(`deleted.${note.kind}`), () => save.mutate(note))
+    showUndoToast(t(`deleted.${note.kind}`), () => saveNoteMutation.mutate(note))
   }
 
   return (
@@ -57,7 +57,7 @@ function NoteEditor({ initialNote }: { initialNote: Note }) {
             color="danger"
             label={t('actions.delete')}
             isDisabled={note.text.trim() === ''}
-            onPress={() => deletion.mutate(note.id, { onSuccess: handleDeleted })}
+            onPress={() => deleteNoteMutation.mutate(note.id, { onSuccess: handleDeleted })}
           />
         </>
       )}

@@ -12,14 +12,14 @@ import { TextField } from '@/components/form/text-field'
 import { SubjectField } from '@/components/school/subject-field'
 import { Card } from '@/components/ui/card'
 import { QueryScreen } from '@/components/ui/query-state'
-import { deleteAssignment, upsertAssignment } from '@/db/school/assignments'
 import { addDaysToDate, toInstant } from '@/domain/date'
 import { createSubjectIdSchema } from '@/domain/school/school'
-import { useAssignmentQuery, useSchoolMutation } from '@/hooks/queries/school'
+import { useAssignmentQuery, useDeleteAssignmentMutation, useSaveAssignmentMutation } from '@/hooks/queries/school'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
+import { i18n } from '@/lib/i18n'
 
 function AssignmentForm({ assignment }: { assignment?: Assignment }) {
   const { t } = useTranslation('school')
@@ -27,11 +27,11 @@ function AssignmentForm({ assignment }: { assignment?: Assignment }) {
   const { confirmDelete } = useConfirmations()
   const { requiredText } = useFieldSchemas()
   const dueAt = toInstant(addDaysToDate(useTodayDate(), 1), 18 * 60)
-  const save = useSchoolMutation(upsertAssignment)
-  const deletion = useSchoolMutation(deleteAssignment)
+  const saveAssignmentMutation = useSaveAssignmentMutation()
+  const deleteAssignmentMutation = useDeleteAssignmentMutation()
   const schema = z.object({
     title: requiredText(),
-    subjectId: createSubjectIdSchema(),
+    subjectId: createSubjectIdSchema(i18n.t),
     dueAt: z.number(),
     isDone: z.boolean(),
     reminderLeadMin: z.number().nullable(),
@@ -41,14 +41,14 @@ function AssignmentForm({ assignment }: { assignment?: Assignment }) {
 
   async function requestDeletion({ id, title }: Assignment) {
     if (await confirmDelete(title))
-      deletion.mutate(id)
+      deleteAssignmentMutation.mutate(id)
   }
 
   return (
     <FormScreen
       title={t(assignment ? 'assignment.label' : 'assignment.new')}
       form={form}
-      onSubmit={values => save.mutateAsync({ ...values, id: assignment?.id ?? generateId() })}
+      onSubmit={values => saveAssignmentMutation.mutateAsync({ ...values, id: assignment?.id ?? generateId() })}
       onDelete={assignment && (() => requestDeletion(assignment))}
     >
       <Card>

@@ -16,19 +16,19 @@ import { getErrorMessage, showToast } from '@/lib/toast'
 export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { t } = useTranslation('settings')
   const defaultUnits = { weightUnit: useSetting('weightUnit'), distanceUnit: useSetting('distanceUnit') }
-  const picking = usePickDocumentMutation()
-  const planning = usePlanImportMutation()
-  const importing = useImportWorkoutsMutation()
+  const pickDocumentMutation = usePickDocumentMutation()
+  const planImportMutation = usePlanImportMutation()
+  const importWorkoutsMutation = useImportWorkoutsMutation()
   const [plan, setPlan] = useState<ImportPlan | null>(null)
   const count = plan ? plan.workouts.length + plan.cardioSessions.length : 0
-  const isBusy = planning.isPending || importing.isPending
+  const isBusy = planImportMutation.isPending || importWorkoutsMutation.isPending
 
   function previewDocument(document: PickedDocument, units: ImportUnits) {
-    planning.mutate({ document, units }, { onSettled: nextPlan => setPlan(nextPlan ?? null) })
+    planImportMutation.mutate({ document, units }, { onSettled: nextPlan => setPlan(nextPlan ?? null) })
   }
 
   function chooseDocument() {
-    picking.mutate(undefined, { onSuccess: document => document && previewDocument(document, defaultUnits) })
+    pickDocumentMutation.mutate(undefined, { onSuccess: document => document && previewDocument(document, defaultUnits) })
   }
 
   function openHistory() {
@@ -48,7 +48,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
               label={t('import.action', { count })}
               isDisabled={count === 0}
               isLoading={isBusy}
-              onPress={() => importing.mutate(plan, { onSuccess: openHistory })}
+              onPress={() => importWorkoutsMutation.mutate(plan, { onSuccess: openHistory })}
             />
           )}
           <Button
@@ -64,7 +64,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
       {plan
         ? <ImportPreview plan={plan} onChangeUnits={units => previewDocument(plan.document, units)} />
         : <EmptyState icon="download-outline" title={t('import.subtitle')} message={t('import.message')} />}
-      {planning.error && <Notice icon="alert-circle-outline" tone="danger" message={getErrorMessage(planning.error)} />}
+      {planImportMutation.error && (
+        <Notice icon="alert-circle-outline" tone="danger" message={getErrorMessage(planImportMutation.error)} />
+      )}
     </Screen>
   )
 }

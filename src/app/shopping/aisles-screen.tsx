@@ -8,9 +8,8 @@ import { QueryState } from '@/components/ui/query-state'
 import { ReorderList } from '@/components/ui/reorder-list'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
-import { deleteAisle, updateAisleOrder, upsertAisles } from '@/db/shopping/aisles'
 import { OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
-import { useAislesQuery, useShoppingMutation } from '@/hooks/queries/shopping'
+import { useAislesQuery, useDeleteAisleMutation, useSaveAislesMutation, useUpdateAisleOrderMutation } from '@/hooks/queries/shopping'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useServices } from '@/hooks/use-services'
 
@@ -18,12 +17,12 @@ function AisleSheet({ aisle, otherAisleName, onClose }: { aisle?: Aisle, otherAi
   const { t } = useTranslation('shopping')
   const { generateId } = useServices()
   const { confirmDelete } = useConfirmations()
-  const save = useShoppingMutation(upsertAisles)
-  const deletion = useShoppingMutation(deleteAisle)
+  const saveAislesMutation = useSaveAislesMutation()
+  const deleteAisleMutation = useDeleteAisleMutation()
 
   async function requestDeletion({ id, name }: Aisle) {
     if (await confirmDelete(name, t('aisle.deleteMessage', { otherAisleName })))
-      deletion.mutate(id, { onSuccess: onClose })
+      deleteAisleMutation.mutate(id, { onSuccess: onClose })
   }
 
   return (
@@ -31,7 +30,7 @@ function AisleSheet({ aisle, otherAisleName, onClose }: { aisle?: Aisle, otherAi
       title={t(aisle ? 'aisle.edit' : 'aisle.new')}
       label={t('name')}
       defaultName={aisle?.name}
-      onSubmit={name => save.mutateAsync([{ id: aisle?.id ?? generateId(), name }])}
+      onSubmit={name => saveAislesMutation.mutateAsync([{ id: aisle?.id ?? generateId(), name }])}
       onDelete={aisle && aisle.id !== OTHER_AISLE_ID ? () => requestDeletion(aisle) : undefined}
       onClose={onClose}
     />
@@ -41,7 +40,7 @@ function AisleSheet({ aisle, otherAisleName, onClose }: { aisle?: Aisle, otherAi
 export function AislesScreen() {
   const { t } = useTranslation('shopping')
   const query = useAislesQuery()
-  const reordering = useShoppingMutation(updateAisleOrder)
+  const updateAisleOrderMutation = useUpdateAisleOrderMutation()
   const [sheet, setSheet] = useState<{ aisle?: Aisle } | null>(null)
   const otherAisle = query.data?.find(aisle => aisle.id === OTHER_AISLE_ID)
 
@@ -58,7 +57,7 @@ export function AislesScreen() {
             getItemName={aisle => aisle.name}
             header={<Text color="textSecondary">{t('aisle.orderHint')}</Text>}
             renderItem={aisle => <ListRow title={aisle.name} onPress={() => setSheet({ aisle })} />}
-            onReorder={orderedAisles => reordering.mutate(orderedAisles.map(aisle => aisle.id))}
+            onReorder={orderedAisles => updateAisleOrderMutation.mutate(orderedAisles.map(aisle => aisle.id))}
           />
         )}
       </QueryState>

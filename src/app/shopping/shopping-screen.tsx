@@ -13,8 +13,7 @@ import { Column, Row } from '@/components/ui/layout'
 import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
-import { updateShoppingItemStates } from '@/db/shopping/shopping-items'
-import { useShoppingMutation, useShoppingSectionsQuery } from '@/hooks/queries/shopping'
+import { useShoppingSectionsQuery, useUpdateShoppingItemStatesMutation } from '@/hooks/queries/shopping'
 import { showUndoToast } from '@/lib/toast'
 
 /** `children` are the controls beside the heading. */
@@ -39,13 +38,13 @@ function SectionCard(
 export function ShoppingScreen({ navigation }: ScreenProps<'Shopping'>) {
   const { t } = useTranslation('shopping')
   const query = useShoppingSectionsQuery()
-  const stateChange = useShoppingMutation(updateShoppingItemStates)
+  const updateShoppingItemStatesMutation = useUpdateShoppingItemStatesMutation()
   const [editedItem, setEditedItem] = useState<ShoppingItem | null>(null)
 
   function clearItems(items: ShoppingItem[]) {
     const itemIds = items.map(item => item.id)
-    const restoreItems = () => stateChange.mutate({ itemIds, state: 'checked' })
-    stateChange.mutate({ itemIds, state: 'cleared' }, {
+    const restoreItems = () => updateShoppingItemStatesMutation.mutate({ itemIds, state: 'checked' })
+    updateShoppingItemStatesMutation.mutate({ itemIds, state: 'cleared' }, {
       onSuccess: () => showUndoToast(t('cleared', { count: items.length }), restoreItems),
     })
   }

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/screen'
 import { MS_PER_MINUTE } from '@/domain/date'
 import { isStudySessionActive } from '@/domain/study/study-session'
 import { advanceStudySession, computeStudyEndAt } from '@/domain/study/study-timer'
-import { useLatestStudySessionQuery, useStudyCommandMutation } from '@/hooks/queries/study'
+import { useLatestStudySessionQuery, useRunStudyCommandMutation } from '@/hooks/queries/study'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useClockValue } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
@@ -22,7 +22,7 @@ import { useFormatters } from '@/hooks/use-formatters'
 function TimerControls({ isPaused }: { isPaused: boolean }) {
   const { t } = useTranslation('study')
   const { requestConfirmation } = useDialogs()
-  const command = useStudyCommandMutation()
+  const runStudyCommandMutation = useRunStudyCommandMutation()
 
   async function requestEnd() {
     const isConfirmed = await requestConfirmation({
@@ -32,14 +32,14 @@ function TimerControls({ isPaused }: { isPaused: boolean }) {
       isDestructive: true,
     })
     if (isConfirmed)
-      command.mutate('cancel')
+      runStudyCommandMutation.mutate('cancel')
   }
 
   return (
     <>
       {isPaused
-        ? <Button icon="play" label={t('timer.resume')} onPress={() => command.mutate('resume')} />
-        : <Button icon="pause" label={t('timer.pause')} onPress={() => command.mutate('pause')} />}
+        ? <Button icon="play" label={t('timer.resume')} onPress={() => runStudyCommandMutation.mutate('resume')} />
+        : <Button icon="pause" label={t('timer.pause')} onPress={() => runStudyCommandMutation.mutate('pause')} />}
       <Row>
         <Button icon="stop" label={t('timer.end')} variant="secondary" isFlexible onPress={requestEnd} />
         <Button
@@ -47,7 +47,7 @@ function TimerControls({ isPaused }: { isPaused: boolean }) {
           label={t('timer.skip')}
           variant="secondary"
           isFlexible
-          onPress={() => command.mutate('skip')}
+          onPress={() => runStudyCommandMutation.mutate('skip')}
         />
       </Row>
     </>

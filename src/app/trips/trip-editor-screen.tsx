@@ -13,11 +13,10 @@ import { Card } from '@/components/ui/card'
 import { QueryScreen } from '@/components/ui/query-state'
 import { toTripDetails } from '@/domain/trips/trip'
 import { createTripSchema } from '@/domain/trips/trip-forms'
-import { useTripMutation, useTripQuery } from '@/hooks/queries/trips'
+import { useCreateTripMutation, useSaveTripDetailsMutation, useTripQuery } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useGeneratedId } from '@/hooks/use-generated-id'
-import { createTrip, saveTripDetails } from '@/services/trips/edit-trip'
 
 const NEW_TRIP_VALUES: TripFormValues = {
   name: '',
@@ -31,8 +30,8 @@ function TripForm({ trip }: { trip?: Trip }) {
   const { t } = useTranslation('trips')
   const todayDate = useTodayDate()
   const newTripId = useGeneratedId()
-  const creation = useTripMutation(createTrip)
-  const save = useTripMutation(saveTripDetails)
+  const createTripMutation = useCreateTripMutation()
+  const saveTripDetailsMutation = useSaveTripDetailsMutation()
   const form = useForm({
     resolver: zodResolver(createTripSchema(useFieldSchemas())),
     defaultValues: trip ? { ...toTripDetails(trip), members: [] } : NEW_TRIP_VALUES,
@@ -41,10 +40,11 @@ function TripForm({ trip }: { trip?: Trip }) {
   const { isDirty } = useFormState({ control: form.control })
 
   async function saveTrip({ members, ...details }: TripFormValues) {
+    const memberNames = compact(members.map(member => member.name))
     if (!trip)
-      await creation.mutateAsync({ tripId: newTripId, details, memberNames: compact(members.map(member => member.name)) })
+      await createTripMutation.mutateAsync({ tripId: newTripId, details, memberNames })
     else if (isDirty)
-      await save.mutateAsync({ tripId: trip.id, details })
+      await saveTripDetailsMutation.mutateAsync({ tripId: trip.id, details })
   }
 
   return (

@@ -11,16 +11,16 @@ import { usePhotoPicker } from '@/hooks/use-photo-picker'
 /** The button that adds photos, replaced by a progress bar while they are stored. */
 export function AddPhotosFooter({ album }: { album: Album }) {
   const { t } = useTranslation('albums')
-  const addition = useAddAlbumPhotosMutation()
+  const addAlbumPhotosMutation = useAddAlbumPhotosMutation()
   const [storedCount, setStoredCount] = useState(0)
   const remainingCount = MAX_ALBUM_PHOTO_COUNT - album.photos.length
   const pickPhotos = usePhotoPicker(
     Math.min(remainingCount, MAX_PHOTOS_PER_PICK),
-    sourceUris => addition.mutate({ albumId: album.id, sourceUris, onProgress: setStoredCount }),
+    sourceUris => addAlbumPhotosMutation.mutate({ albumId: album.id, sourceUris, onProgress: setStoredCount }),
   )
 
-  if (addition.isPending) {
-    const totalCount = addition.variables.sourceUris.length
+  if (addAlbumPhotosMutation.isPending) {
+    const totalCount = addAlbumPhotosMutation.variables.sourceUris.length
     return (
       <LabelledBar label={t('adding')} value={t('progress', { storedCount, totalCount })} fraction={storedCount / totalCount} />
     )

@@ -16,10 +16,10 @@ export function SignInButtons({ caption, onSignedIn }: { caption?: string, onSig
   const { t } = useTranslation('auth')
   const { identityProviders, AppleSignInButton } = useServices()
   const { isDark } = useTheme()
-  const signIn = useSignInMutation()
+  const signInMutation = useSignInMutation()
 
   function signInWith(provider: ProviderName) {
-    signIn.mutate(provider, { onSuccess: isSignedIn => isSignedIn && onSignedIn?.() })
+    signInMutation.mutate(provider, { onSuccess: isSignedIn => isSignedIn && onSignedIn?.() })
   }
 
   function describeFailure(error: Error) {
@@ -30,12 +30,14 @@ export function SignInButtons({ caption, onSignedIn }: { caption?: string, onSig
 
   if (!identityProviders.apple && !identityProviders.google)
     return <Text variant="small" color="textSecondary" isCentered>{t('signIn.unavailable')}</Text>
-  if (signIn.isPending)
+  if (signInMutation.isPending)
     return <Button label={t('signIn.pending')} variant="secondary" isLoading onPress={noop} />
   return (
     <Column gap="sm">
       {caption !== undefined && <Text variant="small" color="textSecondary" isCentered>{caption}</Text>}
-      {signIn.error && <Notice tone="danger" icon="alert-circle-outline" message={describeFailure(signIn.error)} />}
+      {signInMutation.error && (
+        <Notice tone="danger" icon="alert-circle-outline" message={describeFailure(signInMutation.error)} />
+      )}
       {identityProviders.apple && <AppleSignInButton isDark={isDark} onPress={() => signInWith('apple')} />}
       {identityProviders.google && (
         <Button label={t('signIn.google')} icon="logo-google" variant="secondary" onPress={() => signInWith('google')} />

@@ -10,11 +10,10 @@ import { Text } from '@/components/ui/text'
 import { computeTotals } from '@/domain/cardio/cardio-session'
 import { toLocalDate } from '@/domain/date'
 import { useCardioFormatters } from '@/hooks/cardio/use-cardio-formatters'
-import { useCardioMutation } from '@/hooks/queries/cardio'
+import { useDeleteCardioMutation } from '@/hooks/queries/cardio'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFormatters } from '@/hooks/use-formatters'
-import { deleteCardio } from '@/services/cardio/cardio-history'
 import { CardioMetrics } from './cardio-metrics'
 import { SegmentList } from './segment-list'
 
@@ -23,13 +22,13 @@ export function CardioSummaryView({ session }: { session: CardioSession }) {
   const navigation = useAppNavigation()
   const { formatDate, formatTime } = useFormatters()
   const { confirmDelete } = useConfirmations()
-  const deletion = useCardioMutation(deleteCardio)
+  const deleteCardioMutation = useDeleteCardioMutation()
   const title = useCardioFormatters().formatTitle(session.segments)
   const openEditor = () => navigation.navigate('CardioEditor', { sessionId: session.id })
 
   async function requestDeletion() {
     if (await confirmDelete(title))
-      deletion.mutate(session.id)
+      deleteCardioMutation.mutate(session.id)
   }
 
   return (

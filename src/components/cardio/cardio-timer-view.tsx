@@ -12,10 +12,8 @@ import { TimerText } from '@/components/ui/timer-text'
 import { SPACING } from '@/config/tokens'
 import { computeActiveSec, getLastSegment, MAX_SEGMENT_COUNT } from '@/domain/cardio/cardio-session'
 import { useCardioTypeMenu } from '@/hooks/cardio/use-cardio-type-menu'
-import { useCardioMutation } from '@/hooks/queries/cardio'
+import { useAddCardioSegmentMutation, useDeleteCardioMutation, useFinishCardioMutation, useSetCardioPausedMutation } from '@/hooks/queries/cardio'
 import { useDialogs } from '@/hooks/use-dialogs'
-import { addCardioSegment, finishCardio, setCardioPaused } from '@/services/cardio/active-cardio'
-import { deleteCardio } from '@/services/cardio/cardio-history'
 import { SegmentList } from './segment-list'
 
 const styles = StyleSheet.create({
@@ -26,13 +24,13 @@ const styles = StyleSheet.create({
 export function CardioTimerView({ session }: { session: CardioSession }) {
   const { t } = useTranslation('cardio')
   const { requestConfirmation } = useDialogs()
-  const pause = useCardioMutation(setCardioPaused)
-  const segmentAddition = useCardioMutation(addCardioSegment)
-  const finish = useCardioMutation(finishCardio)
-  const deletion = useCardioMutation(deleteCardio)
+  const setCardioPausedMutation = useSetCardioPausedMutation()
+  const addCardioSegmentMutation = useAddCardioSegmentMutation()
+  const finishCardioMutation = useFinishCardioMutation()
+  const deleteCardioMutation = useDeleteCardioMutation()
   const sessionId = session.id
   const isPaused = session.resumedAt === null
-  const showSegmentMenu = useCardioTypeMenu(t('segments.next'), type => segmentAddition.mutate({ sessionId, type }))
+  const showSegmentMenu = useCardioTypeMenu(t('segments.next'), type => addCardioSegmentMutation.mutate({ sessionId, type }))
 
   async function requestDiscard() {
     const isConfirmed = await requestConfirmation({
@@ -42,13 +40,13 @@ export function CardioTimerView({ session }: { session: CardioSession }) {
       isDestructive: true,
     })
     if (isConfirmed)
-      deletion.mutate(sessionId)
+      deleteCardioMutation.mutate(sessionId)
   }
 
   return (
     <Screen
       title={t(`types.${getLastSegment(session).type}`)}
-      actions={<Button label={t('timer.finish')} isCompact onPress={() => finish.mutate({ sessionId })} />}
+      actions={<Button label={t('timer.finish')} isCompact onPress={() => finishCardioMutation.mutate({ sessionId })} />}
       footer={(
         <Row>
           <Button
@@ -62,7 +60,7 @@ export function CardioTimerView({ session }: { session: CardioSession }) {
             icon={isPaused ? 'play' : 'pause'}
             label={t(isPaused ? 'timer.resume' : 'timer.pause')}
             isFlexible
-            onPress={() => pause.mutate({ sessionId, isPaused: !isPaused })}
+            onPress={() => setCardioPausedMutation.mutate({ sessionId, isPaused: !isPaused })}
           />
         </Row>
       )}

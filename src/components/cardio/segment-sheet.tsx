@@ -7,8 +7,7 @@ import { FormSheet } from '@/components/form/form-sheet'
 import { NumberField } from '@/components/form/text-field'
 import { useCardioFormatters } from '@/hooks/cardio/use-cardio-formatters'
 import { useCardioForms } from '@/hooks/cardio/use-cardio-forms'
-import { useCardioMutation } from '@/hooks/queries/cardio'
-import { editCardioSegment } from '@/services/cardio/active-cardio'
+import { useEditCardioSegmentMutation } from '@/hooks/queries/cardio'
 
 interface SegmentSheetProps {
   sessionId: string
@@ -22,13 +21,13 @@ export function SegmentSheet({ sessionId, segment, segmentIndex, onClose }: Segm
   const { t } = useTranslation('cardio')
   const { typeOptions, distanceLabel } = useCardioFormatters()
   const { segmentSchema, toSegmentValues } = useCardioForms()
-  const edit = useCardioMutation(editCardioSegment)
+  const editCardioSegmentMutation = useEditCardioSegmentMutation()
   const form = useForm({ resolver: zodResolver(segmentSchema), defaultValues: toSegmentValues(segment) })
   return (
     <FormSheet
       title={t('segments.numbered', { number: segmentIndex + 1 })}
       form={form}
-      onSubmit={({ type, distanceM }) => edit.mutateAsync({ sessionId, segmentIndex, type, distanceM })}
+      onSubmit={({ type, distanceM }) => editCardioSegmentMutation.mutateAsync({ sessionId, segmentIndex, type, distanceM })}
       onClose={onClose}
     >
       <SelectField control={form.control} name="type" label={t('editor.type')} options={typeOptions} />

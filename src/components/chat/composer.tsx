@@ -10,10 +10,9 @@ import { Notice } from '@/components/ui/notice'
 import { TextInput } from '@/components/ui/text-input'
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/tokens'
 import { useVoiceRecorder } from '@/hooks/chat/use-voice-recorder'
-import { useChatMutation, useDraftMutation } from '@/hooks/queries/chat'
+import { useQueueTextMessageMutation, useSaveDraftMutation } from '@/hooks/queries/chat'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
-import { queueTextMessage } from '@/services/chat/queue-message'
 import { RecordButton } from './record-button'
 import { RecordingStatus } from './recording-status'
 
@@ -38,20 +37,20 @@ export function Composer({ thread, onRecordingStart }: { thread: ChatThread, onR
   const { t } = useTranslation('chat')
   const { openSystemSettings } = useServices()
   const { recorder, state } = useVoiceRecorder(thread.id)
-  const draftSave = useDraftMutation(thread.id)
-  const send = useChatMutation(queueTextMessage)
+  const saveDraftMutation = useSaveDraftMutation(thread.id)
+  const queueTextMessageMutation = useQueueTextMessageMutation()
   const [text, setText] = useState(thread.draft)
   const { data: body, error } = useFieldSchemas().optionalText(MAX_MESSAGE_LENGTH).safeParse(text)
 
   function changeText(nextText: string) {
     setText(nextText)
-    draftSave.mutate(nextText)
+    saveDraftMutation.mutate(nextText)
   }
 
   function sendText() {
     if (!body)
       return
-    send.mutate({ threadId: thread.id, body }, { onError: () => changeText(text) })
+    queueTextMessageMutation.mutate({ threadId: thread.id, body }, { onError: () => changeText(text) })
     changeText('')
   }
 

@@ -9,11 +9,10 @@ import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { formatTimer } from '@/domain/date'
-import { useChatMutation } from '@/hooks/queries/chat'
+import { useDiscardMessageMutation, useResendMessageMutation } from '@/hooks/queries/chat'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
-import { discardMessage, resendMessage } from '@/services/chat/queue-message'
 import { VoiceNotePlayer } from './voice-note-player'
 
 const styles = StyleSheet.create({
@@ -27,13 +26,13 @@ function FailedMessage({ message }: { message: ChatMessage }) {
   const { t } = useTranslation('chat')
   const { colors } = useTheme()
   const { confirmDelete } = useConfirmations()
-  const resend = useChatMutation(resendMessage)
-  const discard = useChatMutation(discardMessage)
+  const resendMessageMutation = useResendMessageMutation()
+  const discardMessageMutation = useDiscardMessageMutation()
   const text = message.body ?? `${t('voice.title')} · ${formatTimer(message.durationSec ?? 0)}`
 
   async function requestDeletion() {
     if (await confirmDelete(t('states.unsent')))
-      discard.mutate(message)
+      discardMessageMutation.mutate(message)
   }
 
   return (
@@ -42,7 +41,7 @@ function FailedMessage({ message }: { message: ChatMessage }) {
       <Touchable
         aria-label={`${text}, ${t('states.failed')}`}
         style={[styles.bubble, styles.own, { backgroundColor: colors.dangerTint }]}
-        onPress={() => resend.mutate(message)}
+        onPress={() => resendMessageMutation.mutate(message)}
       >
         <Text>{text}</Text>
         <Row gap="xs" justify="flex-end">

@@ -11,11 +11,10 @@ import { QueryState } from '@/components/ui/query-state'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
 import { toLocalDate } from '@/domain/date'
-import { useFeedMutation, useSaveSharedRoutineMutation, useSharePhotosQuery } from '@/hooks/queries/feed'
+import { useChangeAllowSaveMutation, useSaveSharedRoutineMutation, useSharePhotosQuery, useWithdrawShareMutation } from '@/hooks/queries/feed'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useFormatters } from '@/hooks/use-formatters'
-import { changeAllowSave, withdrawShare } from '@/services/feed/shares'
 import { ShareContent } from './share-content'
 
 function SharePhotos({ share }: { share: Share }) {
@@ -29,8 +28,8 @@ function SharePhotos({ share }: { share: Share }) {
 
 function SaveRoutineButton({ share }: { share: Share }) {
   const { t } = useTranslation('feed')
-  const save = useSaveSharedRoutineMutation()
-  if (save.isSuccess)
+  const saveSharedRoutineMutation = useSaveSharedRoutineMutation()
+  if (saveSharedRoutineMutation.isSuccess)
     return <Notice tone="success" icon="checkmark-circle-outline" message={t('save.done')} />
   return (
     <Column gap="sm">
@@ -38,8 +37,8 @@ function SaveRoutineButton({ share }: { share: Share }) {
         label={t('save.action')}
         icon={share.allowSave ? 'bookmark-outline' : 'lock-closed-outline'}
         isDisabled={!share.allowSave}
-        isLoading={save.isPending}
-        onPress={() => save.mutate(share.id)}
+        isLoading={saveSharedRoutineMutation.isPending}
+        onPress={() => saveSharedRoutineMutation.mutate(share.id)}
       />
       {!share.allowSave && (
         <Text variant="small" color="textSecondary" isCentered>{t('save.notAllowed', { name: share.ownerName })}</Text>
@@ -51,14 +50,14 @@ function SaveRoutineButton({ share }: { share: Share }) {
 function OwnerControls({ share }: { share: Share }) {
   const { t } = useTranslation('feed')
   const { requestConfirmation } = useDialogs()
-  const allowSaveChange = useFeedMutation(changeAllowSave)
-  const withdrawal = useFeedMutation(withdrawShare)
+  const changeAllowSaveMutation = useChangeAllowSaveMutation()
+  const withdrawShareMutation = useWithdrawShareMutation()
   const names = share.recipientNames.join(', ')
 
   async function requestWithdrawal() {
     const texts = { title: t('withdraw.title'), message: t('withdraw.message'), confirmLabel: t('withdraw.action') }
     if (await requestConfirmation({ ...texts, isDestructive: true }))
-      withdrawal.mutate(share.id)
+      withdrawShareMutation.mutate(share.id)
   }
 
   return (
@@ -67,8 +66,8 @@ function OwnerControls({ share }: { share: Share }) {
       {share.payload.kind === 'routine' && (
         <SwitchRow
           label={t('share.allowSave')}
-          value={allowSaveChange.isPending ? allowSaveChange.variables.allowSave : share.allowSave}
-          onChange={allowSave => allowSaveChange.mutate({ shareId: share.id, allowSave })}
+          value={changeAllowSaveMutation.isPending ? changeAllowSaveMutation.variables.allowSave : share.allowSave}
+          onChange={allowSave => changeAllowSaveMutation.mutate({ shareId: share.id, allowSave })}
         />
       )}
       <Row>
@@ -77,7 +76,7 @@ function OwnerControls({ share }: { share: Share }) {
           label={t('withdraw.action')}
           variant="danger"
           isCompact
-          isLoading={withdrawal.isPending}
+          isLoading={withdrawShareMutation.isPending}
           onPress={requestWithdrawal}
         />
       </Row>

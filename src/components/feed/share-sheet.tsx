@@ -13,18 +13,17 @@ import { PhotoStrip } from '@/components/photos/photo-strip'
 import { Card } from '@/components/ui/card'
 import { QueryState } from '@/components/ui/query-state'
 import { Sheet } from '@/components/ui/sheet'
-import { useFeedMutation, useShareDraftQuery } from '@/hooks/queries/feed'
+import { usePublishShareMutation, useShareDraftQuery } from '@/hooks/queries/feed'
 import { useAcceptedFriendsQuery } from '@/hooks/queries/friends'
 import { useGeneratedId } from '@/hooks/use-generated-id'
 import { useTheme } from '@/hooks/use-theme'
 import { showToast } from '@/lib/toast'
-import { publishShare } from '@/services/feed/shares'
 import { ShareContent } from './share-content'
 
 function ShareForm({ draft, friends, onShared }: { draft: ShareDraft, friends: readonly Friend[], onShared: () => void }) {
   const { t } = useTranslation('feed')
   const { colors } = useTheme()
-  const publication = useFeedMutation(publishShare)
+  const publishShareMutation = usePublishShareMutation()
   // One ID for every attempt, so that a retry after a lost response shares once.
   const shareId = useGeneratedId()
   const schema = z.object({
@@ -36,7 +35,7 @@ function ShareForm({ draft, friends, onShared }: { draft: ShareDraft, friends: r
   const photos = useWatch({ control: form.control, name: 'hasPhotos' }) ? draft.photos : []
 
   async function shareDraft({ recipientIds, allowSave }: z.output<typeof schema>) {
-    await publication.mutateAsync({ shareId, payload: draft.payload, photos, recipientIds, allowSave })
+    await publishShareMutation.mutateAsync({ shareId, payload: draft.payload, photos, recipientIds, allowSave })
     showToast(t('share.done', { count: recipientIds.length }))
   }
 

@@ -14,7 +14,7 @@ export function ScreenTimeGate({ children }: PropsWithChildren) {
   const { t } = useTranslation('focus')
   const action = usePermissionAction('screenTime')
   const isDenied = usePermissionQuery('screenTime').data === 'denied'
-  const request = useRequestPermissionMutation('screenTime')
+  const requestPermissionMutation = useRequestPermissionMutation('screenTime')
   if (!action)
     return children
   return (
@@ -26,7 +26,9 @@ export function ScreenTimeGate({ children }: PropsWithChildren) {
       <Text color="textSecondary">{t(Platform.OS === 'android' ? 'permission.androidMessage' : 'permission.iosMessage')}</Text>
       <Button {...action} />
       {/* Unlike other iOS permissions, this one can be requested again after a refusal. */}
-      {isDenied && <Button label={t('permission.askAgain')} variant="ghost" isCompact onPress={request.mutate} />}
+      {isDenied && (
+        <Button label={t('permission.askAgain')} variant="ghost" isCompact onPress={requestPermissionMutation.mutate} />
+      )}
     </Card>
   )
 }

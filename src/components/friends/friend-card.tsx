@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
 import { useThreadsQuery } from '@/hooks/queries/chat'
-import { useRelationshipMutation } from '@/hooks/queries/friends'
+import { useChangeRelationshipMutation } from '@/hooks/queries/friends'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { AnswerButtons } from './answer-buttons'
 import { UserMenuButton } from './user-menu-button'
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
 export function FriendCard({ friend }: { friend: Friend }) {
   const { t } = useTranslation('friends')
   const navigation = useAppNavigation()
-  const relationship = useRelationshipMutation()
+  const changeRelationshipMutation = useChangeRelationshipMutation()
   const { userId, displayName: name, status } = friend
   const thread = useThreadsQuery().data?.find(({ friendId }) => friendId === userId)
   return (
@@ -42,9 +42,9 @@ export function FriendCard({ friend }: { friend: Friend }) {
       {status === 'incoming' && (
         <AnswerButtons
           name={name}
-          isDisabled={relationship.isPending}
-          onDecline={() => relationship.mutate({ action: 'deleteRequest', userId })}
-          onAccept={() => relationship.mutate({ action: 'acceptRequest', userId })}
+          isDisabled={changeRelationshipMutation.isPending}
+          onDecline={() => changeRelationshipMutation.mutate({ action: 'deleteRequest', userId })}
+          onAccept={() => changeRelationshipMutation.mutate({ action: 'acceptRequest', userId })}
         />
       )}
     </Card>

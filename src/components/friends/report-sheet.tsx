@@ -8,18 +8,18 @@ import { SelectField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { TextField } from '@/components/form/text-field'
 import { Text } from '@/components/ui/text'
-import { useReportMutation } from '@/hooks/queries/friends'
+import { useReportUserMutation } from '@/hooks/queries/friends'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { showToast } from '@/lib/toast'
 
 export function ReportSheet({ user, onClose }: { user: User, onClose: () => void }) {
   const { t } = useTranslation('friends')
-  const report = useReportMutation()
+  const reportUserMutation = useReportUserMutation()
   const schema = z.object({ reason: z.enum(REPORT_REASONS), details: useFieldSchemas().optionalText(MAX_REPORT_LENGTH) })
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { reason: REPORT_REASONS[0], details: '' } })
 
   async function sendReport(values: z.output<typeof schema>) {
-    await report.mutateAsync({ ...values, userId: user.userId })
+    await reportUserMutation.mutateAsync({ ...values, userId: user.userId })
     showToast(t('report.sent'))
   }
 

@@ -3,19 +3,19 @@ import type { RelationshipAction } from '@/services/friends/friends'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
-import { useFriendsQuery, useRelationshipMutation } from '@/hooks/queries/friends'
+import { useChangeRelationshipMutation, useFriendsQuery } from '@/hooks/queries/friends'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { ReportSheet } from './report-sheet'
 
 export function UserMenuButton({ user }: { user: User }) {
   const { t } = useTranslation('friends')
   const { showMenu, requestConfirmation } = useDialogs()
-  const relationship = useRelationshipMutation()
+  const changeRelationshipMutation = useChangeRelationshipMutation()
   // Holds the user, because a recycled list row can change `user` while the sheet is open.
   const [reportedUser, setReportedUser] = useState<User | null>(null)
   const { userId, displayName: name } = user
   const status = useFriendsQuery().data?.find(friend => friend.userId === userId)?.status
-  const runAction = (action: RelationshipAction) => relationship.mutate({ action, userId })
+  const runAction = (action: RelationshipAction) => changeRelationshipMutation.mutate({ action, userId })
 
   function createConfirmedAction(action: 'removeFriend' | 'blockUser') {
     const label = t(`${action}.action`)

@@ -55,22 +55,22 @@ export function GoalForm({ goal }: { goal?: Goal }) {
   const { generateId } = useServices()
   const { confirmDelete } = useConfirmations()
   const todayDate = useTodayDate()
-  const save = useSaveGoalMutation()
-  const deletion = useDeleteGoalMutation()
+  const saveGoalMutation = useSaveGoalMutation()
+  const deleteGoalMutation = useDeleteGoalMutation()
   const form = useGoalForm(goal)
   const { control } = form
   const hasReminder = useWatch({ control, name: 'reminderAt' }) !== null
 
   async function requestDeletion({ id, title }: Goal) {
     if (await confirmDelete(title))
-      deletion.mutate(id)
+      deleteGoalMutation.mutate(id)
   }
 
   return (
     <FormScreen
       title={t(goal ? 'edit' : 'new')}
       form={form}
-      onSubmit={values => save.mutateAsync({ ...values, id: goal?.id ?? generateId() })}
+      onSubmit={values => saveGoalMutation.mutateAsync({ ...values, id: goal?.id ?? generateId() })}
       onDelete={goal && (() => requestDeletion(goal))}
     >
       <Card>

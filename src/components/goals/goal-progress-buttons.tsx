@@ -2,7 +2,7 @@ import type { Goal } from '@/domain/goals/goal'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
-import { useGoalProgressChange } from '@/hooks/goals/use-goal-progress-change'
+import { useChangeGoalProgressMutation } from '@/hooks/goals/use-change-goal-progress-mutation'
 import { useFormatters } from '@/hooks/use-formatters'
 
 /** Quick add, with undo, and the button that opens `GoalProgressSheet` through `onUpdate`. */
@@ -10,7 +10,7 @@ export function GoalProgressButtons({ goal, onUpdate }: { goal: Goal, onUpdate: 
   const { title, unit, quickAddAmount } = goal
   const { t } = useTranslation('goals')
   const { formatNumber } = useFormatters()
-  const change = useGoalProgressChange()
+  const changeGoalProgressMutation = useChangeGoalProgressMutation()
   const amountText = `${formatNumber(quickAddAmount)} ${unit}`.trim()
 
   return (
@@ -21,7 +21,7 @@ export function GoalProgressButtons({ goal, onUpdate }: { goal: Goal, onUpdate: 
         accessibilityLabel={t('quickAdd', { amount: amountText, title })}
         isCompact
         isFlexible
-        onPress={() => change.mutate({ goal, amount: quickAddAmount })}
+        onPress={() => changeGoalProgressMutation.mutate({ goal, amount: quickAddAmount })}
       />
       <Button
         label={t('update')}

@@ -7,6 +7,7 @@ import { countDaysBetween } from '@/domain/date'
 import { formatGoalProgress, isGoalComplete } from '@/domain/goals/goal'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useTheme } from '@/hooks/use-theme'
+import { i18n } from '@/lib/i18n'
 
 function GoalStatus({ goal }: { goal: Goal }) {
   const { t } = useTranslation('goals')
@@ -38,7 +39,7 @@ export function GoalSummary({ goal }: { goal: Goal }) {
       </Row>
       <ProgressBar label={title} fraction={percent / 100} color={colors[colorName]} />
       <Row justify="space-between" isWrapping>
-        <Text variant="small" color="textSecondary">{formatGoalProgress(goal)}</Text>
+        <Text variant="small" color="textSecondary">{formatGoalProgress(goal, i18n.t)}</Text>
         <GoalStatus goal={goal} />
       </Row>
     </Column>

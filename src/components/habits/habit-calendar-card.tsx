@@ -8,7 +8,7 @@ import { Metric } from '@/components/ui/metric'
 import { MonthCalendar } from '@/components/ui/month-calendar'
 import { getMonthRange } from '@/domain/date'
 import { getLogCount, isPartialDay } from '@/domain/habits/habit'
-import { useAddHabitLogMutation, useHabitLogsQuery, useRemoveHabitLogMutation } from '@/hooks/queries/habits'
+import { useAddHabitLogMutation, useDeleteHabitLogMutation, useHabitLogRangeQuery } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useSelectedDate } from '@/hooks/use-selected-date'
@@ -20,10 +20,10 @@ export function HabitCalendarCard({ habit }: { habit: StoredHabit }) {
   const { colors, swatches } = useTheme()
   const { formatRelativeDate } = useFormatters()
   const todayDate = useTodayDate()
-  const addition = useAddHabitLogMutation()
-  const removal = useRemoveHabitLogMutation()
+  const addHabitLogMutation = useAddHabitLogMutation()
+  const deleteHabitLogMutation = useDeleteHabitLogMutation()
   const [date, setDate] = useSelectedDate()
-  const { data: monthLogs = [] } = useHabitLogsQuery(habit.id, getMonthRange(date))
+  const { data: monthLogs = [] } = useHabitLogRangeQuery(habit.id, getMonthRange(date))
   const selectedCount = getLogCount(monthLogs, date)
   const dateText = formatRelativeDate(date, todayDate)
   const markColor = habit.kind === 'anti' ? colors.danger : swatches[habit.color]
@@ -42,13 +42,13 @@ export function HabitCalendarCard({ habit }: { habit: StoredHabit }) {
           label={t('decrementDay', { date: dateText })}
           isFilled
           isDisabled={selectedCount === 0}
-          onPress={() => removal.mutate({ habitId: habit.id, date })}
+          onPress={() => deleteHabitLogMutation.mutate({ habitId: habit.id, date })}
         />
         <IconButton
           icon="add"
           label={t('incrementDay', { date: dateText })}
           isFilled
-          onPress={() => addition.mutate({ habitId: habit.id, date })}
+          onPress={() => addHabitLogMutation.mutate({ habitId: habit.id, date })}
         />
       </Row>
       <Divider />

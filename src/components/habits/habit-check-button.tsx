@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/layout'
 import { ProgressRing } from '@/components/ui/progress-ring'
 import { Touchable } from '@/components/ui/touchable'
-import { useAddHabitLogMutation, useRemoveHabitLogMutation } from '@/hooks/queries/habits'
+import { useAddHabitLogMutation, useDeleteHabitLogMutation } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useTheme } from '@/hooks/use-theme'
 import { playHaptic } from '@/lib/haptics'
@@ -15,14 +15,14 @@ export function HabitCheckButton({ status }: { status: HabitStatus }) {
   const { habit, todayCount, periodCount, isPeriodMet } = status
   const { t } = useTranslation('habits')
   const { swatches } = useTheme()
-  const addition = useAddHabitLogMutation()
-  const removal = useRemoveHabitLogMutation()
+  const addHabitLogMutation = useAddHabitLogMutation()
+  const deleteHabitLogMutation = useDeleteHabitLogMutation()
   const habitDay = { habitId: habit.id, date: useTodayDate() }
   const isChecked = isPeriodMet && todayCount > 0
 
   function handlePress() {
     playHaptic()
-    const mutation = isChecked ? removal : addition
+    const mutation = isChecked ? deleteHabitLogMutation : addHabitLogMutation
     mutation.mutate(habitDay)
   }
 
@@ -33,7 +33,7 @@ export function HabitCheckButton({ status }: { status: HabitStatus }) {
           icon="arrow-undo-outline"
           color="textSecondary"
           label={t('undoLog', { name: habit.name })}
-          onPress={() => removal.mutate(habitDay)}
+          onPress={() => deleteHabitLogMutation.mutate(habitDay)}
         />
       )}
       <Touchable role="checkbox" aria-label={t('logToday', { name: habit.name })} aria-checked={isChecked} onPress={handlePress}>

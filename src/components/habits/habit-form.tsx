@@ -64,13 +64,17 @@ function ScheduleCard({ control }: { control: HabitFormControl }) {
 export function HabitForm({ habit, isNew }: { habit: StoredHabit, isNew?: boolean }) {
   const { t } = useTranslation('habits')
   const todayDate = useTodayDate()
-  const save = useSaveHabitMutation()
+  const saveHabitMutation = useSaveHabitMutation()
   const form = useForm({ resolver: zodResolver(createHabitSchema(useFieldSchemas())), defaultValues: toHabitFormValues(habit) })
   const { control } = form
   const [kind, reminderMinute] = useWatch({ control, name: ['kind', 'reminderMinute'] })
 
   return (
-    <FormScreen title={t(isNew ? 'new' : 'edit')} form={form} onSubmit={values => save.mutateAsync({ ...habit, ...values })}>
+    <FormScreen
+      title={t(isNew ? 'new' : 'edit')}
+      form={form}
+      onSubmit={values => saveHabitMutation.mutateAsync({ ...habit, ...values })}
+    >
       <Card>
         {/* Changing the kind later would turn completions into relapses. */}
         {isNew && (

@@ -11,17 +11,17 @@ export function HabitMenuButton({ habit }: { habit: StoredHabit }) {
   const navigation = useAppNavigation()
   const { showMenu } = useDialogs()
   const { confirmDelete } = useConfirmations()
-  const save = useSaveHabitMutation()
-  const deletion = useDeleteHabitMutation()
+  const saveHabitMutation = useSaveHabitMutation()
+  const deleteHabitMutation = useDeleteHabitMutation()
 
   async function requestDeletion() {
     if (await confirmDelete(habit.name, t('deleteMessage')))
-      deletion.mutate(habit.id)
+      deleteHabitMutation.mutate(habit.id)
   }
 
   function showHabitMenu() {
     const openEditor = () => navigation.navigate('HabitEditor', { habitId: habit.id })
-    const toggleArchived = () => save.mutate({ ...habit, isArchived: !habit.isArchived })
+    const toggleArchived = () => saveHabitMutation.mutate({ ...habit, isArchived: !habit.isArchived })
     showMenu({
       title: habit.name,
       actions: [

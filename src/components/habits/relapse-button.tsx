@@ -1,18 +1,20 @@
 import type { Habit } from '@/domain/habits/habit'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
-import { useAddHabitLogMutation, useRemoveHabitLogMutation } from '@/hooks/queries/habits'
+import { useAddHabitLogMutation, useDeleteHabitLogMutation } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { showUndoToast } from '@/lib/toast'
 
 export function RelapseButton({ habit }: { habit: Habit }) {
   const { t } = useTranslation('habits')
-  const addition = useAddHabitLogMutation()
-  const removal = useRemoveHabitLogMutation()
+  const addHabitLogMutation = useAddHabitLogMutation()
+  const deleteHabitLogMutation = useDeleteHabitLogMutation()
   const habitDay = { habitId: habit.id, date: useTodayDate() }
 
   function logRelapse() {
-    addition.mutate(habitDay, { onSuccess: () => showUndoToast(t('anti.relapseLogged'), () => removal.mutate(habitDay)) })
+    addHabitLogMutation.mutate(habitDay, {
+      onSuccess: () => showUndoToast(t('anti.relapseLogged'), () => deleteHabitLogMutation.mutate(habitDay)),
+    })
   }
 
   return (

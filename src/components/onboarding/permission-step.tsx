@@ -18,7 +18,7 @@ interface PermissionStepProps {
 
 export function PermissionStep({ step, onContinue }: PermissionStepProps) {
   const { t } = useTranslation('onboarding')
-  const request = useRequestPermissionMutation(step.name)
+  const requestPermissionMutation = useRequestPermissionMutation(step.name)
   return (
     <PromptLayout
       illustration={<IconBadge name={step.icon} tone="accent" size={96} />}
@@ -31,8 +31,8 @@ export function PermissionStep({ step, onContinue }: PermissionStepProps) {
           </Text>
           <Button
             label={t(`${step.name}.allow`)}
-            isLoading={request.isPending}
-            onPress={() => request.mutate(undefined, { onSuccess: onContinue })}
+            isLoading={requestPermissionMutation.isPending}
+            onPress={() => requestPermissionMutation.mutate(undefined, { onSuccess: onContinue })}
           />
           <Button label={t('skip')} variant="ghost" onPress={onContinue} />
         </>

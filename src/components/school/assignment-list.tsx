@@ -10,8 +10,7 @@ import { List } from '@/components/ui/list'
 import { ListRow } from '@/components/ui/list-row'
 import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
-import { upsertAssignment } from '@/db/school/assignments'
-import { useAssignmentsQuery, useSchoolMutation } from '@/hooks/queries/school'
+import { useAssignmentsQuery, useUpdateAssignmentDoneMutation } from '@/hooks/queries/school'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useClockValue } from '@/hooks/use-clock'
 import { useDateTimeFormatter } from '@/hooks/use-date-time-formatter'
@@ -46,12 +45,12 @@ export function AssignmentList({ header }: { header: ReactNode }) {
   const [isDone, setIsDone] = useState(false)
   const createAssignment = () => navigation.navigate('AssignmentEditor')
   const query = useAssignmentsQuery({ isDone })
-  const save = useSchoolMutation(upsertAssignment)
+  const updateAssignmentDoneMutation = useUpdateAssignmentDoneMutation()
 
   function toggleAssignment(assignment: AssignmentOverview) {
     const message = t(assignment.isDone ? 'assignment.markedOpen' : 'assignment.markedDone', { title: assignment.title })
-    save.mutate({ ...assignment, isDone: !assignment.isDone }, {
-      onSuccess: () => showUndoToast(message, () => save.mutate(assignment)),
+    updateAssignmentDoneMutation.mutate({ id: assignment.id, isDone: !assignment.isDone }, {
+      onSuccess: () => showUndoToast(message, () => updateAssignmentDoneMutation.mutate(assignment)),
     })
   }
 

@@ -8,14 +8,14 @@ import { ReminderLeadField } from '@/components/agenda/reminder-lead-field'
 import { DateTimeField } from '@/components/form/date-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { TextField } from '@/components/form/text-field'
-import { deleteExam, upsertExam } from '@/db/school/exams'
 import { addDaysToDate, toInstant } from '@/domain/date'
 import { createSubjectIdSchema } from '@/domain/school/school'
-import { useSchoolMutation } from '@/hooks/queries/school'
+import { useDeleteExamMutation, useSaveExamMutation } from '@/hooks/queries/school'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
+import { i18n } from '@/lib/i18n'
 import { SubjectField } from './subject-field'
 
 export function ExamSheet({ exam, onClose }: { exam?: Exam, onClose: () => void }) {
@@ -24,11 +24,11 @@ export function ExamSheet({ exam, onClose }: { exam?: Exam, onClose: () => void 
   const { confirmDelete } = useConfirmations()
   const { requiredText } = useFieldSchemas()
   const startsAt = toInstant(addDaysToDate(useTodayDate(), 7), 9 * 60)
-  const save = useSchoolMutation(upsertExam)
-  const deletion = useSchoolMutation(deleteExam)
+  const saveExamMutation = useSaveExamMutation()
+  const deleteExamMutation = useDeleteExamMutation()
   const schema = z.object({
     title: requiredText(),
-    subjectId: createSubjectIdSchema(),
+    subjectId: createSubjectIdSchema(i18n.t),
     startsAt: z.number(),
     reminderLeadMin: z.number().nullable(),
   })
@@ -37,14 +37,14 @@ export function ExamSheet({ exam, onClose }: { exam?: Exam, onClose: () => void 
 
   async function requestDeletion({ id, title }: Exam) {
     if (await confirmDelete(title, t('exam.deleteMessage')))
-      deletion.mutate(id)
+      deleteExamMutation.mutate(id)
   }
 
   return (
     <FormSheet
       title={t(exam ? 'exam.edit' : 'exam.new')}
       form={form}
-      onSubmit={values => save.mutateAsync({ ...values, id: exam?.id ?? generateId() })}
+      onSubmit={values => saveExamMutation.mutateAsync({ ...values, id: exam?.id ?? generateId() })}
       onDelete={exam && (() => requestDeletion(exam))}
       onClose={onClose}
     >

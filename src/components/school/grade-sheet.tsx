@@ -6,13 +6,13 @@ import { z } from 'zod'
 import { FormSheet } from '@/components/form/form-sheet'
 import { NumberField, TextField } from '@/components/form/text-field'
 import { MAX_NAME_LENGTH } from '@/config/limits'
-import { deleteGrade, upsertGrade } from '@/db/school/grades'
 import { MAX_GRADE_VALUE, WEIGHT_RULE } from '@/domain/school/grades'
 import { createSubjectIdSchema } from '@/domain/school/school'
-import { useSchoolMutation } from '@/hooks/queries/school'
+import { useDeleteGradeMutation, useSaveGradeMutation } from '@/hooks/queries/school'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
+import { i18n } from '@/lib/i18n'
 import { SubjectField } from './subject-field'
 
 interface GradeSheetProps {
@@ -27,11 +27,11 @@ export function GradeSheet({ grade, defaultSubjectId, onClose }: GradeSheetProps
   const { generateId } = useServices()
   const { confirmDelete } = useConfirmations()
   const { optionalText, requiredNumber, formatNumberInput } = useFieldSchemas()
-  const save = useSchoolMutation(upsertGrade)
-  const deletion = useSchoolMutation(deleteGrade)
+  const saveGradeMutation = useSaveGradeMutation()
+  const deleteGradeMutation = useDeleteGradeMutation()
   const { subjectId, title, value, weight } = grade ?? { subjectId: defaultSubjectId, title: '', value: null, weight: 1 }
   const schema = z.object({
-    subjectId: createSubjectIdSchema(),
+    subjectId: createSubjectIdSchema(i18n.t),
     title: optionalText(MAX_NAME_LENGTH),
     value: requiredNumber({ min: 0, max: MAX_GRADE_VALUE }),
     weight: requiredNumber(WEIGHT_RULE),
@@ -43,14 +43,14 @@ export function GradeSheet({ grade, defaultSubjectId, onClose }: GradeSheetProps
 
   async function requestDeletion(gradeId: string) {
     if (await confirmDelete(title || formatNumberInput(value)))
-      deletion.mutate(gradeId, { onSuccess: onClose })
+      deleteGradeMutation.mutate(gradeId, { onSuccess: onClose })
   }
 
   return (
     <FormSheet
       title={t(grade ? 'grade.edit' : 'grade.new')}
       form={form}
-      onSubmit={values => save.mutateAsync({ ...values, id: grade?.id ?? generateId() })}
+      onSubmit={values => saveGradeMutation.mutateAsync({ ...values, id: grade?.id ?? generateId() })}
       onDelete={grade && (() => requestDeletion(grade.id))}
       onClose={onClose}
     >

@@ -10,23 +10,22 @@ import { ListRow } from '@/components/ui/list-row'
 import { QuickAddInput } from '@/components/ui/quick-add-input'
 import { Text } from '@/components/ui/text'
 import { MAX_NAME_LENGTH } from '@/config/limits'
-import { deletePrepItem, upsertPrepItem } from '@/db/school/exams'
 import { MAX_PREP_ITEM_COUNT } from '@/domain/school/school'
-import { useSchoolMutation } from '@/hooks/queries/school'
+import { useDeletePrepItemMutation, useSavePrepItemMutation } from '@/hooks/queries/school'
 import { useServices } from '@/hooks/use-services'
 import { showUndoToast } from '@/lib/toast'
 
 function PrepItemInput({ examId }: { examId: string }) {
   const { t } = useTranslation('school')
   const { generateId } = useServices()
-  const save = useSchoolMutation(upsertPrepItem)
+  const savePrepItemMutation = useSavePrepItemMutation()
   const [text, setText] = useState('')
 
   function addItem() {
     if (text.trim() === '')
       return
     setText('')
-    save.mutate({ id: generateId(), examId, text: text.trim(), isDone: false }, { onError: () => setText(text) })
+    savePrepItemMutation.mutate({ id: generateId(), examId, text: text.trim(), isDone: false }, { onError: () => setText(text) })
   }
 
   return (
@@ -48,12 +47,14 @@ function PrepItemInput({ examId }: { examId: string }) {
 
 export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems: readonly PrepItem[] }) {
   const { t } = useTranslation('school')
-  const save = useSchoolMutation(upsertPrepItem)
-  const deletion = useSchoolMutation(deletePrepItem)
+  const savePrepItemMutation = useSavePrepItemMutation()
+  const deletePrepItemMutation = useDeletePrepItemMutation()
   const [editedItem, setEditedItem] = useState<PrepItem | null>(null)
 
   function removeItem(item: PrepItem) {
-    deletion.mutate(item.id, { onSuccess: () => showUndoToast(t('prep.removed'), () => save.mutate(item)) })
+    deletePrepItemMutation.mutate(item.id, {
+      onSuccess: () => showUndoToast(t('prep.removed'), () => savePrepItemMutation.mutate(item)),
+    })
   }
 
   return (
@@ -64,7 +65,13 @@ export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems
           <ListRow
             key={item.id}
             title={item.text}
-            leading={<Checkbox label={item.text} isChecked={item.isDone} onChange={isDone => save.mutate({ ...item, isDone })} />}
+            leading={(
+              <Checkbox
+                label={item.text}
+                isChecked={item.isDone}
+                onChange={isDone => savePrepItemMutation.mutate({ ...item, isDone })}
+              />
+            )}
             trailing={(
               <IconButton
                 icon="close"
@@ -85,7 +92,7 @@ export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems
           title={t('prep.edit')}
           label={t('prep.item')}
           defaultName={editedItem.text}
-          onSubmit={text => save.mutateAsync({ ...editedItem, text })}
+          onSubmit={text => savePrepItemMutation.mutateAsync({ ...editedItem, text })}
           onClose={() => setEditedItem(null)}
         />
       )}

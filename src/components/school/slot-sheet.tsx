@@ -15,6 +15,7 @@ import { areSlotsOverlapping, sortSlots } from '@/domain/school/timetable'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useWeekStartsOn } from '@/hooks/use-settings'
+import { i18n } from '@/lib/i18n'
 import { SubjectField } from './subject-field'
 
 interface SlotSheetProps {
@@ -35,7 +36,7 @@ export function SlotSheet({ slot, slots, onChangeSlots, onClose }: SlotSheetProp
   const otherSlots = slots.filter(otherSlot => otherSlot !== slot)
   const schema = z
     .object({
-      subjectId: createSubjectIdSchema(),
+      subjectId: createSubjectIdSchema(i18n.t),
       weekday: z.literal(weekdays),
       startMinute: z.number(),
       // The picker reports midnight as 0.

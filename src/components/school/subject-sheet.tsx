@@ -7,9 +7,8 @@ import { FormSheet } from '@/components/form/form-sheet'
 import { SwatchField } from '@/components/form/swatch-field'
 import { NumberField, TextField } from '@/components/form/text-field'
 import { SWATCH_NAMES } from '@/config/tokens'
-import { deleteSubject, upsertSubject } from '@/db/school/subjects'
 import { WEIGHT_RULE } from '@/domain/school/grades'
-import { useSchoolMutation, useSubjectItemCountsQuery, useSubjectsQuery } from '@/hooks/queries/school'
+import { useDeleteSubjectMutation, useSaveSubjectMutation, useSubjectItemCountsQuery, useSubjectsQuery } from '@/hooks/queries/school'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useGeneratedId } from '@/hooks/use-generated-id'
@@ -31,8 +30,8 @@ export function SubjectSheet({ subject, onSaved, onClose }: SubjectSheetProps) {
   const newSubject: Subject = { id: useGeneratedId(), name: '', color: unusedColor, creditWeight: 1 }
   const { id, name, color, creditWeight } = subject ?? newSubject
   const { data: itemCounts } = useSubjectItemCountsQuery(id)
-  const save = useSchoolMutation(upsertSubject)
-  const deletion = useSchoolMutation(deleteSubject)
+  const saveSubjectMutation = useSaveSubjectMutation()
+  const deleteSubjectMutation = useDeleteSubjectMutation()
   const schema = z.object({ name: requiredText(), color: z.enum(SWATCH_NAMES), creditWeight: requiredNumber(WEIGHT_RULE) })
   const form = useForm({
     resolver: zodResolver(schema),
@@ -40,7 +39,7 @@ export function SubjectSheet({ subject, onSaved, onClose }: SubjectSheetProps) {
   })
 
   async function saveSubject(values: z.output<typeof schema>) {
-    await save.mutateAsync({ ...values, id })
+    await saveSubjectMutation.mutateAsync({ ...values, id })
     onSaved?.(id)
   }
 
@@ -50,7 +49,7 @@ export function SubjectSheet({ subject, onSaved, onClose }: SubjectSheetProps) {
       return count ? [t(`subject.${countName}`, { count })] : []
     }).join(', ')
     if (await confirmDelete(name, items === '' ? t('subject.deleteEmptyMessage') : t('subject.deleteMessage', { items })))
-      deletion.mutate(id, { onSuccess: onClose })
+      deleteSubjectMutation.mutate(id, { onSuccess: onClose })
   }
 
   return (

@@ -9,10 +9,9 @@ import { DateField } from '@/components/form/date-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { Divider } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
-import { upsertTimetableSettings } from '@/db/school/timetable'
 import { addDaysToDate } from '@/domain/date'
 import { isDateInTerm } from '@/domain/school/timetable'
-import { useSchoolMutation } from '@/hooks/queries/school'
+import { useSaveTimetableSettingsMutation } from '@/hooks/queries/school'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 
@@ -20,7 +19,7 @@ export function TimetableSettingsSheet({ settings, onClose }: { settings: Timeta
   const { t } = useTranslation('school')
   const { formatMinuteOfDay } = useFormatters()
   const todayDate = useTodayDate()
-  const save = useSchoolMutation(upsertTimetableSettings)
+  const saveTimetableSettingsMutation = useSaveTimetableSettingsMutation()
   const schema = z
     .object({
       hasWeekend: z.boolean(),
@@ -38,7 +37,12 @@ export function TimetableSettingsSheet({ settings, onClose }: { settings: Timeta
   const createHourOption = (hour: number) => ({ value: hour, label: formatMinuteOfDay(hour * 60) })
 
   return (
-    <FormSheet title={t('timetable.settings')} form={form} onSubmit={values => save.mutateAsync(values)} onClose={onClose}>
+    <FormSheet
+      title={t('timetable.settings')}
+      form={form}
+      onSubmit={values => saveTimetableSettingsMutation.mutateAsync(values)}
+      onClose={onClose}
+    >
       <SwitchField control={form.control} name="hasWeekend" label={t('timetable.weekend')} />
       <SelectField
         control={form.control}

@@ -12,9 +12,8 @@ import { QuickAddInput } from '@/components/ui/quick-add-input'
 import { Toolbar } from '@/components/ui/toolbar'
 import { MAX_NAME_LENGTH } from '@/config/limits'
 import { MAX_QUANTITY_LENGTH, OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
-import { useAislesQuery, useResolvedAisleIdQuery, useShoppingMutation, useShoppingSuggestionsQuery } from '@/hooks/queries/shopping'
+import { useAddShoppingItemMutation, useAislesQuery, useResolvedAisleIdQuery, useShoppingSuggestionsQuery } from '@/hooks/queries/shopping'
 import { useServices } from '@/hooks/use-services'
-import { addShoppingItem } from '@/services/shopping/shopping-list'
 
 const EMPTY_INPUT: ShoppingItemInput = { name: '', quantity: '', aisleId: null }
 
@@ -37,7 +36,7 @@ function AisleChips({ name, aisleId, onChange }: Omit<ShoppingItemInput, 'quanti
 export function QuickAddBar() {
   const { t } = useTranslation('shopping')
   const { generateId } = useServices()
-  const addition = useShoppingMutation(addShoppingItem)
+  const addShoppingItemMutation = useAddShoppingItemMutation()
   const nameInputRef = useRef<NativeTextInput>(null)
   const [input, setInput] = useState(EMPTY_INPUT)
   const typedName = input.name.trim()
@@ -45,7 +44,9 @@ export function QuickAddBar() {
 
   function addItem(name: string) {
     setInput(EMPTY_INPUT)
-    addition.mutate({ ...input, name, quantity: input.quantity.trim(), newId: generateId() }, { onError: () => setInput(input) })
+    addShoppingItemMutation.mutate({ ...input, name, quantity: input.quantity.trim(), newId: generateId() }, {
+      onError: () => setInput(input),
+    })
   }
 
   function addTypedItem() {

@@ -8,8 +8,7 @@ import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { SPACING } from '@/config/tokens'
-import { updateShoppingItemStates } from '@/db/shopping/shopping-items'
-import { useShoppingMutation } from '@/hooks/queries/shopping'
+import { useUpdateShoppingItemStatesMutation } from '@/hooks/queries/shopping'
 import { playHaptic } from '@/lib/haptics'
 
 const styles = StyleSheet.create({
@@ -21,12 +20,12 @@ const styles = StyleSheet.create({
 /** The whole row is the checkbox, so that it is easy to hit in a shop. */
 export function ShoppingItemRow({ item, onEdit }: { item: ShoppingItem, onEdit?: () => void }) {
   const { t } = useTranslation('shopping')
-  const stateChange = useShoppingMutation(updateShoppingItemStates)
+  const updateShoppingItemStatesMutation = useUpdateShoppingItemStatesMutation()
   const isChecked = item.state === 'checked'
 
   function toggleItem() {
     playHaptic()
-    stateChange.mutate({ itemIds: [item.id], state: isChecked ? 'unchecked' : 'checked' })
+    updateShoppingItemStatesMutation.mutate({ itemIds: [item.id], state: isChecked ? 'unchecked' : 'checked' })
   }
 
   return (

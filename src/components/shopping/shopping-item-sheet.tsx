@@ -6,9 +6,8 @@ import { z } from 'zod'
 import { SelectField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { TextField } from '@/components/form/text-field'
-import { deleteShoppingItem, upsertShoppingItems } from '@/db/shopping/shopping-items'
 import { MAX_QUANTITY_LENGTH } from '@/domain/shopping/shopping-list'
-import { useAislesQuery, useShoppingMutation } from '@/hooks/queries/shopping'
+import { useAislesQuery, useDeleteShoppingItemMutation, useSaveShoppingItemsMutation } from '@/hooks/queries/shopping'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 
@@ -17,8 +16,8 @@ export function ShoppingItemSheet({ item, onClose }: { item: ShoppingItem, onClo
   const { confirmDelete } = useConfirmations()
   const { requiredText, optionalText } = useFieldSchemas()
   const { data: aisles = [] } = useAislesQuery()
-  const save = useShoppingMutation(upsertShoppingItems)
-  const deletion = useShoppingMutation(deleteShoppingItem)
+  const saveShoppingItemsMutation = useSaveShoppingItemsMutation()
+  const deleteShoppingItemMutation = useDeleteShoppingItemMutation()
   const form = useForm({
     resolver: zodResolver(z.object({ name: requiredText(), quantity: optionalText(MAX_QUANTITY_LENGTH), aisleId: z.string() })),
     defaultValues: { name: item.name, quantity: item.quantity, aisleId: item.aisleId },
@@ -26,14 +25,14 @@ export function ShoppingItemSheet({ item, onClose }: { item: ShoppingItem, onClo
 
   async function requestDeletion() {
     if (await confirmDelete(item.name, t('deleteItemMessage')))
-      deletion.mutate(item.id, { onSuccess: onClose })
+      deleteShoppingItemMutation.mutate(item.id, { onSuccess: onClose })
   }
 
   return (
     <FormSheet
       title={t('editItem')}
       form={form}
-      onSubmit={values => save.mutateAsync([{ ...item, ...values }])}
+      onSubmit={values => saveShoppingItemsMutation.mutateAsync([{ ...item, ...values }])}
       onDelete={requestDeletion}
       onClose={onClose}
     >

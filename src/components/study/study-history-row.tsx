@@ -15,13 +15,13 @@ export function StudyHistoryRow({ session }: { session: StudySessionOverview }) 
   const { confirmDelete } = useConfirmations()
   const { formatDuration } = useFormatters()
   const formatDateTime = useDateTimeFormatter()
-  const deletion = useDeleteStudySessionMutation()
+  const deleteStudySessionMutation = useDeleteStudySessionMutation()
   const startText = formatDateTime(session.startedAt)
   const name = session.subjectName ?? t('noSubject')
 
   async function requestDeletion() {
     if (await confirmDelete(`${name}, ${startText}`, t('history.deleteMessage')))
-      deletion.mutate(session.id)
+      deleteStudySessionMutation.mutate(session.id)
   }
 
   return (

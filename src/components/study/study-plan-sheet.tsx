@@ -32,7 +32,7 @@ function BlockGroupsField<Values extends FieldValues, Output>(props: FieldProps<
 export function StudyPlanSheet({ defaultPlan, onClose }: { defaultPlan: StudyPlan, onClose: () => void }) {
   const { t } = useTranslation('study')
   const navigation = useAppNavigation()
-  const start = useStartStudyMutation()
+  const startStudyMutation = useStartStudyMutation()
   const form = useForm({
     resolver: zodResolver(createStudyPlanSchema(useFieldSchemas())),
     defaultValues: {
@@ -45,7 +45,7 @@ export function StudyPlanSheet({ defaultPlan, onClose }: { defaultPlan: StudyPla
   })
 
   async function startSession(plan: StudyPlan) {
-    await start.mutateAsync(plan)
+    await startStudyMutation.mutateAsync(plan)
     navigation.navigate('StudyTimer')
   }
 

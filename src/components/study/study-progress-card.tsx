@@ -1,4 +1,5 @@
-import type { StudyPeriod, StudyProgress } from '@/services/study/study-progress'
+import type { StudyPeriod } from '@/domain/study/study-session'
+import type { StudyProgress } from '@/services/study/study-progress'
 import { sumBy } from 'es-toolkit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,10 +11,10 @@ import { Metric } from '@/components/ui/metric'
 import { QueryState } from '@/components/ui/query-state'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
+import { STUDY_PERIODS } from '@/domain/study/study-session'
 import { useStudyProgressQuery } from '@/hooks/queries/study'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
-import { STUDY_PERIODS } from '@/services/study/study-progress'
 
 const DATE_STYLE_BY_PERIOD = { week: 'weekdayShort', month: 'short', year: 'monthShort' } as const
 

@@ -26,7 +26,7 @@ interface InviteSheetProps {
 function InviteForm({ trip, member, friends, onClose }: InviteSheetProps & { friends: readonly Friend[] }) {
   const { t } = useTranslation('trips')
   const profile = useProfile()
-  const invitation = useInviteFriendMutation()
+  const inviteFriendMutation = useInviteFriendMutation()
   const otherMembers = trip.members.filter(({ id }) => id !== member.id)
   const ownMember = otherMembers.find(({ link, name }) =>
     trip.isShared ? link?.userId === profile?.userId : name === profile?.displayName)
@@ -57,11 +57,14 @@ function InviteForm({ trip, member, friends, onClose }: InviteSheetProps & { fri
           />
         )}
       </Column>
-      {invitation.error && <Notice tone="danger" icon="alert-circle-outline" message={getErrorMessage(invitation.error)} />}
+      {inviteFriendMutation.error && (
+        <Notice tone="danger" icon="alert-circle-outline" message={getErrorMessage(inviteFriendMutation.error)} />
+      )}
       <Button
         label={t('sharing.invite')}
-        isLoading={invitation.isPending}
-        onPress={form.handleSubmit(values => invitation.mutate({ ...values, trip, memberId: member.id }, { onSuccess: onClose }))}
+        isLoading={inviteFriendMutation.isPending}
+        onPress={form.handleSubmit(values =>
+          inviteFriendMutation.mutate({ ...values, trip, memberId: member.id }, { onSuccess: onClose }))}
       />
     </>
   )

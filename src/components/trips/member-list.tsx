@@ -10,11 +10,9 @@ import { ListRow } from '@/components/ui/list-row'
 import { Notice } from '@/components/ui/notice'
 import { SPACING } from '@/config/tokens'
 import { useProfile } from '@/hooks/auth/use-profile'
-import { useTripMutation, useTripQuery } from '@/hooks/queries/trips'
+import { useCancelInvitationMutation, useRemoveMemberMutation, useSaveMemberMutation, useTripQuery } from '@/hooks/queries/trips'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { showUndoToast } from '@/lib/toast'
-import { removeMember, saveMember } from '@/services/trips/edit-trip'
-import { cancelInvitation } from '@/services/trips/share-trip'
 import { InviteSheet } from './invite-sheet'
 import { MemberSheet } from './member-sheet'
 
@@ -30,7 +28,7 @@ function MemberCard({ tripId, member: { id: memberId, name, link }, onRename, on
   const { t } = useTranslation('trips')
   const { showMenu } = useDialogs()
   const profile = useProfile()
-  const cancellation = useTripMutation(cancelInvitation)
+  const cancelInvitationMutation = useCancelInvitationMutation()
 
   function describeLink() {
     if (!link || !profile)
@@ -44,7 +42,7 @@ function MemberCard({ tripId, member: { id: memberId, name, link }, onRename, on
       { label: t('members.rename'), icon: 'create-outline', onPress: onRename },
       profile !== null && !link && { label: t('sharing.link'), icon: 'link', onPress: onLink },
       profile !== null && link?.status === 'invited'
-      && { label: t('sharing.cancel'), icon: 'close', onPress: () => cancellation.mutate({ tripId, memberId }) },
+      && { label: t('sharing.cancel'), icon: 'close', onPress: () => cancelInvitationMutation.mutate({ tripId, memberId }) },
       !link && { label: t('actions.remove'), icon: 'trash-outline', isDestructive: true, onPress: onRemove },
     ],
   })
@@ -64,14 +62,16 @@ function MemberCard({ tripId, member: { id: memberId, name, link }, onRename, on
 export function MemberList({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
   const { error, refetch } = useTripQuery(trip.id)
-  const save = useTripMutation(saveMember)
-  const removal = useTripMutation(removeMember)
+  const saveMemberMutation = useSaveMemberMutation()
+  const removeMemberMutation = useRemoveMemberMutation()
   const [sheet, setSheet] = useState<{ kind: 'rename' | 'link', member: TripMember } | null>(null)
   const isShareable = useProfile() !== null && !trip.isShared && trip.members.length > 1
 
   function removeWithUndo({ id: memberId, name }: TripMember) {
     const params = { tripId: trip.id, memberId, name }
-    removal.mutate(params, { onSuccess: () => showUndoToast(t('members.removed', { name }), () => save.mutate(params)) })
+    removeMemberMutation.mutate(params, {
+      onSuccess: () => showUndoToast(t('members.removed', { name }), () => saveMemberMutation.mutate(params)),
+    })
   }
 
   return (

@@ -4,14 +4,13 @@ import { Card } from '@/components/ui/card'
 import { Column } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { useProfile } from '@/hooks/auth/use-profile'
-import { useTripInvitationsQuery, useTripMutation } from '@/hooks/queries/trips'
-import { joinTrip, leaveTrip } from '@/services/trips/share-trip'
+import { useJoinTripMutation, useLeaveTripMutation, useTripInvitationsQuery } from '@/hooks/queries/trips'
 
 export function TripInvitations() {
   const { t } = useTranslation('trips')
   const { data: invitations = [] } = useTripInvitationsQuery()
-  const join = useTripMutation(joinTrip)
-  const decline = useTripMutation(leaveTrip)
+  const joinTripMutation = useJoinTripMutation()
+  const leaveTripMutation = useLeaveTripMutation()
   return useProfile() && invitations.map(({ tripId, tripName, memberName, friendNames }) => (
     <Card key={tripId}>
       <Column gap="xs">
@@ -21,9 +20,9 @@ export function TripInvitations() {
       </Column>
       <AnswerButtons
         name={tripName}
-        isDisabled={join.isPending || decline.isPending}
-        onDecline={() => decline.mutate(tripId)}
-        onAccept={() => join.mutate(tripId)}
+        isDisabled={joinTripMutation.isPending || leaveTripMutation.isPending}
+        onDecline={() => leaveTripMutation.mutate(tripId)}
+        onAccept={() => joinTripMutation.mutate(tripId)}
       />
     </Card>
   ))

@@ -2,31 +2,30 @@ import type { Trip } from '@/domain/trips/trip'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
 import { useProfile } from '@/hooks/auth/use-profile'
-import { useDeleteTripMutation, useTripMutation } from '@/hooks/queries/trips'
+import { useDeleteTripMutation, useLeaveTripMutation } from '@/hooks/queries/trips'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
-import { leaveTrip } from '@/services/trips/share-trip'
 
 export function TripMenuButton({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
   const navigation = useAppNavigation()
   const { showMenu, requestConfirmation } = useDialogs()
   const { confirmDelete } = useConfirmations()
-  const deletion = useDeleteTripMutation()
-  const departure = useTripMutation(leaveTrip)
+  const deleteTripMutation = useDeleteTripMutation()
+  const leaveTripMutation = useLeaveTripMutation()
   // A synchronised trip would be downloaded again, so it must be left before it can be deleted.
   const isSynchronized = useProfile() !== null && trip.isShared
 
   async function requestDeletion() {
     if (await confirmDelete(trip.name, t('trip.deleteMessage')))
-      deletion.mutate(trip.id)
+      deleteTripMutation.mutate(trip.id)
   }
 
   async function requestDeparture() {
     const texts = { title: t('sharing.leaveTitle'), message: t('sharing.leaveMessage'), confirmLabel: t('sharing.leave') }
     if (await requestConfirmation({ ...texts, isDestructive: true }))
-      departure.mutate(trip.id)
+      leaveTripMutation.mutate(trip.id)
   }
 
   function showTripMenu() {

@@ -21,7 +21,7 @@ export function VisitedCountriesCard() {
   const { t } = useTranslation('trips')
   const countries = useCountries()
   const { tripCodes = [], markedCodes = [] } = useVisitedCountriesQuery().data ?? {}
-  const mark = useMarkCountryMutation()
+  const markCountryMutation = useMarkCountryMutation()
   const [isListOpen, setIsListOpen] = useState(false)
   const visitedCodes = union(tripCodes, markedCodes)
   const visitedNames = countries.filter(country => visitedCodes.includes(country.code)).map(country => country.name)
@@ -40,7 +40,7 @@ export function VisitedCountriesCard() {
           title={t('countries.visited')}
           selectedCodes={visitedCodes}
           lockedCodes={tripCodes}
-          onToggle={code => mark.mutate({ code, isMarked: !markedCodes.includes(code) })}
+          onToggle={code => markCountryMutation.mutate({ code, isMarked: !markedCodes.includes(code) })}
           onClose={() => setIsListOpen(false)}
         />
       )}

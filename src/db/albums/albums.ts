@@ -33,7 +33,7 @@ export function upsertAlbum(executor: SqlExecutor, { id, name }: Omit<Album, 'ph
 }
 
 /** Returns the album's photos, whose files the caller deletes after the commit. */
-export async function deleteAlbum(transaction: SqlExecutor, albumId: string): Promise<Photo[]> {
+export async function deleteAlbumRows(transaction: SqlExecutor, albumId: string): Promise<Photo[]> {
   const photos = await listAlbumPhotos(transaction, albumId)
   await deleteRow(transaction, 'albums', albumId)
   return photos
@@ -43,6 +43,6 @@ export function insertAlbumPhoto(executor: SqlExecutor, albumId: string, photo: 
   return insertRows(executor, 'album_photos', [{ ...photo, albumId }])
 }
 
-export function deleteAlbumPhoto(executor: SqlExecutor, photoId: string) {
+export function deleteAlbumPhotoRow(executor: SqlExecutor, photoId: string) {
   return deleteRow(executor, 'album_photos', photoId)
 }

@@ -11,7 +11,7 @@ import { listUsageDays } from './usage-days'
 export async function listAppGroups(executor: SqlExecutor): Promise<AppGroup[]> {
   const rows = await executor.listRows<SqlRow<AppGroup>>(
     `SELECT id, name, created_at AS createdAt, restriction, pending_change AS pendingChange,
-       unlocked_until AS unlockedUntil, ignored_until AS ignoredUntil, first_unjudged_date AS firstUnjudgedDate,
+       unlocked_until AS unlockedUntil, ignored_until AS ignoredUntil, first_unevaluated_date AS firstUnevaluatedDate,
        streak, best_streak AS bestStreak
      FROM app_groups ORDER BY rowid`,
   )
@@ -48,7 +48,7 @@ function toColumns(group: AppGroup): SqlRow<Omit<AppGroup, 'id'>> {
     pendingChange: group.pendingChange && JSON.stringify(group.pendingChange),
     unlockedUntil: group.unlockedUntil,
     ignoredUntil: group.ignoredUntil,
-    firstUnjudgedDate: group.firstUnjudgedDate,
+    firstUnevaluatedDate: group.firstUnevaluatedDate,
     streak: group.streak,
     bestStreak: group.bestStreak,
   }
@@ -63,6 +63,6 @@ export function updateAppGroup(executor: SqlExecutor, group: AppGroup) {
   return updateRow(executor, 'app_groups', group.id, toColumns(group))
 }
 
-export function deleteAppGroup(executor: SqlExecutor, groupId: string) {
+export function deleteAppGroupRow(executor: SqlExecutor, groupId: string) {
   return deleteRow(executor, 'app_groups', groupId)
 }

@@ -1,13 +1,14 @@
 import type { SqlExecutor } from '@/db/database'
 import type { SetEntry, SetValues, WorkoutSession } from '@/domain/gym/workout'
-import { deleteRow, insertRows, updateRow } from '@/db/rows'
+import { groupBy } from 'es-toolkit'
+import { deleteRow, insertRows, updateRow, updateRows } from '@/db/rows'
 
 export interface SetEntryRow extends SetEntry {
   workoutExerciseId: string
   sortIndex: number
 }
 
-const SET_VALUE_COLUMNS = 'set_type AS setType, weight_kg AS weightKg, reps, duration_sec AS durationSec'
+export const SET_VALUE_COLUMNS = 'set_type AS setType, weight_kg AS weightKg, reps, duration_sec AS durationSec'
 
 /** A subquery for the latest other workout with an exercise. Its parameters are a session's `startedAt` and `id`. */
 export function buildPreviousSessionQuery(exerciseIdColumn: string): string {
@@ -15,11 +16,16 @@ export function buildPreviousSessionQuery(exerciseIdColumn: string): string {
     WHERE exercise_id = ${exerciseIdColumn} AND started_at <= ? AND session_id <> ? ORDER BY started_at DESC LIMIT 1`
 }
 
-function groupByParentId<Row extends { parentId: string }>(rows: Row[]) {
-  const groups = new Map<string, Omit<Row, 'parentId'>[]>()
-  for (const { parentId, ...values } of rows)
-    groups.set(parentId, [...groups.get(parentId) ?? [], values])
-  return groups
+function toSetValues({ setType, weightKg, reps, durationSec }: SetValues): SetValues {
+  return { setType, weightKg, reps, durationSec }
+}
+
+export function toSetEntry({ id, setType, weightKg, reps, durationSec, rpe, doneAt }: SetEntry): SetEntry {
+  return { id, setType, weightKg, reps, durationSec, rpe, doneAt }
+}
+
+export function groupByParentId<Row, Item>(rows: (Row & { parentId: string })[], toItem: (row: Row) => Item) {
+  return new Map(Object.entries(groupBy(rows, row => row.parentId)).map(([parentId, group]) => [parentId, group.map(toItem)]))
 }
 
 /** Returns the sets by workout exercise ID. */
@@ -29,7 +35,7 @@ export async function listWorkoutSets(executor: SqlExecutor, workoutId: string):
      FROM set_entries WHERE workout_exercise_id IN (SELECT id FROM workout_exercises WHERE session_id = ?)
      ORDER BY workout_exercise_id, sort_index`,
     [workoutId],
-  ))
+  ), toSetEntry)
 }
 
 /** Returns, by exercise ID, the done sets of the latest other workout that started no later than `session`. */
@@ -45,7 +51,7 @@ export async function listPreviousSets(
      CROSS JOIN set_entries ON workout_exercise_id = workout_exercises.id AND done_at IS NOT NULL
      ORDER BY workout_exercises.sort_index, set_entries.sort_index`,
     [JSON.stringify(exerciseIds), session.startedAt, session.id],
-  ))
+  ), toSetValues)
 }
 
 export function findLastSet(executor: SqlExecutor, workoutExerciseId: string) {
@@ -74,17 +80,8 @@ export function updateSetEntry(executor: SqlExecutor, setId: string, changes: Pa
   return updateRow(executor, 'set_entries', setId, changes)
 }
 
-/** Copies the values of a working set into the empty fields of its exercise's later undone sets. */
-export async function updateLaterEmptySets(executor: SqlExecutor, setId: string) {
-  await executor.runStatement(
-    `UPDATE set_entries AS later
-     SET weight_kg = coalesce(later.weight_kg, source.weight_kg), reps = coalesce(later.reps, source.reps),
-       duration_sec = coalesce(later.duration_sec, source.duration_sec)
-     FROM set_entries AS source
-     WHERE source.id = ? AND source.set_type <> 'warm-up' AND later.workout_exercise_id = source.workout_exercise_id
-       AND later.sort_index > source.sort_index AND later.done_at IS NULL`,
-    [setId],
-  )
+export function updateSetEntries(executor: SqlExecutor, sets: readonly SetEntry[]) {
+  return updateRows(executor, 'set_entries', sets)
 }
 
 export function deleteSetEntry(executor: SqlExecutor, setId: string) {

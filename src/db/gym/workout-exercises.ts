@@ -72,7 +72,7 @@ export function updateWorkoutExerciseOrder(executor: SqlExecutor, orderedIds: re
   return updateSortOrder(executor, 'workout_exercises', orderedIds)
 }
 
-export function deleteWorkoutExercise(executor: SqlExecutor, id: string) {
+export function deleteWorkoutExerciseRow(executor: SqlExecutor, id: string) {
   return deleteRow(executor, 'workout_exercises', id)
 }
 

@@ -1,7 +1,8 @@
 import type { SqlExecutor } from '@/db/database'
-import type { Workout, WorkoutSession } from '@/domain/gym/workout'
+import type { SetEntry, Workout, WorkoutSession } from '@/domain/gym/workout'
 import type { Photo } from '@/domain/photo'
 import { deleteRow, insertRows, updateRow } from '@/db/rows'
+import { groupByParentId, SET_VALUE_COLUMNS, toSetEntry } from './set-entries'
 import { listWorkoutExercises } from './workout-exercises'
 
 const SELECT_SESSIONS = `
@@ -39,6 +40,25 @@ export async function findActiveWorkout(executor: SqlExecutor): Promise<Workout 
   return session && getWorkout(executor, session)
 }
 
+/** Returns `workout` with its current sets and rest, which one statement reads. */
+export async function getWorkoutWithCurrentSets(executor: SqlExecutor, workout: Workout): Promise<Workout> {
+  const rows = await executor.listRows<SetEntry & Pick<Workout, 'restEndsAt' | 'restSetId'> & { parentId: string }>(
+    `SELECT workout_exercise_id AS parentId, set_entries.id, ${SET_VALUE_COLUMNS}, rpe, done_at AS doneAt,
+       rest_ends_at AS restEndsAt, rest_set_id AS restSetId
+     FROM workout_sessions AS session
+     JOIN workout_exercises AS exercise ON session_id = session.id JOIN set_entries ON workout_exercise_id = exercise.id
+     WHERE session.id = ? ORDER BY set_entries.sort_index`,
+    [workout.id],
+  )
+  const setsById = groupByParentId(rows, toSetEntry)
+  return {
+    ...workout,
+    restEndsAt: rows[0]?.restEndsAt ?? null,
+    restSetId: rows[0]?.restSetId ?? null,
+    exercises: workout.exercises.map(exercise => ({ ...exercise, sets: setsById.get(exercise.id) ?? [] })),
+  }
+}
+
 export function insertWorkoutSessions(
   executor: SqlExecutor,
   sessions: readonly Omit<WorkoutSession, 'restEndsAt' | 'restSetId'>[],
@@ -68,6 +88,6 @@ export function insertWorkoutPhoto(executor: SqlExecutor, workoutId: string, pho
   return insertRows(executor, 'workout_photos', [{ ...photo, sessionId: workoutId }])
 }
 
-export function deleteWorkoutPhoto(executor: SqlExecutor, photoId: string) {
+export function deleteWorkoutPhotoRow(executor: SqlExecutor, photoId: string) {
   return deleteRow(executor, 'workout_photos', photoId)
 }

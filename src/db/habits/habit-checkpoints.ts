@@ -11,30 +11,34 @@ function getRuleKey({ period, targetCount, weekdays, startDate }: Habit, weekSta
   return JSON.stringify([period, targetCount, weekdays, startDate, period === 'weekly' && weekStartsOn])
 }
 
-/** Returns null when there is none, when the rule has changed, or when a cascade has deleted a linked log of it. */
-export function findHabitCheckpoint(executor: SqlExecutor, habit: Habit, weekStartsOn: Weekday) {
-  return executor.findRow<HabitCheckpoint>(
-    `SELECT date, streak, best_streak AS bestStreak, met_count AS metCount, scheduled_count AS scheduledCount,
-       total_count AS totalCount
-     FROM habit_checkpoints AS checkpoint
-     WHERE habit_id = ? AND rule_key = ?
-       AND linked_count = (${SELECT_LINKED_COUNT} AND habit_id = checkpoint.habit_id AND date < checkpoint.date)`,
-    [habit.id, getRuleKey(habit, weekStartsOn)],
+/** By habit ID. Leaves out a checkpoint whose rule has changed, or of which a cascade has deleted a linked log. */
+export async function listHabitCheckpoints(executor: SqlExecutor, habits: readonly Habit[], weekStartsOn: Weekday) {
+  const rows = await executor.listRows<HabitCheckpoint & { habitId: string }>(
+    `SELECT habit_id AS habitId, date, streak, best_streak AS bestStreak, met_count AS metCount,
+       scheduled_count AS scheduledCount, total_count AS totalCount
+     FROM json_each(?) AS rule CROSS JOIN habit_checkpoints AS checkpoint ON habit_id = rule.key AND rule_key = rule.value
+     WHERE linked_count = (${SELECT_LINKED_COUNT} AND habit_id = checkpoint.habit_id AND date < checkpoint.date)`,
+    [JSON.stringify(Object.fromEntries(habits.map(habit => [habit.id, getRuleKey(habit, weekStartsOn)])))],
   )
+  return new Map<string, HabitCheckpoint>(rows.map(({ habitId, ...checkpoint }) => [habitId, checkpoint]))
 }
 
-export async function upsertHabitCheckpoint(
+export async function upsertHabitCheckpoints(
   transaction: SqlExecutor,
-  habit: Habit,
+  entries: readonly { habit: Habit, checkpoint: HabitCheckpoint }[],
   weekStartsOn: Weekday,
-  checkpoint: HabitCheckpoint,
 ) {
-  const { linkedCount } = await transaction.getRow<{ linkedCount: number }>(
-    `${SELECT_LINKED_COUNT} AND habit_id = ? AND date < ?`,
-    [habit.id, checkpoint.date],
+  if (entries.length === 0)
+    return
+  await upsertRows(transaction, 'habit_checkpoints', entries.map(({ habit, checkpoint }) => (
+    { ...checkpoint, habitId: habit.id, ruleKey: getRuleKey(habit, weekStartsOn), linkedCount: 0 }
+  )))
+  await transaction.runStatement(
+    `UPDATE habit_checkpoints AS checkpoint
+     SET linked_count = (${SELECT_LINKED_COUNT} AND habit_id = checkpoint.habit_id AND date < checkpoint.date)
+     WHERE habit_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(entries.map(({ habit }) => habit.id))],
   )
-  const ruleKey = getRuleKey(habit, weekStartsOn)
-  await upsertRows(transaction, 'habit_checkpoints', [{ ...checkpoint, habitId: habit.id, ruleKey, linkedCount }])
 }
 
 /** Call in the transaction that changes the logs of `date`. */

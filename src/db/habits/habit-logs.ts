@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/db/database'
-import type { DateRange } from '@/domain/date'
+import type { DateRange, LocalDate } from '@/domain/date'
 import type { HabitDay, HabitLog } from '@/domain/habits/habit'
 import { insertRows } from '@/db/rows'
 import { deleteOutdatedCheckpoint } from './habit-checkpoints'
@@ -10,6 +10,16 @@ export function listHabitLogs(executor: SqlExecutor, habitId: string, { startDat
     `SELECT habit_id AS habitId, date, count(*) AS count FROM habit_logs
      WHERE habit_id = ? AND date BETWEEN ? AND ? GROUP BY date ORDER BY date DESC`,
     [habitId, startDate, endDate],
+  )
+}
+
+/** One log per habit and date, newest first, from each habit's own start date up to `endDate`. */
+export function listHabitLogsSince(executor: SqlExecutor, startDateByHabitId: Record<string, LocalDate>, endDate: LocalDate) {
+  return executor.listRows<HabitLog>(
+    `SELECT habit_id AS habitId, date, count(*) AS count
+     FROM json_each(?) AS start CROSS JOIN habit_logs ON habit_id = start.key AND date BETWEEN start.value AND ?
+     GROUP BY date, habit_id ORDER BY date DESC, habit_id DESC`,
+    [JSON.stringify(startDateByHabitId), endDate],
   )
 }
 

@@ -7,7 +7,7 @@ import { deleteRow, updateSortOrder, upsertRows } from '@/db/rows'
 const SELECT_HABITS = `
   SELECT id, name, kind, period, target_count AS targetCount, weekdays, start_date AS startDate, color,
     reminder_minute AS reminderMinute, linked_activity AS linkedActivity, is_archived AS isArchived,
-    iif(kind = 'anti', (SELECT max(date) FROM habit_logs WHERE habit_id = habits.id), NULL) AS lastRelapse
+    iif(kind = 'anti', (SELECT max(date) FROM habit_logs WHERE habit_id = habits.id), NULL) AS lastRelapseDate
   FROM habits`
 
 function parseHabitRow(row: SqlRow<StoredHabit>): StoredHabit {
@@ -28,10 +28,10 @@ export async function findHabit(executor: SqlExecutor, habitId: string): Promise
   return row && parseHabitRow(row)
 }
 
-/** `lastRelapse` is derived from the logs, so it is not stored. */
+/** `lastRelapseDate` is derived from the logs, so it is not stored. */
 export function upsertHabit(executor: SqlExecutor, habit: StoredHabit) {
   const weekdays = habit.weekdays && JSON.stringify(habit.weekdays)
-  return upsertRows(executor, 'habits', [{ ...omit(habit, ['lastRelapse']), weekdays }])
+  return upsertRows(executor, 'habits', [{ ...omit(habit, ['lastRelapseDate']), weekdays }])
 }
 
 export function updateHabitOrder(executor: SqlExecutor, habitIds: string[]) {

@@ -16,6 +16,7 @@ import { ALBUMS_MIGRATION } from './014-albums'
 import { TRIPS_MIGRATION } from './015-trips'
 import { SOCIAL_MIGRATION } from './016-social'
 import { SETTINGS_MIGRATION } from './017-settings'
+import { FOCUS_LIMITS_MIGRATION } from './018-focus-limits'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -36,4 +37,5 @@ export const MIGRATIONS: readonly Migration[] = [
   TRIPS_MIGRATION,
   SOCIAL_MIGRATION,
   SETTINGS_MIGRATION,
+  FOCUS_LIMITS_MIGRATION,
 ]

@@ -3,7 +3,7 @@ import type { SqlRow } from '@/db/rows'
 import type { TimeRange } from '@/domain/date'
 import type { Assignment, AssignmentOverview } from '@/domain/school/school'
 import { listPageRows } from '@/db/paging'
-import { deleteRow, upsertRows } from '@/db/rows'
+import { deleteRow, updateRow, upsertRows } from '@/db/rows'
 import { SUBJECT_COLUMNS } from './subjects'
 
 const SELECT_ASSIGNMENTS = `
@@ -43,6 +43,10 @@ export async function findAssignment(executor: SqlExecutor, assignmentId: string
 
 export function upsertAssignment(executor: SqlExecutor, { id, subjectId, title, dueAt, isDone, reminderLeadMin }: Assignment) {
   return upsertRows(executor, 'assignments', [{ id, subjectId, title, dueAt, isDone, reminderLeadMin }])
+}
+
+export function updateAssignmentDone(executor: SqlExecutor, { id, isDone }: Pick<Assignment, 'id' | 'isDone'>) {
+  return updateRow(executor, 'assignments', id, { isDone })
 }
 
 export function deleteAssignment(executor: SqlExecutor, assignmentId: string) {

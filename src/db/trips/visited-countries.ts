@@ -1,14 +1,20 @@
 import type { SqlExecutor } from '@/db/database'
 import type { LocalDate } from '@/domain/date'
 
-/** `tripCodes` come from the trips that have started or have no dates; `markedCodes` were chosen without a trip. */
-export async function getVisitedCountries(executor: SqlExecutor, todayDate: LocalDate) {
+export interface VisitedCountries {
+  /** From the trips that have started or have no dates. */
+  tripCodes: string[]
+  /** Chosen without a trip. */
+  markedCodes: string[]
+}
+
+export async function getVisitedCountries(executor: SqlExecutor, todayDate: LocalDate): Promise<VisitedCountries> {
   const row = await executor.getRow<{ tripCodes: string, markedCodes: string }>(
     `SELECT json_group_array(DISTINCT value) AS tripCodes, (SELECT json_group_array(code) FROM marked_countries) AS markedCodes
      FROM trips, json_each(country_codes) WHERE coalesce(start_date, end_date, '') <= ?`,
     [todayDate],
   )
-  return { tripCodes: JSON.parse(row.tripCodes) as string[], markedCodes: JSON.parse(row.markedCodes) as string[] }
+  return { tripCodes: JSON.parse(row.tripCodes), markedCodes: JSON.parse(row.markedCodes) }
 }
 
 export async function updateCountryMark(executor: SqlExecutor, { code, isMarked }: { code: string, isMarked: boolean }) {

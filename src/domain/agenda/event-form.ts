@@ -7,7 +7,6 @@ import { MAX_NOTE_LENGTH } from '@/config/limits'
 import { SWATCH_NAMES } from '@/config/tokens'
 import { addDaysToDate, countDaysBetween, getMinuteOfDay, toInstant, toLocalDate } from '@/domain/date'
 import { FREQUENCIES, getOccurrenceDate } from '@/domain/recurrence'
-import { i18n } from '@/lib/i18n'
 import { moveDateRange } from './event'
 
 const MAX_EVENT_DAY_COUNT = 366
@@ -38,8 +37,8 @@ export function removeRepeat(values: EventValues): EventValues {
   return { ...values, frequency: null, untilDate: null }
 }
 
-export function createEventSchema({ requiredText, optionalText }: FieldSchemas, scope: EditScope) {
-  const t = i18n.getFixedT(null, 'agenda')
+export function createEventSchema({ requiredText, optionalText, t }: FieldSchemas, scope: EditScope) {
+  const endBeforeStartMessage = t('form.endBeforeStart', { ns: 'agenda' })
   return z
     .object({
       title: requiredText(),
@@ -57,20 +56,20 @@ export function createEventSchema({ requiredText, optionalText }: FieldSchemas, 
     .transform(values => values.frequency === null || scope === 'occurrence' ? removeRepeat(values) : values)
     .refine(
       ({ startDate, endDate, frequency }) => frequency === null || endDate <= getOccurrenceDate({ startDate, frequency }, 1),
-      { path: ['frequency'], message: t('form.longerThanRepeat') },
+      { path: ['frequency'], message: t('form.longerThanRepeat', { ns: 'agenda' }) },
     )
-    .refine(({ startDate, endDate }) => endDate >= startDate, { path: ['endDate'], message: t('form.endBeforeStart') })
+    .refine(({ startDate, endDate }) => endDate >= startDate, { path: ['endDate'], message: endBeforeStartMessage })
     .refine(
       ({ startDate, endDate }) => countDaysBetween(startDate, endDate) < MAX_EVENT_DAY_COUNT,
-      { path: ['endDate'], message: t('form.tooLong', { maxDayCount: MAX_EVENT_DAY_COUNT }) },
+      { path: ['endDate'], message: t('form.tooLong', { ns: 'agenda', maxDayCount: MAX_EVENT_DAY_COUNT }) },
     )
     .refine(
       values => values.isAllDay || values.endDate !== values.startDate || values.endMinute >= values.startMinute,
-      { path: ['endMinute'], message: t('form.endBeforeStart') },
+      { path: ['endMinute'], message: endBeforeStartMessage },
     )
     .refine(
       ({ startDate, untilDate }) => untilDate === null || untilDate >= startDate,
-      { path: ['untilDate'], message: t('form.endBeforeStart') },
+      { path: ['untilDate'], message: endBeforeStartMessage },
     )
 }
 

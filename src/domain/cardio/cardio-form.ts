@@ -5,7 +5,6 @@ import { z } from 'zod'
 import { MAX_NOTE_LENGTH } from '@/config/limits'
 import { MS_PER_SECOND } from '@/domain/date'
 import { convertFromMeters, convertToMeters } from '@/domain/units'
-import { i18n } from '@/lib/i18n'
 import { CARDIO_TYPES, computeTotals, MAX_SEGMENT_DURATION_MIN } from './cardio-session'
 
 const MINUTES_RULE = { min: 0, max: MAX_SEGMENT_DURATION_MIN, isInteger: true }
@@ -14,7 +13,7 @@ const SECONDS_RULE = { min: 0, max: 59, isInteger: true }
 const DISTANCE_RULE = { min: 0, max: 1000 }
 
 export function createCardioForms(fieldSchemas: FieldSchemas, distanceUnit: DistanceUnit, getNow: () => number) {
-  const { optionalNumber, optionalText, formatNumberInput } = fieldSchemas
+  const { optionalNumber, optionalText, formatNumberInput, t } = fieldSchemas
   const toDistance = (distanceM: number | null) => distanceM && convertFromMeters(distanceM, distanceUnit)
 
   const segmentSchema = z.object({
@@ -33,10 +32,10 @@ export function createCardioForms(fieldSchemas: FieldSchemas, distanceUnit: Dist
   return {
     segmentSchema,
     sessionSchema: z.object({
-      anchorAt: z.number().refine(anchorAt => anchorAt <= getNow(), i18n.t('editor.futureTime', { ns: 'cardio' })),
+      anchorAt: z.number().refine(anchorAt => anchorAt <= getNow(), t('editor.futureTime', { ns: 'cardio' })),
       segments: z.array(segmentSchema.refine(
         segment => segment.durationSec > 0,
-        { path: ['minutes'], error: i18n.t('editor.durationRequired', { ns: 'cardio' }) },
+        { path: ['minutes'], error: t('editor.durationRequired', { ns: 'cardio' }) },
       )),
       note: optionalText(MAX_NOTE_LENGTH),
     }),

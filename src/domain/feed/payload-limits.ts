@@ -1,7 +1,7 @@
 import type { SharePayload } from '@contracts/feed'
+import type { Translate } from '@/domain/translate'
 import { MAX_SHARED_EXERCISE_COUNT, routineTargetsSchema } from '@contracts/feed'
 import { MAX_NAME_LENGTH } from '@contracts/fields'
-import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
 
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/
@@ -11,25 +11,25 @@ export function truncateName(name: string): string {
   return name.length <= MAX_NAME_LENGTH ? name : `${name.slice(0, MAX_NAME_LENGTH - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`
 }
 
-function validateExerciseCount(exerciseCount: number) {
+function validateExerciseCount(exerciseCount: number, t: Translate) {
   if (exerciseCount > MAX_SHARED_EXERCISE_COUNT) {
     throw new UserFacingError(
       `exerciseCount must be at most ${MAX_SHARED_EXERCISE_COUNT}, got ${exerciseCount}`,
-      i18n.t('share.tooManyExercises', { ns: 'feed', exerciseCount, maxCount: MAX_SHARED_EXERCISE_COUNT }),
+      t('share.tooManyExercises', { ns: 'feed', exerciseCount, maxCount: MAX_SHARED_EXERCISE_COUNT }),
     )
   }
 }
 
 /** Names the limit of the contract that an imported workout, or a routine made from one, exceeds. */
-export function validatePayloadLimits(payload: SharePayload) {
+export function validatePayloadLimits(payload: SharePayload, t: Translate) {
   if (payload.kind === 'workout')
-    validateExerciseCount(payload.exercises.length)
+    validateExerciseCount(payload.exercises.length, t)
   if (payload.kind !== 'routine')
     return
-  validateExerciseCount(payload.items.length)
+  validateExerciseCount(payload.items.length, t)
   for (const item of payload.items) {
     const { error } = routineTargetsSchema.safeParse(item)
     if (error)
-      throw new UserFacingError(error.message, i18n.t('share.targetsTooHigh', { ns: 'feed', name: item.name }))
+      throw new UserFacingError(error.message, t('share.targetsTooHigh', { ns: 'feed', name: item.name }))
   }
 }

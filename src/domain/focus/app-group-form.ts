@@ -2,7 +2,6 @@ import type { Limit, Restriction } from './app-group'
 import type { Schedule } from './schedule'
 import type { FieldSchemas } from '@/domain/field-schemas'
 import { z } from 'zod'
-import { i18n } from '@/lib/i18n'
 import { DEFAULT_UNLOCK_MIN } from './app-group'
 
 export const UNLOCK_MIN_OPTIONS = [1, 2, 3, 5, 10, 15, 20]
@@ -20,12 +19,12 @@ const DEFAULT_RESTRICTION: Restriction = {
 }
 
 /** The form keeps the fields of every limit type, and validates those of the selected one. */
-export function createAppGroupSchema({ requiredText, requiredNumber }: FieldSchemas) {
+export function createAppGroupSchema({ requiredText, requiredNumber, t }: FieldSchemas) {
   const weekdays = z.array(z.literal([0, 1, 2, 3, 4, 5, 6]))
   const schedule = z.object({ weekdays, startMinute: z.number(), endMinute: z.number() })
   const fields = z.object({
     name: requiredText(),
-    appTokens: z.array(z.string()).min(1, i18n.t('editor.appsRequired', { ns: 'focus' })),
+    appTokens: z.array(z.string()).min(1, t('editor.appsRequired', { ns: 'focus' })),
     unlockMin: z.number(),
     opens: z.string(),
     minutes: z.string(),
@@ -36,7 +35,7 @@ export function createAppGroupSchema({ requiredText, requiredNumber }: FieldSche
     fields.extend({ limitType: z.literal('minutes'), minutes: requiredNumber(MINUTES_RULE) }),
     fields.extend({
       limitType: z.literal('schedule'),
-      schedule: schedule.extend({ weekdays: weekdays.min(1, i18n.t('editor.weekdaysRequired', { ns: 'focus' })) }),
+      schedule: schedule.extend({ weekdays: weekdays.min(1, t('editor.weekdaysRequired', { ns: 'focus' })) }),
     }),
   ]).transform((values) => {
     const limit: Limit = values.limitType === 'schedule'

@@ -35,7 +35,7 @@ export interface AppGroup extends Streaks {
   unlockedUntil: number | null
   ignoredUntil: number | null
   /** The streaks cover the dates before this one. */
-  firstUnjudgedDate: LocalDate
+  firstUnevaluatedDate: LocalDate
 }
 
 export type DayResult = 'passed' | 'failed' | 'unenforced'

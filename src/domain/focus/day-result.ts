@@ -31,7 +31,7 @@ function computeResult(group: AppGroup, day: UsageDay, report: UsageReport, toda
 }
 
 /** Adds the measured minutes to `storedDay` and decides its result. A stored result is final. */
-export function judgeDay(group: AppGroup, storedDay: UsageDay, report: UsageReport, todayDate: LocalDate): UsageDay {
+export function evaluateUsageDay(group: AppGroup, storedDay: UsageDay, report: UsageReport, todayDate: LocalDate): UsageDay {
   const measurement = report.measurements.find(({ groupId, date }) => groupId === group.id && date === storedDay.date)
   const day = { ...storedDay, minutes: Math.max(storedDay.minutes, measurement?.minutes ?? 0) }
   return { ...day, result: day.result ?? computeResult(group, day, report, todayDate) }

@@ -1,9 +1,9 @@
 import type { LocalDate } from '@/domain/date'
 import type { FieldSchemas } from '@/domain/field-schemas'
 import type { Frequency } from '@/domain/recurrence'
+import type { Translate } from '@/domain/translate'
 import { z } from 'zod'
 import { FREQUENCIES } from '@/domain/recurrence'
-import { i18n } from '@/lib/i18n'
 
 const MAX_GOAL_AMOUNT = 1_000_000_000
 const MAX_UNIT_LENGTH = 20
@@ -28,9 +28,9 @@ export function isGoalComplete({ progress, target }: Goal): boolean {
 }
 
 /** "900 of 2,500 €". */
-export function formatGoalProgress({ progress, target, unit }: Goal): string {
+export function formatGoalProgress({ progress, target, unit }: Goal, t: Translate): string {
   // i18next passes these values on to Intl.NumberFormat, which rejects free text in an option named `unit`.
-  return i18n.t('progressOfTarget', { ns: 'goals', progress, target, unitName: unit }).trim()
+  return t('progressOfTarget', { ns: 'goals', progress, target, unitName: unit }).trim()
 }
 
 export function createGoalSchema({ requiredText, optionalText, requiredNumber }: FieldSchemas) {

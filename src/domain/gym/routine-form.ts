@@ -1,11 +1,10 @@
 import type { RoutineItem } from './routine'
 import type { FieldSchemas } from '@/domain/field-schemas'
 import { z } from 'zod'
-import { i18n } from '@/lib/i18n'
 import { SET_METRIC_KINDS } from './exercise'
 import { REPS_RULE, REST_RULE, SET_COUNT_RULE } from './workout'
 
-export function createRoutineSchema({ requiredText, requiredNumber }: FieldSchemas) {
+export function createRoutineSchema({ requiredText, requiredNumber, t }: FieldSchemas) {
   const itemSchema = z.object({
     exerciseId: z.string(),
     exerciseName: z.string(),
@@ -17,7 +16,7 @@ export function createRoutineSchema({ requiredText, requiredNumber }: FieldSchem
   })
   return z.object({
     name: requiredText(),
-    items: z.array(itemSchema).min(1, i18n.t('routine.itemsRequired', { ns: 'gym' })),
+    items: z.array(itemSchema).min(1, t('routine.itemsRequired', { ns: 'gym' })),
   })
 }
 

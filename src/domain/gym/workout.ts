@@ -86,7 +86,7 @@ export interface WorkoutOverview {
   exercises: { name: string, setCount: number }[]
 }
 
-export function listSets(workout: Workout): SetEntry[] {
+export function listSets(workout: { exercises: ExerciseProgress[] }): SetEntry[] {
   return workout.exercises.flatMap(exercise => exercise.sets)
 }
 

@@ -3,7 +3,6 @@ import type { LocalDate } from '@/domain/date'
 import type { FieldSchemas } from '@/domain/field-schemas'
 import { z } from 'zod'
 import { SWATCH_NAMES } from '@/config/tokens'
-import { i18n } from '@/lib/i18n'
 import { HABIT_KINDS, HABIT_PERIODS, LINKED_ACTIVITIES } from './habit'
 
 const TARGET_COUNT_RULE = { min: 1, max: 100, isInteger: true }
@@ -24,14 +23,14 @@ function resetHiddenFields(values: HabitFormValues): HabitFormValues {
   return values.period === 'daily' ? values : { ...values, weekdays: ALL_WEEKDAYS }
 }
 
-export function createHabitSchema({ requiredText, requiredNumber }: FieldSchemas) {
+export function createHabitSchema({ requiredText, requiredNumber, t }: FieldSchemas) {
   return z.transform(resetHiddenFields).pipe(z.object({
     name: requiredText(),
     kind: z.enum(HABIT_KINDS),
     period: z.enum(HABIT_PERIODS),
     targetCount: requiredNumber(TARGET_COUNT_RULE),
     weekdays: z.array(z.number())
-      .min(1, i18n.t('form.noWeekday', { ns: 'habits' }))
+      .min(1, t('form.noWeekday', { ns: 'habits' }))
       .transform(weekdays => weekdays.length === ALL_WEEKDAYS.length ? null : weekdays),
     startDate: z.string(),
     color: z.enum(SWATCH_NAMES),

@@ -17,7 +17,7 @@ export interface Habit {
   period: HabitPeriod
   targetCount: number
   startDate: LocalDate
-  lastRelapse?: LocalDate | null
+  lastRelapseDate?: LocalDate | null
   /** The weekdays of a daily habit, where 0 is Sunday. null means every day. */
   weekdays: number[] | null
 }
@@ -51,7 +51,7 @@ export interface HabitHistory extends HabitCalendar {
   habitLogs: readonly HabitLog[]
 }
 
-/** The totals of the periods before `date`, which stand in for their logs. */
+/** The totals of the periods before `date`, which replace their logs in a computation. */
 export interface HabitCheckpoint {
   /** The first date of a period. */
   date: LocalDate
@@ -79,7 +79,8 @@ export interface HabitStatus extends HabitStatistics {
   /** The habit's ID. */
   id: string
   habit: StoredHabit
-  /** Newest first. Covers at least the heat map. */
+  checkpoint: HabitCheckpoint
+  /** The logs since `checkpoint`, newest first. They cover at least the heat map. */
   habitLogs: HabitLog[]
   todayCount: number
   isScheduledToday: boolean

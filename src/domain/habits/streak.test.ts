@@ -76,9 +76,9 @@ describe('computeHabitStreak', () => {
     expect(computeHabitStreak(createHistory({ kind: 'anti' }, []))).toBe(9)
   })
 
-  it.each(TEST_TIME_ZONES)('counts calendar days since lastRelapse across DST in %s', (timeZone) => {
+  it.each(TEST_TIME_ZONES)('counts calendar days since lastRelapseDate across DST in %s', (timeZone) => {
     setTimeZone(timeZone)
-    const history = createHistory({ kind: 'anti', lastRelapse: '2027-03-10' }, [], { todayDate: '2027-04-10' })
+    const history = createHistory({ kind: 'anti', lastRelapseDate: '2027-03-10' }, [], { todayDate: '2027-04-10' })
     expect(computeHabitStreak(history)).toBe(31)
   })
 })
@@ -103,7 +103,7 @@ describe('computeHabitStatistics', () => {
   })
 
   it('finds the longest run between the relapses of an anti-habit', () => {
-    const history = createHistory({ kind: 'anti', lastRelapse: '2027-01-11' }, ['2027-01-11', '2027-01-05'])
+    const history = createHistory({ kind: 'anti', lastRelapseDate: '2027-01-11' }, ['2027-01-11', '2027-01-05'])
     expect(computeHabitStatistics(history).bestStreak).toBe(6)
   })
 })

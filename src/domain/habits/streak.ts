@@ -60,7 +60,7 @@ export function computeHabitStatistics(history: HabitHistory, checkpoint = INITI
   const { totals, currentIndex, currentCount } = sumClosedPeriods(history, checkpoint)
   const totalCount = totals.totalCount + currentCount
   if (habit.kind === 'anti') {
-    const streak = Math.max(0, countDaysBetween(habit.lastRelapse ?? habit.startDate, todayDate))
+    const streak = Math.max(0, countDaysBetween(habit.lastRelapseDate ?? habit.startDate, todayDate))
     return { streak, bestStreak: totals.bestStreak, totalCount, completionRate: null, periodCount: 0, isPeriodMet: false }
   }
 

@@ -2,7 +2,6 @@ import type { SwatchName } from '@/config/tokens'
 import type { LocalDate } from '@/domain/date'
 import type { FieldSchemas } from '@/domain/field-schemas'
 import { z } from 'zod'
-import { i18n } from '@/lib/i18n'
 
 export const MOODS = [1, 2, 3, 4, 5] as const
 export type Mood = typeof MOODS[number]
@@ -36,11 +35,11 @@ export function roundMood(averageMood: number): Mood {
   return Math.round(averageMood) as Mood
 }
 
-export function createJournalEntrySchema({ optionalText }: FieldSchemas) {
+export function createJournalEntrySchema({ optionalText, t }: FieldSchemas) {
   return z.object({
     date: z.string(),
     minuteOfDay: z.number(),
-    mood: z.literal(MOODS).nullable().pipe(z.literal(MOODS, i18n.t('form.noMood', { ns: 'journal' }))),
+    mood: z.literal(MOODS).nullable().pipe(z.literal(MOODS, t('form.noMood', { ns: 'journal' }))),
     text: optionalText(MAX_ENTRY_LENGTH),
   })
 }

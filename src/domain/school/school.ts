@@ -1,6 +1,6 @@
 import type { SwatchName } from '@/config/tokens'
+import type { Translate } from '@/domain/translate'
 import { z } from 'zod'
-import { i18n } from '@/lib/i18n'
 
 export const MAX_PREP_ITEM_COUNT = 200
 
@@ -53,6 +53,6 @@ export interface Assignment {
 export type AssignmentOverview = Assignment & SubjectLabel
 
 /** A required choice of `SubjectField`, which holds null until a subject is chosen. */
-export function createSubjectIdSchema() {
-  return z.string().nullable().pipe(z.string(i18n.t('subject.required', { ns: 'school' })))
+export function createSubjectIdSchema(t: Translate) {
+  return z.string().nullable().pipe(z.string(t('subject.required', { ns: 'school' })))
 }

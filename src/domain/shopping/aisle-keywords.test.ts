@@ -13,6 +13,6 @@ describe('findDefaultAisleId', () => {
     ['es', 'Pasta de dientes', 'household'],
   ])('in %s, maps %j to %s', async (language, itemName, expectedAisleId) => {
     await i18n.changeLanguage(language)
-    expect(findDefaultAisleId(itemName)).toBe(expectedAisleId)
+    expect(findDefaultAisleId(itemName, i18n.t)).toBe(expectedAisleId)
   })
 })

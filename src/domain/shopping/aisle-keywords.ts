@@ -1,13 +1,13 @@
+import type { Translate } from '@/domain/translate'
 import { tokenizeText } from '@/domain/text'
-import { i18n } from '@/lib/i18n'
 
 /** A processed product precedes its ingredients, so that "orange juice" is a drink. */
 const AISLE_IDS_BY_PRECEDENCE = ['frozen', 'household', 'drinks', 'bakery', 'dairy', 'pantry', 'meat', 'produce'] as const
 
 /** Returns the default aisle with a keyword in `itemName`, singular or plural. A phrase precedes a single word. */
-export function findDefaultAisleId(itemName: string): string | null {
+export function findDefaultAisleId(itemName: string, t: Translate): string | null {
   const paddedName = ` ${tokenizeText(itemName).join(' ')} `
-  const matches = AISLE_IDS_BY_PRECEDENCE.flatMap(aisleId => i18n.t(`aisleKeywords.${aisleId}`, { ns: 'shopping' })
+  const matches = AISLE_IDS_BY_PRECEDENCE.flatMap(aisleId => t(`aisleKeywords.${aisleId}`, { ns: 'shopping' })
     .split(', ')
     .filter(keyword => ['', 's', 'es'].some(suffix => paddedName.includes(` ${keyword}${suffix} `)))
     .map(keyword => ({ aisleId, keyword })))

@@ -53,3 +53,6 @@ export function createStudyPlanSchema({ requiredNumber }: FieldSchemas) {
     blockGroupIds: z.array(z.string()),
   })
 }
+
+export const STUDY_PERIODS = ['week', 'month', 'year'] as const
+export type StudyPeriod = typeof STUDY_PERIODS[number]

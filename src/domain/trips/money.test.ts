@@ -1,8 +1,9 @@
 import { createFieldSchemas } from '@/domain/field-schemas'
+import { i18n } from '@/lib/i18n'
 import { createAmountSchema, getMoneyFormatter } from './money'
 
 function parseAmount(text: string, currencyCode: string) {
-  return createAmountSchema(createFieldSchemas('.'), currencyCode).safeParse(text)
+  return createAmountSchema(createFieldSchemas('.', i18n.t), currencyCode).safeParse(text)
 }
 
 describe('createAmountSchema', () => {

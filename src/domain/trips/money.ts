@@ -2,7 +2,6 @@ import type { FieldSchemas } from '@/domain/field-schemas'
 import { MAX_AMOUNT_MINOR_UNITS } from '@contracts/trips'
 import { data as currencies, code as findCurrency } from 'currency-codes'
 import { memoize } from 'es-toolkit'
-import { i18n } from '@/lib/i18n'
 
 const DEFAULT_FRACTION_DIGIT_COUNT = 2
 
@@ -27,12 +26,12 @@ function toMinorUnits(amount: number, currencyCode: string): number {
 }
 
 /** Parses typed text into minor units. It rejects extra decimals rather than round them. */
-export function createAmountSchema({ requiredNumber }: FieldSchemas, currencyCode: string) {
+export function createAmountSchema({ requiredNumber, t }: FieldSchemas, currencyCode: string) {
   const count = getFractionDigitCount(currencyCode)
   return requiredNumber({ min: toMajorUnits(1, currencyCode), max: toMajorUnits(MAX_AMOUNT_MINOR_UNITS, currencyCode) })
     .refine(
       amount => toMajorUnits(toMinorUnits(amount, currencyCode), currencyCode) === amount,
-      i18n.t(count === 0 ? 'expense.noDecimals' : 'expense.tooManyDecimals', { ns: 'trips', currencyCode, count }),
+      t(count === 0 ? 'expense.noDecimals' : 'expense.tooManyDecimals', { ns: 'trips', currencyCode, count }),
     )
     .transform(amount => toMinorUnits(amount, currencyCode))
 }

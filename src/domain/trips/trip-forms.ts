@@ -3,11 +3,10 @@ import type { ExpenseDraft, SuggestedTransfer } from './trip'
 import type { FieldSchemas } from '@/domain/field-schemas'
 import { z } from 'zod'
 import { MAX_NAME_LENGTH } from '@/config/limits'
-import { i18n } from '@/lib/i18n'
 import { createAmountSchema, toMajorUnits } from './money'
 import { hasDuplicateName } from './trip'
 
-export function createTripSchema({ requiredText, optionalText }: FieldSchemas) {
+export function createTripSchema({ requiredText, optionalText, t }: FieldSchemas) {
   return z.object({
     name: requiredText(),
     startDate: z.string().nullable(),
@@ -16,13 +15,13 @@ export function createTripSchema({ requiredText, optionalText }: FieldSchemas) {
     members: z.array(z.object({ name: optionalText(MAX_NAME_LENGTH) })).superRefine((members, context) => {
       const names = members.map(member => member.name)
       const duplicateIndex = names.findIndex((_, index) => hasDuplicateName(names.slice(0, index + 1).filter(Boolean)))
-      const message = i18n.t('members.duplicate', { ns: 'trips' })
+      const message = t('members.duplicate', { ns: 'trips' })
       if (duplicateIndex !== -1)
         context.addIssue({ code: 'custom', path: [duplicateIndex, 'name'], message })
     }),
   }).refine(
     ({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate,
-    { path: ['endDate'], error: i18n.t('trip.endBeforeStart', { ns: 'trips' }) },
+    { path: ['endDate'], error: t('trip.endBeforeStart', { ns: 'trips' }) },
   )
 }
 
@@ -30,14 +29,15 @@ export type TripFormValues = z.infer<ReturnType<typeof createTripSchema>>
 
 /** The form of an expense or a repayment. */
 export function createExpenseSchema(fieldSchemas: FieldSchemas, kind: Expense['kind']) {
+  const { requiredText, t } = fieldSchemas
   return z.object({
     id: z.string(),
-    description: kind === 'expense' ? fieldSchemas.requiredText() : z.string(),
+    description: kind === 'expense' ? requiredText() : z.string(),
     amount: z.string(),
     currencyCode: z.string(),
     date: z.string(),
     payerId: z.string(),
-    participantIds: z.array(z.string()).min(1, i18n.t('expense.participantsRequired', { ns: 'trips' })),
+    participantIds: z.array(z.string()).min(1, t('expense.participantsRequired', { ns: 'trips' })),
   })
     .superRefine(({ amount, currencyCode }, context) => {
       const [issue] = createAmountSchema(fieldSchemas, currencyCode).safeParse(amount).error?.issues ?? []
@@ -46,7 +46,7 @@ export function createExpenseSchema(fieldSchemas: FieldSchemas, kind: Expense['k
     })
     .refine(
       ({ payerId, participantIds }) => kind === 'expense' || participantIds[0] !== payerId,
-      { path: ['participantIds', 0], error: i18n.t('repayment.sameMember', { ns: 'trips' }) },
+      { path: ['participantIds', 0], error: t('repayment.sameMember', { ns: 'trips' }) },
     )
     .transform(({ amount, ...values }): ExpenseDraft => ({
       ...values,

@@ -1,13 +1,11 @@
 import type { EditScope, EventOccurrence, EventValues } from '@/domain/agenda/event'
 import { isEqual } from 'es-toolkit'
 import { useTranslation } from 'react-i18next'
-import { deleteEvent, upsertEvent } from '@/db/agenda/events'
 import { getOccurrenceValues, removeRepeat } from '@/domain/agenda/event-form'
-import { useEventMutation } from '@/hooks/queries/agenda'
+import { useDeleteEventMutation, useDetachOccurrenceMutation, useExcludeOccurrenceMutation, useSaveEventMutation, useTruncateSeriesMutation, useUpdateSeriesMutation } from '@/hooks/queries/agenda'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useServices } from '@/hooks/use-services'
-import { detachOccurrence, excludeOccurrence, truncateSeries, updateSeries } from '@/services/agenda/event-occurrences'
 
 /** Saving and deleting for the event form. `occurrence` is undefined for a new event. */
 export function useEventActions(occurrence: EventOccurrence | undefined) {
@@ -15,20 +13,20 @@ export function useEventActions(occurrence: EventOccurrence | undefined) {
   const { generateId } = useServices()
   const { showMenu } = useDialogs()
   const { confirmDelete } = useConfirmations()
-  const creation = useEventMutation(upsertEvent)
-  const seriesUpdate = useEventMutation(updateSeries)
-  const truncation = useEventMutation(truncateSeries)
-  const detachment = useEventMutation(detachOccurrence)
-  const exclusion = useEventMutation(excludeOccurrence)
-  const deletion = useEventMutation(deleteEvent)
+  const saveEventMutation = useSaveEventMutation()
+  const updateSeriesMutation = useUpdateSeriesMutation()
+  const truncateSeriesMutation = useTruncateSeriesMutation()
+  const detachOccurrenceMutation = useDetachOccurrenceMutation()
+  const excludeOccurrenceMutation = useExcludeOccurrenceMutation()
+  const deleteEventMutation = useDeleteEventMutation()
 
   async function saveEvent(values: EventValues, scope: EditScope) {
     if (!occurrence)
-      await creation.mutateAsync({ ...values, id: generateId(), seriesId: null, excludedDates: [] })
+      await saveEventMutation.mutateAsync({ ...values, id: generateId(), seriesId: null, excludedDates: [] })
     else if (scope === 'series')
-      await seriesUpdate.mutateAsync({ occurrence, values })
+      await updateSeriesMutation.mutateAsync({ occurrence, values })
     else if (!isEqual(values, removeRepeat(getOccurrenceValues(occurrence))))
-      await detachment.mutateAsync({ occurrence, values, id: generateId() })
+      await detachOccurrenceMutation.mutateAsync({ occurrence, values, id: generateId() })
   }
 
   async function requestDeletion({ event, date }: EventOccurrence) {
@@ -36,14 +34,22 @@ export function useEventActions(occurrence: EventOccurrence | undefined) {
       showMenu({
         title: event.title,
         actions: [
-          { label: t('deleteOccurrence'), icon: 'trash-outline', onPress: () => exclusion.mutate({ event, date }) },
-          { label: t('deleteLater'), icon: 'play-forward-outline', onPress: () => truncation.mutate({ event, date }) },
-          { label: t('deleteSeries'), icon: 'repeat', isDestructive: true, onPress: () => deletion.mutate(event.id) },
+          {
+            label: t('deleteOccurrence'),
+            icon: 'trash-outline',
+            onPress: () => excludeOccurrenceMutation.mutate({ event, date }),
+          },
+          {
+            label: t('deleteLater'),
+            icon: 'play-forward-outline',
+            onPress: () => truncateSeriesMutation.mutate({ event, date }),
+          },
+          { label: t('deleteSeries'), icon: 'repeat', isDestructive: true, onPress: () => deleteEventMutation.mutate(event.id) },
         ],
       })
     }
     else if (await confirmDelete(event.title)) {
-      deletion.mutate(event.id)
+      deleteEventMutation.mutate(event.id)
     }
   }
 

@@ -7,7 +7,7 @@ import { useTodayDate } from '@/hooks/use-clock'
 /** The badge and text that describe the state of `challenge`. */
 export function useChallengeSummary({ state, startDate, days, group: { name } }: Challenge) {
   const { t } = useTranslation('focus')
-  // The date advances before the completed dates are judged.
+  // The date advances before the completed dates are evaluated.
   const dayNumber = Math.min(countDaysBetween(startDate, useTodayDate()) + 1, CHALLENGE_DAY_COUNT)
 
   if (state === 'succeeded') {

@@ -16,7 +16,7 @@ export function useUnlockApp() {
   const { clock } = useServices()
   const { requestConfirmation } = useDialogs()
   const { formatDuration } = useFormatters()
-  const unlock = useUnlockAppMutation()
+  const unlockAppMutation = useUnlockAppMutation()
 
   return async (groups: readonly AppGroupOverview[], params: UnlockParams) => {
     const { mode } = params
@@ -34,7 +34,7 @@ export function useUnlockApp() {
     const durationSec = mode === 'ignore'
       ? IGNORE_DURATION_MIN * 60
       : Math.min(...limitingGroups.map(computeUnlockMs)) / MS_PER_SECOND
-    unlock.mutate(params, {
+    unlockAppMutation.mutate(params, {
       onSuccess: () => limitingGroups.length > 0 && showToast(t('pause.unlocked', { duration: formatDuration(durationSec) })),
     })
   }

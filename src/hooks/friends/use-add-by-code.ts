@@ -1,6 +1,6 @@
 import type { User } from '@contracts/friends'
 import { useTranslation } from 'react-i18next'
-import { useCodeLookupMutation, useRelationshipMutation } from '@/hooks/queries/friends'
+import { useChangeRelationshipMutation, useLookUpCodeMutation } from '@/hooks/queries/friends'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { getErrorMessage, showToast } from '@/lib/toast'
 
@@ -8,14 +8,14 @@ import { getErrorMessage, showToast } from '@/lib/toast'
 export function useAddByCode(onRequestSent: () => void) {
   const { t } = useTranslation('friends')
   const { requestConfirmation } = useDialogs()
-  const lookup = useCodeLookupMutation()
-  const relationship = useRelationshipMutation()
+  const lookUpCodeMutation = useLookUpCodeMutation()
+  const changeRelationshipMutation = useChangeRelationshipMutation()
 
   async function offerRequest({ userId, displayName: name }: User) {
     const options = { title: t('add.confirmTitle', { name }), message: t('add.confirmMessage'), confirmLabel: t('add.send') }
     if (!await requestConfirmation(options))
       return
-    relationship.mutate({ action: 'sendRequest', userId }, {
+    changeRelationshipMutation.mutate({ action: 'sendRequest', userId }, {
       onSuccess() {
         showToast(t('add.sent', { name }))
         onRequestSent()
@@ -24,9 +24,9 @@ export function useAddByCode(onRequestSent: () => void) {
   }
 
   return {
-    addByCode: (code: string) => lookup.mutate(code, { onSuccess: offerRequest }),
-    clearError: lookup.reset,
-    errorMessage: lookup.error && getErrorMessage(lookup.error),
-    isPending: lookup.isPending || relationship.isPending,
+    addByCode: (code: string) => lookUpCodeMutation.mutate(code, { onSuccess: offerRequest }),
+    clearError: lookUpCodeMutation.reset,
+    errorMessage: lookUpCodeMutation.error && getErrorMessage(lookUpCodeMutation.error),
+    isPending: lookUpCodeMutation.isPending || changeRelationshipMutation.isPending,
   }
 }

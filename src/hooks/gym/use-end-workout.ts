@@ -1,7 +1,7 @@
 import type { Workout } from '@/domain/gym/workout'
 import { useTranslation } from 'react-i18next'
 import { isSetDone, listSets } from '@/domain/gym/workout'
-import { useFinishWorkoutMutation, useRemoveWorkoutMutation } from '@/hooks/queries/workouts'
+import { useDeleteWorkoutMutation, useFinishWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useDialogs } from '@/hooks/use-dialogs'
 
@@ -10,8 +10,8 @@ export function useEndWorkout() {
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
   const { requestConfirmation } = useDialogs()
-  const finish = useFinishWorkoutMutation()
-  const deletion = useRemoveWorkoutMutation()
+  const finishWorkoutMutation = useFinishWorkoutMutation()
+  const deleteWorkoutMutation = useDeleteWorkoutMutation()
 
   async function requestDiscard(workout: Workout) {
     const hasDoneSets = listSets(workout).some(isSetDone)
@@ -22,7 +22,7 @@ export function useEndWorkout() {
       isDestructive: true,
     })
     if (isConfirmed)
-      deletion.mutate({ workoutId: workout.id }, { onSuccess: () => navigation.goBack() })
+      deleteWorkoutMutation.mutate({ workoutId: workout.id }, { onSuccess: () => navigation.goBack() })
   }
 
   async function requestFinish(workout: Workout) {
@@ -39,8 +39,8 @@ export function useEndWorkout() {
     const workoutId = workout.id
     const openSummary = () => navigation.replace('WorkoutSummary', { workoutId, isJustFinished: true })
     if (isConfirmed)
-      finish.mutate({ workoutId }, { onSuccess: openSummary })
+      finishWorkoutMutation.mutate({ workoutId }, { onSuccess: openSummary })
   }
 
-  return { requestFinish, requestDiscard, isEnding: !finish.isIdle || !deletion.isIdle }
+  return { requestFinish, requestDiscard, isEnding: !finishWorkoutMutation.isIdle || !deleteWorkoutMutation.isIdle }
 }

@@ -9,7 +9,7 @@ import { showToast } from '@/lib/toast'
 export function useRoutineUpdate(workout: Workout) {
   const { t } = useTranslation('gym')
   const { requestConfirmation } = useDialogs()
-  const save = useSaveRoutineMutation()
+  const saveRoutineMutation = useSaveRoutineMutation()
   const routine = useRoutinesQuery().data?.find(({ id }) => id === workout.routineId)
   if (!routine)
     return null
@@ -19,7 +19,7 @@ export function useRoutineUpdate(workout: Workout) {
 
   async function requestUpdate() {
     if (await requestConfirmation({ title: label, message: t('history.updateRoutineMessage'), confirmLabel: t('actions.save') }))
-      save.mutate(updatedRoutine, { onSuccess: () => showToast(t('history.routineSaved')) })
+      saveRoutineMutation.mutate(updatedRoutine, { onSuccess: () => showToast(t('history.routineSaved')) })
   }
 
   return {

@@ -1,19 +1,20 @@
 import type { SetMetricKind } from '@/domain/gym/exercise'
+import type { SetChanges } from '@/domain/gym/set-edits'
 import type { SetEntry } from '@/domain/gym/workout'
 import { Keyboard } from 'react-native'
 import { REPS_RULE, SET_DURATION_RULE, WEIGHT_RULE } from '@/domain/gym/workout'
 import { convertFromKg, convertToKg } from '@/domain/units'
-import { useWorkoutEditMutation } from '@/hooks/queries/workouts'
+import { useCompleteSetMutation, useEditSetMutation, useReopenSetMutation } from '@/hooks/queries/workout-edits'
 import { useSetting } from '@/hooks/use-settings'
-import { completeSet, editSet } from '@/services/gym/sets'
 import { useSetField } from './use-set-field'
 
 /** The two inputs and the tick of a set row. `countField` holds reps, or seconds for a duration exercise. */
 export function useSetRow(workoutId: string, set: SetEntry, setMetricKind: SetMetricKind) {
   const weightUnit = useSetting('weightUnit')
-  const edit = useWorkoutEditMutation(editSet)
-  const completion = useWorkoutEditMutation(completeSet)
-  const saveChanges = (changes: Partial<SetEntry>) => edit.mutate({ workoutId, setId: set.id, changes })
+  const editSetMutation = useEditSetMutation()
+  const completeSetMutation = useCompleteSetMutation()
+  const reopenSetMutation = useReopenSetMutation()
+  const saveChanges = (changes: SetChanges) => editSetMutation.mutate({ workoutId, setId: set.id, changes })
   const isTimed = setMetricKind === 'duration'
 
   const weightField = useSetField({
@@ -31,11 +32,11 @@ export function useSetRow(workoutId: string, set: SetEntry, setMetricKind: SetMe
 
   function setIsDone(isDone: boolean) {
     if (!isDone) {
-      saveChanges({ doneAt: null })
+      reopenSetMutation.mutate({ workoutId, setId: set.id })
     }
     else if (weightField.validateField(false) && countField.validateField(true)) {
       Keyboard.dismiss()
-      completion.mutate({ workoutId, setId: set.id })
+      completeSetMutation.mutate({ workoutId, setId: set.id })
     }
   }
 

@@ -1,6 +1,6 @@
 import type { WorkoutSource } from '@/services/gym/start-workout'
 import { useTranslation } from 'react-i18next'
-import { useActiveWorkoutQuery, useRemoveWorkoutMutation, useStartWorkoutMutation } from '@/hooks/queries/workouts'
+import { useActiveWorkoutQuery, useDeleteWorkoutMutation, useStartWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useDialogs } from '@/hooks/use-dialogs'
 
@@ -10,14 +10,14 @@ export function useStartWorkout() {
   const navigation = useAppNavigation()
   const { showMenu } = useDialogs()
   const { data: activeWorkout } = useActiveWorkoutQuery()
-  const start = useStartWorkoutMutation()
-  const deletion = useRemoveWorkoutMutation()
+  const startWorkoutMutation = useStartWorkoutMutation()
+  const deleteWorkoutMutation = useDeleteWorkoutMutation()
 
   const openWorkout = () => navigation.navigate('ActiveWorkout', undefined, { pop: true })
-  const startAndOpenWorkout = (source: WorkoutSource) => start.mutate(source, { onSuccess: openWorkout })
+  const startAndOpenWorkout = (source: WorkoutSource) => startWorkoutMutation.mutate(source, { onSuccess: openWorkout })
 
   return (source: WorkoutSource) => {
-    if (start.isPending)
+    if (startWorkoutMutation.isPending)
       return
     if (!activeWorkout)
       return startAndOpenWorkout(source)
@@ -30,7 +30,7 @@ export function useStartWorkout() {
           icon: 'trash-outline',
           isDestructive: true,
           onPress: () =>
-            deletion.mutate({ workoutId: activeWorkout.id }, { onSuccess: () => startAndOpenWorkout(source) }),
+            deleteWorkoutMutation.mutate({ workoutId: activeWorkout.id }, { onSuccess: () => startAndOpenWorkout(source) }),
         },
       ],
     })

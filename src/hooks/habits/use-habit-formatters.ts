@@ -10,7 +10,7 @@ export function useHabitFormatters() {
     /** "2/3 this week", "Done today" or "Rest day". */
     formatPeriodProgress({ habit, periodCount, isPeriodMet, isScheduledToday }: HabitStatus): string {
       if (habit.kind === 'anti')
-        return t(habit.lastRelapse ? 'anti.sinceRelapse' : 'anti.sinceStart')
+        return t(habit.lastRelapseDate ? 'anti.sinceRelapse' : 'anti.sinceStart')
       if (!isScheduledToday)
         return t('restDay')
       if (habit.period === 'daily' && habit.targetCount === 1 && periodCount <= 1)

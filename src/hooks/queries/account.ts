@@ -2,13 +2,13 @@ import { changeDisplayName, signIn, signOut } from '@/services/auth/account'
 import { useServiceMutation } from './base'
 
 export function useSignInMutation() {
-  return useServiceMutation(signIn, [], { isErrorHandled: true })
+  return useServiceMutation(signIn, { isErrorHandled: true })
 }
 
 export function useSignOutMutation() {
-  return useServiceMutation(signOut, [])
+  return useServiceMutation(signOut)
 }
 
-export function useDisplayNameMutation() {
-  return useServiceMutation(changeDisplayName, [])
+export function useChangeDisplayNameMutation() {
+  return useServiceMutation(changeDisplayName)
 }

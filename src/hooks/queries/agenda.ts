@@ -1,11 +1,10 @@
-import type { SqlExecutor } from '@/db/database'
 import type { DateRange, LocalDate } from '@/domain/date'
+import { deleteEvent, upsertEvent } from '@/db/agenda/events'
 import { useSetting } from '@/hooks/use-settings'
 import { rootKeys } from '@/lib/query-keys'
 import { loadAgenda, loadDayAgenda } from '@/services/agenda/agenda-items'
-import { findEventOccurrence } from '@/services/agenda/event-occurrences'
-import { useDatabaseQuery, useServiceQuery } from './base'
-import { useReminderSourceMutation } from './reminders'
+import { detachOccurrence, excludeOccurrence, findEventOccurrence, truncateSeries, updateSeries } from '@/services/agenda/event-occurrences'
+import { useDatabaseMutation, useDatabaseQuery, useServiceQuery } from './base'
 
 const agendaKeys = {
   range: (dateRange: DateRange, isStudiesHidden: boolean) => [...rootKeys.agenda, 'range', dateRange, isStudiesHidden],
@@ -25,6 +24,26 @@ export function useEventOccurrenceQuery(eventId: string, date: LocalDate) {
   return useDatabaseQuery(agendaKeys.occurrence(eventId, date), database => findEventOccurrence(database, eventId, date))
 }
 
-export function useEventMutation<Params>(writeData: (transaction: SqlExecutor, params: Params) => Promise<void>) {
-  return useReminderSourceMutation(writeData, [rootKeys.agenda])
+export function useSaveEventMutation() {
+  return useDatabaseMutation(upsertEvent, ['events'])
+}
+
+export function useUpdateSeriesMutation() {
+  return useDatabaseMutation(updateSeries, ['events'])
+}
+
+export function useTruncateSeriesMutation() {
+  return useDatabaseMutation(truncateSeries, ['events'])
+}
+
+export function useDetachOccurrenceMutation() {
+  return useDatabaseMutation(detachOccurrence, ['events'])
+}
+
+export function useExcludeOccurrenceMutation() {
+  return useDatabaseMutation(excludeOccurrence, ['events'])
+}
+
+export function useDeleteEventMutation() {
+  return useDatabaseMutation(deleteEvent, ['events'])
 }

@@ -1,6 +1,6 @@
 import { findAlbum, listAlbumPage, upsertAlbum } from '@/db/albums/albums'
 import { rootKeys } from '@/lib/query-keys'
-import { addAlbumPhotos, removeAlbum, removeAlbumPhoto } from '@/services/albums/album-photos'
+import { addAlbumPhotos, deleteAlbum, deleteAlbumPhoto } from '@/services/albums/album-photos'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const albumKeys = {
@@ -17,17 +17,17 @@ export function useAlbumQuery(albumId: string) {
 }
 
 export function useSaveAlbumMutation() {
-  return useDatabaseMutation(upsertAlbum, [rootKeys.albums])
+  return useDatabaseMutation(upsertAlbum, ['albums'])
 }
 
-export function useRemoveAlbumMutation() {
-  return useServiceMutation(removeAlbum, [rootKeys.albums])
+export function useDeleteAlbumMutation() {
+  return useServiceMutation(deleteAlbum)
 }
 
 export function useAddAlbumPhotosMutation() {
-  return useServiceMutation(addAlbumPhotos, [rootKeys.albums])
+  return useServiceMutation(addAlbumPhotos)
 }
 
-export function useRemoveAlbumPhotoMutation() {
-  return useServiceMutation(removeAlbumPhoto, [rootKeys.albums])
+export function useDeleteAlbumPhotoMutation() {
+  return useServiceMutation(deleteAlbumPhoto)
 }

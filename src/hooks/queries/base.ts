@@ -1,9 +1,11 @@
-import type { QueryKey } from '@tanstack/react-query'
+import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query'
 import type { Database, SqlExecutor } from '@/db/database'
+import type { DataChange } from '@/lib/data-change'
 import type { ServiceContext } from '@/services/dependencies'
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { PAGE_SIZE } from '@/config/limits'
 import { useServices } from '@/hooks/use-services'
+import { commitWrite } from '@/services/commit-write'
 
 /** While `queryKey` changes, such as at midnight or on a new month, the previous data stays on screen. */
 export function useServiceQuery<Data>(queryKey: QueryKey, loadData: (context: ServiceContext) => Promise<Data>) {
@@ -34,23 +36,66 @@ export function usePagedQuery<Row>(
   })
 }
 
-/** Refetches the queries under `invalidates` before it settles. A failure is shown as a toast, unless `isErrorHandled`. */
-export function useServiceMutation<Result, Params = void>(
-  runService: (context: ServiceContext, params: Params) => Promise<Result>,
-  invalidates: readonly QueryKey[],
-  { isErrorHandled = false } = {},
-) {
-  const context = useServices()
-  return useMutation({ mutationFn: (params: Params) => runService(context, params), meta: { invalidates, isErrorHandled } })
+/** An edit of the data of every cached query under `queryKey`. */
+export interface CacheUpdate {
+  queryKey: QueryKey
+  updateData: (data: never) => unknown
 }
 
-/** `useServiceMutation` for one database function, which runs in a transaction. */
+interface MutationOptions<Params> {
+  /** The caller renders the error itself, so no toast is shown. */
+  isErrorHandled?: boolean
+  /** Shows the result of a tick, check or log before it is stored. A failed write rolls the updates back. */
+  listCacheUpdates?: (params: Params) => CacheUpdate[]
+}
+
+/** Returns the previous data of the updated queries. */
+function applyCacheUpdate(queryClient: QueryClient, { queryKey, updateData }: CacheUpdate) {
+  const filters = { queryKey, predicate: (query: Query) => query.state.data !== undefined }
+  // A fetch that has started would overwrite the update with what it read before the write.
+  void queryClient.cancelQueries(filters)
+  const previousEntries = queryClient.getQueriesData(filters)
+  queryClient.setQueriesData(filters, updateData)
+  return previousEntries
+}
+
+/** A `CacheUpdate` that maps every loaded row of a `usePagedQuery`. */
+export function createPagedUpdate<Row>(queryKey: QueryKey, updateRow: (row: Row) => Row): CacheUpdate {
+  return {
+    queryKey,
+    updateData: (data: InfiniteData<Row[]>) => ({ ...data, pages: data.pages.map(rows => rows.map(updateRow)) }),
+  }
+}
+
+/** A mutation for a service, which emits its own changes. A failure is shown as a toast. */
+export function useServiceMutation<Result, Params = void>(
+  runService: (context: ServiceContext, params: Params) => Promise<Result>,
+  { isErrorHandled, listCacheUpdates }: MutationOptions<Params> = {},
+) {
+  const context = useServices()
+  const queryClient = useQueryClient()
+  return useMutation({
+    mutationFn: (params: Params) => runService(context, params),
+    meta: { isErrorHandled },
+    onMutate: params => listCacheUpdates?.(params).flatMap(update => applyCacheUpdate(queryClient, update)),
+    onError: (_error, _params, previousEntries = []) => {
+      for (const [queryKey, data] of previousEntries) {
+        queryClient.setQueryData(queryKey, data)
+        // `data` can hold the update of an earlier write that has also failed.
+        void queryClient.invalidateQueries({ queryKey })
+      }
+    },
+  })
+}
+
+/** A mutation for one database function, which runs in a transaction and changes `changes`. */
 export function useDatabaseMutation<Result, Params = void>(
-  writeData: (transaction: SqlExecutor, params: Params) => Promise<Result>,
-  invalidates: readonly QueryKey[],
+  writeRows: (transaction: SqlExecutor, params: Params) => Promise<Result>,
+  changes: readonly DataChange[],
+  options?: MutationOptions<Params>,
 ) {
   return useServiceMutation(
-    ({ database }, params: Params) => database.runTransaction(transaction => writeData(transaction, params)),
-    invalidates,
+    (context, params: Params) => commitWrite(context, changes, transaction => writeRows(transaction, params)),
+    options,
   )
 }

@@ -1,11 +1,11 @@
 import type { CardioType } from '@/domain/cardio/cardio-session'
-import type { ServiceContext } from '@/services/dependencies'
 import { findActiveCardioSession, findCardioSession, listCardioPage } from '@/db/cardio/cardio-sessions'
 import { listWeeklyCardioTotals } from '@/db/cardio/weekly-totals'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useWeekStartsOn } from '@/hooks/use-settings'
 import { rootKeys } from '@/lib/query-keys'
-import { startCardio } from '@/services/cardio/active-cardio'
+import { addCardioSegment, editCardioSegment, finishCardio, setCardioPaused, startCardio } from '@/services/cardio/active-cardio'
+import { deleteCardio, saveCardio } from '@/services/cardio/cardio-history'
 import { launchWatchApp } from '@/services/watch/launch-watch-app'
 import { useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
@@ -37,16 +37,36 @@ export function useWeeklyCardioQuery() {
   )
 }
 
-export function useCardioMutation<Result, Params>(runService: (context: ServiceContext, params: Params) => Promise<Result>) {
-  return useServiceMutation(runService, [rootKeys.cardio])
-}
-
 /** Resolves with the new session's ID. */
 export function useStartCardioMutation() {
-  return useCardioMutation(async (context, type: CardioType) => {
+  return useServiceMutation(async (context, type: CardioType) => {
     const sessionId = context.generateId()
     await startCardio(context, { sessionId, type })
     launchWatchApp(context, type)
     return sessionId
   })
+}
+
+export function useSaveCardioMutation() {
+  return useServiceMutation(saveCardio)
+}
+
+export function useDeleteCardioMutation() {
+  return useServiceMutation(deleteCardio)
+}
+
+export function useSetCardioPausedMutation() {
+  return useServiceMutation(setCardioPaused)
+}
+
+export function useAddCardioSegmentMutation() {
+  return useServiceMutation(addCardioSegment)
+}
+
+export function useFinishCardioMutation() {
+  return useServiceMutation(finishCardio)
+}
+
+export function useEditCardioSegmentMutation() {
+  return useServiceMutation(editCardioSegment)
 }

@@ -1,19 +1,18 @@
 import type { ChatMessage } from '@/domain/chat/message'
-import type { ServiceContext } from '@/services/dependencies'
 import { sumBy } from 'es-toolkit'
 import { listMessagePage } from '@/db/chat/messages'
 import { findThread, listThreads, updateDraft, updateThreadRead } from '@/db/chat/threads'
 import { rootKeys } from '@/lib/query-keys'
+import { discardMessage, queueTextMessage, resendMessage } from '@/services/chat/queue-message'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const chatKeys = {
-  threads: [...rootKeys.chat, 'threads'],
-  thread: (threadId: string) => [...rootKeys.chat, 'threads', threadId],
+  thread: (threadId: string) => [...rootKeys.threads, threadId],
   messages: (threadId: string) => [...rootKeys.chat, 'messages', threadId],
 }
 
 export function useThreadsQuery() {
-  return useDatabaseQuery(chatKeys.threads, listThreads)
+  return useDatabaseQuery(rootKeys.threads, listThreads)
 }
 
 export function useUnreadCount(): number {
@@ -32,16 +31,24 @@ export function useMessagesQuery(threadId: string) {
 }
 
 export function useMarkReadMutation() {
-  return useDatabaseMutation(updateThreadRead, [chatKeys.threads])
+  return useDatabaseMutation(updateThreadRead, ['threads'])
 }
 
-export function useDraftMutation(threadId: string) {
+export function useSaveDraftMutation(threadId: string) {
   return useDatabaseMutation(
     (transaction, draft: string) => updateDraft(transaction, { threadId, draft }),
-    [chatKeys.thread(threadId)],
+    ['threads'],
   )
 }
 
-export function useChatMutation<Params>(runService: (context: ServiceContext, params: Params) => Promise<void>) {
-  return useServiceMutation(runService, [rootKeys.chat])
+export function useQueueTextMessageMutation() {
+  return useServiceMutation(queueTextMessage)
+}
+
+export function useResendMessageMutation() {
+  return useServiceMutation(resendMessage)
+}
+
+export function useDiscardMessageMutation() {
+  return useServiceMutation(discardMessage)
 }

@@ -3,7 +3,6 @@ import type { PickedDocument } from '@/platform/documents'
 import { useMutation } from '@tanstack/react-query'
 import { useServices } from '@/hooks/use-services'
 import { i18n } from '@/lib/i18n'
-import { rootKeys } from '@/lib/query-keys'
 import { showToast } from '@/lib/toast'
 import { importWorkouts, planWorkoutImport } from '@/services/gym/import-workouts'
 import { deleteAllData } from '@/services/settings/delete-all-data'
@@ -13,32 +12,31 @@ import { stageBackup } from '@/services/settings/stage-backup'
 import { useServiceMutation } from './base'
 
 export function usePickDocumentMutation() {
-  return useServiceMutation(({ documents }) => documents.pickDocument(), [])
+  return useServiceMutation(({ documents }) => documents.pickDocument())
 }
 
 export function useExportBackupMutation() {
-  return useServiceMutation(exportBackup, [])
+  return useServiceMutation(exportBackup)
 }
 
 export function useStageBackupMutation() {
-  return useServiceMutation(stageBackup, [], { isErrorHandled: true })
+  return useServiceMutation(stageBackup, { isErrorHandled: true })
 }
 
 export function useRestoreBackupMutation() {
-  return useServiceMutation(restoreBackup, [])
+  return useServiceMutation(restoreBackup)
 }
 
 export function usePlanImportMutation() {
   return useServiceMutation(
     (context, { document, units }: { document: PickedDocument, units: ImportUnits }) =>
       planWorkoutImport(context, document, units),
-    [],
     { isErrorHandled: true },
   )
 }
 
 export function useImportWorkoutsMutation() {
-  return useServiceMutation(importWorkouts, [rootKeys.workouts, rootKeys.activeWorkout, rootKeys.exercises, rootKeys.cardio])
+  return useServiceMutation(importWorkouts)
 }
 
 export function useDeleteAllDataMutation() {

@@ -10,8 +10,6 @@ const exerciseKeys = {
   detail: (exerciseId: string) => [...rootKeys.exercises, 'detail', exerciseId],
 }
 
-const EXERCISE_CHANGE_KEYS = [rootKeys.exercises, rootKeys.routines, rootKeys.activeWorkout, rootKeys.workouts]
-
 export function useExerciseSearchQuery(filter: ExerciseFilter) {
   return usePagedQuery<ExerciseSearchResult>(
     exerciseKeys.search(filter),
@@ -24,17 +22,17 @@ export function useExerciseQuery(exerciseId: string) {
 }
 
 export function useSaveExercisesMutation() {
-  return useDatabaseMutation(upsertCustomExercises, EXERCISE_CHANGE_KEYS)
+  return useDatabaseMutation(upsertCustomExercises, ['exercises'])
 }
 
 export function useMergeExerciseMutation() {
-  return useDatabaseMutation(mergeExercise, EXERCISE_CHANGE_KEYS)
+  return useDatabaseMutation(mergeExercise, ['exercises'])
 }
 
 export function useArchiveExerciseMutation() {
-  return useDatabaseMutation(updateExerciseArchived, [rootKeys.exercises])
+  return useDatabaseMutation(updateExerciseArchived, ['exercises'])
 }
 
 export function useDeleteExerciseMutation() {
-  return useDatabaseMutation(deleteExercise, [rootKeys.exercises])
+  return useDatabaseMutation(deleteExercise, ['exercises'])
 }

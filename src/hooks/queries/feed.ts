@@ -1,11 +1,10 @@
 import type { Share, ShareListName } from '@contracts/feed'
 import type { ShareSubject } from '@/domain/feed/share-subject'
-import type { ServiceContext } from '@/services/dependencies'
 import { useQuery } from '@tanstack/react-query'
 import { useServices } from '@/hooks/use-services'
 import { rootKeys } from '@/lib/query-keys'
 import { saveSharedRoutine } from '@/services/feed/save-shared-routine'
-import { loadShareDraft } from '@/services/feed/shares'
+import { changeAllowSave, loadShareDraft, publishShare, withdrawShare } from '@/services/feed/shares'
 import { loadSharePage, loadSharePhotos } from '@/services/feed/sync-feed'
 import { usePagedQuery, useServiceMutation, useServiceQuery } from './base'
 
@@ -31,9 +30,17 @@ export function useShareDraftQuery(subject: ShareSubject) {
 }
 
 export function useSaveSharedRoutineMutation() {
-  return useServiceMutation(saveSharedRoutine, [rootKeys.routines, rootKeys.exercises])
+  return useServiceMutation(saveSharedRoutine)
 }
 
-export function useFeedMutation<Params>(runService: (context: ServiceContext, params: Params) => Promise<void>) {
-  return useServiceMutation(runService, [rootKeys.feed])
+export function useChangeAllowSaveMutation() {
+  return useServiceMutation(changeAllowSave)
+}
+
+export function useWithdrawShareMutation() {
+  return useServiceMutation(withdrawShare)
+}
+
+export function usePublishShareMutation() {
+  return useServiceMutation(publishShare)
 }

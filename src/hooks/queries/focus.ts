@@ -5,8 +5,8 @@ import { findAppGroupOverview, listAppGroupOverviews } from '@/db/focus/app-grou
 import { deleteChallenge, findChallenge } from '@/db/focus/challenge'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
-import { removeAppGroup, saveAppGroup } from '@/services/focus/app-groups'
-import { findPause } from '@/services/focus/pause'
+import { deleteAppGroup, saveAppGroup } from '@/services/focus/app-groups'
+import { findPause, resolvePause } from '@/services/focus/pause'
 import { startChallenge } from '@/services/focus/start-challenge'
 import { unlockApp } from '@/services/focus/unlock-app'
 import { useDatabaseMutation, useDatabaseQuery, useServiceMutation, useServiceQuery } from './base'
@@ -14,8 +14,6 @@ import { useDatabaseMutation, useDatabaseQuery, useServiceMutation, useServiceQu
 const focusKeys = {
   groups: (todayDate: string) => [...rootKeys.focus, 'groups', todayDate],
   group: (groupId: string, todayDate: string) => [...rootKeys.focus, 'group', groupId, todayDate],
-  challenge: [...rootKeys.focus, 'challenge'],
-  pause: [...rootKeys.focus, 'pause'],
   // Outside the focus root, because no write outdates it and listing the apps is slow.
   installedApps: ['installed-apps'],
 }
@@ -31,11 +29,11 @@ export function useAppGroupQuery(groupId: string) {
 }
 
 export function useChallengeQuery() {
-  return useDatabaseQuery(focusKeys.challenge, findChallenge)
+  return useDatabaseQuery(rootKeys.challenge, findChallenge)
 }
 
 export function usePauseQuery() {
-  return useServiceQuery(focusKeys.pause, findPause)
+  return useServiceQuery(rootKeys.pause, findPause)
 }
 
 export function useInstalledAppsQuery(listApps: () => Promise<InstalledApp[]>) {
@@ -43,28 +41,25 @@ export function useInstalledAppsQuery(listApps: () => Promise<InstalledApp[]>) {
 }
 
 export function useSaveAppGroupMutation() {
-  return useServiceMutation(saveAppGroup, [rootKeys.focus])
+  return useServiceMutation(saveAppGroup)
 }
 
-export function useRemoveAppGroupMutation() {
-  return useServiceMutation(removeAppGroup, [rootKeys.focus])
+export function useDeleteAppGroupMutation() {
+  return useServiceMutation(deleteAppGroup)
 }
 
 export function useStartChallengeMutation() {
-  return useServiceMutation(startChallenge, [rootKeys.focus])
+  return useServiceMutation(startChallenge)
 }
 
 export function useDeleteChallengeMutation() {
-  return useDatabaseMutation(deleteChallenge, [focusKeys.challenge])
+  return useDatabaseMutation(deleteChallenge, ['challenge'])
 }
 
 export function useUnlockAppMutation() {
-  return useServiceMutation(unlockApp, [rootKeys.focus])
+  return useServiceMutation(unlockApp)
 }
 
 export function useResolvePauseMutation(request: PauseRequest) {
-  return useServiceMutation(
-    ({ screenTime }, outcome: PauseOutcome) => screenTime.resolvePauseRequest(request, outcome),
-    [focusKeys.pause],
-  )
+  return useServiceMutation((context, outcome: PauseOutcome) => resolvePause(context, request, outcome))
 }

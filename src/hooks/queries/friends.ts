@@ -13,14 +13,14 @@ export function useAcceptedFriendsQuery() {
   return { data: data?.filter(friend => friend.status === 'accepted'), error, refetch }
 }
 
-export function useCodeLookupMutation() {
-  return useServiceMutation(lookUpFriendCode, [], { isErrorHandled: true })
+export function useLookUpCodeMutation() {
+  return useServiceMutation(lookUpFriendCode, { isErrorHandled: true })
 }
 
-export function useRelationshipMutation() {
-  return useServiceMutation(changeRelationship, [rootKeys.friends])
+export function useChangeRelationshipMutation() {
+  return useServiceMutation(changeRelationship)
 }
 
-export function useReportMutation() {
-  return useServiceMutation(reportUser, [])
+export function useReportUserMutation() {
+  return useServiceMutation(reportUser)
 }

@@ -1,15 +1,13 @@
+import type { Goal } from '@/domain/goals/goal'
 import { deleteGoal, findGoal, listCompletedGoalPage, listOpenGoals, updateGoalProgress, upsertGoal } from '@/db/goals/goals'
 import { rootKeys } from '@/lib/query-keys'
-import { useDatabaseQuery, usePagedQuery } from './base'
-import { useReminderSourceMutation } from './reminders'
+import { useDatabaseMutation, useDatabaseQuery, usePagedQuery } from './base'
 
 const goalKeys = {
   open: [...rootKeys.goals, 'open'],
   completed: [...rootKeys.goals, 'completed'],
   detail: (goalId: string) => [...rootKeys.goals, 'detail', goalId],
 }
-
-const GOAL_WRITE_KEYS = [rootKeys.goals, rootKeys.agenda]
 
 export function useOpenGoalsQuery() {
   return useDatabaseQuery(goalKeys.open, listOpenGoals)
@@ -24,13 +22,22 @@ export function useGoalQuery(goalId: string) {
 }
 
 export function useSaveGoalMutation() {
-  return useReminderSourceMutation(upsertGoal, GOAL_WRITE_KEYS)
+  return useDatabaseMutation(upsertGoal, ['goals'])
 }
 
 export function useAddGoalProgressMutation() {
-  return useReminderSourceMutation(updateGoalProgress, GOAL_WRITE_KEYS)
+  return useDatabaseMutation(updateGoalProgress, ['goals'], {
+    listCacheUpdates({ goalId, amount }) {
+      const updateGoal = (goal: Goal | null) =>
+        goal?.id === goalId ? { ...goal, progress: Math.max(0, goal.progress + amount) } : goal
+      return [
+        { queryKey: goalKeys.open, updateData: (goals: Goal[]) => goals.map(updateGoal) },
+        { queryKey: goalKeys.detail(goalId), updateData: updateGoal },
+      ]
+    },
+  })
 }
 
 export function useDeleteGoalMutation() {
-  return useReminderSourceMutation(deleteGoal, GOAL_WRITE_KEYS)
+  return useDatabaseMutation(deleteGoal, ['goals'])
 }

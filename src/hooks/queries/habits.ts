@@ -1,13 +1,15 @@
+import type { CacheUpdate } from './base'
 import type { DateRange } from '@/domain/date'
-import type { HabitCalendar } from '@/domain/habits/habit'
+import type { HabitCalendar, HabitLog, HabitStatus } from '@/domain/habits/habit'
 import { deleteHabitLog, insertHabitLog, listHabitLogs } from '@/db/habits/habit-logs'
 import { deleteHabit, listHabits, updateHabitOrder, upsertHabit } from '@/db/habits/habits'
+import { getMonthRange } from '@/domain/date'
+import { addLogCount, applyLogChange } from '@/domain/habits/habit-status'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useWeekStartsOn } from '@/hooks/use-settings'
 import { rootKeys } from '@/lib/query-keys'
 import { findHabitStatus, loadHabitStatuses } from '@/services/habits/habit-status'
 import { useDatabaseMutation, useDatabaseQuery, useServiceQuery } from './base'
-import { useReminderSourceMutation } from './reminders'
 
 const habitKeys = {
   list: (isArchived: boolean) => [...rootKeys.habits, 'list', isArchived],
@@ -20,7 +22,7 @@ function useHabitCalendar(): HabitCalendar {
   return { todayDate: useTodayDate(), weekStartsOn: useWeekStartsOn() }
 }
 
-export function useHabitsQuery(filter: { isArchived: boolean }) {
+export function useHabitListQuery(filter: { isArchived: boolean }) {
   return useDatabaseQuery(habitKeys.list(filter.isArchived), database => listHabits(database, filter))
 }
 
@@ -32,26 +34,44 @@ export function useHabitStatusQuery(habitId: string) {
   return useServiceQuery(habitKeys.status(habitId, useHabitCalendar()), context => findHabitStatus(context, habitId))
 }
 
-export function useHabitLogsQuery(habitId: string, dateRange: DateRange) {
+export function useHabitLogRangeQuery(habitId: string, dateRange: DateRange) {
   return useDatabaseQuery(habitKeys.logs(habitId, dateRange), database => listHabitLogs(database, habitId, dateRange))
 }
 
 export function useSaveHabitMutation() {
-  return useReminderSourceMutation(upsertHabit, [rootKeys.habits])
+  return useDatabaseMutation(upsertHabit, ['habits'])
 }
 
 export function useDeleteHabitMutation() {
-  return useReminderSourceMutation(deleteHabit, [rootKeys.habits])
+  return useDatabaseMutation(deleteHabit, ['habits'])
 }
 
 export function useReorderHabitsMutation() {
-  return useDatabaseMutation(updateHabitOrder, [rootKeys.habits])
+  return useDatabaseMutation(updateHabitOrder, ['habits'])
+}
+
+function listLogUpdates(change: HabitLog, calendar: HabitCalendar): CacheUpdate[] {
+  const updateStatus = (status: HabitStatus | null) => status && applyLogChange(status, change, calendar)
+  return [
+    { queryKey: habitKeys.statuses(calendar), updateData: (statuses: HabitStatus[]) => statuses.map(updateStatus) },
+    { queryKey: habitKeys.status(change.habitId, calendar), updateData: updateStatus },
+    {
+      queryKey: habitKeys.logs(change.habitId, getMonthRange(change.date)),
+      updateData: (habitLogs: HabitLog[]) => addLogCount(habitLogs, change),
+    },
+  ]
 }
 
 export function useAddHabitLogMutation() {
-  return useReminderSourceMutation(insertHabitLog, [rootKeys.habits])
+  const calendar = useHabitCalendar()
+  return useDatabaseMutation(insertHabitLog, ['habits'], {
+    listCacheUpdates: habitDay => listLogUpdates({ ...habitDay, count: 1 }, calendar),
+  })
 }
 
-export function useRemoveHabitLogMutation() {
-  return useReminderSourceMutation(deleteHabitLog, [rootKeys.habits])
+export function useDeleteHabitLogMutation() {
+  const calendar = useHabitCalendar()
+  return useDatabaseMutation(deleteHabitLog, ['habits'], {
+    listCacheUpdates: habitDay => listLogUpdates({ ...habitDay, count: -1 }, calendar),
+  })
 }

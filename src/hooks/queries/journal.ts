@@ -13,8 +13,7 @@ const journalKeys = {
   list: (searchText: string) => [...rootKeys.journal, 'list', searchText],
   day: (date: LocalDate) => [...rootKeys.journal, 'day', date],
   moods: (dateRange: DateRange) => [...rootKeys.journal, 'moods', dateRange],
-  drafts: [...rootKeys.journal, 'drafts'],
-  editor: (params: RootParamList['JournalEditor']) => [...rootKeys.journal, 'drafts', 'editor', params],
+  editor: (params: RootParamList['JournalEditor']) => [...rootKeys.journalDrafts, 'editor', params],
 }
 
 export function useJournalEntriesQuery(searchText: string) {
@@ -33,7 +32,7 @@ export function useDailyMoodsQuery(dateRange: DateRange) {
 }
 
 export function useJournalDraftsQuery() {
-  return useDatabaseQuery(journalKeys.drafts, listJournalDrafts)
+  return useDatabaseQuery(rootKeys.journalDrafts, listJournalDrafts)
 }
 
 /** Not cached after the editor closes, because a blank entry holds the time at which it was opened. */
@@ -43,17 +42,17 @@ export function useJournalEditorQuery(params: RootParamList['JournalEditor']) {
 }
 
 export function useSaveJournalDraftMutation() {
-  return useDatabaseMutation(upsertJournalDraft, [journalKeys.drafts])
+  return useDatabaseMutation(upsertJournalDraft, ['journalDrafts'])
 }
 
 export function useDeleteJournalDraftMutation() {
-  return useDatabaseMutation(deleteJournalDraft, [journalKeys.drafts])
+  return useDatabaseMutation(deleteJournalDraft, ['journalDrafts'])
 }
 
 export function useSaveJournalEntryMutation() {
-  return useServiceMutation(saveJournalEntry, [rootKeys.journal])
+  return useServiceMutation(saveJournalEntry)
 }
 
 export function useDeleteJournalEntryMutation() {
-  return useDatabaseMutation(deleteJournalEntry, [rootKeys.journal])
+  return useDatabaseMutation(deleteJournalEntry, ['journalEntries'])
 }

@@ -23,10 +23,10 @@ export function useNoteQuery(noteId: string, kind: NoteKind) {
 export function useSaveNoteMutation() {
   return useDatabaseMutation(
     (transaction, note: Note) => note.text.trim() === '' ? deleteNote(transaction, note.id) : upsertNote(transaction, note),
-    [rootKeys.notes],
+    ['notes'],
   )
 }
 
 export function useDeleteNoteMutation() {
-  return useDatabaseMutation(deleteNote, [rootKeys.notes])
+  return useDatabaseMutation(deleteNote, ['notes'])
 }

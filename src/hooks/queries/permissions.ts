@@ -1,9 +1,10 @@
 import type { Permission } from '@/platform/permission'
 import type { Dependencies } from '@/services/dependencies'
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { useServices } from '@/hooks/use-services'
 import { rootKeys } from '@/lib/query-keys'
 import { runMaintenanceTasks } from '@/services/maintenance'
+import { useServiceMutation } from './base'
 
 /** The key of any dependency that implements `Permission`. */
 export type PermissionName = {
@@ -16,13 +17,14 @@ export function usePermissionQuery(name: PermissionName) {
 }
 
 export function useRequestPermissionMutation(name: PermissionName) {
-  const context = useServices()
-  return useMutation({
-    mutationFn: async () => {
-      const status = await context[name].requestPermission()
+  return useServiceMutation(async (context) => {
+    const status = await context[name].requestPermission()
+    try {
       await runMaintenanceTasks(context)
-      return status
-    },
-    meta: { invalidates: [rootKeys.permissions] },
+    }
+    finally {
+      context.dataChanges.emit('permissions')
+    }
+    return status
   })
 }

@@ -16,9 +16,9 @@ export function useRoutineQuery(routineId: string) {
 }
 
 export function useSaveRoutineMutation() {
-  return useDatabaseMutation(upsertRoutine, [rootKeys.routines, rootKeys.exercises])
+  return useDatabaseMutation(upsertRoutine, ['routines'])
 }
 
 export function useDeleteRoutineMutation() {
-  return useDatabaseMutation(deleteRoutine, [rootKeys.routines, rootKeys.exercises])
+  return useDatabaseMutation(deleteRoutine, ['routines'])
 }

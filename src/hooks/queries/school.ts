@@ -1,16 +1,15 @@
-import type { SqlExecutor } from '@/db/database'
 import type { LocalDate } from '@/domain/date'
 import type { GradeOverview } from '@/domain/school/grades'
-import type { AssignmentOverview, ExamFilter, ExamOverview } from '@/domain/school/school'
-import { findAssignment, listAssignmentPage } from '@/db/school/assignments'
-import { findExam, findNextExam, listExamPage, listPrepItems } from '@/db/school/exams'
-import { listGradePage } from '@/db/school/grades'
-import { countSubjectItems, listSubjects } from '@/db/school/subjects'
-import { getTimetable } from '@/db/school/timetable'
+import type { AssignmentOverview, ExamFilter, ExamOverview, PrepItem } from '@/domain/school/school'
+import { deleteAssignment, findAssignment, listAssignmentPage, updateAssignmentDone, upsertAssignment } from '@/db/school/assignments'
+import { deleteExam, deletePrepItem, findExam, findNextExam, listExamPage, listPrepItems, upsertExam, upsertPrepItem } from '@/db/school/exams'
+import { deleteGrade, listGradePage, upsertGrade } from '@/db/school/grades'
+import { countSubjectItems, deleteSubject, listSubjects, upsertSubject } from '@/db/school/subjects'
+import { getTimetable, updateTimetableSlots, upsertTimetableSettings } from '@/db/school/timetable'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
-import { useDatabaseQuery, usePagedQuery } from './base'
-import { useReminderSourceMutation } from './reminders'
+import { setStudiesHidden } from '@/services/school/hide-studies'
+import { createPagedUpdate, useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const schoolKeys = {
   subjects: [...rootKeys.school, 'subjects'],
@@ -20,6 +19,7 @@ const schoolKeys = {
   nextExam: (todayDate: LocalDate) => [...rootKeys.school, 'next-exam', todayDate],
   exam: (examId: string) => [...rootKeys.school, 'exam', examId],
   prepItems: (examId: string) => [...rootKeys.school, 'prep-items', examId],
+  assignmentLists: [...rootKeys.school, 'assignments'],
   assignments: (isDone: boolean) => [...rootKeys.school, 'assignments', isDone],
   assignment: (assignmentId: string) => [...rootKeys.school, 'assignment', assignmentId],
   grades: (subjectId: string | null) => [...rootKeys.school, 'grades', subjectId],
@@ -76,7 +76,67 @@ export function useGradesQuery(subjectId: string | null) {
   )
 }
 
-/** Runs a write from src/db/school. The agenda, the study screens and reminders all show school data. */
-export function useSchoolMutation<Params>(writeData: (transaction: SqlExecutor, params: Params) => Promise<void>) {
-  return useReminderSourceMutation(writeData, [rootKeys.school, rootKeys.agenda, rootKeys.study])
+export function useSetStudiesHiddenMutation() {
+  return useServiceMutation(setStudiesHidden)
+}
+
+export function useSaveAssignmentMutation() {
+  return useDatabaseMutation(upsertAssignment, ['school'])
+}
+
+export function useDeleteAssignmentMutation() {
+  return useDatabaseMutation(deleteAssignment, ['school'])
+}
+
+export function useUpdateAssignmentDoneMutation() {
+  return useDatabaseMutation(updateAssignmentDone, ['school'], {
+    listCacheUpdates: ({ id, isDone }) => [
+      createPagedUpdate<AssignmentOverview>(schoolKeys.assignmentLists, row => row.id === id ? { ...row, isDone } : row),
+    ],
+  })
+}
+
+export function useSaveExamMutation() {
+  return useDatabaseMutation(upsertExam, ['school'])
+}
+
+export function useDeleteExamMutation() {
+  return useDatabaseMutation(deleteExam, ['school'])
+}
+
+export function useSaveGradeMutation() {
+  return useDatabaseMutation(upsertGrade, ['school'])
+}
+
+export function useDeleteGradeMutation() {
+  return useDatabaseMutation(deleteGrade, ['school'])
+}
+
+export function useSavePrepItemMutation() {
+  return useDatabaseMutation(upsertPrepItem, ['prepItems'], {
+    listCacheUpdates: prepItem => [{
+      queryKey: schoolKeys.prepItems(prepItem.examId),
+      updateData: (items: PrepItem[]) => items.map(item => item.id === prepItem.id ? prepItem : item),
+    }],
+  })
+}
+
+export function useDeletePrepItemMutation() {
+  return useDatabaseMutation(deletePrepItem, ['prepItems'])
+}
+
+export function useSaveSubjectMutation() {
+  return useDatabaseMutation(upsertSubject, ['school'])
+}
+
+export function useDeleteSubjectMutation() {
+  return useDatabaseMutation(deleteSubject, ['school'])
+}
+
+export function useSaveTimetableSettingsMutation() {
+  return useDatabaseMutation(upsertTimetableSettings, ['school'])
+}
+
+export function useUpdateTimetableSlotsMutation() {
+  return useDatabaseMutation(updateTimetableSlots, ['school'])
 }

@@ -1,7 +1,8 @@
-import type { SqlExecutor } from '@/db/database'
-import { listShoppingSuggestions } from '@/db/shopping/shopping-items'
+import type { ShoppingItem, ShoppingSection } from '@/domain/shopping/shopping-list'
+import { deleteAisle, updateAisleOrder, upsertAisles } from '@/db/shopping/aisles'
+import { deleteShoppingItem, listShoppingSuggestions, updateShoppingItemStates, upsertShoppingItems } from '@/db/shopping/shopping-items'
 import { rootKeys } from '@/lib/query-keys'
-import { listUncheckedShoppingItems, loadAisles, loadShoppingSections, resolveAisleId } from '@/services/shopping/shopping-list'
+import { addShoppingItem, listUncheckedShoppingItems, loadAisles, loadShoppingSections, resolveAisleId } from '@/services/shopping/shopping-list'
 import { useDatabaseMutation, useDatabaseQuery } from './base'
 
 const shoppingKeys = {
@@ -32,6 +33,39 @@ export function useShoppingSuggestionsQuery(searchText: string) {
   return useDatabaseQuery(shoppingKeys.suggestions(searchText), database => listShoppingSuggestions(database, searchText))
 }
 
-export function useShoppingMutation<Params>(writeData: (transaction: SqlExecutor, params: Params) => Promise<void>) {
-  return useDatabaseMutation(writeData, [rootKeys.shopping])
+export function useSaveAislesMutation() {
+  return useDatabaseMutation(upsertAisles, ['shopping'])
+}
+
+export function useDeleteAisleMutation() {
+  return useDatabaseMutation(deleteAisle, ['shopping'])
+}
+
+export function useUpdateAisleOrderMutation() {
+  return useDatabaseMutation(updateAisleOrder, ['shopping'])
+}
+
+export function useUpdateShoppingItemStatesMutation() {
+  return useDatabaseMutation(updateShoppingItemStates, ['shopping'], {
+    listCacheUpdates({ itemIds, state }) {
+      const updateItems = (items: ShoppingItem[]) => items.map(item => itemIds.includes(item.id) ? { ...item, state } : item)
+      const updateSection = (section: ShoppingSection) => ({ ...section, items: updateItems(section.items) })
+      return [
+        { queryKey: shoppingKeys.unchecked, updateData: updateItems },
+        { queryKey: shoppingKeys.sections, updateData: (sections: ShoppingSection[]) => sections.map(updateSection) },
+      ]
+    },
+  })
+}
+
+export function useAddShoppingItemMutation() {
+  return useDatabaseMutation(addShoppingItem, ['shopping'])
+}
+
+export function useSaveShoppingItemsMutation() {
+  return useDatabaseMutation(upsertShoppingItems, ['shopping'])
+}
+
+export function useDeleteShoppingItemMutation() {
+  return useDatabaseMutation(deleteShoppingItem, ['shopping'])
 }

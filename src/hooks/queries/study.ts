@@ -1,13 +1,12 @@
 import type { LocalDate } from '@/domain/date'
-import type { StudyPeriod } from '@/services/study/study-progress'
+import type { StudyPeriod } from '@/domain/study/study-session'
 import { listAppGroupNames } from '@/db/focus/app-group-names'
 import { deleteStudySession, findActiveStudySession, findLatestStudySession, listStudyHistoryPage } from '@/db/study/study-sessions'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
 import { loadStudyProgress } from '@/services/study/study-progress'
 import { runStudyCommand, startStudySession } from '@/services/study/study-sessions'
-import { useDatabaseQuery, usePagedQuery, useServiceMutation, useServiceQuery } from './base'
-import { useReminderSourceMutation } from './reminders'
+import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation, useServiceQuery } from './base'
 
 const studyKeys = {
   active: [...rootKeys.study, 'active'],
@@ -38,13 +37,13 @@ export function useBlockableGroupsQuery() {
 }
 
 export function useStartStudyMutation() {
-  return useServiceMutation(startStudySession, [rootKeys.study])
+  return useServiceMutation(startStudySession)
 }
 
-export function useStudyCommandMutation() {
-  return useServiceMutation(runStudyCommand, [])
+export function useRunStudyCommandMutation() {
+  return useServiceMutation(runStudyCommand)
 }
 
 export function useDeleteStudySessionMutation() {
-  return useReminderSourceMutation(deleteStudySession, [rootKeys.study, rootKeys.habits])
+  return useDatabaseMutation(deleteStudySession, ['studySessions', 'habits'])
 }

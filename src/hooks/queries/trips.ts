@@ -1,13 +1,15 @@
 import type { StoredExpense } from '@/db/trips/expenses'
-import type { ServiceContext } from '@/services/dependencies'
+import type { VisitedCountries } from '@/db/trips/visited-countries'
+import { union, without } from 'es-toolkit'
 import { findExpense, listExpensePage } from '@/db/trips/expenses'
 import { listInvitations } from '@/db/trips/trip-links'
 import { deleteTrip, findTrip, listTripPage } from '@/db/trips/trips'
 import { getVisitedCountries, updateCountryMark } from '@/db/trips/visited-countries'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
+import { createTrip, deleteExpense, removeMember, saveExpense, saveMember, saveTripDetails } from '@/services/trips/edit-trip'
 import { loadSettlements } from '@/services/trips/load-settlements'
-import { inviteFriend } from '@/services/trips/share-trip'
+import { cancelInvitation, inviteFriend, joinTrip, leaveTrip } from '@/services/trips/share-trip'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const tripKeys = {
@@ -53,17 +55,55 @@ export function useSettlementsQuery(tripId: string) {
 }
 
 export function useMarkCountryMutation() {
-  return useDatabaseMutation(updateCountryMark, [tripKeys.countries])
+  return useDatabaseMutation(updateCountryMark, ['trips'], {
+    listCacheUpdates: ({ code, isMarked }) => [{
+      queryKey: tripKeys.countries,
+      updateData: ({ tripCodes, markedCodes }: VisitedCountries) =>
+        ({ tripCodes, markedCodes: isMarked ? union(markedCodes, [code]) : without(markedCodes, code) }),
+    }],
+  })
 }
 
 export function useDeleteTripMutation() {
-  return useDatabaseMutation(deleteTrip, [rootKeys.trips])
+  return useDatabaseMutation(deleteTrip, ['trips'])
 }
 
 export function useInviteFriendMutation() {
-  return useServiceMutation(inviteFriend, [], { isErrorHandled: true })
+  return useServiceMutation(inviteFriend, { isErrorHandled: true })
 }
 
-export function useTripMutation<Result, Params>(runService: (context: ServiceContext, params: Params) => Promise<Result>) {
-  return useServiceMutation(runService, [rootKeys.trips])
+export function useCreateTripMutation() {
+  return useServiceMutation(createTrip)
+}
+
+export function useSaveTripDetailsMutation() {
+  return useServiceMutation(saveTripDetails)
+}
+
+export function useCancelInvitationMutation() {
+  return useServiceMutation(cancelInvitation)
+}
+
+export function useSaveMemberMutation() {
+  return useServiceMutation(saveMember)
+}
+
+export function useRemoveMemberMutation() {
+  return useServiceMutation(removeMember)
+}
+
+export function useJoinTripMutation() {
+  return useServiceMutation(joinTrip)
+}
+
+export function useLeaveTripMutation() {
+  return useServiceMutation(leaveTrip)
+}
+
+export function useSaveExpenseMutation() {
+  return useServiceMutation(saveExpense)
+}
+
+export function useDeleteExpenseMutation() {
+  return useServiceMutation(deleteExpense)
 }

@@ -1,11 +1,10 @@
 import type { DateRange } from '@/domain/date'
 import type { ExerciseSession } from '@/domain/gym/exercise-session'
-import type { ServiceContext } from '@/services/dependencies'
-import type { WorkoutParams } from '@/services/gym/edit-workout'
 import type { WorkoutSource } from '@/services/gym/start-workout'
+import { useQueryClient } from '@tanstack/react-query'
 import { listExerciseSessionPage } from '@/db/gym/exercise-history'
 import { findLastWorkout, findWorkoutOverview, listWorkoutPage, listWorkoutsInRange } from '@/db/gym/history'
-import { findActiveWorkout, findWorkout } from '@/db/gym/workouts'
+import { findActiveWorkout, findWorkout, getWorkoutWithCurrentSets } from '@/db/gym/workouts'
 import { toTimeRange } from '@/domain/date'
 import { rootKeys } from '@/lib/query-keys'
 import { deleteWorkout } from '@/services/gym/delete-workout'
@@ -14,7 +13,8 @@ import { startWorkout } from '@/services/gym/start-workout'
 import { launchWatchApp } from '@/services/watch/launch-watch-app'
 import { useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
-const workoutKeys = {
+export const workoutKeys = {
+  active: [...rootKeys.activeWorkout, 'workout'],
   detail: (workoutId: string) => [...rootKeys.workouts, 'detail', workoutId],
   overview: (workoutId: string) => [...rootKeys.workouts, 'overview', workoutId],
   range: (range: DateRange) => [...rootKeys.workouts, 'range', range],
@@ -23,10 +23,13 @@ const workoutKeys = {
   last: [...rootKeys.workouts, 'last'],
 }
 
-const WORKOUT_END_KEYS = [rootKeys.activeWorkout, rootKeys.workouts, rootKeys.exercises]
-
+/** A change of sets or rest outdates only this query, which then reads those and reuses the rest of the workout. */
 export function useActiveWorkoutQuery() {
-  return useDatabaseQuery(rootKeys.activeWorkout, findActiveWorkout)
+  const queryClient = useQueryClient()
+  return useDatabaseQuery(rootKeys.activeSets, async (database) => {
+    const workout = await queryClient.fetchQuery({ queryKey: workoutKeys.active, queryFn: () => findActiveWorkout(database) })
+    return workout && getWorkoutWithCurrentSets(database, workout)
+  })
 }
 
 export function useWorkoutQuery(workoutId: string) {
@@ -60,20 +63,13 @@ export function useStartWorkoutMutation() {
   return useServiceMutation(async (context, source: WorkoutSource) => {
     await startWorkout(context, source)
     launchWatchApp(context, 'strength')
-  }, [rootKeys.activeWorkout])
+  })
 }
 
 export function useFinishWorkoutMutation() {
-  return useServiceMutation(finishWorkout, WORKOUT_END_KEYS)
+  return useServiceMutation(finishWorkout)
 }
 
-export function useRemoveWorkoutMutation() {
-  return useServiceMutation(deleteWorkout, WORKOUT_END_KEYS)
-}
-
-/** Runs a service built on `editWorkout`, which refreshes the active or the finished workout's queries itself. */
-export function useWorkoutEditMutation<Params extends WorkoutParams>(
-  runService: (context: ServiceContext, params: Params) => Promise<void>,
-) {
-  return useServiceMutation(runService, [])
+export function useDeleteWorkoutMutation() {
+  return useServiceMutation(deleteWorkout)
 }

@@ -1,18 +1,17 @@
 import type { TimetableSlot } from '@/domain/school/timetable'
 import { isEqual } from 'es-toolkit'
 import { useState } from 'react'
-import { updateTimetableSlots } from '@/db/school/timetable'
-import { useSchoolMutation } from '@/hooks/queries/school'
+import { useUpdateTimetableSlotsMutation } from '@/hooks/queries/school'
 
 /** The slots being edited, with undo. Each change shows at once and is saved; a failed save restores `storedSlots`. */
 export function useTimetableHistory(storedSlots: TimetableSlot[]) {
-  const save = useSchoolMutation(updateTimetableSlots)
+  const updateTimetableSlotsMutation = useUpdateTimetableSlotsMutation()
   const [slots, setSlots] = useState(storedSlots)
   const [undoStack, setUndoStack] = useState<TimetableSlot[][]>([])
 
   function saveSlots(nextSlots: TimetableSlot[]) {
     setSlots(nextSlots)
-    save.mutate(nextSlots, { onError: () => setSlots(storedSlots) })
+    updateTimetableSlotsMutation.mutate(nextSlots, { onError: () => setSlots(storedSlots) })
   }
 
   function changeSlots(nextSlots: TimetableSlot[]) {

@@ -7,12 +7,11 @@ import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { createExpenseSchema, toExpenseFormValues, toTransferFormValues } from '@/domain/trips/trip-forms'
 import { useProfile } from '@/hooks/auth/use-profile'
-import { useTripMutation } from '@/hooks/queries/trips'
+import { useDeleteExpenseMutation, useSaveExpenseMutation } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
-import { removeExpense, saveExpense } from '@/services/trips/edit-trip'
 
 /** The form state and actions that the expense screen and the repayment sheet share. */
 export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expense, transfer?: SuggestedTransfer) {
@@ -23,8 +22,8 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
   const profile = useProfile()
   const ownMember = profile && trip.members.find(member => member.link?.userId === profile.userId)
   const todayDate = useTodayDate()
-  const save = useTripMutation(saveExpense)
-  const removal = useTripMutation(removeExpense)
+  const saveExpenseMutation = useSaveExpenseMutation()
+  const deleteExpenseMutation = useDeleteExpenseMutation()
 
   function createInitialValues(): ExpenseFormValues {
     const memberIds = trip.members.map(member => member.id)
@@ -48,12 +47,12 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
   async function saveDraft(draft: ExpenseDraft) {
     // Uploading unchanged values would undo a friend's edit.
     if (!expense || isDirty)
-      await save.mutateAsync({ tripId: trip.id, draft })
+      await saveExpenseMutation.mutateAsync({ tripId: trip.id, draft })
   }
 
   async function requestDeletion(onDeleted?: () => void) {
     if (await confirmDelete(defaultValues.description || t('repayment.title'), t('expense.deleteMessage')))
-      removal.mutate({ tripId: trip.id, expenseId: defaultValues.id }, { onSuccess: onDeleted })
+      deleteExpenseMutation.mutate({ tripId: trip.id, expenseId: defaultValues.id }, { onSuccess: onDeleted })
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { Photo } from '@/domain/photo'
 import type { ServiceContext } from '@/services/dependencies'
-import { deleteAlbum, deleteAlbumPhoto, insertAlbumPhoto } from '@/db/albums/albums'
-import { rootKeys } from '@/lib/query-keys'
+import { deleteAlbumPhotoRow, deleteAlbumRows, insertAlbumPhoto } from '@/db/albums/albums'
+import { commitWrite } from '@/services/commit-write'
 import { deletePhotoFiles, storePhoto } from '@/services/photos'
 
 interface AddAlbumPhotosParams {
@@ -16,16 +16,16 @@ export async function addAlbumPhotos(context: ServiceContext, { albumId, sourceU
   for (const [photoIndex, sourceUri] of sourceUris.entries()) {
     onProgress?.(photoIndex)
     await storePhoto(context, sourceUri, photo => insertAlbumPhoto(context.database, albumId, photo))
-    context.dataChanges.emit(rootKeys.albums)
+    context.dataChanges.emit('albums')
   }
 }
 
-export async function removeAlbumPhoto(context: ServiceContext, photo: Photo) {
-  await deleteAlbumPhoto(context.database, photo.id)
+export async function deleteAlbumPhoto(context: ServiceContext, photo: Photo) {
+  await commitWrite(context, ['albums'], transaction => deleteAlbumPhotoRow(transaction, photo.id))
   await deletePhotoFiles(context, [photo])
 }
 
-export async function removeAlbum(context: ServiceContext, albumId: string) {
-  const photos = await context.database.runTransaction(transaction => deleteAlbum(transaction, albumId))
+export async function deleteAlbum(context: ServiceContext, albumId: string) {
+  const photos = await commitWrite(context, ['albums'], transaction => deleteAlbumRows(transaction, albumId))
   await deletePhotoFiles(context, photos)
 }

@@ -7,7 +7,7 @@ import type { Session } from '@/stores/session-store'
 import { createApiClient } from '@/api/api-client'
 import { ApiError } from '@/api/api-error'
 import { deleteAccountRows, findProfile, upsertProfile } from '@/db/auth/account'
-import { rootKeys } from '@/lib/query-keys'
+import { commitWrite } from '@/services/commit-write'
 
 const SESSION_TOKEN_KEY = 'session-token'
 
@@ -32,11 +32,9 @@ export async function loadSession(database: Database, secureStore: SecureStore):
   }
 }
 
-export async function deleteAccountCache({ database, fileStore, dataChanges }: ServiceContext) {
-  await database.runTransaction(deleteAccountRows)
-  await fileStore.deleteDirectory(ACCOUNT_MEDIA_DIRECTORY)
-  for (const queryKey of [rootKeys.friends, rootKeys.chat, rootKeys.feed, rootKeys.trips])
-    dataChanges.emit(queryKey)
+export async function deleteAccountCache(context: ServiceContext) {
+  await commitWrite(context, ['friends', 'chat', 'feed', 'trips'], deleteAccountRows)
+  await context.fileStore.deleteDirectory(ACCOUNT_MEDIA_DIRECTORY)
 }
 
 /** The previous account's data, with its unsent messages, is kept only when the same account returns. */

@@ -5,7 +5,7 @@ import { insertPendingHealthRecord } from '@/db/health/health-records'
 import { finishSession, pauseTimer, resumeTimer, startNextSegment } from '@/domain/cardio/cardio-session'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
-import { startHealthSync } from '@/services/health/sync-health-store'
+import { commitWrite } from '@/services/commit-write'
 
 export interface CardioParams {
   sessionId: string
@@ -14,9 +14,9 @@ export interface CardioParams {
 }
 
 /** Rejects while another session is active. */
-export function startCardio({ database, clock }: ServiceContext, params: CardioParams & { type: CardioType }) {
-  const { sessionId: id, type, occurredAt: startedAt = clock.getNow() } = params
-  return database.runTransaction(async (transaction) => {
+export function startCardio(context: ServiceContext, params: CardioParams & { type: CardioType }) {
+  const { sessionId: id, type, occurredAt: startedAt = context.clock.getNow() } = params
+  return commitWrite(context, ['cardio'], async (transaction) => {
     const activeSession = await findActiveCardioSession(transaction)
     if (activeSession)
       throw new UserFacingError(`Cardio session ${activeSession.id} is active`, i18n.t('alreadyActive', { ns: 'cardio' }))
@@ -27,11 +27,11 @@ export function startCardio({ database, clock }: ServiceContext, params: CardioP
 
 /** Does nothing when the session is no longer active. */
 function editActiveSession(
-  { database, clock }: ServiceContext,
-  { sessionId, occurredAt = clock.getNow() }: CardioParams,
+  context: ServiceContext,
+  { sessionId, occurredAt = context.clock.getNow() }: CardioParams,
   applyEdit: (session: CardioSession, occurredAt: number) => CardioSession,
 ) {
-  return database.runTransaction(async (transaction) => {
+  return commitWrite(context, ['cardio'], async (transaction) => {
     const activeSession = await findActiveCardioSession(transaction)
     if (activeSession?.id !== sessionId)
       return
@@ -62,5 +62,5 @@ export function editCardioSegment(
 
 export async function finishCardio(context: ServiceContext, params: CardioParams) {
   await editActiveSession(context, params, finishSession)
-  startHealthSync(context)
+  context.dataChanges.emit('healthQueue')
 }

@@ -3,12 +3,12 @@ import type { ServiceContext } from '@/services/dependencies'
 import { isEqual } from 'es-toolkit'
 import { deleteCardioSession, findCardioSession, insertCardioSessions, updateCardioSession } from '@/db/cardio/cardio-sessions'
 import { insertPendingHealthRecord, updateHealthRecordOutdated } from '@/db/health/health-records'
+import { commitWrite } from '@/services/commit-write'
 import { invalidateHealthRecord } from '@/services/health/health-changes'
-import { startHealthSync } from '@/services/health/sync-health-store'
 
 /** Stores a finished session that was entered afterwards or edited. */
 export async function saveCardio(context: ServiceContext, session: CardioSession) {
-  await context.database.runTransaction(async (transaction) => {
+  await commitWrite(context, ['cardio', 'healthQueue'], async (transaction) => {
     const storedSession = await findCardioSession(transaction, session.id)
     if (!storedSession) {
       await insertCardioSessions(transaction, [session])
@@ -21,14 +21,12 @@ export async function saveCardio(context: ServiceContext, session: CardioSession
     else if (!isEqual(session.segments, storedSession.segments))
       await updateHealthRecordOutdated(transaction, session.id, context.clock.getNow())
   })
-  startHealthSync(context)
 }
 
 /** Discards an active session or deletes a finished one. */
 export async function deleteCardio(context: ServiceContext, sessionId: string) {
-  await context.database.runTransaction(async (transaction) => {
+  await commitWrite(context, ['cardio', 'healthQueue'], async (transaction) => {
     await deleteCardioSession(transaction, sessionId)
     await invalidateHealthRecord(context, transaction, sessionId)
   })
-  startHealthSync(context)
 }

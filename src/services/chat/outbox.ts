@@ -7,7 +7,6 @@ import { ApiError, isApiError } from '@/api/api-error'
 import { emitMessage } from '@/api/chat-socket'
 import { findNextOutboxMessage, updateOutboxMessage } from '@/db/chat/outbox'
 import { RETRY_DELAYS_MS } from '@/domain/chat/message'
-import { rootKeys } from '@/lib/query-keys'
 import { createSessionApi } from '@/services/auth/session'
 import { getVoicePath } from './voice-files'
 
@@ -75,7 +74,7 @@ export function startOutbox(context: ServiceContext, socket: ChatSocket, onError
   function flushOutbox() {
     mutex.runExclusive(async () => {
       while (await attemptNextMessage())
-        context.dataChanges.emit(rootKeys.chat)
+        context.dataChanges.emit('chat')
     }).catch(onError)
   }
 
@@ -85,7 +84,7 @@ export function startOutbox(context: ServiceContext, socket: ChatSocket, onError
   }
 
   const unsubscribeFunctions = [
-    context.syncRequests.subscribe(scope => scope === 'outbox' && flushOutbox()),
+    context.dataChanges.subscribe(change => change === 'outbox' && flushOutbox()),
     // The absolute difference, because the clock can be set back.
     clock.subscribe(() => backoff && Math.abs(clock.getNow() - backoff.startedAt) >= backoff.delayMs && endBackoff()),
     connectivity.subscribe((isConnected) => {

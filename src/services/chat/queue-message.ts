@@ -10,7 +10,7 @@ export interface VoiceNote {
 
 async function queueMessage(context: ServiceContext, message: Omit<MessageContent, 'audioRef' | 'sentAt'>) {
   await insertOutboxMessage(context.database, { ...message, audioRef: null, sentAt: context.clock.getNow() })
-  context.syncRequests.emit('outbox')
+  context.dataChanges.emit('outbox')
 }
 
 export function queueTextMessage(context: ServiceContext, { threadId, body }: { threadId: string, body: string }) {
@@ -27,10 +27,11 @@ export async function queueVoiceMessage(context: ServiceContext, params: VoiceNo
 /** The message keeps its ID, so the server stores it once even when an earlier attempt did arrive. */
 export async function resendMessage(context: ServiceContext, message: ChatMessage) {
   await updateFailedMessageToSending(context.database, message.id, context.clock.getNow())
-  context.syncRequests.emit('outbox')
+  context.dataChanges.emit('outbox')
 }
 
-export async function discardMessage({ database, fileStore }: ServiceContext, message: ChatMessage) {
+export async function discardMessage({ database, fileStore, dataChanges }: ServiceContext, message: ChatMessage) {
   await deleteOutboxMessage(database, message.id)
+  dataChanges.emit('chat')
   await fileStore.deleteFile(getVoicePath(message))
 }

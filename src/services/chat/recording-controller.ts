@@ -6,7 +6,6 @@ import { MAX_VOICE_DURATION_SEC } from '@contracts/chat'
 import { Mutex } from 'async-mutex'
 import { createStore } from 'zustand/vanilla'
 import { MS_PER_SECOND } from '@/domain/date'
-import { rootKeys } from '@/lib/query-keys'
 import { queueVoiceMessage } from './queue-message'
 
 /** A shorter recording is discarded, and a shorter hold counts as a tap. */
@@ -67,7 +66,6 @@ export function createRecordingController(context: ServiceContext, threadId: str
       return
     await queueVoiceMessage(context, { threadId, ...state.voiceNote })
     setState({ status: 'idle' })
-    context.dataChanges.emit(rootKeys.chat)
   }
 
   async function releaseHold() {

@@ -9,6 +9,7 @@ import { upsertCustomExercises } from '@/db/gym/exercises'
 import { upsertRoutine } from '@/db/gym/routines'
 import { toExerciseDefinition } from '@/domain/feed/shared-exercise'
 import { createSessionApi } from '@/services/auth/session'
+import { commitWrite } from '@/services/commit-write'
 
 async function resolveExerciseId(context: ServiceContext, transaction: SqlExecutor, item: RoutinePayload['items'][number]) {
   const matchingId = await findMatchingExerciseId(transaction, item)
@@ -23,7 +24,7 @@ async function resolveExerciseId(context: ServiceContext, transaction: SqlExecut
 export async function saveSharedRoutine(context: ServiceContext, shareId: string) {
   const payload = await createSessionApi(context).callEndpoint(FEED_ENDPOINTS.saveRoutine, { shareId })
   const getSupersetId = memoize((supersetLetter: string | null) => supersetLetter === null ? null : context.generateId())
-  await context.database.runTransaction(async (transaction) => {
+  await commitWrite(context, ['routines'], async (transaction) => {
     const items: RoutineItem[] = []
     for (const item of payload.items) {
       items.push({

@@ -11,6 +11,7 @@ import { findRoutine } from '@/db/gym/routines'
 import { findWorkout } from '@/db/gym/workouts'
 import { validatePayloadLimits } from '@/domain/feed/payload-limits'
 import { buildRoutinePayload, buildWorkoutPayload } from '@/domain/feed/payloads'
+import { i18n } from '@/lib/i18n'
 import { createSessionApi } from '@/services/auth/session'
 import { syncFeed } from './sync-feed'
 
@@ -44,7 +45,7 @@ export async function loadShareDraft(executor: SqlExecutor, subject: ShareSubjec
 
 /** The stored photos were re-encoded without metadata when they were added. */
 export async function publishShare(context: ServiceContext, { photos, ...share }: ShareDraft & Omit<NewShare, 'photoRefs'>) {
-  validatePayloadLimits(share.payload)
+  validatePayloadLimits(share.payload, i18n.t)
   const api = createSessionApi(context)
   const photoRefs: string[] = []
   for (const photo of photos)

@@ -1,7 +1,7 @@
 import type { AppGroup } from '@/domain/focus/app-group'
 import type { ServiceContext } from '@/services/dependencies'
 import { uniq } from 'es-toolkit'
-import { deleteAppGroup, findAppGroupOverview, insertAppGroup, listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
+import { deleteAppGroupRow, findAppGroupOverview, insertAppGroup, listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
 import { toLocalDate } from '@/domain/date'
 import { MAX_GROUP_COUNT } from '@/domain/focus/app-group'
 import { planRestrictionChange } from '@/domain/focus/restriction-change'
@@ -18,7 +18,7 @@ export function createAppGroup(input: AppGroupInput, createdAt: number): AppGrou
     pendingChange: null,
     unlockedUntil: null,
     ignoredUntil: null,
-    firstUnjudgedDate: toLocalDate(createdAt),
+    firstUnevaluatedDate: toLocalDate(createdAt),
     streak: 0,
     bestStreak: 0,
   }
@@ -56,6 +56,6 @@ export function saveAppGroup(context: ServiceContext, input: AppGroupInput) {
 }
 
 /** Deletes a group with its history and challenge, and lifts its shield. */
-export function removeAppGroup(context: ServiceContext, groupId: string) {
-  return editFocus(context, transaction => deleteAppGroup(transaction, groupId))
+export function deleteAppGroup(context: ServiceContext, groupId: string) {
+  return editFocus(context, transaction => deleteAppGroupRow(transaction, groupId))
 }

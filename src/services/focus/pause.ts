@@ -1,4 +1,5 @@
 import type { Pause, PauseRequest } from '@/domain/focus/pause'
+import type { PauseOutcome } from '@/platform/screen-time'
 import type { ServiceContext } from '@/services/dependencies'
 import { listAppGroupOverviews } from '@/db/focus/app-groups'
 import { isPauseRequestExpired } from '@/domain/focus/pause'
@@ -37,4 +38,9 @@ export async function resolveObsoletePauseRequest(context: ServiceContext) {
     await screenTime.resolvePauseRequest(request, 'dismiss')
   else if (!await buildPause(context, request))
     await screenTime.resolvePauseRequest(request, 'continue')
+}
+
+export async function resolvePause(context: ServiceContext, request: PauseRequest, outcome: PauseOutcome) {
+  await context.screenTime.resolvePauseRequest(request, outcome)
+  context.dataChanges.emit('pauseRequest')
 }

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database'
 import type { ServiceContext } from '@/services/dependencies'
-import { judgeDates } from './judge-dates'
+import { evaluateUsageDates } from './evaluate-usage-dates'
 import { clearInvalidSelections } from './selections'
 
 /**
@@ -10,6 +10,6 @@ import { clearInvalidSelections } from './selections'
 export async function reconcileRestoredFocus(context: ServiceContext, transaction: SqlExecutor, exportedAt: number) {
   const now = context.clock.getNow()
   const enforcementGaps = [{ startAt: Math.min(exportedAt, now), endAt: now + 1 }]
-  await judgeDates(transaction, { measurements: [], isEstimated: true, enforcementGaps }, now)
+  await evaluateUsageDates(transaction, { measurements: [], isEstimated: true, enforcementGaps }, now)
   await clearInvalidSelections(context, transaction)
 }

@@ -5,7 +5,7 @@ import { setTimeZone } from '@test/support/time-zone'
 import { array, assert, asyncProperty, integer } from 'fast-check'
 import { getTotalScreenMinutes } from '@/db/focus/usage-days'
 import { addDaysToDate, MS_PER_HOUR, MS_PER_MINUTE, toInstant } from '@/domain/date'
-import { removeAppGroup, saveAppGroup } from './app-groups'
+import { deleteAppGroup, saveAppGroup } from './app-groups'
 import { reconcileRestoredFocus } from './restore-focus'
 import { syncFocus } from './sync-focus'
 import { unlockApp } from './unlock-app'
@@ -30,7 +30,7 @@ function failToday() {
   return unlockApp(context, { appToken: 'Instagram', mode: 'ignore' })
 }
 
-describe('judging dates', () => {
+describe('evaluating dates', () => {
   it('passes a date with no use', async () => {
     const groupId = await seedAppGroup(context)
 
@@ -103,7 +103,7 @@ describe('judging dates', () => {
     expect(await loadStreak(groupId)).toBe(0)
   })
 
-  it('judges each date by the limit that applied on it', async () => {
+  it('evaluates each date by the limit that applied on it', async () => {
     const id = await seedAppGroup(context, { limit: THIRTY_MINUTES })
     const restriction = { ...TEST_RESTRICTION, limit: { ...THIRTY_MINUTES, value: 60 } }
     await saveAppGroup(context, { id, name: 'Social', restriction })
@@ -156,7 +156,7 @@ describe('clock and zone changes', () => {
         await syncOnDate(addDaysToDate('2027-01-13', dayOffset))
 
       expect(await loadAppGroup(context, groupId)).toMatchObject({ streak: 4, bestStreak: 4 })
-      await removeAppGroup(context, groupId)
+      await deleteAppGroup(context, groupId)
     }),
     { seed: 1, numRuns: 30 },
   ))
@@ -166,7 +166,7 @@ describe('clock and zone changes', () => {
     ['America/Los_Angeles', '2027-11-06'],
     ['Pacific/Auckland', '2027-04-03'],
     ['Pacific/Auckland', '2027-09-25'],
-  ])('judges each date once across the DST change in %s after %s', async (timeZone, date) => {
+  ])('evaluates each date once across the DST change in %s after %s', async (timeZone, date) => {
     setTimeZone(timeZone)
     context.clock.setNow(toInstant(date, 12 * 60))
     const groupId = await seedAppGroup(context)

@@ -2,8 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { UsageReport } from '@/domain/focus/day-result'
 import type { ServiceContext } from '@/services/dependencies'
 import { Mutex } from 'async-mutex'
-import { rootKeys } from '@/lib/query-keys'
-import { judgeDates } from './judge-dates'
+import { evaluateUsageDates } from './evaluate-usage-dates'
 import { resolveObsoletePauseRequest } from './pause'
 import { clearInvalidSelections } from './selections'
 import { applyShieldRules } from './shield-rules'
@@ -23,7 +22,7 @@ async function readUsageReport({ screenTime, clock }: ServiceContext): Promise<U
 }
 
 /**
- * The single write path for app groups. It judges the dates first, so that `applyEdit` cannot change a past result,
+ * The single write path for app groups. It evaluates the dates first, so that `applyEdit` cannot change a past result,
  * and applies the resulting shield rules afterwards.
  */
 export function editFocus(context: ServiceContext, applyEdit: (transaction: SqlExecutor, now: number) => Promise<void>) {
@@ -32,7 +31,7 @@ export function editFocus(context: ServiceContext, applyEdit: (transaction: SqlE
     await context.database.runTransaction(async (transaction) => {
       const now = context.clock.getNow()
       await clearInvalidSelections(context, transaction)
-      await judgeDates(transaction, report, now)
+      await evaluateUsageDates(transaction, report, now)
       await applyEdit(transaction, now)
     })
     try {
@@ -40,12 +39,12 @@ export function editFocus(context: ServiceContext, applyEdit: (transaction: SqlE
       await resolveObsoletePauseRequest(context)
     }
     finally {
-      context.dataChanges.emit(rootKeys.focus)
+      context.dataChanges.emit('appGroups')
     }
   })
 }
 
-/** Judges the completed dates and applies all shield rules, including the study block. */
+/** Evaluates the completed dates and applies all shield rules, including the study block. */
 export function syncFocus(context: ServiceContext): Promise<void> {
   return editFocus(context, async () => {})
 }

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/db/database'
 import type { WorkoutSession } from '@/domain/gym/workout'
+import type { DataChange } from '@/lib/data-change'
 import type { ServiceContext } from '@/services/dependencies'
 import { isEqual, xorWith } from 'es-toolkit'
 import { updateExerciseRecords } from '@/db/gym/records'
@@ -7,10 +8,11 @@ import { deleteSummaries, insertSummaries, listWorkoutSummaries } from '@/db/gym
 import { deleteOrphanedRest, findWorkoutSession, updateWorkoutSession } from '@/db/gym/workouts'
 import { upsertWorkoutHabitLogs } from '@/db/habits/linked-logs'
 import { MS_PER_SECOND } from '@/domain/date'
-import { rootKeys } from '@/lib/query-keys'
+import { emitChanges } from '@/services/commit-write'
 import { invalidateHealthRecord } from '@/services/health/health-changes'
-import { syncRestNotification } from './rest-timer'
-import { refreshWorkoutDependents } from './workout-dependents'
+
+/** What finishing or deleting a workout changes. */
+export const WORKOUT_END_CHANGES: DataChange[] = ['activeWorkout', 'restTimer', 'finishedWorkouts', 'habits', 'healthQueue']
 
 export interface WorkoutParams {
   workoutId: string
@@ -32,28 +34,44 @@ export async function getWorkoutSession(executor: SqlExecutor, workoutId: string
   return session
 }
 
+type WorkoutEdit = (transaction: SqlExecutor, session: WorkoutSession) => Promise<void>
+
 /**
  * The single write path for an existing workout. It commits `applyEdit` together with its effect on a finished
- * workout's summaries and records, refreshes the affected queries and keeps the rest notification in step.
+ * workout's summaries and records. `activeChanges` are emitted when the workout is active.
  */
-export async function editWorkout(
+async function commitWorkoutEdit(
   context: ServiceContext,
   workoutId: string,
-  applyEdit: (transaction: SqlExecutor, session: WorkoutSession) => Promise<void>,
+  activeChanges: readonly DataChange[],
+  applyEdit: WorkoutEdit,
 ) {
-  const { previousSession, session } = await context.database.runTransaction(async (transaction) => {
-    const previousSession = await getWorkoutSession(transaction, workoutId)
-    await applyEdit(transaction, previousSession)
-    if (previousSession.state === 'finished')
+  const { state } = await context.database.runTransaction(async (transaction) => {
+    const session = await getWorkoutSession(transaction, workoutId)
+    await applyEdit(transaction, session)
+    if (session.state === 'finished')
       await recomputeDerivedRows(transaction, workoutId)
-    else
-      await deleteOrphanedRest(transaction, workoutId)
-    return { previousSession, session: await getWorkoutSession(transaction, workoutId) }
+    return session
   })
+  emitChanges(context, state === 'finished' ? ['finishedWorkouts'] : activeChanges)
+}
 
-  context.dataChanges.emit(session.state === 'finished' ? rootKeys.workouts : rootKeys.activeWorkout)
-  if (session.restEndsAt !== previousSession.restEndsAt)
-    await syncRestNotification(context)
+/** For an edit that changes nothing but the values or the number of sets. */
+export function editWorkoutSets(context: ServiceContext, workoutId: string, applyEdit: WorkoutEdit) {
+  return commitWorkoutEdit(context, workoutId, ['activeSets'], applyEdit)
+}
+
+/** For an edit that changes nothing but sets and the rest. */
+export function editWorkoutProgress(context: ServiceContext, workoutId: string, applyEdit: WorkoutEdit) {
+  return commitWorkoutEdit(context, workoutId, ['activeSets', 'restTimer'], applyEdit)
+}
+
+/** For any other edit. It ends a rest whose set the edit has deleted. */
+export function editWorkout(context: ServiceContext, workoutId: string, applyEdit: WorkoutEdit) {
+  return commitWorkoutEdit(context, workoutId, ['activeWorkout', 'restTimer'], async (transaction, session) => {
+    await applyEdit(transaction, session)
+    await deleteOrphanedRest(transaction, workoutId)
+  })
 }
 
 type WorkoutDetails = Partial<Pick<WorkoutSession, 'name' | 'note' | 'startedAt' | 'endedAt'>>
@@ -71,15 +89,15 @@ export async function editWorkoutDetails(context: ServiceContext, { workoutId, .
     }
   })
   if (haveTimesChanged)
-    refreshWorkoutDependents(context)
+    emitChanges(context, ['habits', 'healthQueue'])
 }
 
 export function adjustRest(context: ServiceContext, { workoutId, deltaSec }: WorkoutParams & { deltaSec: number }) {
-  return editWorkout(context, workoutId, (transaction, { restEndsAt }) =>
+  return editWorkoutProgress(context, workoutId, (transaction, { restEndsAt }) =>
     updateWorkoutSession(transaction, workoutId, { restEndsAt: restEndsAt && restEndsAt + deltaSec * MS_PER_SECOND }))
 }
 
 export function skipRest(context: ServiceContext, { workoutId }: WorkoutParams) {
-  return editWorkout(context, workoutId, transaction =>
+  return editWorkoutProgress(context, workoutId, transaction =>
     updateWorkoutSession(transaction, workoutId, { restEndsAt: null, restSetId: null }))
 }

@@ -10,9 +10,8 @@ import { insertPendingHealthRecord } from '@/db/health/health-records'
 import { isWorkoutStale } from '@/domain/gym/workout'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
-import { getWorkoutSession } from './edit-workout'
-import { syncRestNotification } from './rest-timer'
-import { refreshWorkoutDependents } from './workout-dependents'
+import { commitWrite } from '@/services/commit-write'
+import { getWorkoutSession, WORKOUT_END_CHANGES } from './edit-workout'
 
 /**
  * Drops the undone sets, updates the summaries, records and linked habits, and queues the save to the health store.
@@ -21,7 +20,7 @@ import { refreshWorkoutDependents } from './workout-dependents'
  */
 export async function finishWorkout(context: ServiceContext, params: WorkoutParams & { finishedAt?: number }) {
   const { workoutId, finishedAt = context.clock.getNow() } = params
-  await context.database.runTransaction(async (transaction) => {
+  await commitWrite(context, WORKOUT_END_CHANGES, async (transaction) => {
     const session = await getWorkoutSession(transaction, workoutId)
     if (session.state === 'finished')
       return
@@ -39,6 +38,4 @@ export async function finishWorkout(context: ServiceContext, params: WorkoutPara
     await upsertWorkoutHabitLogs(transaction, session)
     await insertPendingHealthRecord(transaction, workoutId, 'phone')
   })
-  await syncRestNotification(context)
-  refreshWorkoutDependents(context)
 }

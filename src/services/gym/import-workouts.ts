@@ -13,10 +13,12 @@ import { insertWorkoutImports, listImportKeys } from '@/db/settings/workout-impo
 import { computeTotals } from '@/domain/cardio/cardio-session'
 import { getMinuteOfDay, MS_PER_SECOND, toLocalDate } from '@/domain/date'
 import { toNameKey } from '@/domain/gym/exercise-names'
-import { createImportError } from '@/domain/gym/import/import-error'
+import { InvalidFileError } from '@/domain/gym/import/import-error'
 import { parseWorkoutCsv } from '@/domain/gym/import/parse-workout-csv'
 import { groupIntoExercises, toCardioSegment, toCustomExercise } from '@/domain/gym/import/set-mapping'
 import { i18n } from '@/lib/i18n'
+import { UserFacingError } from '@/lib/user-facing-error'
+import { commitWrite } from '@/services/commit-write'
 import { storeLoggedWorkouts } from './logged-workouts'
 
 const MAX_FILE_SIZE_MB = 50
@@ -33,10 +35,21 @@ export interface ImportPlan extends Omit<ParsedWorkoutCsv, 'workouts'> {
 
 async function readCsvText({ documents }: ServiceContext, document: PickedDocument): Promise<string> {
   if (document.sizeBytes > MAX_FILE_SIZE_MB * 1e6)
-    throw createImportError('oversized', { maxSize: MAX_FILE_SIZE_MB, sizeBytes: document.sizeBytes })
+    throw new InvalidFileError('oversized', { maxSize: MAX_FILE_SIZE_MB, sizeBytes: document.sizeBytes })
   return documents.readText(document.uri).catch((error) => {
-    throw createImportError('encoding', { cause: String(error) })
+    throw new InvalidFileError('encoding', { cause: String(error) })
   })
+}
+
+async function parseDocument(context: ServiceContext, document: PickedDocument, units: ImportUnits) {
+  try {
+    return parseWorkoutCsv(await readCsvText(context, document), units)
+  }
+  catch (error) {
+    throw error instanceof InvalidFileError
+      ? new UserFacingError(error.message, i18n.t(`import.errors.${error.code}`, { ns: 'settings', ...error.values }))
+      : error
+  }
 }
 
 async function matchExerciseNames(executor: SqlExecutor, workouts: readonly ImportedWorkout[]) {
@@ -61,7 +74,7 @@ function toCardioSession(id: string, { startedAt, note }: ImportedWorkout, sets:
 /** Reads and matches a CSV export without storing anything. */
 export async function planWorkoutImport(context: ServiceContext, document: PickedDocument, units: ImportUnits) {
   const { database, generateId } = context
-  const { workouts, ...details } = parseWorkoutCsv(await readCsvText(context, document), units)
+  const { workouts, ...details } = await parseDocument(context, document, units)
   const exerciseIdByName = await matchExerciseNames(database, workouts)
   const storedKeys = await listImportKeys(database)
   const defaultName = i18n.t('workout.defaultName', { ns: 'gym' })
@@ -95,7 +108,7 @@ export async function planWorkoutImport(context: ServiceContext, document: Picke
 
 /** Stores a plan in one transaction. Imported workouts are not queued for the health store. */
 export function importWorkouts(context: ServiceContext, { workouts, cardioSessions, newExercises }: ImportPlan) {
-  return context.database.runTransaction(async (transaction) => {
+  return commitWrite(context, ['exercises', 'finishedWorkouts', 'cardio'], async (transaction) => {
     await upsertCustomExercises(transaction, newExercises)
     const workoutIds = await storeLoggedWorkouts(context, transaction, workouts)
     await insertCardioSessions(transaction, cardioSessions.map(({ session }) => session))

@@ -1,46 +1,42 @@
 import type { WorkoutParams } from './edit-workout'
 import type { PreparedExercise } from './start-workout'
-import type { SetEntry, SetValues } from '@/domain/gym/workout'
+import type { SetChanges, SetCompletion } from '@/domain/gym/set-edits'
+import type { SetEntry } from '@/domain/gym/workout'
 import type { ServiceContext } from '@/services/dependencies'
-import { deleteSetEntry, findLastSet, insertSetEntries, updateLaterEmptySets, updateSetEntry } from '@/db/gym/set-entries'
+import { difference } from 'es-toolkit'
+import { deleteSetEntry, findLastSet, insertSetEntries, updateSetEntries, updateSetEntry } from '@/db/gym/set-entries'
 import { listExerciseProgress } from '@/db/gym/workout-exercises'
-import { getWorkout, updateWorkoutSession } from '@/db/gym/workouts'
-import { MS_PER_SECOND } from '@/domain/date'
+import { deleteOrphanedRest, getWorkout, updateWorkoutSession } from '@/db/gym/workouts'
+import { applySetCompletion } from '@/domain/gym/set-edits'
 import { EMPTY_SET } from '@/domain/gym/set-plan'
-import { isRoundComplete } from '@/domain/gym/workout'
-import { editWorkout } from './edit-workout'
+import { listSets } from '@/domain/gym/workout'
+import { editWorkout, editWorkoutProgress, editWorkoutSets } from './edit-workout'
 import { insertPreparedExercise } from './start-workout'
 
-interface SetParams extends WorkoutParams {
+export interface SetParams extends WorkoutParams {
   setId: string
 }
 
-export function editSet(context: ServiceContext, params: SetParams & { changes: Partial<Omit<SetEntry, 'id'>> }) {
-  return editWorkout(context, params.workoutId, transaction => updateSetEntry(transaction, params.setId, params.changes))
+export function editSet(context: ServiceContext, { workoutId, setId, changes }: SetParams & { changes: SetChanges }) {
+  return editWorkoutSets(context, workoutId, transaction => updateSetEntry(transaction, setId, changes))
 }
 
-/**
- * Ticks a set, storing `values` with it. In an active workout, the rest starts at `doneAt` unless the superset's round
- * continues, or another set has been ticked since `doneAt`.
- */
-export function completeSet(context: ServiceContext, params: SetParams & { doneAt?: number, values?: Partial<SetValues> }) {
+/** Stores the result of `applySetCompletion`. */
+export function completeSet(context: ServiceContext, { workoutId, ...completion }: WorkoutParams & SetCompletion) {
   const now = context.clock.getNow()
-  const { workoutId, setId, values, doneAt = now } = params
-  return editWorkout(context, workoutId, async (transaction, session) => {
-    await updateSetEntry(transaction, setId, { ...values, doneAt: session.endedAt ?? doneAt })
-    await updateLaterEmptySets(transaction, setId)
-    if (session.state === 'finished')
-      return
+  return editWorkoutProgress(context, workoutId, async (transaction, session) => {
+    const previousWorkout = { ...session, exercises: await listExerciseProgress(transaction, workoutId) }
+    const workout = applySetCompletion(previousWorkout, completion, now)
+    await updateSetEntries(transaction, difference(listSets(workout), listSets(previousWorkout)))
+    await updateWorkoutSession(transaction, workoutId, { restEndsAt: workout.restEndsAt, restSetId: workout.restSetId })
+  })
+}
 
-    const exercises = await listExerciseProgress(transaction, workoutId)
-    const exercise = exercises.find(({ sets }) => sets.some(set => set.id === setId))
-    const set = exercise?.sets.find(({ id }) => id === setId)
-    if (!exercise || !set)
-      throw new Error(`Workout ${workoutId} has no set with setId ${setId}`)
-    if (doneAt < now && exercises.flatMap(({ sets }) => sets).some(other => other.doneAt !== null && other.doneAt > doneAt))
-      return
-    const restSec = isRoundComplete(exercises, exercise, set) ? exercise.restSec : 0
-    await updateWorkoutSession(transaction, workoutId, { restEndsAt: doneAt + restSec * MS_PER_SECOND, restSetId: setId })
+/** Unticks a set. */
+export function reopenSet(context: ServiceContext, { workoutId, setId }: SetParams) {
+  return editWorkoutProgress(context, workoutId, async (transaction) => {
+    await updateSetEntry(transaction, setId, { doneAt: null })
+    await deleteOrphanedRest(transaction, workoutId)
   })
 }
 
@@ -62,7 +58,7 @@ export function restoreDoneSet(context: ServiceContext, { workoutId, exercise, s
 /** Appends a normal set with the values of the exercise's last set. */
 export function addSet(context: ServiceContext, params: WorkoutParams & { workoutExerciseId: string }) {
   const { workoutId, workoutExerciseId } = params
-  return editWorkout(context, workoutId, async (transaction) => {
+  return editWorkoutSets(context, workoutId, async (transaction) => {
     const lastSet = await findLastSet(transaction, workoutExerciseId) ?? { ...EMPTY_SET, sortIndex: -1 }
     await insertSetEntries(transaction, [{
       ...lastSet,
@@ -76,6 +72,9 @@ export function addSet(context: ServiceContext, params: WorkoutParams & { workou
   })
 }
 
-export function removeSet(context: ServiceContext, { workoutId, setId }: SetParams) {
-  return editWorkout(context, workoutId, transaction => deleteSetEntry(transaction, setId))
+export function deleteSet(context: ServiceContext, { workoutId, setId }: SetParams) {
+  return editWorkoutProgress(context, workoutId, async (transaction) => {
+    await deleteSetEntry(transaction, setId)
+    await deleteOrphanedRest(transaction, workoutId)
+  })
 }

@@ -9,6 +9,7 @@ import { findActiveSession, getWorkout, insertWorkoutSessions } from '@/db/gym/w
 import { planSets } from '@/domain/gym/set-plan'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
+import { commitWrite } from '@/services/commit-write'
 import { getWorkoutSession } from './edit-workout'
 import { appendPlannedExercises } from './workout-exercises'
 
@@ -58,7 +59,7 @@ async function insertActiveSession(transaction: SqlExecutor, session: NewSession
 /** Returns the new workout's ID. Rejects while another workout is active. */
 export function startWorkout(context: ServiceContext, params: WorkoutSource & Partial<SessionStart>): Promise<string> {
   const { id = context.generateId(), startedAt = context.clock.getNow() } = params
-  return context.database.runTransaction(async (transaction) => {
+  return commitWrite(context, ['activeWorkout'], async (transaction) => {
     const { name, routineId, exercises } = await planWorkout(transaction, params, { id, startedAt })
     await insertActiveSession(transaction, { id, routineId, name, startedAt })
     await appendPlannedExercises(context, transaction, id, exercises)
@@ -76,9 +77,9 @@ export async function insertPreparedExercise(transaction: SqlExecutor, sessionId
 }
 
 /** Stores a workout that the watch has started. Rejects while another workout is active. */
-export function startPreparedWorkout({ database }: ServiceContext, workout: NewSession & { exercises: PreparedExercise[] }) {
+export function startPreparedWorkout(context: ServiceContext, workout: NewSession & { exercises: PreparedExercise[] }) {
   const { exercises, ...session } = workout
-  return database.runTransaction(async (transaction) => {
+  return commitWrite(context, ['activeWorkout'], async (transaction) => {
     await insertActiveSession(transaction, session)
     const routine = session.routineId === null ? null : await findRoutine(transaction, session.routineId)
     for (const [exerciseIndex, exercise] of exercises.entries()) {

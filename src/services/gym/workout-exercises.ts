@@ -5,7 +5,7 @@ import type { SetValues } from '@/domain/gym/workout'
 import type { ServiceContext } from '@/services/dependencies'
 import { deleteExerciseSets, insertSetEntries, listPreviousSets } from '@/db/gym/set-entries'
 import {
-  deleteWorkoutExercise,
+  deleteWorkoutExerciseRow,
   findLastRestSec,
   getNextExerciseSortIndex,
   insertWorkoutExercises,
@@ -47,14 +47,12 @@ export async function appendPlannedExercises(
   workoutId: string,
   plannedExercises: readonly PlannedExercise[],
 ) {
-  for (const { exerciseId, restSec, targetReps, supersetId, sets } of plannedExercises) {
-    const id = context.generateId()
-    const sortIndex = await getNextExerciseSortIndex(transaction, workoutId)
-    await insertWorkoutExercises(transaction, [
-      { id, sessionId: workoutId, exerciseId, sortIndex, restSec, targetReps, supersetId, note: '' },
-    ])
-    await insertSetEntries(transaction, toUndoneSetRows(context, id, sets))
-  }
+  const firstSortIndex = await getNextExerciseSortIndex(transaction, workoutId)
+  const exercises = plannedExercises.map(exercise => ({ ...exercise, id: context.generateId() }))
+  await insertWorkoutExercises(transaction, exercises.map(({ id, exerciseId, restSec, targetReps, supersetId }, index) => (
+    { id, sessionId: workoutId, exerciseId, sortIndex: firstSortIndex + index, restSec, targetReps, supersetId, note: '' }
+  )))
+  await insertSetEntries(transaction, exercises.flatMap(({ id, sets }) => toUndoneSetRows(context, id, sets)))
 }
 
 export function addExercises(context: ServiceContext, params: WorkoutParams & { exerciseIds: string[] }) {
@@ -101,6 +99,6 @@ export function reorderExercises(context: ServiceContext, params: WorkoutParams 
   return editWorkout(context, params.workoutId, transaction => updateWorkoutExerciseOrder(transaction, params.orderedIds))
 }
 
-export function removeExercise(context: ServiceContext, { workoutId, workoutExerciseId }: ExerciseParams) {
-  return editWorkout(context, workoutId, transaction => deleteWorkoutExercise(transaction, workoutExerciseId))
+export function deleteWorkoutExercise(context: ServiceContext, { workoutId, workoutExerciseId }: ExerciseParams) {
+  return editWorkout(context, workoutId, transaction => deleteWorkoutExerciseRow(transaction, workoutExerciseId))
 }

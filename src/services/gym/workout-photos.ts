@@ -1,7 +1,7 @@
 import type { WorkoutParams } from './edit-workout'
 import type { Photo } from '@/domain/photo'
 import type { ServiceContext } from '@/services/dependencies'
-import { deleteWorkoutPhoto, insertWorkoutPhoto } from '@/db/gym/workouts'
+import { deleteWorkoutPhotoRow, insertWorkoutPhoto } from '@/db/gym/workouts'
 import { deletePhotoFiles, storePhoto } from '@/services/photos'
 import { editWorkout } from './edit-workout'
 
@@ -13,7 +13,7 @@ export async function addWorkoutPhotos(context: ServiceContext, params: WorkoutP
   }
 }
 
-export async function removeWorkoutPhoto(context: ServiceContext, params: WorkoutParams & { photo: Photo }) {
-  await editWorkout(context, params.workoutId, transaction => deleteWorkoutPhoto(transaction, params.photo.id))
+export async function deleteWorkoutPhoto(context: ServiceContext, params: WorkoutParams & { photo: Photo }) {
+  await editWorkout(context, params.workoutId, transaction => deleteWorkoutPhotoRow(transaction, params.photo.id))
   await deletePhotoFiles(context, [params.photo])
 }

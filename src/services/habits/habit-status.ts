@@ -1,58 +1,62 @@
 import type { SqlExecutor } from '@/db/database'
-import type { HabitCalendar, HabitStatus, StoredHabit } from '@/domain/habits/habit'
+import type { HabitCalendar, HabitPeriod, HabitStatus, StoredHabit } from '@/domain/habits/habit'
 import type { ServiceContext } from '@/services/dependencies'
-import { findHabitCheckpoint, upsertHabitCheckpoint } from '@/db/habits/habit-checkpoints'
-import { listHabitLogs } from '@/db/habits/habit-logs'
+import { compact, groupBy, memoize } from 'es-toolkit'
+import { listHabitCheckpoints, upsertHabitCheckpoints } from '@/db/habits/habit-checkpoints'
+import { listHabitLogsSince } from '@/db/habits/habit-logs'
 import { findHabit, listHabits } from '@/db/habits/habits'
-import { getTrailingRange, getWeekday } from '@/domain/date'
-import { getLogCount, HEAT_MAP_DAY_COUNT, isScheduledWeekday } from '@/domain/habits/habit'
+import { getTrailingRange } from '@/domain/date'
+import { HEAT_MAP_DAY_COUNT } from '@/domain/habits/habit'
+import { computeHabitStatus } from '@/domain/habits/habit-status'
 import { getPeriodRange } from '@/domain/habits/period'
-import { advanceHabitCheckpoint, computeHabitStatistics, INITIAL_CHECKPOINT } from '@/domain/habits/streak'
+import { advanceHabitCheckpoint, INITIAL_CHECKPOINT } from '@/domain/habits/streak'
 import { getTodayDate, getWeekStartsOn } from '@/services/calendar'
 
 export function getHabitCalendar(context: ServiceContext): HabitCalendar {
   return { todayDate: getTodayDate(context), weekStartsOn: getWeekStartsOn(context) }
 }
 
-/** Reads only the logs since the stored checkpoint, and moves that up to the first period of the heat map. */
-async function loadHabitStatus(transaction: SqlExecutor, habit: StoredHabit, calendar: HabitCalendar): Promise<HabitStatus> {
+/** Reads only the logs since each stored checkpoint, and moves that up to the first period of the heat map. */
+async function loadStatuses(transaction: SqlExecutor, habits: StoredHabit[], calendar: HabitCalendar): Promise<HabitStatus[]> {
   const { todayDate, weekStartsOn } = calendar
   const heatMapRange = getTrailingRange(todayDate, HEAT_MAP_DAY_COUNT)
-  const checkpointDate = getPeriodRange(habit.period, heatMapRange.startDate, weekStartsOn).startDate
-  const storedCheckpoint = await findHabitCheckpoint(transaction, habit, weekStartsOn)
-  // The clock can have moved back since the checkpoint was stored.
-  let checkpoint = storedCheckpoint && storedCheckpoint.date <= checkpointDate ? storedCheckpoint : INITIAL_CHECKPOINT
-  let habitLogs = await listHabitLogs(transaction, habit.id, { startDate: checkpoint.date, endDate: todayDate })
+  const getCheckpointDate = memoize((period: HabitPeriod) =>
+    getPeriodRange(period, heatMapRange.startDate, weekStartsOn).startDate)
+  const storedCheckpoints = await listHabitCheckpoints(transaction, habits, weekStartsOn)
 
-  if (checkpoint.date < checkpointDate) {
-    checkpoint = advanceHabitCheckpoint({ habit, habitLogs, weekStartsOn, todayDate: checkpointDate }, checkpoint)
-    habitLogs = habitLogs.filter(log => log.date >= checkpointDate)
-    await upsertHabitCheckpoint(transaction, habit, weekStartsOn, checkpoint)
+  function getStartCheckpoint({ id, period }: StoredHabit) {
+    const checkpoint = storedCheckpoints.get(id)
+    // The clock can have moved back since the checkpoint was stored.
+    return checkpoint && checkpoint.date <= getCheckpointDate(period) ? checkpoint : INITIAL_CHECKPOINT
   }
-  return {
-    ...computeHabitStatistics({ habit, habitLogs, ...calendar }, checkpoint),
-    id: habit.id,
-    habit,
-    habitLogs,
-    todayCount: getLogCount(habitLogs, todayDate),
-    isScheduledToday: isScheduledWeekday(habit, getWeekday(todayDate)),
-  }
+
+  const startDateByHabitId = Object.fromEntries(habits.map(habit => [habit.id, getStartCheckpoint(habit).date]))
+  const logsByHabitId = groupBy(await listHabitLogsSince(transaction, startDateByHabitId, todayDate), log => log.habitId)
+  const statuses = habits.map((habit) => {
+    const checkpointDate = getCheckpointDate(habit.period)
+    let checkpoint = getStartCheckpoint(habit)
+    let habitLogs = logsByHabitId[habit.id] ?? []
+    if (checkpoint.date < checkpointDate) {
+      checkpoint = advanceHabitCheckpoint({ habit, habitLogs, weekStartsOn, todayDate: checkpointDate }, checkpoint)
+      habitLogs = habitLogs.filter(log => log.date >= checkpointDate)
+    }
+    return computeHabitStatus({ habit, habitLogs, checkpoint }, calendar)
+  })
+  const advancedStatuses = statuses.filter(status => status.checkpoint !== storedCheckpoints.get(status.id))
+  await upsertHabitCheckpoints(transaction, advancedStatuses, weekStartsOn)
+  return statuses
 }
 
 /** Every habit and anti-habit that is not archived, in the user's order. */
 export function loadHabitStatuses(context: ServiceContext): Promise<HabitStatus[]> {
   const calendar = getHabitCalendar(context)
-  return context.database.runTransaction(async (transaction) => {
-    const statuses: HabitStatus[] = []
-    for (const habit of await listHabits(transaction, { isArchived: false }))
-      statuses.push(await loadHabitStatus(transaction, habit, calendar))
-    return statuses
-  })
+  return context.database.runTransaction(async transaction =>
+    loadStatuses(transaction, await listHabits(transaction, { isArchived: false }), calendar))
 }
 
 export function findHabitStatus(context: ServiceContext, habitId: string): Promise<HabitStatus | null> {
   return context.database.runTransaction(async (transaction) => {
-    const habit = await findHabit(transaction, habitId)
-    return habit && loadHabitStatus(transaction, habit, getHabitCalendar(context))
+    const [status] = await loadStatuses(transaction, compact([await findHabit(transaction, habitId)]), getHabitCalendar(context))
+    return status ?? null
   })
 }

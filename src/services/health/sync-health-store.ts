@@ -4,7 +4,6 @@ import { Mutex } from 'async-mutex'
 import { deleteHealthRecord, getHealthRecord, listPendingHealthRecords, updateHealthSyncState } from '@/db/health/health-records'
 import { findHealthWorkout } from '@/db/health/health-workouts'
 import { canRetryDeletion, isAwaitingWatch } from '@/domain/health/health-record'
-import { rootKeys } from '@/lib/query-keys'
 import { refreshHealthRecord } from './health-values'
 
 // Without it, two overlapping runs would both save a pending workout.
@@ -55,11 +54,6 @@ export function syncHealthStore(context: ServiceContext): Promise<void> {
       for (const { workoutId } of await listPendingHealthRecords(context.database))
         await syncRecord(context, workoutId).catch(console.warn)
     }
-    context.dataChanges.emit(rootKeys.health)
+    context.dataChanges.emit('healthRecords')
   })
-}
-
-/** Starts `syncHealthStore` without making the caller wait for it or fail with it. */
-export function startHealthSync(context: ServiceContext) {
-  syncHealthStore(context).catch(console.warn)
 }

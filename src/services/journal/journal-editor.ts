@@ -5,6 +5,7 @@ import { omit } from 'es-toolkit'
 import { deleteJournalDraft, listJournalDrafts } from '@/db/journal/drafts'
 import { findJournalEntry, upsertJournalEntry } from '@/db/journal/entries'
 import { getMinuteOfDay, toLocalDate } from '@/domain/date'
+import { commitWrite } from '@/services/commit-write'
 
 export interface JournalEditorState {
   draft: JournalDraft
@@ -31,12 +32,9 @@ export async function loadJournalEditorState(
 }
 
 /** Stores the entry and deletes its draft in one transaction. */
-export function saveJournalEntry(
-  { database, generateId }: ServiceContext,
-  { entryId, ...values }: JournalDraft & { mood: Mood },
-) {
-  return database.runTransaction(async (transaction) => {
-    await upsertJournalEntry(transaction, { ...values, id: entryId ?? generateId() })
+export function saveJournalEntry(context: ServiceContext, { entryId, ...values }: JournalDraft & { mood: Mood }) {
+  return commitWrite(context, ['journalEntries'], async (transaction) => {
+    await upsertJournalEntry(transaction, { ...values, id: entryId ?? context.generateId() })
     await deleteJournalDraft(transaction, entryId)
   })
 }

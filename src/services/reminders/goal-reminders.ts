@@ -5,6 +5,7 @@ import { getMinuteOfDay, toInstant, toLocalDate } from '@/domain/date'
 import { formatGoalProgress } from '@/domain/goals/goal'
 import { listOccurrenceDates, MAX_DATE } from '@/domain/recurrence'
 import { MAX_REMINDER_COUNT } from '@/domain/reminders/reminder'
+import { i18n } from '@/lib/i18n'
 import { getTodayDate } from '@/services/calendar'
 
 export async function listGoalReminders(context: ServiceContext): Promise<Reminder[]> {
@@ -20,7 +21,7 @@ export async function listGoalReminders(context: ServiceContext): Promise<Remind
     return [{
       itemId: id,
       title,
-      getBody: () => formatGoalProgress(goal),
+      getBody: () => formatGoalProgress(goal, i18n.t),
       fireTimes: dates.map(date => toInstant(date, getMinuteOfDay(reminderAt))),
       target: { name: 'GoalDetail', params: { goalId: id } },
     }]

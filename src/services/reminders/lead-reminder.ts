@@ -2,8 +2,8 @@ import type { RouteTarget } from '@/config/routes'
 import type { Reminder } from '@/domain/reminders/reminder'
 import type { ServiceContext } from '@/services/dependencies'
 import { toLocalDate } from '@/domain/date'
-import { getFormatters } from '@/domain/formatters'
 import { subtractReminderLead } from '@/domain/reminders/reminder'
+import { getFormatters } from '@/services/formatters'
 
 interface ScheduledItem {
   id: string
@@ -15,16 +15,14 @@ interface ScheduledItem {
 }
 
 /** A reminder ahead of `item`, whose body says when it is due, as seen from the moment of delivery. */
-export function createLeadReminder({ deviceLocale, settingsStore }: ServiceContext, item: ScheduledItem): Reminder | null {
+export function createLeadReminder(context: ServiceContext, item: ScheduledItem): Reminder | null {
   const { id, title, dueAt, isAllDay, reminderLeadMin, target } = item
   if (reminderLeadMin === null)
     return null
   const fireAt = subtractReminderLead(dueAt, reminderLeadMin)
 
   function getBody() {
-    const { languageTag, uses24HourClock } = deviceLocale
-    const { weightUnit, distanceUnit } = settingsStore.getState()
-    const { formatRelativeDate, formatTime } = getFormatters({ languageTag, uses24HourClock, weightUnit, distanceUnit })
+    const { formatRelativeDate, formatTime } = getFormatters(context)
     const dateText = formatRelativeDate(toLocalDate(dueAt), toLocalDate(fireAt))
     return isAllDay ? dateText : `${dateText}, ${formatTime(dueAt)}`
   }

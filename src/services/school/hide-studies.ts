@@ -1,6 +1,5 @@
 import type { ServiceContext } from '@/services/dependencies'
 import { findActiveStudySession } from '@/db/study/study-sessions'
-import { syncReminders } from '@/services/reminders/sync-reminders'
 import { runStudyCommand } from '@/services/study/study-sessions'
 
 /** Hiding ends an active study session and cancels school reminders. It deletes nothing. */
@@ -8,5 +7,4 @@ export async function setStudiesHidden(context: ServiceContext, isStudiesHidden:
   if (isStudiesHidden && await findActiveStudySession(context.database))
     await runStudyCommand(context, 'cancel')
   context.settingsStore.setState({ isStudiesHidden })
-  await syncReminders(context)
 }

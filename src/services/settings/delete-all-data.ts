@@ -1,7 +1,6 @@
 import type { ServiceContext } from '@/services/dependencies'
 import { deleteAllRows } from '@/db/settings/delete-all-rows'
 import { settingsSchema } from '@/domain/settings/settings'
-import { rootKeys } from '@/lib/query-keys'
 import { deleteAccountData } from '@/services/auth/delete-account-data'
 import { deleteActivityData } from '@/services/delete-activity-data'
 import { syncExerciseCatalogue } from '@/services/gym/exercise-catalogue'
@@ -23,6 +22,6 @@ export async function deleteAllData(context: ServiceContext): Promise<{ isDeleti
   await deleteStagedFiles(context)
   await documents.deleteCaches()
   settingsStore.setState(settingsSchema.parse({}), true)
-  dataChanges.emit(rootKeys.all)
+  dataChanges.emit('all')
   return accountResult
 }

@@ -4,7 +4,6 @@ import { difference } from 'es-toolkit'
 import { deletePendingSettings, findPendingSettings } from '@/db/settings/pending-restore'
 import { listPhotoPaths } from '@/db/settings/table-rows'
 import { MANIFEST_PATH } from '@/domain/settings/backup'
-import { rootKeys } from '@/lib/query-keys'
 import { runMaintenanceTasks } from '@/services/maintenance'
 import { PHOTO_DIRECTORY } from '@/services/photos'
 import { deleteStagedFiles, getStagedPath } from './backup-staging'
@@ -49,6 +48,6 @@ export async function restoreBackup(context: ServiceContext, manifest: BackupMan
   finally {
     await finalizeRestore(context)
   }
-  context.dataChanges.emit(rootKeys.all)
+  context.dataChanges.emit('all')
   await runMaintenanceTasks(context)
 }

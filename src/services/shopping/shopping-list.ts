@@ -29,7 +29,7 @@ export async function listUncheckedShoppingItems(executor: SqlExecutor): Promise
 /** Returns the aisle that `itemName` had last time, or else its default aisle, or else Other. */
 export async function resolveAisleId(executor: SqlExecutor, itemName: string): Promise<string> {
   const [similarItem] = await listShoppingItemsNamed(executor, itemName)
-  const aisleId = similarItem?.aisleId ?? findDefaultAisleId(itemName)
+  const aisleId = similarItem?.aisleId ?? findDefaultAisleId(itemName, i18n.t)
   return (await loadAisles(executor)).find(aisle => aisle.id === aisleId)?.id ?? OTHER_AISLE_ID
 }
 

@@ -1,14 +1,11 @@
 import type { DateRange, LocalDate } from '@/domain/date'
-import type { SubjectFocus } from '@/domain/study/study-session'
+import type { StudyPeriod, SubjectFocus } from '@/domain/study/study-session'
 import type { ServiceContext } from '@/services/dependencies'
 import { addMonths } from 'date-fns'
 import { range } from 'es-toolkit'
 import { getStudyFocusSec, listFocusBySubject } from '@/db/study/study-sessions'
 import { addDaysToDate, getMonthRange, getTrailingRange, toInstant, toLocalDate, toTimeRange } from '@/domain/date'
 import { getTodayDate } from '@/services/calendar'
-
-export const STUDY_PERIODS = ['week', 'month', 'year'] as const
-export type StudyPeriod = typeof STUDY_PERIODS[number]
 
 export interface StudyProgress {
   period: StudyPeriod

@@ -5,25 +5,14 @@ import { upsertStudyHabitLogs } from '@/db/habits/linked-logs'
 import { findActiveStudySession, insertStudySession, updateStudyCheckpoint } from '@/db/study/study-sessions'
 import { createStudySession } from '@/domain/study/study-session'
 import { applyStudyCommand } from '@/domain/study/study-timer'
-import { rootKeys } from '@/lib/query-keys'
-import { syncFocus } from '@/services/focus/sync-focus'
-import { syncReminders } from '@/services/reminders/sync-reminders'
-import { syncStudyNotifications } from './study-notifications'
-
-/** A failure of the app block does not stop the notifications, nor the reverse. */
-async function syncTimerEffects(context: ServiceContext) {
-  context.dataChanges.emit(rootKeys.study)
-  context.dataChanges.emit(rootKeys.habits)
-  // Reminders go first, because they free the pending requests that the timer needs.
-  await Promise.all([syncFocus(context), syncReminders(context).then(() => syncStudyNotifications(context))])
-}
+import { commitWrite } from '@/services/commit-write'
 
 /** The single write path for an active session. Does nothing when there is none. */
 export async function updateActiveStudySession(
   context: ServiceContext,
   getNextSession: (session: StudySession, now: number) => StudySession,
 ) {
-  await context.database.runTransaction(async (transaction) => {
+  await commitWrite(context, ['studySessions', 'habits'], async (transaction) => {
     const storedSession = await findActiveStudySession(transaction)
     if (!storedSession)
       return
@@ -32,7 +21,6 @@ export async function updateActiveStudySession(
     if (session.state === 'done' && session.focusMs > 0)
       await upsertStudyHabitLogs(transaction, session)
   })
-  await syncTimerEffects(context)
 }
 
 export function runStudyCommand(context: ServiceContext, command: StudyCommand) {
@@ -41,9 +29,8 @@ export function runStudyCommand(context: ServiceContext, command: StudyCommand) 
 
 /** An active session is kept, and `plan` is then ignored. */
 export async function startStudySession(context: ServiceContext, plan: StudyPlan) {
-  await context.database.runTransaction(async (transaction) => {
+  await commitWrite(context, ['studySessions'], async (transaction) => {
     if (!await findActiveStudySession(transaction))
       await insertStudySession(transaction, createStudySession(context.generateId(), plan, context.clock.getNow()))
   })
-  await syncTimerEffects(context)
 }

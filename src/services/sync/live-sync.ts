@@ -1,10 +1,10 @@
 import type { ResourceName } from '@contracts/socket-events'
+import type { DataChange } from '@/lib/data-change'
 import type { ServiceContext } from '@/services/dependencies'
 import { RESOURCE_NAMES } from '@contracts/socket-events'
 import { intersection } from 'es-toolkit'
 import { ApiError } from '@/api/api-error'
 import { createChatSocket } from '@/api/chat-socket'
-import { rootKeys } from '@/lib/query-keys'
 import { syncProfile } from '@/services/auth/account'
 import { endSession } from '@/services/auth/session'
 import { startOutbox } from '@/services/chat/outbox'
@@ -21,6 +21,14 @@ const SYNC_FUNCTIONS: Record<ResourceName, (context: ServiceContext) => Promise<
   chat: syncChat,
   feed: syncFeed,
   trips: syncTrips,
+}
+
+const RESOURCE_NAMES_BY_CHANGE: Partial<Record<DataChange, readonly ResourceName[]>> = {
+  // A socket that died while the app was suspended is noticed only at its next heartbeat.
+  foreground: RESOURCE_NAMES,
+  // The trips of a restored backup have no links until they are synchronised.
+  all: ['trips'],
+  tripQueue: ['trips'],
 }
 
 /**
@@ -71,9 +79,7 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
   const retryTimer = setInterval(updateConnection, RETRY_INTERVAL_MS)
   const unsubscribeFunctions = [
     context.connectivity.subscribe(updateConnection),
-    context.syncRequests.subscribe(scope => scope !== 'outbox' && syncResources([scope])),
-    // A restore replaces all data, and its trips have no links until they are synchronised.
-    context.dataChanges.subscribe(queryKey => queryKey === rootKeys.all && syncResources(['trips'])),
+    context.dataChanges.subscribe(change => syncResources(RESOURCE_NAMES_BY_CHANGE[change] ?? [])),
     startOutbox(context, socket, reportError),
   ]
   updateConnection()

@@ -1,7 +1,6 @@
 import type { ResourceName } from '@contracts/socket-events'
 import type { ApiClient } from '@/api/api-client'
 import type { ServiceContext } from '@/services/dependencies'
-import { rootKeys } from '@/lib/query-keys'
 import { createSessionApi } from '@/services/auth/session'
 
 /** Runs one exchange with the server per resource at a time, so that an older response never overwrites a newer one. */
@@ -12,7 +11,7 @@ export function runSync(context: ServiceContext, resourceName: ResourceName, exc
     }
     finally {
       // A failed exchange may have stored some pages.
-      context.dataChanges.emit(resourceName === 'profile' ? rootKeys.auth : rootKeys[resourceName])
+      context.dataChanges.emit(resourceName)
     }
   })
 }

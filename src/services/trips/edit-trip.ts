@@ -10,6 +10,7 @@ import { computeShares } from '@/domain/trips/shares'
 import { hasDuplicateName, MAX_MEMBER_COUNT } from '@/domain/trips/trip'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
+import { commitWrite } from '@/services/commit-write'
 
 interface TripParams {
   tripId: string
@@ -27,12 +28,12 @@ async function editRecord(
   record: TripRecordKey,
   writeRecord: (transaction: SqlExecutor) => Promise<void>,
 ) {
-  const isQueued = await context.database.runTransaction(async (transaction) => {
+  const isQueued = await commitWrite(context, ['trips'], async (transaction) => {
     await writeRecord(transaction)
     return upsertTripChange(transaction, record, context.generateId())
   })
   if (isQueued)
-    context.syncRequests.emit('trips')
+    context.dataChanges.emit('tripQueue')
 }
 
 function validateMemberNames(names: readonly string[]) {
@@ -51,7 +52,7 @@ export async function createTrip(context: ServiceContext, params: TripParams & {
   const { tripId, details, memberNames } = params
   validateMemberNames(memberNames)
   const members = memberNames.map(name => ({ id: context.generateId(), name, isRemoved: false }))
-  await context.database.runTransaction(async (transaction) => {
+  await commitWrite(context, ['trips'], async (transaction) => {
     if (await findTrip(transaction, tripId))
       return
     await upsertTrip(transaction, tripId, details)
@@ -95,7 +96,7 @@ export function saveExpense(context: ServiceContext, { tripId, draft }: { tripId
   return editRecord(context, record, transaction => upsertExpenses(transaction, tripId, [expense]))
 }
 
-export function removeExpense(context: ServiceContext, { tripId, expenseId }: { tripId: string, expenseId: string }) {
+export function deleteExpense(context: ServiceContext, { tripId, expenseId }: { tripId: string, expenseId: string }) {
   const record = { tripId, recordKind: 'expense', recordId: expenseId } as const
   return editRecord(context, record, transaction => deleteExpenses(transaction, tripId, [expenseId]))
 }

@@ -6,7 +6,6 @@ import { getHealthRecord, insertPendingHealthRecord, updateHealthSyncState } fro
 import { findHealthWorkout } from '@/db/health/health-workouts'
 import { findReceipt, upsertReceipt } from '@/db/watch/receipts'
 import { finishCardio, setCardioPaused, startCardio } from '@/services/cardio/active-cardio'
-import { startHealthSync } from '@/services/health/sync-health-store'
 import { applyActiveWorkoutAction, applyCompleteSet, applyEditSet, applyStartWorkout } from './gym-actions'
 
 type ActionHandlers = {
@@ -21,7 +20,7 @@ async function applyEndRecording(context: ServiceContext, { workoutId, isSaved }
     return
   const isSynced = isSaved && await findHealthWorkout(database, workoutId) !== null
   await updateHealthSyncState(database, isSynced ? { ...record, syncState: 'synced' } : { ...record, writer: 'phone' })
-  startHealthSync(context)
+  context.dataChanges.emit('healthQueue')
 }
 
 const ACTION_HANDLERS: ActionHandlers = {

@@ -1,11 +1,11 @@
 import type { SqlExecutor } from '@/db/database'
+import type { Workout } from '@/domain/gym/workout'
 import type { WatchCardio, WatchRoutine, WatchSnapshot, WatchWorkout } from '@/domain/watch/snapshot'
 import type { ServiceContext } from '@/services/dependencies'
 import { omit, pick } from 'es-toolkit'
 import { findActiveCardioSession } from '@/db/cardio/cardio-sessions'
 import { listRoutines } from '@/db/gym/routines'
 import { listPreviousSets } from '@/db/gym/set-entries'
-import { findActiveWorkout } from '@/db/gym/workouts'
 import { listPendingHealthRecords } from '@/db/health/health-records'
 import { findHealthWorkout } from '@/db/health/health-workouts'
 import { findLastCommandId } from '@/db/watch/receipts'
@@ -32,9 +32,8 @@ async function listWatchRoutines(executor: SqlExecutor, now: number): Promise<Wa
   }))
 }
 
-async function findWatchWorkout(executor: SqlExecutor): Promise<WatchWorkout | null> {
-  const workout = await findActiveWorkout(executor)
-  return workout && {
+function toWatchWorkout(workout: Workout): WatchWorkout {
+  return {
     ...pick(workout, ['id', 'name', 'startedAt', 'restEndsAt', 'restSetId']),
     exercises: workout.exercises.map(exercise => ({
       ...pick(exercise, ['id', 'exerciseId', 'name', 'setMetricKind', 'restSec', 'supersetId']),
@@ -78,15 +77,20 @@ export function buildEmptySnapshot(context: ServiceContext): WatchSnapshot {
   }
 }
 
-export async function buildSnapshot(context: ServiceContext): Promise<WatchSnapshot> {
+/** `workout` is the active workout. */
+export async function buildSnapshot(context: ServiceContext, workout: Workout | null): Promise<WatchSnapshot> {
   const { database, clock } = context
   return {
     ...buildEmptySnapshot(context),
     lastCommandId: await findLastCommandId(database),
     routines: await listWatchRoutines(database, clock.getNow()),
-    workout: await findWatchWorkout(database),
+    workout: workout && toWatchWorkout(workout),
     cardio: await findWatchCardio(database),
     // Read last, so that a workout that finishes meanwhile is not missing from both lists.
     finishedRecordings: await listFinishedRecordings(database),
   }
+}
+
+export function replaceSnapshotWorkout(context: ServiceContext, snapshot: WatchSnapshot, workout: Workout): WatchSnapshot {
+  return { ...snapshot, revision: allocateRevision(context), workout: toWatchWorkout(workout) }
 }

@@ -1,16 +1,18 @@
+import type { Workout } from '@/domain/gym/workout'
+import type { WatchSnapshot } from '@/domain/watch/snapshot'
 import type { WatchConnection } from '@/platform/watch-connection'
 import type { ServiceContext } from '@/services/dependencies'
 import { Mutex } from 'async-mutex'
+import { findActiveWorkout, getWorkoutWithCurrentSets } from '@/db/gym/workouts'
 import { parseWatchCommand } from '@/domain/watch/command'
-import { rootKeys } from '@/lib/query-keys'
 import { applyCommand } from './apply-command'
-import { buildEmptySnapshot, buildSnapshot } from './build-snapshot'
+import { buildEmptySnapshot, buildSnapshot, replaceSnapshotWorkout } from './build-snapshot'
 
 const DELETED_AT_KEY = 'watch.deletedAt'
-const AFFECTED_KEYS = [rootKeys.activeWorkout, rootKeys.workouts, rootKeys.exercises, rootKeys.cardio]
 
 // Keeps the commands in order, and each snapshot consistent with its acknowledgement.
 const syncMutex = new Mutex()
+const sentStateByConnection = new WeakMap<WatchConnection, { snapshot: WatchSnapshot, workout: Workout | null }>()
 
 /** Returns the commands that were processed. Those from a deferred one onwards stay in the inbox. */
 async function processInbox(context: ServiceContext, connection: WatchConnection): Promise<string[]> {
@@ -29,16 +31,34 @@ async function processInbox(context: ServiceContext, connection: WatchConnection
 /** Applies the received commands, then sends the snapshot that acknowledges them. */
 export function syncWatch(context: ServiceContext): Promise<void> {
   return syncMutex.runExclusive(async () => {
-    const { watchConnection, dataChanges } = context
+    const { watchConnection } = context
     if (!watchConnection || !await watchConnection.isWatchAppInstalled())
       return
+    // After a failure, the previous snapshot would not acknowledge the commands that were applied.
+    sentStateByConnection.delete(watchConnection)
     const processedCommands = await processInbox(context, watchConnection)
-    if (processedCommands.length > 0) {
-      AFFECTED_KEYS.forEach(queryKey => dataChanges.emit(queryKey))
+    if (processedCommands.length > 0)
       await watchConnection.deleteCommands(processedCommands)
-    }
-    await watchConnection.sendSnapshot(await buildSnapshot(context))
+    const workout = await findActiveWorkout(context.database)
+    const snapshot = await buildSnapshot(context, workout)
+    await watchConnection.sendSnapshot(snapshot)
+    sentStateByConnection.set(watchConnection, { snapshot, workout })
   })
+}
+
+/** `syncWatch` after a change of nothing but the active workout's sets or rest. It reads only those. */
+export async function syncWatchSets(context: ServiceContext): Promise<void> {
+  const { watchConnection, database } = context
+  const isSent = await syncMutex.runExclusive(async () => {
+    const sentState = watchConnection && sentStateByConnection.get(watchConnection)
+    if (!watchConnection || !sentState?.workout || !await watchConnection.isWatchAppInstalled())
+      return false
+    const workout = await getWorkoutWithCurrentSets(database, sentState.workout)
+    await watchConnection.sendSnapshot(replaceSnapshotWorkout(context, sentState.snapshot, workout))
+    return true
+  })
+  if (!isSent)
+    await syncWatch(context)
 }
 
 /** Empties the inbox and the watch. Earlier commands that the watch still holds will be acknowledged without effect. */
@@ -47,6 +67,7 @@ export function deleteWatchData(context: ServiceContext): Promise<void> {
     const { watchConnection, keyValueStore, clock } = context
     if (!watchConnection)
       return
+    sentStateByConnection.delete(watchConnection)
     keyValueStore.setItem(DELETED_AT_KEY, String(clock.getNow()))
     await watchConnection.deleteCommands(await watchConnection.listCommands())
     if (await watchConnection.isWatchAppInstalled())

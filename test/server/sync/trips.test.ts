@@ -12,7 +12,7 @@ import { findExpense, listExpensePage } from '@/db/trips/expenses'
 import { deleteTrip, findTrip } from '@/db/trips/trips'
 import { restoreBackup } from '@/services/settings/restore-backup'
 import { stageBackup } from '@/services/settings/stage-backup'
-import { removeExpense, removeMember, saveTripDetails } from '@/services/trips/edit-trip'
+import { deleteExpense, removeMember, saveTripDetails } from '@/services/trips/edit-trip'
 import { loadSettlements } from '@/services/trips/load-settlements'
 import { inviteFriend, joinTrip, leaveTrip } from '@/services/trips/share-trip'
 import { syncTrips } from '@/services/trips/sync-trips'
@@ -82,7 +82,7 @@ describe('offline edits of a shared trip', () => {
 
   it('delete an edited expense when the deletion arrives last', async () => {
     await seedExpense(anaContext, trip, { id: expenseId, description: 'Edited by Ana' })
-    await removeExpense(benContext, { tripId, expenseId })
+    await deleteExpense(benContext, { tripId, expenseId })
 
     await syncBothPhones()
 
@@ -162,7 +162,7 @@ describe('a trip restored from a backup', () => {
 
   it('does not bring back an expense that was deleted since', async () => {
     const runRestore = await prepareRestore()
-    await removeExpense(anaContext, { tripId, expenseId })
+    await deleteExpense(anaContext, { tripId, expenseId })
     await syncBothPhones()
 
     await runRestore()

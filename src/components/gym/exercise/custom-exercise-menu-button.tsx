@@ -14,13 +14,13 @@ export function CustomExerciseMenuButton({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation('gym')
   const { showMenu } = useDialogs()
   const { confirmDelete } = useConfirmations()
-  const archiving = useArchiveExerciseMutation()
-  const deletion = useDeleteExerciseMutation()
+  const archiveExerciseMutation = useArchiveExerciseMutation()
+  const deleteExerciseMutation = useDeleteExerciseMutation()
   const [openSheet, setOpenSheet] = useState<'form' | 'merge' | null>(null)
 
   async function requestDeletion() {
     if (await confirmDelete(exercise.name))
-      deletion.mutate(exercise.id)
+      deleteExerciseMutation.mutate(exercise.id)
   }
 
   const actions: MenuAction[] = [
@@ -30,7 +30,7 @@ export function CustomExerciseMenuButton({ exercise }: { exercise: Exercise }) {
       ? {
           label: t(exercise.isArchived ? 'exercise.unarchive' : 'exercise.archive'),
           icon: 'archive-outline',
-          onPress: () => archiving.mutate({ id: exercise.id, isArchived: !exercise.isArchived }),
+          onPress: () => archiveExerciseMutation.mutate({ id: exercise.id, isArchived: !exercise.isArchived }),
         }
       : { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
   ]

@@ -28,7 +28,7 @@ export function ExerciseFormSheet({ exercise, onSaved, onClose }: ExerciseFormSh
   const { generateId } = useServices()
   const { requiredText, optionalText } = useFieldSchemas()
   const { muscleOptions, equipmentOptions, metricKindOptions } = useExerciseOptions()
-  const save = useSaveExercisesMutation()
+  const saveExercisesMutation = useSaveExercisesMutation()
   const schema = z.object({
     name: requiredText(),
     description: optionalText(MAX_NOTE_LENGTH),
@@ -43,7 +43,7 @@ export function ExerciseFormSheet({ exercise, onSaved, onClose }: ExerciseFormSh
 
   async function saveExercise(values: z.output<typeof schema>) {
     const secondaryMuscles = difference(values.secondaryMuscles, values.primaryMuscles)
-    await save.mutateAsync([{ ...values, secondaryMuscles, id: exercise.id ?? generateId() }])
+    await saveExercisesMutation.mutateAsync([{ ...values, secondaryMuscles, id: exercise.id ?? generateId() }])
     onSaved?.(values.name)
   }
 

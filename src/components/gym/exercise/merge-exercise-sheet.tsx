@@ -11,7 +11,7 @@ import { ExerciseRow } from './exercise-row'
 export function MergeExerciseSheet({ source, onClose }: { source: Exercise, onClose: () => void }) {
   const { t } = useTranslation('gym')
   const { requestConfirmation } = useDialogs()
-  const merging = useMergeExerciseMutation()
+  const mergeExerciseMutation = useMergeExerciseMutation()
 
   async function requestMerge(target: ExerciseSearchResult) {
     if (!canMergeExercises(source, target))
@@ -23,7 +23,7 @@ export function MergeExerciseSheet({ source, onClose }: { source: Exercise, onCl
       isDestructive: true,
     })
     if (isConfirmed)
-      merging.mutate({ sourceId: source.id, targetId: target.id })
+      mergeExerciseMutation.mutate({ sourceId: source.id, targetId: target.id })
   }
 
   return (

@@ -8,11 +8,10 @@ import { FormSheet } from '@/components/form/form-sheet'
 import { NumberField, TextField } from '@/components/form/text-field'
 import { MS_PER_MINUTE } from '@/domain/date'
 import { WORKOUT_DURATION_MIN_RULE } from '@/domain/gym/workout'
-import { useWorkoutEditMutation } from '@/hooks/queries/workouts'
+import { useEditWorkoutDetailsMutation } from '@/hooks/queries/workout-edits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
-import { editWorkoutDetails } from '@/services/gym/edit-workout'
 
 /** Edits the name, start and duration of a finished workout. */
 export function WorkoutDetailsSheet({ session, onClose }: { session: WorkoutSession, onClose: () => void }) {
@@ -20,7 +19,7 @@ export function WorkoutDetailsSheet({ session, onClose }: { session: WorkoutSess
   const { clock } = useServices()
   const todayDate = useTodayDate()
   const { requiredText, requiredNumber } = useFieldSchemas()
-  const edit = useWorkoutEditMutation(editWorkoutDetails)
+  const editWorkoutDetailsMutation = useEditWorkoutDetailsMutation()
   const storedDurationMs = (session.endedAt ?? session.startedAt) - session.startedAt
   const storedDurationMin = Math.round(storedDurationMs / MS_PER_MINUTE)
   const schema = z.object({
@@ -36,7 +35,7 @@ export function WorkoutDetailsSheet({ session, onClose }: { session: WorkoutSess
   function saveDetails({ name, startedAt, durationMin }: z.output<typeof schema>) {
     // An unchanged duration keeps its seconds.
     const durationMs = durationMin === storedDurationMin ? storedDurationMs : durationMin * MS_PER_MINUTE
-    return edit.mutateAsync({ workoutId: session.id, name, startedAt, endedAt: startedAt + durationMs })
+    return editWorkoutDetailsMutation.mutateAsync({ workoutId: session.id, name, startedAt, endedAt: startedAt + durationMs })
   }
 
   return (

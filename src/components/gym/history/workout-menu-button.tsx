@@ -7,7 +7,7 @@ import { toRoutineItem } from '@/domain/gym/routine'
 import { useRoutineUpdate } from '@/hooks/gym/use-routine-update'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
 import { useSaveRoutineMutation } from '@/hooks/queries/routines'
-import { useRemoveWorkoutMutation } from '@/hooks/queries/workouts'
+import { useDeleteWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
@@ -21,8 +21,8 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
   const { showMenu } = useDialogs()
   const { confirmDelete } = useConfirmations()
   const startWorkout = useStartWorkout()
-  const routineSave = useSaveRoutineMutation()
-  const deletion = useRemoveWorkoutMutation()
+  const saveRoutineMutation = useSaveRoutineMutation()
+  const deleteWorkoutMutation = useDeleteWorkoutMutation()
   const [isNamingRoutine, setIsNamingRoutine] = useState(false)
   const workoutId = workout.id
   const routineUpdate = useRoutineUpdate(workout)
@@ -31,7 +31,7 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
 
   async function requestDeletion() {
     if (await confirmDelete(workout.name, t('history.deleteMessage')))
-      deletion.mutate({ workoutId })
+      deleteWorkoutMutation.mutate({ workoutId })
   }
 
   function showWorkoutMenu() {
@@ -56,7 +56,7 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
           title={t('history.saveAsRoutine')}
           label={t('routine.name')}
           defaultName={workout.name}
-          onSubmit={name => routineSave.mutateAsync({ id: generateId(), name, items }, saveOptions)}
+          onSubmit={name => saveRoutineMutation.mutateAsync({ id: generateId(), name, items }, saveOptions)}
           onClose={() => setIsNamingRoutine(false)}
         />
       )}

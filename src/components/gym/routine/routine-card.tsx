@@ -20,17 +20,17 @@ export function RoutineCard({ routine, onStart }: { routine: Routine, onStart: (
   const { generateId } = useServices()
   const { showMenu } = useDialogs()
   const { confirmDelete } = useConfirmations()
-  const save = useSaveRoutineMutation()
-  const deletion = useDeleteRoutineMutation()
+  const saveRoutineMutation = useSaveRoutineMutation()
+  const deleteRoutineMutation = useDeleteRoutineMutation()
   const { id: routineId, name } = routine
 
   function duplicateRoutine() {
-    save.mutate({ ...routine, id: generateId(), name: t('routine.copyName', { name }).slice(0, MAX_NAME_LENGTH) })
+    saveRoutineMutation.mutate({ ...routine, id: generateId(), name: t('routine.copyName', { name }).slice(0, MAX_NAME_LENGTH) })
   }
 
   async function requestDeletion() {
     if (await confirmDelete(name, t('routine.deleteMessage')))
-      deletion.mutate(routineId)
+      deleteRoutineMutation.mutate(routineId)
   }
 
   function showRoutineMenu() {

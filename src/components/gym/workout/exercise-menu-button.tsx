@@ -6,9 +6,8 @@ import { ExerciseRow } from '@/components/gym/exercise/exercise-row'
 import { IconButton } from '@/components/ui/button'
 import { Sheet } from '@/components/ui/sheet'
 import { isSetDone } from '@/domain/gym/workout'
-import { useWorkoutEditMutation } from '@/hooks/queries/workouts'
+import { useDeleteWorkoutExerciseMutation, useEditExerciseMutation, useLinkExerciseWithNextMutation, useReplaceExerciseMutation } from '@/hooks/queries/workout-edits'
 import { useDialogs } from '@/hooks/use-dialogs'
-import { editExercise, linkExerciseWithNext, removeExercise, replaceExercise } from '@/services/gym/workout-exercises'
 
 export interface WorkoutExerciseProps {
   workoutId: string
@@ -23,10 +22,10 @@ export function ExerciseMenuButton(props: WorkoutExerciseProps & { onAddNote: ((
   const { t } = useTranslation('gym')
   const { showMenu, requestConfirmation } = useDialogs()
   const [isReplacing, setIsReplacing] = useState(false)
-  const edit = useWorkoutEditMutation(editExercise)
-  const link = useWorkoutEditMutation(linkExerciseWithNext)
-  const replacement = useWorkoutEditMutation(replaceExercise)
-  const removal = useWorkoutEditMutation(removeExercise)
+  const editExerciseMutation = useEditExerciseMutation()
+  const linkExerciseWithNextMutation = useLinkExerciseWithNextMutation()
+  const replaceExerciseMutation = useReplaceExerciseMutation()
+  const deleteWorkoutExerciseMutation = useDeleteWorkoutExerciseMutation()
   const params = { workoutId, workoutExerciseId: exercise.id }
 
   /** Runs `applyChange`, after a confirmation when it would delete done sets. */
@@ -39,18 +38,22 @@ export function ExerciseMenuButton(props: WorkoutExerciseProps & { onAddNote: ((
 
   function pickReplacement(exerciseId: string) {
     setIsReplacing(false)
-    replacement.mutate({ ...params, exerciseId })
+    replaceExerciseMutation.mutate({ ...params, exerciseId })
   }
 
   function showExerciseMenu() {
-    const unlinkExercise = () => edit.mutate({ ...params, changes: { supersetId: null } })
+    const unlinkExercise = () => editExerciseMutation.mutate({ ...params, changes: { supersetId: null } })
     const requestReplacement = () => confirmSetLoss(t('workout.replace'), () => setIsReplacing(true))
-    const requestRemoval = () => confirmSetLoss(t('workout.removeExercise'), () => removal.mutate(params))
+    const requestRemoval = () => confirmSetLoss(t('workout.removeExercise'), () => deleteWorkoutExerciseMutation.mutate(params))
     showMenu({
       title: exercise.name,
       actions: [
         onAddNote !== null && { label: t('workout.addNote'), icon: 'create-outline', onPress: onAddNote },
-        !isLast && { label: t('superset.link'), icon: 'link-outline', onPress: () => link.mutate(params) },
+        !isLast && {
+          label: t('superset.link'),
+          icon: 'link-outline',
+          onPress: () => linkExerciseWithNextMutation.mutate(params),
+        },
         supersetLetter !== null && { label: t('superset.unlink'), icon: 'unlink-outline', onPress: unlinkExercise },
         { label: t('workout.reorder'), icon: 'swap-vertical', onPress: onReorder },
         { label: t('workout.replace'), icon: 'repeat', onPress: requestReplacement },

@@ -6,13 +6,12 @@ import { Row } from '@/components/ui/layout'
 import { TimerText } from '@/components/ui/timer-text'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { computeRemainingRestSec, REST_STEP_SEC } from '@/domain/gym/workout'
-import { useWorkoutEditMutation } from '@/hooks/queries/workouts'
-import { adjustRest, skipRest } from '@/services/gym/edit-workout'
+import { useAdjustRestMutation, useSkipRestMutation } from '@/hooks/queries/workout-edits'
 
 export function RestBar({ session }: { session: WorkoutSession }) {
   const { t } = useTranslation('gym')
-  const adjustment = useWorkoutEditMutation(adjustRest)
-  const skip = useWorkoutEditMutation(skipRest)
+  const adjustRestMutation = useAdjustRestMutation()
+  const skipRestMutation = useSkipRestMutation()
   const workoutId = session.id
   return (
     <Card style={{ padding: SPACING.sm, paddingLeft: SPACING.xl, borderRadius: RADIUS.pill }}>
@@ -30,16 +29,16 @@ export function RestBar({ session }: { session: WorkoutSession }) {
           accessibilityLabel={t('rest.shorten', { seconds: REST_STEP_SEC })}
           variant="secondary"
           isCompact
-          onPress={() => adjustment.mutate({ workoutId, deltaSec: -REST_STEP_SEC })}
+          onPress={() => adjustRestMutation.mutate({ workoutId, deltaSec: -REST_STEP_SEC })}
         />
         <Button
           label={`+${REST_STEP_SEC}`}
           accessibilityLabel={t('rest.extend', { seconds: REST_STEP_SEC })}
           variant="secondary"
           isCompact
-          onPress={() => adjustment.mutate({ workoutId, deltaSec: REST_STEP_SEC })}
+          onPress={() => adjustRestMutation.mutate({ workoutId, deltaSec: REST_STEP_SEC })}
         />
-        <Button label={t('rest.skip')} isCompact onPress={() => skip.mutate({ workoutId })} />
+        <Button label={t('rest.skip')} isCompact onPress={() => skipRestMutation.mutate({ workoutId })} />
       </Row>
     </Card>
   )

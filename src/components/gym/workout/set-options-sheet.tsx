@@ -7,10 +7,9 @@ import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Sheet } from '@/components/ui/sheet'
 import { isSetDone, SET_TYPES } from '@/domain/gym/workout'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
-import { useWorkoutEditMutation } from '@/hooks/queries/workouts'
+import { useDeleteSetMutation, useEditSetMutation } from '@/hooks/queries/workout-edits'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFormatters } from '@/hooks/use-formatters'
-import { editSet, removeSet } from '@/services/gym/sets'
 import { PlateCalculator } from './plate-calculator'
 
 interface SetOptionsSheetProps {
@@ -27,13 +26,13 @@ export function SetOptionsSheet({ workoutId, exercise, set, onClose }: SetOption
   const { formatNumber } = useFormatters()
   const { formatSet } = useGymFormatters()
   const { confirmDelete } = useConfirmations()
-  const edit = useWorkoutEditMutation(editSet)
-  const removal = useWorkoutEditMutation(removeSet)
-  const saveChanges = (changes: Partial<SetEntry>) => edit.mutate({ workoutId, setId: set.id, changes })
+  const editSetMutation = useEditSetMutation()
+  const deleteSetMutation = useDeleteSetMutation()
+  const saveChanges = (changes: Partial<SetEntry>) => editSetMutation.mutate({ workoutId, setId: set.id, changes })
 
   async function requestRemoval() {
     if (!isSetDone(set) || await confirmDelete(formatSet(set, exercise.setMetricKind)))
-      removal.mutate({ workoutId, setId: set.id })
+      deleteSetMutation.mutate({ workoutId, setId: set.id })
   }
 
   return (

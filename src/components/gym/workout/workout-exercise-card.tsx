@@ -10,10 +10,8 @@ import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/tokens'
 import { SET_COUNT_RULE } from '@/domain/gym/workout'
-import { useWorkoutEditMutation } from '@/hooks/queries/workouts'
+import { useAddSetMutation, useEditExerciseMutation } from '@/hooks/queries/workout-edits'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { addSet } from '@/services/gym/sets'
-import { editExercise } from '@/services/gym/workout-exercises'
 import { ExerciseMenuButton } from './exercise-menu-button'
 import { NoteInput } from './note-input'
 import { RestChip } from './rest-chip'
@@ -32,8 +30,8 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
   const navigation = useAppNavigation()
   const [isNoteVisible, setIsNoteVisible] = useState(exercise.note !== '')
   const [openSetId, setOpenSetId] = useState<string | null>(null)
-  const edit = useWorkoutEditMutation(editExercise)
-  const setAddition = useWorkoutEditMutation(addSet)
+  const editExerciseMutation = useEditExerciseMutation()
+  const addSetMutation = useAddSetMutation()
   const params = { workoutId, workoutExerciseId: exercise.id }
   const openSet = exercise.sets.find(set => set.id === openSetId)
 
@@ -53,7 +51,7 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
           )}
           <SupersetLabel letter={supersetLetter} />
         </Touchable>
-        <RestChip exercise={exercise} onChange={restSec => edit.mutate({ ...params, changes: { restSec } })} />
+        <RestChip exercise={exercise} onChange={restSec => editExerciseMutation.mutate({ ...params, changes: { restSec } })} />
         <ExerciseMenuButton {...props} onAddNote={isNoteVisible ? null : () => setIsNoteVisible(true)} />
       </Row>
       {exercise.previousNote !== null && (
@@ -66,7 +64,7 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
           label={t('workout.exerciseNote', { name: exercise.name })}
           initialNote={exercise.note}
           autoFocus={exercise.note === ''}
-          onSave={note => edit.mutate({ ...params, changes: { note } })}
+          onSave={note => editExerciseMutation.mutate({ ...params, changes: { note } })}
         />
       )}
       <SetColumnLabels exercise={exercise} />
@@ -86,7 +84,7 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
         variant="ghost"
         isCompact
         isDisabled={exercise.sets.length >= SET_COUNT_RULE.max}
-        onPress={() => setAddition.mutate(params)}
+        onPress={() => addSetMutation.mutate(params)}
       />
       {openSet && (
         <SetOptionsSheet workoutId={workoutId} exercise={exercise} set={openSet} onClose={() => setOpenSetId(null)} />

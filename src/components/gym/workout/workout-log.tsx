@@ -8,9 +8,7 @@ import { ReorderList } from '@/components/ui/reorder-list'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { getSupersetLetter } from '@/domain/gym/superset'
-import { useWorkoutEditMutation } from '@/hooks/queries/workouts'
-import { editWorkoutDetails } from '@/services/gym/edit-workout'
-import { addExercises, reorderExercises } from '@/services/gym/workout-exercises'
+import { useAddExercisesMutation, useEditWorkoutDetailsMutation, useReorderExercisesMutation } from '@/hooks/queries/workout-edits'
 import { NoteInput } from './note-input'
 import { WorkoutExerciseCard } from './workout-exercise-card'
 import { WorkoutPhotos } from './workout-photos'
@@ -20,9 +18,9 @@ export function WorkoutLog({ workout }: { workout: Workout }) {
   const { t } = useTranslation('gym')
   const { id: workoutId, exercises } = workout
   const [openSheet, setOpenSheet] = useState<'picker' | 'reorder' | null>(null)
-  const addition = useWorkoutEditMutation(addExercises)
-  const reordering = useWorkoutEditMutation(reorderExercises)
-  const detailsEdit = useWorkoutEditMutation(editWorkoutDetails)
+  const addExercisesMutation = useAddExercisesMutation()
+  const reorderExercisesMutation = useReorderExercisesMutation()
+  const editWorkoutDetailsMutation = useEditWorkoutDetailsMutation()
   const openReorderSheet = useCallback(() => setOpenSheet('reorder'), [])
 
   return (
@@ -44,13 +42,13 @@ export function WorkoutLog({ workout }: { workout: Workout }) {
       <NoteInput
         label={t('workout.note')}
         initialNote={workout.note}
-        onSave={note => detailsEdit.mutate({ workoutId, note })}
+        onSave={note => editWorkoutDetailsMutation.mutate({ workoutId, note })}
       />
       <WorkoutPhotos workout={workout} />
       {openSheet === 'picker' && (
         <ExercisePickerSheet
           existingCount={exercises.length}
-          onPick={picked => addition.mutate({ workoutId, exerciseIds: picked.map(exercise => exercise.id) })}
+          onPick={picked => addExercisesMutation.mutate({ workoutId, exerciseIds: picked.map(exercise => exercise.id) })}
           onClose={() => setOpenSheet(null)}
         />
       )}
@@ -60,7 +58,7 @@ export function WorkoutLog({ workout }: { workout: Workout }) {
             items={exercises}
             getItemName={exercise => exercise.name}
             renderItem={exercise => <Text>{exercise.name}</Text>}
-            onReorder={items => reordering.mutate({ workoutId, orderedIds: items.map(item => item.id) })}
+            onReorder={items => reorderExercisesMutation.mutate({ workoutId, orderedIds: items.map(item => item.id) })}
           />
         </Sheet>
       )}

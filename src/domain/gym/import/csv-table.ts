@@ -1,6 +1,6 @@
 import Papa from 'papaparse'
 import { tokenizeText } from '@/domain/text'
-import { createImportError } from './import-error'
+import { InvalidFileError } from './import-error'
 
 /** Normalised headers of Strong (English, French, German), Hevy and FitNotes, without a trailing unit. */
 const HEADERS_BY_FIELD = {
@@ -76,19 +76,19 @@ function joinSplitName(row: string[], { columns, columnCount }: Pick<CsvTable, '
 /** Finds the header, which title rows may precede, and splits the rows below it. */
 export function parseCsvTable(text: string): CsvTable {
   if (text.includes('\uFFFD') || text.includes('\0'))
-    throw createImportError('encoding')
+    throw new InvalidFileError('encoding')
 
   const lines = text.split(/\r\n?|\n/)
   const headerIndex = lines.slice(0, MAX_HEADER_LINE_INDEX).findIndex(parseHeader)
   const header = parseHeader(lines[headerIndex] ?? '')
   if (!header)
-    throw createImportError('unknownFormat')
+    throw new InvalidFileError('unknownFormat')
 
   const firstRowNumber = headerIndex + 2
   const body = lines.slice(headerIndex + 1).join('\n')
   const { data: rows, errors: [quoteError] } = Papa.parse<string[]>(body, { delimiter: header.delimiter, newline: '\n' })
   if (quoteError)
-    throw createImportError('quotes', { rowNumber: firstRowNumber + (quoteError.row ?? 0) })
+    throw new InvalidFileError('quotes', { rowNumber: firstRowNumber + (quoteError.row ?? 0) })
   return { ...header, firstRowNumber, rows: header.appName === 'FitNotes' ? rows.map(row => joinSplitName(row, header)) : rows }
 }
 

@@ -1,7 +1,7 @@
 import { isExists } from 'date-fns'
 import { memoize, once, range, uniq } from 'es-toolkit'
 import { tokenizeText } from '@/domain/text'
-import { createImportError, InvalidRowError } from './import-error'
+import { InvalidFileError, InvalidRowError } from './import-error'
 
 const MONTH_NAME_LANGUAGES = ['en', 'es', 'pt', 'fr', 'de', 'it', 'nl', 'sv', 'pl', 'tr', 'ca', 'ru']
 
@@ -30,7 +30,7 @@ function inferIsDayFirst(dateTexts: readonly string[]): boolean {
   const hasDayFirst = matches.some(([, first, separator]) => Number(first) > 12 || separator === '.')
   const hasMonthFirst = matches.some(([, , , second]) => Number(second) > 12)
   if (matches[0] && hasDayFirst === hasMonthFirst)
-    throw createImportError('ambiguousDate', { value: matches[0].input })
+    throw new InvalidFileError('ambiguousDate', { value: matches[0].input })
   return hasDayFirst
 }
 

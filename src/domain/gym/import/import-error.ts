@@ -1,6 +1,4 @@
 import type { en } from '@/locales/en'
-import { i18n } from '@/lib/i18n'
-import { UserFacingError } from '@/lib/user-facing-error'
 
 type ImportErrorCode = keyof typeof en.settings.import.errors
 export type SkipReason = keyof typeof en.settings.import.skipReasons
@@ -8,11 +6,15 @@ export type SkipReason = keyof typeof en.settings.import.skipReasons
 const MAX_QUOTED_LENGTH = 60
 
 /** Rejects the whole file. */
-export function createImportError(code: ImportErrorCode, values: Record<string, string | number> = {}): UserFacingError {
-  return new UserFacingError(
-    `CSV import failed with ${code}: ${JSON.stringify(values)}`,
-    i18n.t(`import.errors.${code}`, { ns: 'settings', ...values }),
-  )
+export class InvalidFileError extends Error {
+  readonly code: ImportErrorCode
+  readonly values: Record<string, string | number>
+
+  constructor(code: ImportErrorCode, values: Record<string, string | number> = {}) {
+    super(`CSV import failed with ${code}: ${JSON.stringify(values)}`)
+    this.code = code
+    this.values = values
+  }
 }
 
 /** Skips one row. `value` is the start of the offending cell. */

@@ -3,24 +3,26 @@ import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { formatGoalProgress, isGoalComplete } from '@/domain/goals/goal'
 import { useAddGoalProgressMutation } from '@/hooks/queries/goals'
+import { i18n } from '@/lib/i18n'
 import { showUndoToast } from '@/lib/toast'
 
 /** A mutation that adds `amount`, which may be negative, to `goal` and then offers undo. */
-export function useGoalProgressChange() {
+export function useChangeGoalProgressMutation() {
   const { t } = useTranslation('goals')
-  const addition = useAddGoalProgressMutation()
+  const addGoalProgressMutation = useAddGoalProgressMutation()
 
   // A reached goal leaves the list, which unmounts or recycles the caller before the write settles. A callback
   // passed to `mutate` would then be dropped, but that of `useMutation` still runs.
   return useMutation({
-    mutationFn: ({ goal, amount }: { goal: Goal, amount: number }) => addition.mutateAsync({ goalId: goal.id, amount }),
+    mutationFn: ({ goal, amount }: { goal: Goal, amount: number }) =>
+      addGoalProgressMutation.mutateAsync({ goalId: goal.id, amount }),
     meta: { isErrorHandled: true },
     onSuccess: (progress, { goal, amount }) => {
       const updatedGoal = { ...goal, progress }
       const message = isGoalComplete(updatedGoal) && !isGoalComplete(goal)
         ? t('reached', { title: goal.title })
-        : t('updated', { progressText: formatGoalProgress(updatedGoal) })
-      showUndoToast(message, () => addition.mutate({ goalId: goal.id, amount: -amount }))
+        : t('updated', { progressText: formatGoalProgress(updatedGoal, i18n.t) })
+      showUndoToast(message, () => addGoalProgressMutation.mutate({ goalId: goal.id, amount: -amount }))
     },
   })
 }

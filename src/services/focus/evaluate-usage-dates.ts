@@ -7,30 +7,30 @@ import { listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
 import { deletePassedResultsFrom, listResultsBefore, listUsageDays, upsertUsageDays } from '@/db/focus/usage-days'
 import { listDates, MS_PER_MINUTE, toLocalDate } from '@/domain/date'
 import { getUsageDay, IGNORE_DURATION_MIN } from '@/domain/focus/app-group'
-import { computeStreaks, judgeDay } from '@/domain/focus/day-result'
+import { computeStreaks, evaluateUsageDay } from '@/domain/focus/day-result'
 
 /** After the clock has moved back, today and later dates are no longer complete. */
 async function revertFutureDates(transaction: SqlExecutor, group: AppGroup, now: number): Promise<AppGroup> {
   const todayDate = toLocalDate(now)
-  if (group.firstUnjudgedDate <= todayDate)
+  if (group.firstUnevaluatedDate <= todayDate)
     return group
   await deletePassedResultsFrom(transaction, group.id, todayDate)
   return {
     ...group,
     ...computeStreaks({ streak: 0, bestStreak: 0 }, await listResultsBefore(transaction, group.id, todayDate)),
-    firstUnjudgedDate: toLocalDate(Math.max(now, group.createdAt)),
+    firstUnevaluatedDate: toLocalDate(Math.max(now, group.createdAt)),
   }
 }
 
-async function judgeGroupDates(transaction: SqlExecutor, group: AppGroup, report: UsageReport, todayDate: LocalDate) {
-  if (group.firstUnjudgedDate > todayDate)
+async function evaluateGroupDates(transaction: SqlExecutor, group: AppGroup, report: UsageReport, todayDate: LocalDate) {
+  if (group.firstUnevaluatedDate > todayDate)
     return group
-  const range = { startDate: group.firstUnjudgedDate, endDate: todayDate }
+  const range = { startDate: group.firstUnevaluatedDate, endDate: todayDate }
   const storedDaysByDate = groupBy(await listUsageDays(transaction, range), day => day.date)
   const previousDays = listDates(range).map(date => getUsageDay(storedDaysByDate[date] ?? [], group.id, date))
-  const days = previousDays.map(day => judgeDay(group, day, report, todayDate))
+  const days = previousDays.map(day => evaluateUsageDay(group, day, report, todayDate))
   await upsertUsageDays(transaction, days.filter((day, index) => !isEqual(day, previousDays[index])))
-  return { ...group, ...computeStreaks(group, days.slice(0, -1)), firstUnjudgedDate: todayDate }
+  return { ...group, ...computeStreaks(group, days.slice(0, -1)), firstUnevaluatedDate: todayDate }
 }
 
 function applyDueChange(group: AppGroup, todayDate: LocalDate): AppGroup {
@@ -51,12 +51,12 @@ function clampUnlocks(group: AppGroup, now: number): AppGroup {
 }
 
 /** Brings every group up to `now`: stores its use and results, extends its streaks and applies a deferred edit. */
-export async function judgeDates(transaction: SqlExecutor, report: UsageReport, now: number) {
+export async function evaluateUsageDates(transaction: SqlExecutor, report: UsageReport, now: number) {
   const todayDate = toLocalDate(now)
   for (const storedGroup of await listAppGroups(transaction)) {
     const revertedGroup = await revertFutureDates(transaction, storedGroup, now)
-    const judgedGroup = await judgeGroupDates(transaction, revertedGroup, report, todayDate)
-    const group = clampUnlocks(applyDueChange(judgedGroup, todayDate), now)
+    const evaluatedGroup = await evaluateGroupDates(transaction, revertedGroup, report, todayDate)
+    const group = clampUnlocks(applyDueChange(evaluatedGroup, todayDate), now)
     if (!isEqual(group, storedGroup))
       await updateAppGroup(transaction, group)
   }

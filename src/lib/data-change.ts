@@ -1,0 +1,52 @@
+/** What a writer has changed. It emits this on `context.dataChanges`, without knowing who reads the data. */
+export type DataChange
+  /** A restore or a deletion has replaced all data. */
+  = | 'all'
+    /** The app has returned to the foreground, so the state of the system and of the server may have changed. */
+    | 'foreground'
+    | 'permissions'
+    | 'units'
+
+    | 'exercises'
+    | 'routines'
+    | 'activeWorkout'
+    /** Only the sets of the active workout. */
+    | 'activeSets'
+    | 'restTimer'
+    | 'finishedWorkouts'
+    | 'cardio'
+    /** A workout must be saved to, or deleted from, the health store. */
+    | 'healthQueue'
+    | 'healthRecords'
+    | 'watchInbox'
+
+    | 'appGroups'
+    | 'challenge'
+    | 'pauseRequest'
+
+    | 'habits'
+    | 'goals'
+    | 'journalEntries'
+    | 'journalDrafts'
+
+    | 'studySessions'
+    | 'school'
+    | 'prepItems'
+    | 'events'
+
+    | 'shopping'
+    | 'notes'
+    | 'albums'
+
+    | 'trips'
+    /** A change of a shared trip is queued for upload. */
+    | 'tripQueue'
+
+    | 'profile'
+    | 'friends'
+    | 'chat'
+    /** Only a thread's draft or read position. */
+    | 'threads'
+    /** A message is queued for sending. */
+    | 'outbox'
+    | 'feed'
