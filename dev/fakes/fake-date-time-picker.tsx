@@ -1,6 +1,7 @@
 import type { DateTimePickerProps } from '@/platform/date-time-picker'
 import { format, isValid, parse } from 'date-fns'
 import { useState } from 'react'
+import { PixelRatio } from 'react-native'
 import { TextInput } from '@/components/ui/text-input'
 
 const PATTERN_BY_MODE = { date: 'yyyy-MM-dd', time: 'HH:mm' }
@@ -22,7 +23,7 @@ export function FakeDateTimePicker({ mode, value, label, maxValue = Infinity, on
     <TextInput
       label={label}
       value={draftText ?? format(value, pattern)}
-      style={{ width: mode === 'date' ? 128 : 76, textAlign: 'center' }}
+      style={{ width: (mode === 'date' ? 128 : 76) * PixelRatio.getFontScale(), textAlign: 'center' }}
       onChangeText={handleChangeText}
       onBlur={() => setDraftText(null)}
     />

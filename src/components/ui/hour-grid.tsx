@@ -75,7 +75,8 @@ export function HourGridBlock(props: HourGridBlockProps) {
     left: `${columnIndex / columnCount * 100}%`,
     width: `${100 / columnCount}%`,
   } as const
-  const textProps = { variant: 'caption', color: 'textInverse', maxFontSizeMultiplier: 1.3 } as const
+  // A column of a week is too narrow for a larger word.
+  const textProps = { variant: 'caption', color: 'textInverse', maxFontSizeMultiplier: columnCount > 3 ? 1 : 1.3 } as const
   const lineCount = Math.floor((frame.height - SPACING.sm) / TYPOGRAPHY.caption.lineHeight)
 
   return (

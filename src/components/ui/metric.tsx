@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react'
+import type { PropsWithChildren, ReactNode } from 'react'
 import type { ColorName, TextVariant } from '@/config/tokens'
 import { TYPOGRAPHY } from '@/config/tokens'
 import { useFontScale } from '@/hooks/use-font-scale'
@@ -6,6 +6,8 @@ import { Column, Row } from './layout'
 import { Text } from './text'
 
 interface MetricProps {
+  /** An `IconBadge` of the default size. */
+  leading?: ReactNode
   title: string
   value: string
   /** A line beneath the value, such as the change from last week. */
@@ -14,6 +16,7 @@ interface MetricProps {
 }
 
 const MIN_WIDTH = 88
+const LEADING_WIDTH = 48
 const CHARACTER_WIDTH_EM = 0.55
 
 function estimateTextWidth(text: string, variant: TextVariant): number {
@@ -21,17 +24,21 @@ function estimateTextWidth(text: string, variant: TextVariant): number {
 }
 
 /** A titled figure, which stays on one line. Its parent is a `MetricRow`. */
-export function Metric({ title, value, detail, detailColor = 'textSecondary' }: MetricProps) {
+export function Metric({ leading, title, value, detail, detailColor = 'textSecondary' }: MetricProps) {
   const { fontScale } = useFontScale()
   const titleWordWidths = title.split(' ').map(word => estimateTextWidth(word, 'small'))
-  const flexBasis = Math.max(MIN_WIDTH, estimateTextWidth(value, 'subheading'), ...titleWordWidths) * fontScale
+  const textWidth = Math.max(MIN_WIDTH, estimateTextWidth(value, 'subheading'), ...titleWordWidths) * fontScale
+  const flexBasis = leading ? textWidth + LEADING_WIDTH : textWidth
   const label = [`${title}: ${value}`, detail].filter(Boolean).join(', ')
   return (
-    <Column accessible aria-label={label} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
-      <Text variant="small" color="textSecondary">{title}</Text>
-      <Text variant="subheading" isTabular numberOfLines={1} adjustsFontSizeToFit>{value}</Text>
-      {detail !== undefined && <Text variant="caption" color={detailColor}>{detail}</Text>}
-    </Column>
+    <Row accessible aria-label={label} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+      {leading}
+      <Column isFlexible>
+        <Text variant="small" color="textSecondary">{title}</Text>
+        <Text variant="subheading" isTabular numberOfLines={1} adjustsFontSizeToFit>{value}</Text>
+        {detail !== undefined && <Text variant="caption" color={detailColor}>{detail}</Text>}
+      </Column>
+    </Row>
   )
 }
 

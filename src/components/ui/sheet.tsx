@@ -79,7 +79,7 @@ export function Sheet({ title, isFullHeight, isLocked, onClose, children }: Shee
   const [hasOpened, setHasOpened] = useState(false)
   const renderBackdrop = useCallback((props: BottomSheetBackdropProps) => (
     <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior="none">
-      <Touchable aria-hidden style={StyleSheet.absoluteFill} onPress={requestClose} />
+      <Touchable aria-hidden role="none" style={StyleSheet.absoluteFill} onPress={requestClose} />
     </BottomSheetBackdrop>
   ), [requestClose])
 

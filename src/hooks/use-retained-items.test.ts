@@ -1,0 +1,48 @@
+import { act, renderHook } from '@testing-library/react-native'
+import { useRetainedItems } from './use-retained-items'
+
+const MILK = { id: 'milk', isChecked: false }
+const EGGS = { id: 'eggs', isChecked: false }
+const CHECKED_MILK = { ...MILK, isChecked: true }
+const CHECKED_EGGS = { ...EGGS, isChecked: true }
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
+async function renderWithRetainedMilk() {
+  const initialProps = { items: [MILK, EGGS], filterKey: 'open' }
+  const hook = await renderHook((props: typeof initialProps) => useRetainedItems(props.items, props.filterKey), { initialProps })
+  await act(async () => hook.result.current.retainItem(CHECKED_MILK))
+  await hook.rerender({ items: [EGGS], filterKey: 'open' })
+  return hook
+}
+
+const advanceTimers = (durationMs: number) => act(async () => jest.advanceTimersByTime(durationMs))
+
+describe('useRetainedItems', () => {
+  it('keeps a removed item at its index', async () => {
+    const { result } = await renderWithRetainedMilk()
+    await advanceTimers(899)
+    expect(result.current.items).toEqual([CHECKED_MILK, EGGS])
+  })
+
+  it('returns the current items after 900 ms', async () => {
+    const { result } = await renderWithRetainedMilk()
+    await advanceTimers(900)
+    expect(result.current.items).toEqual([EGGS])
+  })
+
+  it('restarts the timeout for each retained item', async () => {
+    const { result } = await renderWithRetainedMilk()
+    await advanceTimers(800)
+    await act(async () => result.current.retainItem(CHECKED_EGGS))
+    await advanceTimers(800)
+    expect(result.current.items).toEqual([CHECKED_MILK, CHECKED_EGGS])
+  })
+
+  it('returns the current items when filterKey changes', async () => {
+    const { result, rerender } = await renderWithRetainedMilk()
+    await rerender({ items: [CHECKED_MILK], filterKey: 'done' })
+    expect(result.current.items).toEqual([CHECKED_MILK])
+  })
+})
