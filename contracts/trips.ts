@@ -1,4 +1,5 @@
-import { sumBy, uniqBy } from 'es-toolkit'
+import { uniqBy } from 'es-toolkit/array/uniqBy'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { z } from 'zod'
 import { defineEndpoint } from './endpoint'
 import { createTextSchema, cursorSchema, idSchema, MAX_NAME_LENGTH, nameSchema } from './fields'

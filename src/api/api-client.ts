@@ -7,7 +7,8 @@ import type { ServerSettings } from '@/platform/social-dependencies'
 import { errorResponseSchema, STATUS_BY_ERROR_CODE } from '@contracts/errors'
 import { MEDIA_TYPES, mediaReferenceSchema } from '@contracts/media'
 import axios, { isAxiosError } from 'axios'
-import { findKey, omitBy } from 'es-toolkit'
+import { findKey } from 'es-toolkit/object/findKey'
+import { omitBy } from 'es-toolkit/object/omitBy'
 import { ApiError } from './api-error'
 
 export interface ApiClient {

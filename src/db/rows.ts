@@ -1,6 +1,9 @@
 import type { SqlExecutor } from './database'
 import type { SqlValue } from '@/platform/sql-driver'
-import { chunk, memoize, snakeCase, without } from 'es-toolkit'
+import { chunk } from 'es-toolkit/array/chunk'
+import { without } from 'es-toolkit/array/without'
+import { memoize } from 'es-toolkit/function/memoize'
+import { snakeCase } from 'es-toolkit/string/snakeCase'
 
 /**
  * Writes for objects whose camelCase keys name a table's snake_case columns. Booleans are stored as 0 and 1.

@@ -1,5 +1,9 @@
 import type { Day } from 'date-fns'
-import { addDays, differenceInCalendarDays, endOfMonth, startOfMonth, startOfWeek } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { endOfMonth } from 'date-fns/endOfMonth'
+import { startOfMonth } from 'date-fns/startOfMonth'
+import { startOfWeek } from 'date-fns/startOfWeek'
 
 /** A calendar date in the phone's time zone, `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string

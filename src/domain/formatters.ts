@@ -1,7 +1,7 @@
 import type { LocalDate, Weekday } from './date'
 import type { Translate } from './translate'
 import type { DistanceUnit, WeightUnit } from './units'
-import { memoize } from 'es-toolkit'
+import { memoize } from 'es-toolkit/function/memoize'
 import { addDaysToDate, countDaysBetween, toInstant } from './date'
 import { convertFromKg, convertFromMeters } from './units'
 

@@ -1,5 +1,7 @@
 import type { DateRange, LocalDate } from './date'
-import { addDays, addMonths, differenceInCalendarMonths } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
+import { addMonths } from 'date-fns/addMonths'
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { countDaysBetween, toInstant, toLocalDate } from './date'
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const

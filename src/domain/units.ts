@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit'
+import { round } from 'es-toolkit/math/round'
 
 export const WEIGHT_UNITS = ['kg', 'lb'] as const
 export type WeightUnit = typeof WEIGHT_UNITS[number]

@@ -1,5 +1,5 @@
 import type { Emitter } from './emitter'
-import { delay } from 'es-toolkit'
+import { delay } from 'es-toolkit/promise/delay'
 import { createEmitter } from './emitter'
 
 type Task = () => Promise<unknown>

@@ -1,6 +1,6 @@
 import type { ServiceContext } from './dependencies'
 import type { FormatterOptions, Formatters } from '@/domain/formatters'
-import { memoize } from 'es-toolkit'
+import { memoize } from 'es-toolkit/function/memoize'
 import { createFormatters } from '@/domain/formatters'
 import { i18n } from '@/lib/i18n'
 

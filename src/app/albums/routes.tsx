@@ -4,7 +4,7 @@ import { AlbumsScreen } from './albums-screen'
 
 export const albumsRoutes = (
   <>
-    <RootStack.Screen name="Albums" component={AlbumsScreen} />
-    <RootStack.Screen name="Album" component={AlbumScreen} />
+    <RootStack.Screen name="Albums" getComponent={() => AlbumsScreen} />
+    <RootStack.Screen name="Album" getComponent={() => AlbumScreen} />
   </>
 )

@@ -5,8 +5,8 @@ import { CardioSessionScreen } from './cardio-session-screen'
 
 export const cardioRoutes = (
   <>
-    <RootStack.Screen name="Cardio" component={CardioScreen} />
-    <RootStack.Screen name="CardioSession" component={CardioSessionScreen} />
-    <RootStack.Screen name="CardioEditor" component={CardioEditorScreen} />
+    <RootStack.Screen name="Cardio" getComponent={() => CardioScreen} />
+    <RootStack.Screen name="CardioSession" getComponent={() => CardioSessionScreen} />
+    <RootStack.Screen name="CardioEditor" getComponent={() => CardioEditorScreen} />
   </>
 )

@@ -5,7 +5,7 @@ import { ChatsScreen } from './chats-screen'
 
 export const chatRoutes = (
   <RootStack.Group screenLayout={renderSessionGate}>
-    <RootStack.Screen name="Chats" component={ChatsScreen} />
-    <RootStack.Screen name="Chat" component={ChatScreen} />
+    <RootStack.Screen name="Chats" getComponent={() => ChatsScreen} />
+    <RootStack.Screen name="Chat" getComponent={() => ChatScreen} />
   </RootStack.Group>
 )

@@ -6,9 +6,9 @@ import { PauseScreen } from './pause-screen'
 
 export const focusRoutes = (
   <>
-    <RootStack.Screen name="AppGroup" component={AppGroupScreen} />
-    <RootStack.Screen name="AppGroupEditor" component={AppGroupEditorScreen} />
-    <RootStack.Screen name="Challenge" component={ChallengeScreen} />
-    <RootStack.Screen name="Pause" component={PauseScreen} options={{ animation: 'fade', gestureEnabled: false }} />
+    <RootStack.Screen name="AppGroup" getComponent={() => AppGroupScreen} />
+    <RootStack.Screen name="AppGroupEditor" getComponent={() => AppGroupEditorScreen} />
+    <RootStack.Screen name="Challenge" getComponent={() => ChallengeScreen} />
+    <RootStack.Screen name="Pause" getComponent={() => PauseScreen} options={{ animation: 'fade', gestureEnabled: false }} />
   </>
 )

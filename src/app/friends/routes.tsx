@@ -6,8 +6,8 @@ import { QrScanScreen } from './qr-scan-screen'
 
 export const friendsRoutes = (
   <RootStack.Group screenLayout={renderSessionGate}>
-    <RootStack.Screen name="Friends" component={FriendsScreen} />
-    <RootStack.Screen name="QrScan" component={QrScanScreen} />
-    <RootStack.Screen name="Nearby" component={NearbyScreen} />
+    <RootStack.Screen name="Friends" getComponent={() => FriendsScreen} />
+    <RootStack.Screen name="QrScan" getComponent={() => QrScanScreen} />
+    <RootStack.Screen name="Nearby" getComponent={() => NearbyScreen} />
   </RootStack.Group>
 )

@@ -5,8 +5,8 @@ import { GoalsScreen } from './goals-screen'
 
 export const goalsRoutes = (
   <>
-    <RootStack.Screen name="Goals" component={GoalsScreen} />
-    <RootStack.Screen name="GoalDetail" component={GoalDetailScreen} />
-    <RootStack.Screen name="GoalEditor" component={GoalEditorScreen} />
+    <RootStack.Screen name="Goals" getComponent={() => GoalsScreen} />
+    <RootStack.Screen name="GoalDetail" getComponent={() => GoalDetailScreen} />
+    <RootStack.Screen name="GoalEditor" getComponent={() => GoalEditorScreen} />
   </>
 )

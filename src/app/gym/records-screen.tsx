@@ -1,5 +1,7 @@
 import type { PersonalRecord } from '@/domain/gym/records'
-import { chunk, groupBy, sortBy } from 'es-toolkit'
+import { chunk } from 'es-toolkit/array/chunk'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { sortBy } from 'es-toolkit/array/sortBy'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'

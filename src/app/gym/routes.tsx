@@ -11,14 +11,14 @@ import { WorkoutSummaryScreen } from './workout-summary-screen'
 
 export const gymRoutes = (
   <>
-    <RootStack.Screen name="ExerciseLibrary" component={ExerciseLibraryScreen} />
-    <RootStack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
-    <RootStack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
-    <RootStack.Screen name="ActiveWorkout" component={ActiveWorkoutScreen} />
-    <RootStack.Screen name="WorkoutSummary" component={WorkoutSummaryScreen} />
-    <RootStack.Screen name="WorkoutEditor" component={WorkoutEditorScreen} />
-    <RootStack.Screen name="WorkoutHistory" component={WorkoutHistoryScreen} />
-    <RootStack.Screen name="Records" component={RecordsScreen} />
-    <RootStack.Screen name="BodyMap" component={BodyMapScreen} />
+    <RootStack.Screen name="ExerciseLibrary" getComponent={() => ExerciseLibraryScreen} />
+    <RootStack.Screen name="ExerciseDetail" getComponent={() => ExerciseDetailScreen} />
+    <RootStack.Screen name="RoutineEditor" getComponent={() => RoutineEditorScreen} />
+    <RootStack.Screen name="ActiveWorkout" getComponent={() => ActiveWorkoutScreen} />
+    <RootStack.Screen name="WorkoutSummary" getComponent={() => WorkoutSummaryScreen} />
+    <RootStack.Screen name="WorkoutEditor" getComponent={() => WorkoutEditorScreen} />
+    <RootStack.Screen name="WorkoutHistory" getComponent={() => WorkoutHistoryScreen} />
+    <RootStack.Screen name="Records" getComponent={() => RecordsScreen} />
+    <RootStack.Screen name="BodyMap" getComponent={() => BodyMapScreen} />
   </>
 )

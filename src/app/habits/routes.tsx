@@ -6,9 +6,9 @@ import { HabitOrderScreen } from './habit-order-screen'
 
 export const habitsRoutes = (
   <>
-    <RootStack.Screen name="HabitDetail" component={HabitDetailScreen} />
-    <RootStack.Screen name="HabitEditor" component={HabitEditorScreen} />
-    <RootStack.Screen name="HabitOrder" component={HabitOrderScreen} />
-    <RootStack.Screen name="HabitArchive" component={HabitArchiveScreen} />
+    <RootStack.Screen name="HabitDetail" getComponent={() => HabitDetailScreen} />
+    <RootStack.Screen name="HabitEditor" getComponent={() => HabitEditorScreen} />
+    <RootStack.Screen name="HabitOrder" getComponent={() => HabitOrderScreen} />
+    <RootStack.Screen name="HabitArchive" getComponent={() => HabitArchiveScreen} />
   </>
 )

@@ -4,7 +4,7 @@ import { JournalScreen } from './journal-screen'
 
 export const journalRoutes = (
   <>
-    <RootStack.Screen name="Journal" component={JournalScreen} />
-    <RootStack.Screen name="JournalEditor" component={JournalEditorScreen} />
+    <RootStack.Screen name="Journal" getComponent={() => JournalScreen} />
+    <RootStack.Screen name="JournalEditor" getComponent={() => JournalEditorScreen} />
   </>
 )

@@ -29,8 +29,8 @@ export function RootNavigator() {
       {isOnboardingComplete
         ? (
             <>
-              <RootStack.Screen name="Tabs" component={TabNavigator} />
-              <RootStack.Screen name="DashboardEditor" component={DashboardEditorScreen} />
+              <RootStack.Screen name="Tabs" getComponent={() => TabNavigator} />
+              <RootStack.Screen name="DashboardEditor" getComponent={() => DashboardEditorScreen} />
               {gymRoutes}
               {cardioRoutes}
               {focusRoutes}
@@ -51,7 +51,7 @@ export function RootNavigator() {
               {settingsRoutes}
             </>
           )
-        : <RootStack.Screen name="Onboarding" component={OnboardingScreen} />}
+        : <RootStack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />}
     </RootStack.Navigator>
   )
 }

@@ -44,11 +44,11 @@ export function TabNavigator() {
           : <Icon name={`${ICON_BY_TAB[route.name]}-outline`} color="textSecondary" />,
       })}
     >
-      <Tab.Screen name="Home" component={DashboardScreen} />
-      <Tab.Screen name="Gym" component={GymScreen} />
-      <Tab.Screen name="Focus" component={FocusScreen} />
-      <Tab.Screen name="Habits" component={HabitsScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
+      <Tab.Screen name="Home" getComponent={() => DashboardScreen} />
+      <Tab.Screen name="Gym" getComponent={() => GymScreen} />
+      <Tab.Screen name="Focus" getComponent={() => FocusScreen} />
+      <Tab.Screen name="Habits" getComponent={() => HabitsScreen} />
+      <Tab.Screen name="More" getComponent={() => MoreScreen} />
     </Tab.Navigator>
   )
 }

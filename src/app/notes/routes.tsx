@@ -4,7 +4,7 @@ import { NotesScreen } from './notes-screen'
 
 export const notesRoutes = (
   <>
-    <RootStack.Screen name="Notes" component={NotesScreen} />
-    <RootStack.Screen name="NoteEditor" component={NoteEditorScreen} />
+    <RootStack.Screen name="Notes" getComponent={() => NotesScreen} />
+    <RootStack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
   </>
 )

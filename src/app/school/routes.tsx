@@ -8,10 +8,14 @@ import { TimetableScreen } from './timetable-screen'
 // `getId` makes a tapped reminder open its own editor, instead of reusing one that holds another item's input.
 export const schoolRoutes = (
   <>
-    <RootStack.Screen name="School" component={SchoolScreen} />
-    <RootStack.Screen name="Subjects" component={SubjectsScreen} />
-    <RootStack.Screen name="Timetable" component={TimetableScreen} />
-    <RootStack.Screen name="ExamDetail" component={ExamDetailScreen} />
-    <RootStack.Screen name="AssignmentEditor" component={AssignmentEditorScreen} getId={({ params }) => params?.assignmentId} />
+    <RootStack.Screen name="School" getComponent={() => SchoolScreen} />
+    <RootStack.Screen name="Subjects" getComponent={() => SubjectsScreen} />
+    <RootStack.Screen name="Timetable" getComponent={() => TimetableScreen} />
+    <RootStack.Screen name="ExamDetail" getComponent={() => ExamDetailScreen} />
+    <RootStack.Screen
+      name="AssignmentEditor"
+      getComponent={() => AssignmentEditorScreen}
+      getId={({ params }) => params?.assignmentId}
+    />
   </>
 )

@@ -1,6 +1,6 @@
 import type { ScreenProps } from '@/config/routes'
 import type { BackupManifest } from '@/domain/settings/backup'
-import { sumBy } from 'es-toolkit'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'

@@ -7,10 +7,10 @@ import { SettingsScreen } from './settings-screen'
 
 export const settingsRoutes = (
   <>
-    <RootStack.Screen name="Settings" component={SettingsScreen} />
-    <RootStack.Screen name="Export" component={ExportScreen} />
-    <RootStack.Screen name="Restore" component={RestoreScreen} />
-    <RootStack.Screen name="Import" component={ImportScreen} />
-    <RootStack.Screen name="About" component={AboutScreen} />
+    <RootStack.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <RootStack.Screen name="Export" getComponent={() => ExportScreen} />
+    <RootStack.Screen name="Restore" getComponent={() => RestoreScreen} />
+    <RootStack.Screen name="Import" getComponent={() => ImportScreen} />
+    <RootStack.Screen name="About" getComponent={() => AboutScreen} />
   </>
 )

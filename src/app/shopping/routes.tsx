@@ -4,7 +4,7 @@ import { ShoppingScreen } from './shopping-screen'
 
 export const shoppingRoutes = (
   <>
-    <RootStack.Screen name="Shopping" component={ShoppingScreen} />
-    <RootStack.Screen name="Aisles" component={AislesScreen} />
+    <RootStack.Screen name="Shopping" getComponent={() => ShoppingScreen} />
+    <RootStack.Screen name="Aisles" getComponent={() => AislesScreen} />
   </>
 )

@@ -4,7 +4,7 @@ import { StudyTimerScreen } from './study-timer-screen'
 
 export const studyRoutes = (
   <>
-    <RootStack.Screen name="Study" component={StudyScreen} />
-    <RootStack.Screen name="StudyTimer" component={StudyTimerScreen} />
+    <RootStack.Screen name="Study" getComponent={() => StudyScreen} />
+    <RootStack.Screen name="StudyTimer" getComponent={() => StudyTimerScreen} />
   </>
 )

@@ -6,9 +6,9 @@ import { TripsScreen } from './trips-screen'
 
 export const tripsRoutes = (
   <>
-    <RootStack.Screen name="Trips" component={TripsScreen} />
-    <RootStack.Screen name="Trip" component={TripScreen} />
-    <RootStack.Screen name="TripEditor" component={TripEditorScreen} />
-    <RootStack.Screen name="ExpenseEditor" component={ExpenseEditorScreen} />
+    <RootStack.Screen name="Trips" getComponent={() => TripsScreen} />
+    <RootStack.Screen name="Trip" getComponent={() => TripScreen} />
+    <RootStack.Screen name="TripEditor" getComponent={() => TripEditorScreen} />
+    <RootStack.Screen name="ExpenseEditor" getComponent={() => ExpenseEditorScreen} />
   </>
 )

@@ -1,6 +1,6 @@
 import type { AgendaItem } from '@/domain/agenda/agenda-item'
 import type { LocalDate } from '@/domain/date'
-import { range } from 'es-toolkit'
+import { range } from 'es-toolkit/math/range'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'

@@ -1,5 +1,5 @@
 import type { ProviderName } from '@contracts/auth'
-import { noop } from 'es-toolkit'
+import { noop } from 'es-toolkit/function/noop'
 import { useTranslation } from 'react-i18next'
 import { ApiError } from '@/api/api-error'
 import { Button } from '@/components/ui/button'

@@ -1,5 +1,5 @@
 import type { CardioSegment, CardioSession } from '@/domain/cardio/cardio-session'
-import { compact } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import type { DashboardItemType } from '@/domain/dashboard/layout'
-import { difference, without } from 'es-toolkit'
+import { difference } from 'es-toolkit/array/difference'
+import { without } from 'es-toolkit/array/without'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
 import { Chip, ChipGroup } from '@/components/ui/chip'

@@ -1,5 +1,5 @@
 import type { MetricType } from '@/domain/dashboard/layout'
-import { chunk } from 'es-toolkit'
+import { chunk } from 'es-toolkit/array/chunk'
 import { useTranslation } from 'react-i18next'
 import { SharedAppNote } from '@/components/focus/shared-app-note'
 import { Column, Row } from '@/components/ui/layout'

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import type { RouteTarget } from '@/config/routes'
 import type { HabitPeriod, HabitStatus } from '@/domain/habits/habit'
-import { orderBy } from 'es-toolkit'
+import { orderBy } from 'es-toolkit/array/orderBy'
 import { useTranslation } from 'react-i18next'
 import { ResultPills } from '@/components/focus/result-pills'
 import { DayPills } from '@/components/ui/day-pills'

@@ -1,5 +1,6 @@
 import type { InstalledApp } from '@/platform/screen-time'
-import { sortBy, xor } from 'es-toolkit'
+import { sortBy } from 'es-toolkit/array/sortBy'
+import { xor } from 'es-toolkit/array/xor'
 import { Image } from 'expo-image'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'

@@ -1,5 +1,5 @@
 import type { AppGroupOverview, UsageDay } from '@/domain/focus/app-group'
-import { sumBy } from 'es-toolkit'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { useTranslation } from 'react-i18next'
 import { Column, Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'

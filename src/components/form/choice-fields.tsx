@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form'
 import type { FieldProps } from './field'
 import type { Option } from '@/components/ui/option'
-import { xor } from 'es-toolkit'
+import { xor } from 'es-toolkit/array/xor'
 import { useController } from 'react-hook-form'
 import { Chip, ChipGroup } from '@/components/ui/chip'
 import { Column } from '@/components/ui/layout'

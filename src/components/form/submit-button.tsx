@@ -18,7 +18,7 @@ export function SubmitButton<Values extends FieldValues, Output>(
   const { t } = useTranslation()
   // The button can be tapped again before it renders as busy, and while its screen slides away.
   const isSavedRef = useRef(false)
-  const submission = useMutation({
+  const submitMutation = useMutation({
     // Mutations of one scope run in sequence.
     scope: { id: useId() },
     mutationFn: () => form.handleSubmit(async (values) => {
@@ -30,6 +30,6 @@ export function SubmitButton<Values extends FieldValues, Output>(
     })(),
   })
   return (
-    <Button label={submitLabel ?? t('actions.save')} isLoading={submission.isPending} onPress={submission.mutate} />
+    <Button label={submitLabel ?? t('actions.save')} isLoading={submitMutation.isPending} onPress={submitMutation.mutate} />
   )
 }

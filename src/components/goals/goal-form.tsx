@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 import type { Goal } from '@/domain/goals/goal'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { omit } from 'es-toolkit'
+import { omit } from 'es-toolkit/object/omit'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FrequencyField } from '@/components/agenda/frequency-field'

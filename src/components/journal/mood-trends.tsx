@@ -1,5 +1,5 @@
 import type { DailyMood } from '@/domain/journal/journal-entry'
-import { meanBy } from 'es-toolkit'
+import { meanBy } from 'es-toolkit/math/meanBy'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'

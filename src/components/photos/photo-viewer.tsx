@@ -1,5 +1,5 @@
 import type { Photo } from '@/domain/photo'
-import { clamp } from 'es-toolkit'
+import { clamp } from 'es-toolkit/math/clamp'
 import { Image } from 'expo-image'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'

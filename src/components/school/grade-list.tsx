@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import type { GradeOverview, SubjectOverview } from '@/domain/school/grades'
-import { compact } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'

@@ -1,6 +1,7 @@
 import type { Subject } from '@/domain/school/school'
 import type { Brush, GridCell, TimetableLayout, TimetableSlot } from '@/domain/school/timetable'
-import { compact, isEqual } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector, ScrollView } from 'react-native-gesture-handler'

@@ -1,6 +1,6 @@
 import type { TimetableSettings } from '@/domain/school/timetable'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { range } from 'es-toolkit'
+import { range } from 'es-toolkit/math/range'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'

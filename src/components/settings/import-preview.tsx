@@ -1,6 +1,6 @@
 import type { ImportUnits } from '@/domain/gym/import/row-parser'
 import type { ImportPlan } from '@/services/gym/import-workouts'
-import { sumBy } from 'es-toolkit'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'

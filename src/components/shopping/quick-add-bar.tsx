@@ -1,6 +1,6 @@
 import type { TextInput as NativeTextInput } from 'react-native'
 import type { ShoppingItemInput } from '@/services/shopping/shopping-list'
-import { partition } from 'es-toolkit'
+import { partition } from 'es-toolkit/array/partition'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'

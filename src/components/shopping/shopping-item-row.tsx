@@ -1,5 +1,5 @@
 import type { ShoppingItem } from '@/domain/shopping/shopping-list'
-import { compact } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '@/components/ui/button'

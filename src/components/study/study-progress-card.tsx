@@ -1,6 +1,6 @@
 import type { StudyPeriod } from '@/domain/study/study-session'
 import type { StudyProgress } from '@/services/study/study-progress'
-import { sumBy } from 'es-toolkit'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'

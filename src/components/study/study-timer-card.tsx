@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import type { StudySession } from '@/domain/study/study-session'
-import { range, round } from 'es-toolkit'
+import { range } from 'es-toolkit/math/range'
+import { round } from 'es-toolkit/math/round'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/ui/card'

@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form'
 import type { ExpenseDraft } from '@/domain/trips/trip'
 import type { ExpenseFormValues } from '@/domain/trips/trip-forms'
-import { partition } from 'es-toolkit'
+import { partition } from 'es-toolkit/array/partition'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit'
+import { partition } from 'es-toolkit/array/partition'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'

@@ -1,6 +1,6 @@
 import type { ExpenseFormControl } from './amount-fields'
 import type { TripMember } from '@/domain/trips/trip'
-import { xor } from 'es-toolkit'
+import { xor } from 'es-toolkit/array/xor'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FieldError } from '@/components/form/field'

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { noop } from 'es-toolkit'
+import { noop } from 'es-toolkit/function/noop'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'

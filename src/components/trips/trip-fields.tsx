@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form'
 import type { TripFormValues } from '@/domain/trips/trip-forms'
-import { xor } from 'es-toolkit'
+import { xor } from 'es-toolkit/array/xor'
 import { useState } from 'react'
 import { useController, useFieldArray } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit'
+import { union } from 'es-toolkit/array/union'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import type { RefObject } from 'react'
 import type { ViewProps } from 'react-native'
-import { xorBy } from 'es-toolkit'
+import { xorBy } from 'es-toolkit/array/xorBy'
 import { createContext, use, useDeferredValue, useLayoutEffect, useState } from 'react'
 import Animated from 'react-native-reanimated'
 import { ROW_ANIMATIONS } from './animated-rows'

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react'
-import { chunk, range } from 'es-toolkit'
+import { chunk } from 'es-toolkit/array/chunk'
+import { range } from 'es-toolkit/math/range'
 import { SPACING } from '@/config/tokens'
 import { Column, Row } from './layout'
 import { List } from './list'

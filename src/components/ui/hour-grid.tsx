@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import type { SwatchName } from '@/config/tokens'
-import { clamp, range } from 'es-toolkit'
+import { clamp } from 'es-toolkit/math/clamp'
+import { range } from 'es-toolkit/math/range'
 import { Fragment } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/config/tokens'

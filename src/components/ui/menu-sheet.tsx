@@ -1,5 +1,5 @@
 import type { MenuAction, MenuOptions } from '@/context/dialog-context'
-import { compact } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
 import { View } from 'react-native'
 import { useRouteChangeEffect } from '@/hooks/use-route-change'
 import { ListRow } from './list-row'

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit'
+import { clamp } from 'es-toolkit/math/clamp'
 import { StyleSheet, View } from 'react-native'
 import { RADIUS } from '@/config/tokens'
 import { useTheme } from '@/hooks/use-theme'

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { usePreventRemove } from '@react-navigation/native'
-import { noop } from 'es-toolkit'
+import { noop } from 'es-toolkit/function/noop'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'

@@ -1,6 +1,6 @@
 import type { IconName } from '@/config/icon-name'
 import type { RouteTarget } from '@/config/routes'
-import { chunk } from 'es-toolkit'
+import { chunk } from 'es-toolkit/array/chunk'
 import { StyleSheet } from 'react-native'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { useOpenTarget } from '@/hooks/use-app-navigation'

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database'
 import type { LocalDate, Weekday } from '@/domain/date'
-import { range } from 'es-toolkit'
+import { range } from 'es-toolkit/math/range'
 import { addDaysToDate, getWeekRange, toTimeRange } from '@/domain/date'
 import { getCardioTotals } from './cardio-sessions'
 

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { CatalogueExercise, Exercise, ExerciseDefinition } from '@/domain/gym/exercise'
-import { uniq } from 'es-toolkit'
+import { uniq } from 'es-toolkit/array/uniq'
 import { deleteRow, updateRow, upsertRows } from '@/db/rows'
 import { toNameKey } from '@/domain/gym/exercise-names'
 

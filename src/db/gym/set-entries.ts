@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database'
 import type { SetEntry, SetValues, WorkoutSession } from '@/domain/gym/workout'
-import { groupBy } from 'es-toolkit'
+import { groupBy } from 'es-toolkit/array/groupBy'
 import { deleteRow, insertRows, updateRow, updateRows } from '@/db/rows'
 
 export interface SetEntryRow extends SetEntry {

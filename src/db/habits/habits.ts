@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { StoredHabit } from '@/domain/habits/habit'
-import { omit } from 'es-toolkit'
+import { omit } from 'es-toolkit/object/omit'
 import { deleteRow, updateSortOrder, upsertRows } from '@/db/rows'
 
 const SELECT_HABITS = `

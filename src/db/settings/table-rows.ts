@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/db/database'
 import type { TableRow } from '@/domain/settings/backup'
-import { difference, without } from 'es-toolkit'
+import { difference } from 'es-toolkit/array/difference'
+import { without } from 'es-toolkit/array/without'
 import { insertRows, upsertRows } from '@/db/rows'
 import { BACKUP_TABLES } from './backup-tables'
 

@@ -3,7 +3,7 @@ import type { RouteTarget } from '@/config/routes'
 import type { SwatchName } from '@/config/tokens'
 import type { DateRange, LocalDate } from '@/domain/date'
 import { minutesInDay } from 'date-fns/constants'
-import { range } from 'es-toolkit'
+import { range } from 'es-toolkit/math/range'
 import { addDaysToDate, countDaysBetween } from '@/domain/date'
 import { listEventStartDates } from './event'
 

@@ -1,7 +1,7 @@
 import type { EditScope, EventOccurrence, EventValues } from './event'
 import type { LocalDate } from '@/domain/date'
 import type { FieldSchemas } from '@/domain/field-schemas'
-import { omit } from 'es-toolkit'
+import { omit } from 'es-toolkit/object/omit'
 import { z } from 'zod'
 import { MAX_NOTE_LENGTH } from '@/config/limits'
 import { SWATCH_NAMES } from '@/config/tokens'

@@ -1,6 +1,6 @@
 import type { MinuteRange } from './agenda-item'
 import { minutesInDay } from 'date-fns/constants'
-import { sortBy } from 'es-toolkit'
+import { sortBy } from 'es-toolkit/array/sortBy'
 
 /** A shorter item is drawn this long, so that it can be read and tapped. */
 const MIN_BLOCK_DURATION_MIN = 30

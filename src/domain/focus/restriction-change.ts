@@ -1,5 +1,6 @@
 import type { AppGroup, Limit, Restriction, UsageDay } from './app-group'
-import { isEqual, union } from 'es-toolkit'
+import { union } from 'es-toolkit/array/union'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { addDaysToDate } from '@/domain/date'
 import { containsSchedule } from './schedule'
 

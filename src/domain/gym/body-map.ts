@@ -1,5 +1,6 @@
 import type { BodyRegion, Muscle } from './exercise'
-import { sortBy, uniq } from 'es-toolkit'
+import { sortBy } from 'es-toolkit/array/sortBy'
+import { uniq } from 'es-toolkit/array/uniq'
 import { MUSCLES, REGION_BY_MUSCLE } from './exercise'
 
 export const BODY_MAP_DAY_COUNT = 7

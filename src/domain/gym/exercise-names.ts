@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit'
+import { uniq } from 'es-toolkit/array/uniq'
 import Fuse from 'fuse.js'
 import { tokenizeText } from '@/domain/text'
 

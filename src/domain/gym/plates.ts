@@ -1,5 +1,5 @@
 import type { WeightUnit } from '@/domain/units'
-import { round } from 'es-toolkit'
+import { round } from 'es-toolkit/math/round'
 
 /** The standard bar first. */
 export const BAR_WEIGHTS = { kg: [20, 15, 10], lb: [45, 35, 25] } as const

@@ -1,5 +1,8 @@
 import type { NumberRange } from '@/domain/number'
-import { chunk, groupBy, maxBy, sumBy } from 'es-toolkit'
+import { chunk } from 'es-toolkit/array/chunk'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { maxBy } from 'es-toolkit/array/maxBy'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { toLocalDate } from '@/domain/date'
 
 export const RECORD_KINDS = ['maxWeight', 'bestSet', 'bestSession', 'maxReps', 'volume'] as const

@@ -1,6 +1,6 @@
 import type { SetMetricKind } from './exercise'
 import type { SetValues } from './workout'
-import { partition } from 'es-toolkit'
+import { partition } from 'es-toolkit/array/partition'
 import { DEFAULT_SET_COUNT } from './workout'
 
 export interface SetTarget {

@@ -1,5 +1,5 @@
 import type { HabitCalendar, HabitLog, HabitStatus } from './habit'
-import { orderBy } from 'es-toolkit'
+import { orderBy } from 'es-toolkit/array/orderBy'
 import { getWeekday } from '@/domain/date'
 import { getLogCount, isScheduledWeekday } from './habit'
 import { computeHabitStatistics } from './streak'

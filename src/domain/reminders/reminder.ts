@@ -1,6 +1,6 @@
 import type { RouteTarget } from '@/config/routes'
-import { subDays } from 'date-fns'
 import { minutesInDay } from 'date-fns/constants'
+import { subDays } from 'date-fns/subDays'
 
 import { MS_PER_MINUTE } from '@/domain/date'
 

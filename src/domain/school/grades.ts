@@ -1,5 +1,6 @@
 import type { Subject, SubjectLabel } from './school'
-import { round, sumBy } from 'es-toolkit'
+import { round } from 'es-toolkit/math/round'
+import { sumBy } from 'es-toolkit/math/sumBy'
 
 export const MAX_GRADE_VALUE = 10
 export const WEIGHT_RULE = { min: 0.01, max: 1000 }

@@ -1,5 +1,6 @@
 import type { LocalDate, Weekday } from '@/domain/date'
-import { range, sortBy } from 'es-toolkit'
+import { sortBy } from 'es-toolkit/array/sortBy'
+import { range } from 'es-toolkit/math/range'
 import { listWeekdays } from '@/domain/date'
 
 export const CELL_DURATION_MIN = 30

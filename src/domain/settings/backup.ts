@@ -1,5 +1,5 @@
 import type { en } from '@/locales/en'
-import { isPlainObject } from 'es-toolkit'
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject'
 import { z } from 'zod'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'

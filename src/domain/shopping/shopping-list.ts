@@ -1,4 +1,5 @@
-import { groupBy, partition } from 'es-toolkit'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { partition } from 'es-toolkit/array/partition'
 
 /** Receives the items of a deleted aisle, so it cannot be deleted itself. */
 export const OTHER_AISLE_ID = 'other'

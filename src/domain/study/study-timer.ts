@@ -1,5 +1,6 @@
 import type { StudyPlan, StudySession } from './study-session'
-import { range, sumBy } from 'es-toolkit'
+import { range } from 'es-toolkit/math/range'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/date'
 import { isStudySessionActive } from './study-session'
 

@@ -1,7 +1,7 @@
 import type { FieldSchemas } from '@/domain/field-schemas'
 import { MAX_AMOUNT_MINOR_UNITS } from '@contracts/trips'
 import { data as currencies, code as findCurrency } from 'currency-codes'
-import { memoize } from 'es-toolkit'
+import { memoize } from 'es-toolkit/function/memoize'
 
 const DEFAULT_FRACTION_DIGIT_COUNT = 2
 

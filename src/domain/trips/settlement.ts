@@ -1,4 +1,6 @@
-import { orderBy, sortBy, sumBy } from 'es-toolkit'
+import { orderBy } from 'es-toolkit/array/orderBy'
+import { sortBy } from 'es-toolkit/array/sortBy'
+import { sumBy } from 'es-toolkit/math/sumBy'
 
 /** A positive amount is owed to the member. */
 export interface Balance {

@@ -1,5 +1,6 @@
 import type { AgendaItem } from '@/domain/agenda/agenda-item'
-import { compact, uniq } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
+import { uniq } from 'es-toolkit/array/uniq'
 import { useTranslation } from 'react-i18next'
 import { useFormatters } from '@/hooks/use-formatters'
 

@@ -1,5 +1,5 @@
 import type { EditScope, EventOccurrence, EventValues } from '@/domain/agenda/event'
-import { isEqual } from 'es-toolkit'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { useTranslation } from 'react-i18next'
 import { getOccurrenceValues, removeRepeat } from '@/domain/agenda/event-form'
 import { useDeleteEventMutation, useDetachOccurrenceMutation, useExcludeOccurrenceMutation, useSaveEventMutation, useTruncateSeriesMutation, useUpdateSeriesMutation } from '@/hooks/queries/agenda'

@@ -1,6 +1,7 @@
 import type { EditScope, EventValues } from '@/domain/agenda/event'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { isEqual, pick } from 'es-toolkit'
+import { pick } from 'es-toolkit/object/pick'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { useEffect } from 'react'
 import { useForm } from 'react-hook-form'
 import { createEventSchema, moveEventEnd } from '@/domain/agenda/event-form'

@@ -1,6 +1,6 @@
 import type { IconName } from '@/config/icon-name'
 import type { CardioSegment, CardioType } from '@/domain/cardio/cardio-session'
-import { uniq } from 'es-toolkit'
+import { uniq } from 'es-toolkit/array/uniq'
 import { useTranslation } from 'react-i18next'
 import { CARDIO_TYPES } from '@/domain/cardio/cardio-session'
 import { computePace } from '@/domain/cardio/pace'

@@ -1,6 +1,6 @@
 import type { User } from '@contracts/friends'
 import type { BluetoothStatus } from '@/platform/bluetooth-discovery'
-import { unionBy } from 'es-toolkit'
+import { unionBy } from 'es-toolkit/array/unionBy'
 import { useEffect, useState } from 'react'
 import { useServices } from '@/hooks/use-services'
 import { startNearbyDiscovery } from '@/services/friends/nearby'

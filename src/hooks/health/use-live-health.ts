@@ -1,5 +1,6 @@
 import type { WatchReading } from '@/platform/watch-connection'
-import { compact, maxBy } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
+import { maxBy } from 'es-toolkit/array/maxBy'
 import { useEffect, useState } from 'react'
 import { isSampleLive } from '@/domain/health/health-record'
 import { useLiveHealthQuery } from '@/hooks/queries/health'

@@ -1,5 +1,5 @@
 import type { ChatMessage } from '@/domain/chat/message'
-import { sumBy } from 'es-toolkit'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { listMessagePage } from '@/db/chat/messages'
 import { findThread, listThreads, updateDraft, updateThreadRead } from '@/db/chat/threads'
 import { rootKeys } from '@/lib/query-keys'

@@ -1,6 +1,7 @@
 import type { StoredExpense } from '@/db/trips/expenses'
 import type { VisitedCountries } from '@/db/trips/visited-countries'
-import { union, without } from 'es-toolkit'
+import { union } from 'es-toolkit/array/union'
+import { without } from 'es-toolkit/array/without'
 import { findExpense, listExpensePage } from '@/db/trips/expenses'
 import { listInvitations } from '@/db/trips/trip-links'
 import { deleteTrip, findTrip, listTripPage } from '@/db/trips/trips'

@@ -1,5 +1,5 @@
 import type { TimetableSlot } from '@/domain/school/timetable'
-import { isEqual } from 'es-toolkit'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { useState } from 'react'
 import { useUpdateTimetableSlotsMutation } from '@/hooks/queries/school'
 

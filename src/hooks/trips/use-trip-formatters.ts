@@ -1,5 +1,6 @@
 import type { TripDetails } from '@contracts/trips'
-import { compact, uniq } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
+import { uniq } from 'es-toolkit/array/uniq'
 import { getMoneyFormatter } from '@/domain/trips/money'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useServices } from '@/hooks/use-services'

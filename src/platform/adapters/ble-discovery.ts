@@ -1,6 +1,6 @@
 import type { Subscription } from 'react-native-ble-plx'
 import type { BluetoothDiscovery, BluetoothStatus, DiscoveryListener, DiscoverySession } from '@/platform/bluetooth-discovery'
-import { once } from 'es-toolkit'
+import { once } from 'es-toolkit/function/once'
 import { requireNativeModule } from 'expo'
 import { PermissionsAndroid, Platform } from 'react-native'
 import { BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx'

@@ -1,5 +1,5 @@
 import type { Event } from '@bugsnag/expo'
-import { pick } from 'es-toolkit'
+import { pick } from 'es-toolkit/object/pick'
 
 const BUNDLE_FILE_PATTERN = /(?:main\.jsbundle|index\.android\.bundle)$/
 

@@ -1,7 +1,7 @@
 import type { ExerciseSessionRecord, HeartRateRecord } from 'react-native-health-connect'
 import type { HeartRateSample, WorkoutActivity } from '@/domain/health/health-record'
 import type { HealthStoreWorkout } from '@/platform/health-store'
-import { maxBy } from 'es-toolkit'
+import { maxBy } from 'es-toolkit/array/maxBy'
 import { ExerciseType, RecordingMethod } from 'react-native-health-connect'
 
 const EXERCISE_TYPES: Record<WorkoutActivity, number> = {

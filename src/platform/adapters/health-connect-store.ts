@@ -3,7 +3,7 @@ import type { TimeRange } from '@/domain/date'
 import type { HealthStore } from '@/platform/health-store'
 import type { PermissionStatus } from '@/platform/permission'
 import { Linking } from 'react-native'
-import * as HealthConnect from 'react-native-health-connect'
+import { aggregateRecord, deleteRecordsByUuids, getGrantedPermissions, getSdkStatus, initialize, insertRecords, openHealthConnectSettings, readRecords, requestPermission, SdkAvailabilityStatus } from 'react-native-health-connect'
 import { toHealthValues } from '@/domain/health/health-record'
 import { findLatestSample, toExerciseSessionRecord } from './health-connect-mapping'
 
@@ -17,12 +17,12 @@ const PERMISSIONS: Permission[] = [
 const PROVIDER_STORE_URL = 'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata'
 
 async function isAvailable() {
-  return await HealthConnect.getSdkStatus() === HealthConnect.SdkAvailabilityStatus.SDK_AVAILABLE && HealthConnect.initialize()
+  return await getSdkStatus() === SdkAvailabilityStatus.SDK_AVAILABLE && initialize()
 }
 
 /** Each record type is requested with one access type, so the record type identifies its permission. */
 async function listGrantedTypes() {
-  const permissions = await isAvailable() ? await HealthConnect.getGrantedPermissions() : []
+  const permissions = await isAvailable() ? await getGrantedPermissions() : []
   return permissions.map(permission => permission.recordType)
 }
 
@@ -46,7 +46,7 @@ export function createHealthConnectStore(): HealthStore {
     getPermissionStatus,
     async requestPermission() {
       if (await isAvailable()) {
-        await HealthConnect.requestPermission(PERMISSIONS)
+        await requestPermission(PERMISSIONS)
         hasPrompted = true
       }
       else {
@@ -54,15 +54,15 @@ export function createHealthConnectStore(): HealthStore {
       }
       return getPermissionStatus()
     },
-    openSettings: async () => HealthConnect.openHealthConnectSettings(),
+    openSettings: async () => openHealthConnectSettings(),
     async getValues(range) {
       const grantedTypes = await listGrantedTypes()
       const timeRangeFilter = toTimeRangeFilter(range)
       const heartRate = grantedTypes.includes('HeartRate')
-        ? await HealthConnect.aggregateRecord({ recordType: 'HeartRate', timeRangeFilter })
+        ? await aggregateRecord({ recordType: 'HeartRate', timeRangeFilter })
         : null
       const energy = grantedTypes.includes('ActiveCaloriesBurned')
-        ? await HealthConnect.aggregateRecord({ recordType: 'ActiveCaloriesBurned', timeRangeFilter })
+        ? await aggregateRecord({ recordType: 'ActiveCaloriesBurned', timeRangeFilter })
         : null
       return toHealthValues(heartRate?.BPM_AVG, energy?.ACTIVE_CALORIES_TOTAL.inKilocalories)
     },
@@ -70,11 +70,11 @@ export function createHealthConnectStore(): HealthStore {
       if (!(await listGrantedTypes()).includes('HeartRate'))
         return null
       const options = { timeRangeFilter: toTimeRangeFilter(range), ascendingOrder: false, pageSize: 1 }
-      return findLatestSample((await HealthConnect.readRecords('HeartRate', options)).records)
+      return findLatestSample((await readRecords('HeartRate', options)).records)
     },
     async saveWorkout(workout) {
-      await HealthConnect.insertRecords([toExerciseSessionRecord(workout)])
+      await insertRecords([toExerciseSessionRecord(workout)])
     },
-    deleteWorkout: workoutId => HealthConnect.deleteRecordsByUuids('ExerciseSession', [], [workoutId]),
+    deleteWorkout: workoutId => deleteRecordsByUuids('ExerciseSession', [], [workoutId]),
   }
 }

@@ -1,7 +1,7 @@
 import type { TimeRange } from '@/domain/date'
 import type { HealthStore } from '@/platform/health-store'
 import type { PermissionStatus } from '@/platform/permission'
-import * as HealthKit from '@kingstinct/react-native-healthkit'
+import { AuthorizationRequestStatus, AuthorizationStatus, authorizationStatusFor, deleteObjects, getRequestStatusForAuthorization, queryQuantitySamples, queryStatisticsForQuantity, requestAuthorization, saveWorkoutSample } from '@kingstinct/react-native-healthkit'
 import { Linking } from 'react-native'
 import { toHealthValues } from '@/domain/health/health-record'
 import { SYNC_IDENTIFIER_KEY, toSaveWorkoutArguments } from './healthkit-mapping'
@@ -13,13 +13,13 @@ const REQUESTED_TYPES = { toRead: [HEART_RATE, ACTIVE_ENERGY], toShare: [WORKOUT
 
 /** Querying a type before requesting it is an error. After the request, a denied read looks like no data. */
 async function hasRequestedAuthorization() {
-  return await HealthKit.getRequestStatusForAuthorization(REQUESTED_TYPES) === HealthKit.AuthorizationRequestStatus.unnecessary
+  return await getRequestStatusForAuthorization(REQUESTED_TYPES) === AuthorizationRequestStatus.unnecessary
 }
 
 async function getPermissionStatus(): Promise<PermissionStatus> {
   if (!await hasRequestedAuthorization())
     return 'undetermined'
-  return HealthKit.authorizationStatusFor(WORKOUT) === HealthKit.AuthorizationStatus.sharingAuthorized ? 'granted' : 'denied'
+  return authorizationStatusFor(WORKOUT) === AuthorizationStatus.sharingAuthorized ? 'granted' : 'denied'
 }
 
 function toFilter({ startAt, endAt }: TimeRange) {
@@ -30,7 +30,7 @@ export function createHealthKitStore(): HealthStore {
   return {
     getPermissionStatus,
     async requestPermission() {
-      await HealthKit.requestAuthorization(REQUESTED_TYPES)
+      await requestAuthorization(REQUESTED_TYPES)
       return getPermissionStatus()
     },
     openSettings: () => Linking.openURL('x-apple-health://'),
@@ -39,8 +39,8 @@ export function createHealthKitStore(): HealthStore {
         return { avgHeartRateBpm: null, activeKcal: null }
       const filter = toFilter(range)
       const [heartRate, energy] = await Promise.all([
-        HealthKit.queryStatisticsForQuantity(HEART_RATE, ['discreteAverage'], { filter, unit: 'count/min' }),
-        HealthKit.queryStatisticsForQuantity(ACTIVE_ENERGY, ['cumulativeSum'], { filter, unit: 'kcal' }),
+        queryStatisticsForQuantity(HEART_RATE, ['discreteAverage'], { filter, unit: 'count/min' }),
+        queryStatisticsForQuantity(ACTIVE_ENERGY, ['cumulativeSum'], { filter, unit: 'kcal' }),
       ])
       return toHealthValues(heartRate.averageQuantity?.quantity, energy.sumQuantity?.quantity)
     },
@@ -48,14 +48,14 @@ export function createHealthKitStore(): HealthStore {
       if (!await hasRequestedAuthorization())
         return null
       const options = { filter: toFilter(range), unit: 'count/min', ascending: false, limit: 1 } as const
-      const [sample] = await HealthKit.queryQuantitySamples(HEART_RATE, options)
+      const [sample] = await queryQuantitySamples(HEART_RATE, options)
       return sample ? { bpm: sample.quantity, measuredAt: sample.endDate.getTime() } : null
     },
     async saveWorkout(workout) {
-      await HealthKit.saveWorkoutSample(...toSaveWorkoutArguments(workout))
+      await saveWorkoutSample(...toSaveWorkoutArguments(workout))
     },
     async deleteWorkout(workoutId) {
-      await HealthKit.deleteObjects(WORKOUT, { metadata: { withMetadataKey: SYNC_IDENTIFIER_KEY, value: workoutId } })
+      await deleteObjects(WORKOUT, { metadata: { withMetadataKey: SYNC_IDENTIFIER_KEY, value: workoutId } })
     },
   }
 }

@@ -1,6 +1,6 @@
 import type { CardioSession } from '@/domain/cardio/cardio-session'
 import type { ServiceContext } from '@/services/dependencies'
-import { isEqual } from 'es-toolkit'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { deleteCardioSession, findCardioSession, insertCardioSessions, updateCardioSession } from '@/db/cardio/cardio-sessions'
 import { insertPendingHealthRecord, updateHealthRecordOutdated } from '@/db/health/health-records'
 import { commitWrite } from '@/services/commit-write'

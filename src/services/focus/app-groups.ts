@@ -1,6 +1,6 @@
 import type { AppGroup } from '@/domain/focus/app-group'
 import type { ServiceContext } from '@/services/dependencies'
-import { uniq } from 'es-toolkit'
+import { uniq } from 'es-toolkit/array/uniq'
 import { deleteAppGroupRow, findAppGroupOverview, insertAppGroup, listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
 import { toLocalDate } from '@/domain/date'
 import { MAX_GROUP_COUNT } from '@/domain/focus/app-group'

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { TimeRange } from '@/domain/date'
 import type { HealthRecord } from '@/domain/health/health-record'
 import type { ServiceContext } from '@/services/dependencies'
-import { isEqual } from 'es-toolkit'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { getHealthRecord, upsertHealthValues } from '@/db/health/health-records'
 import { findHealthWorkout } from '@/db/health/health-workouts'
 

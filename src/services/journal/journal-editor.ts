@@ -1,7 +1,7 @@
 import type { RootParamList } from '@/config/routes'
 import type { JournalDraft, Mood } from '@/domain/journal/journal-entry'
 import type { ServiceContext } from '@/services/dependencies'
-import { omit } from 'es-toolkit'
+import { omit } from 'es-toolkit/object/omit'
 import { deleteJournalDraft, listJournalDrafts } from '@/db/journal/drafts'
 import { findJournalEntry, upsertJournalEntry } from '@/db/journal/entries'
 import { getMinuteOfDay, toLocalDate } from '@/domain/date'

@@ -1,7 +1,7 @@
 import type { Reminder } from '@/domain/reminders/reminder'
 import type { ServiceContext } from '@/services/dependencies'
 import { minutesInDay } from 'date-fns/constants'
-import { compact } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
 import { listEventsInRange } from '@/db/agenda/events'
 import { listEventStartDates } from '@/domain/agenda/event'
 import { toInstant } from '@/domain/date'

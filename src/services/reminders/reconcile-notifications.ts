@@ -1,6 +1,7 @@
 import type { NotificationRequest } from '@/platform/notifications'
 import type { ServiceContext } from '@/services/dependencies'
-import { isEqual, keyBy } from 'es-toolkit'
+import { keyBy } from 'es-toolkit/array/keyBy'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 
 /** Makes `requests` the only future notifications whose ID starts with `idPrefix`. Unchanged ones are not rescheduled. */
 export async function reconcileNotifications(

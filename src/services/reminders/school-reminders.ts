@@ -1,6 +1,6 @@
 import type { Reminder } from '@/domain/reminders/reminder'
 import type { ServiceContext } from '@/services/dependencies'
-import { compact } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
 import { listAssignmentsInRange } from '@/db/school/assignments'
 import { listExamsInRange } from '@/db/school/exams'
 import { createLeadReminder } from './lead-reminder'

@@ -1,6 +1,6 @@
 import type { BackupManifest } from '@/domain/settings/backup'
 import type { ServiceContext } from '@/services/dependencies'
-import { difference } from 'es-toolkit'
+import { difference } from 'es-toolkit/array/difference'
 import { BACKUP_TABLES } from '@/db/settings/backup-tables'
 import { listPhotoPaths, listTableRows } from '@/db/settings/table-rows'
 import { toLocalDate } from '@/domain/date'

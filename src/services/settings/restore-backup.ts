@@ -1,6 +1,6 @@
 import type { BackupManifest } from '@/domain/settings/backup'
 import type { ServiceContext } from '@/services/dependencies'
-import { difference } from 'es-toolkit'
+import { difference } from 'es-toolkit/array/difference'
 import { deletePendingSettings, findPendingSettings } from '@/db/settings/pending-restore'
 import { listPhotoPaths } from '@/db/settings/table-rows'
 import { MANIFEST_PATH } from '@/domain/settings/backup'

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/db/database'
 import type { Settlement } from '@/domain/trips/trip'
-import { groupBy, sumBy } from 'es-toolkit'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { listBalances } from '@/db/trips/expenses'
 import { computeTransfers, isSettlementMinimal } from '@/domain/trips/settlement'
 

@@ -1,7 +1,7 @@
 import type { WatchActionOf } from '@/domain/watch/command'
 import type { WatchExercise, WatchSet } from '@/domain/watch/snapshot'
 import type { ServiceContext } from '@/services/dependencies'
-import { pick } from 'es-toolkit'
+import { pick } from 'es-toolkit/object/pick'
 import { findExercise } from '@/db/gym/exercises'
 import { findRoutine } from '@/db/gym/routines'
 import { findLastDoneAt } from '@/db/gym/set-entries'

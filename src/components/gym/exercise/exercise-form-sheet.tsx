@@ -1,6 +1,6 @@
 import type { Exercise } from '@/domain/gym/exercise'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { difference } from 'es-toolkit'
+import { difference } from 'es-toolkit/array/difference'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'

@@ -1,5 +1,5 @@
 import type { ExerciseSearchResult } from '@/domain/gym/exercise'
-import { xorBy } from 'es-toolkit'
+import { xorBy } from 'es-toolkit/array/xorBy'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'

@@ -1,5 +1,8 @@
-import { isExists } from 'date-fns'
-import { memoize, once, range, uniq } from 'es-toolkit'
+import { isExists } from 'date-fns/isExists'
+import { uniq } from 'es-toolkit/array/uniq'
+import { memoize } from 'es-toolkit/function/memoize'
+import { once } from 'es-toolkit/function/once'
+import { range } from 'es-toolkit/math/range'
 import { tokenizeText } from '@/domain/text'
 import { InvalidFileError, InvalidRowError } from './import-error'
 

@@ -1,5 +1,6 @@
 import type { CsvTable } from './csv-table'
-import { memoize, sumBy } from 'es-toolkit'
+import { memoize } from 'es-toolkit/function/memoize'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { parseDecimalInput } from '@/domain/number'
 import { readCell } from './csv-table'
 import { InvalidRowError } from './import-error'

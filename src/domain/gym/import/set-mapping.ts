@@ -1,7 +1,8 @@
 import type { ImportedSet } from './row-parser'
 import type { CardioSegment, CardioType } from '@/domain/cardio/cardio-session'
 import type { ExerciseDefinition } from '@/domain/gym/exercise'
-import { compact, uniq } from 'es-toolkit'
+import { compact } from 'es-toolkit/array/compact'
+import { uniq } from 'es-toolkit/array/uniq'
 import { CUSTOM_EXERCISE_DEFAULTS, EQUIPMENT_TYPES, MUSCLES } from '@/domain/gym/exercise'
 import { tokenizeText } from '@/domain/text'
 
