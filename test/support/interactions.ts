@@ -1,7 +1,11 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { sqlProbe, waitUntilAppIsIdle } from './app-activity'
 
 type Name = string | RegExp
+
+// The tab navigator updates its state 32 ms after the frame that ends a transition.
+const TAB_TRANSITION_MS = 64
 
 /** Waits for local reads, writes and side effects, until the renders that follow them start no further statement. */
 export async function flushUpdates() {
@@ -32,8 +36,9 @@ export function pressButton(name: Name) {
   return pressRole('button', name)
 }
 
-export function pressTab(name: string) {
-  return pressButton(new RegExp(`^${name}, tab`))
+export async function pressTab(name: string) {
+  await pressButton(new RegExp(`^${name}, tab`))
+  await runAndFlush(() => waitForTimeout(TAB_TRANSITION_MS))
 }
 
 /** Replaces the text of the field labelled `label`. */
