@@ -1,14 +1,16 @@
 import type { ExpoConfig } from 'expo/config'
 import { APP_ID } from './core'
 
-/** Screen time, the health store and the watch. */
+const APP_GROUP_ID = `group.${APP_ID}`
+
+/** Screen time, the health store, the watch and lock-screen timers. */
 export const activityConfig: Partial<ExpoConfig> = {
   ios: {
     // Signs the extensions and the watch app.
     appleTeamId: process.env.APPLE_TEAM_ID,
     entitlements: {
       'com.apple.developer.family-controls': true,
-      'com.apple.security.application-groups': [`group.${APP_ID}`],
+      'com.apple.security.application-groups': [APP_GROUP_ID],
     },
   },
   android: {
@@ -29,5 +31,6 @@ export const activityConfig: Partial<ExpoConfig> = {
     './app-config/plugins/with-shield-service.ts',
     './app-config/plugins/with-shared-shield-sources.ts',
     '@bacons/apple-targets',
+    ['expo-widgets', { bundleIdentifier: `${APP_ID}.live-timer`, groupIdentifier: APP_GROUP_ID }],
   ],
 }

@@ -19,6 +19,7 @@ export const coreConfig: ExpoConfig = {
   locales: { en: { ios: USAGE_DESCRIPTIONS.en }, es: { ios: USAGE_DESCRIPTIONS.es } },
   ios: {
     bundleIdentifier: APP_ID,
+    deploymentTarget: '17.4',
     buildNumber: String(BUILD_NUMBER),
     infoPlist: USAGE_DESCRIPTIONS.en,
     config: { usesNonExemptEncryption: false },
@@ -46,7 +47,7 @@ export const coreConfig: ExpoConfig = {
     ['expo-build-properties', {
       android: { minSdkVersion: 26 },
       // An app that is built with Xcode 27 terminates at launch without the scene life cycle.
-      ios: { deploymentTarget: '17.4', enableSceneSupport: true },
+      ios: { enableSceneSupport: true },
     }],
   ],
   experiments: { reactCompiler: true },

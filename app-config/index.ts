@@ -1,3 +1,4 @@
+import { withLegalUrls } from './plugins/with-legal-urls'
 import type { ExpoConfig } from 'expo/config'
 import { cloneDeep, mergeWith } from 'es-toolkit'
 import { activityConfig } from './activity'
@@ -15,4 +16,4 @@ const config: ExpoConfig = cloneDeep(coreConfig)
 for (const partialConfig of [activityConfig, socialConfig])
   mergeWith(config, partialConfig, concatenateArrays)
 
-export default withAndroidBackupRules(withoutUnusedPermissions(config))
+export default withLegalUrls(withAndroidBackupRules(withoutUnusedPermissions(config)))
