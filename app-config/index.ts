@@ -1,9 +1,9 @@
-import { withLegalUrls } from './plugins/with-legal-urls'
 import type { ExpoConfig } from 'expo/config'
 import { cloneDeep, mergeWith } from 'es-toolkit'
 import { activityConfig } from './activity'
 import { coreConfig } from './core'
 import { withAndroidBackupRules } from './plugins/with-android-backup-rules'
+import { withLegalUrls } from './plugins/with-legal-urls'
 import { withoutUnusedPermissions } from './plugins/without-unused-permissions'
 import { socialConfig } from './social'
 

@@ -1,5 +1,6 @@
 import type { CoreFakes } from './core-fakes'
 import { createFakeHealthStore } from './fake-health-store'
+import { createFakeLiveTimer } from './fake-live-timer'
 import { createFakeScreenTime } from './fake-screen-time'
 import { createFakeWatch } from './fake-watch'
 import { createFakeWatchConnection } from './fake-watch-connection'
@@ -10,6 +11,7 @@ export function createActivityFakes(coreFakes: CoreFakes) {
   return {
     screenTime: createFakeScreenTime(clock, keyValueStore),
     healthStore: createFakeHealthStore(keyValueStore, openSystemSettings),
+    liveTimer: createFakeLiveTimer(),
     watchConnection,
     watch: createFakeWatch(coreFakes, watchConnection),
   }

@@ -22,6 +22,7 @@ export function createCoreFakes(environment: FakeEnvironment) {
   const clock = createFakeClock(environment.clock, keyValueStore)
   const fileStore = createFakeFileStore(keyValueStore)
   const reportedCrashes: unknown[] = []
+  const openedUrls: string[] = []
   const systemSettingsRequests = createEmitter()
   return {
     ...environment,
@@ -35,6 +36,13 @@ export function createCoreFakes(environment: FakeEnvironment) {
     photoPicker: createFakePhotoPicker(createFakePermission(keyValueStore, 'camera')),
     systemSettingsRequests,
     openSystemSettings: async () => systemSettingsRequests.emit(),
+    openedUrls,
+    openUrl: async (url: string) => void openedUrls.push(url),
+    legalUrls: {
+      privacy: 'https://daykeel.example/privacy',
+      terms: 'https://daykeel.example/terms',
+      support: 'https://daykeel.example/support',
+    },
     setNativeThemeMode: () => {},
     reportedCrashes,
     reportCrash: (error: unknown) => reportedCrashes.push(error),

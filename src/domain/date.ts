@@ -97,3 +97,13 @@ export function formatTimer(durationSec: number): string {
   const seconds = padTwoDigits(totalSec % 60)
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`
 }
+
+/** Returns the instant at which a clock in UTC shows `minuteOfDay` on `date`. It depends on no time zone rule. */
+export function toUtcWallTime(date: LocalDate, minuteOfDay = 0): number {
+  return Date.parse(date) + minuteOfDay * MS_PER_MINUTE
+}
+
+export function parseUtcWallTime(wallTime: number): { date: LocalDate, minuteOfDay: number } {
+  const utcDate = new Date(wallTime)
+  return { date: utcDate.toISOString().slice(0, 10), minuteOfDay: utcDate.getUTCHours() * 60 + utcDate.getUTCMinutes() }
+}

@@ -2,7 +2,8 @@ import type { LocalDate, Weekday } from './date'
 import type { Translate } from './translate'
 import type { DistanceUnit, WeightUnit } from './units'
 import { memoize } from 'es-toolkit/function/memoize'
-import { addDaysToDate, countDaysBetween, toInstant } from './date'
+import { addDaysToDate, countDaysBetween, getMinuteOfDay, toUtcWallTime } from './date'
+import { roundHalfUp } from './number'
 import { convertFromKg, convertFromMeters } from './units'
 
 const DATE_STYLES = {
@@ -40,22 +41,21 @@ function createDateFormatters({ languageTag, uses24HourClock }: FormatterOptions
   // A cached formatter keeps the time zone of its creation, so it formats the local wall time as UTC.
   const createFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' })
-  const toWallTime = (instant: number) => instant - new Date(instant).getTimezoneOffset() * 60_000
   const getDateFormat = memoize((style: DateStyle) => createFormat(DATE_STYLES[style]))
   const timeFormat = createFormat({ hour: 'numeric', minute: '2-digit', hourCycle: uses24HourClock ? 'h23' : 'h12' })
 
   function formatDate(date: LocalDate, style: DateStyle = 'medium') {
-    return getDateFormat(style).format(toWallTime(toInstant(date)))
+    return getDateFormat(style).format(toUtcWallTime(date))
   }
 
-  function formatTime(instant: number) {
-    return timeFormat.format(toWallTime(instant))
+  function formatMinuteOfDay(minuteOfDay: number) {
+    return timeFormat.format(toUtcWallTime(REFERENCE_SUNDAY, minuteOfDay))
   }
 
   return {
     formatDate,
-    formatTime,
-    formatMinuteOfDay: (minuteOfDay: number) => formatTime(toInstant(REFERENCE_SUNDAY, minuteOfDay)),
+    formatMinuteOfDay,
+    formatTime: (instant: number) => formatMinuteOfDay(getMinuteOfDay(instant)),
     formatWeekday: (weekday: Weekday, style: WeekdayStyle = 'weekdayLong') =>
       formatDate(addDaysToDate(REFERENCE_SUNDAY, weekday), style),
     /** "Yesterday", "Today" or "Tomorrow"; otherwise the date, with its year when that is not the current one. */
@@ -89,7 +89,8 @@ export function createFormatters(options: FormatterOptions, t: Translate) {
 
   /** Shows exactly `fractionDigitCount` decimals, or up to two when it is omitted. */
   function formatNumber(value: number, fractionDigitCount?: number) {
-    return getNumberFormat(fractionDigitCount).format(value)
+    // On iOS, NumberFormat rounds half to even.
+    return getNumberFormat(fractionDigitCount).format(roundHalfUp(value, fractionDigitCount ?? 2))
   }
 
   return {

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { formatDecimalInput, parseDecimalInput } from './number'
+import { formatDecimalInput, parseDecimalInput, roundHalfUp } from './number'
 
 describe('parseDecimalInput', () => {
   it.each([
@@ -29,4 +29,11 @@ describe('parseDecimalInput', () => {
       expect(parseDecimalInput(formatDecimalInput(value, decimalSeparator), decimalSeparator)).toBe(value)
     }), { seed: 1 })
   })
+})
+
+describe('roundHalfUp', () => {
+  it.each([[62.5, 0, 63], [-62.5, 0, -63], [0.125, 2, 0.13], [1.005, 2, 1.01], [62.49, 0, 62]])(
+    'rounds %d to %i decimals as %d',
+    (value, fractionDigitCount, expectedValue) => expect(roundHalfUp(value, fractionDigitCount)).toBe(expectedValue),
+  )
 })

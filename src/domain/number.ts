@@ -24,3 +24,9 @@ export interface NumberRange {
   min: number
   max: number
 }
+
+/** Rounds a half away from zero. 1.005 counts as a half, although its binary value is slightly less. */
+export function roundHalfUp(value: number, fractionDigitCount: number): number {
+  const factor = 10 ** fractionDigitCount
+  return Math.sign(value) * Math.round(Math.abs(value) * factor * (1 + Number.EPSILON)) / factor
+}

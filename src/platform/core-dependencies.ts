@@ -29,6 +29,9 @@ export interface CoreDependencies {
   documents: Documents
   archiver: Archiver
   openSystemSettings: () => Promise<void>
+  openUrl: (url: string) => Promise<void>
+  /** A build can lack any of them. */
+  legalUrls: Partial<Record<'privacy' | 'terms' | 'support', string>>
   /** Applies the theme to what the system draws: pickers, share sheets, scroll indicators and system bars. */
   setNativeThemeMode: (themeMode: Settings['themeMode']) => void
   /** Reports an error that replaced the screens. Errors that nothing catches are reported without this call. */

@@ -2,7 +2,7 @@ import type { Theme } from '@/config/tokens'
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time'
-  /** Epoch milliseconds. */
+  /** A result of `toUtcWallTime`, because Hermes and the native picker can disagree about a local offset. */
   value: number
   /** `value` formatted for display, for platforms whose picker is a dialog behind a button. */
   valueText: string

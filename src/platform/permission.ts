@@ -12,3 +12,11 @@ export function toPermissionStatus(response: { granted: boolean, canAskAgain: bo
     return 'granted'
   return response.canAskAgain ? 'undetermined' : 'denied'
 }
+
+/** Prompts only without a grant, because a request pauses the Android activity even when the permission is granted. */
+export function createPermission({ getPermissionStatus, requestPermission }: Permission): Permission {
+  return {
+    getPermissionStatus,
+    requestPermission: async () => await getPermissionStatus() === 'granted' ? 'granted' : requestPermission(),
+  }
+}

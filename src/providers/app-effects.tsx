@@ -4,6 +4,7 @@ import { NotificationTapEffect } from './notification-tap-effect'
 import { RestoreRecoveryEffect } from './restore-recovery-effect'
 import { SocialEffect } from './social-effect'
 import { StudyEffect } from './study-effect'
+import { TimerTapEffect } from './timer-tap-effect'
 import { WatchEffect } from './watch-effect'
 
 /** App-wide effects. They mount after onboarding, once the navigator is ready. */
@@ -13,6 +14,7 @@ export function AppEffects() {
       <RestoreRecoveryEffect />
       <MaintenanceEffect />
       <NotificationTapEffect />
+      <TimerTapEffect />
       <FocusEffect />
       <WatchEffect />
       <StudyEffect />

@@ -2,6 +2,7 @@ import type { ServiceContext } from './dependencies'
 import { syncFocus } from './focus/sync-focus'
 import { syncRestNotification } from './gym/rest-timer'
 import { syncHealthStore } from './health/sync-health-store'
+import { syncLiveTimers } from './live-timers/sync-live-timers'
 import { syncReminders } from './reminders/sync-reminders'
 import { startExportSuggestionInterval } from './settings/export-suggestion'
 import { syncStudy } from './study/sync-study'
@@ -14,6 +15,7 @@ const MAINTENANCE_TASKS: ((context: ServiceContext) => Promise<void>)[] = [
   syncStudy,
   syncReminders,
   syncWatch,
+  syncLiveTimers,
   startExportSuggestionInterval,
 ]
 

@@ -3,6 +3,7 @@ import type { DataChange } from '@/lib/data-change'
 import { syncFocus } from './focus/sync-focus'
 import { syncRestNotification } from './gym/rest-timer'
 import { syncHealthStore } from './health/sync-health-store'
+import { syncLiveTimer } from './live-timers/sync-live-timers'
 import { syncReminders } from './reminders/sync-reminders'
 import { syncStudyNotifications } from './study/study-notifications'
 import { syncWatch, syncWatchSets } from './watch/sync-watch'
@@ -24,6 +25,9 @@ const SIDE_EFFECTS: readonly SideEffect[] = [
   { runEffect: syncReminders, changes: ['habits', 'goals', 'school', 'events'] },
   { runEffect: syncRemindersAndStudyNotifications, changes: ['studySessions'] },
   { runEffect: syncFocus, changes: ['studySessions'] },
+  { runEffect: context => syncLiveTimer(context, 'rest'), changes: ['restTimer', 'activeSets', 'units'] },
+  { runEffect: context => syncLiveTimer(context, 'study'), changes: ['studySessions'] },
+  { runEffect: context => syncLiveTimer(context, 'cardio'), changes: ['cardio'] },
   { runEffect: syncHealthStore, changes: ['healthQueue'] },
   { runEffect: syncWatchSets, changes: ['activeSets', 'restTimer'] },
   {

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants'
 import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
+import { LegalLinks } from '@/components/settings/legal-links'
 import { AppLogo } from '@/components/ui/app-logo'
 import { Card } from '@/components/ui/card'
 import { Column } from '@/components/ui/layout'
@@ -16,6 +17,7 @@ export function AboutScreen() {
         <AppLogo size={72} />
         <Text variant="title">{t('appName')}</Text>
         <Text color="textSecondary">{t('about.version', { version: Constants.expoConfig?.version })}</Text>
+        <LegalLinks />
       </Column>
       {(['privacy', 'credits'] as const).map(section => (
         <Fragment key={section}>

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import type { FieldProps } from './field'
 import type { LocalDate } from '@/domain/date'
-import type { DateTimePickerProps } from '@/platform/date-time-picker'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
 import { Row } from '@/components/ui/layout'
-import { addDaysToDate, getMinuteOfDay, toInstant, toLocalDate } from '@/domain/date'
+import { addDaysToDate, getMinuteOfDay, parseUtcWallTime, toInstant, toLocalDate, toUtcWallTime } from '@/domain/date'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useServices } from '@/hooks/use-services'
 import { useTheme } from '@/hooks/use-theme'
@@ -20,16 +19,41 @@ interface PickerFieldProps<Values extends FieldValues, Output, Value> extends Fi
   maxDate?: LocalDate
 }
 
-// A date without a DST change, on which every time of day exists.
+interface PickerProps<Value> {
+  label: string
+  value: Value
+  onChange: (value: Value) => void
+}
+
 const TIME_REFERENCE_DATE = '2023-01-01'
 
-function Picker({ maxDate, ...props }: Omit<DateTimePickerProps, 'valueText' | 'theme'> & { maxDate?: LocalDate }) {
+function DatePicker({ label, value, maxDate, onChange }: PickerProps<LocalDate> & { maxDate?: LocalDate }) {
   const { DateTimePicker } = useServices()
-  const theme = useTheme()
-  const { formatDate, formatTime } = useFormatters()
-  const valueText = props.mode === 'date' ? formatDate(toLocalDate(props.value)) : formatTime(props.value)
-  const maxValue = maxDate === undefined ? undefined : toInstant(addDaysToDate(maxDate, 1)) - 1
-  return <DateTimePicker {...props} valueText={valueText} maxValue={maxValue} theme={theme} />
+  return (
+    <DateTimePicker
+      mode="date"
+      label={label}
+      value={toUtcWallTime(value)}
+      valueText={useFormatters().formatDate(value)}
+      maxValue={maxDate === undefined ? undefined : toUtcWallTime(addDaysToDate(maxDate, 1)) - 1}
+      theme={useTheme()}
+      onChange={wallTime => onChange(parseUtcWallTime(wallTime).date)}
+    />
+  )
+}
+
+function TimePicker({ label, value, onChange }: PickerProps<number>) {
+  const { DateTimePicker } = useServices()
+  return (
+    <DateTimePicker
+      mode="time"
+      label={label}
+      value={toUtcWallTime(TIME_REFERENCE_DATE, value)}
+      valueText={useFormatters().formatMinuteOfDay(value)}
+      theme={useTheme()}
+      onChange={wallTime => onChange(parseUtcWallTime(wallTime).minuteOfDay)}
+    />
+  )
 }
 
 function PickerField<Values extends FieldValues, Output, Value>(props: PickerFieldProps<Values, Output, Value> & {
@@ -67,15 +91,7 @@ function PickerField<Values extends FieldValues, Output, Value>(props: PickerFie
 export function DateField<Values extends FieldValues, Output>(props: PickerFieldProps<Values, Output, LocalDate>) {
   return (
     <PickerField {...props}>
-      {(date, onChange) => (
-        <Picker
-          mode="date"
-          label={props.label}
-          value={toInstant(date)}
-          maxDate={props.maxDate}
-          onChange={instant => onChange(toLocalDate(instant))}
-        />
-      )}
+      {(date, onChange) => <DatePicker label={props.label} value={date} maxDate={props.maxDate} onChange={onChange} />}
     </PickerField>
   )
 }
@@ -84,14 +100,7 @@ export function DateField<Values extends FieldValues, Output>(props: PickerField
 export function TimeField<Values extends FieldValues, Output>(props: PickerFieldProps<Values, Output, number>) {
   return (
     <PickerField {...props}>
-      {(minuteOfDay, onChange) => (
-        <Picker
-          mode="time"
-          label={props.label}
-          value={toInstant(TIME_REFERENCE_DATE, minuteOfDay)}
-          onChange={instant => onChange(getMinuteOfDay(instant))}
-        />
-      )}
+      {(minuteOfDay, onChange) => <TimePicker label={props.label} value={minuteOfDay} onChange={onChange} />}
     </PickerField>
   )
 }
@@ -103,18 +112,16 @@ export function DateTimeField<Values extends FieldValues, Output>(props: PickerF
     <PickerField {...props} isStacked>
       {(instant, onChange) => (
         <>
-          <Picker
-            mode="date"
+          <DatePicker
             label={t('dates.dateOf', { name: props.label })}
-            value={instant}
+            value={toLocalDate(instant)}
             maxDate={props.maxDate}
-            onChange={pickedAt => onChange(toInstant(toLocalDate(pickedAt), getMinuteOfDay(instant)))}
+            onChange={date => onChange(toInstant(date, getMinuteOfDay(instant)))}
           />
-          <Picker
-            mode="time"
+          <TimePicker
             label={t('dates.timeOf', { name: props.label })}
-            value={instant}
-            onChange={pickedAt => onChange(toInstant(toLocalDate(instant), getMinuteOfDay(pickedAt)))}
+            value={getMinuteOfDay(instant)}
+            onChange={minuteOfDay => onChange(toInstant(toLocalDate(instant), minuteOfDay))}
           />
         </>
       )}

@@ -3,19 +3,14 @@ import type { RecordKind } from '@/domain/gym/records'
 import type { SetValues } from '@/domain/gym/workout'
 import { useTranslation } from 'react-i18next'
 import { formatTimer } from '@/domain/date'
+import { formatSet } from '@/domain/gym/set-format'
 import { getRoundIndex } from '@/domain/gym/workout'
 import { useFormatters } from '@/hooks/use-formatters'
 
-export const WEIGHT_SIGN_BY_METRIC_KIND: Record<SetMetricKind, string> = {
-  'weight-reps': '',
-  'bodyweight': '+',
-  'assisted': '−',
-  'duration': '+',
-}
-
 export function useGymFormatters() {
-  const { t } = useTranslation('gym')
-  const { formatNumber, formatVolume, formatWeight } = useFormatters()
+  const { t, i18n } = useTranslation('gym')
+  const formatters = useFormatters()
+  const { formatNumber, formatVolume, formatWeight } = formatters
   const formatterByRecordKind: Record<RecordKind, (value: number) => string> = {
     maxWeight: formatWeight,
     bestSet: formatWeight,
@@ -25,16 +20,8 @@ export function useGymFormatters() {
     maxDuration: formatTimer,
   }
 
-  /** "80 kg × 5", "12 reps" or "1:00". */
-  function formatSet({ weightKg, reps, durationSec }: SetValues, setMetricKind: SetMetricKind): string {
-    const weightText = weightKg ? WEIGHT_SIGN_BY_METRIC_KIND[setMetricKind] + formatWeight(weightKg) : null
-    if (reps === null)
-      return [weightText, durationSec && formatTimer(durationSec)].filter(Boolean).join(' · ') || '—'
-    return weightText ? `${weightText} × ${reps}` : t('repCount', { count: reps })
-  }
-
   return {
-    formatSet,
+    formatSet: (set: SetValues, setMetricKind: SetMetricKind) => formatSet(set, setMetricKind, formatters, i18n.t) || '—',
     formatRecord: (kind: RecordKind, value: number) => formatterByRecordKind[kind](value),
     formatMuscles: (muscles: readonly Muscle[]) => muscles.map(muscle => t(`muscles.${muscle}`)).join(', '),
     /** The working set's number, or the letter of its type. */

@@ -44,14 +44,18 @@ function startSession({ onStatusChange, onServiceUuid, onError }: DiscoveryListe
       advertiser.startAdvertising(advertisedUuid).catch(onError)
   }
 
-  function startScan() {
+  async function startScan() {
+    // The library keeps the previous scan's listener until that scan is stopped.
+    await manager.stopDeviceScan()
+    if (!isPoweredOn)
+      return
     // Unfiltered, because part of each UUID is random. Without duplicates, iOS would not report a changed UUID.
-    manager.startDeviceScan(null, { scanMode: ScanMode.LowLatency, allowDuplicates: true }, (error, device) => {
+    await manager.startDeviceScan(null, { scanMode: ScanMode.LowLatency, allowDuplicates: true }, (error, device) => {
       // The state listener reports that Bluetooth was turned off.
       if (error && error.errorCode !== BleErrorCode.BluetoothPoweredOff)
         onError(error)
       device?.serviceUUIDs?.forEach(serviceUuid => onServiceUuid(serviceUuid))
-    }).catch(onError)
+    })
   }
 
   function handleStateChange(state: State) {
@@ -60,7 +64,7 @@ function startSession({ onStatusChange, onServiceUuid, onError }: DiscoveryListe
       onStatusChange(status)
     isPoweredOn = status === 'ready'
     if (isPoweredOn)
-      startScan()
+      startScan().catch(onError)
     updateAdvertisement()
   }
 

@@ -1,5 +1,6 @@
 import type { Permission } from '@/platform/permission'
 import { VisionCamera } from 'react-native-vision-camera'
+import { createPermission } from '@/platform/permission'
 
 const STATUS_BY_CAMERA_STATUS = {
   'not-determined': 'undetermined',
@@ -10,11 +11,11 @@ const STATUS_BY_CAMERA_STATUS = {
 
 export function createCameraPermission(): Permission {
   const getPermissionStatus = async () => STATUS_BY_CAMERA_STATUS[VisionCamera.cameraPermissionStatus]
-  return {
+  return createPermission({
     getPermissionStatus,
     async requestPermission() {
       await VisionCamera.requestCameraPermission()
       return getPermissionStatus()
     },
-  }
+  })
 }

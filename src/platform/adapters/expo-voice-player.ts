@@ -1,13 +1,14 @@
 import type { VoicePlayer } from '@/platform/voice'
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { createAudioPlayer } from 'expo-audio'
+import { acquireAudioSession } from './audio-session'
 
 const UPDATE_INTERVAL_MS = 100
 
 export function createExpoVoicePlayer(): VoicePlayer {
   return {
     async startPlayback(uri, startSec, onStatus) {
-      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' })
-      const player = createAudioPlayer({ uri }, { updateInterval: UPDATE_INTERVAL_MS })
+      const releaseSession = await acquireAudioSession({ playsInSilentMode: true, interruptionMode: 'duckOthers' })
+      const player = createAudioPlayer({ uri }, { updateInterval: UPDATE_INTERVAL_MS, keepAudioSessionActive: true })
       let hasStarted = false
       const subscription = player.addListener('playbackStatusUpdate', (status) => {
         const positionSec = status.currentTime
@@ -20,14 +21,24 @@ export function createExpoVoicePlayer(): VoicePlayer {
         else if (hasStarted)
           onStatus({ state: status.playing ? 'playing' : 'paused', positionSec })
       })
-      if (startSec > 0)
-        await player.seekTo(startSec)
-      player.play()
-      return () => {
+
+      function stopPlayback() {
         subscription.remove()
         player.pause()
         player.remove()
         player.release()
+        void releaseSession()
+      }
+
+      try {
+        if (startSec > 0)
+          await player.seekTo(startSec)
+        player.play()
+        return stopPlayback
+      }
+      catch (error) {
+        stopPlayback()
+        throw error
       }
     },
   }

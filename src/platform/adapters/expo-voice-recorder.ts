@@ -1,12 +1,14 @@
 import type { AudioRecorder, RecordingOptions, RecordingStatus } from 'expo-audio'
 import type { Recording, VoiceRecorder } from '@/platform/voice'
-import { AudioModule, getRecordingPermissionsAsync, RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio'
+import { AudioModule, getRecordingPermissionsAsync, RecordingPresets, requestRecordingPermissionsAsync } from 'expo-audio'
 import { File } from 'expo-file-system'
 import { Platform } from 'react-native'
-import { toPermissionStatus } from '@/platform/permission'
+import { createPermission, toPermissionStatus } from '@/platform/permission'
+import { acquireAudioSession } from './audio-session'
 
 // LOW_QUALITY is AMR on Android, which iOS cannot play. Two minutes at this bit rate are about 1 MB.
 const RECORDING_OPTIONS: RecordingOptions = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 }
+const RECORDING_MODE = { allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' } as const
 const INTERRUPTION_POLL_INTERVAL_MS = 250
 
 /** Resolves with the error of a failed stop, which only Android reports, in an event. */
@@ -17,12 +19,19 @@ async function stopRecorder(recorder: AudioRecorder): Promise<string | null> {
 }
 
 async function startRecording(onInterruption: () => void): Promise<Recording> {
-  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' })
+  const releaseSession = await acquireAudioSession(RECORDING_MODE)
   // The constructor takes the platform's options at the top level.
   const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android
   const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions })
-  await recorder.prepareToRecordAsync()
-  recorder.record()
+  try {
+    await recorder.prepareToRecordAsync()
+    recorder.record()
+  }
+  catch (error) {
+    recorder.release()
+    await releaseSession()
+    throw error
+  }
   const file = new File(recorder.uri!)
   // expo-audio pauses without an event, and can resume by itself later.
   const pollTimer = setInterval(() => recorder.isRecording || onInterruption(), INTERRUPTION_POLL_INTERVAL_MS)
@@ -35,7 +44,7 @@ async function startRecording(onInterruption: () => void): Promise<Recording> {
     }
     finally {
       recorder.release()
-      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true })
+      await releaseSession()
       file.delete()
     }
   }
@@ -55,8 +64,10 @@ async function startRecording(onInterruption: () => void): Promise<Recording> {
 
 export function createExpoVoiceRecorder(): VoiceRecorder {
   return {
-    getPermissionStatus: async () => toPermissionStatus(await getRecordingPermissionsAsync()),
-    requestPermission: async () => toPermissionStatus(await requestRecordingPermissionsAsync()),
+    ...createPermission({
+      getPermissionStatus: async () => toPermissionStatus(await getRecordingPermissionsAsync()),
+      requestPermission: async () => toPermissionStatus(await requestRecordingPermissionsAsync()),
+    }),
     startRecording,
   }
 }

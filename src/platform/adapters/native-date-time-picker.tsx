@@ -18,6 +18,7 @@ export function NativeDateTimePicker(props: DateTimePickerProps) {
   const pickerProps = {
     mode,
     value: new Date(value),
+    timeZoneName: 'UTC',
     maximumDate: maxValue === undefined ? undefined : new Date(maxValue),
     onValueChange: (_event: unknown, date: Date) => onChange(date.getTime()),
   }

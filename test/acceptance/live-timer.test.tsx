@@ -1,0 +1,146 @@
+import type { TestContext } from '@test/support/test-context'
+import type { TimerKind } from '@/platform/live-timer'
+import { seedActiveWorkout, SQUAT_ID } from '@test/support/gym'
+import { fillField, pressButton, pressRole, runAndFlush } from '@test/support/interactions'
+import { advanceClock, createAppContext, launchApp, quitApp, relaunchApp, renderApp } from '@test/support/render-app'
+import { TEST_NOW } from '@test/support/test-context'
+import { screen } from '@testing-library/react-native'
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
+import { DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
+import { startCardio } from '@/services/cardio/active-cardio'
+import { deleteAllData } from '@/services/settings/delete-all-data'
+import { startStudySession } from '@/services/study/study-sessions'
+
+const BENCH_SET = 'Bench Press (Barbell) set'
+
+let context: TestContext
+beforeEach(async () => {
+  context = await createAppContext()
+})
+
+const findPhases = (kind: TimerKind) => context.liveTimer.shownTimers.get(kind)?.phases
+
+describe('the rest timer', () => {
+  beforeEach(async () => {
+    await seedActiveWorkout(context, [{ setCount: 2 }, { exerciseId: SQUAT_ID, setCount: 1 }])
+    await renderApp(context)
+    await fillField(`${BENCH_SET} 1, Weight`, '80')
+    await pressRole('checkbox', `${BENCH_SET} 1`)
+    expect(findPhases('rest')).toHaveLength(1)
+  })
+
+  it('counts down beside the next set', () => {
+    expect(findPhases('rest')).toEqual([
+      { title: 'Rest', detail: 'Next: Bench Press (Barbell) · 80 kg × 10', startAt: TEST_NOW, endAt: TEST_NOW + 90_000 },
+    ])
+  })
+
+  it('follows an edit of the next set', async () => {
+    await fillField(`${BENCH_SET} 2, Weight`, '85')
+
+    expect(findPhases('rest')).toMatchObject([{ detail: 'Next: Bench Press (Barbell) · 85 kg × 10' }])
+  })
+
+  it('names the next exercise after the last set of one', async () => {
+    await pressRole('checkbox', `${BENCH_SET} 2`)
+
+    expect(findPhases('rest')).toMatchObject([{ detail: 'Next: Squat (Barbell) · 10 reps' }])
+  })
+
+  it('says when every set is done', async () => {
+    await pressRole('checkbox', `${BENCH_SET} 2`)
+    await pressRole('checkbox', 'Squat (Barbell) set 1')
+
+    expect(findPhases('rest')).toMatchObject([{ detail: 'All sets done' }])
+  })
+
+  it('ends when the rest is skipped', async () => {
+    await pressButton(/^Skip/)
+
+    expect(findPhases('rest')).toBeUndefined()
+  })
+
+  it('ends at a relaunch after the rest is over', async () => {
+    await quitApp(context)
+    context.clock.advanceBy(MS_PER_HOUR)
+    await launchApp(context)
+
+    expect(findPhases('rest')).toBeUndefined()
+  })
+
+  it('returns at a relaunch after the system has removed it', async () => {
+    context.liveTimer.shownTimers.clear()
+
+    await relaunchApp(context)
+
+    expect(findPhases('rest')).toHaveLength(1)
+  })
+
+  it('ends with Delete all data', async () => {
+    await runAndFlush(() => deleteAllData(context))
+
+    expect(findPhases('rest')).toBeUndefined()
+  })
+})
+
+describe('the rest timer of a superset', () => {
+  it('names the first exercise of the next round', async () => {
+    await seedActiveWorkout(context, [{ supersetId: 'a' }, { exerciseId: SQUAT_ID, supersetId: 'a' }])
+    await renderApp(context)
+
+    await pressRole('checkbox', `${BENCH_SET} 1`)
+    await pressRole('checkbox', 'Squat (Barbell) set 1')
+
+    expect(findPhases('rest')).toMatchObject([{ detail: 'Next: Bench Press (Barbell) · 10 reps' }])
+  })
+})
+
+describe('the study timer', () => {
+  beforeEach(async () => {
+    await startStudySession(context, { ...DEFAULT_STUDY_PLAN, roundCount: 2 })
+    await renderApp(context, { name: 'StudyTimer' })
+    expect(findPhases('study')).toHaveLength(3)
+  })
+
+  it('holds every remaining phase, so that it advances without the app', () => {
+    expect(findPhases('study')).toMatchObject([
+      { title: 'Focus · Study', detail: 'Round 1 of 2', endAt: TEST_NOW + 25 * MS_PER_MINUTE },
+      { title: 'Break · Study', endAt: TEST_NOW + 30 * MS_PER_MINUTE },
+      { title: 'Focus · Study', detail: 'Round 2 of 2', endAt: TEST_NOW + 55 * MS_PER_MINUTE },
+    ])
+  })
+
+  it('has no clock while paused', async () => {
+    await advanceClock(context, MS_PER_MINUTE)
+    await pressButton('Pause')
+
+    expect(findPhases('study')).toEqual([{ title: 'Study', detail: 'Paused · 24:00' }])
+  })
+
+  it('ends with the session', async () => {
+    await advanceClock(context, MS_PER_HOUR)
+
+    expect(findPhases('study')).toBeUndefined()
+  })
+})
+
+describe('the cardio timer', () => {
+  beforeEach(async () => {
+    await startCardio(context, { sessionId: 'run', type: 'running' })
+    await renderApp(context)
+    await runAndFlush(() => context.liveTimer.tapTimer('cardio'))
+  })
+
+  it('opens its session on a tap', () => {
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen()
+  })
+
+  it('counts up without the time of a pause', async () => {
+    await advanceClock(context, 10 * MS_PER_MINUTE)
+    await pressButton('Pause')
+    await advanceClock(context, 5 * MS_PER_MINUTE)
+    await pressButton('Resume')
+
+    expect(findPhases('cardio')).toEqual([{ title: 'Run', detail: 'Cardio', startAt: TEST_NOW + 5 * MS_PER_MINUTE }])
+  })
+})
