@@ -5,6 +5,7 @@ const expoPreset = require('jest-expo/jest-preset')
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
   '@gorhom',
+  '@kingstinct',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

@@ -14,7 +14,7 @@ const EXTENSIONS = [
 
 let output: ReturnType<typeof runPrebuild>
 beforeAll(() => {
-  output = runPrebuild()
+  output = runPrebuild({ EXPO_PUBLIC_PRIVACY_URL: 'https://daykeel.example/privacy' })
 })
 afterAll(() => output.deleteOutput())
 
@@ -23,6 +23,10 @@ function getEntitlementsPath(targetName: string) {
 }
 
 describe('launch on iOS', () => {
+  it('targets iOS 17.4', () => {
+    expect(output.readFile('ios/Podfile.properties.json')).toContain('"ios.deploymentTarget": "17.4"')
+  })
+
   it('uses the scene life cycle, which Xcode 27 requires', () => {
     expect(output.readFile(APP_INFO)).toContain('<key>UIApplicationSceneManifest</key>')
   })
@@ -79,6 +83,11 @@ describe('health', () => {
     expect(output.readFile(infoPath).match(/NSHealth(?:Share|Update)UsageDescription/g)).toHaveLength(2)
   })
 
+  it('gives the Health Connect rationale the address of the privacy policy', () => {
+    expect(output.readFile('android/app/src/main/res/values/strings.xml'))
+      .toMatch(/name="privacy_url"[^>]*>https:\/\/daykeel\.example\/privacy</)
+  })
+
   it('requests only three Health Connect permissions', () => {
     expect(output.readFile(ANDROID_MANIFEST).match(/(?<=android\.permission\.health\.)\w+/g))
       .toEqual(['READ_ACTIVE_CALORIES_BURNED', 'READ_HEART_RATE', 'WRITE_EXERCISE'])
@@ -97,6 +106,34 @@ describe('watch', () => {
 
   it('keeps running during a workout', () => {
     expect(output.readFile('targets/watch/Info.plist')).toContain('<string>workout-processing</string>')
+  })
+
+  it('has the audio background mode, which haptics need with the wrist down', () => {
+    expect(output.readFile('targets/watch/Info.plist')).toMatch(/UIBackgroundModes<\/key>\s*<array>\s*<string>audio</)
+  })
+
+  it('links the subscriber that activates its session on the phone', () => {
+    expect(output.resolveModules('apple')).toContain('"appDelegateSubscribers":["WatchConnectionSubscriber"]')
+  })
+})
+
+describe('the Live Activity', () => {
+  it('is embedded in the app, under its bundle ID', () => {
+    expect(output.readFile(XCODE_PROJECT)).toMatch(/ExpoWidgetsTarget\.appex in Embed/)
+    expect(output.readFile(XCODE_PROJECT)).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?app\.daykeel\.live-timer/)
+  })
+
+  it('is enabled for the app', () => {
+    expect(output.readFile(APP_INFO)).toMatch(/NSSupportsLiveActivities<\/key>\s*<true/)
+  })
+
+  it('is entitled to the App Group alone', () => {
+    expect(output.readFile('ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements').match(/(?<=<key>)[^<]+/g))
+      .toEqual(['com.apple.security.application-groups'])
+  })
+
+  it('comes without a home-screen widget', () => {
+    expect(output.readFile('ios/ExpoWidgetsTarget/index.swift').match(/\w+\(\)/g)).toEqual(['WidgetLiveActivity()'])
   })
 })
 
@@ -192,7 +229,7 @@ describe('cloud backup', () => {
 describe('autolinking', () => {
   it.each([
     { platform: 'apple', expectedNames: ['BleAdvertiser', 'DaykeelScreenTime', 'DaykeelWatchConnection'] },
-    { platform: 'android', expectedNames: ['ble-advertiser', 'exact-alarms', 'health-rationale', 'screen-time'] },
+    { platform: 'android', expectedNames: ['ble-advertiser', 'exact-alarms', 'health-rationale', 'live-timer', 'screen-time'] },
   ] as const)('links the local modules on $platform', ({ platform, expectedNames }) => {
     const modulesJson = output.resolveModules(platform)
 
