@@ -2,7 +2,8 @@ import type { FakeDependencies } from './fakes/fake-dependencies'
 import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
 import { readDeviceLocale } from '@/platform/adapters/expo-device-locale'
-import { openExpoSqlDriver } from '@/platform/adapters/expo-sql-driver'
+import { computeSha256 } from '@/platform/adapters/expo-sha256'
+import { createExpoScratchDatabase, openExpoSqlDriver } from '@/platform/adapters/expo-sql-driver'
 import { createSystemClock } from '@/platform/adapters/system-clock'
 import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
 import { FakeDateTimePicker } from './fakes/fake-date-time-picker'
@@ -20,10 +21,12 @@ function getDevServerUrl(): string {
 export async function createDevDependencies(): Promise<FakeDependencies> {
   return createFakeDependencies({
     openSqlDriver: () => openExpoSqlDriver('daykeel-dev.db'),
+    scratchDatabase: createExpoScratchDatabase('daykeel-dev-scratch.db'),
     keyValueStore: await loadPersistentKeyValueStore(await openExpoSqlDriver('daykeel-dev-fakes.db')),
     clock: createSystemClock(),
     deviceLocale: readDeviceLocale(),
     generateId: randomUUID,
+    computeSha256,
     server: { url: getDevServerUrl(), timeoutMs: SERVER_TIMEOUT_MS },
     DateTimePicker: FakeDateTimePicker,
     AppleSignInButton: FakeAppleSignInButton,

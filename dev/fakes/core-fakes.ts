@@ -14,7 +14,14 @@ import { createFakePhotoPicker } from './fake-photo-picker'
  */
 export type FakeEnvironment = Pick<
   CoreDependencies,
-  'openSqlDriver' | 'keyValueStore' | 'clock' | 'deviceLocale' | 'generateId' | 'DateTimePicker'
+  | 'openSqlDriver'
+  | 'scratchDatabase'
+  | 'keyValueStore'
+  | 'clock'
+  | 'deviceLocale'
+  | 'generateId'
+  | 'computeSha256'
+  | 'DateTimePicker'
 >
 
 export function createCoreFakes(environment: FakeEnvironment) {

@@ -2,12 +2,12 @@ import type { FileStore } from '@/platform/file-store'
 import type { KeyValueStore } from '@/platform/key-value-store'
 import { fromByteArray, toByteArray } from 'base64-js'
 import { union, without } from 'es-toolkit'
+import { isJpeg } from '@/domain/photo'
 import { createStoredValue } from './fake-key-value-store'
 
 /** Fakes exchange files as base64 data URIs, which images display on every platform. */
 export function encodeDataUri(bytes: Uint8Array): string {
-  const isJpeg = bytes[0] === 0xFF && bytes[1] === 0xD8
-  return `data:${isJpeg ? 'image/jpeg' : 'application/octet-stream'};base64,${fromByteArray(bytes)}`
+  return `data:${isJpeg(bytes) ? 'image/jpeg' : 'application/octet-stream'};base64,${fromByteArray(bytes)}`
 }
 
 export function decodeDataUri(uri: string): Uint8Array {

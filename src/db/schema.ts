@@ -9,8 +9,7 @@ export interface Column {
 export interface ForeignKeyViolation {
   tableName: string
   parentTableName: string
-  /** null in a WITHOUT ROWID table. */
-  rowid: number | null
+  foreignKeyId: number
 }
 
 /** In order of creation. */
@@ -31,6 +30,27 @@ export function listColumns(executor: SqlExecutor, tableName: string) {
 
 export function findForeignKeyViolation(executor: SqlExecutor) {
   return executor.findRow<ForeignKeyViolation>(
-    'SELECT "table" AS tableName, parent AS parentTableName, rowid FROM pragma_foreign_key_check LIMIT 1',
+    'SELECT "table" AS tableName, parent AS parentTableName, fkid AS foreignKeyId FROM pragma_foreign_key_check LIMIT 1',
   )
+}
+
+/** Pairs each column of a foreign key with the parent's, which defaults to its primary key. */
+export function listForeignKeyColumns(executor: SqlExecutor, { tableName, foreignKeyId }: ForeignKeyViolation) {
+  return executor.listRows<{ name: string, parentName: string }>(
+    `SELECT "from" AS name, coalesce("to", (SELECT name FROM pragma_table_info("table") WHERE pk = seq + 1)) AS parentName
+     FROM pragma_foreign_key_list(?) WHERE id = ?`,
+    [tableName, foreignKeyId],
+  )
+}
+
+/** Returns `tableNames` and every table that refers to one of them, directly or through other tables. */
+export async function listTablesWithDependents(executor: SqlExecutor, tableNames: readonly string[]): Promise<string[]> {
+  const rows = await executor.listRows<{ name: string }>(
+    `WITH RECURSIVE
+       keys AS MATERIALIZED (SELECT name AS child, "table" AS parent FROM sqlite_schema, pragma_foreign_key_list(name)),
+       tables (name) AS (SELECT value FROM json_each(?) UNION SELECT child FROM keys JOIN tables ON name = parent)
+     SELECT name FROM tables`,
+    [JSON.stringify(tableNames)],
+  )
+  return rows.map(row => row.name)
 }

@@ -9,18 +9,21 @@ import type { KeyValueStore } from './key-value-store'
 import type { Notifications } from './notifications'
 import type { Permission } from './permission'
 import type { PhotoPicker } from './photo-picker'
-import type { SqlDriver } from './sql-driver'
+import type { ScratchDatabase, SqlDriver } from './sql-driver'
 import type { Settings } from '@/domain/settings/settings'
 
 /** Device interfaces that several areas use. */
 export interface CoreDependencies {
   openSqlDriver: () => Promise<SqlDriver>
+  scratchDatabase: ScratchDatabase
   keyValueStore: KeyValueStore
   clock: Clock
   connectivity: Connectivity
   deviceLocale: DeviceLocale
   /** Returns a random UUID. */
   generateId: () => string
+  /** Resolves with the digest as lower-case hexadecimal digits. */
+  computeSha256: (bytes: Uint8Array) => Promise<string>
   notifications: Notifications
   /** Android's "Alarms & reminders" access, without which notifications can fire late. Always granted on iOS. */
   exactAlarms: Permission

@@ -9,3 +9,11 @@ export interface SqlDriver {
   queryRows: <Row>(sql: string, params: SqlValue[]) => Promise<Row[]>
   close: () => Promise<void>
 }
+
+/** A second database file, in which a restore migrates and validates an archive. */
+export interface ScratchDatabase {
+  /** Creates the file when it does not exist. */
+  openDriver: () => Promise<SqlDriver>
+  /** Call while no connection is open. Does nothing when the file does not exist. */
+  deleteFile: () => Promise<void>
+}

@@ -1,7 +1,6 @@
 import { FocusEffect } from './focus-effect'
 import { MaintenanceEffect } from './maintenance-effect'
 import { NotificationTapEffect } from './notification-tap-effect'
-import { RestoreRecoveryEffect } from './restore-recovery-effect'
 import { SocialEffect } from './social-effect'
 import { StudyEffect } from './study-effect'
 import { TimerTapEffect } from './timer-tap-effect'
@@ -11,7 +10,6 @@ import { WatchEffect } from './watch-effect'
 export function AppEffects() {
   return (
     <>
-      <RestoreRecoveryEffect />
       <MaintenanceEffect />
       <NotificationTapEffect />
       <TimerTapEffect />

@@ -10,6 +10,8 @@ import { watchPendingRequests } from './auth/pending-requests'
 import { loadSession } from './auth/session'
 import { syncExerciseCatalogue } from './gym/exercise-catalogue'
 import { subscribeSettingChanges } from './setting-changes'
+import { resumeDeletion } from './settings/delete-all-data'
+import { finalizeRestore } from './settings/restore-backup'
 import { subscribeSideEffects } from './side-effects'
 
 const contextByDependencies = new WeakMap<Dependencies, Promise<ServiceContext>>()
@@ -27,6 +29,9 @@ async function createServiceContext(dependencies: Dependencies): Promise<Service
     sessionStore: createSessionStore(await loadSession(database, dependencies.secureStore)),
     syncMutexes: { profile: new Mutex(), friends: new Mutex(), chat: new Mutex(), feed: new Mutex(), trips: new Mutex() },
   }
+  // The records are consistent without this clean-up, which the next launch repeats.
+  await finalizeRestore(context).catch(console.warn)
+  await resumeDeletion(context)
   subscribeSettingChanges(context)
   subscribeSideEffects(context)
   watchPendingRequests(context)

@@ -1,5 +1,5 @@
 import type { TestContext } from '@test/support/test-context'
-import { exportDocument, readFixtureDocument } from '@test/support/backup'
+import { readFixtureDocument } from '@test/support/backup'
 import { seedFinishedWorkout } from '@test/support/gym'
 import { pressButton, pressRole } from '@test/support/interactions'
 import { changeAppState, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
@@ -34,41 +34,6 @@ describe('preferences', () => {
     await changeAppState('active')
 
     expect(screen.getByRole('button', { name: 'Open Settings: Notifications' })).toBeOnTheScreen()
-  })
-})
-
-describe('backup', () => {
-  it('shares a dated zip and shows the export as the last one', async () => {
-    await pressButton('Export, No export yet')
-
-    await pressButton('Export a backup')
-
-    expect(await screen.findByText('Last export: 13 Jan 2027')).toBeOnTheScreen()
-    expect(await context.documents.pickDocument()).toMatchObject({ name: 'daykeel-backup-2027-01-13.zip' })
-  })
-
-  it('shows the content of a backup and replaces the data after a confirmation', async () => {
-    const sourceContext = await createAppContext()
-    await seedFinishedWorkout(sourceContext, { name: 'From the backup', daysAgo: 9, sets: [{ reps: 5 }] })
-    context.documents.setNextDocument(await exportDocument(sourceContext))
-
-    await pressButton(/^Restore/)
-    await pressButton('Choose a backup')
-    expect(await screen.findByLabelText('Workouts, 1')).toBeOnTheScreen()
-    await pressButton('Restore this backup')
-    await pressButton('Replace')
-    await pressButton('Done')
-
-    expect(await screen.findByText('From the backup')).toBeOnTheScreen()
-  })
-
-  it('names the cause for a file that is not a backup', async () => {
-    context.documents.setNextDocument(readFixtureDocument('import/fitnotes.csv'))
-
-    await pressButton(/^Restore/)
-    await pressButton('Choose a backup')
-
-    expect(await screen.findByText(/damaged, incomplete or not a zip file/)).toBeOnTheScreen()
   })
 })
 

@@ -12,7 +12,7 @@ import { restoreBackup } from '@/services/settings/restore-backup'
 import { stageBackup } from '@/services/settings/stage-backup'
 
 const [scenario, databasePath = ''] = process.argv.slice(2)
-let isKillArmed = false
+let shouldKillProcess = false
 
 async function openKillableDriver() {
   const driver = await openBetterSqliteDriver(databasePath)
@@ -21,7 +21,7 @@ async function openKillableDriver() {
   return {
     ...driver,
     executeScript(sql: string) {
-      if (isKillArmed && sql === 'COMMIT')
+      if (shouldKillProcess && sql === 'COMMIT')
         process.kill(process.pid, 'SIGKILL')
       return driver.executeScript(sql)
     },
@@ -39,10 +39,10 @@ async function runScenario() {
   const workout = await seedActiveWorkout(context)
   for (const set of listSets(workout).slice(0, 2))
     await completeSet(context, { workoutId: workout.id, setId: set.id })
-  const manifest = scenario === 'restore' ? await stageSampleBackup(context) : null
+  const backup = scenario === 'restore' ? await stageSampleBackup(context) : null
 
-  isKillArmed = true
-  await (manifest ? restoreBackup(context, manifest) : finishWorkout(context, { workoutId: workout.id }))
+  shouldKillProcess = true
+  await (backup ? restoreBackup(context, backup) : finishWorkout(context, { workoutId: workout.id }))
 }
 
 void runScenario()

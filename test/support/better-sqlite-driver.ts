@@ -1,4 +1,8 @@
-import type { SqlDriver } from '@/platform/sql-driver'
+import type { ScratchDatabase, SqlDriver } from '@/platform/sql-driver'
+import { randomUUID } from 'node:crypto'
+import { rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import BetterSqlite from 'better-sqlite3'
 
 /** Prepares every statement anew, as the expo-sqlite driver does. */
@@ -13,5 +17,13 @@ export async function openBetterSqliteDriver(filePath: string): Promise<SqlDrive
     close: async () => {
       connection.close()
     },
+  }
+}
+
+export function createBetterSqliteScratchDatabase(): ScratchDatabase {
+  const filePath = join(tmpdir(), `daykeel-scratch-${randomUUID()}.db`)
+  return {
+    openDriver: () => openBetterSqliteDriver(filePath),
+    deleteFile: async () => rmSync(filePath, { force: true }),
   }
 }

@@ -3,13 +3,13 @@ import type { FakeDependencies } from '@dev/fakes/fake-dependencies'
 import type { SocialFakeEnvironment } from '@dev/fakes/social-fakes'
 import type { DeviceLocale } from '@/platform/device-locale'
 import type { ServiceContext } from '@/services/dependencies'
-import { randomUUID } from 'node:crypto'
+import { createHash, randomUUID } from 'node:crypto'
 import { createFakeDependencies } from '@dev/fakes/fake-dependencies'
 import { createMemoryKeyValueStore } from '@dev/fakes/fake-key-value-store'
 import { toInstant } from '@/domain/date'
 import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
 import { getServiceContext } from '@/services/start-up'
-import { openBetterSqliteDriver } from './better-sqlite-driver'
+import { createBetterSqliteScratchDatabase, openBetterSqliteDriver } from './better-sqlite-driver'
 
 /** Wednesday 13 January 2027, 10:00 local time. The fake clock stays here until a test moves it. */
 export const TEST_NOW = toInstant('2027-01-13', 10 * 60)
@@ -30,10 +30,12 @@ export type EnvironmentOverrides = Partial<FakeEnvironment & SocialFakeEnvironme
 export function createTestDependencies(overrides: EnvironmentOverrides = {}): FakeDependencies {
   return createFakeDependencies({
     openSqlDriver: () => openBetterSqliteDriver(':memory:'),
+    scratchDatabase: createBetterSqliteScratchDatabase(),
     keyValueStore: createMemoryKeyValueStore(),
     clock: { getNow: () => TEST_NOW, subscribe: () => () => {} },
     deviceLocale: TEST_LOCALE,
     generateId: randomUUID,
+    computeSha256: async bytes => createHash('sha256').update(bytes).digest('hex'),
     server: { url: '', timeoutMs: SERVER_TIMEOUT_MS },
     DateTimePicker: () => null,
     AppleSignInButton: () => null,

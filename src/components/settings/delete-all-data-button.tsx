@@ -6,7 +6,7 @@ import { useDialogs } from '@/hooks/use-dialogs'
 export function DeleteAllDataButton() {
   const { t } = useTranslation('settings')
   const { requestConfirmation } = useDialogs()
-  const deletion = useDeleteAllDataMutation()
+  const deleteAllDataMutation = useDeleteAllDataMutation()
 
   async function requestDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -16,7 +16,7 @@ export function DeleteAllDataButton() {
       isDestructive: true,
     })
     if (isConfirmed)
-      deletion.mutate()
+      deleteAllDataMutation.mutate()
   }
 
   return (
@@ -24,7 +24,7 @@ export function DeleteAllDataButton() {
       icon="trash-outline"
       label={t('deleteAll.action')}
       variant="danger"
-      isLoading={deletion.isPending}
+      isLoading={deleteAllDataMutation.isPending}
       onPress={requestDeletion}
     />
   )

@@ -10,13 +10,17 @@ const IS_REFERENCED = `(
   OR EXISTS (SELECT 1 FROM routine_items WHERE exercise_id = exercises.id)
 )`
 
+export function toSearchText(nameKeys: readonly string[]): string {
+  return `| ${nameKeys.join(' | ')} |`
+}
+
 function toExerciseRow(exercise: CatalogueExercise, catalogueIndex: number | null) {
   const nameKeys = [exercise.name, ...exercise.aliases].map(toNameKey)
   return {
     id: exercise.id,
     name: exercise.name,
     nameKey: nameKeys[0],
-    searchText: `| ${nameKeys.join(' | ')} |`,
+    searchText: toSearchText(nameKeys),
     description: exercise.description,
     primaryMuscles: JSON.stringify(exercise.primaryMuscles),
     secondaryMuscles: JSON.stringify(exercise.secondaryMuscles),

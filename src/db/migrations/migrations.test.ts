@@ -12,6 +12,7 @@ import { listColumns, listTableNames } from '@/db/schema'
 const MIGRATED_NAMES: string[] = [
   // Start-up consumes its row.
   'pending_restore',
+  'app_groups.first_unjudged_date',
 ]
 
 async function listRowTexts(executor: SqlExecutor, tableName: string, columnNames: string[]) {

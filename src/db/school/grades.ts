@@ -17,7 +17,7 @@ export function listGradePage(executor: SqlExecutor, subjectId: string | null, l
 }
 
 /** Updates every subject, because an edit can move a grade between two. */
-async function updateGradeTotals(transaction: SqlExecutor) {
+export async function updateGradeTotals(transaction: SqlExecutor) {
   await transaction.runStatement(
     `UPDATE subjects SET (weighted_value_sum, weight_sum) =
        (SELECT total(value * weight), total(weight) FROM grades WHERE subject_id = subjects.id)`,

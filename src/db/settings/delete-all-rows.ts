@@ -8,8 +8,12 @@ async function deleteTables(transaction: SqlExecutor) {
     await transaction.executeScript(`DROP TABLE ${tableName}`)
 }
 
-/** Recreates the schema, with the default rows that migrations insert, and removes the deleted content from the file. */
+/** Recreates the schema, with the default rows that migrations insert. */
 export async function deleteAllRows(database: Database) {
   await runMigrations(database, [deleteTables, ...MIGRATIONS], MIGRATIONS.length)
+}
+
+/** Removes the content of deleted rows from the database file and its write-ahead log. */
+export async function deleteFreePages(database: Database) {
   await database.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')
 }

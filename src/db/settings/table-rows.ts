@@ -1,52 +1,67 @@
+import type { BackupTable, TableRow } from '@/db/backup-table'
 import type { SqlExecutor } from '@/db/database'
-import type { TableRow } from '@/domain/settings/backup'
-import { difference } from 'es-toolkit/array/difference'
-import { without } from 'es-toolkit/array/without'
-import { insertRows, upsertRows } from '@/db/rows'
+import { clamp } from 'es-toolkit/math/clamp'
+import { range } from 'es-toolkit/math/range'
+import { mapValues } from 'es-toolkit/object/mapValues'
+import { MAX_PAGE_BYTES } from '@/domain/settings/backup-pages'
 import { BACKUP_TABLES } from './backup-tables'
 
-// The bundled catalogue is not part of a backup, except for entries that a catalogue update has archived.
-const EXPORT_CONDITION_BY_TABLE: Record<string, string> = { exercises: 'catalogue_index IS NULL OR is_archived' }
+const MAX_PAGE_ROW_COUNT = 8000
+// Keeps one long text from splitting its table into thousands of pages.
+const MIN_PAGE_ROW_COUNT = 20
 
-/** Selects in storage order, which some lists rely on. `NOT INDEXED` keeps a covering index from changing it. */
-function buildExportQuery(tableName: string): string {
-  return `SELECT * FROM ${tableName} NOT INDEXED WHERE ${EXPORT_CONDITION_BY_TABLE[tableName] ?? 'TRUE'}`
+export interface RowRange {
+  startIndex: number
+  rowCount: number
 }
 
-export function listTableRows(executor: SqlExecutor, tableName: string) {
-  return executor.listRows<TableRow>(buildExportQuery(tableName))
+/** Selects in storage order, which some lists rely on. `NOT INDEXED` keeps a covering index from changing it. */
+function buildSource({ name, exportCondition = 'TRUE' }: BackupTable): string {
+  return `FROM ${name} NOT INDEXED WHERE ${exportCondition}`
+}
+
+/** Divides the exported rows into pages, whose length follows from the table's largest row. */
+export async function listPageRanges(executor: SqlExecutor, table: BackupTable): Promise<RowRange[]> {
+  const rowBytes = Object.keys(table.columns).map(columnName => `ifnull(octet_length(${columnName}), 0)`).join(' + ')
+  const { rowCount, maxRowBytes } = await executor.getRow<{ rowCount: number, maxRowBytes: number }>(
+    `SELECT count(*) AS rowCount, ifnull(max(${rowBytes}), 0) AS maxRowBytes ${buildSource(table)}`,
+  )
+  const pageLength = clamp(Math.floor(MAX_PAGE_BYTES / maxRowBytes), MIN_PAGE_ROW_COUNT, MAX_PAGE_ROW_COUNT)
+  return range(0, rowCount, pageLength).map(startIndex => ({ startIndex, rowCount: Math.min(pageLength, rowCount - startIndex) }))
+}
+
+function buildPageQuery(table: BackupTable): string {
+  return `SELECT ${Object.keys(table.columns).join(', ')} ${buildSource(table)} LIMIT ? OFFSET ?`
+}
+
+export function listTableRows(executor: SqlExecutor, table: BackupTable, { startIndex, rowCount }: RowRange) {
+  return executor.listRows<TableRow>(buildPageQuery(table), [rowCount, startIndex])
+}
+
+/** Returns a page's values by column name, which is several times faster than an object per row. It rounds reals. */
+export async function getColumnValues(executor: SqlExecutor, table: BackupTable, { startIndex, rowCount }: RowRange) {
+  const arrays = Object.keys(table.columns).map(columnName => `json_group_array(${columnName}) AS ${columnName}`)
+  const jsonByColumn = await executor.getRow<Record<string, string>>(
+    `SELECT ${arrays.join(', ')} FROM (${buildPageQuery(table)})`,
+    [rowCount, startIndex],
+  )
+  return mapValues(jsonByColumn, (json): unknown[] => JSON.parse(json))
+}
+
+/** Returns the number of exported rows by table name. */
+export function countTableRows(executor: SqlExecutor) {
+  const counts = BACKUP_TABLES.map(table => `(SELECT count(*) ${buildSource(table)}) AS ${table.name}`)
+  return executor.getRow<Record<string, number>>(`SELECT ${counts.join(', ')}`)
 }
 
 export async function hasPersonalRecords(executor: SqlExecutor): Promise<boolean> {
-  // The app inserts the default aisles itself.
-  const conditions = without(BACKUP_TABLES, 'aisles').map(tableName => `EXISTS (${buildExportQuery(tableName)})`)
+  const conditions = BACKUP_TABLES.filter(table => !table.hasDefaultRows).map(table => `EXISTS (SELECT 1 ${buildSource(table)})`)
   return await executor.findRow(`SELECT 1 WHERE ${conditions.join(' OR ')}`) !== null
 }
 
-/** Deletes every personal record. Foreign keys are then checked at the end of the transaction. */
-export async function deleteBackupRows(transaction: SqlExecutor) {
-  await transaction.executeScript('PRAGMA defer_foreign_keys = ON')
-  for (const tableName of [...BACKUP_TABLES].reverse()) {
-    const condition = tableName === 'exercises' ? 'catalogue_index IS NULL' : 'TRUE'
-    await transaction.runStatement(`DELETE FROM ${tableName} WHERE ${condition}`)
-  }
-}
-
-/** `rows` come from an archive, so their keys are checked against the table before they become SQL text. */
-export async function insertTableRows(transaction: SqlExecutor, tableName: string, rows: readonly TableRow[]) {
-  const columns = await transaction.listRows<{ name: string }>('SELECT name FROM pragma_table_info(?)', [tableName])
-  const unknownKeys = difference(Object.keys(rows[0] ?? {}), columns.map(column => column.name))
-  if (unknownKeys.length > 0)
-    throw new Error(`Table ${tableName} has no columns named ${unknownKeys.join(', ')}`)
-  await (tableName === 'exercises' ? upsertRows : insertRows)(transaction, tableName, rows)
-}
-
-export async function countForeignKeyViolations(executor: SqlExecutor): Promise<number> {
-  const violations = await executor.listRows('PRAGMA foreign_key_check')
-  return violations.length
-}
-
 export async function listPhotoPaths(executor: SqlExecutor): Promise<string[]> {
-  const rows = await executor.listRows<{ path: string }>('SELECT path FROM workout_photos UNION SELECT path FROM album_photos')
+  const queries = BACKUP_TABLES.flatMap(({ name, photoColumns = [] }) =>
+    photoColumns.map(columnName => `SELECT ${columnName} AS path FROM ${name} WHERE ${columnName} IS NOT NULL`))
+  const rows = await executor.listRows<{ path: string }>(queries.join(' UNION '))
   return rows.map(row => row.path)
 }

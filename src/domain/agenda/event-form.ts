@@ -9,7 +9,7 @@ import { addDaysToDate, countDaysBetween, getMinuteOfDay, toInstant, toLocalDate
 import { FREQUENCIES, getOccurrenceDate } from '@/domain/recurrence'
 import { moveDateRange } from './event'
 
-const MAX_EVENT_DAY_COUNT = 366
+export const MAX_EVENT_DAY_COUNT = 366
 
 /** A one-hour event. */
 export function createEventValues(startDate: LocalDate, startMinute: number): EventValues {

@@ -43,7 +43,7 @@ export function moveDateRange(dateRange: DateRange, startDate: LocalDate): DateR
 }
 
 /** The last date that any occurrence can cover. */
-export function getLastEventDate(event: EventValues): LocalDate {
+export function getLastEventDate(event: DateRange & Pick<EventValues, 'frequency' | 'untilDate'>): LocalDate {
   if (event.frequency === null)
     return event.endDate
   return event.untilDate === null ? MAX_DATE : moveDateRange(event, event.untilDate).endDate

@@ -5,7 +5,7 @@ import { z } from 'zod'
 import { SWATCH_NAMES } from '@/config/tokens'
 import { HABIT_KINDS, HABIT_PERIODS, LINKED_ACTIVITIES } from './habit'
 
-const TARGET_COUNT_RULE = { min: 1, max: 100, isInteger: true }
+export const TARGET_COUNT_RULE = { min: 1, max: 100, isInteger: true }
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
 
 export function toHabitFormValues(habit: StoredHabit) {

@@ -2,6 +2,10 @@ import type { SwatchName } from '@/config/tokens'
 import type { FieldSchemas } from '@/domain/field-schemas'
 import { z } from 'zod'
 
+export const FOCUS_MIN_RULE = { min: 1, max: 180, isInteger: true }
+export const BREAK_MIN_RULE = { min: 1, max: 60, isInteger: true }
+export const ROUND_COUNT_RULE = { min: 1, max: 12, isInteger: true }
+
 export interface StudyPlan {
   subjectId: string | null
   focusMin: number
@@ -47,9 +51,9 @@ export function isStudySessionActive({ state }: StudySession): boolean {
 export function createStudyPlanSchema({ requiredNumber }: FieldSchemas) {
   return z.object({
     subjectId: z.string().nullable(),
-    focusMin: requiredNumber({ min: 1, max: 180, isInteger: true }),
-    breakMin: requiredNumber({ min: 1, max: 60, isInteger: true }),
-    roundCount: requiredNumber({ min: 1, max: 12, isInteger: true }),
+    focusMin: requiredNumber(FOCUS_MIN_RULE),
+    breakMin: requiredNumber(BREAK_MIN_RULE),
+    roundCount: requiredNumber(ROUND_COUNT_RULE),
     blockGroupIds: z.array(z.string()),
   })
 }

@@ -9,7 +9,8 @@ import { createExpoDocuments } from './expo-documents'
 import { createExpoFileStore } from './expo-file-store'
 import { createExpoNotifications } from './expo-notifications'
 import { createExpoPhotoPicker } from './expo-photo-picker'
-import { openExpoSqlDriver } from './expo-sql-driver'
+import { computeSha256 } from './expo-sha256'
+import { createExpoScratchDatabase, openExpoSqlDriver } from './expo-sql-driver'
 import { createMmkvKeyValueStore } from './mmkv-key-value-store'
 import { NativeDateTimePicker } from './native-date-time-picker'
 import { createNetInfoConnectivity } from './netinfo-connectivity'
@@ -19,11 +20,13 @@ import { createZipArchiver } from './zip-archiver'
 export function createCoreAdapters(): CoreDependencies {
   return {
     openSqlDriver: () => openExpoSqlDriver('daykeel.db'),
+    scratchDatabase: createExpoScratchDatabase('daykeel-scratch.db'),
     keyValueStore: createMmkvKeyValueStore(),
     clock: createSystemClock(),
     connectivity: createNetInfoConnectivity(),
     deviceLocale: readDeviceLocale(),
     generateId: randomUUID,
+    computeSha256,
     notifications: createExpoNotifications(),
     exactAlarms: createExactAlarmPermission(),
     fileStore: createExpoFileStore(),

@@ -1,5 +1,5 @@
-import type { SqlDriver } from '@/platform/sql-driver'
-import { openDatabaseAsync } from 'expo-sqlite'
+import type { ScratchDatabase, SqlDriver } from '@/platform/sql-driver'
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
 
 export async function openExpoSqlDriver(databaseName: string): Promise<SqlDriver> {
   const connection = await openDatabaseAsync(databaseName)
@@ -8,5 +8,16 @@ export async function openExpoSqlDriver(databaseName: string): Promise<SqlDriver
     runStatement: async (sql, params) => (await connection.runAsync(sql, params)).changes,
     queryRows: (sql, params) => connection.getAllAsync(sql, params),
     close: () => connection.closeAsync(),
+  }
+}
+
+export function createExpoScratchDatabase(databaseName: string): ScratchDatabase {
+  return {
+    openDriver: () => openExpoSqlDriver(databaseName),
+    async deleteFile() {
+      // expo-sqlite rejects the deletion of a missing file, and opening creates it.
+      await (await openDatabaseAsync(databaseName)).closeAsync()
+      await deleteDatabaseAsync(databaseName)
+    },
   }
 }

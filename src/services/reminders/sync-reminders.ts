@@ -20,6 +20,10 @@ const REMINDER_SOURCES: ((context: ServiceContext) => Promise<Reminder[]>)[] = [
 // Without it, a run that read before a write could reschedule a reminder that the next run has cancelled.
 const syncMutex = new Mutex()
 
+export async function listReminders(context: ServiceContext): Promise<Reminder[]> {
+  return (await Promise.all(REMINDER_SOURCES.map(listSourceReminders => listSourceReminders(context)))).flat()
+}
+
 /** A study session needs a request per phase, which is two per round less one, and the rest timer needs one. */
 async function getReminderLimit({ database }: ServiceContext): Promise<number> {
   const roundCount = (await findActiveStudySession(database))?.roundCount ?? 0
@@ -29,7 +33,7 @@ async function getReminderLimit({ database }: ServiceContext): Promise<number> {
 /** Derives every reminder from the database and reconciles the nearest ones with the system. */
 export function syncReminders(context: ServiceContext): Promise<void> {
   return syncMutex.runExclusive(async () => {
-    const reminders = (await Promise.all(REMINDER_SOURCES.map(listReminders => listReminders(context)))).flat()
+    const reminders = await listReminders(context)
     const reminderLimit = await getReminderLimit(context)
     const now = context.clock.getNow()
     const requests = reminders

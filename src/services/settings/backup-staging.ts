@@ -4,19 +4,11 @@ import type { ServiceContext } from '@/services/dependencies'
 export const STAGING_DIRECTORY = 'backup-staging'
 export const STAGED_CONTENT_DIRECTORY = `${STAGING_DIRECTORY}/content`
 
-/** `archivePath` is relative to the root of the archive. */
-export function getStagedPath(archivePath: string): string {
-  return `${STAGED_CONTENT_DIRECTORY}/${archivePath}`
-}
+/** A file that exists for as long as a restore can have left a scratch database or unreferenced photos. */
+export const RESTORE_MARKER_PATH = `${STAGING_DIRECTORY}/restore-marker`
 
-export function writeStagedJson({ fileStore }: ServiceContext, archivePath: string, value: unknown) {
-  return fileStore.writeFile(getStagedPath(archivePath), new TextEncoder().encode(JSON.stringify(value)))
-}
-
-export async function readStagedJson({ fileStore, documents }: ServiceContext, archivePath: string): Promise<unknown> {
-  return JSON.parse(await documents.readText(fileStore.getFileUri(getStagedPath(archivePath))))
-}
-
-export function deleteStagedFiles({ fileStore }: ServiceContext) {
-  return fileStore.deleteDirectory(STAGING_DIRECTORY)
+export async function deleteStagedFiles({ fileStore, scratchDatabase }: ServiceContext) {
+  if (await fileStore.hasFile(RESTORE_MARKER_PATH))
+    await scratchDatabase.deleteFile()
+  await fileStore.deleteDirectory(STAGING_DIRECTORY)
 }

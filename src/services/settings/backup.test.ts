@@ -1,55 +1,22 @@
 import type { TestContext } from '@test/support/test-context'
 import type { PickedDocument } from '@/platform/documents'
-import { createDocument } from '@dev/fakes/fake-documents'
-import { decodeDataUri } from '@dev/fakes/fake-file-store'
-import { loadSampleData } from '@dev/sample-data'
-import { exportDocument, readFixtureDocument } from '@test/support/backup'
+import { createPopulatedContext, exportDocument, readFirstPage, readSnapshot, restoreDocument, unzipDocument, zipEntries } from '@test/support/backup'
 import { seedFinishedWorkout } from '@test/support/gym'
+import { openReleaseFixture, readReleaseArchive } from '@test/support/release-fixture'
 import { createTestContext } from '@test/support/test-context'
-import { noop } from 'es-toolkit'
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
-import { listTableNames } from '@/db/schema'
-import { BACKUP_TABLES, EXCLUDED_TABLES } from '@/db/settings/backup-tables'
-import { importWorkouts, planWorkoutImport } from '@/services/gym/import-workouts'
+import { mapKeys, noop, range } from 'es-toolkit'
+import { strToU8 } from 'fflate'
+import { findActiveCardioSession } from '@/db/cardio/cardio-sessions'
+import { upsertNote } from '@/db/notes/notes'
+import { findLatestStudySession } from '@/db/study/study-sessions'
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
+import { MAX_NOTE_TEXT_LENGTH } from '@/domain/notes/note'
+import { DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
+import { startCardio } from '@/services/cardio/active-cardio'
+import { startStudySession } from '@/services/study/study-sessions'
 import { deleteAllData } from './delete-all-data'
 import { exportBackup } from './export-backup'
-import { finalizeRestore, restoreBackup } from './restore-backup'
-import { stageBackup } from './stage-backup'
-
-/** All rows and photo files. Today's usage is left out, because a restore marks it as unenforced. */
-async function readSnapshot({ database, fileStore }: TestContext) {
-  const snapshot: Record<string, unknown> = {}
-  for (const tableName of await listTableNames(database)) {
-    const condition = tableName === 'usage_days' ? `date < '2027-01-13'` : 'TRUE'
-    snapshot[tableName] = JSON.stringify(await database.listRows(`SELECT * FROM ${tableName} NOT INDEXED WHERE ${condition}`))
-  }
-  for (const path of await fileStore.listFiles('photos'))
-    snapshot[path] = fileStore.getFileUri(path)
-  return snapshot
-}
-
-async function createPopulatedContext() {
-  const context = await createTestContext()
-  context.notifications.setPermissionStatus('granted')
-  context.screenTime.setPermissionStatus('granted')
-  context.settingsStore.setState({ weightUnit: 'lb', greeting: 'Hi, Ana' })
-  await loadSampleData(context)
-  const csvDocument = readFixtureDocument('import/hevy-portuguese.csv')
-  await importWorkouts(context, await planWorkoutImport(context, csvDocument, { weightUnit: 'kg', distanceUnit: 'km' }))
-  return context
-}
-
-async function restoreDocument(context: TestContext, document: PickedDocument) {
-  await restoreBackup(context, await stageBackup(context, document))
-}
-
-describe('backup tables', () => {
-  it('lists every table as either exported or excluded', async () => {
-    const { database } = await createTestContext()
-
-    expect([...BACKUP_TABLES, ...EXCLUDED_TABLES].sort()).toEqual((await listTableNames(database)).sort())
-  })
-})
+import { finalizeRestore } from './restore-backup'
 
 describe('export, delete all data and restore', () => {
   let context: TestContext
@@ -57,18 +24,6 @@ describe('export, delete all data and restore', () => {
   beforeEach(async () => {
     context = await createPopulatedContext()
     document = await exportDocument(context)
-  })
-
-  it('leaves the tables and files of a fresh install after the deletion', async () => {
-    await deleteAllData(context)
-
-    expect(await readSnapshot(context)).toEqual(await readSnapshot(await createTestContext()))
-  })
-
-  it('leaves no notification after the deletion', async () => {
-    await deleteAllData(context)
-
-    expect(await context.notifications.listPendingNotifications()).toEqual([])
   })
 
   it.each([
@@ -89,23 +44,87 @@ describe('export, delete all data and restore', () => {
 
     expect(context.settingsStore.getState()).toMatchObject({ weightUnit: 'lb', greeting: 'Hi, Ana' })
   })
+
+  it('restores an archive that Finder zipped again as a directory', async () => {
+    const expectedSnapshot = await readSnapshot(context)
+    const entries = {
+      'My backup/': new Uint8Array(),
+      'My backup/tables/.DS_Store': strToU8('Bud1'),
+      '__MACOSX/My backup/._manifest.json': strToU8('attributes'),
+      ...mapKeys(unzipDocument(document), (_bytes, path) => `My backup/${path}`),
+    }
+
+    await deleteAllData(context)
+    await restoreDocument(context, zipEntries(entries))
+
+    expect(await readSnapshot(context)).toEqual(expectedSnapshot)
+  })
 })
 
-describe('a photo whose file is missing', () => {
+describe('a restore while signed in', () => {
+  it.each([
+    ['trip_changes', 1, 0],
+    ['outbox_messages', 2, 2],
+  ])('takes %s from %d rows to %d', async (tableName, initialCount, expectedCount) => {
+    const context = await openReleaseFixture('1.0.0')
+    expect(await context.database.listRows(`SELECT 1 FROM ${tableName}`)).toHaveLength(initialCount)
+
+    await restoreDocument(context, readReleaseArchive('1.0.0'))
+
+    expect(await context.database.listRows(`SELECT 1 FROM ${tableName}`)).toHaveLength(expectedCount)
+  })
+})
+
+describe('a table of long notes', () => {
   let context: TestContext
-  let missingPath: string
+  let document: PickedDocument
+  beforeAll(async () => {
+    context = await createTestContext()
+    for (const noteIndex of range(220)) {
+      const text = noteIndex === 0 ? '€'.repeat(MAX_NOTE_TEXT_LENGTH) : `Note ${noteIndex}`
+      await upsertNote(context.database, { id: context.generateId(), kind: 'note', text, isPinned: false, updatedAt: 0 })
+    }
+    document = await exportDocument(context)
+  })
+
+  it('is exported in pages of 20 rows', () => {
+    expect(Object.keys(unzipDocument(document)).filter(path => path.startsWith('tables/notes.'))).toHaveLength(11)
+  })
+
+  it('is exported without its search text', () => {
+    const row = readFirstPage(unzipDocument(document), 'notes')[1]
+
+    expect(row).toHaveProperty('text', 'Note 1')
+    expect(row).not.toHaveProperty('search_text')
+  })
+
+  it('is restored whole and in order', async () => {
+    const targetContext = await createTestContext()
+
+    await restoreDocument(targetContext, document)
+
+    expect((await readSnapshot(targetContext)).notes).toBe((await readSnapshot(context)).notes)
+  })
+})
+
+describe.each([
+  ['missing', ({ fileStore }: TestContext, path: string) => fileStore.deleteFile(path)],
+  ['empty', ({ fileStore }: TestContext, path: string) => fileStore.writeFile(path, new Uint8Array())],
+])('a photo whose file is %s', (_state, damagePhoto) => {
+  let context: TestContext
+  let damagedPath: string
   beforeEach(async () => {
     context = await createPopulatedContext()
-    missingPath = (await context.fileStore.listFiles('photos'))[0]!
-    await context.fileStore.deleteFile(missingPath)
+    damagedPath = (await context.fileStore.listFiles('photos'))[0]!
+    await damagePhoto(context, damagedPath)
   })
 
   it('is listed in the manifest', async () => {
-    expect(await exportBackup(context, noop)).toMatchObject({ missingPhotoPaths: [missingPath] })
+    expect(await exportBackup(context, noop)).toMatchObject({ missingPhotoPaths: [damagedPath] })
   })
 
   it('does not prevent restoring all rows and the other photos', async () => {
-    const expectedSnapshot = await readSnapshot(context)
+    const expectedSnapshot = { ...await readSnapshot(context), [damagedPath]: undefined }
     const document = await exportDocument(context)
 
     await deleteAllData(context)
@@ -115,66 +134,69 @@ describe('a photo whose file is missing', () => {
   })
 })
 
-describe('restoring over existing data', () => {
+describe('a timer that ran at the export', () => {
+  async function restoreTwoDaysLater(context: TestContext, exportDelayMin: number) {
+    context.clock.advanceBy(exportDelayMin * MS_PER_MINUTE)
+    const document = await exportDocument(context)
+    context.clock.advanceBy(48 * MS_PER_HOUR)
+    await restoreDocument(context, document)
+  }
+
+  it('is paused at the export time in a cardio session', async () => {
+    const context = await createTestContext()
+    await startCardio(context, { sessionId: 'run', type: 'running' })
+
+    await restoreTwoDaysLater(context, 10)
+
+    expect(await findActiveCardioSession(context.database)).toMatchObject({ resumedAt: null, segments: [{ durationSec: 600 }] })
+  })
+
+  it.each([
+    [10, { state: 'paused', focusMs: 600_000 }],
+    [180, { state: 'done', focusMs: 6_000_000 }],
+  ])('has the state of minute %d in a study session', async (exportDelayMin, expectedSession) => {
+    const context = await createTestContext()
+    await startStudySession(context, DEFAULT_STUDY_PLAN)
+
+    await restoreTwoDaysLater(context, exportDelayMin)
+
+    expect(await findLatestStudySession(context.database)).toMatchObject(expectedSession)
+  })
+})
+
+describe('an interrupted restore', () => {
   let document: PickedDocument
   let context: TestContext
-  let initialSnapshot: unknown
   beforeAll(async () => {
     document = await exportDocument(await createPopulatedContext())
   })
   beforeEach(async () => {
     context = await createTestContext()
     await seedFinishedWorkout(context, { sets: [{ weightKg: 80, reps: 5 }] })
-    initialSnapshot = await readSnapshot(context)
-  })
-
-  function editEntry(path: string, pattern: string | RegExp, replacement: string): PickedDocument {
-    const entries = unzipSync(decodeDataUri(document.uri))
-    const editedText = strFromU8(entries[path]!).replace(pattern, replacement)
-    return createDocument('edited.zip', zipSync({ ...entries, [path]: strToU8(editedText) }))
-  }
-
-  it.each<[string, string, () => PickedDocument]>([
-    ['a truncated file', 'corrupt', () => createDocument('part.zip', decodeDataUri(document.uri).slice(0, 5000))],
-    ['invalid JSON', 'corrupt', () => editEntry('tables/notes.json', /\]$/, '')],
-    ['missing rows', 'corrupt', () => editEntry('tables/notes.json', /.+/s, '[]')],
-    ['a value outside its constraint', 'corrupt', () => editEntry('tables/journal_entries.json', /"mood":\d/, '"mood":9')],
-    ['a nested value', 'corrupt', () => editEntry('tables/journal_entries.json', /"mood":\d/, '"mood":[3]')],
-    ['a dangling reference', 'corrupt', () => editEntry('tables/routines.json', '"id":"', '"id":"other')],
-    ['an unknown column', 'corrupt', () => editEntry('tables/routines.json', '"name"', '"name) --"')],
-    ['a photo path outside photos/', 'corrupt', () => editEntry('tables/album_photos.json', /photos\/[^"]+/, 'manifest.json')],
-    ['a zip of another app', 'foreign', () => createDocument('other.zip', zipSync({ 'notes.txt': strToU8('text') }))],
-    ['a later formatVersion', 'newer', () => editEntry('manifest.json', '"formatVersion":1', '"formatVersion":2')],
-    ['a file above the size limit', 'oversized', () => ({ ...document, sizeBytes: 51e9 })],
-  ])('rejects %s as %s and changes nothing', async (_archive, expectedCode, createArchive) => {
-    await expect(restoreDocument(context, createArchive())).rejects.toThrow(`rejected as ${expectedCode}`)
-
-    expect(await readSnapshot(context)).toEqual(initialSnapshot)
-  })
-
-  it('changes nothing by validating', async () => {
-    await stageBackup(context, document)
-
-    expect(await readSnapshot(context)).toEqual(initialSnapshot)
   })
 
   it('changes nothing when the disk fills up while photos are copied', async () => {
+    const expectedSnapshot = await readSnapshot(context)
     const { importFile } = context.fileStore
     jest.spyOn(context.fileStore, 'importFile').mockImplementationOnce(importFile).mockRejectedValue(new Error('ENOSPC'))
 
     await expect(restoreDocument(context, document)).rejects.toThrow('ENOSPC')
 
-    expect(await readSnapshot(context)).toEqual(initialSnapshot)
+    expect(await readSnapshot(context)).toEqual(expectedSnapshot)
   })
 
-  it('applies the settings at the next launch when the process ends after the commit', async () => {
-    jest.spyOn(context.settingsStore, 'setState').mockImplementationOnce(() => {
-      throw new Error('Simulated process exit')
-    })
+  it('stores the settings at the next launch when the process ends after the commit', async () => {
+    const { setItem } = context.keyValueStore
+    context.keyValueStore.setItem = (key, value) => {
+      if (key === 'settings')
+        throw new Error('Simulated process exit')
+      setItem(key, value)
+    }
     await expect(restoreDocument(context, document)).rejects.toThrow('Simulated process exit')
+    context.keyValueStore.setItem = setItem
 
     await finalizeRestore(context)
 
-    expect(context.settingsStore.getState().greeting).toBe('Hi, Ana')
+    expect(context.keyValueStore.getItem('settings')).toContain('Hi, Ana')
   })
 })

@@ -1,27 +1,61 @@
 import type { ServiceContext } from '@/services/dependencies'
-import { deleteAllRows } from '@/db/settings/delete-all-rows'
+import { deleteAllRows, deleteFreePages } from '@/db/settings/delete-all-rows'
 import { settingsSchema } from '@/domain/settings/settings'
 import { deleteAccountData } from '@/services/auth/delete-account-data'
 import { deleteActivityData } from '@/services/delete-activity-data'
 import { syncExerciseCatalogue } from '@/services/gym/exercise-catalogue'
-import { PHOTO_DIRECTORY } from '@/services/photos'
 import { deleteStagedFiles } from './backup-staging'
+import { deleteUnreferencedPhotos } from './photo-files'
+
+/** Holds 'records' or 'device' while that phase of a deletion is unfinished. */
+const PHASE_KEY = 'deletion.phase'
+
+/** The account and the database. A failure cancels the deletion, because the user can go on adding records after it. */
+async function deleteRecords(context: ServiceContext) {
+  const { database, keyValueStore } = context
+  keyValueStore.setItem(PHASE_KEY, 'records')
+  try {
+    const accountResult = await deleteAccountData(context)
+    await deleteAllRows(database)
+    return accountResult
+  }
+  catch (error) {
+    keyValueStore.removeItem(PHASE_KEY)
+    throw error
+  }
+}
 
 /**
- * Returns the app to a fresh install. Settings are reset last, because that opens onboarding: after a failure, the
- * user is still in Settings and can repeat the deletion.
+ * Everything outside the database. After a failure the next launch repeats it, so it keeps the photos of newer records.
+ * Settings are reset last, because that opens onboarding.
  */
-export async function deleteAllData(context: ServiceContext): Promise<{ isDeletionPending: boolean }> {
-  const { database, fileStore, documents, notifications, settingsStore, dataChanges } = context
-  const accountResult = await deleteAccountData(context)
-  await deleteAllRows(database)
+async function deleteDeviceData(context: ServiceContext) {
+  const { database, documents, keyValueStore, notifications, settingsStore } = context
+  keyValueStore.setItem(PHASE_KEY, 'device')
+  await deleteUnreferencedPhotos(context)
+  await deleteStagedFiles(context)
+  await deleteFreePages(database)
   await syncExerciseCatalogue(database)
   await deleteActivityData(context)
   await notifications.deleteAllNotifications()
-  await fileStore.deleteDirectory(PHOTO_DIRECTORY)
-  await deleteStagedFiles(context)
   await documents.deleteCaches()
   settingsStore.setState(settingsSchema.parse({}), true)
-  dataChanges.emit('all')
+  keyValueStore.removeItem(PHASE_KEY)
+}
+
+/** Returns the app to a fresh install. */
+export async function deleteAllData(context: ServiceContext): Promise<{ isDeletionPending: boolean }> {
+  const accountResult = await deleteRecords(context)
+  await deleteDeviceData(context).finally(() => context.dataChanges.emit('all'))
   return accountResult
+}
+
+/** Finishes a deletion during which the process was killed. Call at launch, before anything reads the data. */
+export async function resumeDeletion(context: ServiceContext) {
+  const phase = context.keyValueStore.getItem(PHASE_KEY)
+  if (phase === 'records')
+    await deleteRecords(context)
+  // A device interface that keeps failing must not keep the app from opening.
+  if (phase !== null)
+    await deleteDeviceData(context).catch(console.warn)
 }

@@ -1,63 +1,94 @@
 import type { BackupManifest } from '@/domain/settings/backup'
 import type { ServiceContext } from '@/services/dependencies'
-import { difference } from 'es-toolkit/array/difference'
+import { MIGRATIONS } from '@/db/migrations'
 import { BACKUP_TABLES } from '@/db/settings/backup-tables'
-import { listPhotoPaths, listTableRows } from '@/db/settings/table-rows'
+import { countTableRows, listPageRanges, listPhotoPaths, listTableRows } from '@/db/settings/table-rows'
 import { toLocalDate } from '@/domain/date'
-import { BACKUP_FORMAT_VERSION, getTablePath, MANIFEST_PATH, SETTINGS_PATH } from '@/domain/settings/backup'
-import { PHOTO_DIRECTORY } from '@/services/photos'
-import { deleteStagedFiles, getStagedPath, STAGED_CONTENT_DIRECTORY, STAGING_DIRECTORY, writeStagedJson } from './backup-staging'
+import { BACKUP_FORMAT_VERSION, getPagePath, MANIFEST_PATH, SETTINGS_PATH } from '@/domain/settings/backup'
+import { deleteStagedFiles, STAGED_CONTENT_DIRECTORY, STAGING_DIRECTORY } from './backup-staging'
+import { findPhotoBytes } from './photo-files'
+
+/** Receives a fraction from 0 to 1. */
+type ProgressListener = (fraction: number) => void
 
 // Progress gives each phase an equal part: tables, photos, compression.
 const PHASE_COUNT = 3
 
+const OMITTED_COLUMNS = Object.fromEntries(
+  BACKUP_TABLES.flatMap(({ name, derivedColumns }) => derivedColumns ? [[name, Object.keys(derivedColumns)]] : []),
+)
+
+/** Resolves with the checksum of the file. */
+async function stageJson({ fileStore, computeSha256 }: ServiceContext, path: string, value: unknown): Promise<string> {
+  const bytes = new TextEncoder().encode(JSON.stringify(value))
+  await fileStore.writeFile(`${STAGED_CONTENT_DIRECTORY}/${path}`, bytes)
+  return computeSha256(bytes)
+}
+
 /** Reads all tables in one transaction, so that they are consistent with each other. */
-function stageTables(context: ServiceContext, onProgress: (fraction: number) => void) {
+function stageTables(context: ServiceContext, onProgress: ProgressListener) {
   return context.database.runTransaction(async (transaction) => {
-    const rowCounts: BackupManifest['rowCounts'] = {}
-    for (const [tableIndex, tableName] of BACKUP_TABLES.entries()) {
-      const rows = await listTableRows(transaction, tableName)
-      await writeStagedJson(context, getTablePath(tableName), rows)
-      rowCounts[tableName] = rows.length
+    const checksums: Record<string, string> = {}
+    for (const [tableIndex, table] of BACKUP_TABLES.entries()) {
+      for (const [pageIndex, rowRange] of (await listPageRanges(transaction, table)).entries()) {
+        const path = getPagePath(table.name, pageIndex + 1)
+        checksums[path] = await stageJson(context, path, await listTableRows(transaction, table, rowRange))
+      }
       onProgress((tableIndex + 1) / BACKUP_TABLES.length)
     }
-    return { rowCounts, photoPaths: await listPhotoPaths(transaction) }
+    return { checksums, rowCounts: await countTableRows(transaction), photoPaths: await listPhotoPaths(transaction) }
   })
 }
 
-/** Returns the entries of `photoPaths` that have no file. One lost file must not prevent a backup of everything else. */
-async function stagePhotos({ fileStore }: ServiceContext, photoPaths: string[], onProgress: (fraction: number) => void) {
-  const missingPaths = difference(photoPaths, await fileStore.listFiles(PHOTO_DIRECTORY))
-  const storedPaths = difference(photoPaths, missingPaths)
-  for (const [photoIndex, path] of storedPaths.entries()) {
-    await fileStore.importFile(fileStore.getFileUri(path), getStagedPath(path))
-    onProgress((photoIndex + 1) / storedPaths.length)
+/** One missing or damaged file must not prevent a backup of everything else. */
+async function stagePhotos(context: ServiceContext, photoPaths: string[], onProgress: ProgressListener) {
+  const { fileStore } = context
+  const checksums: Record<string, string> = {}
+  for (const [photoIndex, path] of photoPaths.entries()) {
+    const bytes = await findPhotoBytes(context, path)
+    if (bytes) {
+      checksums[path] = await context.computeSha256(bytes)
+      await fileStore.importFile(fileStore.getFileUri(path), `${STAGED_CONTENT_DIRECTORY}/${path}`)
+    }
+    onProgress((photoIndex + 1) / photoPaths.length)
   }
-  return missingPaths
+  return { checksums, missingPaths: photoPaths.filter(path => !(path in checksums)) }
 }
 
-/** Writes the backup archive and opens the share sheet. `onProgress` receives a fraction from 0 to 1. */
-export async function exportBackup(context: ServiceContext, onProgress: (fraction: number) => void): Promise<BackupManifest> {
-  const { fileStore, archiver, documents, settingsStore } = context
+/** Writes the backup archive to `archivePath`, a path of the file store. */
+async function writeArchive(context: ServiceContext, archivePath: string, onProgress: ProgressListener) {
   const reportProgress = (phaseIndex: number, fraction: number) => onProgress((phaseIndex + fraction) / PHASE_COUNT)
   const exportedAt = context.clock.getNow()
-  const archivePath = `${STAGING_DIRECTORY}/daykeel-backup-${toLocalDate(exportedAt)}.zip`
-
-  let manifest: BackupManifest
   await deleteStagedFiles(context)
   try {
-    const { rowCounts, photoPaths } = await stageTables(context, fraction => reportProgress(0, fraction))
-    const missingPhotoPaths = await stagePhotos(context, photoPaths, fraction => reportProgress(1, fraction))
-    manifest = { app: 'daykeel', formatVersion: BACKUP_FORMAT_VERSION, exportedAt, rowCounts, missingPhotoPaths }
-    await writeStagedJson(context, SETTINGS_PATH, settingsStore.getState())
-    await writeStagedJson(context, MANIFEST_PATH, manifest)
-    await archiver.zipDirectory(STAGED_CONTENT_DIRECTORY, archivePath, fraction => reportProgress(2, fraction))
+    const tables = await stageTables(context, fraction => reportProgress(0, fraction))
+    const photos = await stagePhotos(context, tables.photoPaths, fraction => reportProgress(1, fraction))
+    const settingsChecksum = await stageJson(context, SETTINGS_PATH, context.settingsStore.getState())
+    const manifest: BackupManifest = {
+      app: 'daykeel',
+      formatVersion: BACKUP_FORMAT_VERSION,
+      schemaVersion: MIGRATIONS.length,
+      exportedAt,
+      rowCounts: tables.rowCounts,
+      omittedColumns: OMITTED_COLUMNS,
+      missingPhotoPaths: photos.missingPaths,
+      checksums: { [SETTINGS_PATH]: settingsChecksum, ...tables.checksums, ...photos.checksums },
+    }
+    await stageJson(context, MANIFEST_PATH, manifest)
+    await context.archiver.zipDirectory(STAGED_CONTENT_DIRECTORY, archivePath, fraction => reportProgress(2, fraction))
+    return manifest
   }
   finally {
-    await fileStore.deleteDirectory(STAGED_CONTENT_DIRECTORY)
+    await context.fileStore.deleteDirectory(STAGED_CONTENT_DIRECTORY)
   }
+}
+
+/** Writes the backup archive and opens the share sheet. */
+export async function exportBackup(context: ServiceContext, onProgress: ProgressListener): Promise<BackupManifest> {
+  const archivePath = `${STAGING_DIRECTORY}/daykeel-backup-${toLocalDate(context.clock.getNow())}.zip`
+  const manifest = await writeArchive(context, archivePath, onProgress)
   // The archive stays on disk, because the receiving app can still be reading it after the share sheet closes.
-  await documents.shareArchive(archivePath)
-  settingsStore.setState({ lastExportAt: exportedAt })
+  await context.documents.shareArchive(archivePath)
+  context.settingsStore.setState({ lastExportAt: manifest.exportedAt })
   return manifest
 }

@@ -1,17 +1,18 @@
-import type { BackupManifest } from '@/domain/settings/backup'
+import type { StagedBackup } from './stage-backup'
 import type { ServiceContext } from '@/services/dependencies'
-import { difference } from 'es-toolkit/array/difference'
-import { deletePendingSettings, findPendingSettings } from '@/db/settings/pending-restore'
-import { listPhotoPaths } from '@/db/settings/table-rows'
-import { MANIFEST_PATH } from '@/domain/settings/backup'
+import { AREA_BACKUPS } from '@/db/settings/backup-tables'
+import { deletePendingSettings, findPendingSettings, upsertPendingSettings } from '@/db/settings/pending-restore'
+import { replacePersonalRows } from '@/db/settings/replace-rows'
+import { reconcileRestoredFocus } from '@/services/focus/restore-focus'
 import { runMaintenanceTasks } from '@/services/maintenance'
-import { PHOTO_DIRECTORY } from '@/services/photos'
-import { deleteStagedFiles, getStagedPath } from './backup-staging'
-import { restoreRows } from './restore-rows'
+import { listReminders } from '@/services/reminders/sync-reminders'
+import { deleteStagedFiles, RESTORE_MARKER_PATH } from './backup-staging'
+import { deleteUnreferencedPhotos, findPhotoBytes } from './photo-files'
 
-async function deleteUnreferencedPhotos({ database, fileStore }: ServiceContext) {
-  for (const path of difference(await fileStore.listFiles(PHOTO_DIRECTORY), await listPhotoPaths(database)))
-    await fileStore.deleteFile(path)
+/** What the restored data needs a permission for. */
+export interface RestoreResult {
+  hasReminders: boolean
+  hasAppGroups: boolean
 }
 
 /**
@@ -25,24 +26,33 @@ export async function finalizeRestore(context: ServiceContext) {
     settingsStore.setState(settings)
     await deletePendingSettings(database)
   }
-  if (await fileStore.hasFile(getStagedPath(MANIFEST_PATH)))
+  if (await fileStore.hasFile(RESTORE_MARKER_PATH))
     await deleteUnreferencedPhotos(context)
   await deleteStagedFiles(context)
+}
+
+/** Photo files are named by a random ID and never change, so one that is already stored has the right content. */
+async function copyNewPhotos(context: ServiceContext, { photoPaths, pathPrefix }: StagedBackup) {
+  const { fileStore } = context
+  for (const path of photoPaths) {
+    if (!await findPhotoBytes(context, path))
+      await fileStore.importFile(fileStore.getFileUri(pathPrefix + path), path)
+  }
 }
 
 /**
  * Replaces all personal data with the archive that `stageBackup` validated. The commit is the single point of change:
  * photo files are only added before it, and the replaced ones are deleted after it.
  */
-export async function restoreBackup(context: ServiceContext, manifest: BackupManifest) {
-  const { database, fileStore } = context
+export async function restoreBackup(context: ServiceContext, backup: StagedBackup): Promise<RestoreResult> {
+  const { exportedAt } = backup.manifest
   try {
-    await database.runTransaction(async (transaction) => {
-      await restoreRows(context, transaction, manifest)
-      const stagedPhotoPaths = difference(await listPhotoPaths(transaction), manifest.missingPhotoPaths)
-      // Photo files are named by a random ID and never change, so an existing one already has the right content.
-      for (const path of difference(stagedPhotoPaths, await fileStore.listFiles(PHOTO_DIRECTORY)))
-        await fileStore.importFile(fileStore.getFileUri(getStagedPath(path)), path)
+    await copyNewPhotos(context, backup)
+    await replacePersonalRows(context.database, backup.scratchPath, async (transaction) => {
+      for (const { completeRestore } of AREA_BACKUPS)
+        await completeRestore?.(transaction, exportedAt)
+      await reconcileRestoredFocus(context, transaction, exportedAt)
+      await upsertPendingSettings(transaction, { ...backup.settings, isOnboardingComplete: true, lastExportAt: exportedAt })
     })
   }
   finally {
@@ -50,4 +60,9 @@ export async function restoreBackup(context: ServiceContext, manifest: BackupMan
   }
   context.dataChanges.emit('all')
   await runMaintenanceTasks(context)
+  const reminders = await listReminders(context)
+  return {
+    hasReminders: reminders.some(({ fireTimes }) => fireTimes.some(fireAt => fireAt > context.clock.getNow())),
+    hasAppGroups: backup.rowCounts.app_groups !== 0,
+  }
 }

@@ -1,47 +1,62 @@
-import type { BackupManifest } from '@/domain/settings/backup'
+import type { ExtractedArchive } from './extracted-archive'
+import type { Settings } from '@/domain/settings/settings'
 import type { PickedDocument } from '@/platform/documents'
 import type { ServiceContext } from '@/services/dependencies'
-import { listPhotoPaths } from '@/db/settings/table-rows'
-import {
-  assertWithinSizeLimit,
-  createBackupError,
-  MANIFEST_PATH,
-  parseManifest,
-  PHOTO_PATH_PATTERN,
-  validateEntries,
-} from '@/domain/settings/backup'
+import { difference } from 'es-toolkit/array/difference'
+import { createDatabase } from '@/db/database'
+import { getDatabasePath } from '@/db/settings/replace-rows'
+import { countTableRows, listPhotoPaths } from '@/db/settings/table-rows'
+import { MAX_BACKUP_GB, SETTINGS_PATH } from '@/domain/settings/backup'
+import { BackupError } from '@/domain/settings/backup-error'
+import { settingsSchema } from '@/domain/settings/settings'
+import { i18n } from '@/lib/i18n'
 import { isDiskFullError, UserFacingError } from '@/lib/user-facing-error'
-import { deleteStagedFiles, getStagedPath, readStagedJson, STAGED_CONTENT_DIRECTORY } from './backup-staging'
-import { restoreRows } from './restore-rows'
+import { deleteStagedFiles, RESTORE_MARKER_PATH } from './backup-staging'
+import { extractArchive, readArchiveText, validateArchivePhoto } from './extracted-archive'
+import { loadArchiveRows } from './load-archive-rows'
 
-/** Restores the rows inside a savepoint and rolls it back, so that the schema's own constraints validate them. */
-function validateStagedContent(context: ServiceContext, manifest: BackupManifest) {
-  return context.database.runTransaction(async (transaction) => {
-    await transaction.executeScript('SAVEPOINT validation')
-    await restoreRows(context, transaction, manifest)
-    for (const path of await listPhotoPaths(transaction)) {
-      const isAccountedFor = await context.fileStore.hasFile(getStagedPath(path)) || manifest.missingPhotoPaths.includes(path)
-      if (!PHOTO_PATH_PATTERN.test(path) || !isAccountedFor)
-        throw new Error(`The archive has no photo at path ${path}`)
-    }
-    await transaction.executeScript('ROLLBACK TO validation')
-  })
+/** A validated archive, whose rows are in the scratch database at the current schema version. */
+export interface StagedBackup extends ExtractedArchive {
+  scratchPath: string
+  /** By the table names of the current schema. */
+  rowCounts: Record<string, number>
+  photoPaths: string[]
+  settings: Settings
 }
 
-/** Extracts and validates a whole archive for `restoreBackup`, without changing any data. */
-export async function stageBackup(context: ServiceContext, document: PickedDocument): Promise<BackupManifest> {
-  const { archiver } = context
+async function validateArchive(context: ServiceContext, archive: ExtractedArchive): Promise<StagedBackup> {
+  const settings = settingsSchema.parse(JSON.parse(await readArchiveText(context, archive, SETTINGS_PATH)))
+  const scratch = createDatabase(await context.scratchDatabase.openDriver())
+  try {
+    // The file is never read after a crash, so it need not be durable.
+    await scratch.executeScript('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF')
+    await loadArchiveRows(context, archive, scratch)
+    const photoPaths = difference(await listPhotoPaths(scratch), archive.manifest.missingPhotoPaths)
+    for (const path of photoPaths)
+      await validateArchivePhoto(context, archive, path)
+    const rowCounts = await countTableRows(scratch)
+    return { ...archive, scratchPath: await getDatabasePath(scratch), rowCounts, photoPaths, settings }
+  }
+  finally {
+    await scratch.close()
+  }
+}
+
+function toUserFacingError(error: unknown): UserFacingError {
+  const { message, fault } = error instanceof BackupError ? error : new BackupError({ code: 'corrupt' }, error)
+  const userMessage = i18n.t(`restore.errors.${fault.code}`, { ns: 'settings', maxSize: MAX_BACKUP_GB, ...fault })
+  return new UserFacingError(message, userMessage)
+}
+
+/** Extracts, migrates and validates a whole archive for `restoreBackup`, without changing any data. */
+export async function stageBackup(context: ServiceContext, document: PickedDocument): Promise<StagedBackup> {
   await deleteStagedFiles(context)
   try {
-    assertWithinSizeLimit(document.sizeBytes)
-    validateEntries(await archiver.listEntries(document.uri), archiver.getFreeDiskBytes())
-    await archiver.unzipArchive(document.uri, STAGED_CONTENT_DIRECTORY)
-    const manifest = parseManifest(await readStagedJson(context, MANIFEST_PATH))
-    await validateStagedContent(context, manifest)
-    return manifest
+    await context.fileStore.writeFile(RESTORE_MARKER_PATH, new Uint8Array(1))
+    return await validateArchive(context, await extractArchive(context, document))
   }
   catch (error) {
     await deleteStagedFiles(context)
-    throw error instanceof UserFacingError || isDiskFullError(error) ? error : createBackupError('corrupt', error)
+    throw isDiskFullError(error) ? error : toUserFacingError(error)
   }
 }

@@ -1,0 +1,47 @@
+import type { AreaBackup } from '@/db/backup-table'
+import { MAX_AMOUNT_MINOR_UNITS } from '@contracts/trips'
+import { z } from 'zod'
+import { createJsonSchema, dateSchema, flagSchema, idSchema, nameSchema } from '@/domain/column-schemas'
+
+const FROM_SHARES = 'FROM expense_shares AS share WHERE share.trip_id = expenses.trip_id AND share.expense_id = expenses.id'
+
+const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/)
+const moneyColumns = {
+  amount_minor_units: z.int().min(0).max(MAX_AMOUNT_MINOR_UNITS),
+  currency_code: z.string().regex(/^[A-Z]{3}$/),
+}
+
+export const TRIPS_BACKUP: AreaBackup = {
+  tables: [
+    { name: 'marked_countries', columns: { code: countryCodeSchema } },
+    {
+      name: 'trips',
+      columns: {
+        id: idSchema,
+        name: nameSchema,
+        start_date: dateSchema.nullable(),
+        end_date: dateSchema.nullable(),
+        country_codes: createJsonSchema(z.array(countryCodeSchema)),
+      },
+    },
+    { name: 'trip_members', columns: { trip_id: idSchema, id: idSchema, name: nameSchema, is_removed: flagSchema } },
+    {
+      name: 'expenses',
+      columns: {
+        trip_id: idSchema,
+        id: idSchema,
+        kind: z.enum(['expense', 'repayment']),
+        description: nameSchema,
+        date: dateSchema,
+        payer_id: idSchema,
+        ...moneyColumns,
+      },
+      rules: {
+        'the shares sum to the amount': `amount_minor_units IS (SELECT sum(share.amount_minor_units) ${FROM_SHARES})`,
+        'the shares have its currency': `NOT EXISTS (SELECT 1 ${FROM_SHARES} AND share.currency_code <> expenses.currency_code)`,
+        'a repayment has one share': `kind = 'expense' OR (SELECT count(*) ${FROM_SHARES}) = 1`,
+      },
+    },
+    { name: 'expense_shares', columns: { trip_id: idSchema, expense_id: idSchema, member_id: idSchema, ...moneyColumns } },
+  ],
+}

@@ -1,0 +1,62 @@
+import type { ServiceContext } from '@/services/dependencies'
+import { listAlbumPage } from '@/db/albums/albums'
+import { listCardioPage } from '@/db/cardio/cardio-sessions'
+import { listAppGroupOverviews } from '@/db/focus/app-groups'
+import { findChallenge } from '@/db/focus/challenge'
+import { listOpenGoals } from '@/db/goals/goals'
+import { listWorkoutPage } from '@/db/gym/history'
+import { listRecords } from '@/db/gym/records'
+import { listRoutines } from '@/db/gym/routines'
+import { findActiveWorkout } from '@/db/gym/workouts'
+import { listJournalPage } from '@/db/journal/entries'
+import { listNotePage } from '@/db/notes/notes'
+import { listGradePage } from '@/db/school/grades'
+import { getTimetable } from '@/db/school/timetable'
+import { listStudyHistoryPage } from '@/db/study/study-sessions'
+import { listTripPage } from '@/db/trips/trips'
+import { getVisitedCountries } from '@/db/trips/visited-countries'
+import { METRIC_TYPES } from '@/domain/dashboard/layout'
+import { getMonthRange, getWeekRange } from '@/domain/date'
+import { loadAgenda } from '@/services/agenda/agenda-items'
+import { getTodayDate, getWeekStartsOn } from '@/services/calendar'
+import { loadWeeklyMetric } from '@/services/dashboard/weekly-metric'
+import { loadRegionLoads } from '@/services/gym/region-loads'
+import { loadHabitStatuses } from '@/services/habits/habit-status'
+import { loadShoppingSections } from '@/services/shopping/shopping-list'
+import { loadSettlements } from '@/services/trips/load-settlements'
+
+/** What the first screen of each area reads. */
+export async function loadEveryArea(context: ServiceContext) {
+  const { database } = context
+  const todayDate = getTodayDate(context)
+  const week = getWeekRange(todayDate, getWeekStartsOn(context))
+  const trips = await listTripPage(database, null)
+  return {
+    metrics: await Promise.all(METRIC_TYPES.map(type => loadWeeklyMetric(database, type, week))),
+
+    activeWorkout: await findActiveWorkout(database),
+    workouts: await listWorkoutPage(database, null),
+    routines: await listRoutines(database),
+    records: await listRecords(database),
+    regionLoads: await loadRegionLoads(database, todayDate),
+    cardioSessions: await listCardioPage(database, null),
+
+    appGroups: await listAppGroupOverviews(database, todayDate),
+    challenge: await findChallenge(database),
+
+    habits: await loadHabitStatuses(context),
+    goals: await listOpenGoals(database),
+    journalEntries: await listJournalPage(database, '', null),
+
+    studySessions: await listStudyHistoryPage(database, null),
+    timetable: await getTimetable(database),
+    grades: await listGradePage(database, null, null),
+    agenda: await loadAgenda(context, getMonthRange(todayDate)),
+
+    shoppingSections: await loadShoppingSections(database),
+    notes: await listNotePage(database, { kind: null, searchText: '' }, null),
+    albums: await listAlbumPage(database, null),
+    settlements: await Promise.all(trips.map(trip => loadSettlements(database, trip.id))),
+    countries: await getVisitedCountries(database, todayDate),
+  }
+}
