@@ -10,10 +10,9 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 async function renderWithRetainedMilk() {
-  const initialProps = { items: [MILK, EGGS], filterKey: 'open' }
-  const hook = await renderHook((props: typeof initialProps) => useRetainedItems(props.items, props.filterKey), { initialProps })
+  const hook = await renderHook((items: typeof MILK[]) => useRetainedItems(items), { initialProps: [MILK, EGGS] })
   await act(async () => hook.result.current.retainItem(CHECKED_MILK))
-  await hook.rerender({ items: [EGGS], filterKey: 'open' })
+  await hook.rerender([EGGS])
   return hook
 }
 
@@ -40,9 +39,9 @@ describe('useRetainedItems', () => {
     expect(result.current.items).toEqual([CHECKED_MILK, CHECKED_EGGS])
   })
 
-  it('returns the current items when filterKey changes', async () => {
-    const { result, rerender } = await renderWithRetainedMilk()
-    await rerender({ items: [CHECKED_MILK], filterKey: 'done' })
-    expect(result.current.items).toEqual([CHECKED_MILK])
+  it('returns the current items after releaseItems', async () => {
+    const { result } = await renderWithRetainedMilk()
+    await act(async () => result.current.releaseItems())
+    expect(result.current.items).toEqual([EGGS])
   })
 })

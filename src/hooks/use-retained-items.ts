@@ -3,22 +3,22 @@ import { DURATION_MS } from '@/config/tokens'
 
 /**
  * Keeps a row in position after a tap that moves or removes it. `retainItem` freezes the list, with `updatedItem`
- * replacing the item with its ID, until `DURATION_MS.rowRetention` after the last call or until `filterKey` changes.
+ * replacing the item with its ID, until `DURATION_MS.rowRetention` after the last call or until `releaseItems`.
  */
-export function useRetainedItems<Item extends { id: string }>(currentItems: readonly Item[] | undefined, filterKey = '') {
-  const [snapshot, setSnapshot] = useState<{ items?: readonly Item[], filterKey: string } | null>(null)
-  const items = snapshot?.filterKey === filterKey ? snapshot.items : currentItems
+export function useRetainedItems<Item extends { id: string }>(currentItems: readonly Item[] | undefined) {
+  const [retainedItems, setRetainedItems] = useState<readonly Item[]>()
+  const items = retainedItems ?? currentItems
 
   useEffect(() => {
-    if (!snapshot)
+    if (!retainedItems)
       return
-    const timeout = setTimeout(() => setSnapshot(null), DURATION_MS.rowRetention)
+    const timeout = setTimeout(() => setRetainedItems(undefined), DURATION_MS.rowRetention)
     return () => clearTimeout(timeout)
-  }, [snapshot])
+  }, [retainedItems])
 
   function retainItem(updatedItem: Item) {
-    setSnapshot({ items: items?.map(item => item.id === updatedItem.id ? updatedItem : item), filterKey })
+    setRetainedItems(items?.map(item => item.id === updatedItem.id ? updatedItem : item))
   }
 
-  return { items, retainItem }
+  return { items, retainItem, releaseItems: () => setRetainedItems(undefined) }
 }

@@ -4,7 +4,7 @@ import { seedGoal } from '@test/support/goals'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { listPendingSummaries } from '@test/support/pending-notifications'
 import { createAppContext, renderApp } from '@test/support/render-app'
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { toInstant } from '@/domain/date'
 
 let context: TestContext
@@ -72,6 +72,7 @@ describe('goal progress', () => {
     await seedGoal(context, { progress: 11 })
     await renderGoals({ title: 'Run', unit: 'km' })
     await pressButton('Add 1 books to Read books')
+    await waitFor(() => expect(screen.queryByText('Read books')).not.toBeOnTheScreen())
     await pressButton('Undo')
     expect(screen.getByText('11 of 12 books')).toBeOnTheScreen()
   })

@@ -1,9 +1,13 @@
 import { timeoutManager } from '@tanstack/react-query'
 import { configure } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 import { setUpTests } from 'react-native-reanimated'
 
 setUpTests()
 configure({ asyncUtilTimeout: 10_000 })
+
+// React Native's Jest preset reports a font scale of 2, which would select the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } })
 
 // Cache expiry timers must not keep the Jest worker alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

@@ -24,7 +24,7 @@ export function CardioScreen({ navigation }: ScreenProps<'Cardio'>) {
       title={t('areas.cardio')}
       isScrollable={false}
       footer={(
-        <Row>
+        <Row isWrapping>
           <Button label={t('log')} variant="secondary" isFlexible onPress={() => navigation.navigate('CardioEditor')} />
           {activeSession
             ? <Button label={t('timer.return')} isFlexible onPress={() => openSession(activeSession.id)} />

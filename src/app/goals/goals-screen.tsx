@@ -14,6 +14,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Touchable } from '@/components/ui/touchable'
 import { isGoalComplete } from '@/domain/goals/goal'
 import { useCompletedGoalsQuery, useOpenGoalsQuery } from '@/hooks/queries/goals'
+import { useRetainedItems } from '@/hooks/use-retained-items'
 
 const FILTERS = ['open', 'completed'] as const
 
@@ -21,7 +22,9 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>) {
   const { t } = useTranslation('goals')
   const [filter, setFilter] = useState<typeof FILTERS[number]>('open')
   const [updatedGoal, setUpdatedGoal] = useState<Goal | null>(null)
-  const queryByFilter = { open: useOpenGoalsQuery(), completed: useCompletedGoalsQuery() }
+  const openGoalsQuery = useOpenGoalsQuery()
+  const { items: openGoals, retainItem: retainGoal } = useRetainedItems(openGoalsQuery.data)
+  const queryByFilter = { open: { ...openGoalsQuery, data: openGoals }, completed: useCompletedGoalsQuery() }
   const createGoal = () => navigation.navigate('GoalEditor')
 
   return (
@@ -45,7 +48,14 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>) {
             <Touchable onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}>
               <GoalSummary goal={goal} />
             </Touchable>
-            {!isGoalComplete(goal) && <GoalProgressButtons goal={goal} onUpdate={() => setUpdatedGoal(goal)} />}
+            {filter === 'open' && (
+              <GoalProgressButtons
+                goal={goal}
+                isQuickAddDisabled={isGoalComplete(goal)}
+                onUpdate={() => setUpdatedGoal(goal)}
+                onComplete={retainGoal}
+              />
+            )}
           </Card>
         )}
         emptyState={(

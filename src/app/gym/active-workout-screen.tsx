@@ -80,7 +80,7 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
       <LiveHealthCard session={workout} isHiddenWhenBlank />
       <WorkoutLog workout={workout} />
       <NotificationNotice />
-      <Row>
+      <Row isWrapping>
         <Button label={t('workout.rename')} variant="secondary" onPress={() => setIsRenaming(true)} />
         <Button label={t('finish.discard')} variant="danger" isFlexible onPress={onDiscard} />
       </Row>

@@ -5,9 +5,9 @@ import { sortBy } from 'es-toolkit/array/sortBy'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
-import { Column, Row } from '@/components/ui/layout'
+import { Column } from '@/components/ui/layout'
 import { List } from '@/components/ui/list'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { RECORD_KINDS } from '@/domain/gym/records'
@@ -26,11 +26,11 @@ function ExerciseRecordsCard({ exerciseId, records }: { exerciseId: string, reco
       <Text variant="subheading">{records[0]?.exerciseName}</Text>
       <Column gap="sm">
         {chunk(sortedRecords, 2).map((rowRecords, rowIndex) => (
-          <Row key={rowIndex} align="flex-start">
+          <MetricRow key={rowIndex}>
             {rowRecords.map(({ kind, value }) => (
               <Metric key={kind} title={t(`recordKinds.${kind}`)} value={formatRecord(kind, value)} />
             ))}
-          </Row>
+          </MetricRow>
         ))}
       </Column>
     </Card>

@@ -9,6 +9,7 @@ import { WorkoutPhotos } from '@/components/gym/workout/workout-photos'
 import { HealthSummary } from '@/components/health/health-summary'
 import { Button } from '@/components/ui/button'
 import { Card, Divider } from '@/components/ui/card'
+import { SuccessFeedback } from '@/components/ui/feedback'
 import { IconBadge } from '@/components/ui/icon'
 import { Column } from '@/components/ui/layout'
 import { Notice } from '@/components/ui/notice'
@@ -29,7 +30,11 @@ function CompletionBanner({ recordCount }: { recordCount: number }) {
     <Column align="center" gap="xs">
       <IconBadge name="checkmark" tone="success" size={64} />
       <Text role="heading" variant="title" isCentered>{t('summary.complete')}</Text>
-      {recordCount > 0 && <Text variant="bodyBold" color="streak">{t('summary.newRecords', { count: recordCount })}</Text>}
+      {recordCount > 0 && (
+        <SuccessFeedback>
+          <Text variant="bodyBold" color="streak">{t('summary.newRecords', { count: recordCount })}</Text>
+        </SuccessFeedback>
+      )}
     </Column>
   )
 }

@@ -6,8 +6,7 @@ import { ExamList } from '@/components/school/exam-list'
 import { GradeList } from '@/components/school/grade-list'
 import { Card } from '@/components/ui/card'
 import { IconBadge } from '@/components/ui/icon'
-import { Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { QueryState } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
@@ -26,13 +25,16 @@ function AverageCard({ subjects }: { subjects: readonly SubjectOverview[] }) {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconBadge name="ribbon" tone="accent" />
-        <Metric title={t('grade.average')} value={formatAverage(computeGradeAverage(subjects))} />
+      <MetricRow>
+        <Metric
+          leading={<IconBadge name="ribbon" tone="accent" />}
+          title={t('grade.average')}
+          value={formatAverage(computeGradeAverage(subjects))}
+        />
         {creditWeightedAverage !== null && (
           <Metric title={t('grade.creditAverage')} value={formatAverage(creditWeightedAverage)} />
         )}
-      </Row>
+      </MetricRow>
     </Card>
   )
 }

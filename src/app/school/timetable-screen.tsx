@@ -33,7 +33,13 @@ function TimetableEditor({ subjects, slots: storedSlots, settings }: Timetable) 
       isScrollable={false}
       actions={(
         <>
-          <IconButton icon="arrow-undo-outline" label={t('actions.undo')} isDisabled={!canUndo} onPress={undoChange} />
+          <IconButton
+            icon="arrow-undo-outline"
+            label={t('actions.undo')}
+            isDisabled={!canUndo}
+            isRepeatable
+            onPress={undoChange}
+          />
           <IconButton icon="options-outline" label={t('timetable.settings')} onPress={() => setIsEditingSettings(true)} />
           <IconButton icon="add" label={t('timetable.newClass')} isFilled onPress={() => setSlotSheet({ slot: null })} />
         </>

@@ -6,30 +6,41 @@ import { useTranslation } from 'react-i18next'
 import { QuickAddBar } from '@/components/shopping/quick-add-bar'
 import { ShoppingItemRow } from '@/components/shopping/shopping-item-row'
 import { ShoppingItemSheet } from '@/components/shopping/shopping-item-sheet'
+import { AnimatedRows } from '@/components/ui/animated-rows'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
-import { Column, Row } from '@/components/ui/layout'
+import { Column } from '@/components/ui/layout'
 import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
+import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { useShoppingSectionsQuery, useUpdateShoppingItemStatesMutation } from '@/hooks/queries/shopping'
+import { useRetainedItems } from '@/hooks/use-retained-items'
 import { showUndoToast } from '@/lib/toast'
 
+interface SectionCardProps extends PropsWithChildren {
+  section: ShoppingSection
+  onToggleItem: (toggledItem: ShoppingItem) => void
+  onEditItem: (item: ShoppingItem) => void
+}
+
 /** `children` are the controls beside the heading. */
-function SectionCard(
-  { section, onEditItem, children }: PropsWithChildren<{ section: ShoppingSection, onEditItem: (item: ShoppingItem) => void }>,
-) {
+function SectionCard({ section, onToggleItem, onEditItem, children }: SectionCardProps) {
   const { t } = useTranslation('shopping')
 
   return (
     <Column gap="xs">
-      <Row>
-        <Text role="heading" variant="smallBold" color="textSecondary" isFlexible>{section.aisle?.name ?? t('checked')}</Text>
-        {children}
-      </Row>
+      <StackingRow trailing={children}>
+        <Text role="heading" variant="smallBold" color="textSecondary">{section.aisle?.name ?? t('checked')}</Text>
+      </StackingRow>
       <Card isList>
-        {section.items.map(item => <ShoppingItemRow key={item.id} item={item} onEdit={() => onEditItem(item)} />)}
+        {/* The key prevents row animations when the list recycles this card for another section. */}
+        <AnimatedRows key={section.id}>
+          {section.items.map(item => (
+            <ShoppingItemRow key={item.id} item={item} onToggle={onToggleItem} onEdit={() => onEditItem(item)} />
+          ))}
+        </AnimatedRows>
       </Card>
     </Column>
   )
@@ -38,14 +49,21 @@ function SectionCard(
 export function ShoppingScreen({ navigation }: ScreenProps<'Shopping'>) {
   const { t } = useTranslation('shopping')
   const query = useShoppingSectionsQuery()
+  const { items: sections, retainItem: retainSection, releaseItems: releaseSections } = useRetainedItems(query.data)
   const updateShoppingItemStatesMutation = useUpdateShoppingItemStatesMutation()
   const [editedItem, setEditedItem] = useState<ShoppingItem | null>(null)
 
+  function toggleItem(section: ShoppingSection, toggledItem: ShoppingItem) {
+    retainSection({ ...section, items: section.items.map(item => item.id === toggledItem.id ? toggledItem : item) })
+    updateShoppingItemStatesMutation.mutate({ itemIds: [toggledItem.id], state: toggledItem.state })
+  }
+
   function clearItems(items: ShoppingItem[]) {
-    const itemIds = items.map(item => item.id)
+    const itemIds = items.filter(item => item.state === 'checked').map(item => item.id)
     const restoreItems = () => updateShoppingItemStatesMutation.mutate({ itemIds, state: 'checked' })
+    releaseSections()
     updateShoppingItemStatesMutation.mutate({ itemIds, state: 'cleared' }, {
-      onSuccess: () => showUndoToast(t('cleared', { count: items.length }), restoreItems),
+      onSuccess: () => showUndoToast(t('cleared', { count: itemIds.length }), restoreItems),
     })
   }
 
@@ -57,9 +75,9 @@ export function ShoppingScreen({ navigation }: ScreenProps<'Shopping'>) {
     >
       <QuickAddBar />
       <List
-        query={query}
+        query={{ ...query, data: sections }}
         renderItem={section => (
-          <SectionCard section={section} onEditItem={setEditedItem}>
+          <SectionCard section={section} onToggleItem={item => toggleItem(section, item)} onEditItem={setEditedItem}>
             {!section.aisle && (
               <Button label={t('clearChecked')} variant="ghost" isCompact onPress={() => clearItems(section.items)} />
             )}

@@ -7,7 +7,7 @@ import { StudyTimerCard } from '@/components/study/study-timer-card'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
 import { MS_PER_MINUTE } from '@/domain/date'
@@ -40,7 +40,7 @@ function TimerControls({ isPaused }: { isPaused: boolean }) {
       {isPaused
         ? <Button icon="play" label={t('timer.resume')} onPress={() => runStudyCommandMutation.mutate('resume')} />
         : <Button icon="pause" label={t('timer.pause')} onPress={() => runStudyCommandMutation.mutate('pause')} />}
-      <Row>
+      <Row isWrapping>
         <Button icon="stop" label={t('timer.end')} variant="secondary" isFlexible onPress={requestEnd} />
         <Button
           icon="play-skip-forward"
@@ -61,10 +61,10 @@ function SessionMetrics({ session }: { session: StudySession }) {
 
   return (
     <Card>
-      <Row>
+      <MetricRow>
         <Metric title={t('focusTime')} value={formatDuration(focusMin * 60)} />
         <Metric title={t('timer.endsAt')} value={session.state === 'running' ? formatTime(computeStudyEndAt(session)) : '—'} />
-      </Row>
+      </MetricRow>
     </Card>
   )
 }

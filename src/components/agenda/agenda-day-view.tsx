@@ -91,9 +91,19 @@ export function AgendaDayView({ date, onChangeDate }: { date: LocalDate, onChang
     <>
       <Toolbar>
         <Row>
-          <IconButton icon="chevron-back" label={t('previousDay')} onPress={() => onChangeDate(addDaysToDate(date, -1))} />
+          <IconButton
+            icon="chevron-back"
+            label={t('previousDay')}
+            isRepeatable
+            onPress={() => onChangeDate(addDaysToDate(date, -1))}
+          />
           <Text role="heading" variant="subheading" isCentered isFlexible>{formatDate(date, 'long')}</Text>
-          <IconButton icon="chevron-forward" label={t('nextDay')} onPress={() => onChangeDate(addDaysToDate(date, 1))} />
+          <IconButton
+            icon="chevron-forward"
+            label={t('nextDay')}
+            isRepeatable
+            onPress={() => onChangeDate(addDaysToDate(date, 1))}
+          />
         </Row>
         <ChipGroup isScrollable>
           {query.data?.filter(item => item.time === null).map(item => (

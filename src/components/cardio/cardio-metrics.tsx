@@ -1,7 +1,6 @@
 import type { CardioSegment } from '@/domain/cardio/cardio-session'
 import { useTranslation } from 'react-i18next'
-import { Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { computeTotals } from '@/domain/cardio/cardio-session'
 import { computePace } from '@/domain/cardio/pace'
 import { formatTimer } from '@/domain/date'
@@ -18,12 +17,12 @@ export function CardioMetrics({ segments }: { segments: readonly CardioSegment[]
   const paceText = useCardioFormatters().formatPace(segments)
   const isSpeed = computePace(segments, useSetting('distanceUnit'))?.kind === 'speed'
   return (
-    <Row align="flex-start">
+    <MetricRow>
       <Metric title={t('metrics.time')} value={formatTimer(durationSec)} />
       <Metric title={t('metrics.distance')} value={distanceM === null ? BLANK_VALUE : formatDistance(distanceM)} />
       {paceText === null && segments.length > 1
         ? <Metric title={t('segments.title')} value={String(segments.length)} />
         : <Metric title={t(isSpeed ? 'metrics.speed' : 'metrics.pace')} value={paceText ?? BLANK_VALUE} />}
-    </Row>
+    </MetricRow>
   )
 }

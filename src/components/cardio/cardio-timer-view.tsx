@@ -48,7 +48,7 @@ export function CardioTimerView({ session }: { session: CardioSession }) {
       title={t(`types.${getLastSegment(session).type}`)}
       actions={<Button label={t('timer.finish')} isCompact onPress={() => finishCardioMutation.mutate({ sessionId })} />}
       footer={(
-        <Row>
+        <Row isWrapping>
           <Button
             label={t('segments.next')}
             variant="secondary"

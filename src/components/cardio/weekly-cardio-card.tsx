@@ -3,8 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { BarChart } from '@/components/ui/chart'
-import { Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { QueryState } from '@/components/ui/query-state'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { convertFromMeters } from '@/domain/units'
@@ -28,10 +27,10 @@ export function WeeklyCardioCard() {
     <QueryState query={query}>
       {weeks => (
         <Card>
-          <Row>
+          <MetricRow>
             <Metric title={t('weeks.current')} value={formatTotal(weeks.at(-1)!)} />
             <Metric title={t('weeks.previous')} value={formatTotal(weeks.at(-2)!)} />
-          </Row>
+          </MetricRow>
           <BarChart
             label={t('weeks.chart')}
             points={weeks.map(week => ({ label: formatDate(week.startDate, 'short'), value: getChartValue(week) }))}

@@ -8,13 +8,16 @@ import { IconButton } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
 import { Notice } from '@/components/ui/notice'
 import { TextInput } from '@/components/ui/text-input'
-import { MIN_TOUCH_SIZE, SPACING } from '@/config/tokens'
+import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/config/tokens'
 import { useVoiceRecorder } from '@/hooks/chat/use-voice-recorder'
 import { useQueueTextMessageMutation, useSaveDraftMutation } from '@/hooks/queries/chat'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useServices } from '@/hooks/use-services'
 import { RecordButton } from './record-button'
 import { RecordingStatus } from './recording-status'
+
+const INPUT_PADDING = 11
 
 const styles = StyleSheet.create({
   input: {
@@ -22,10 +25,9 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 132,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 11,
+    paddingVertical: INPUT_PADDING,
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
-  emptyInput: { height: MIN_TOUCH_SIZE },
 })
 
 function SendButton({ label, onPress }: { label: string, onPress: () => void }) {
@@ -39,6 +41,7 @@ export function Composer({ thread, onRecordingStart }: { thread: ChatThread, onR
   const { recorder, state } = useVoiceRecorder(thread.id)
   const saveDraftMutation = useSaveDraftMutation(thread.id)
   const queueTextMessageMutation = useQueueTextMessageMutation()
+  const oneLineHeight = TYPOGRAPHY.body.lineHeight * useFontScale().fontScale + 2 * INPUT_PADDING
   const [text, setText] = useState(thread.draft)
   const { data: body, error } = useFieldSchemas().optionalText(MAX_MESSAGE_LENGTH).safeParse(text)
 
@@ -82,7 +85,7 @@ export function Composer({ thread, onRecordingStart }: { thread: ChatThread, onR
                 value={text}
                 multiline
                 isInvalid={error !== undefined}
-                style={[styles.input, text === '' && styles.emptyInput]}
+                style={[styles.input, text === '' && { height: oneLineHeight }]}
                 onChangeText={changeText}
               />
             )}

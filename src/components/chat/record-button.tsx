@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Column } from '@/components/ui/layout'
 import { MIN_TOUCH_SIZE, RADIUS } from '@/config/tokens'
+import { useTapGuard } from '@/hooks/use-tap-guard'
 import { useTheme } from '@/hooks/use-theme'
 import { playHaptic } from '@/lib/haptics'
 
@@ -27,6 +28,7 @@ export function RecordButton({ recorder, isHeld, onStart }: RecordButtonProps) {
   const { t } = useTranslation('chat')
   const { colors } = useTheme()
   const startXRef = useRef(0)
+  const acceptTap = useTapGuard()
 
   function startRecording(mode: 'holding' | 'hands-free') {
     playHaptic()
@@ -34,8 +36,10 @@ export function RecordButton({ recorder, isHeld, onStart }: RecordButtonProps) {
     recorder.startRecording(mode)
   }
 
-  function handleGrant({ nativeEvent }: GestureResponderEvent) {
-    startXRef.current = nativeEvent.pageX
+  function handleGrant(event: GestureResponderEvent) {
+    if (!acceptTap(event))
+      return
+    startXRef.current = event.nativeEvent.pageX
     startRecording('holding')
   }
 

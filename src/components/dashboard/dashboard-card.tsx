@@ -5,6 +5,7 @@ import type { RouteTarget } from '@/config/routes'
 import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { AnimatedRows } from '@/components/ui/animated-rows'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/layout'
@@ -73,11 +74,11 @@ export function CardRows<Item extends { id: string }>({ query, maxCount, emptyMe
   return (
     <QueryState query={query}>
       {items => (
-        <>
+        <AnimatedRows gap="sm">
           {items.length === 0 && <CardMessage>{emptyMessage}</CardMessage>}
           {items.slice(0, maxCount).map(item => <Fragment key={item.id}>{renderItem(item)}</Fragment>)}
           {items.length > maxCount && <CardMessage>{t('moreCount', { count: items.length - maxCount })}</CardMessage>}
-        </>
+        </AnimatedRows>
       )}
     </QueryState>
   )

@@ -20,7 +20,7 @@ export function ExportSuggestion() {
   return isDue && (
     <Card>
       <ListRow icon="shield-outline" title={t('exportSuggestion.title')} subtitle={t('exportSuggestion.message')} />
-      <Row>
+      <Row isWrapping>
         <Button
           label={t('exportSuggestion.dismiss')}
           variant="secondary"

@@ -1,3 +1,4 @@
+import type { ShoppingItem } from '@/domain/shopping/shopping-list'
 import { useTranslation } from 'react-i18next'
 import { AgendaItemRow } from '@/components/agenda/agenda-item-row'
 import { GoalSummary } from '@/components/goals/goal-summary'
@@ -10,9 +11,11 @@ import { useDayAgendaQuery } from '@/hooks/queries/agenda'
 import { useOpenGoalsQuery } from '@/hooks/queries/goals'
 import { useHabitStatusesQuery } from '@/hooks/queries/habits'
 import { useNextExamQuery } from '@/hooks/queries/school'
-import { useUncheckedShoppingItemsQuery } from '@/hooks/queries/shopping'
+import { useUncheckedShoppingItemsQuery, useUpdateShoppingItemStatesMutation } from '@/hooks/queries/shopping'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
+import { useRetainedItems } from '@/hooks/use-retained-items'
+import { showUndoToast } from '@/lib/toast'
 import { CardMessage, CardRows, DashboardCard } from './dashboard-card'
 
 export function HabitsCard() {
@@ -81,13 +84,29 @@ export function GoalsCard() {
 export function ShoppingCard() {
   const { t } = useTranslation('dashboard')
   const query = useUncheckedShoppingItemsQuery()
+  const { items, retainItem, releaseItems } = useRetainedItems(query.data)
+  const updateShoppingItemStatesMutation = useUpdateShoppingItemStatesMutation()
+
+  function uncheckItem(itemId: string) {
+    releaseItems()
+    updateShoppingItemStatesMutation.mutate({ itemIds: [itemId], state: 'unchecked' })
+  }
+
+  function toggleItem(toggledItem: ShoppingItem) {
+    const { id, name, state } = toggledItem
+    retainItem(toggledItem)
+    updateShoppingItemStatesMutation.mutate({ itemIds: [id], state }, {
+      onSuccess: () => state === 'checked' && showUndoToast(t('shoppingItemChecked', { name }), () => uncheckItem(id)),
+    })
+  }
+
   return (
     <DashboardCard type="shopping">
       <CardRows
-        query={query}
+        query={{ ...query, data: items }}
         maxCount={5}
         emptyMessage={t('empty.shopping')}
-        renderItem={item => <ShoppingItemRow item={item} />}
+        renderItem={item => <ShoppingItemRow item={item} onToggle={toggleItem} />}
       />
     </DashboardCard>
   )

@@ -2,8 +2,8 @@ import type { MetricType } from '@/domain/dashboard/layout'
 import { chunk } from 'es-toolkit/array/chunk'
 import { useTranslation } from 'react-i18next'
 import { SharedAppNote } from '@/components/focus/shared-app-note'
-import { Column, Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Column } from '@/components/ui/layout'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { QueryFallback } from '@/components/ui/query-state'
 import { useAppGroupsQuery } from '@/hooks/queries/focus'
 import { useWeeklyMetricQuery } from '@/hooks/queries/metrics'
@@ -48,7 +48,7 @@ export function MetricsCard() {
       <Column gap="lg">
         {types.length === 0 && <CardMessage>{t('empty.metrics')}</CardMessage>}
         {chunk(types, 2).map(rowTypes => (
-          <Row key={rowTypes.join()} align="flex-start">{rowTypes.map(type => <MetricTile key={type} type={type} />)}</Row>
+          <MetricRow key={rowTypes.join()}>{rowTypes.map(type => <MetricTile key={type} type={type} />)}</MetricRow>
         ))}
         {types.includes('screenTime') && <SharedAppNote groups={groups} />}
       </Column>

@@ -2,17 +2,14 @@ import type { Control } from 'react-hook-form'
 import type { AppGroupFormOutput, AppGroupFormValues } from '@/domain/focus/app-group-form'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { MultiSelectField, SegmentedField, SelectField } from '@/components/form/choice-fields'
+import { SegmentedField, SelectField, WeekdaysField } from '@/components/form/choice-fields'
 import { TimeField } from '@/components/form/date-fields'
 import { NumberField } from '@/components/form/text-field'
 import { Divider } from '@/components/ui/card'
 import { Column } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
-import { listWeekdays } from '@/domain/date'
 import { USAGE_METRICS } from '@/domain/focus/app-group'
 import { UNLOCK_MIN_OPTIONS } from '@/domain/focus/app-group-form'
-import { useFormatters } from '@/hooks/use-formatters'
-import { useWeekStartsOn } from '@/hooks/use-settings'
 
 interface LimitFieldsProps {
   control: Control<AppGroupFormValues, unknown, AppGroupFormOutput>
@@ -22,12 +19,10 @@ const LIMIT_TYPES = [...USAGE_METRICS, 'schedule'] as const
 
 function ScheduleFields({ control }: LimitFieldsProps) {
   const { t } = useTranslation('focus')
-  const { formatWeekday } = useFormatters()
-  const weekdayOptions = listWeekdays(useWeekStartsOn()).map(value => ({ value, label: formatWeekday(value, 'weekdayShort') }))
   const { startMinute, endMinute } = useWatch({ control, name: 'schedule' })
   return (
     <>
-      <MultiSelectField control={control} name="schedule.weekdays" label={t('editor.weekdays')} options={weekdayOptions} />
+      <WeekdaysField control={control} name="schedule.weekdays" label={t('editor.weekdays')} />
       <TimeField control={control} name="schedule.startMinute" label={t('editor.startTime')} />
       <TimeField control={control} name="schedule.endMinute" label={t('editor.endTime')} />
       {endMinute <= startMinute && <Text variant="small" color="textSecondary">{t('editor.endsNextDay')}</Text>}

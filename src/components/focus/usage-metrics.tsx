@@ -1,8 +1,8 @@
 import type { AppGroupOverview, UsageDay } from '@/domain/focus/app-group'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { useTranslation } from 'react-i18next'
-import { Column, Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Column } from '@/components/ui/layout'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { useFocusFormatters } from '@/hooks/focus/use-focus-formatters'
 import { SharedAppNote } from './shared-app-note'
 
@@ -23,10 +23,10 @@ export function UsageMetrics({ groups }: { groups: readonly AppGroupOverview[] }
   const { t } = useTranslation('focus')
   return (
     <Column gap="sm">
-      <Row align="flex-start">
+      <MetricRow>
         <UsageMetric title={t('dates.today')} days={groups.map(group => group.today)} />
         <UsageMetric title={t('usage.lastSevenDays')} days={groups.flatMap(group => group.recentDays)} />
-      </Row>
+      </MetricRow>
       <SharedAppNote groups={groups} />
     </Column>
   )

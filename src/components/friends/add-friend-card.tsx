@@ -45,7 +45,7 @@ export function AddFriendCard() {
           <Button label={t('add.find')} isCompact isLoading={isPending} onPress={submitCode} />
         </Row>
       </FieldLayout>
-      <Row>
+      <Row isWrapping>
         <Button {...buttonProps} label={t('qr.title')} icon="scan-outline" onPress={() => navigation.navigate('QrScan')} />
         <Button {...buttonProps} label={t('nearby.title')} icon="radio-outline" onPress={() => navigation.navigate('Nearby')} />
       </Row>

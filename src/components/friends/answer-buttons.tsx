@@ -14,7 +14,7 @@ export function AnswerButtons({ name, isDisabled, onDecline, onAccept }: AnswerB
   const { t } = useTranslation('friends')
   const getButtonProps = (label: string) => ({ label, accessibilityLabel: `${label}: ${name}`, isDisabled })
   return (
-    <Row>
+    <Row isWrapping>
       <Button {...getButtonProps(t('request.decline'))} variant="secondary" isCompact isFlexible onPress={onDecline} />
       <Button {...getButtonProps(t('request.accept'))} isCompact isFlexible onPress={onAccept} />
     </Row>

@@ -2,6 +2,7 @@ import type { Goal } from '@/domain/goals/goal'
 import { useTranslation } from 'react-i18next'
 import { Column, Row } from '@/components/ui/layout'
 import { ProgressBar } from '@/components/ui/progress-bar'
+import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { countDaysBetween } from '@/domain/date'
 import { formatGoalProgress, isGoalComplete } from '@/domain/goals/goal'
@@ -33,10 +34,9 @@ export function GoalSummary({ goal }: { goal: Goal }) {
 
   return (
     <Column gap="sm">
-      <Row>
-        <Text variant="bodyBold" numberOfLines={2} isFlexible>{title}</Text>
-        <Text variant="bodyBold" color={colorName} isTabular>{t('percent', { percent })}</Text>
-      </Row>
+      <StackingRow trailing={<Text variant="bodyBold" color={colorName} isTabular>{t('percent', { percent })}</Text>}>
+        <Text variant="bodyBold" numberOfLines={2}>{title}</Text>
+      </StackingRow>
       <ProgressBar label={title} fraction={percent / 100} color={colors[colorName]} />
       <Row justify="space-between" isWrapping>
         <Text variant="small" color="textSecondary">{formatGoalProgress(goal, i18n.t)}</Text>

@@ -11,7 +11,7 @@ export function ExercisePreview({ exercises }: { exercises: readonly { name: str
   return (
     <Column gap="xs">
       {exercises.slice(0, PREVIEW_COUNT).map(({ name, setCount }, exerciseIndex) => (
-        <Text key={exerciseIndex} variant="small" color="textSecondary" numberOfLines={1}>
+        <Text key={exerciseIndex} variant="small" color="textSecondary" numberOfLines={2}>
           {`${setCount} × ${name}`}
         </Text>
       ))}

@@ -42,12 +42,14 @@ export function HabitCalendarCard({ habit }: { habit: StoredHabit }) {
           label={t('decrementDay', { date: dateText })}
           isFilled
           isDisabled={selectedCount === 0}
+          isRepeatable
           onPress={() => deleteHabitLogMutation.mutate({ habitId: habit.id, date })}
         />
         <IconButton
           icon="add"
           label={t('incrementDay', { date: dateText })}
           isFilled
+          isRepeatable
           onPress={() => addHabitLogMutation.mutate({ habitId: habit.id, date })}
         />
       </Row>

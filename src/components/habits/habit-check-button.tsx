@@ -1,6 +1,7 @@
 import type { HabitStatus } from '@/domain/habits/habit'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
+import { Pulse } from '@/components/ui/feedback'
 import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/layout'
 import { ProgressRing } from '@/components/ui/progress-ring'
@@ -8,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable'
 import { useAddHabitLogMutation, useDeleteHabitLogMutation } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useTheme } from '@/hooks/use-theme'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic, playSuccessHaptic } from '@/lib/haptics'
 
 /** Each tap logs today once, until the period is met; a further tap takes the last one back. */
 export function HabitCheckButton({ status }: { status: HabitStatus }) {
@@ -21,7 +22,10 @@ export function HabitCheckButton({ status }: { status: HabitStatus }) {
   const isChecked = isPeriodMet && todayCount > 0
 
   function handlePress() {
-    playHaptic()
+    if (!isPeriodMet && periodCount + 1 >= habit.targetCount)
+      playSuccessHaptic()
+    else
+      playHaptic()
     const mutation = isChecked ? deleteHabitLogMutation : addHabitLogMutation
     mutation.mutate(habitDay)
   }
@@ -33,23 +37,32 @@ export function HabitCheckButton({ status }: { status: HabitStatus }) {
           icon="arrow-undo-outline"
           color="textSecondary"
           label={t('undoLog', { name: habit.name })}
+          isRepeatable
           onPress={() => deleteHabitLogMutation.mutate(habitDay)}
         />
       )}
-      <Touchable role="checkbox" aria-label={t('logToday', { name: habit.name })} aria-checked={isChecked} onPress={handlePress}>
-        <ProgressRing
-          size={48}
-          strokeWidth={4}
-          fraction={periodCount / habit.targetCount}
-          color={swatches[habit.color]}
-          isFilled={isChecked}
-        >
-          <Icon
-            name={isChecked || habit.targetCount === 1 ? 'checkmark' : 'add'}
-            size={24}
-            color={isChecked ? 'textInverse' : 'textSecondary'}
-          />
-        </ProgressRing>
+      <Touchable
+        role="checkbox"
+        aria-label={t('logToday', { name: habit.name })}
+        aria-checked={isChecked}
+        isRepeatable={!isChecked}
+        onPress={handlePress}
+      >
+        <Pulse isActive={isChecked}>
+          <ProgressRing
+            size={48}
+            strokeWidth={4}
+            fraction={periodCount / habit.targetCount}
+            color={swatches[habit.color]}
+            isFilled={isChecked}
+          >
+            <Icon
+              name={isChecked || habit.targetCount === 1 ? 'checkmark' : 'add'}
+              size={24}
+              color={isChecked ? 'textInverse' : 'textSecondary'}
+            />
+          </ProgressRing>
+        </Pulse>
       </Touchable>
     </Row>
   )

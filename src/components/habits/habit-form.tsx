@@ -5,7 +5,7 @@ import type { HabitFormValues } from '@/domain/habits/habit-form'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { MultiSelectField, SegmentedField, SelectField } from '@/components/form/choice-fields'
+import { SegmentedField, SelectField, WeekdaysField } from '@/components/form/choice-fields'
 import { DateField, TimeField } from '@/components/form/date-fields'
 import { FormScreen } from '@/components/form/form-screen'
 import { SwatchField } from '@/components/form/swatch-field'
@@ -13,22 +13,18 @@ import { NumberField, TextField } from '@/components/form/text-field'
 import { NotificationNotice } from '@/components/permissions/notification-notice'
 import { Card } from '@/components/ui/card'
 import { isStudiesItem } from '@/domain/dashboard/layout'
-import { listWeekdays } from '@/domain/date'
 import { HABIT_KINDS, HABIT_PERIODS, LINKED_ACTIVITIES } from '@/domain/habits/habit'
 import { createHabitSchema, toHabitFormValues } from '@/domain/habits/habit-form'
 import { DEFAULT_REMINDER_MINUTE } from '@/domain/reminders/reminder'
 import { useSaveHabitMutation } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
-import { useFormatters } from '@/hooks/use-formatters'
-import { useSetting, useWeekStartsOn } from '@/hooks/use-settings'
+import { useSetting } from '@/hooks/use-settings'
 
 type HabitFormControl = Control<HabitFormValues, unknown, z.output<ReturnType<typeof createHabitSchema>>>
 
 function ScheduleCard({ control }: { control: HabitFormControl }) {
   const { t } = useTranslation('habits')
-  const { formatWeekday } = useFormatters()
-  const weekdays = listWeekdays(useWeekStartsOn())
   const isStudiesHidden = useSetting('isStudiesHidden')
   const [period, linkedActivity] = useWatch({ control, name: ['period', 'linkedActivity'] })
   const activities = LINKED_ACTIVITIES
@@ -43,14 +39,7 @@ function ScheduleCard({ control }: { control: HabitFormControl }) {
         options={HABIT_PERIODS.map(value => ({ value, label: t(`periods.${value}`) }))}
       />
       <NumberField control={control} name="targetCount" label={t(`form.targetCounts.${period}`)} isInteger />
-      {period === 'daily' && (
-        <MultiSelectField
-          control={control}
-          name="weekdays"
-          label={t('form.weekdays')}
-          options={weekdays.map(value => ({ value, label: formatWeekday(value, 'weekdayShort') }))}
-        />
-      )}
+      {period === 'daily' && <WeekdaysField control={control} name="weekdays" label={t('form.weekdays')} />}
       <SelectField
         control={control}
         name="linkedActivity"

@@ -2,6 +2,7 @@ import type { HabitStatus } from '@/domain/habits/habit'
 import { StyleSheet } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/layout'
+import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { MIN_TOUCH_SIZE } from '@/config/tokens'
@@ -11,7 +12,7 @@ import { HabitCheckButton } from './habit-check-button'
 import { RelapseButton } from './relapse-button'
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  summary: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   details: { rowGap: 0 },
 })
 
@@ -25,7 +26,7 @@ export function HabitRow({ status }: { status: HabitStatus }) {
   const streakColor = streak > 0 ? 'streak' : 'textSecondary'
 
   return (
-    <Row>
+    <StackingRow trailing={habit.kind === 'anti' ? <RelapseButton habit={habit} /> : <HabitCheckButton status={status} />}>
       <Touchable
         aria-label={`${habit.name}, ${streakText}, ${progressText}`}
         style={styles.summary}
@@ -40,7 +41,6 @@ export function HabitRow({ status }: { status: HabitStatus }) {
           <Text variant="small" color={isPeriodMet ? 'success' : 'textSecondary'}>{progressText}</Text>
         </Row>
       </Touchable>
-      {habit.kind === 'anti' ? <RelapseButton habit={habit} /> : <HabitCheckButton status={status} />}
-    </Row>
+    </StackingRow>
   )
 }

@@ -4,7 +4,7 @@ import { Card, Divider } from '@/components/ui/card'
 import { DayPills } from '@/components/ui/day-pills'
 import { IconBadge } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { Text } from '@/components/ui/text'
 import { getWeekRange, listDates } from '@/domain/date'
 import { getHabitDayStatus } from '@/domain/habits/day-status'
@@ -33,7 +33,7 @@ function StatisticsRow({ status: { habit, bestStreak, completionRate, totalCount
   const formatRate = (rate: number | null) => rate === null ? '—' : t('statistics.percent', { percent: Math.round(rate * 100) })
 
   return (
-    <Row align="flex-start">
+    <MetricRow>
       <Metric title={t(isAnti ? 'statistics.bestRun' : 'statistics.best')} value={formatStreak(habit.period, bestStreak)} />
       {!isAnti && (
         <Metric
@@ -43,7 +43,7 @@ function StatisticsRow({ status: { habit, bestStreak, completionRate, totalCount
         />
       )}
       {isAnti && <Metric title={t('statistics.relapses')} value={formatNumber(totalCount)} />}
-    </Row>
+    </MetricRow>
   )
 }
 

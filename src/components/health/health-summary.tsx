@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Icon } from '@/components/ui/icon'
-import { Column, Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Row } from '@/components/ui/layout'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { Text } from '@/components/ui/text'
 import { useHealthFormatters } from '@/hooks/health/use-health-formatters'
 import { useHealthRecordQuery } from '@/hooks/queries/health'
@@ -17,11 +17,10 @@ export function HealthSummary({ workoutId }: { workoutId: string }) {
   const isPending = record?.syncState === 'pending' && isGranted
   return (
     <>
-      <Row align="flex-start">
+      <MetricRow>
         <Metric title={t('averageHeartRate')} value={formatHeartRate(record?.avgHeartRateBpm)} />
         <Metric title={t('calories')} value={formatCalories(record?.activeKcal)} />
-        <Column isFlexible />
-      </Row>
+      </MetricRow>
       {(isSynced || isPending) && (
         <Row gap="xs">
           <Icon name={isSynced ? 'checkmark-circle' : 'time-outline'} size={16} color={isSynced ? 'success' : 'textSecondary'} />

@@ -2,8 +2,7 @@ import type { LiveSession } from '@/hooks/health/use-live-health'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { IconBadge } from '@/components/ui/icon'
-import { Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { useHealthFormatters } from '@/hooks/health/use-health-formatters'
 import { useLiveHealth } from '@/hooks/health/use-live-health'
 import { useFormatters } from '@/hooks/use-formatters'
@@ -21,12 +20,19 @@ export function LiveHealthCard({ session, isHiddenWhenBlank }: { session: LiveSe
     : undefined
   return (
     <Card>
-      <Row>
-        <IconBadge name={isLive ? 'heart' : 'heart-outline'} tone={isLive ? 'danger' : 'text'} />
-        <Metric title={t('heartRate')} value={formatHeartRate(isLive ? heartRate?.bpm : null)} detail={lastReadingText} />
-        <IconBadge name={activeKcal ? 'flame' : 'flame-outline'} tone={activeKcal ? 'streak' : 'text'} />
-        <Metric title={t('calories')} value={formatCalories(activeKcal)} />
-      </Row>
+      <MetricRow>
+        <Metric
+          leading={<IconBadge name={isLive ? 'heart' : 'heart-outline'} tone={isLive ? 'danger' : 'text'} />}
+          title={t('heartRate')}
+          value={formatHeartRate(isLive ? heartRate?.bpm : null)}
+          detail={lastReadingText}
+        />
+        <Metric
+          leading={<IconBadge name={activeKcal ? 'flame' : 'flame-outline'} tone={activeKcal ? 'streak' : 'text'} />}
+          title={t('calories')}
+          value={formatCalories(activeKcal)}
+        />
+      </MetricRow>
     </Card>
   )
 }

@@ -61,6 +61,7 @@ export function PhotoViewer({ photos, initialIndex, onRemove, onClose }: PhotoVi
           label={t('photos.previous')}
           isFilled
           isDisabled={index === 0}
+          isRepeatable
           onPress={() => movePhotoIndex(-1)}
         />
         {onRemove && (
@@ -76,6 +77,7 @@ export function PhotoViewer({ photos, initialIndex, onRemove, onClose }: PhotoVi
           label={t('photos.next')}
           isFilled
           isDisabled={index === photos.length - 1}
+          isRepeatable
           onPress={() => movePhotoIndex(1)}
         />
       </Row>

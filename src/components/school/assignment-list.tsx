@@ -14,6 +14,7 @@ import { useAssignmentsQuery, useUpdateAssignmentDoneMutation } from '@/hooks/qu
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useClockValue } from '@/hooks/use-clock'
 import { useDateTimeFormatter } from '@/hooks/use-date-time-formatter'
+import { useRetainedItems } from '@/hooks/use-retained-items'
 import { showUndoToast } from '@/lib/toast'
 import { ListControls } from './list-controls'
 
@@ -45,18 +46,30 @@ export function AssignmentList({ header }: { header: ReactNode }) {
   const [isDone, setIsDone] = useState(false)
   const createAssignment = () => navigation.navigate('AssignmentEditor')
   const query = useAssignmentsQuery({ isDone })
+  const { items, retainItem, releaseItems } = useRetainedItems(query.data)
   const updateAssignmentDoneMutation = useUpdateAssignmentDoneMutation()
+
+  function changeFilter(nextIsDone: boolean) {
+    releaseItems()
+    setIsDone(nextIsDone)
+  }
+
+  function restoreAssignment(assignment: AssignmentOverview) {
+    releaseItems()
+    updateAssignmentDoneMutation.mutate(assignment)
+  }
 
   function toggleAssignment(assignment: AssignmentOverview) {
     const message = t(assignment.isDone ? 'assignment.markedOpen' : 'assignment.markedDone', { title: assignment.title })
+    retainItem({ ...assignment, isDone: !assignment.isDone })
     updateAssignmentDoneMutation.mutate({ id: assignment.id, isDone: !assignment.isDone }, {
-      onSuccess: () => showUndoToast(message, () => updateAssignmentDoneMutation.mutate(assignment)),
+      onSuccess: () => showUndoToast(message, () => restoreAssignment(assignment)),
     })
   }
 
   return (
     <List
-      query={query}
+      query={{ ...query, data: items }}
       gap={SPACING.sm}
       header={(
         <>
@@ -65,7 +78,7 @@ export function AssignmentList({ header }: { header: ReactNode }) {
             options={[{ value: false, label: t('assignment.openFilter') }, { value: true, label: t('assignment.doneFilter') }]}
             value={isDone}
             addLabel={t('assignment.new')}
-            onChange={setIsDone}
+            onChange={changeFilter}
             onAdd={createAssignment}
           />
         </>

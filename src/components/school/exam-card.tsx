@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/card'
 import { ColorDot } from '@/components/ui/color-dot'
 import { LabelledBar } from '@/components/ui/labelled-bar'
 import { Column, Row } from '@/components/ui/layout'
+import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { countDaysBetween, toLocalDate } from '@/domain/date'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
@@ -38,10 +39,9 @@ export function ExamSummary({ exam }: { exam: ExamOverview }) {
       <Row gap="md">
         <ColorDot color={exam.subjectColor} />
         <Column isFlexible>
-          <Row align="flex-start">
-            <Text variant="bodyBold" isFlexible>{exam.title}</Text>
-            <ExamCountdown startsAt={exam.startsAt} />
-          </Row>
+          <StackingRow align="flex-start" trailing={<ExamCountdown startsAt={exam.startsAt} />}>
+            <Text variant="bodyBold">{exam.title}</Text>
+          </StackingRow>
           <Text variant="small" color="textSecondary">{`${exam.subjectName} · ${formatDateTime(exam.startsAt)}`}</Text>
         </Column>
       </Row>

@@ -2,6 +2,7 @@ import type { PrepItem } from '@/domain/school/school'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { NameSheet } from '@/components/form/name-sheet'
+import { AnimatedRows } from '@/components/ui/animated-rows'
 import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Checkbox } from '@/components/ui/checkbox'
@@ -59,7 +60,7 @@ export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems
 
   return (
     <Card>
-      <Column>
+      <AnimatedRows>
         {prepItems.length === 0 && <Text color="textSecondary">{t('prep.empty')}</Text>}
         {prepItems.map(item => (
           <ListRow
@@ -83,7 +84,7 @@ export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems
             onPress={() => setEditedItem(item)}
           />
         ))}
-      </Column>
+      </AnimatedRows>
       {prepItems.length < MAX_PREP_ITEM_COUNT
         ? <PrepItemInput examId={examId} />
         : <Text color="textSecondary">{t('prep.limit', { maxCount: MAX_PREP_ITEM_COUNT })}</Text>}

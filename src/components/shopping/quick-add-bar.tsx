@@ -13,13 +13,15 @@ import { Toolbar } from '@/components/ui/toolbar'
 import { MAX_NAME_LENGTH } from '@/config/limits'
 import { MAX_QUANTITY_LENGTH, OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
 import { useAddShoppingItemMutation, useAislesQuery, useResolvedAisleIdQuery, useShoppingSuggestionsQuery } from '@/hooks/queries/shopping'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useServices } from '@/hooks/use-services'
 
 const EMPTY_INPUT: ShoppingItemInput = { name: '', quantity: '', aisleId: null }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  flexible: { flex: 1 },
   quantity: { width: 76 },
+  fullWidth: { width: '100%' },
 })
 
 /** The aisle that `name` resolves to comes first, so that it is visible without scrolling. */
@@ -37,6 +39,7 @@ export function QuickAddBar() {
   const { t } = useTranslation('shopping')
   const { generateId } = useServices()
   const addShoppingItemMutation = useAddShoppingItemMutation()
+  const { isLargeText } = useFontScale()
   const nameInputRef = useRef<NativeTextInput>(null)
   const [input, setInput] = useState(EMPTY_INPUT)
   const typedName = input.name.trim()
@@ -57,14 +60,14 @@ export function QuickAddBar() {
 
   return (
     <Toolbar>
-      <Row>
+      <Row isWrapping>
         <QuickAddInput
           ref={nameInputRef}
           label={t('addItem')}
           placeholder={t('addItem')}
           value={input.name}
           maxLength={MAX_NAME_LENGTH}
-          style={styles.name}
+          style={isLargeText ? styles.fullWidth : styles.flexible}
           onChangeText={name => setInput({ ...input, name })}
           onSubmitEditing={addTypedItem}
         />
@@ -74,7 +77,7 @@ export function QuickAddBar() {
           value={input.quantity}
           maxLength={MAX_QUANTITY_LENGTH}
           autoCapitalize="none"
-          style={styles.quantity}
+          style={isLargeText ? styles.flexible : styles.quantity}
           onChangeText={quantity => setInput({ ...input, quantity })}
           onSubmitEditing={addTypedItem}
         />

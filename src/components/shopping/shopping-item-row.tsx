@@ -5,27 +5,31 @@ import { StyleSheet } from 'react-native'
 import { IconButton } from '@/components/ui/button'
 import { CheckMark } from '@/components/ui/checkbox'
 import { Row } from '@/components/ui/layout'
+import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { SPACING } from '@/config/tokens'
-import { useUpdateShoppingItemStatesMutation } from '@/hooks/queries/shopping'
 import { playHaptic } from '@/lib/haptics'
+
+interface ShoppingItemRowProps {
+  item: ShoppingItem
+  onToggle: (toggledItem: ShoppingItem) => void
+  onEdit?: () => void
+}
 
 const styles = StyleSheet.create({
   toggle: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   checkedName: { textDecorationLine: 'line-through' },
-  quantity: { maxWidth: '35%' },
 })
 
 /** The whole row is the checkbox, so that it is easy to hit in a shop. */
-export function ShoppingItemRow({ item, onEdit }: { item: ShoppingItem, onEdit?: () => void }) {
+export function ShoppingItemRow({ item, onToggle, onEdit }: ShoppingItemRowProps) {
   const { t } = useTranslation('shopping')
-  const updateShoppingItemStatesMutation = useUpdateShoppingItemStatesMutation()
   const isChecked = item.state === 'checked'
 
   function toggleItem() {
     playHaptic()
-    updateShoppingItemStatesMutation.mutate({ itemIds: [item.id], state: isChecked ? 'unchecked' : 'checked' })
+    onToggle({ ...item, state: isChecked ? 'unchecked' : 'checked' })
   }
 
   return (
@@ -38,8 +42,12 @@ export function ShoppingItemRow({ item, onEdit }: { item: ShoppingItem, onEdit?:
         onPress={toggleItem}
       >
         <CheckMark isChecked={isChecked} />
-        <Text color={isChecked ? 'textSecondary' : 'text'} isFlexible style={isChecked && styles.checkedName}>{item.name}</Text>
-        <Text variant="smallBold" color="textSecondary" style={styles.quantity}>{item.quantity}</Text>
+        <StackingRow
+          isFlexible
+          trailing={item.quantity !== '' && <Text variant="smallBold" color="textSecondary">{item.quantity}</Text>}
+        >
+          <Text color={isChecked ? 'textSecondary' : 'text'} style={isChecked && styles.checkedName}>{item.name}</Text>
+        </StackingRow>
       </Touchable>
       {onEdit && (
         <IconButton

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { BarChart } from '@/components/ui/chart'
 import { LabelledBar } from '@/components/ui/labelled-bar'
-import { Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { QueryState } from '@/components/ui/query-state'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
@@ -32,7 +31,7 @@ function ProgressCharts({ period, subjects, intervals }: StudyProgress) {
   }))
   return (
     <>
-      <Row><Metric title={t('focusTime')} value={formatDuration(totalSec)} /></Row>
+      <MetricRow><Metric title={t('focusTime')} value={formatDuration(totalSec)} /></MetricRow>
       <BarChart label={t('focusTime')} points={points} formatValue={hours => t('units.hours', { hours: formatNumber(hours) })} />
       {subjects.map(({ subjectId, subjectName, subjectColor, focusSec }) => (
         <LabelledBar

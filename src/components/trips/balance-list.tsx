@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { Column, Row } from '@/components/ui/layout'
 import { List } from '@/components/ui/list'
 import { ListRow } from '@/components/ui/list-row'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { getMemberName } from '@/domain/trips/trip'
@@ -81,7 +81,9 @@ function SettlementCard(props: SettlementProps) {
   const { currencyCode, spentMinorUnits, balances } = props.settlement
   return (
     <Card>
-      <Row><Metric title={t('balances.spent', { currencyCode })} value={formatMoney(spentMinorUnits, currencyCode)} /></Row>
+      <MetricRow>
+        <Metric title={t('balances.spent', { currencyCode })} value={formatMoney(spentMinorUnits, currencyCode)} />
+      </MetricRow>
       {balances.map(balance => <BalanceRow key={balance.memberId} {...props} balance={balance} />)}
       <Divider />
       <TransferList {...props} />

@@ -27,7 +27,7 @@ export function VisitedCountriesCard() {
   const visitedNames = countries.filter(country => visitedCodes.includes(country.code)).map(country => country.name)
   return (
     <Card style={styles.card}>
-      <Row style={styles.summary}>
+      <Row isWrapping style={styles.summary}>
         <Metric
           title={t('countries.visited')}
           value={t('countries.progress', { visitedCount: visitedCodes.length, totalCount: countries.length })}

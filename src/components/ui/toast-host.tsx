@@ -16,7 +16,7 @@ const BOTTOM_OFFSET = 84
 const styles = StyleSheet.create({
   toast: { width: '92%', paddingHorizontal: SPACING.lg, borderRadius: RADIUS.lg },
   message: { paddingVertical: SPACING.lg },
-  undo: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  undo: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingVertical: SPACING.sm, justifyContent: 'center' },
 })
 
 function ToastMessage({ type, text1 = '', props, isVisible, hide }: ToastConfigParams<{ onUndo?: () => void }>) {

@@ -101,6 +101,7 @@ export function ZoomView({ maxScale, style, onSwipe, children }: ZoomViewProps) 
           label={t('photos.zoomIn')}
           isFilled
           isDisabled={settledScale === maxScale}
+          isRepeatable
           onPress={() => setSettledScale(zoomBy(BUTTON_ZOOM_FACTOR))}
         />
         {settledScale > 1 && (
@@ -108,6 +109,7 @@ export function ZoomView({ maxScale, style, onSwipe, children }: ZoomViewProps) 
             icon="remove"
             label={t('photos.zoomOut')}
             isFilled
+            isRepeatable
             onPress={() => setSettledScale(zoomBy(1 / BUTTON_ZOOM_FACTOR))}
           />
         )}

@@ -21,7 +21,7 @@ export function useChangeGoalProgressMutation() {
       const updatedGoal = { ...goal, progress }
       const message = isGoalComplete(updatedGoal) && !isGoalComplete(goal)
         ? t('reached', { title: goal.title })
-        : t('updated', { progressText: formatGoalProgress(updatedGoal, i18n.t) })
+        : t('updated', { title: goal.title, progressText: formatGoalProgress(updatedGoal, i18n.t) })
       showUndoToast(message, () => addGoalProgressMutation.mutate({ goalId: goal.id, amount: -amount }))
     },
   })

@@ -1,7 +1,6 @@
 import type { WorkoutOverview } from '@/domain/gym/workout'
 import { useTranslation } from 'react-i18next'
-import { Row } from '@/components/ui/layout'
-import { Metric } from '@/components/ui/metric'
+import { Metric, MetricRow } from '@/components/ui/metric'
 import { computeElapsedSec } from '@/domain/gym/workout'
 import { useFormatters } from '@/hooks/use-formatters'
 
@@ -9,10 +8,10 @@ export function WorkoutMetrics({ overview }: { overview: WorkoutOverview }) {
   const { t } = useTranslation('gym')
   const { formatDuration, formatNumber, formatVolume } = useFormatters()
   return (
-    <Row align="flex-start">
+    <MetricRow>
       <Metric title={t('summary.duration')} value={formatDuration(computeElapsedSec(overview, overview.endedAt))} />
       <Metric title={t('summary.volume')} value={formatVolume(overview.volumeKg)} />
       <Metric title={t('records.title')} value={formatNumber(overview.recordCount)} />
-    </Row>
+    </MetricRow>
   )
 }

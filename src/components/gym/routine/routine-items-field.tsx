@@ -16,6 +16,7 @@ import { createRoutineItem } from '@/domain/gym/routine'
 import { toRoutineFormItem } from '@/domain/gym/routine-form'
 import { getSupersetLetter, linkWithNext } from '@/domain/gym/superset'
 import { useDialogs } from '@/hooks/use-dialogs'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useServices } from '@/hooks/use-services'
 
 type FormItem = RoutineFormValues['items'][number]
@@ -28,8 +29,11 @@ interface RoutineItemCardProps {
   onShowMenu: () => void
 }
 
+const MIN_TARGET_WIDTH = 70
+
 function RoutineItemCard({ control, item, itemIndex, supersetLetter, onShowMenu }: RoutineItemCardProps) {
   const { t } = useTranslation('gym')
+  const { fontScale } = useFontScale()
   const name = item.exerciseName
   const labelByTarget = {
     setCount: t('routine.sets'),
@@ -45,9 +49,9 @@ function RoutineItemCard({ control, item, itemIndex, supersetLetter, onShowMenu 
         </Column>
         <IconButton icon="ellipsis-horizontal" label={t('actions.optionsFor', { name })} onPress={onShowMenu} />
       </Row>
-      <Row align="flex-start">
+      <Row align="flex-start" isWrapping>
         {(['setCount', 'reps', 'restSec'] as const).map(target => (
-          <Column key={target} isFlexible>
+          <Column key={target} style={{ flexGrow: 1, flexBasis: MIN_TARGET_WIDTH * fontScale }}>
             <NumberField
               control={control}
               name={`items.${itemIndex}.${target}`}

@@ -1,4 +1,5 @@
 import type { SetEntry, WorkoutExercise } from '@/domain/gym/workout'
+import { compact } from 'es-toolkit/array/compact'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { FieldError } from '@/components/form/field'
@@ -12,6 +13,7 @@ import { WEIGHT_SIGN_BY_METRIC_KIND } from '@/domain/gym/set-format'
 import { findMatchingSet, getRoundIndex, isSetDone } from '@/domain/gym/workout'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useSetRow } from '@/hooks/gym/use-set-row'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useSetting } from '@/hooks/use-settings'
 import { useTheme } from '@/hooks/use-theme'
@@ -31,13 +33,14 @@ const styles = StyleSheet.create({
 export function SetColumnLabels({ exercise }: { exercise: WorkoutExercise }) {
   const { t } = useTranslation('gym')
   const weightUnit = useSetting('weightUnit')
-  const columns = [
+  const { isLargeText } = useFontScale()
+  const columns = compact([
     { label: t('set.column'), style: styles.edgeColumn },
-    { label: t('set.previous'), style: styles.previousColumn },
+    !isLargeText && { label: t('set.previous'), style: styles.previousColumn },
     { label: WEIGHT_SIGN_BY_METRIC_KIND[exercise.setMetricKind] + weightUnit, style: styles.inputColumn },
     { label: t(exercise.setMetricKind === 'duration' ? 'set.seconds' : 'set.reps'), style: styles.inputColumn },
     { label: '', style: styles.edgeColumn },
-  ]
+  ])
   return (
     <Row aria-hidden gap="xs" style={styles.row}>
       {columns.map(({ label, style }) => (
@@ -63,6 +66,8 @@ export function SetRow({ workoutId, exercise, set, onShowOptions }: SetRowProps)
   const { formatSet, formatSetBadge } = useGymFormatters()
   const { weightField, countField, setIsDone } = useSetRow(workoutId, set, exercise.setMetricKind)
   const previousSet = findMatchingSet(exercise.sets, set, exercise.previousSets)
+  const previousText = previousSet && formatSet(previousSet, exercise.setMetricKind)
+  const { isLargeText } = useFontScale()
   const isDone = isSetDone(set)
   const inputStyle = [styles.inputColumn, styles.input, isDone && styles.doneInput]
   const name = t(set.setType === 'warm-up' ? 'set.warmUpName' : 'set.name', {
@@ -82,12 +87,14 @@ export function SetRow({ workoutId, exercise, set, onShowOptions }: SetRowProps)
             {formatSetBadge(exercise.sets, set)}
           </Text>
           {set.rpe !== null && (
-            <Text variant="caption" color="textSecondary" isCentered>{`@${formatNumber(set.rpe)}`}</Text>
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} isCentered>
+              {`@${formatNumber(set.rpe)}`}
+            </Text>
           )}
         </Touchable>
-        <Text variant="caption" color="textSecondary" isCentered style={styles.previousColumn}>
-          {previousSet ? formatSet(previousSet, exercise.setMetricKind) : '—'}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="textSecondary" isCentered style={styles.previousColumn}>{previousText ?? '—'}</Text>
+        )}
         <TextInput
           label={`${name}, ${t('set.weight')}`}
           inputMode="decimal"
@@ -105,6 +112,9 @@ export function SetRow({ workoutId, exercise, set, onShowOptions }: SetRowProps)
         />
         <Checkbox label={name} isChecked={isDone} onChange={setIsDone} />
       </Row>
+      {isLargeText && previousText && (
+        <Text variant="caption" color="textSecondary" isCentered>{`${t('set.previous')}: ${previousText}`}</Text>
+      )}
       <FieldError message={weightField.errorMessage ?? countField.errorMessage} />
     </Column>
   )

@@ -3,9 +3,11 @@ import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { SupersetLabel } from '@/components/gym/superset-label'
+import { AnimatedRows } from '@/components/ui/animated-rows'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Row } from '@/components/ui/layout'
+import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/tokens'
@@ -20,7 +22,7 @@ import { SetColumnLabels, SetRow } from './set-row'
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.sm },
-  name: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  name: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 })
 
 // The query keeps the identity of unchanged exercises, so editing one exercise re-renders only its card.
@@ -34,10 +36,16 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
   const addSetMutation = useAddSetMutation()
   const params = { workoutId, workoutExerciseId: exercise.id }
   const openSet = exercise.sets.find(set => set.id === openSetId)
+  const controls = (
+    <Row gap="xs">
+      <RestChip exercise={exercise} onChange={restSec => editExerciseMutation.mutate({ ...params, changes: { restSec } })} />
+      <ExerciseMenuButton {...props} onAddNote={isNoteVisible ? null : () => setIsNoteVisible(true)} />
+    </Row>
+  )
 
   return (
     <Card style={styles.card}>
-      <Row gap="xs">
+      <StackingRow gap="xs" trailing={controls}>
         <Touchable
           aria-label={exercise.name}
           style={styles.name}
@@ -51,9 +59,7 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
           )}
           <SupersetLabel letter={supersetLetter} />
         </Touchable>
-        <RestChip exercise={exercise} onChange={restSec => editExerciseMutation.mutate({ ...params, changes: { restSec } })} />
-        <ExerciseMenuButton {...props} onAddNote={isNoteVisible ? null : () => setIsNoteVisible(true)} />
-      </Row>
+      </StackingRow>
       {exercise.previousNote !== null && (
         <Text variant="small" color="textSecondary" numberOfLines={3}>
           {t('workout.previousNote', { note: exercise.previousNote })}
@@ -68,15 +74,17 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
         />
       )}
       <SetColumnLabels exercise={exercise} />
-      {exercise.sets.map(set => (
-        <SetRow
-          key={set.id}
-          workoutId={workoutId}
-          exercise={exercise}
-          set={set}
-          onShowOptions={() => setOpenSetId(set.id)}
-        />
-      ))}
+      <AnimatedRows gap="xs">
+        {exercise.sets.map(set => (
+          <SetRow
+            key={set.id}
+            workoutId={workoutId}
+            exercise={exercise}
+            set={set}
+            onShowOptions={() => setOpenSetId(set.id)}
+          />
+        ))}
+      </AnimatedRows>
       <Button
         icon="add"
         label={t('set.add')}

@@ -2,6 +2,7 @@ import type { Workout } from '@/domain/gym/workout'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ExercisePickerSheet } from '@/components/gym/exercise/exercise-picker-sheet'
+import { AnimatedRows } from '@/components/ui/animated-rows'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ReorderList } from '@/components/ui/reorder-list'
@@ -25,19 +26,21 @@ export function WorkoutLog({ workout }: { workout: Workout }) {
 
   return (
     <>
-      {exercises.length === 0 && (
-        <EmptyState icon="barbell-outline" title={t('workout.emptyTitle')} message={t('workout.emptyMessage')} />
-      )}
-      {exercises.map(exercise => (
-        <WorkoutExerciseCard
-          key={exercise.id}
-          workoutId={workoutId}
-          exercise={exercise}
-          supersetLetter={getSupersetLetter(exercises, exercise.supersetId)}
-          isLast={exercise === exercises.at(-1)}
-          onReorder={openReorderSheet}
-        />
-      ))}
+      <AnimatedRows gap="md">
+        {exercises.length === 0 && (
+          <EmptyState icon="barbell-outline" title={t('workout.emptyTitle')} message={t('workout.emptyMessage')} />
+        )}
+        {exercises.map(exercise => (
+          <WorkoutExerciseCard
+            key={exercise.id}
+            workoutId={workoutId}
+            exercise={exercise}
+            supersetLetter={getSupersetLetter(exercises, exercise.supersetId)}
+            isLast={exercise === exercises.at(-1)}
+            onReorder={openReorderSheet}
+          />
+        ))}
+      </AnimatedRows>
       <Button icon="add" label={t('library.add')} onPress={() => setOpenSheet('picker')} />
       <NoteInput
         label={t('workout.note')}
