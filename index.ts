@@ -6,11 +6,11 @@ import { registerBackgroundTask } from '@/platform/adapters/background-task'
 import { createCoreAdapters } from '@/platform/adapters/core-adapters'
 import { startCrashReporting } from '@/platform/adapters/crash-reporting'
 import { createSocialAdapters } from '@/platform/adapters/social-adapters'
-import { runMaintenanceTasks } from '@/services/maintenance'
+import { runBackgroundTasks } from '@/services/maintenance'
 import { getServiceContext } from '@/services/start-up'
 
 const dependencies = { ...createCoreAdapters(), ...createActivityAdapters(), ...createSocialAdapters() }
 
 startCrashReporting()
-registerBackgroundTask(async () => runMaintenanceTasks(await getServiceContext(dependencies)))
+registerBackgroundTask(async () => runBackgroundTasks(await getServiceContext(dependencies)))
 registerRootComponent(() => createElement(App, { dependencies }))

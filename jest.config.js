@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'expo',
   'react-native',
   'standard-navigation',
+  'uuid',
 ]
 
 module.exports = {

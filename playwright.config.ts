@@ -21,7 +21,13 @@ export default defineConfig({
     command: `npm run dev -- --port ${APP_PORT}`,
     url: `http://localhost:${APP_PORT}`,
     // A spec that needs the server starts it on SERVER_PORT, with a temporary database.
-    env: { BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', DATABASE_URL: '', PORT: String(SERVER_PORT) },
+    env: {
+      BROWSER: 'none',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      DATABASE_URL: '',
+      EXPO_PUBLIC_DEV_SERVER_PORT: String(SERVER_PORT),
+    },
     reuseExistingServer: !process.env.CI,
     timeout: 120_000,
   },

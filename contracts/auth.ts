@@ -5,7 +5,13 @@ import { idSchema, nameSchema } from './fields'
 export const PROVIDER_NAMES = ['apple', 'google'] as const
 export type ProviderName = typeof PROVIDER_NAMES[number]
 
-const profileSchema = z.object({ userId: idSchema, displayName: nameSchema, friendCode: z.string() })
+const profileSchema = z.object({
+  userId: idSchema,
+  displayName: nameSchema,
+  friendCode: z.string(),
+  /** Equal for every account of one Apple or Google identity, such as one that replaces an account lost in a restore. */
+  identityHash: z.string(),
+})
 export type Profile = z.infer<typeof profileSchema>
 
 export const CREATE_SESSION_ENDPOINT = defineEndpoint('post', '/auth/session', {

@@ -37,13 +37,23 @@ export const messageSchema = z.object({
   sentAt: z.int(),
 })
 
-const threadSchema = z.object({ id: idSchema, friendId: idSchema, friendName: nameSchema, lastSequence: z.int() })
+const threadSchema = z.object({
+  id: idSchema,
+  friendId: idSchema,
+  friendName: nameSchema,
+  lastSequence: z.int(),
+  lastMessageId: idSchema.nullable(),
+})
 
 export const CHAT_ENDPOINTS = {
   listThreads: defineEndpoint('get', '/threads', {}, z.object({
     threads: z.array(threadSchema),
     /** Threads with former friends. */
     closedThreadIds: z.array(idSchema),
+    /** The closed threads whose other user the caller has not blocked. */
+    readOnlyThreads: z.array(threadSchema),
+    /** The other user has deleted their account. A thread that is in no list was lost in a restore of the server. */
+    deletedThreadIds: z.array(idSchema),
   })),
   listMessages: defineEndpoint(
     'get',

@@ -10,6 +10,7 @@ export const STATUS_BY_ERROR_CODE = {
   conflict: 409,
   trip_exists: 409,
   not_mutual_friends: 409,
+  version_lost: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,
@@ -19,6 +20,8 @@ export const STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE
 
+const QUOTA_NAMES = ['uploads', 'shares', 'trips', 'tripRecords', 'friendRequests'] as const
+
 /** The body of every HTTP error, and part of a refused acknowledgement or handshake. */
 export const errorResponseSchema = z.object({
   error: z.object({
@@ -26,6 +29,12 @@ export const errorResponseSchema = z.object({
     message: z.string(),
     /** For `not_mutual_friends`: the linked members who are not friends of the invited user. */
     displayNames: z.array(z.string()).optional(),
+    /** For `unauthorized`: the token belonged to an account that has been deleted. */
+    isAccountDeleted: z.boolean().optional(),
+    /** For `quota_exceeded`. */
+    quotaName: z.enum(QUOTA_NAMES).optional(),
+    /** For `version_lost`: the latest earlier version that the server has, or 0. */
+    commonVersion: z.int().optional(),
   }),
 })
 

@@ -66,6 +66,8 @@ const sharePayloadSchema = z.discriminatedUnion('kind', [
     name: nameSchema,
     count: z.int().nonnegative(),
     period: z.enum(['daily', 'weekly', 'monthly']),
+    /** `count` is the number of days without the habit. */
+    isAntiHabit: z.boolean().optional(),
   }),
 ])
 
@@ -85,6 +87,8 @@ const shareSchema = z.object({
   /** Empty unless the caller is the owner. */
   recipientNames: z.array(nameSchema),
   sharedAt: z.int(),
+  /** The list ends here. A page can end earlier, at its byte limit. */
+  isOldest: z.boolean(),
 })
 
 export const SHARE_LIST_NAMES = ['received', 'own'] as const
@@ -96,12 +100,14 @@ export const FEED_ENDPOINTS = {
     beforePosition: cursorSchema.optional(),
     limit: z.coerce.number<number>().int().min(1).max(MAX_SHARE_PAGE_SIZE),
   }, z.array(shareSchema)),
-  createShare: defineEndpoint(
-    'put',
-    '/shares/:shareId',
-    { ...shareInput, ...contentFields, recipientIds: z.array(idSchema).min(1).max(MAX_RECIPIENT_COUNT) },
-    z.void(),
-  ),
+  listSubjects: defineEndpoint('get', '/share-subjects', {}, z.array(z.object({ ...shareInput, subjectId: keySchema }))),
+  createShare: defineEndpoint('put', '/shares/:shareId', {
+    ...shareInput,
+    ...contentFields,
+    recipientIds: z.array(idSchema).min(1).max(MAX_RECIPIENT_COUNT),
+    /** The ID of the shared record on the owner's phone. Only the owner can read it. */
+    subjectId: keySchema.optional(),
+  }, z.void()),
   updateShare: defineEndpoint('patch', '/shares/:shareId', { ...shareInput, allowSave: z.boolean() }, z.void()),
   deleteShare: defineEndpoint('delete', '/shares/:shareId', shareInput, z.void()),
   saveRoutine: defineEndpoint('post', '/shares/:shareId/save', shareInput, routinePayloadSchema),

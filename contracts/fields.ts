@@ -12,5 +12,5 @@ export function createTextSchema(maxLength: number) {
 
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1)
 
-/** A sequence number or version in a query string. */
+/** A sequence number or position in a query string. */
 export const cursorSchema = z.coerce.number<number>().pipe(z.int32().nonnegative())

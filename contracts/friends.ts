@@ -5,6 +5,7 @@ import { createTextSchema, idSchema, nameSchema } from './fields'
 /** Leaves out 0, 1, I, L and O, which are easily confused. */
 export const FRIEND_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
 export const FRIEND_CODE_LENGTH = 8
+export const FRIEND_CODE_SUFFIX_LENGTH = 4
 export const NEARBY_TOKEN_LIFETIME_SEC = 120
 export const MAX_REPORT_LENGTH = 1000
 export const REPORT_REASONS = ['spam', 'harassment', 'inappropriate', 'other'] as const
@@ -14,7 +15,11 @@ export function normalizeFriendCode(text: string): string {
 }
 
 const userSchema = z.object({ userId: idSchema, displayName: nameSchema })
-const friendSchema = userSchema.extend({ status: z.enum(['incoming', 'outgoing', 'accepted', 'blocked']) })
+const friendSchema = userSchema.extend({
+  status: z.enum(['incoming', 'outgoing', 'accepted', 'blocked']),
+  /** The end of the friend code, which distinguishes two users with one name. */
+  codeSuffix: z.string(),
+})
 const userInput = { userId: idSchema }
 
 export const FRIEND_ENDPOINTS = {

@@ -2,12 +2,16 @@ import { uniqBy } from 'es-toolkit/array/uniqBy'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { z } from 'zod'
 import { defineEndpoint } from './endpoint'
-import { createTextSchema, cursorSchema, idSchema, MAX_NAME_LENGTH, nameSchema } from './fields'
+import { createTextSchema, idSchema, MAX_NAME_LENGTH, nameSchema } from './fields'
 
 export const MAX_AMOUNT_MINOR_UNITS = 100_000_000_000
 /** Removed members keep their rows, so this is above the number of members that a trip shows. */
 export const MAX_MEMBER_ROW_COUNT = 500
 export const MAX_TRIP_CHANGE_COUNT = 50
+export const TRIP_RECORD_KINDS = ['details', 'member', 'expense'] as const
+
+/** Increases with every change to a trip and is never reused, also after a restore of the server. 0 precedes all. */
+const versionSchema = z.coerce.number<number>().pipe(z.int().nonnegative())
 
 const tripDetailsSchema = z.object({
   name: nameSchema,
@@ -43,6 +47,8 @@ const expenseSchema = z.object({
     'shares must sum to amountMinorUnits',
   )
 
+export const TRIP_RECORD_SCHEMAS = { details: tripDetailsSchema, member: memberSchema, expense: expenseSchema.nullable() }
+
 const memberLinkSchema = z.object({
   memberId: idSchema,
   userId: idSchema,
@@ -53,8 +59,8 @@ const memberLinkSchema = z.object({
 const changeFields = {
   /** The server applies each ID once. */
   changeId: idSchema,
-  /** Leaves a record that the server already has, or has deleted, unchanged. */
-  isInsertOnly: z.boolean(),
+  /** The version that the change is based on. It is not applied to a record that has changed since. */
+  baseVersion: versionSchema.default(0),
 }
 
 const tripChangeSchema = z.discriminatedUnion('kind', [
@@ -63,6 +69,14 @@ const tripChangeSchema = z.discriminatedUnion('kind', [
   z.object({ ...changeFields, kind: z.literal('expense'), expense: expenseSchema }),
   z.object({ ...changeFields, kind: z.literal('expense-deletion'), expenseId: idSchema }),
 ])
+
+const changeResultSchema = z.object({
+  changeId: idSchema,
+  /** The record's version after the change, or null when `baseVersion` is outdated. */
+  version: z.int().nullable(),
+})
+
+const joinedTripSchema = z.object({ id: idSchema, version: z.int(), joinedAt: z.int() })
 
 const tripInvitationSchema = z.object({
   tripId: idSchema,
@@ -79,17 +93,23 @@ const tripPageSchema = z.object({
   /** Changed after `afterVersion`. */
   expenses: z.array(expenseSchema),
   deletedExpenseIds: z.array(idSchema),
+  /** The version of each record above, by kind and ID. The ID of the details is the trip's. */
+  recordVersions: z.record(z.enum(TRIP_RECORD_KINDS), z.record(z.string(), z.int())),
   /** The `afterVersion` of the next request. */
   version: z.int(),
   hasMore: z.boolean(),
 })
 
 const tripInput = { tripId: idSchema }
+/** `knownVersion` is the highest version that the caller has seen. A server that lacks it answers `version_lost`. */
+const syncInput = { ...tripInput, knownVersion: versionSchema.default(0) }
 const memberInput = { ...tripInput, memberId: idSchema }
 
 export const TRIP_ENDPOINTS = {
   listTrips: defineEndpoint('get', '/trips', {}, z.object({
-    trips: z.array(z.object({ id: idSchema, version: z.int() })),
+    trips: z.array(joinedTripSchema),
+    /** The caller has left these, or was removed. A trip that is in neither list was lost in a restore of the server. */
+    leftTripIds: z.array(idSchema),
     invitations: z.array(tripInvitationSchema),
   })),
   createTrip: defineEndpoint(
@@ -98,12 +118,12 @@ export const TRIP_ENDPOINTS = {
     { ...tripInput, details: tripDetailsSchema, member: memberSchema },
     z.void(),
   ),
-  getTripPage: defineEndpoint('get', '/trips/:tripId', { ...tripInput, afterVersion: cursorSchema }, tripPageSchema),
+  getTripPage: defineEndpoint('get', '/trips/:tripId', { ...syncInput, afterVersion: versionSchema }, tripPageSchema),
   applyChanges: defineEndpoint(
     'post',
     '/trips/:tripId/changes',
-    { ...tripInput, changes: z.array(tripChangeSchema).max(MAX_TRIP_CHANGE_COUNT) },
-    z.void(),
+    { ...syncInput, changes: z.array(tripChangeSchema).max(MAX_TRIP_CHANGE_COUNT) },
+    z.array(changeResultSchema),
   ),
   inviteFriend: defineEndpoint('put', '/trips/:tripId/invitations/:memberId', { ...memberInput, userId: idSchema }, z.void()),
   cancelInvitation: defineEndpoint('delete', '/trips/:tripId/invitations/:memberId', memberInput, z.void()),
@@ -113,6 +133,9 @@ export const TRIP_ENDPOINTS = {
 }
 
 export type TripChange = z.infer<typeof tripChangeSchema>
+export type ChangeResult = z.infer<typeof changeResultSchema>
+export type JoinedTrip = z.infer<typeof joinedTripSchema>
+export type TripList = z.infer<typeof TRIP_ENDPOINTS.listTrips.output>
 export type TripInvitation = z.infer<typeof tripInvitationSchema>
 export type TripPage = z.infer<typeof tripPageSchema>
 export type TripDetails = z.infer<typeof tripDetailsSchema>

@@ -19,6 +19,7 @@ function getDevServerUrl(): string {
 
 /** Fakes on the real SQLite driver, so that the dev entry's data and settings survive a reload. */
 export async function createDevDependencies(): Promise<FakeDependencies> {
+  const hasServer = Boolean(process.env.EXPO_PUBLIC_DEV_SERVER_PORT)
   return createFakeDependencies({
     openSqlDriver: () => openExpoSqlDriver('daykeel-dev.db'),
     scratchDatabase: createExpoScratchDatabase('daykeel-dev-scratch.db'),
@@ -27,7 +28,7 @@ export async function createDevDependencies(): Promise<FakeDependencies> {
     deviceLocale: readDeviceLocale(),
     generateId: randomUUID,
     computeSha256,
-    server: { url: getDevServerUrl(), timeoutMs: SERVER_TIMEOUT_MS },
+    server: { url: hasServer ? getDevServerUrl() : '', timeoutMs: SERVER_TIMEOUT_MS },
     DateTimePicker: FakeDateTimePicker,
     AppleSignInButton: FakeAppleSignInButton,
     QrScanner: FakeQrScanner,

@@ -7,7 +7,8 @@ import { createTestIdentityService } from './test-identity-service'
 /** The production server, with test logins in place of Apple and Google, and with CORS for the browser preview. */
 async function startDevServer() {
   const { router, identityProviders } = await createTestIdentityService()
-  await startServer({ config: readConfig(serverConfigSchema), identityProviders, app: express().use(cors(), router) })
+  const app = express().use(cors({ exposedHeaders: 'Retry-After' }), router)
+  await startServer({ config: readConfig(serverConfigSchema), identityProviders, app })
 }
 
 void startDevServer()

@@ -9,9 +9,10 @@ function startDevServer() {
 }
 
 const server = startDevServer()
+const serverPort = String(serverConfigSchema.shape.PORT.parse(process.env.PORT))
 const expo = spawn('expo', ['start', 'dev', '--dev-client', '--web', ...process.argv.slice(2)], {
   stdio: 'inherit',
-  env: { ...process.env, EXPO_PUBLIC_DEV_SERVER_PORT: String(serverConfigSchema.shape.PORT.parse(process.env.PORT)) },
+  env: { ...process.env, ...server && { EXPO_PUBLIC_DEV_SERVER_PORT: serverPort } },
 })
 
 process.once('SIGTERM', () => expo.kill())

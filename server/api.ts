@@ -1,7 +1,6 @@
 import type { ErrorRequestHandler, Express } from 'express'
 import type { ServerContext } from './context'
 import { STATUS_BY_ERROR_CODE } from '@contracts/errors'
-import { json } from 'express'
 import helmet from 'helmet'
 import { createAccountRouter, createSignInRouter } from './auth/routes'
 import { authenticateToken } from './auth/sessions'
@@ -14,7 +13,20 @@ import { createMediaRouter } from './media/routes'
 import { createRateLimiter } from './routing'
 import { createTripsRouter } from './trips/routes'
 
-const MAX_JSON_BODY_SIZE = '512kb'
+const PRIVATE_ADDRESS_RANGES = ['loopback', 'linklocal', 'uniquelocal']
+
+/** Limits the requests with a session per user and the others per address, so that neither uses the other's allowance. */
+function mountSessionMiddleware(app: Express, { config, pool }: ServerContext) {
+  const limitByAddress = createRateLimiter({ limit: config.REQUESTS_PER_MINUTE, windowMin: 1, key: 'address' })
+  const limitFailures: ErrorRequestHandler = (error, request, response, next) =>
+    limitByAddress(request, response, (limitError?: unknown) => next(limitError ?? error))
+
+  app.use(async (request, response, next) => {
+    response.locals.session = await authenticateToken(pool, request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1])
+    next()
+  })
+  app.use(limitFailures, createRateLimiter({ limit: config.REQUESTS_PER_MINUTE, windowMin: 1, key: 'user' }))
+}
 
 export function mountApi(app: Express, context: ServerContext) {
   const { config, logger, pool } = context
@@ -23,24 +35,20 @@ export function mountApi(app: Express, context: ServerContext) {
     response.status(STATUS_BY_ERROR_CODE[error.code]).json({ error })
   }
 
-  app.set('trust proxy', config.TRUSTED_PROXY_COUNT)
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT ?? PRIVATE_ADDRESS_RANGES)
   app.set('etag', false)
   app.use(helmet(), createRequestLogger(logger), (_request, response, next) => {
     // A phone's HTTP cache would keep private content after the app has deleted it.
     response.set('Cache-Control', 'no-store')
     next()
   })
-  app.use(createRateLimiter({ limit: config.REQUESTS_PER_MINUTE, windowMin: 1, key: 'address' }))
   app.get('/health', async (_request, response) => {
     await pool.query('SELECT 1')
     response.json({ status: 'ok' })
   })
-  app.use(json({ limit: MAX_JSON_BODY_SIZE }), createSignInRouter(context))
+  app.use(createSignInRouter(context))
 
-  app.use(async (request, response, next) => {
-    response.locals.session = await authenticateToken(pool, request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1])
-    next()
-  })
+  mountSessionMiddleware(app, context)
   app.use(
     createAccountRouter(context),
     createFriendsRouter(context),

@@ -8,9 +8,12 @@ export const serverConfigSchema = z.object({
   HOST: requiredTextSchema.optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8100),
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
-  /** The number of reverse proxies that append to X-Forwarded-For. */
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().nonnegative().default(0),
+  /** The number of reverse proxies that append to X-Forwarded-For. Unset, every proxy on a private address counts. */
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().nonnegative().optional(),
   DATABASE_POOL_SIZE: countSchema.min(2).default(20),
+  MEDIA_POOL_SIZE: countSchema.default(2),
+  TRANSFERS_PER_USER: countSchema.default(4),
+  TRANSFERS_PER_PROCESS: countSchema.default(12),
   SIGN_INS_PER_MINUTE: countSchema.default(30),
   REQUESTS_PER_MINUTE: countSchema.default(1200),
   MESSAGES_PER_MINUTE: countSchema.default(600),

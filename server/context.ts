@@ -18,5 +18,7 @@ export interface ServerContext {
   identityProviders: IdentityProviders
   logger: Logger
   pool: Pool
+  /** Only for the bytes of photos and voice notes, so that a transfer never holds a connection that chat needs. */
+  mediaPool: Pool
   io: SocketServer
 }

@@ -22,14 +22,15 @@ export async function migrateDatabase(config: ServerConfig, logger: Logger) {
   })
 }
 
-/** `timestamptz` columns arrive as epoch milliseconds. */
-export function createPool(config: ServerConfig, logger: Logger): Pool {
+/** `timestamptz` columns arrive as epoch milliseconds, and `bigint` columns as numbers. */
+export function createPool(databaseUrl: string, poolSize: number, logger: Logger): Pool {
   const typeOverrides = new TypeOverrides()
   const parseTimestamp = types.getTypeParser(types.builtins.TIMESTAMPTZ)
   typeOverrides.setTypeParser(types.builtins.TIMESTAMPTZ, text => parseTimestamp(text).getTime())
+  typeOverrides.setTypeParser(types.builtins.INT8, Number)
   const pool = new Pool({
-    connectionString: config.DATABASE_URL,
-    max: config.DATABASE_POOL_SIZE,
+    connectionString: databaseUrl,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types: typeOverrides,
@@ -52,6 +53,12 @@ export async function findRow<Row extends QueryResultRow>(executor: SqlExecutor,
 export async function listValues<Value = string>(executor: SqlExecutor, sql: string, params: unknown[]) {
   const { rows } = await executor.query<[Value]>({ text: sql, values: params, rowMode: 'array' })
   return rows.map(([value]) => value)
+}
+
+/** `fromClause` is the SQL after FROM. */
+export async function countRows(executor: SqlExecutor, fromClause: string, params: unknown[]): Promise<number> {
+  const [rowCount] = await listValues<number>(executor, `SELECT count(*) FROM ${fromClause}`, params)
+  return rowCount!
 }
 
 /** Commits when `callback` resolves and rolls back when it rejects. */

@@ -6,10 +6,14 @@ import { z } from 'zod'
 export class RequestError extends Error {
   readonly details: ErrorDetails
 
-  constructor(code: ErrorCode, message: string, displayNames?: string[]) {
+  constructor(code: ErrorCode, message: string, extraDetails?: Omit<ErrorDetails, 'code' | 'message'>) {
     super(message)
-    this.details = { code, message, displayNames }
+    this.details = { code, message, ...extraDetails }
   }
+}
+
+export function createQuotaError(quotaName: NonNullable<ErrorDetails['quotaName']>, message: string): RequestError {
+  return new RequestError('quota_exceeded', message, { quotaName })
 }
 
 /** What Express and its body parsers throw for a malformed request. */

@@ -1,9 +1,11 @@
 import type { SqlExecutor } from './database'
 
+const EXPIRING_TABLE_NAMES = ['sessions', 'deleted_account_sessions', 'nearby_tokens', 'sent_friend_requests']
+
 /** An upload that nothing refers to is kept for a week, because its message can wait in an outbox. */
 export async function deleteExpiredRows(executor: SqlExecutor) {
-  await executor.query('DELETE FROM sessions WHERE expires_at < now()')
-  await executor.query('DELETE FROM nearby_tokens WHERE expires_at < now()')
+  for (const tableName of EXPIRING_TABLE_NAMES)
+    await executor.query(`DELETE FROM ${tableName} WHERE expires_at < now()`)
   await executor.query(
     `DELETE FROM media WHERE created_at < now() - interval '7 days'
        AND NOT EXISTS (SELECT FROM messages WHERE audio_id = media.id)

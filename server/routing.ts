@@ -2,10 +2,13 @@ import type { Endpoint } from '@contracts/endpoint'
 import type { RequestHandler, Response, Router } from 'express'
 import type { z } from 'zod'
 import type { Session } from './auth/sessions'
+import { json } from 'express'
 import { rateLimit } from 'express-rate-limit'
 import { RequestError } from './errors'
 
 export const MS_PER_MINUTE = 60_000
+
+const parseJsonBody = json({ limit: '512kb' })
 
 /** Valid on the routes that are mounted after the session middleware. */
 export function getSession(response: Response): Session {
@@ -19,7 +22,7 @@ export function addRoute<Input extends z.ZodObject, Output extends z.ZodType>(
   handleRequest: (input: z.output<Input>, session: Session) => Promise<z.output<Output>>,
   middleware: RequestHandler[] = [],
 ) {
-  router[endpoint.method](endpoint.path, ...middleware, async (request, response) => {
+  router[endpoint.method](endpoint.path, ...middleware, parseJsonBody, async (request, response) => {
     const input = endpoint.input.parse({ ...(endpoint.method === 'get' ? request.query : request.body), ...request.params })
     const output = await handleRequest(input, getSession(response))
     if (output === undefined)

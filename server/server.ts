@@ -26,10 +26,11 @@ interface ServerOptions extends Pick<ServerContext, 'config' | 'identityProvider
 export async function startServer({ config, identityProviders, app = express() }: ServerOptions): Promise<number> {
   const logger = createLogger(config)
   await migrateDatabase(config, logger)
-  const pool = createPool(config, logger)
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger)
+  const mediaPool = createPool(config.DATABASE_URL, config.MEDIA_POOL_SIZE, logger)
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app)
   const io = await createSocketServer(httpServer, pool, logger)
-  const context = { config, identityProviders, logger, pool, io }
+  const context = { config, identityProviders, logger, pool, mediaPool, io }
   mountApi(app, context)
   handleChatSockets(context)
 
@@ -43,7 +44,7 @@ export async function startServer({ config, identityProviders, app = express() }
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS)
     clearInterval(expiryTimer)
     await io.close()
-    await pool.end()
+    await Promise.all([pool.end(), mediaPool.end()])
     // A broadcast after `close` restarts the adapter's heartbeat timer, which would keep the process alive.
     process.exit(0)
   }

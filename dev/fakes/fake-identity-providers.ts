@@ -3,10 +3,6 @@ import type { Network } from '@/api/api-client'
 import type { IdentityProvider } from '@/platform/identity-provider'
 import { TEST_LOGIN_ENDPOINTS, TEST_LOGIN_NAMES } from '@dev/test-logins'
 import { createApiClient } from '@/api/api-client'
-import { isApiError } from '@/api/api-error'
-import { UserFacingError } from '@/lib/user-facing-error'
-
-const NO_SERVER_MESSAGE = 'Test logins need the dev server. Set DATABASE_URL, then restart “npm run dev”.'
 
 export const SIGN_IN_OUTCOMES = ['accepted', 'cancelled', 'refused'] as const
 
@@ -27,16 +23,12 @@ export function createFakeIdentityProviders(network: Network) {
         if (outcome === 'cancelled')
           return null
         const input = { provider, subject, claims: outcome === 'refused' ? { exp: 0 } : {} }
-        try {
-          return { ...await createApiClient(network).callEndpoint(TEST_LOGIN_ENDPOINTS.createCredential, input), displayName }
-        }
-        catch (error) {
-          const isServerDown = isApiError(error, 'no_connection') && network.connectivity.isConnected()
-          throw isServerDown ? new UserFacingError(error.message, NO_SERVER_MESSAGE) : error
-        }
+        return { ...await createApiClient(network).callEndpoint(TEST_LOGIN_ENDPOINTS.createCredential, input), displayName }
       },
     }
   }
 
-  return { testLogin, identityProviders: { apple: createProvider('apple'), google: createProvider('google') } }
+  // As in a release, a build without a server offers no sign-in.
+  const identityProviders = network.server.url ? { apple: createProvider('apple'), google: createProvider('google') } : {}
+  return { testLogin, identityProviders }
 }

@@ -76,7 +76,7 @@ async function sendTripInvitation(context: ServiceContext, { api, displayName }:
   })
   await api.callEndpoint(TRIP_ENDPOINTS.applyChanges, {
     tripId,
-    changes: [{ kind: 'member', changeId: generateId(), isInsertOnly: true, member }],
+    changes: [{ kind: 'member', changeId: generateId(), member }],
   })
   await api.callEndpoint(TRIP_ENDPOINTS.inviteFriend, { tripId, memberId: member.id, userId: profile.userId })
 }

@@ -1,9 +1,11 @@
+import type { TripDetails } from '@contracts/trips'
 import type { ServiceContext } from '@/services/dependencies'
+import { upsertBases } from '@/db/trips/record-bases'
 import { listMembers } from '@/db/trips/trips'
 import { updateCountryMark } from '@/db/trips/visited-countries'
 import { addDaysToDate } from '@/domain/date'
 import { getTodayDate } from '@/services/calendar'
-import { createTrip, saveExpense } from '@/services/trips/edit-trip'
+import { createTrip, saveExpense, saveTripDetails } from '@/services/trips/edit-trip'
 
 const TRIP_DAY_COUNT = 8
 
@@ -35,6 +37,12 @@ const SAMPLE_TRIPS: SampleTrip[] = [
   { name: 'Andes', startOffsetDays: -520, countryCodes: ['PE', 'CL', 'AR'], memberNames: [], expenses: [] },
 ]
 
+/** The state of a formerly shared trip that a friend renamed while the user was renaming it too. */
+async function loadSampleConflict(context: ServiceContext, tripId: string, details: TripDetails) {
+  await upsertBases(context.database, tripId, [{ recordKind: 'details', recordId: tripId, record: details, version: 1 }])
+  await saveTripDetails(context, { tripId, details: { ...details, name: 'Patagonia' }, original: { ...details, name: 'Peru' } })
+}
+
 export async function loadTripsSamples(context: ServiceContext) {
   await updateCountryMark(context.database, { code: 'ES', isMarked: true })
   for (const { name, startOffsetDays, countryCodes, memberNames, expenses } of SAMPLE_TRIPS) {
@@ -42,6 +50,8 @@ export async function loadTripsSamples(context: ServiceContext) {
     const details = { name, startDate, endDate: addDaysToDate(startDate, TRIP_DAY_COUNT), countryCodes }
     const tripId = context.generateId()
     await createTrip(context, { tripId, details, memberNames })
+    if (name === 'Andes')
+      await loadSampleConflict(context, tripId, details)
     const participantIds = (await listMembers(context.database, tripId)).map(member => member.id)
     for (const [index, [description, amountMinorUnits, currencyCode]] of expenses.entries()) {
       await saveExpense(context, {

@@ -23,18 +23,29 @@ export async function insertSession(executor: SqlExecutor, userId: string): Prom
 
 /** Returns the session of `token` and extends it, with at most one write a day. */
 export async function authenticateToken(executor: SqlExecutor, token: unknown): Promise<Session> {
-  const session = typeof token === 'string' && await findRow<Session>(
+  if (typeof token !== 'string')
+    throw new RequestError('unauthorized', 'The session token is missing')
+  const tokenHash = hash('sha256', token)
+  const session = await findRow<Session>(
     executor,
     `WITH renewal AS (
        UPDATE sessions SET expires_at = now() + $2::interval
        WHERE token_hash = $1 AND expires_at > now() AND expires_at < now() + $2::interval - interval '1 day'
      )
      SELECT user_id AS "userId", token_hash AS "tokenHash" FROM sessions WHERE token_hash = $1 AND expires_at > now()`,
-    [hash('sha256', token), MAX_IDLE_INTERVAL],
+    [tokenHash, MAX_IDLE_INTERVAL],
   )
-  if (!session)
-    throw new RequestError('unauthorized', 'The session token is missing, revoked or expired')
-  return session
+  if (session)
+    return session
+  const tombstone = await findRow(executor, 'SELECT FROM deleted_account_sessions WHERE token_hash = $1', [tokenHash])
+  throw new RequestError('unauthorized', 'The session token is revoked or expired', { isAccountDeleted: tombstone !== null })
+}
+
+export async function insertSessionTombstones(executor: SqlExecutor, userId: string) {
+  await executor.query(
+    'INSERT INTO deleted_account_sessions SELECT token_hash, expires_at FROM sessions WHERE user_id = $1 ON CONFLICT DO NOTHING',
+    [userId],
+  )
 }
 
 export async function deleteSession(executor: SqlExecutor, tokenHash: string) {

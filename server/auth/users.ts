@@ -12,7 +12,8 @@ interface Identity {
   refreshToken: string | null
 }
 
-const PROFILE_COLUMNS = 'id AS "userId", display_name AS "displayName", friend_code AS "friendCode"'
+const PROFILE_COLUMNS = `id AS "userId", display_name AS "displayName", friend_code AS "friendCode",
+  encode(sha256(convert_to(provider || ':' || subject, 'UTF8')), 'hex') AS "identityHash"`
 
 function generateFriendCode(): string {
   return Array.from({ length: FRIEND_CODE_LENGTH }, () => FRIEND_CODE_ALPHABET[randomInt(FRIEND_CODE_ALPHABET.length)]).join('')

@@ -15,17 +15,38 @@ const MESSAGE_PAGE_SIZE = 200
 const MESSAGE_COLUMNS = `id, thread_id AS "threadId", sequence, sender_id AS "senderId", kind, body, audio_id AS "audioRef",
   duration_sec AS "durationSec", sent_at AS "sentAt"`
 
-export function listOpenThreads(executor: SqlExecutor, userId: string) {
-  return listRows<Thread>(
+export function listReadableThreads(executor: SqlExecutor, userId: string) {
+  return listRows<Thread & { isOpen: boolean }>(
     executor,
-    `SELECT thread_id AS id, friend_id AS "friendId", display_name AS "friendName", last_sequence AS "lastSequence"
-     FROM friendships JOIN threads ON threads.id = thread_id JOIN users ON users.id = friend_id WHERE user_id = $1`,
+    `SELECT thread_id AS id, friend_id AS "friendId", friend_name AS "friendName", is_open AS "isOpen",
+       last_sequence AS "lastSequence",
+       (SELECT id FROM messages WHERE thread_id = threads.id AND sequence = last_sequence) AS "lastMessageId"
+     FROM readable_threads JOIN threads ON threads.id = thread_id WHERE user_id = $1`,
     [userId],
   )
 }
 
-export function listThreadIds(executor: SqlExecutor, userId: string) {
-  return listValues(executor, 'SELECT id FROM threads WHERE $1 IN (first_user_id, second_user_id)', [userId])
+export function listClosedThreadIds(executor: SqlExecutor, userId: string) {
+  return listValues(executor, 'SELECT thread_id FROM former_friendships WHERE user_id = $1', [userId])
+}
+
+export function listDeletedThreadIds(executor: SqlExecutor, userId: string) {
+  return listValues(executor, 'SELECT thread_id FROM deleted_threads WHERE user_id = $1', [userId])
+}
+
+/** Records each thread of `userId` as deleted for its other user. */
+export async function insertThreadTombstones(executor: SqlExecutor, userId: string) {
+  await executor.query(
+    `INSERT INTO deleted_threads (user_id, thread_id)
+     SELECT CASE first_user_id WHEN $1 THEN second_user_id ELSE first_user_id END, id
+     FROM threads WHERE $1 IN (first_user_id, second_user_id) ON CONFLICT DO NOTHING`,
+    [userId],
+  )
+}
+
+export async function isThreadReadable(executor: SqlExecutor, userId: string, threadId: string): Promise<boolean> {
+  const sql = 'SELECT FROM readable_threads WHERE user_id = $1 AND thread_id = $2'
+  return await findRow(executor, sql, [userId, threadId]) !== null
 }
 
 export async function isThreadOpen(executor: SqlExecutor, userId: string, threadId: string): Promise<boolean> {

@@ -1,21 +1,26 @@
 import type { ServerContext } from '../context'
 import { CHAT_ENDPOINTS } from '@contracts/chat'
-import { difference } from 'es-toolkit'
+import { partition } from 'es-toolkit'
 import { Router } from 'express'
 import { RequestError } from '../errors'
 import { addRoute } from '../routing'
-import { isThreadOpen, listMessagePage, listOpenThreads, listThreadIds } from './queries'
+import { isThreadReadable, listClosedThreadIds, listDeletedThreadIds, listMessagePage, listReadableThreads } from './queries'
 
 export function createChatRouter({ pool }: ServerContext): Router {
   const router = Router()
 
   addRoute(router, CHAT_ENDPOINTS.listThreads, async (_input, { userId }) => {
-    const threads = await listOpenThreads(pool, userId)
-    return { threads, closedThreadIds: difference(await listThreadIds(pool, userId), threads.map(thread => thread.id)) }
+    const [threads, readOnlyThreads] = partition(await listReadableThreads(pool, userId), thread => thread.isOpen)
+    return {
+      threads,
+      readOnlyThreads,
+      closedThreadIds: await listClosedThreadIds(pool, userId),
+      deletedThreadIds: await listDeletedThreadIds(pool, userId),
+    }
   })
   addRoute(router, CHAT_ENDPOINTS.listMessages, async ({ threadId, afterSequence }, { userId }) => {
-    if (!await isThreadOpen(pool, userId, threadId))
-      throw new RequestError('not_found', `No open thread has threadId ${threadId}`)
+    if (!await isThreadReadable(pool, userId, threadId))
+      throw new RequestError('not_found', `No readable thread has threadId ${threadId}`)
     return listMessagePage(pool, threadId, afterSequence)
   })
 

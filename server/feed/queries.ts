@@ -1,6 +1,7 @@
 import type { NewShare, Share, ShareListParams } from '@contracts/feed'
 import type { SqlExecutor } from '../database'
-import { findRow, listRows, listValues } from '../database'
+import { countRows, findRow, listRows, listValues } from '../database'
+import { MAX_FEED_PAGE_BYTE_COUNT } from '../quotas'
 
 const MAX_POSITION = 2 ** 31 - 1
 
@@ -9,23 +10,43 @@ const SELECT_POSITIONS_BY_LIST_NAME = {
   own: 'SELECT position FROM shares WHERE owner_id = $1 AND position < $2',
 }
 
-/** Newest first. */
+/** Newest first. The page ends before the share that would exceed its byte limit, but holds at least one. */
 export function listShares(executor: SqlExecutor, userId: string, params: ShareListParams) {
   const { listName, beforePosition = MAX_POSITION, limit } = params
   return listRows<Share>(
     executor,
-    `SELECT shares.id, position, owner_id AS "ownerId", display_name AS "ownerName", payload, allow_save AS "allowSave",
-       shared_at AS "sharedAt",
-       ARRAY(SELECT media_id FROM share_photos WHERE share_position = position ORDER BY sort_index) AS "photoRefs",
-       ARRAY(
+    `WITH candidates AS MATERIALIZED (
+       SELECT shares.*, ARRAY(
          SELECT display_name FROM share_recipients JOIN users ON users.id = recipient_id
          WHERE share_position = position AND owner_id = $1 ORDER BY display_name
-       ) AS "recipientNames"
-     FROM (${SELECT_POSITIONS_BY_LIST_NAME[listName]} ORDER BY position DESC LIMIT $3) AS page
-     JOIN shares USING (position) JOIN users ON users.id = owner_id
+       ) AS recipient_names
+       FROM (${SELECT_POSITIONS_BY_LIST_NAME[listName]} ORDER BY position DESC LIMIT $3 + 1) AS positions
+       JOIN shares USING (position)
+     ), page AS (
+       SELECT *, row_number() OVER newest_first, lead(position) OVER newest_first IS NULL AS is_oldest,
+         sum(payload_byte_count + octet_length(recipient_names::text)) OVER newest_first AS page_byte_count
+       FROM candidates WINDOW newest_first AS (ORDER BY position DESC)
+     )
+     SELECT page.id, position, owner_id AS "ownerId", display_name AS "ownerName", payload, allow_save AS "allowSave",
+       shared_at AS "sharedAt", recipient_names AS "recipientNames", is_oldest AS "isOldest",
+       ARRAY(SELECT media_id FROM share_photos WHERE share_position = position ORDER BY sort_index) AS "photoRefs"
+     FROM page JOIN users ON users.id = owner_id
+     WHERE row_number = 1 OR (row_number <= $3 AND page_byte_count <= $4)
      ORDER BY position DESC`,
-    [userId, beforePosition, limit],
+    [userId, beforePosition, limit, MAX_FEED_PAGE_BYTE_COUNT],
   )
+}
+
+export function listSubjects(executor: SqlExecutor, ownerId: string) {
+  return listRows<{ shareId: string, subjectId: string }>(
+    executor,
+    'SELECT id AS "shareId", subject_id AS "subjectId" FROM shares WHERE owner_id = $1 AND subject_id IS NOT NULL',
+    [ownerId],
+  )
+}
+
+export function countOwnShares(executor: SqlExecutor, ownerId: string) {
+  return countRows(executor, 'shares WHERE owner_id = $1', [ownerId])
 }
 
 export function findReceivedShare(executor: SqlExecutor, recipientId: string, shareId: string) {
@@ -51,11 +72,12 @@ export async function insertShare(executor: SqlExecutor, ownerId: string, share:
   const [position] = await listValues<number>(
     executor,
     `WITH share AS (
-       INSERT INTO shares (owner_id, id, payload, allow_save) VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING RETURNING position
+       INSERT INTO shares (owner_id, id, payload, allow_save, subject_id) VALUES ($1, $2, $3, $4, $6)
+       ON CONFLICT DO NOTHING RETURNING position
      )
      INSERT INTO share_recipients (owner_id, share_position, recipient_id)
      SELECT DISTINCT $1::uuid, position, unnest($5::uuid[]) FROM share RETURNING share_position`,
-    [ownerId, share.shareId, share.payload, share.allowSave, share.recipientIds],
+    [ownerId, share.shareId, share.payload, share.allowSave, share.recipientIds, share.subjectId],
   )
   return position ?? null
 }

@@ -1,16 +1,26 @@
 import type { NewShare } from '@contracts/feed'
 import type { ServerContext } from '../context'
 import type { SqlExecutor } from '../database'
+import { Buffer } from 'node:buffer'
 import { FEED_ENDPOINTS } from '@contracts/feed'
 import { difference } from 'es-toolkit'
 import { Router } from 'express'
 import { lockUsers } from '../auth/users'
 import { runTransaction } from '../database'
-import { RequestError } from '../errors'
+import { createQuotaError, RequestError } from '../errors'
 import { lockFriendships } from '../friends/queries'
+import { MAX_SHARE_COUNT, MAX_SHARE_PAYLOAD_BYTE_COUNT } from '../quotas'
 import { addRoute } from '../routing'
 import { notifyUsers } from '../sockets/rooms'
-import { deleteShare, deleteShareWithoutPhotos, findOwnShare, findReceivedShare, insertShare, insertSharePhotos, listShares, updateAllowSave } from './queries'
+import { countOwnShares, deleteShare, deleteShareWithoutPhotos, findOwnShare, findReceivedShare, insertShare, insertSharePhotos, listShares, listSubjects, updateAllowSave } from './queries'
+
+async function validateQuotas(transaction: SqlExecutor, ownerId: string, { payload }: NewShare) {
+  const byteCount = Buffer.byteLength(JSON.stringify(payload))
+  if (byteCount > MAX_SHARE_PAYLOAD_BYTE_COUNT)
+    throw new RequestError('payload_too_large', `payload must be at most ${MAX_SHARE_PAYLOAD_BYTE_COUNT} bytes, got ${byteCount}`)
+  if (await countOwnShares(transaction, ownerId) >= MAX_SHARE_COUNT)
+    throw createQuotaError('shares', `A user can have at most ${MAX_SHARE_COUNT} shares`)
+}
 
 /**
  * A repeated `shareId` replaces the share, because a retry after a lost response can have other recipients or photos.
@@ -24,6 +34,7 @@ async function upsertShare(transaction: SqlExecutor, ownerId: string, share: New
   const previousShare = await findOwnShare(transaction, ownerId, share.shareId)
   if (previousShare)
     await deleteShareWithoutPhotos(transaction, previousShare.position)
+  await validateQuotas(transaction, ownerId, share)
   const position = await insertShare(transaction, ownerId, share)
   if (position === null)
     throw new RequestError('conflict', `shareId ${share.shareId} is in use`)
@@ -44,6 +55,7 @@ export function createFeedRouter({ pool, io }: ServerContext): Router {
   }
 
   addRoute(router, FEED_ENDPOINTS.listShares, (params, { userId }) => listShares(pool, userId, params))
+  addRoute(router, FEED_ENDPOINTS.listSubjects, (_input, { userId }) => listSubjects(pool, userId))
   addRoute(router, FEED_ENDPOINTS.createShare, async (share, { userId }) => {
     const previousRecipientIds = await runTransaction(pool, transaction => upsertShare(transaction, userId, share))
     notifyUsers(io, [userId, ...share.recipientIds, ...previousRecipientIds], ['feed'])

@@ -1,9 +1,10 @@
 import type { SqlExecutor } from '../database'
 import type { UserPair } from './queries'
 import { lockUsers } from '../auth/users'
-import { RequestError } from '../errors'
+import { createQuotaError, RequestError } from '../errors'
+import { FRIEND_REQUEST_QUOTA } from '../quotas'
 import { separateTripMembers } from '../trips/membership'
-import { deleteFriendship, deleteRequests, getRelationship, insertBlock, insertFriendship, insertRequest } from './queries'
+import { countRecentRequests, deleteFriendship, deleteRequests, getRelationship, insertBlock, insertFriendship, insertRequest } from './queries'
 
 function createUnknownUserError([, otherUserId]: UserPair) {
   return new RequestError('not_found', `No user has userId ${otherUserId}`)
@@ -22,6 +23,13 @@ async function startFriendship(transaction: SqlExecutor, pair: UserPair) {
   await insertFriendship(transaction, pair)
 }
 
+async function createRequest(transaction: SqlExecutor, pair: UserPair) {
+  const { maxCount, windowDays } = FRIEND_REQUEST_QUOTA
+  if (await countRecentRequests(transaction, pair) >= maxCount)
+    throw createQuotaError('friendRequests', `At most ${maxCount} requests to one user are allowed in ${windowDays} days`)
+  await insertRequest(transaction, pair)
+}
+
 /** A request that crosses one from the other user starts the friendship. */
 export async function sendRequest(transaction: SqlExecutor, pair: UserPair) {
   const relationship = await getRelationship(transaction, pair)
@@ -30,7 +38,7 @@ export async function sendRequest(transaction: SqlExecutor, pair: UserPair) {
   if (relationship === 'incoming')
     await startFriendship(transaction, pair)
   if (relationship === 'none')
-    await insertRequest(transaction, pair)
+    await createRequest(transaction, pair)
 }
 
 export async function acceptRequest(transaction: SqlExecutor, pair: UserPair) {

@@ -1,4 +1,4 @@
-import type { MemberLink, TripInvitation } from '@contracts/trips'
+import type { JoinedTrip, MemberLink, TripInvitation } from '@contracts/trips'
 import type { SqlExecutor } from '../database'
 import { listRows, listValues } from '../database'
 
@@ -19,11 +19,16 @@ export function listLinks(executor: SqlExecutor, tripId: string) {
 }
 
 export function listJoinedTrips(executor: SqlExecutor, userId: string) {
-  return listRows<{ id: string, version: number }>(
+  return listRows<JoinedTrip>(
     executor,
-    'SELECT id, version FROM trip_links JOIN trips ON trips.id = trip_id WHERE user_id = $1 AND joined_at IS NOT NULL',
+    `SELECT id, version, joined_at AS "joinedAt"
+     FROM trip_links JOIN trips ON trips.id = trip_id WHERE user_id = $1 AND joined_at IS NOT NULL ORDER BY joined_at`,
     [userId],
   )
+}
+
+export function listLeftTripIds(executor: SqlExecutor, userId: string) {
+  return listValues(executor, 'SELECT trip_id FROM left_trips WHERE user_id = $1', [userId])
 }
 
 export function listInvitations(executor: SqlExecutor, userId: string) {
@@ -71,6 +76,7 @@ export async function updateLinkJoined(executor: SqlExecutor, { tripId, userId }
     'UPDATE trip_links SET joined_at = now() WHERE trip_id = $1 AND user_id = $2 AND joined_at IS NULL',
     [tripId, userId],
   )
+  await executor.query('DELETE FROM left_trips WHERE trip_id = $1 AND user_id = $2', [tripId, userId])
 }
 
 export async function deleteInvitation(executor: SqlExecutor, tripId: string, memberId: string) {
@@ -79,7 +85,11 @@ export async function deleteInvitation(executor: SqlExecutor, tripId: string, me
 
 /** Also deletes the trip when no joined user remains. */
 export async function deleteLink(transaction: SqlExecutor, { tripId, userId }: LinkKey) {
-  await transaction.query('DELETE FROM trip_links WHERE trip_id = $1 AND user_id = $2', [tripId, userId])
+  await transaction.query(
+    `WITH link AS (DELETE FROM trip_links WHERE trip_id = $1 AND user_id = $2 RETURNING *)
+     INSERT INTO left_trips (user_id, trip_id) SELECT user_id, trip_id FROM link WHERE joined_at IS NOT NULL`,
+    [tripId, userId],
+  )
   await transaction.query(
     'DELETE FROM trips WHERE id = $1 AND NOT EXISTS (SELECT FROM trip_links WHERE trip_id = $1 AND joined_at IS NOT NULL)',
     [tripId],

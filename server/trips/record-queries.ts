@@ -1,6 +1,6 @@
 import type { Expense, Member, TripDetails } from '@contracts/trips'
 import type { SqlExecutor } from '../database'
-import { findRow, listRows, listValues } from '../database'
+import { countRows, findRow, listRows } from '../database'
 
 interface ExpenseRecord {
   id: string
@@ -8,9 +8,21 @@ interface ExpenseRecord {
   expense: Expense | null
 }
 
+/** A write gives its record `version`. It returns false, and changes nothing, for a record newer than `baseVersion`. */
+export interface VersionedWrite {
+  tripId: string
+  version: number
+  baseVersion: number
+}
+
+/** `sql` reads the fields of `write` as $1 to $3, and `values` from $4. */
+async function runVersionedWrite(executor: SqlExecutor, write: VersionedWrite, sql: string, values: unknown[]) {
+  return (await executor.query(sql, [write.tripId, write.version, write.baseVersion, ...values])).rowCount === 1
+}
+
 export function findTrip(executor: SqlExecutor, tripId: string) {
-  const sql = 'SELECT details, version FROM trips WHERE id = $1'
-  return findRow<{ details: TripDetails, version: number }>(executor, sql, [tripId])
+  const sql = 'SELECT details, details_version AS "detailsVersion", version FROM trips WHERE id = $1'
+  return findRow<{ details: TripDetails, detailsVersion: number, version: number }>(executor, sql, [tripId])
 }
 
 /** Returns false when `tripId` exists. */
@@ -19,34 +31,33 @@ export async function insertTrip(executor: SqlExecutor, tripId: string, details:
   return (await executor.query(sql, [tripId, details])).rowCount === 1
 }
 
-/** The row stays locked until the transaction ends, so versions commit in order. */
-export async function incrementTripVersion(transaction: SqlExecutor, tripId: string) {
-  await transaction.query('UPDATE trips SET version = version + 1 WHERE id = $1', [tripId])
-}
-
-export async function updateTripDetails(executor: SqlExecutor, tripId: string, details: TripDetails) {
-  await executor.query('UPDATE trips SET details = $2 WHERE id = $1', [tripId, details])
+export function updateTripDetails(executor: SqlExecutor, write: VersionedWrite, details: TripDetails) {
+  const sql = 'UPDATE trips SET details = $4, details_version = $2 WHERE id = $1 AND details_version <= $3'
+  return runVersionedWrite(executor, write, sql, [details])
 }
 
 export function listMembers(executor: SqlExecutor, tripId: string) {
-  return listRows<Member>(executor, 'SELECT id, name, is_removed AS "isRemoved" FROM trip_members WHERE trip_id = $1', [tripId])
+  const sql = 'SELECT id, name, is_removed AS "isRemoved", version FROM trip_members WHERE trip_id = $1'
+  return listRows<Member & { version: number }>(executor, sql, [tripId])
 }
 
-export async function upsertMember(executor: SqlExecutor, tripId: string, member: Member, isInsertOnly: boolean) {
-  await executor.query(
-    `INSERT INTO trip_members (trip_id, id, name, is_removed) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (trip_id, id) DO UPDATE SET name = $3, is_removed = $4 WHERE NOT $5`,
-    [tripId, member.id, member.name, member.isRemoved, isInsertOnly],
+export function upsertMember(executor: SqlExecutor, write: VersionedWrite, member: Member) {
+  return runVersionedWrite(
+    executor,
+    write,
+    `INSERT INTO trip_members (trip_id, version, id, name, is_removed) VALUES ($1, $2, $4, $5, $6)
+     ON CONFLICT (trip_id, id) DO UPDATE SET version = $2, name = $5, is_removed = $6 WHERE trip_members.version <= $3`,
+    [member.id, member.name, member.isRemoved],
   )
 }
 
-/** Each expense gets a version of its own, so that a page can end after any of them. */
-export async function upsertExpense(executor: SqlExecutor, tripId: string, record: ExpenseRecord, isInsertOnly: boolean) {
-  await executor.query(
-    `WITH trip AS (UPDATE trips SET version = version + 1 WHERE id = $1 RETURNING version)
-     INSERT INTO trip_expenses (trip_id, id, expense, version) SELECT $1, $2, $3, version FROM trip
-     ON CONFLICT (trip_id, id) DO UPDATE SET expense = excluded.expense, version = excluded.version WHERE NOT $4`,
-    [tripId, record.id, record.expense, isInsertOnly],
+export function upsertExpense(executor: SqlExecutor, write: VersionedWrite, record: ExpenseRecord) {
+  return runVersionedWrite(
+    executor,
+    write,
+    `INSERT INTO trip_expenses (trip_id, version, id, expense) VALUES ($1, $2, $4, $5)
+     ON CONFLICT (trip_id, id) DO UPDATE SET version = $2, expense = $5 WHERE trip_expenses.version <= $3`,
+    [record.id, record.expense],
   )
 }
 
@@ -58,12 +69,6 @@ export function listExpenseRecords(executor: SqlExecutor, tripId: string, afterV
   )
 }
 
-/** Returns the IDs that were not recorded before. */
-export function insertChangeIds(executor: SqlExecutor, tripId: string, changeIds: readonly string[]) {
-  return listValues(
-    executor,
-    `INSERT INTO applied_trip_changes (trip_id, change_id) SELECT $1, unnest($2::uuid[])
-     ON CONFLICT DO NOTHING RETURNING change_id`,
-    [tripId, changeIds],
-  )
+export function countExpenseRecords(executor: SqlExecutor, tripId: string) {
+  return countRows(executor, 'trip_expenses WHERE trip_id = $1', [tripId])
 }

@@ -7,10 +7,10 @@ import { Router } from 'express'
 import { runTransaction } from '../database'
 import { addRoute } from '../routing'
 import { notifyUsers } from '../sockets/rooms'
-import { deleteInvitation, listInvitations, listJoinedTrips, listLinks } from './link-queries'
+import { deleteInvitation, listInvitations, listJoinedTrips, listLeftTripIds, listLinks } from './link-queries'
 import { authorizeMember, createTrip, inviteFriend, joinTrip, leaveTrip } from './membership'
-import { incrementTripVersion } from './record-queries'
 import { applyChanges, getTripPage } from './sync'
+import { insertTripVersion } from './version-queries'
 
 async function cancelInvitation(transaction: SqlExecutor, caller: LinkKey, { memberId }: { memberId: string }) {
   await authorizeMember(transaction, caller)
@@ -21,24 +21,30 @@ export function createTripsRouter({ pool, io }: ServerContext): Router {
   const router = Router()
 
   /** Runs `editTrip` with the trip locked, then notifies the users who were linked before or after. */
-  function createEditHandler<Input>(editTrip: (transaction: SqlExecutor, caller: LinkKey, input: Input) => Promise<void>) {
+  function createEditHandler<Input, Output>(
+    editTrip: (transaction: SqlExecutor, caller: LinkKey, input: Input) => Promise<Output>,
+  ) {
     return async (input: Input & { tripId: string }, { userId }: Session) => {
-      const links = await runTransaction(pool, async (transaction) => {
-        await incrementTripVersion(transaction, input.tripId)
+      const { output, links } = await runTransaction(pool, async (transaction) => {
+        await insertTripVersion(transaction, input.tripId)
         const previousLinks = await listLinks(transaction, input.tripId)
-        await editTrip(transaction, { tripId: input.tripId, userId }, input)
-        return [...previousLinks, ...await listLinks(transaction, input.tripId)]
+        return {
+          output: await editTrip(transaction, { tripId: input.tripId, userId }, input),
+          links: [...previousLinks, ...await listLinks(transaction, input.tripId)],
+        }
       })
       notifyUsers(io, links.map(link => link.userId), ['trips'])
+      return output
     }
   }
 
   addRoute(router, TRIP_ENDPOINTS.listTrips, async (_input, { userId }) => ({
     trips: await listJoinedTrips(pool, userId),
+    leftTripIds: await listLeftTripIds(pool, userId),
     invitations: await listInvitations(pool, userId),
   }))
-  addRoute(router, TRIP_ENDPOINTS.getTripPage, ({ tripId, afterVersion }, { userId }) =>
-    runTransaction(pool, transaction => getTripPage(transaction, { tripId, userId }, afterVersion)))
+  addRoute(router, TRIP_ENDPOINTS.getTripPage, ({ tripId, ...versions }, { userId }) =>
+    runTransaction(pool, transaction => getTripPage(transaction, { tripId, userId }, versions)))
   addRoute(router, TRIP_ENDPOINTS.createTrip, createEditHandler(createTrip))
   addRoute(router, TRIP_ENDPOINTS.applyChanges, createEditHandler(applyChanges))
   addRoute(router, TRIP_ENDPOINTS.inviteFriend, createEditHandler(inviteFriend))

@@ -7,9 +7,12 @@ import type { ServerSettings } from '@/platform/social-dependencies'
 import { errorResponseSchema, STATUS_BY_ERROR_CODE } from '@contracts/errors'
 import { MEDIA_TYPES, mediaReferenceSchema } from '@contracts/media'
 import axios, { isAxiosError } from 'axios'
+import { random } from 'es-toolkit/math/random'
 import { findKey } from 'es-toolkit/object/findKey'
 import { omitBy } from 'es-toolkit/object/omitBy'
-import { ApiError } from './api-error'
+import { delay } from 'es-toolkit/promise/delay'
+import { MS_PER_SECOND } from '@/domain/date'
+import { ApiError, isApiError } from './api-error'
 
 export interface ApiClient {
   callEndpoint: <Input extends z.ZodObject, Output extends z.ZodType>(
@@ -41,7 +44,8 @@ function toApiError(error: unknown): ApiError {
     return new ApiError({ code: 'no_connection', message: String(error) })
   // The body of a failed download, or of a proxy's response, is not parsed.
   const code = findKey(STATUS_BY_ERROR_CODE, status => status === response.status) ?? 'unavailable'
-  return new ApiError(errorResponseSchema.safeParse(response.data).data?.error ?? { code, message: String(error) })
+  const details = errorResponseSchema.safeParse(response.data).data?.error ?? { code, message: String(error) }
+  return new ApiError({ ...details, retryAfterMs: Number(response.headers['retry-after']) * MS_PER_SECOND || undefined })
 }
 
 /** A request that fails rejects with an `ApiError`. */
@@ -69,6 +73,22 @@ export function createApiClient({ server, connectivity }: Network, session?: Ses
     }
   }
 
+  /** The server caps concurrent transfers, so a refused one is repeated after Retry-After, for up to `remainingWaitMs`. */
+  async function transferMedia(config: AxiosRequestConfig, remainingWaitMs = mediaTimeoutMs): ReturnType<typeof sendRequest> {
+    try {
+      return await sendRequest({ ...config, timeout: mediaTimeoutMs })
+    }
+    catch (error) {
+      const retryAfterMs = isApiError(error, 'rate_limited') ? error.details.retryAfterMs : undefined
+      if (retryAfterMs === undefined || retryAfterMs > remainingWaitMs)
+        throw error
+      // Jitter, so that the refused transfers do not return together.
+      const delayMs = random(retryAfterMs, 2 * retryAfterMs)
+      await delay(delayMs)
+      return transferMedia(config, remainingWaitMs - delayMs)
+    }
+  }
+
   return {
     async callEndpoint({ method, path, output }, input) {
       const url = path.replace(/:(\w+)/g, (_match, name) => encodeURIComponent(String(input[name])))
@@ -80,12 +100,12 @@ export function createApiClient({ server, connectivity }: Network, session?: Ses
       const { path: url, contentType } = MEDIA_TYPES[kind]
       // A copy, because axios sends the whole buffer behind a view.
       const data = new Uint8Array(bytes).buffer
-      const config = { method: 'post', url, data, headers: { 'Content-Type': contentType }, timeout: mediaTimeoutMs }
-      return mediaReferenceSchema.parse(await sendRequest(config)).ref
+      const config = { method: 'post', url, data, headers: { 'Content-Type': contentType } }
+      return mediaReferenceSchema.parse(await transferMedia(config)).ref
     },
     async downloadMedia(kind, ref) {
       const url = `${MEDIA_TYPES[kind].path}/${ref}`
-      return new Uint8Array(await sendRequest({ url, responseType: 'arraybuffer', timeout: mediaTimeoutMs }))
+      return new Uint8Array(await transferMedia({ url, responseType: 'arraybuffer' }))
     },
   }
 }

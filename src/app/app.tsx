@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react'
 import type { Dependencies } from '@/services/dependencies'
 import { preventAutoHideAsync } from 'expo-splash-screen'
+import { UndeletedAccountSheet } from '@/components/auth/undeleted-account-sheet'
 import { AppProviders } from '@/providers/app-providers'
 import { AppNavigation } from './navigation/app-navigation'
 
@@ -11,6 +12,7 @@ export function App({ dependencies, children }: PropsWithChildren<{ dependencies
   return (
     <AppProviders dependencies={dependencies}>
       <AppNavigation />
+      <UndeletedAccountSheet />
       {children}
     </AppProviders>
   )

@@ -43,6 +43,7 @@ export type DataChange
     | 'tripQueue'
 
     | 'profile'
+    | 'accountDeletion'
     | 'friends'
     | 'chat'
     /** Only a thread's draft or read position. */
@@ -50,3 +51,5 @@ export type DataChange
     /** A message is queued for sending. */
     | 'outbox'
     | 'feed'
+    /** A record that has a post was deleted. */
+    | 'withdrawalQueue'

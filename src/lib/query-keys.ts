@@ -26,6 +26,7 @@ export const rootKeys = {
   trips: ['trips'],
   notes: ['notes'],
   albums: ['albums'],
+  accountDeletion: ['account-deletion'],
   friends: ['friends'],
   chat: ['chat'],
   threads: ['chat', 'threads'],
@@ -73,9 +74,11 @@ export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   tripQueue: [],
 
   profile: [],
+  accountDeletion: [rootKeys.accountDeletion],
   friends: [rootKeys.friends],
   chat: [rootKeys.chat],
   threads: [rootKeys.threads],
   outbox: [rootKeys.chat],
   feed: [rootKeys.feed],
+  withdrawalQueue: [],
 }

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '@/lib/emitter'
 export interface NotificationRequest {
   /** Scheduling an existing ID replaces that request. */
   id: string
-  channel: 'timers' | 'reminders'
+  channel: 'timers' | 'reminders' | 'messages'
   title: string
   body: string
   fireAt: number

@@ -12,7 +12,7 @@ export function SocialEffect() {
   const token = useStore(context.sessionStore, state => state.session?.token)
   const isExpired = useStore(context.sessionStore, state => state.isExpired)
 
-  useEffect(() => token === undefined ? undefined : startLiveSync(context, token, showErrorToast), [context, token])
+  useEffect(() => token && context.server.url ? startLiveSync(context, token, showErrorToast) : undefined, [context, token])
   useEffect(() => {
     if (isExpired)
       showToast(t('apiErrors.unauthorized'))

@@ -1,4 +1,5 @@
 import type { ServiceContext } from './dependencies'
+import { notifyNewMessages } from './chat/message-notifications'
 import { syncFocus } from './focus/sync-focus'
 import { syncRestNotification } from './gym/rest-timer'
 import { syncHealthStore } from './health/sync-health-store'
@@ -29,4 +30,8 @@ export async function runMaintenanceTasks(context: ServiceContext): Promise<void
   const failure = results.find(result => result.status === 'rejected')
   if (failure)
     throw failure.reason
+}
+
+export function runBackgroundTasks(context: ServiceContext): Promise<void> {
+  return runMaintenanceTasks(context).finally(() => notifyNewMessages(context))
 }

@@ -2,6 +2,7 @@ import type { ServiceContext } from './dependencies'
 import type { Photo } from '@/domain/photo'
 
 export const PHOTO_DIRECTORY = 'photos'
+const STORED_PHOTO_EDGE_PIXELS = 2560
 
 /** Copies a picked photo into app storage and calls `insertPhoto`. A failed insert removes the copy. */
 export async function storePhoto(
@@ -11,7 +12,7 @@ export async function storePhoto(
 ) {
   const id = generateId()
   const path = `${PHOTO_DIRECTORY}/${id}.jpg`
-  await fileStore.importFile(await photoPicker.encodePhoto(sourceUri), path)
+  await fileStore.importFile(await photoPicker.encodePhoto(sourceUri, STORED_PHOTO_EDGE_PIXELS), path)
   try {
     await insertPhoto({ id, path })
   }

@@ -1,5 +1,6 @@
 import type { ServiceContext } from './dependencies'
 import type { DataChange } from '@/lib/data-change'
+import { requestWithdrawals } from './feed/withdrawals'
 import { syncFocus } from './focus/sync-focus'
 import { syncRestNotification } from './gym/rest-timer'
 import { syncHealthStore } from './health/sync-health-store'
@@ -28,6 +29,7 @@ const SIDE_EFFECTS: readonly SideEffect[] = [
   { runEffect: context => syncLiveTimer(context, 'rest'), changes: ['restTimer', 'activeSets', 'units'] },
   { runEffect: context => syncLiveTimer(context, 'study'), changes: ['studySessions'] },
   { runEffect: context => syncLiveTimer(context, 'cardio'), changes: ['cardio'] },
+  { runEffect: requestWithdrawals, changes: ['routines', 'finishedWorkouts', 'goals', 'habits', 'appGroups'] },
   { runEffect: syncHealthStore, changes: ['healthQueue'] },
   { runEffect: syncWatchSets, changes: ['activeSets', 'restTimer'] },
   {

@@ -8,6 +8,7 @@ import { fetchFriends, seedShare } from '@test/support/social'
 import { sendText, setUpTestServer } from '@test/support/test-server'
 import { screen, waitFor } from '@testing-library/react-native'
 import { ACCOUNT_TABLE_NAMES } from '@/db/auth/account'
+import { signOut } from '@/services/auth/account'
 
 const server = setUpTestServer()
 
@@ -32,6 +33,7 @@ beforeEach(async () => {
   await seedShare(ben, ana)
   await seedJoinedTrip(ben, ana)
   context = await createSignedInApp(server.getSettings(), ana)
+  context.testLogin.subject = ana.subject
   await renderApp(context, { name: 'Settings' })
   await waitFor(async () => expect(await listPopulatedTables())
     .toEqual(['account', 'chat_threads', 'friends', 'messages', 'shares', 'trip_links', 'trips']))
@@ -66,5 +68,29 @@ describe('deleting all data while signed in and offline', () => {
     await setConnected(context, true)
 
     await waitFor(async () => expect(await fetchFriends(ben)).toEqual([]))
+  })
+})
+
+describe('deleting all data after a sign-out', () => {
+  beforeEach(async () => {
+    await signOut(context)
+    await confirmDeletion(/^Your account still exists/)
+  })
+
+  it('does not claim that everything was deleted', () => {
+    expect(screen.queryByText(/^All your data was deleted/)).toBeNull()
+  })
+
+  it('deletes the account after another sign-in', async () => {
+    await pressButton('Sign in with Google')
+
+    await screen.findByText('Your account was deleted.')
+    expect(await fetchFriends(ben)).toEqual([])
+  })
+
+  it('says that the account stays when the user keeps it', async () => {
+    await pressButton('Keep my account')
+
+    expect(await screen.findByText('Your account was not deleted.')).toBeOnTheScreen()
   })
 })

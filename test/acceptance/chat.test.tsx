@@ -7,6 +7,7 @@ import { createSignedInApp, setConnected } from '@test/support/render-signed-in'
 import { fetchMessages, VOICE_BYTES } from '@test/support/social'
 import { sendText, sendVoiceNote, setUpTestServer } from '@test/support/test-server'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { signOut } from '@/services/auth/account'
 import { queueTextMessage } from '@/services/chat/queue-message'
 
 const server = setUpTestServer()
@@ -235,5 +236,27 @@ describe('a thread with unread messages', () => {
     await ben.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ana.userId })
 
     expect(await screen.findByText('You’re no longer friends, so this chat is read-only.')).toBeOnTheScreen()
+  })
+})
+
+describe('an unsent message', () => {
+  beforeEach(() => queueTextMessage(context, { threadId, body: 'Hi' }))
+
+  it('cannot be resent in a read-only chat', async () => {
+    await context.database.runStatement(`UPDATE outbox_messages SET state = 'failed'`)
+    await ben.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ana.userId })
+
+    await renderApp(context, getChatTarget())
+
+    expect(await screen.findByRole('button', { name: 'Hi, Not sent' })).toBeDisabled()
+  })
+
+  it('is named before another account signs in', async () => {
+    await signOut(context)
+    await renderApp(context, { name: 'Account' })
+
+    await pressButton('Sign in with Google')
+
+    expect(await screen.findByText(/^This phone has 1 unsent message from Ana/)).toBeOnTheScreen()
   })
 })

@@ -1,8 +1,11 @@
 import type { TestUser } from '@dev/test-users'
 import type { TestContext } from '@test/support/test-context'
+import type { RouteTarget } from '@/config/routes'
 import { createSamplePhotoUri } from '@dev/fakes/fake-photo-picker'
 import { createFriendship } from '@dev/test-users'
+import { seedGoal } from '@test/support/goals'
 import { seedFinishedWorkout, seedRoutine } from '@test/support/gym'
+import { seedHabit } from '@test/support/habits'
 import { pressButton, pressRole } from '@test/support/interactions'
 import { quitApp, relaunchApp, renderApp } from '@test/support/render-app'
 import { createSignedInApp, setConnected } from '@test/support/render-signed-in'
@@ -26,17 +29,20 @@ function turnOffSwitch(name: string) {
   return fireEvent(screen.getByRole('switch', { name }), 'valueChange', false)
 }
 
+async function openShareSheet(target: RouteTarget, name: string) {
+  await renderApp(context, target)
+  await pressButton(`Share ${name}`)
+}
+
 async function openRoutineShareSheet() {
   await seedRoutine(context)
-  await renderApp(context, { name: 'Tabs', params: { screen: 'Gym' } })
-  await pressButton('Share Push day')
+  await openShareSheet({ name: 'Tabs', params: { screen: 'Gym' } }, 'Push day')
 }
 
 async function openWorkoutShareSheet() {
   const workoutId = await seedFinishedWorkout(context, { name: 'Push', sets: [{ weightKg: 80, reps: 5 }] })
   await addWorkoutPhotos(context, { workoutId, sourceUris: [createSamplePhotoUri(0)] })
-  await renderApp(context, { name: 'WorkoutSummary', params: { workoutId } })
-  await pressButton('Share Push')
+  await openShareSheet({ name: 'WorkoutSummary', params: { workoutId } }, 'Push')
 }
 
 async function shareWithBen() {
@@ -91,6 +97,24 @@ describe('sharing', () => {
     expect(await fetchShares(ben)).toMatchObject([{ photoRefs: [] }])
   })
 
+  it('says "without" for an anti-habit', async () => {
+    const habitId = await seedHabit(context, { name: 'Smoking', kind: 'anti', startDate: '2026-12-14' })
+    await openShareSheet({ name: 'HabitDetail', params: { habitId } }, 'Smoking')
+    await shareWithBen()
+
+    await openFeedAsBen()
+
+    expect(await screen.findByText('30 days without')).toBeOnTheScreen()
+  })
+
+  it('distinguishes two friends with one name by their codes', async () => {
+    await createFriendship(ana, await server.createUser('Ben'))
+
+    await openRoutineShareSheet()
+
+    expect(await screen.findByRole('checkbox', { name: `Ben (…${ben.friendCode.slice(4)})` })).toBeOnTheScreen()
+  })
+
   it('keeps the sheet open with "No connection" offline', async () => {
     await openRoutineShareSheet()
     await setConnected(context, false)
@@ -103,7 +127,56 @@ describe('sharing', () => {
   })
 })
 
+describe('deleting a shared record offline', () => {
+  const openHabitShareSheet = async () =>
+    openShareSheet({ name: 'HabitDetail', params: { habitId: await seedHabit(context) } }, 'Read')
+  const openGoalShareSheet = async () =>
+    openShareSheet({ name: 'GoalDetail', params: { goalId: await seedGoal(context) } }, 'Read books')
+
+  it.each([
+    ['workout', openWorkoutShareSheet, 'More options'],
+    ['routine', openRoutineShareSheet, 'Options for Push day'],
+    ['habit', openHabitShareSheet, 'Options for Read'],
+    ['goal', openGoalShareSheet, 'Edit goal'],
+  ])('withdraws the post of a %s on reconnection', async (_description, openSheet, menuName) => {
+    await openSheet()
+    await shareWithBen()
+    await setConnected(context, false)
+    await pressButton(menuName)
+    await pressButton('Delete')
+    expect(screen.getByText(/Its post is also withdrawn/)).toBeOnTheScreen()
+    await pressButton('Delete')
+
+    await setConnected(context, true)
+
+    await waitFor(async () => expect(await fetchShares(ben)).toEqual([]))
+  })
+})
+
+describe('deleting a shared record online', () => {
+  it('withdraws its post at once', async () => {
+    await openRoutineShareSheet()
+    await shareWithBen()
+
+    for (const buttonName of ['Options for Push day', 'Delete', 'Delete'])
+      await pressButton(buttonName)
+
+    await waitFor(async () => expect(await fetchShares(ben)).toEqual([]))
+  })
+})
+
 describe('the feed', () => {
+  it('does not offer a saved routine again', async () => {
+    await seedShare(ben, ana)
+    await renderApp(context, { name: 'Feed' })
+    await pressButton('Save routine')
+    await screen.findByText('Saved to your routines.')
+
+    await relaunchApp(context, { name: 'Feed' })
+
+    expect(await screen.findByText('Saved to your routines.')).toBeOnTheScreen()
+  })
+
   it('saves a copy of a routine when that is allowed', async () => {
     await seedShare(ben, ana)
     await renderApp(context, { name: 'Feed' })

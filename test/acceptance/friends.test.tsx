@@ -103,6 +103,12 @@ describe('sign-in', () => {
     expect(screen.getByRole('button', { name: 'Chat' })).toBeEnabled()
   })
 
+  it('is not offered without a server', async () => {
+    await renderOnboarding({ ...server.getSettings(), url: '' })
+
+    expect(screen.getByText('Sign-in isn’t available in this version of Daykeel.')).toBeOnTheScreen()
+  })
+
   it('works from Settings, and survives a relaunch', async () => {
     context = await createAppContext({ server: server.getSettings() })
     await renderApp(context, { name: 'Settings' })
@@ -126,7 +132,7 @@ describe('sign-in', () => {
 
   it('shows a retry message when it times out', async () => {
     await renderOnboarding(await startUnresponsiveServer())
-    jest.spyOn(context.identityProviders.google, 'requestCredential').mockResolvedValue({ idToken: 'token' })
+    jest.spyOn(context.identityProviders.google!, 'requestCredential').mockResolvedValue({ idToken: 'token' })
 
     await pressButton('Sign in with Google')
 
@@ -191,6 +197,16 @@ describe('adding by code', () => {
     await pressButton('Send request')
 
     expect(await screen.findByText('Request sent to Ben')).toBeOnTheScreen()
+  })
+
+  it('confirms the friendship when the requests cross', async () => {
+    await renderAsAna()
+    await lookUpCode(ben.friendCode)
+    await ben.api.callEndpoint(FRIEND_ENDPOINTS.sendRequest, { userId: ana.userId })
+
+    await pressButton('Send request')
+
+    expect(await screen.findByText('You and Ben are now friends')).toBeOnTheScreen()
   })
 
   it.each([

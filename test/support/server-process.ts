@@ -52,6 +52,7 @@ export async function startServerProcess(variables: Record<string, string>, node
     void pendingExit.then(() => reject(new Error(`The server exited:\n${logLines.join('\n')}`)))
   })
   return {
+    pid: child.pid!,
     port,
     url: `http://127.0.0.1:${port}`,
     logLines,

@@ -14,7 +14,7 @@ export function createExpenseChange(payerId: string, participantId: string): Tri
   const shares = [{ memberId: participantId, amountMinorUnits: 3000 }]
   const values = { description: 'Dinner', date: '2027-01-12', amountMinorUnits: 3000, currencyCode: 'EUR' }
   const expense = { ...values, id: randomUUID(), kind: 'expense' as const, payerId, shares }
-  return { kind: 'expense', changeId: randomUUID(), isInsertOnly: false, expense }
+  return { kind: 'expense', changeId: randomUUID(), baseVersion: 0, expense }
 }
 
 /** Creates "Lisbon" on the server, where `invitee` is invited and owes `owner` €30, and "Chloe" is a name-only member. */
@@ -24,7 +24,7 @@ export async function seedTripInvitation(owner: TestUser, invitee: TestUser) {
   const invitedMember = createMember(invitee.displayName)
   const unlinkedMember = createMember('Chloe')
   const memberChanges = [invitedMember, unlinkedMember]
-    .map((member): TripChange => ({ kind: 'member', changeId: randomUUID(), isInsertOnly: false, member }))
+    .map((member): TripChange => ({ kind: 'member', changeId: randomUUID(), baseVersion: 0, member }))
   const changes = [...memberChanges, createExpenseChange(ownMember.id, invitedMember.id)]
   await owner.api.callEndpoint(TRIP_ENDPOINTS.createTrip, { tripId, details: TRIP_DETAILS, member: ownMember })
   await owner.api.callEndpoint(TRIP_ENDPOINTS.applyChanges, { tripId, changes })

@@ -16,7 +16,7 @@ import { createTestContext } from './test-context'
 export const PHOTO_BYTES = decodeDataUri(createSamplePhotoUri(0))
 export const VOICE_BYTES = createFakeVoiceBytes(5)
 
-const ROUTINE_PAYLOAD: RoutinePayload = {
+export const ROUTINE_PAYLOAD: RoutinePayload = {
   kind: 'routine',
   name: 'Leg day',
   items: [{
@@ -33,6 +33,13 @@ const ROUTINE_PAYLOAD: RoutinePayload = {
   }],
 }
 
+/** `bytes` followed by zeros. */
+export function padBytes(bytes: Uint8Array, byteCount: number): Uint8Array {
+  const paddedBytes = new Uint8Array(byteCount)
+  paddedBytes.set(bytes)
+  return paddedBytes
+}
+
 /** A phone without React on which `user` is signed in. */
 export async function createSignedInContext(server: ServerSettings, user: TestUser): Promise<TestContext> {
   const context = await createTestContext({ server })
@@ -40,8 +47,8 @@ export async function createSignedInContext(server: ServerSettings, user: TestUs
   return context
 }
 
-export function seedSession(context: TestContext, { token, userId, displayName, friendCode }: TestUser) {
-  return startSession(context, { token, profile: { userId, displayName, friendCode } })
+export function seedSession(context: TestContext, { token, userId, displayName, friendCode, identityHash }: TestUser) {
+  return startSession(context, { token, profile: { userId, displayName, friendCode, identityHash } })
 }
 
 /** Shares the routine "Leg day" and resolves with the share's ID. */

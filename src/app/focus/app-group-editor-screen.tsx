@@ -13,14 +13,14 @@ import { Card } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
 import { createAppGroupSchema, toAppGroupFormValues } from '@/domain/focus/app-group-form'
+import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
 import { useAppGroupQuery, useDeleteAppGroupMutation, useSaveAppGroupMutation, useStartChallengeMutation } from '@/hooks/queries/focus'
-import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useGeneratedId } from '@/hooks/use-generated-id'
 
 function AppGroupForm({ group, isChallenge }: { group?: AppGroup, isChallenge?: boolean }) {
   const { t } = useTranslation('focus')
-  const { confirmDelete } = useConfirmations()
+  const confirmDelete = useSubjectDeletionConfirmation(group?.id)
   const saveAppGroupMutation = useSaveAppGroupMutation()
   const deleteAppGroupMutation = useDeleteAppGroupMutation()
   const startChallengeMutation = useStartChallengeMutation()

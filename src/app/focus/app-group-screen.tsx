@@ -30,7 +30,7 @@ export function AppGroupScreen({ route, navigation }: ScreenProps<'AppGroup'>) {
           actions={(
             <>
               <ShareButton
-                subject={{ kind: 'streak', name: group.name, count: group.streak, period: 'daily' }}
+                subject={{ kind: 'streak', id: group.id, name: group.name, count: group.streak, period: 'daily' }}
                 name={group.name}
               />
               <IconButton icon="create-outline" label={t('editor.editTitle')} onPress={openEditor} />

@@ -46,7 +46,7 @@ function GoalDetailContent({ goal }: { goal: Goal }) {
       title={t('goal')}
       actions={(
         <>
-          <ShareButton subject={{ kind: 'goal', title, progress, target, unit }} name={title} />
+          <ShareButton subject={{ kind: 'goal', id: goalId, name: title, progress, target, unit }} name={title} />
           <IconButton icon="create-outline" label={t('edit')} onPress={() => navigation.navigate('GoalEditor', { goalId })} />
         </>
       )}

@@ -61,7 +61,7 @@ export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'Workout
           subtitle={`${formatDate(toLocalDate(workout.startedAt))} · ${formatTime(workout.startedAt)}`}
           actions={(
             <>
-              <ShareButton subject={{ kind: 'workout', workoutId }} name={workout.name} />
+              <ShareButton subject={{ kind: 'workout', id: workoutId }} name={workout.name} />
               <WorkoutMenuButton workout={workout} />
             </>
           )}

@@ -13,13 +13,14 @@ import { useHabitStatusQuery } from '@/hooks/queries/habits'
 function HabitDetailContent({ status }: { status: HabitStatus }) {
   const { t } = useTranslation('habits')
   const { habit, streak } = status
+  const { id, name, kind, period } = habit
 
   return (
     <Screen
       title={habit.name}
       actions={(
         <>
-          <ShareButton subject={{ kind: 'streak', name: habit.name, count: streak, period: habit.period }} name={habit.name} />
+          <ShareButton subject={{ kind: 'streak', id, name, count: streak, period, isAntiHabit: kind === 'anti' }} name={name} />
           <HabitMenuButton habit={habit} />
         </>
       )}

@@ -1,6 +1,7 @@
 import type { Expense } from '@contracts/trips'
 import type { ScreenProps } from '@/config/routes'
 import type { Trip } from '@/domain/trips/trip'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SelectField } from '@/components/form/choice-fields'
 import { DateField } from '@/components/form/date-fields'
@@ -10,20 +11,22 @@ import { AmountFields } from '@/components/trips/amount-fields'
 import { ParticipantsField } from '@/components/trips/participants-field'
 import { Card } from '@/components/ui/card'
 import { Column } from '@/components/ui/layout'
+import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
 import { useExpenseQuery, useTripQuery } from '@/hooks/queries/trips'
 import { useExpenseForm } from '@/hooks/trips/use-expense-form'
 
-function ExpenseForm({ trip, expense }: { trip: Trip, expense?: Expense }) {
+function ExpenseForm({ trip, expense, onDeleted }: { trip: Trip, expense?: Expense, onDeleted?: () => void }) {
   const { t } = useTranslation('trips')
-  const { form, memberOptions, saveDraft, requestDeletion } = useExpenseForm(trip, 'expense', expense)
+  const { form, memberOptions, isDeletedElsewhere, saveDraft, requestDeletion } = useExpenseForm(trip, 'expense', expense)
   return (
     <FormScreen
       title={t(expense ? 'expense.edit' : 'expense.new')}
       form={form}
       onSubmit={saveDraft}
-      onDelete={expense && requestDeletion}
+      onDelete={expense && (() => requestDeletion(onDeleted))}
     >
+      {isDeletedElsewhere && <Notice tone="streak" message={t('expense.deletedElsewhere')} />}
       <Card>
         <TextField
           control={form.control}
@@ -46,8 +49,14 @@ function ExpenseForm({ trip, expense }: { trip: Trip, expense?: Expense }) {
 function ExistingExpenseForm({ trip, expenseId }: { trip: Trip, expenseId: string }) {
   const { t } = useTranslation('trips')
   const query = useExpenseQuery(trip.id, expenseId)
+  // The form outlives a deletion by someone else. null is a deletion from this form, which closes the screen.
+  const [openedExpense, setOpenedExpense] = useState<Expense | null>()
+  if (openedExpense === undefined && query.data !== undefined && !query.isFetching)
+    setOpenedExpense(query.data)
   return (
-    <QueryScreen title={t('expense.edit')} query={query}>{expense => <ExpenseForm trip={trip} expense={expense} />}</QueryScreen>
+    <QueryScreen title={t('expense.edit')} query={{ ...query, data: openedExpense }}>
+      {expense => <ExpenseForm trip={trip} expense={expense} onDeleted={() => setOpenedExpense(null)} />}
+    </QueryScreen>
   )
 }
 

@@ -3,7 +3,8 @@ import type { Trip } from '@/domain/trips/trip'
 import type { TripFormValues } from '@/domain/trips/trip-forms'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { compact } from 'es-toolkit/array/compact'
-import { useForm, useFormState, useWatch } from 'react-hook-form'
+import { useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { DateField } from '@/components/form/date-fields'
 import { FormScreen } from '@/components/form/form-screen'
@@ -32,19 +33,19 @@ function TripForm({ trip }: { trip?: Trip }) {
   const newTripId = useGeneratedId()
   const createTripMutation = useCreateTripMutation()
   const saveTripDetailsMutation = useSaveTripDetailsMutation()
+  const [original] = useState(trip && toTripDetails(trip))
   const form = useForm({
     resolver: zodResolver(createTripSchema(useFieldSchemas())),
-    defaultValues: trip ? { ...toTripDetails(trip), members: [] } : NEW_TRIP_VALUES,
+    defaultValues: original ? { ...original, members: [] } : NEW_TRIP_VALUES,
   })
   const startDate = useWatch({ control: form.control, name: 'startDate' })
-  const { isDirty } = useFormState({ control: form.control })
 
   async function saveTrip({ members, ...details }: TripFormValues) {
     const memberNames = compact(members.map(member => member.name))
     if (!trip)
       await createTripMutation.mutateAsync({ tripId: newTripId, details, memberNames })
-    else if (isDirty)
-      await saveTripDetailsMutation.mutateAsync({ tripId: trip.id, details })
+    else
+      await saveTripDetailsMutation.mutateAsync({ tripId: trip.id, details, original })
   }
 
   return (

@@ -1,47 +1,27 @@
 import type { ProviderName } from '@contracts/auth'
-import { noop } from 'es-toolkit/function/noop'
+import type { UnsentMessages } from '@/services/auth/sign-in'
 import { useTranslation } from 'react-i18next'
-import { ApiError } from '@/api/api-error'
-import { Button } from '@/components/ui/button'
-import { Column } from '@/components/ui/layout'
-import { Notice } from '@/components/ui/notice'
-import { Text } from '@/components/ui/text'
 import { useSignInMutation } from '@/hooks/queries/account'
-import { useServices } from '@/hooks/use-services'
-import { useTheme } from '@/hooks/use-theme'
-import { UserFacingError } from '@/lib/user-facing-error'
+import { useDialogs } from '@/hooks/use-dialogs'
+import { ProviderButtons } from './provider-buttons'
 
-/** One button for each provider that this platform and build offer. */
 export function SignInButtons({ caption, onSignedIn }: { caption?: string, onSignedIn?: () => void }) {
   const { t } = useTranslation('auth')
-  const { identityProviders, AppleSignInButton } = useServices()
-  const { isDark } = useTheme()
+  const { requestConfirmation } = useDialogs()
   const signInMutation = useSignInMutation()
 
+  function confirmDeletion({ senderName, count }: UnsentMessages) {
+    return requestConfirmation({
+      title: t('switchAccount.title'),
+      message: t('switchAccount.message', { senderName, count }),
+      confirmLabel: t('switchAccount.confirm'),
+      isDestructive: true,
+    })
+  }
+
   function signInWith(provider: ProviderName) {
-    signInMutation.mutate(provider, { onSuccess: isSignedIn => isSignedIn && onSignedIn?.() })
+    signInMutation.mutate({ provider, confirmDeletion }, { onSuccess: isSignedIn => isSignedIn && onSignedIn?.() })
   }
 
-  function describeFailure(error: Error) {
-    if (error instanceof ApiError)
-      return t(error.code === 'no_connection' ? 'signIn.unreachable' : 'signIn.failed')
-    return error instanceof UserFacingError ? error.userMessage : t('signIn.failed')
-  }
-
-  if (!identityProviders.apple && !identityProviders.google)
-    return <Text variant="small" color="textSecondary" isCentered>{t('signIn.unavailable')}</Text>
-  if (signInMutation.isPending)
-    return <Button label={t('signIn.pending')} variant="secondary" isLoading onPress={noop} />
-  return (
-    <Column gap="sm">
-      {caption !== undefined && <Text variant="small" color="textSecondary" isCentered>{caption}</Text>}
-      {signInMutation.error && (
-        <Notice tone="danger" icon="alert-circle-outline" message={describeFailure(signInMutation.error)} />
-      )}
-      {identityProviders.apple && <AppleSignInButton isDark={isDark} onPress={() => signInWith('apple')} />}
-      {identityProviders.google && (
-        <Button label={t('signIn.google')} icon="logo-google" variant="secondary" onPress={() => signInWith('google')} />
-      )}
-    </Column>
-  )
+  return <ProviderButtons caption={caption} mutation={signInMutation} onSelect={signInWith} />
 }

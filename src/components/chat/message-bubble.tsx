@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { formatTimer } from '@/domain/date'
-import { useDiscardMessageMutation, useResendMessageMutation } from '@/hooks/queries/chat'
+import { useDiscardMessageMutation, useResendMessageMutation, useThreadQuery } from '@/hooks/queries/chat'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
@@ -28,6 +28,8 @@ function FailedMessage({ message }: { message: ChatMessage }) {
   const { confirmDelete } = useConfirmations()
   const resendMessageMutation = useResendMessageMutation()
   const discardMessageMutation = useDiscardMessageMutation()
+  const isReadOnly = useThreadQuery(message.threadId).data?.isOpen === false
+  const stateText = t(isReadOnly ? 'states.notSent' : 'states.failed')
   const text = message.body ?? `${t('voice.title')} · ${formatTimer(message.durationSec ?? 0)}`
 
   async function requestDeletion() {
@@ -39,14 +41,15 @@ function FailedMessage({ message }: { message: ChatMessage }) {
     <Row gap="xs" justify="flex-end">
       <IconButton icon="trash-outline" color="textSecondary" label={t('actions.delete')} onPress={requestDeletion} />
       <Touchable
-        aria-label={`${text}, ${t('states.failed')}`}
+        aria-label={`${text}, ${stateText}`}
+        disabled={isReadOnly}
         style={[styles.bubble, styles.own, { backgroundColor: colors.dangerTint }]}
         onPress={() => resendMessageMutation.mutate(message)}
       >
         <Text>{text}</Text>
         <Row gap="xs" justify="flex-end">
           <Icon name="alert-circle" size={14} color="danger" />
-          <Text variant="caption" color="danger">{t('states.failed')}</Text>
+          <Text variant="caption" color="danger">{stateText}</Text>
         </Row>
       </Touchable>
     </Row>

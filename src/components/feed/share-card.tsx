@@ -11,7 +11,7 @@ import { QueryState } from '@/components/ui/query-state'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
 import { toLocalDate } from '@/domain/date'
-import { useChangeAllowSaveMutation, useSaveSharedRoutineMutation, useSharePhotosQuery, useWithdrawShareMutation } from '@/hooks/queries/feed'
+import { useChangeAllowSaveMutation, useIsSharedRoutineSavedQuery, useSaveSharedRoutineMutation, useSharePhotosQuery, useWithdrawShareMutation } from '@/hooks/queries/feed'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useFormatters } from '@/hooks/use-formatters'
@@ -29,7 +29,8 @@ function SharePhotos({ share }: { share: Share }) {
 function SaveRoutineButton({ share }: { share: Share }) {
   const { t } = useTranslation('feed')
   const saveSharedRoutineMutation = useSaveSharedRoutineMutation()
-  if (saveSharedRoutineMutation.isSuccess)
+  const { data: isSaved } = useIsSharedRoutineSavedQuery(share.id)
+  if (isSaved)
     return <Notice tone="success" icon="checkmark-circle-outline" message={t('save.done')} />
   return (
     <Column gap="sm">

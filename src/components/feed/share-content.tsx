@@ -96,11 +96,12 @@ function GoalContent({ payload: { name, progress, target, unit } }: ContentProps
 export function ShareContent({ payload, isExpanded }: ContentProps<SharePayload>) {
   const { t } = useTranslation('feed')
   if (payload.kind === 'streak') {
+    const streakKind = payload.isAntiHabit ? 'without' : payload.period
     return (
       <Row gap="md">
         <IconBadge name="flame" tone="streak" size={56} />
         <Column isFlexible>
-          <Text variant="title" color="streak">{t(`content.streak.${payload.period}`, { count: payload.count })}</Text>
+          <Text variant="title" color="streak">{t(`content.streak.${streakKind}`, { count: payload.count })}</Text>
           <Text>{payload.name}</Text>
         </Column>
       </Row>

@@ -13,6 +13,7 @@ import { PhotoStrip } from '@/components/photos/photo-strip'
 import { Card } from '@/components/ui/card'
 import { QueryState } from '@/components/ui/query-state'
 import { Sheet } from '@/components/ui/sheet'
+import { listFriendOptions } from '@/domain/friends/friend-label'
 import { usePublishShareMutation, useShareDraftQuery } from '@/hooks/queries/feed'
 import { useAcceptedFriendsQuery } from '@/hooks/queries/friends'
 import { useGeneratedId } from '@/hooks/use-generated-id'
@@ -20,7 +21,14 @@ import { useTheme } from '@/hooks/use-theme'
 import { showToast } from '@/lib/toast'
 import { ShareContent } from './share-content'
 
-function ShareForm({ draft, friends, onShared }: { draft: ShareDraft, friends: readonly Friend[], onShared: () => void }) {
+interface ShareFormProps {
+  subjectId: string
+  draft: ShareDraft
+  friends: readonly Friend[]
+  onShared: () => void
+}
+
+function ShareForm({ subjectId, draft, friends, onShared }: ShareFormProps) {
   const { t } = useTranslation('feed')
   const { colors } = useTheme()
   const publishShareMutation = usePublishShareMutation()
@@ -35,7 +43,7 @@ function ShareForm({ draft, friends, onShared }: { draft: ShareDraft, friends: r
   const photos = useWatch({ control: form.control, name: 'hasPhotos' }) ? draft.photos : []
 
   async function shareDraft({ recipientIds, allowSave }: z.output<typeof schema>) {
-    await publishShareMutation.mutateAsync({ shareId, payload: draft.payload, photos, recipientIds, allowSave })
+    await publishShareMutation.mutateAsync({ shareId, subjectId, payload: draft.payload, photos, recipientIds, allowSave })
     showToast(t('share.done', { count: recipientIds.length }))
   }
 
@@ -51,7 +59,7 @@ function ShareForm({ draft, friends, onShared }: { draft: ShareDraft, friends: r
         control={form.control}
         name="recipientIds"
         label={t('share.recipients')}
-        options={friends.map(friend => ({ value: friend.userId, label: friend.displayName }))}
+        options={listFriendOptions(friends)}
       />
       {draft.payload.kind === 'routine' && <SwitchField control={form.control} name="allowSave" label={t('share.allowSave')} />}
       {draft.photos.length > 0 && <SwitchField control={form.control} name="hasPhotos" label={t('share.includePhotos')} />}
@@ -71,7 +79,7 @@ export function ShareSheet({ subject, onClose }: { subject: ShareSubject, onClos
           ? <NoFriendsState message={t('share.noFriends')} onNavigate={onClose} />
           : (
               <QueryState query={draftQuery}>
-                {draft => <ShareForm draft={draft} friends={friends} onShared={onClose} />}
+                {draft => <ShareForm subjectId={subject.id} draft={draft} friends={friends} onShared={onClose} />}
               </QueryState>
             )}
       </QueryState>

@@ -7,8 +7,9 @@ import { Card } from '@/components/ui/card'
 import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
+import { formatFriendLabel } from '@/domain/friends/friend-label'
 import { useThreadsQuery } from '@/hooks/queries/chat'
-import { useChangeRelationshipMutation } from '@/hooks/queries/friends'
+import { useChangeRelationshipMutation, useFriendsQuery } from '@/hooks/queries/friends'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { AnswerButtons } from './answer-buttons'
 import { UserMenuButton } from './user-menu-button'
@@ -22,12 +23,13 @@ export function FriendCard({ friend }: { friend: Friend }) {
   const { t } = useTranslation('friends')
   const navigation = useAppNavigation()
   const changeRelationshipMutation = useChangeRelationshipMutation()
-  const { userId, displayName: name, status } = friend
+  const { userId, displayName, status } = friend
+  const name = formatFriendLabel(friend, useFriendsQuery().data ?? [])
   const thread = useThreadsQuery().data?.find(({ friendId }) => friendId === userId)
   return (
     <Card style={styles.card}>
       <Row gap="xs">
-        <Avatar name={name} />
+        <Avatar name={displayName} />
         <Text variant="bodyBold" numberOfLines={2} isFlexible style={styles.name}>{name}</Text>
         {thread?.isOpen && (
           <IconButton

@@ -13,9 +13,9 @@ import { Card } from '@/components/ui/card'
 import { addDaysToDate, toInstant } from '@/domain/date'
 import { createGoalSchema } from '@/domain/goals/goal'
 import { DEFAULT_REMINDER_MINUTE } from '@/domain/reminders/reminder'
+import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
 import { useDeleteGoalMutation, useSaveGoalMutation } from '@/hooks/queries/goals'
 import { useTodayDate } from '@/hooks/use-clock'
-import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
 
@@ -53,7 +53,7 @@ function useGoalForm(goal: Goal | undefined) {
 export function GoalForm({ goal }: { goal?: Goal }) {
   const { t } = useTranslation('goals')
   const { generateId } = useServices()
-  const { confirmDelete } = useConfirmations()
+  const confirmDelete = useSubjectDeletionConfirmation(goal?.id)
   const todayDate = useTodayDate()
   const saveGoalMutation = useSaveGoalMutation()
   const deleteGoalMutation = useDeleteGoalMutation()

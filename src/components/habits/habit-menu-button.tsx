@@ -1,16 +1,16 @@
 import type { StoredHabit } from '@/domain/habits/habit'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
+import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
 import { useDeleteHabitMutation, useSaveHabitMutation } from '@/hooks/queries/habits'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
 
 export function HabitMenuButton({ habit }: { habit: StoredHabit }) {
   const { t } = useTranslation('habits')
   const navigation = useAppNavigation()
   const { showMenu } = useDialogs()
-  const { confirmDelete } = useConfirmations()
+  const confirmDelete = useSubjectDeletionConfirmation(habit.id)
   const saveHabitMutation = useSaveHabitMutation()
   const deleteHabitMutation = useDeleteHabitMutation()
 

@@ -1,5 +1,6 @@
-import type { Expense } from '@contracts/trips'
+import type { Expense, Member } from '@contracts/trips'
 import type { Trip } from '@/domain/trips/trip'
+import type { TripRecord } from '@/domain/trips/trip-record'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
@@ -10,12 +11,15 @@ import { ListRow } from '@/components/ui/list-row'
 import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
 import { getMemberName } from '@/domain/trips/trip'
+import { isExpense, isMember } from '@/domain/trips/trip-record'
 import { useExpensesQuery } from '@/hooks/queries/trips'
 import { useTripFormatters } from '@/hooks/trips/use-trip-formatters'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
+import { MemberSheet } from './member-sheet'
 import { RepaymentSheet } from './repayment-sheet'
+import { UnresolvedChanges } from './unresolved-changes'
 
 function ExpenseRow({ trip, expense, onPress }: { trip: Trip, expense: Expense, onPress: () => void }) {
   const { t } = useTranslation('trips')
@@ -45,12 +49,17 @@ export function ExpenseList({ trip }: { trip: Trip }) {
   const todayDate = useTodayDate()
   const query = useExpensesQuery(trip.id)
   const [editedRepayment, setEditedRepayment] = useState<Expense | null>(null)
+  const [editedMember, setEditedMember] = useState<Member | null>(null)
 
-  function openExpense(expense: Expense) {
-    if (expense.kind === 'repayment')
-      setEditedRepayment(expense)
+  function openEditor(record: TripRecord) {
+    if (isMember(record))
+      setEditedMember(record)
+    else if (!isExpense(record))
+      navigation.navigate('TripEditor', { tripId: trip.id })
+    else if (record.kind === 'repayment')
+      setEditedRepayment(record)
     else
-      navigation.navigate('ExpenseEditor', { tripId: trip.id, expenseId: expense.id })
+      navigation.navigate('ExpenseEditor', { tripId: trip.id, expenseId: record.id })
   }
 
   return (
@@ -58,12 +67,13 @@ export function ExpenseList({ trip }: { trip: Trip }) {
       <List
         query={query}
         gap={SPACING.sm}
+        header={trip.unresolvedChangeCount > 0 && <UnresolvedChanges trip={trip} onEdit={openEditor} />}
         renderItem={(expense, index) => (
           <Column gap="sm">
             {expense.date !== query.data?.[index - 1]?.date && (
               <Text role="heading" variant="smallBold" color="textSecondary">{formatRelativeDate(expense.date, todayDate)}</Text>
             )}
-            <ExpenseRow trip={trip} expense={expense} onPress={() => openExpense(expense)} />
+            <ExpenseRow trip={trip} expense={expense} onPress={() => openEditor(expense)} />
           </Column>
         )}
         emptyState={(
@@ -75,6 +85,7 @@ export function ExpenseList({ trip }: { trip: Trip }) {
         )}
       />
       {editedRepayment && <RepaymentSheet trip={trip} repayment={editedRepayment} onClose={() => setEditedRepayment(null)} />}
+      {editedMember && <MemberSheet tripId={trip.id} member={editedMember} onClose={() => setEditedMember(null)} />}
     </>
   )
 }

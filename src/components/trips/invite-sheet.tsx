@@ -12,6 +12,7 @@ import { Notice } from '@/components/ui/notice'
 import { QueryState } from '@/components/ui/query-state'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
+import { listFriendOptions } from '@/domain/friends/friend-label'
 import { useProfile } from '@/hooks/auth/use-profile'
 import { useAcceptedFriendsQuery } from '@/hooks/queries/friends'
 import { useInviteFriendMutation } from '@/hooks/queries/trips'
@@ -30,13 +31,14 @@ function InviteForm({ trip, member, friends, onClose }: InviteSheetProps & { fri
   const otherMembers = trip.members.filter(({ id }) => id !== member.id)
   const ownMember = otherMembers.find(({ link, name }) =>
     trip.isShared ? link?.userId === profile?.userId : name === profile?.displayName)
-  const matchingFriend = friends.find(friend => friend.displayName === member.name)
+  const friendOptions = listFriendOptions(friends)
+  const matchingOption = friendOptions.find(option => option.label === member.name)
   const form = useForm({
     resolver: zodResolver(z.object({
       userId: z.string().min(1, t('sharing.friendRequired')),
       ownMemberId: z.string().min(1, t('sharing.ownMemberRequired')),
     })),
-    defaultValues: { userId: matchingFriend?.userId ?? '', ownMemberId: ownMember?.id ?? '' },
+    defaultValues: { userId: matchingOption?.value ?? '', ownMemberId: ownMember?.id ?? '' },
   })
   return (
     <>
@@ -46,7 +48,7 @@ function InviteForm({ trip, member, friends, onClose }: InviteSheetProps & { fri
           control={form.control}
           name="userId"
           label={t('sharing.friend', { name: member.name })}
-          options={friends.map(friend => ({ value: friend.userId, label: friend.displayName }))}
+          options={friendOptions}
         />
         {!trip.isShared && (
           <SelectField

@@ -65,7 +65,7 @@ export function MemberList({ trip }: { trip: Trip }) {
   const saveMemberMutation = useSaveMemberMutation()
   const removeMemberMutation = useRemoveMemberMutation()
   const [sheet, setSheet] = useState<{ kind: 'rename' | 'link', member: TripMember } | null>(null)
-  const isShareable = useProfile() !== null && !trip.isShared && trip.members.length > 1
+  const isShareable = useProfile() !== null && !trip.hasLinkedFriends && trip.members.length > 1
 
   function removeWithUndo({ id: memberId, name }: TripMember) {
     const params = { tripId: trip.id, memberId, name }

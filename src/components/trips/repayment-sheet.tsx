@@ -5,6 +5,7 @@ import { SelectField } from '@/components/form/choice-fields'
 import { DateField } from '@/components/form/date-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { Column } from '@/components/ui/layout'
+import { Notice } from '@/components/ui/notice'
 import { useExpenseForm } from '@/hooks/trips/use-expense-form'
 import { AmountFields } from './amount-fields'
 
@@ -19,7 +20,8 @@ interface RepaymentSheetProps {
 
 export function RepaymentSheet({ trip, repayment, transfer, onClose }: RepaymentSheetProps) {
   const { t } = useTranslation('trips')
-  const { form, memberOptions, saveDraft, requestDeletion } = useExpenseForm(trip, 'repayment', repayment, transfer)
+  const expenseForm = useExpenseForm(trip, 'repayment', repayment, transfer)
+  const { form, memberOptions, isDeletedElsewhere, saveDraft, requestDeletion } = expenseForm
   return (
     <FormSheet
       title={t('repayment.title')}
@@ -28,6 +30,7 @@ export function RepaymentSheet({ trip, repayment, transfer, onClose }: Repayment
       onDelete={repayment && (() => requestDeletion(onClose))}
       onClose={onClose}
     >
+      {isDeletedElsewhere && <Notice tone="streak" message={t('expense.deletedElsewhere')} />}
       <Column>
         <SelectField control={form.control} name="payerId" label={t('repayment.from')} options={memberOptions} />
         <SelectField control={form.control} name="participantIds.0" label={t('repayment.to')} options={memberOptions} />

@@ -19,12 +19,13 @@ export function TripCard({ trip }: { trip: TripOverview }) {
   const todayDate = useTodayDate()
   const datesText = useTripFormatters().formatTripDates(trip)
   const countries = useCountries().filter(country => trip.countryCodes.includes(country.code))
-  const statusText = [isFutureTrip(trip, todayDate) && t('trip.upcoming'), trip.isShared && t('trip.shared')]
+  const statusText = [isFutureTrip(trip, todayDate) && t('trip.upcoming'), trip.hasLinkedFriends && t('trip.shared')]
     .filter(Boolean)
     .join(' · ')
+  const unresolvedText = trip.unresolvedChangeCount > 0 && t('unresolved.count', { count: trip.unresolvedChangeCount })
   return (
     <Card
-      accessibilityLabel={[trip.name, statusText, datesText].filter(Boolean).join(', ')}
+      accessibilityLabel={[trip.name, statusText, datesText, unresolvedText].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
     >
       <Row>
@@ -32,6 +33,7 @@ export function TripCard({ trip }: { trip: TripOverview }) {
           {statusText !== '' && <Text variant="caption" color="accent">{statusText}</Text>}
           <Text variant="subheading">{trip.name}</Text>
           {datesText !== undefined && <Text variant="small" color="textSecondary">{datesText}</Text>}
+          {unresolvedText && <Text variant="smallBold" color="danger">{unresolvedText}</Text>}
           {countries.length > 0 && (
             <Row>
               <Row gap="xs">

@@ -1,18 +1,31 @@
+import type { TripInvitation } from '@contracts/trips'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AnswerButtons } from '@/components/friends/answer-buttons'
+import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Column } from '@/components/ui/layout'
+import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { useProfile } from '@/hooks/auth/use-profile'
-import { useJoinTripMutation, useLeaveTripMutation, useTripInvitationsQuery } from '@/hooks/queries/trips'
+import { useDeclineInvitationMutation, useJoinTripMutation, useJoinTripWithoutMergingMutation, useTripInvitationsQuery, useTripQuery } from '@/hooks/queries/trips'
 
-export function TripInvitations() {
+function InvitationCard({ invitation: { tripId, tripName, memberName, friendNames } }: { invitation: TripInvitation }) {
   const { t } = useTranslation('trips')
-  const { data: invitations = [] } = useTripInvitationsQuery()
+  const { data: unsharedCopy } = useTripQuery(tripId)
   const joinTripMutation = useJoinTripMutation()
-  const leaveTripMutation = useLeaveTripMutation()
-  return useProfile() && invitations.map(({ tripId, tripName, memberName, friendNames }) => (
-    <Card key={tripId}>
+  const joinTripWithoutMergingMutation = useJoinTripWithoutMergingMutation()
+  const declineInvitationMutation = useDeclineInvitationMutation()
+  const [isMergeSheetOpen, setIsMergeSheetOpen] = useState(false)
+  const isPending = joinTripMutation.isPending || joinTripWithoutMergingMutation.isPending || declineInvitationMutation.isPending
+
+  function joinWith(mutation: typeof joinTripMutation) {
+    setIsMergeSheetOpen(false)
+    mutation.mutate(tripId)
+  }
+
+  return (
+    <Card>
       <Column gap="xs">
         <Text variant="caption" color="accent">{t('sharing.invitationFrom', { names: friendNames.join(', ') })}</Text>
         <Text variant="subheading">{tripName}</Text>
@@ -20,10 +33,22 @@ export function TripInvitations() {
       </Column>
       <AnswerButtons
         name={tripName}
-        isDisabled={joinTripMutation.isPending || leaveTripMutation.isPending}
-        onDecline={() => leaveTripMutation.mutate(tripId)}
-        onAccept={() => joinTripMutation.mutate(tripId)}
+        isDisabled={isPending || unsharedCopy === undefined}
+        onDecline={() => declineInvitationMutation.mutate(tripId)}
+        onAccept={() => unsharedCopy ? setIsMergeSheetOpen(true) : joinWith(joinTripMutation)}
       />
+      {isMergeSheetOpen && (
+        <Sheet title={t('rejoin.title')} onClose={() => setIsMergeSheetOpen(false)}>
+          <Text color="textSecondary">{t('rejoin.message')}</Text>
+          <Button label={t('rejoin.merge')} onPress={() => joinWith(joinTripMutation)} />
+          <Button label={t('rejoin.keepSeparate')} variant="secondary" onPress={() => joinWith(joinTripWithoutMergingMutation)} />
+        </Sheet>
+      )}
     </Card>
-  ))
+  )
+}
+
+export function TripInvitations() {
+  const { data: invitations = [] } = useTripInvitationsQuery()
+  return useProfile() && invitations.map(invitation => <InvitationCard key={invitation.tripId} invitation={invitation} />)
 }

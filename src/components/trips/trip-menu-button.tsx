@@ -14,11 +14,17 @@ export function TripMenuButton({ trip }: { trip: Trip }) {
   const { confirmDelete } = useConfirmations()
   const deleteTripMutation = useDeleteTripMutation()
   const leaveTripMutation = useLeaveTripMutation()
-  // A synchronised trip would be downloaded again, so it must be left before it can be deleted.
-  const isSynchronized = useProfile() !== null && trip.isShared
+  // Leaving sends the pending changes first, which deleting cannot do.
+  const isSynchronized = useProfile() !== null && trip.hasLinkedFriends
 
   async function requestDeletion() {
-    if (await confirmDelete(trip.name, t('trip.deleteMessage')))
+    const count = trip.pendingChangeCount
+    const sentences = [
+      t('trip.deleteMessage'),
+      trip.hasLinkedFriends && t('sharing.deleteLeaves'),
+      trip.hasLinkedFriends && count > 0 && t('sharing.deleteLosesChanges', { count }),
+    ]
+    if (await confirmDelete(trip.name, sentences.filter(Boolean).join(' ')))
       deleteTripMutation.mutate(trip.id)
   }
 

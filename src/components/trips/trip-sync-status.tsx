@@ -1,3 +1,4 @@
+import type { IconName } from '@/config/icon-name'
 import type { Trip } from '@/domain/trips/trip'
 import { useTranslation } from 'react-i18next'
 import { Icon } from '@/components/ui/icon'
@@ -5,15 +6,27 @@ import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { useProfile } from '@/hooks/auth/use-profile'
 
-/** Renders nothing for a trip that is not shared. */
-export function TripSyncStatus({ trip: { isShared, pendingChangeCount: count } }: { trip: Trip }) {
+/** Renders nothing for a trip that is shared with nobody. */
+export function TripSyncStatus({ trip: { hasLinkedFriends, pendingChangeCount, unresolvedChangeCount } }: { trip: Trip }) {
   const { t } = useTranslation('trips')
   const isSignedIn = useProfile() !== null
-  const uploadText = count === 0 ? t('sharing.uploaded') : t('sharing.pending', { count })
-  return isShared && (
+
+  function getStatus(): { icon: IconName, text: string } {
+    if (unresolvedChangeCount > 0)
+      return { icon: 'alert-circle-outline', text: t('unresolved.count', { count: unresolvedChangeCount }) }
+    if (!isSignedIn)
+      return { icon: 'cloud-upload-outline', text: t('sharing.signedOut') }
+    if (pendingChangeCount > 0)
+      return { icon: 'cloud-upload-outline', text: t('sharing.pending', { count: pendingChangeCount }) }
+    return { icon: 'cloud-done-outline', text: t('sharing.uploaded') }
+  }
+
+  const { icon, text } = getStatus()
+  const color = unresolvedChangeCount > 0 ? 'danger' : 'textSecondary'
+  return (hasLinkedFriends || unresolvedChangeCount > 0) && (
     <Row gap="xs" justify="center">
-      <Icon name={isSignedIn && count === 0 ? 'cloud-done-outline' : 'cloud-upload-outline'} size={14} color="textSecondary" />
-      <Text variant="caption" color="textSecondary">{isSignedIn ? uploadText : t('sharing.signedOut')}</Text>
+      <Icon name={icon} size={14} color={color} />
+      <Text variant="caption" color={color}>{text}</Text>
     </Row>
   )
 }

@@ -10,14 +10,17 @@ export const ACCOUNT_TABLE_NAMES = [
   'outbox_messages',
   'chat_threads',
   'shares',
+  'shared_subjects',
   'trip_invitations',
+  'trip_departures',
   'trip_changes',
   'trip_links',
 ]
 
 export function findProfile(executor: SqlExecutor) {
   return executor.findRow<Profile>(
-    'SELECT user_id AS userId, display_name AS displayName, friend_code AS friendCode FROM account',
+    `SELECT user_id AS userId, display_name AS displayName, friend_code AS friendCode, identity_hash AS identityHash
+     FROM account`,
   )
 }
 

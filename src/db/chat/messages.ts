@@ -1,6 +1,7 @@
 import type { Message } from '@contracts/chat'
 import type { SqlExecutor } from '@/db/database'
 import type { ChatMessage } from '@/domain/chat/message'
+import { differenceBy } from 'es-toolkit/array/differenceBy'
 import { PAGE_SIZE } from '@/config/limits'
 import { insertRows, updateRow } from '@/db/rows'
 
@@ -23,18 +24,25 @@ export function listMessagePage(executor: SqlExecutor, threadId: string, lastMes
   )
 }
 
-/** Returns 0 for a thread without messages, and null for an unknown thread. */
-export async function findLastSequence(executor: SqlExecutor, threadId: string): Promise<number | null> {
-  const row = await executor.findRow<{ sequence: number | null }>(
-    'SELECT (SELECT max(sequence) FROM messages WHERE thread_id = chat_threads.id) AS sequence FROM chat_threads WHERE id = ?',
-    [threadId],
+/** Returns, as rows, those of `messages` that are not stored. */
+export async function listNewMessages(executor: SqlExecutor, ownUserId: string, messages: readonly Message[]) {
+  const storedRows = await executor.listRows<{ id: string, threadId: string, isOwn: number }>(
+    'SELECT id, thread_id AS threadId, is_own AS isOwn FROM messages WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(messages.map(message => message.id))],
   )
-  return row && (row.sequence ?? 0)
+  const rows = messages.map(({ senderId, ...message }) => ({ ...message, isOwn: Number(senderId === ownUserId) }))
+  return differenceBy(rows, storedRows, row => [row.id, row.threadId, row.isOwn].join())
 }
 
-/** Stores the server's copies of messages, in place of their outbox rows. */
+/** Appends those of one thread's `messages` that the phone lacks, in place of their outbox rows, and moves its cursor. */
 export async function insertMessages(transaction: SqlExecutor, ownUserId: string, messages: readonly Message[]) {
-  const rows = messages.map(({ senderId, ...message }) => ({ ...message, isOwn: senderId === ownUserId }))
+  const { threadId, sequence: cursorSequence, id: cursorMessageId } = messages.at(-1)!
+  const { lastSequence } = await transaction.getRow<{ lastSequence: number }>(
+    'SELECT coalesce(max(sequence), 0) AS lastSequence FROM messages WHERE thread_id = ?',
+    [threadId],
+  )
+  const rows = (await listNewMessages(transaction, ownUserId, messages))
+    .map((row, index) => ({ ...row, sequence: lastSequence + index + 1 }))
   await insertRows(transaction, 'messages', rows)
   const ownRows = rows.filter(row => row.isOwn)
   const deletedRows = await transaction.listRows<{ id: string }>(
@@ -42,7 +50,6 @@ export async function insertMessages(transaction: SqlExecutor, ownUserId: string
     [JSON.stringify(ownRows.map(row => row.id))],
   )
   // A reply from another phone shows that the messages before it were read there.
-  const lastReply = ownRows.filter(row => !deletedRows.some(({ id }) => id === row.id)).at(-1)
-  if (lastReply)
-    await updateRow(transaction, 'chat_threads', lastReply.threadId, { readSequence: lastReply.sequence })
+  const readSequence = ownRows.filter(row => !deletedRows.some(({ id }) => id === row.id)).at(-1)?.sequence
+  await updateRow(transaction, 'chat_threads', threadId, { cursorSequence, cursorMessageId, readSequence })
 }

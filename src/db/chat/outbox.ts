@@ -31,3 +31,16 @@ export async function updateFailedMessageToSending(executor: SqlExecutor, messag
 export function deleteOutboxMessage(executor: SqlExecutor, messageId: string) {
   return deleteRow(executor, 'outbox_messages', messageId)
 }
+
+/** The messages that the server has acknowledged, and whose stored copy has not arrived. */
+export async function listAcknowledgedMessageIds(executor: SqlExecutor): Promise<string[]> {
+  return (await executor.listRows<{ id: string }>(`SELECT id FROM outbox_messages WHERE state = 'sent'`)).map(row => row.id)
+}
+
+/** Includes the drafts. */
+export async function countUnsentMessages(executor: SqlExecutor): Promise<number> {
+  const row = await executor.getRow<{ count: number }>(
+    `SELECT count(*) + (SELECT count(*) FROM chat_threads WHERE draft <> '') AS count FROM outbox_messages WHERE state <> 'sent'`,
+  )
+  return row.count
+}

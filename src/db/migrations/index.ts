@@ -17,6 +17,7 @@ import { TRIPS_MIGRATION } from './015-trips'
 import { SOCIAL_MIGRATION } from './016-social'
 import { SETTINGS_MIGRATION } from './017-settings'
 import { FOCUS_LIMITS_MIGRATION } from './018-focus-limits'
+import { SYNC_MIGRATION } from './019-sync'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -38,4 +39,5 @@ export const MIGRATIONS: readonly Migration[] = [
   SOCIAL_MIGRATION,
   SETTINGS_MIGRATION,
   FOCUS_LIMITS_MIGRATION,
+  SYNC_MIGRATION,
 ]

@@ -13,6 +13,9 @@ const MIGRATED_NAMES: string[] = [
   // Start-up consumes its row.
   'pending_restore',
   'app_groups.first_unjudged_date',
+  'trip_changes.change_id',
+  'trip_changes.is_insert_only',
+  'trip_links.version',
 ]
 
 async function listRowTexts(executor: SqlExecutor, tableName: string, columnNames: string[]) {

@@ -1,5 +1,5 @@
 import type { AreaBackup } from '@/db/backup-table'
-import { MAX_AMOUNT_MINOR_UNITS } from '@contracts/trips'
+import { MAX_AMOUNT_MINOR_UNITS, TRIP_RECORD_KINDS, TRIP_RECORD_SCHEMAS } from '@contracts/trips'
 import { z } from 'zod'
 import { createJsonSchema, dateSchema, flagSchema, idSchema, nameSchema } from '@/domain/column-schemas'
 
@@ -9,6 +9,16 @@ const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/)
 const moneyColumns = {
   amount_minor_units: z.int().min(0).max(MAX_AMOUNT_MINOR_UNITS),
   currency_code: z.string().regex(/^[A-Z]{3}$/),
+}
+const recordKeyColumns = { trip_id: idSchema, record_kind: z.enum(TRIP_RECORD_KINDS), record_id: idSchema }
+const recordSchema = createJsonSchema(z.union(Object.values(TRIP_RECORD_SCHEMAS)))
+
+function buildRecordKindRule(columnName: string): string {
+  return `${columnName} IS NULL OR record_kind = CASE
+    WHEN ${columnName} ->> 'countryCodes' IS NOT NULL THEN 'details'
+    WHEN ${columnName} ->> 'isRemoved' IS NOT NULL THEN 'member'
+    ELSE 'expense'
+  END`
 }
 
 export const TRIPS_BACKUP: AreaBackup = {
@@ -43,5 +53,15 @@ export const TRIPS_BACKUP: AreaBackup = {
       },
     },
     { name: 'expense_shares', columns: { trip_id: idSchema, expense_id: idSchema, member_id: idSchema, ...moneyColumns } },
+    {
+      name: 'trip_record_bases',
+      columns: { ...recordKeyColumns, version: z.int().nonnegative(), record: recordSchema.nullable() },
+      rules: { 'the record is of its kind': buildRecordKindRule('record') },
+    },
+    {
+      name: 'trip_conflicts',
+      columns: { id: idSchema, ...recordKeyColumns, base_record: recordSchema, own_record: recordSchema },
+      rules: { 'the own record is of its kind': buildRecordKindRule('own_record') },
+    },
   ],
 }

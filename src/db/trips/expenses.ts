@@ -37,6 +37,13 @@ export async function findExpense(executor: SqlExecutor, tripId: string, expense
   return expense ?? null
 }
 
+/** Oldest row first. Without `expenseIds`, returns every expense of the trip. */
+export function listExpensesById(executor: SqlExecutor, tripId: string, expenseIds?: readonly string[]) {
+  return expenseIds
+    ? listExpenses(executor, 'AND id IN (SELECT value FROM json_each(?)) ORDER BY rowid', [tripId, JSON.stringify(expenseIds)])
+    : listExpenses(executor, 'ORDER BY rowid', [tripId])
+}
+
 export async function upsertExpenses(transaction: SqlExecutor, tripId: string, expenses: readonly Expense[]) {
   await upsertRows(transaction, 'expenses', expenses.map((expense) => {
     const { id, kind, description, date, payerId, amountMinorUnits, currencyCode } = expense

@@ -2,22 +2,35 @@ import type { MemberLink, TripInvitation } from '@contracts/trips'
 import type { SqlExecutor } from '@/db/database'
 import { insertRows, upsertRows } from '@/db/rows'
 
-/** Returns 0 for a trip that has not been downloaded. */
-export async function getTripVersion(executor: SqlExecutor, tripId: string): Promise<number> {
-  const row = await executor.findRow<{ version: number }>('SELECT version FROM trip_links WHERE trip_id = ?', [tripId])
-  return row?.version ?? 0
+/** The version up to which the trip is downloaded: 0 for a new trip, and null for an unshared copy or a deleted trip. */
+export async function findDownloadedVersion(executor: SqlExecutor, tripId: string): Promise<number | null> {
+  const row = await executor.findRow<{ version: number | null }>(
+    `SELECT version FROM trips LEFT JOIN trip_links ON trip_id = id WHERE id = ?
+     UNION ALL SELECT NULL FROM trip_departures WHERE id = ?`,
+    [tripId, tripId],
+  )
+  return row ? row.version : 0
+}
+
+export async function updateDownloadedVersion(executor: SqlExecutor, tripId: string, version: number) {
+  await executor.runStatement('UPDATE trip_links SET version = ? WHERE trip_id = ?', [version, tripId])
+}
+
+export async function listSharedTripIds(executor: SqlExecutor): Promise<string[]> {
+  return (await executor.listRows<{ id: string }>('SELECT trip_id AS id FROM trip_links')).map(row => row.id)
 }
 
 export function upsertTripLink(executor: SqlExecutor, tripId: string, version: number, memberLinks: readonly MemberLink[]) {
   return upsertRows(executor, 'trip_links', [{ tripId, version, memberLinks: JSON.stringify(memberLinks) }])
 }
 
-/** The other trips stay on the phone, with name-only members. */
-export async function deleteOtherTripLinks(executor: SqlExecutor, sharedTripIds: readonly string[]) {
-  await executor.runStatement(
-    'DELETE FROM trip_links WHERE trip_id NOT IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(sharedTripIds)],
-  )
+/** The trip stays on the phone, with name-only members. */
+export async function deleteTripLink(executor: SqlExecutor, tripId: string) {
+  await executor.runStatement('DELETE FROM trip_links WHERE trip_id = ?', [tripId])
+}
+
+export async function deleteAllTripLinks(executor: SqlExecutor) {
+  await executor.runStatement('DELETE FROM trip_links')
 }
 
 export async function listInvitations(executor: SqlExecutor): Promise<TripInvitation[]> {

@@ -15,11 +15,15 @@ const SELECT_TRIPS = `
   SELECT coalesce(start_date, end_date, '9999-12-31') AS sortDate, rowid AS rowId,
     id, name, start_date AS startDate, end_date AS endDate, country_codes AS countryCodes,
     EXISTS (SELECT 1 FROM trip_links WHERE trip_id = trips.id) AS isShared,
-    (SELECT count(*) FROM trip_changes WHERE trip_id = trips.id) AS pendingChangeCount
+    EXISTS (SELECT 1 FROM trip_links WHERE trip_id = trips.id AND json_array_length(member_links) > 1) AS hasLinkedFriends,
+    (SELECT count(*) FROM trip_changes WHERE trip_id = trips.id) AS pendingChangeCount,
+    (SELECT count(rejection_code) FROM trip_changes WHERE trip_id = trips.id)
+      + (SELECT count(*) FROM trip_conflicts WHERE trip_id = trips.id) AS unresolvedChangeCount
   FROM trips`
 
 function parseTripRow(row: SqlRow<StoredTrip>): StoredTrip {
-  return { ...row, countryCodes: JSON.parse(row.countryCodes), isShared: row.isShared === 1 }
+  const countryCodes = JSON.parse(row.countryCodes)
+  return { ...row, countryCodes, isShared: row.isShared === 1, hasLinkedFriends: row.hasLinkedFriends === 1 }
 }
 
 /** Trips without dates come first, then the latest. */
@@ -53,12 +57,14 @@ export async function listMembers(executor: SqlExecutor, tripId: string): Promis
   }))
 }
 
-export async function getMember(executor: SqlExecutor, tripId: string, memberId: string): Promise<Member> {
-  const row = await executor.getRow<SqlRow<Member>>(
-    'SELECT id, name, is_removed AS isRemoved FROM trip_members WHERE trip_id = ? AND id = ?',
-    [tripId, memberId],
-  )
-  return { ...row, isRemoved: row.isRemoved === 1 }
+/** Includes the removed members. */
+export async function listMemberRecords(executor: SqlExecutor, tripId: string): Promise<Member[]> {
+  const sql = 'SELECT id, name, is_removed AS isRemoved FROM trip_members WHERE trip_id = ?'
+  return (await executor.listRows<SqlRow<Member>>(sql, [tripId])).map(row => ({ ...row, isRemoved: row.isRemoved === 1 }))
+}
+
+export async function getTripOverview(executor: SqlExecutor, tripId: string): Promise<TripOverview> {
+  return parseTripRow(await executor.getRow(`${SELECT_TRIPS} WHERE id = ?`, [tripId]))
 }
 
 export async function findTrip(executor: SqlExecutor, tripId: string): Promise<Trip | null> {
@@ -80,6 +86,16 @@ export function upsertTrip(executor: SqlExecutor, id: string, { name, startDate,
 
 export function upsertMembers(executor: SqlExecutor, tripId: string, members: readonly Member[]) {
   return upsertRows(executor, 'trip_members', members.map(({ id, name, isRemoved }) => ({ tripId, id, name, isRemoved })))
+}
+
+/** Makes an unshared trip independent of the shared trip that has its ID. */
+export async function updateTripId(transaction: SqlExecutor, tripId: string, newTripId: string) {
+  await transaction.executeScript('PRAGMA defer_foreign_keys = ON')
+  await transaction.runStatement('DELETE FROM trip_record_bases WHERE trip_id = ?', [tripId])
+  await transaction.runStatement('UPDATE trip_conflicts SET record_id = ? WHERE record_id = ?', [newTripId, tripId])
+  await transaction.runStatement('UPDATE trips SET id = ? WHERE id = ?', [newTripId, tripId])
+  for (const tableName of ['trip_members', 'expenses', 'expense_shares', 'trip_conflicts'])
+    await transaction.runStatement(`UPDATE ${tableName} SET trip_id = ? WHERE trip_id = ?`, [newTripId, tripId])
 }
 
 export function deleteTrip(executor: SqlExecutor, tripId: string) {

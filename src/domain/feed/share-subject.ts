@@ -1,6 +1,4 @@
-/** What an area offers to share. The shared payload is built from these fields only. */
-export type ShareSubject
-  = | { kind: 'routine', routineId: string }
-    | { kind: 'workout', workoutId: string }
-    | { kind: 'goal', title: string, progress: number, target: number, unit: string }
-    | { kind: 'streak', name: string, count: number, period: 'daily' | 'weekly' | 'monthly' }
+import type { SharePayload } from '@contracts/feed'
+
+/** What an area offers to share. `id` is the record whose deletion withdraws the post. */
+export type ShareSubject = { id: string } & ({ kind: 'routine' | 'workout' } | Extract<SharePayload, { kind: 'goal' | 'streak' }>)

@@ -16,7 +16,11 @@ export interface TripOverview extends TripDetails {
   id: string
   /** Changes are synchronised with the server. */
   isShared: boolean
+  /** Someone else has joined or is invited. */
+  hasLinkedFriends: boolean
   pendingChangeCount: number
+  /** Conflicts and rejected changes. */
+  unresolvedChangeCount: number
 }
 
 export interface Trip extends TripOverview {

@@ -16,8 +16,8 @@ export function useAddByCode(onRequestSent: () => void) {
     if (!await requestConfirmation(options))
       return
     changeRelationshipMutation.mutate({ action: 'sendRequest', userId }, {
-      onSuccess() {
-        showToast(t('add.sent', { name }))
+      onSuccess(status) {
+        showToast(t(status === 'accepted' ? 'add.accepted' : 'add.sent', { name }))
         onRequestSent()
       },
     })

@@ -24,13 +24,14 @@ export function useDatabaseQuery<Data>(queryKey: QueryKey, loadData: (database: 
 export function usePagedQuery<Row>(
   queryKey: QueryKey,
   listPage: (database: Database, lastRow: Row | null) => Promise<Row[]>,
+  isLastPage = (rows: Row[]) => rows.length < PAGE_SIZE,
 ) {
   const { database } = useServices()
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => listPage(database, pageParam as Row | null),
     initialPageParam: null as Row | null,
-    getNextPageParam: lastPage => lastPage.length < PAGE_SIZE ? undefined : lastPage.at(-1),
+    getNextPageParam: lastPage => isLastPage(lastPage) ? undefined : lastPage.at(-1),
     select: ({ pages }) => pages.flat(),
     placeholderData: keepPreviousData,
   })

@@ -44,7 +44,10 @@ export function useDeleteAllDataMutation() {
   // Success unmounts the calling screen, after which only the mutation's own callback still runs.
   return useMutation({
     mutationFn: () => deleteAllData(context),
-    onSuccess: ({ isDeletionPending }) =>
-      showToast(i18n.t(isDeletionPending ? 'deleteAll.accountPending' : 'deleteAll.success', { ns: 'settings' })),
+    onSuccess(accountStatus) {
+      // `UndeletedAccountSheet` reports an account that remains.
+      if (accountStatus !== 'signInRequired')
+        showToast(i18n.t(accountStatus === 'pending' ? 'deleteAll.accountPending' : 'deleteAll.success', { ns: 'settings' }))
+    },
   })
 }

@@ -3,14 +3,16 @@ import type { VisitedCountries } from '@/db/trips/visited-countries'
 import { union } from 'es-toolkit/array/union'
 import { without } from 'es-toolkit/array/without'
 import { findExpense, listExpensePage } from '@/db/trips/expenses'
+import { deleteConflict } from '@/db/trips/trip-conflicts'
 import { listInvitations } from '@/db/trips/trip-links'
-import { deleteTrip, findTrip, listTripPage } from '@/db/trips/trips'
+import { findTrip, listTripPage } from '@/db/trips/trips'
 import { getVisitedCountries, updateCountryMark } from '@/db/trips/visited-countries'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
-import { createTrip, deleteExpense, removeMember, saveExpense, saveMember, saveTripDetails } from '@/services/trips/edit-trip'
+import { createTrip, deleteExpense, markTransferPaid, removeMember, saveExpense, saveMember, saveTripDetails } from '@/services/trips/edit-trip'
 import { loadSettlements } from '@/services/trips/load-settlements'
-import { cancelInvitation, inviteFriend, joinTrip, leaveTrip } from '@/services/trips/share-trip'
+import { cancelInvitation, declineInvitation, inviteFriend, joinTrip, joinTripWithoutMerging, leaveTrip, removeTrip } from '@/services/trips/share-trip'
+import { applyOwnVersion, discardRejectedChange, loadUnresolvedChanges } from '@/services/trips/unresolved-changes'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const tripKeys = {
@@ -20,6 +22,7 @@ const tripKeys = {
   detail: (tripId: string) => [...rootKeys.trips, 'detail', tripId],
   expenses: (tripId: string) => [...rootKeys.trips, 'expenses', tripId],
   expense: (tripId: string, expenseId: string) => [...rootKeys.trips, 'expense', tripId, expenseId],
+  unresolvedChanges: (tripId: string) => [...rootKeys.trips, 'unresolved-changes', tripId],
   settlements: (tripId: string) => [...rootKeys.trips, 'settlements', tripId],
 }
 
@@ -55,6 +58,10 @@ export function useSettlementsQuery(tripId: string) {
   return useDatabaseQuery(tripKeys.settlements(tripId), database => loadSettlements(database, tripId))
 }
 
+export function useUnresolvedChangesQuery(tripId: string) {
+  return useDatabaseQuery(tripKeys.unresolvedChanges(tripId), database => loadUnresolvedChanges(database, tripId))
+}
+
 export function useMarkCountryMutation() {
   return useDatabaseMutation(updateCountryMark, ['trips'], {
     listCacheUpdates: ({ code, isMarked }) => [{
@@ -66,7 +73,7 @@ export function useMarkCountryMutation() {
 }
 
 export function useDeleteTripMutation() {
-  return useDatabaseMutation(deleteTrip, ['trips'])
+  return useServiceMutation(removeTrip)
 }
 
 export function useInviteFriendMutation() {
@@ -107,4 +114,28 @@ export function useSaveExpenseMutation() {
 
 export function useDeleteExpenseMutation() {
   return useServiceMutation(deleteExpense)
+}
+
+export function useMarkTransferPaidMutation() {
+  return useServiceMutation(markTransferPaid)
+}
+
+export function useJoinTripWithoutMergingMutation() {
+  return useServiceMutation(joinTripWithoutMerging)
+}
+
+export function useDeclineInvitationMutation() {
+  return useServiceMutation(declineInvitation)
+}
+
+export function useApplyOwnVersionMutation() {
+  return useServiceMutation(applyOwnVersion)
+}
+
+export function useDiscardRejectedChangeMutation() {
+  return useServiceMutation(discardRejectedChange)
+}
+
+export function useDiscardOwnVersionMutation() {
+  return useDatabaseMutation(deleteConflict, ['trips'])
 }

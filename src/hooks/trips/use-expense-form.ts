@@ -3,17 +3,17 @@ import type { ExpenseDraft, SuggestedTransfer, Trip } from '@/domain/trips/trip'
 import type { ExpenseFormValues } from '@/domain/trips/trip-forms'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
-import { useForm, useFormState } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { createExpenseSchema, toExpenseFormValues, toTransferFormValues } from '@/domain/trips/trip-forms'
 import { useProfile } from '@/hooks/auth/use-profile'
-import { useDeleteExpenseMutation, useSaveExpenseMutation } from '@/hooks/queries/trips'
+import { useDeleteExpenseMutation, useExpenseQuery, useMarkTransferPaidMutation, useSaveExpenseMutation } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
 
-/** The form state and actions that the expense screen and the repayment sheet share. */
+/** The form of the expense screen and the repayment sheet. `expense` is as it was when the form opened. */
 export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expense, transfer?: SuggestedTransfer) {
   const { t } = useTranslation('trips')
   const { generateId, deviceLocale } = useServices()
@@ -23,6 +23,7 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
   const ownMember = profile && trip.members.find(member => member.link?.userId === profile.userId)
   const todayDate = useTodayDate()
   const saveExpenseMutation = useSaveExpenseMutation()
+  const markTransferPaidMutation = useMarkTransferPaidMutation()
   const deleteExpenseMutation = useDeleteExpenseMutation()
 
   function createInitialValues(): ExpenseFormValues {
@@ -42,12 +43,16 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
 
   const [defaultValues] = useState(() => expense ? toExpenseFormValues(expense, fieldSchemas) : createInitialValues())
   const form = useForm({ resolver: zodResolver(createExpenseSchema(fieldSchemas, kind)), defaultValues })
-  const { isDirty } = useFormState({ control: form.control })
+  const { data: storedExpense } = useExpenseQuery(trip.id, defaultValues.id)
+  const isDeletedElsewhere = expense !== undefined && storedExpense === null && deleteExpenseMutation.isIdle
 
   async function saveDraft(draft: ExpenseDraft) {
-    // Uploading unchanged values would undo a friend's edit.
-    if (!expense || isDirty)
+    if (transfer)
+      await markTransferPaidMutation.mutateAsync({ tripId: trip.id, draft })
+    else if (!expense || isDeletedElsewhere)
       await saveExpenseMutation.mutateAsync({ tripId: trip.id, draft })
+    else
+      await saveExpenseMutation.mutateAsync({ tripId: trip.id, draft, original: expense })
   }
 
   async function requestDeletion(onDeleted?: () => void) {
@@ -58,6 +63,7 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
   return {
     form,
     memberOptions: trip.members.map(member => ({ value: member.id, label: member.name })),
+    isDeletedElsewhere,
     saveDraft,
     requestDeletion,
   }

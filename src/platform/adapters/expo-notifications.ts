@@ -7,7 +7,7 @@ import { parseNotificationData, toExpoRequest } from './notification-mapping'
 
 /** Android shows its permission prompt only after a channel exists. iOS ignores these calls. */
 async function createChannels() {
-  for (const channel of ['timers', 'reminders'] as const) {
+  for (const channel of ['timers', 'reminders', 'messages'] as const) {
     await ExpoNotifications.setNotificationChannelAsync(channel, {
       name: i18n.t(`notificationChannels.${channel}`),
       importance: ExpoNotifications.AndroidImportance.HIGH,

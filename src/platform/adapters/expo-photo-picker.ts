@@ -3,17 +3,16 @@ import type { PhotoPicker } from '@/platform/photo-picker'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
 
-const MAX_EDGE_PIXELS = 2560
 const JPEG_QUALITY = 0.8
 
 function listAssetUris(result: ImagePickerResult): string[] {
   return result.canceled ? [] : result.assets.map(asset => asset.uri)
 }
 
-async function encodePhoto(sourceUri: string): Promise<string> {
+async function encodePhoto(sourceUri: string, maxEdgePixels: number): Promise<string> {
   const manipulation = ImageManipulator.manipulate(sourceUri)
   const original = await manipulation.renderAsync()
-  const scale = Math.min(1, MAX_EDGE_PIXELS / Math.max(original.width, original.height))
+  const scale = Math.min(1, maxEdgePixels / Math.max(original.width, original.height))
   const resized = await manipulation.resize({ width: Math.round(original.width * scale) }).renderAsync()
   const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
   // Decoded bitmaps are native memory, which the JavaScript garbage collector would free too late in a batch.

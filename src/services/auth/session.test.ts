@@ -18,7 +18,8 @@ let heldResponse: ServerResponse
 let pendingSync: Promise<string>
 
 function signInAs(displayName: string) {
-  return startSession(context, { token: displayName, profile: { userId: randomUUID(), displayName, friendCode: 'AAAAAAAA' } })
+  const profile = { userId: randomUUID(), displayName, friendCode: 'AAAAAAAA', identityHash: 'ana' }
+  return startSession(context, { token: displayName, profile })
 }
 
 async function sendHeldResponse(status: number, body: unknown) {

@@ -7,6 +7,8 @@ import type { Session } from '@/stores/session-store'
 import { createApiClient } from '@/api/api-client'
 import { ApiError } from '@/api/api-error'
 import { deleteAccountRows, findProfile, upsertProfile } from '@/db/auth/account'
+import { deleteAllTripLinks } from '@/db/trips/trip-links'
+import { isSamePerson } from '@/domain/auth/account-identity'
 import { commitWrite } from '@/services/commit-write'
 
 const SESSION_TOKEN_KEY = 'session-token'
@@ -37,10 +39,13 @@ export async function deleteAccountCache(context: ServiceContext) {
   await context.fileStore.deleteDirectory(ACCOUNT_MEDIA_DIRECTORY)
 }
 
-/** The previous account's data, with its unsent messages, is kept only when the same account returns. */
+/** The previous account's data, with its unsent messages, is kept only when the same person returns. */
 export async function startSession(context: ServiceContext, { token, profile }: { token: string, profile: Profile }) {
-  if ((await findProfile(context.database))?.userId !== profile.userId)
+  const previousProfile = await findProfile(context.database)
+  if (!previousProfile || !isSamePerson(previousProfile, profile))
     await deleteAccountCache(context)
+  else if (previousProfile.userId !== profile.userId)
+    await commitWrite(context, ['trips'], deleteAllTripLinks)
   await upsertProfile(context.database, profile)
   await context.secureStore.setItem(SESSION_TOKEN_KEY, token)
   context.sessionStore.setState({ session: { token, profile, abortController: new AbortController() }, isExpired: false })

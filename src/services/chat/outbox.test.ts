@@ -24,8 +24,9 @@ let stopSync: () => void
 beforeEach(async () => {
   server = await startStandInChatServer()
   context = await createTestContext({ server: { url: server.url, timeoutMs: TIMEOUT_MS } })
-  await startSession(context, { token: 'token', profile: { userId: randomUUID(), displayName: 'Ana', friendCode: 'AAAAAAAA' } })
-  await updateOpenThreads(context.database, [{ id: threadId, friendId: randomUUID(), friendName: 'Ben', lastSequence: 0 }])
+  const profile = { userId: randomUUID(), displayName: 'Ana', friendCode: 'AAAAAAAA', identityHash: 'ana' }
+  await startSession(context, { token: 'token', profile })
+  await updateOpenThreads(context.database, [{ id: threadId, friendId: randomUUID(), friendName: 'Ben' }])
   stopSync = startLiveSync(context, 'token', (error) => {
     throw error
   })

@@ -5,9 +5,10 @@ import type { ServiceContext } from '@/services/dependencies'
 import { FEED_ENDPOINTS } from '@contracts/feed'
 import { memoize } from 'es-toolkit/function/memoize'
 import { pick } from 'es-toolkit/object/pick'
+import { v5 as createNameBasedUuid } from 'uuid'
 import { findMatchingExerciseId } from '@/db/feed/exercise-match'
 import { upsertCustomExercises } from '@/db/gym/exercises'
-import { upsertRoutine } from '@/db/gym/routines'
+import { findRoutine, upsertRoutine } from '@/db/gym/routines'
 import { toExerciseDefinition } from '@/domain/feed/shared-exercise'
 import { createSessionApi } from '@/services/auth/session'
 import { commitWrite } from '@/services/commit-write'
@@ -21,11 +22,22 @@ async function resolveExerciseId(context: ServiceContext, transaction: SqlExecut
   return id
 }
 
-/** Asks the server, which checks `allowSave`, then stores a copy that has no link to the share. */
+function computeRoutineId(shareId: string): string {
+  return createNameBasedUuid('routine', shareId)
+}
+
+/** False again once the user has deleted the copy. */
+export async function isSharedRoutineSaved(executor: SqlExecutor, shareId: string): Promise<boolean> {
+  return await findRoutine(executor, computeRoutineId(shareId)) !== null
+}
+
+/** Asks the server, which checks `allowSave`, then stores one copy, which later changes of the share do not affect. */
 export async function saveSharedRoutine(context: ServiceContext, shareId: string) {
   const payload = await createSessionApi(context).callEndpoint(FEED_ENDPOINTS.saveRoutine, { shareId })
   const getSupersetId = memoize((supersetLetter: string | null) => supersetLetter === null ? null : context.generateId())
   await commitWrite(context, ['routines'], async (transaction) => {
+    if (await isSharedRoutineSaved(transaction, shareId))
+      return
     const items: RoutineItem[] = []
     for (const item of payload.items) {
       items.push({
@@ -35,6 +47,6 @@ export async function saveSharedRoutine(context: ServiceContext, shareId: string
         supersetId: getSupersetId(item.supersetLetter),
       })
     }
-    await upsertRoutine(transaction, { id: context.generateId(), name: payload.name, items })
+    await upsertRoutine(transaction, { id: computeRoutineId(shareId), name: payload.name, items })
   })
 }

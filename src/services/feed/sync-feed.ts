@@ -9,6 +9,7 @@ import { countShares, deleteShares, listSharePage, listSharePhotoRefs, upsertSha
 import { ACCOUNT_MEDIA_DIRECTORY, createSessionApi } from '@/services/auth/session'
 import { cacheMedia } from '@/services/sync/media-cache'
 import { runSync } from '@/services/sync/run-sync'
+import { withdrawDeletedSubjects } from './withdrawals'
 
 const PHOTO_DIRECTORY = `${ACCOUNT_MEDIA_DIRECTORY}/photos`
 
@@ -25,6 +26,7 @@ async function deleteUnusedPhotos({ database, fileStore }: ServiceContext) {
 /** Replaces the cached pages, so that a withdrawn share and its photos leave the phone. */
 export function syncFeed(context: ServiceContext) {
   return runSync(context, 'feed', async (api) => {
+    await withdrawDeletedSubjects(context, api)
     for (const listName of SHARE_LIST_NAMES) {
       const cachedPageCount = Math.ceil(await countShares(context.database, listName) / PAGE_SIZE)
       const limit = clamp(cachedPageCount * PAGE_SIZE, PAGE_SIZE, MAX_SHARE_PAGE_SIZE)
@@ -51,10 +53,10 @@ export async function loadSharePage(context: ServiceContext, listName: ShareList
   })
 }
 
-export function loadSharePhotos(context: ServiceContext, photoRefs: readonly string[]): Promise<Photo[]> {
-  return Promise.all(photoRefs.map(async (photoRef) => {
-    const path = getPhotoPath(photoRef)
-    await cacheMedia(context, 'photo', photoRef, path)
-    return { id: photoRef, path }
-  }))
+/** One at a time, because the server caps a user's concurrent transfers. */
+export async function loadSharePhotos(context: ServiceContext, photoRefs: readonly string[]): Promise<Photo[]> {
+  const photos = photoRefs.map(photoRef => ({ id: photoRef, path: getPhotoPath(photoRef) }))
+  for (const { id, path } of photos)
+    await cacheMedia(context, 'photo', id, path)
+  return photos
 }

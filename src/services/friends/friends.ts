@@ -1,7 +1,7 @@
 import type { Report, User } from '@contracts/friends'
 import type { ServiceContext } from '@/services/dependencies'
 import { FRIEND_CODE_LENGTH, FRIEND_ENDPOINTS, normalizeFriendCode } from '@contracts/friends'
-import { isApiError } from '@/api/api-error'
+import { ignoreRequestFailure, isApiError } from '@/api/api-error'
 import { listFriends, updateFriends } from '@/db/friends/friends'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
@@ -17,9 +17,11 @@ export function syncFriends(context: ServiceContext) {
   })
 }
 
+/** Resolves with the other user's status afterwards: `accepted` also for a request that has crossed theirs. */
 export async function changeRelationship(context: ServiceContext, params: { action: RelationshipAction, userId: string }) {
   await createSessionApi(context).callEndpoint(FRIEND_ENDPOINTS[params.action], { userId: params.userId })
-  await syncFriends(context)
+  await syncFriends(context).catch(ignoreRequestFailure)
+  return (await listFriends(context.database)).find(friend => friend.userId === params.userId)?.status
 }
 
 export function reportUser(context: ServiceContext, report: Report) {

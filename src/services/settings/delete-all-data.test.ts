@@ -51,10 +51,10 @@ describe('a deletion whose process is killed', () => {
     },
   )
 
-  it('keeps only the token that deletes the account', async () => {
+  it('keeps only the token and the ID of the account to delete', async () => {
     const { secureStore } = await relaunchAfterKill('DROP TABLE')
 
-    expect(secureStore.listKeys()).toEqual(['pending-deletion-token'])
+    expect(secureStore.listKeys()).toEqual(['pending-deletion-token', 'undeleted-account'])
   })
 })
 

@@ -1,3 +1,4 @@
+import type { AccountDeletionStatus } from '@/services/auth/delete-account-data'
 import type { ServiceContext } from '@/services/dependencies'
 import { deleteAllRows, deleteFreePages } from '@/db/settings/delete-all-rows'
 import { settingsSchema } from '@/domain/settings/settings'
@@ -15,9 +16,9 @@ async function deleteRecords(context: ServiceContext) {
   const { database, keyValueStore } = context
   keyValueStore.setItem(PHASE_KEY, 'records')
   try {
-    const accountResult = await deleteAccountData(context)
+    const accountStatus = await deleteAccountData(context)
     await deleteAllRows(database)
-    return accountResult
+    return accountStatus
   }
   catch (error) {
     keyValueStore.removeItem(PHASE_KEY)
@@ -44,10 +45,10 @@ async function deleteDeviceData(context: ServiceContext) {
 }
 
 /** Returns the app to a fresh install. */
-export async function deleteAllData(context: ServiceContext): Promise<{ isDeletionPending: boolean }> {
-  const accountResult = await deleteRecords(context)
+export async function deleteAllData(context: ServiceContext): Promise<AccountDeletionStatus> {
+  const accountStatus = await deleteRecords(context)
   await deleteDeviceData(context).finally(() => context.dataChanges.emit('all'))
-  return accountResult
+  return accountStatus
 }
 
 /** Finishes a deletion during which the process was killed. Call at launch, before anything reads the data. */

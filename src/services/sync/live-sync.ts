@@ -12,8 +12,9 @@ import { receiveMessage, syncChat } from '@/services/chat/sync-chat'
 import { syncFeed } from '@/services/feed/sync-feed'
 import { syncFriends } from '@/services/friends/friends'
 import { syncTrips } from '@/services/trips/sync-trips'
+import { createRetryTimer } from './retry-timer'
 
-const RETRY_INTERVAL_MS = 5000
+const RECONNECTION_INTERVAL_MS = 5000
 
 const SYNC_FUNCTIONS: Record<ResourceName, (context: ServiceContext) => Promise<void>> = {
   profile: syncProfile,
@@ -29,6 +30,7 @@ const RESOURCE_NAMES_BY_CHANGE: Partial<Record<DataChange, readonly ResourceName
   // The trips of a restored backup have no links until they are synchronised.
   all: ['trips'],
   tripQueue: ['trips'],
+  withdrawalQueue: ['feed'],
 }
 
 /**
@@ -37,7 +39,9 @@ const RESOURCE_NAMES_BY_CHANGE: Partial<Record<DataChange, readonly ResourceName
  */
 export function startLiveSync(context: ServiceContext, token: string, onError: (error: unknown) => void): () => void {
   const socket = createChatSocket(context.server, token)
-  const staleResourceNames = new Set<ResourceName>()
+  const retryTimers = new Map(RESOURCE_NAMES.map(name => [name, createRetryTimer(() => syncResources([name]))]))
+  /** The resources that have been synchronised since the socket last connected. */
+  const currentResourceNames = new Set<ResourceName>()
   let isStopped = false
 
   function reportError(error: unknown) {
@@ -45,16 +49,23 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
       onError(error)
   }
 
-  function trackSync(resourceName: ResourceName, pendingSync: Promise<void>) {
-    pendingSync.catch(error => error instanceof ApiError ? staleResourceNames.add(resourceName) : reportError(error))
+  function handleFailure(resourceName: ResourceName, error: unknown) {
+    if (error instanceof ApiError && !isStopped)
+      retryTimers.get(resourceName)!.scheduleRetry(error.details.retryAfterMs)
+    else
+      reportError(error)
+  }
+
+  async function syncResource(resourceName: ResourceName) {
+    await SYNC_FUNCTIONS[resourceName](context)
+    currentResourceNames.add(resourceName)
+    retryTimers.get(resourceName)!.cancelRetry()
   }
 
   /** Ignores the resources that a newer server announces and this version does not know. */
   function syncResources(resourceNames: readonly ResourceName[]) {
-    for (const resourceName of intersection(RESOURCE_NAMES, resourceNames)) {
-      staleResourceNames.delete(resourceName)
-      trackSync(resourceName, SYNC_FUNCTIONS[resourceName](context))
-    }
+    for (const resourceName of intersection(RESOURCE_NAMES, resourceNames))
+      syncResource(resourceName).catch(error => handleFailure(resourceName, error))
   }
 
   /** Socket.IO reconnects by itself, except after the server has refused the handshake or ended the connection. */
@@ -63,20 +74,27 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
       socket.disconnect()
     else if (!socket.active)
       socket.connect()
-    else if (socket.connected)
-      syncResources([...staleResourceNames])
   }
 
-  socket.on('connect', () => syncResources(RESOURCE_NAMES))
+  socket.on('connect', () => {
+    currentResourceNames.clear()
+    syncResources(RESOURCE_NAMES)
+  })
   socket.on('disconnect', reason => reason === 'io server disconnect' && updateConnection())
   socket.on('connect_error', ({ message }) => {
     if (message === 'unauthorized' && context.sessionStore.getState().session?.token === token)
       endSession(context, { isExpired: true }).catch(reportError)
   })
   socket.on('resources:changed', syncResources)
-  socket.on('message:new', message => trackSync('chat', receiveMessage(context, message)))
+  socket.on('message:new', (message) => {
+    // Only `syncChat` notices that the server was restored while the socket was disconnected.
+    if (currentResourceNames.has('chat'))
+      receiveMessage(context, message).catch(error => handleFailure('chat', error))
+    else
+      syncResources(['chat'])
+  })
 
-  const retryTimer = setInterval(updateConnection, RETRY_INTERVAL_MS)
+  const reconnectionTimer = setInterval(updateConnection, RECONNECTION_INTERVAL_MS)
   const unsubscribeFunctions = [
     context.connectivity.subscribe(updateConnection),
     context.dataChanges.subscribe(change => syncResources(RESOURCE_NAMES_BY_CHANGE[change] ?? [])),
@@ -86,7 +104,8 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
 
   return () => {
     isStopped = true
-    clearInterval(retryTimer)
+    clearInterval(reconnectionTimer)
+    retryTimers.forEach(retryTimer => retryTimer.cancelRetry())
     unsubscribeFunctions.forEach(unsubscribe => unsubscribe())
     socket.disconnect()
   }

@@ -1,16 +1,15 @@
-import type { TripDetails } from '@contracts/trips'
-import type { SqlExecutor } from '@/db/database'
-import type { TripRecordKey } from '@/db/trips/trip-changes'
+import type { Expense, TripDetails } from '@contracts/trips'
 import type { ExpenseDraft } from '@/domain/trips/trip'
 import type { ServiceContext } from '@/services/dependencies'
-import { deleteExpenses, upsertExpenses } from '@/db/trips/expenses'
-import { upsertTripChange } from '@/db/trips/trip-changes'
+import { findExpense } from '@/db/trips/expenses'
 import { findTrip, listMembers, upsertMembers, upsertTrip } from '@/db/trips/trips'
-import { computeShares } from '@/domain/trips/shares'
+import { buildExpense, computeRepaymentId } from '@/domain/trips/expense'
 import { hasDuplicateName, MAX_MEMBER_COUNT } from '@/domain/trips/trip'
+import { normalizeExpense } from '@/domain/trips/trip-record'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
 import { commitWrite } from '@/services/commit-write'
+import { editRecord } from './edit-record'
 
 interface TripParams {
   tripId: string
@@ -20,20 +19,6 @@ interface TripParams {
 export interface MemberParams {
   tripId: string
   memberId: string
-}
-
-/** Writes one record and, in the same transaction, queues it for upload when the trip is shared. */
-async function editRecord(
-  context: ServiceContext,
-  record: TripRecordKey,
-  writeRecord: (transaction: SqlExecutor) => Promise<void>,
-) {
-  const isQueued = await commitWrite(context, ['trips'], async (transaction) => {
-    await writeRecord(transaction)
-    return upsertTripChange(transaction, record, context.generateId())
-  })
-  if (isQueued)
-    context.dataChanges.emit('tripQueue')
 }
 
 function validateMemberNames(names: readonly string[]) {
@@ -60,43 +45,52 @@ export async function createTrip(context: ServiceContext, params: TripParams & {
   })
 }
 
-export function saveTripDetails(context: ServiceContext, { tripId, details }: TripParams) {
-  const record = { tripId, recordKind: 'details', recordId: tripId } as const
-  return editRecord(context, record, transaction => upsertTrip(transaction, tripId, details))
+export function saveTripDetails(context: ServiceContext, { tripId, details, original }: TripParams & { original?: TripDetails }) {
+  return editRecord(context, tripId, async () => ({ recordKind: 'details', recordId: tripId, record: details, original }))
 }
 
 /** Adds or renames a member. */
-export function saveMember(context: ServiceContext, { tripId, memberId, name }: MemberParams & { name: string }) {
-  return editRecord(context, { tripId, recordKind: 'member', recordId: memberId }, async (transaction) => {
+export function saveMember(context: ServiceContext, params: MemberParams & { name: string, originalName?: string }) {
+  const { tripId, memberId, name, originalName } = params
+  const record = { id: memberId, name, isRemoved: false }
+  return editRecord(context, tripId, async (transaction) => {
     const otherMembers = (await listMembers(transaction, tripId)).filter(member => member.id !== memberId)
     // A set, because two phones can add the same name while offline.
     validateMemberNames([...new Set(otherMembers.map(member => member.name.toLowerCase())), name])
-    await upsertMembers(transaction, tripId, [{ id: memberId, name, isRemoved: false }])
+    return { recordKind: 'member', recordId: memberId, record, original: originalName ? { ...record, name: originalName } : null }
   })
 }
 
 export function removeMember(context: ServiceContext, { tripId, memberId }: MemberParams) {
-  return editRecord(context, { tripId, recordKind: 'member', recordId: memberId }, async (transaction) => {
+  return editRecord(context, tripId, async (transaction) => {
     const member = (await listMembers(transaction, tripId)).find(({ id }) => id === memberId)
-    if (!member)
-      return
-    if (member.hasExpenses) {
+    if (member?.hasExpenses) {
       throw new UserFacingError(
         `memberId ${memberId} is referenced by an expense`,
         i18n.t('members.hasExpenses', { ns: 'trips', name: member.name }),
       )
     }
-    await upsertMembers(transaction, tripId, [{ ...member, isRemoved: true }])
+    return member && { recordKind: 'member', recordId: memberId, record: { id: memberId, name: member.name, isRemoved: true } }
   })
 }
 
-export function saveExpense(context: ServiceContext, { tripId, draft }: { tripId: string, draft: ExpenseDraft }) {
-  const expense = { ...draft, shares: computeShares(draft.id, draft.amountMinorUnits, draft.participantIds) }
-  const record = { tripId, recordKind: 'expense', recordId: draft.id } as const
-  return editRecord(context, record, transaction => upsertExpenses(transaction, tripId, [expense]))
+export function saveExpense(context: ServiceContext, params: { tripId: string, draft: ExpenseDraft, original?: Expense }) {
+  const original = params.original && normalizeExpense(params.original)
+  const record = buildExpense(params.draft, original)
+  return editRecord(context, params.tripId, async () => ({ recordKind: 'expense', recordId: record.id, record, original }))
+}
+
+/** Saves the repayment under the ID that every phone derives for it, so that two members who mark it record it once. */
+export function markTransferPaid(context: ServiceContext, { tripId, draft }: { tripId: string, draft: ExpenseDraft }) {
+  return editRecord(context, tripId, async (transaction) => {
+    let repeatIndex = 0
+    while (await findExpense(transaction, tripId, computeRepaymentId(draft, repeatIndex)))
+      repeatIndex++
+    const id = computeRepaymentId(draft, repeatIndex)
+    return { recordKind: 'expense', recordId: id, record: buildExpense({ ...draft, id }) }
+  })
 }
 
 export function deleteExpense(context: ServiceContext, { tripId, expenseId }: { tripId: string, expenseId: string }) {
-  const record = { tripId, recordKind: 'expense', recordId: expenseId } as const
-  return editRecord(context, record, transaction => deleteExpenses(transaction, tripId, [expenseId]))
+  return editRecord(context, tripId, async () => ({ recordKind: 'expense', recordId: expenseId, record: null }))
 }

@@ -1,92 +1,112 @@
-import type { TripChange, TripPage } from '@contracts/trips'
+import type { JoinedTrip, TripList } from '@contracts/trips'
 import type { ApiClient } from '@/api/api-client'
 import type { SqlExecutor } from '@/db/database'
-import type { PendingChange } from '@/db/trips/trip-changes'
 import type { ServiceContext } from '@/services/dependencies'
-import { MAX_TRIP_CHANGE_COUNT, TRIP_ENDPOINTS } from '@contracts/trips'
-import { pick } from 'es-toolkit/object/pick'
-import { deleteExpenses, findExpense, upsertExpenses } from '@/db/trips/expenses'
-import { deleteTripChanges, insertInitialChanges, listPendingChanges } from '@/db/trips/trip-changes'
-import { deleteOtherTripLinks, getTripVersion, updateInvitations, upsertTripLink } from '@/db/trips/trip-links'
-import { findTrip, getMember, upsertMembers, upsertTrip } from '@/db/trips/trips'
-import { toTripDetails } from '@/domain/trips/trip'
+import { TRIP_ENDPOINTS } from '@contracts/trips'
+import { differenceBy } from 'es-toolkit/array/differenceBy'
+import { keyBy } from 'es-toolkit/array/keyBy'
+import { union } from 'es-toolkit/array/union'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
+import { ApiError, isApiError } from '@/api/api-error'
+import { getKnownVersion, listBases } from '@/db/trips/record-bases'
+import { listNextChanges, upsertChanges } from '@/db/trips/trip-changes'
+import { deleteDeparture, findDeparture, updateDeparture } from '@/db/trips/trip-departures'
+import { deleteTripLink, findDownloadedVersion, listSharedTripIds, updateInvitations, upsertTripLink } from '@/db/trips/trip-links'
+import { listRecordEntries } from '@/db/trips/trip-records'
+import { listMembers } from '@/db/trips/trips'
+import { formatRecordKey } from '@/domain/trips/trip-record'
 import { runSync } from '@/services/sync/run-sync'
+import { downloadChanges } from './download-changes'
+import { inviteLinkedUsers, queueLostRecords, recoverMembership } from './recover-trip'
+import { uploadChanges } from './upload-changes'
 
-/** A change carries the record's current state. */
-async function loadChange(executor: SqlExecutor, pendingChange: PendingChange): Promise<TripChange> {
-  const { tripId, recordKind, recordId } = pendingChange
-  const fields = pick(pendingChange, ['changeId', 'isInsertOnly'])
-  if (recordKind === 'details')
-    return { ...fields, kind: 'details', details: toTripDetails((await findTrip(executor, tripId))!) }
-  if (recordKind === 'member')
-    return { ...fields, kind: 'member', member: await getMember(executor, tripId, recordId) }
-  const expense = await findExpense(executor, tripId, recordId)
-  return expense ? { ...fields, kind: 'expense', expense } : { ...fields, kind: 'expense-deletion', expenseId: recordId }
+const MAX_MERGE_ROUND_COUNT = 5
+
+/** Links a trip that was just shared, joined again or restored, and queues each record that differs from its base. */
+async function linkUnsharedCopy(transaction: SqlExecutor, tripId: string) {
+  if (await findDownloadedVersion(transaction, tripId) !== null || await findDeparture(transaction, tripId))
+    return
+  const entries = await listRecordEntries(transaction, tripId)
+  const bases = await listBases(transaction, tripId)
+  const basesByKey = keyBy(bases, formatRecordKey)
+  const editedKeys = entries.filter(entry => !isEqual(entry.record, basesByKey[formatRecordKey(entry)]?.base))
+  const deletedKeys = differenceBy(bases, entries, formatRecordKey).filter(({ base }) => base !== null)
+  await upsertTripLink(transaction, tripId, 0, [])
+  await upsertChanges(transaction, tripId, [...editedKeys, ...deletedKeys])
 }
 
-/** True for a trip that is on the phone without a link: one that was just shared, restored or joined again. */
-async function isUnlinkedTrip(executor: SqlExecutor, tripId: string): Promise<boolean> {
-  return (await findTrip(executor, tripId))?.isShared === false
-}
-
-async function linkLocalTrip({ database, generateId }: ServiceContext, tripId: string) {
-  await database.runTransaction(async (transaction) => {
-    if (await isUnlinkedTrip(transaction, tripId)) {
-      await upsertTripLink(transaction, tripId, 0, [])
-      await insertInitialChanges(transaction, tripId, generateId)
-    }
-  })
-}
-
-/** Uploads until none is pending, and resolves with the number of changes. */
-async function uploadChanges(context: ServiceContext, api: ApiClient, tripId: string): Promise<number> {
-  const changes = await context.database.runTransaction(async (transaction) => {
-    const pendingChanges = await listPendingChanges(transaction, tripId, MAX_TRIP_CHANGE_COUNT)
-    return Promise.all(pendingChanges.map(pendingChange => loadChange(transaction, pendingChange)))
-  })
-  if (changes.length === 0)
-    return 0
-  await api.callEndpoint(TRIP_ENDPOINTS.applyChanges, { tripId, changes })
-  await deleteTripChanges(context.database, tripId, changes.map(change => change.changeId))
-  return changes.length + await uploadChanges(context, api, tripId)
-}
-
-/** A record that was edited since the upload is kept, because its change will reach the server later and win. */
-async function storePage(transaction: SqlExecutor, tripId: string, page: TripPage) {
-  const pendingIds = new Set((await listPendingChanges(transaction, tripId)).map(change => change.recordId))
-  if (!pendingIds.has(tripId))
-    await upsertTrip(transaction, tripId, page.details)
-  await upsertMembers(transaction, tripId, page.members.filter(member => !pendingIds.has(member.id)))
-  await upsertExpenses(transaction, tripId, page.expenses.filter(expense => !pendingIds.has(expense.id)))
-  await deleteExpenses(transaction, tripId, page.deletedExpenseIds.filter(expenseId => !pendingIds.has(expenseId)))
-  await upsertTripLink(transaction, tripId, page.version, page.links)
-}
-
-async function downloadChanges(context: ServiceContext, api: ApiClient, tripId: string) {
-  const afterVersion = await getTripVersion(context.database, tripId)
-  const page = await api.callEndpoint(TRIP_ENDPOINTS.getTripPage, { tripId, afterVersion })
-  const isStored = await context.database.runTransaction(async (transaction) => {
-    // A restore has replaced the trip meanwhile, and starts another sync.
-    if (await getTripVersion(transaction, tripId) !== afterVersion || await isUnlinkedTrip(transaction, tripId))
-      return false
-    await storePage(transaction, tripId, page)
-    return true
-  })
-  if (isStored && page.hasMore)
+async function exchangeChanges(context: ServiceContext, api: ApiClient, tripId: string) {
+  for (let roundCount = 0; roundCount < MAX_MERGE_ROUND_COUNT; roundCount++) {
+    const uploadStatus = await uploadChanges(context, api, tripId)
     await downloadChanges(context, api, tripId)
+    if (uploadStatus === 'complete')
+      return
+  }
+  throw new ApiError({ code: 'conflict', message: `A change was still outdated after ${MAX_MERGE_ROUND_COUNT} merges` })
 }
 
-export function syncTrips(context: ServiceContext) {
+async function exchangeChangesWithRecovery(context: ServiceContext, api: ApiClient, tripId: string) {
+  try {
+    await exchangeChanges(context, api, tripId)
+  }
+  catch (error) {
+    if (!isApiError(error, 'version_lost'))
+      throw error
+    const members = await listMembers(context.database, tripId)
+    await context.database.runTransaction(transaction => queueLostRecords(transaction, tripId, error.details.commonVersion!))
+    await exchangeChangesWithRecovery(context, api, tripId)
+    await inviteLinkedUsers(api, tripId, members)
+  }
+}
+
+/** Resolves with true when the user has left or deleted `trip` on this phone, and has not joined it again since. */
+async function sendDeparture({ database }: ServiceContext, api: ApiClient, { id: tripId, joinedAt }: JoinedTrip) {
+  const departure = await findDeparture(database, tripId)
+  if (!departure)
+    return false
+  if (departure.joinedAt !== null && departure.joinedAt < joinedAt) {
+    await deleteDeparture(database, tripId)
+    return false
+  }
+  await updateDeparture(database, tripId, joinedAt)
+  await api.callEndpoint(TRIP_ENDPOINTS.leaveTrip, { tripId })
+  return true
+}
+
+async function isUpToDate(executor: SqlExecutor, { id: tripId, version }: JoinedTrip): Promise<boolean> {
+  return await findDownloadedVersion(executor, tripId) === version
+    && await getKnownVersion(executor, tripId) === version
+    && (await listNextChanges(executor, tripId)).length === 0
+}
+
+async function reconcileTrip(context: ServiceContext, api: ApiClient, tripId: string, list: TripList) {
+  const { database } = context
+  const trip = list.trips.find(({ id }) => id === tripId)
+  if (trip) {
+    if (await sendDeparture(context, api, trip) || await isUpToDate(database, trip))
+      return
+    await database.runTransaction(transaction => linkUnsharedCopy(transaction, tripId))
+    await exchangeChangesWithRecovery(context, api, tripId)
+  }
+  else if (list.leftTripIds.includes(tripId)) {
+    await deleteTripLink(database, tripId)
+  }
+  else {
+    await recoverMembership(context, api, tripId, list.invitations)
+    await exchangeChangesWithRecovery(context, api, tripId)
+  }
+}
+
+/** Synchronises the invitations and each trip, or only `onlyTripId`. The first failure is thrown after the other trips. */
+export function syncTrips(context: ServiceContext, onlyTripId?: string) {
   return runSync(context, 'trips', async (api) => {
-    const { trips, invitations } = await api.callEndpoint(TRIP_ENDPOINTS.listTrips, {})
-    await context.database.runTransaction(async (transaction) => {
-      await deleteOtherTripLinks(transaction, trips.map(trip => trip.id))
-      await updateInvitations(transaction, invitations)
-    })
-    for (const { id: tripId, version } of trips) {
-      await linkLocalTrip(context, tripId)
-      if (await uploadChanges(context, api, tripId) > 0 || await getTripVersion(context.database, tripId) !== version)
-        await downloadChanges(context, api, tripId)
-    }
+    const list = await api.callEndpoint(TRIP_ENDPOINTS.listTrips, {})
+    await context.database.runTransaction(transaction => updateInvitations(transaction, list.invitations))
+    const tripIds = union(list.trips.map(trip => trip.id), await listSharedTripIds(context.database))
+    const errors: unknown[] = []
+    for (const tripId of tripIds.filter(id => onlyTripId === undefined || id === onlyTripId))
+      await reconcileTrip(context, api, tripId, list).catch(error => errors.push(error))
+    if (errors.length > 0)
+      throw errors[0]
   })
 }

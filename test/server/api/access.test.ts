@@ -52,6 +52,7 @@ async function seedScenario(role: Role) {
 type Scenario = Awaited<ReturnType<typeof seedScenario>>
 
 const MEMBERS: Role[] = ['owner', 'friend']
+const CHAT_READERS: Role[] = [...MEMBERS, 'former friend', 'blocked']
 const UNBLOCKED_OTHERS: Role[] = ['friend', 'other friend', 'stranger', 'former friend']
 const ALL_OTHERS: Role[] = [...UNBLOCKED_OTHERS, 'blocked']
 
@@ -64,7 +65,7 @@ const ALLOWED_ROLES_BY_ENDPOINT: [keyof typeof ENDPOINTS, Role[]][] = [
   ['removeFriend', ALL_OTHERS],
   ['blockUser', ALL_OTHERS],
   ['unblockUser', ALL_OTHERS],
-  ['listMessages', MEMBERS],
+  ['listMessages', CHAT_READERS],
   ['updateShare', ['owner']],
   ['deleteShare', ['owner']],
   ['saveRoutine', ['friend']],
@@ -94,7 +95,7 @@ const ACTIONS: { name: string, allowedRoles: Role[], runAction: (scenario: Scena
   })),
   ...(['audio', 'photo'] as const).map(kind => ({
     name: `downloadMedia for ${kind}`,
-    allowedRoles: MEMBERS,
+    allowedRoles: kind === 'audio' ? CHAT_READERS : MEMBERS,
     runAction: ({ caller, mediaRefs }: Scenario) => caller.api.downloadMedia(kind, mediaRefs[kind]),
   })),
   { name: 'createShare', allowedRoles: ['friend', 'other friend'], runAction: ({ caller, owner }) => seedShare(caller, owner) },

@@ -4,7 +4,7 @@ import { generateKeyPairSync, hash, randomUUID, sign } from 'node:crypto'
 import { ACCOUNT_ENDPOINTS, CREATE_SESSION_ENDPOINT, PROVIDER_NAMES } from '@contracts/auth'
 import { FRIEND_ENDPOINTS } from '@contracts/friends'
 import { TEST_LOGIN_ENDPOINTS } from '@dev/test-logins'
-import { createOnlineApi, signInTestUser } from '@dev/test-users'
+import { createFriendship, createOnlineApi, signInTestUser } from '@dev/test-users'
 import { fetchTrip, seedJoinedTrip } from '@test/support/shared-trips'
 import { getOutcome, PHOTO_BYTES, seedShare, VOICE_BYTES } from '@test/support/social'
 import { sendText, sendVoiceNote, setUpTestServer } from '@test/support/test-server'
@@ -157,9 +157,11 @@ describe('account deletion', () => {
     await seedJoinedTrip(ana, ben)
     await ana.api.callEndpoint(FRIEND_ENDPOINTS.createNearbyToken, {})
     await ana.api.callEndpoint(FRIEND_ENDPOINTS.sendRequest, { userId: chloe.userId })
+    await createFriendship(dev, ana)
+    await seedJoinedTrip(dev, ana)
     await dev.api.callEndpoint(FRIEND_ENDPOINTS.blockUser, { userId: ana.userId })
     await dev.api.callEndpoint(FRIEND_ENDPOINTS.reportUser, { userId: ana.userId, reason: 'spam', details: '' })
-    await waitFor(async () => expect(await listTablesContaining(ana.userId)).toHaveLength(14))
+    await waitFor(async () => expect(await listTablesContaining(ana.userId)).toHaveLength(17))
 
     await ana.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteAccount, {})
 
@@ -173,6 +175,16 @@ describe('account deletion', () => {
     await ana.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteAccount, {})
 
     expect(await fetchTrip(ben, tripId)).toMatchObject({ expenses: [{ description: 'Dinner' }], links: [{ userId: ben.userId }] })
+  })
+
+  it('retains the reports about the user, without the profile', async () => {
+    const { ana, ben } = await server.createFriends()
+    await ben.api.callEndpoint(FRIEND_ENDPOINTS.reportUser, { userId: ana.userId, reason: 'spam', details: 'Adverts' })
+
+    await ana.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteAccount, {})
+
+    expect(await server.getDatabase().queryRows('SELECT reported_id, details FROM reports WHERE reporter_id = $1', [ben.userId]))
+      .toEqual([{ reported_id: null, details: 'Adverts' }])
   })
 
   it('revokes the Apple token', async () => {

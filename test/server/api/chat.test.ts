@@ -1,15 +1,15 @@
 import type { TestFriends } from '@test/support/test-server'
 import { randomUUID } from 'node:crypto'
 import { ACCOUNT_ENDPOINTS } from '@contracts/auth'
+import { CHAT_ENDPOINTS } from '@contracts/chat'
 import { FRIEND_ENDPOINTS } from '@contracts/friends'
-import { BYTES_PER_MB } from '@contracts/media'
 import { createFriendship } from '@dev/test-users'
-import { fetchMessages, getOutcome, PHOTO_BYTES, VOICE_BYTES } from '@test/support/social'
+import { fetchMessages, getOutcome, VOICE_BYTES } from '@test/support/social'
 import { sendText, sendVoiceNote, setUpTestServer } from '@test/support/test-server'
 import { waitFor } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 
-const server = setUpTestServer({ UPLOAD_MB_PER_DAY: '3', MESSAGES_PER_MINUTE: '50' })
+const server = setUpTestServer({ MESSAGES_PER_MINUTE: '50' })
 
 let ana: TestFriends['ana']
 let ben: TestFriends['ben']
@@ -19,12 +19,6 @@ beforeEach(async () => {
   ({ ana, ben, threadId } = await server.createFriends())
   anaSocket = await server.connectSocket(ana)
 })
-
-function createAudioBytes(byteCount: number): Uint8Array {
-  const bytes = new Uint8Array(byteCount)
-  bytes.set(VOICE_BYTES)
-  return bytes
-}
 
 describe('message:send', () => {
   it('is acknowledged with ok, id and sentAt', async () => {
@@ -110,33 +104,27 @@ describe('message:send', () => {
 })
 
 describe('a thread', () => {
+  it('cannot be read by a user who has blocked the sender', async () => {
+    await sendText(anaSocket, threadId, 'Hi')
+
+    await ben.api.callEndpoint(FRIEND_ENDPOINTS.blockUser, { userId: ana.userId })
+
+    expect(await getOutcome(fetchMessages(ben, threadId))).toBe('not_found')
+  })
+
+  it('keeps the name that a former friend had', async () => {
+    await ana.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ben.userId })
+
+    await ana.api.callEndpoint(ACCOUNT_ENDPOINTS.updateProfile, { displayName: 'Private name' })
+
+    expect(await ben.api.callEndpoint(CHAT_ENDPOINTS.listThreads, {})).toMatchObject({ readOnlyThreads: [{ friendName: 'Ana' }] })
+  })
+
   it('has its history again when the friendship is renewed', async () => {
     await sendText(anaSocket, threadId, 'Hi')
     await ben.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ana.userId })
 
     expect(await fetchMessages(ben, await createFriendship(ben, ana))).toMatchObject([{ body: 'Hi' }])
-  })
-})
-
-describe('an upload', () => {
-  it('is downloaded unchanged', async () => {
-    const audioRef = await ana.api.uploadMedia('audio', VOICE_BYTES)
-
-    expect([...await ana.api.downloadMedia('audio', audioRef)]).toEqual([...VOICE_BYTES])
-  })
-
-  it.each([['audio', PHOTO_BYTES], ['photo', VOICE_BYTES]] as const)('is refused when it is not %s', async (kind, bytes) => {
-    expect(await getOutcome(ana.api.uploadMedia(kind, bytes))).toBe('unsupported_media_type')
-  })
-
-  it('is refused above the size limit', async () => {
-    expect(await getOutcome(ana.api.uploadMedia('audio', createAudioBytes(2 * BYTES_PER_MB + 1)))).toBe('payload_too_large')
-  })
-
-  it('is refused above UPLOAD_MB_PER_DAY, also when concurrent', async () => {
-    const uploadAudio = () => getOutcome(ana.api.uploadMedia('audio', createAudioBytes(2 * BYTES_PER_MB)))
-
-    expect((await Promise.all([uploadAudio(), uploadAudio()])).sort()).toEqual(['ok', 'quota_exceeded'])
   })
 })
 

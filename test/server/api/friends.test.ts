@@ -1,5 +1,6 @@
 import type { TestUser } from '@dev/test-users'
 import type { RelationshipAction } from '@/services/friends/friends'
+import { ACCOUNT_ENDPOINTS } from '@contracts/auth'
 import { FRIEND_ENDPOINTS } from '@contracts/friends'
 import { fetchFriends, getOutcome } from '@test/support/social'
 import { setUpTestServer } from '@test/support/test-server'
@@ -80,6 +81,16 @@ describe('a friend request', () => {
     expect(await listStatuses()).toEqual([[], []])
   })
 
+  it('cannot be repeated more than five times in a week', async () => {
+    const repeatRequest = () => runAction(ben, 'deleteRequest', ana).then(() => getOutcome(runAction(ana, 'sendRequest', ben)))
+    const outcomes: string[] = []
+
+    while (outcomes.length < 5)
+      outcomes.push(await repeatRequest())
+
+    expect(outcomes).toEqual(['ok', 'ok', 'ok', 'ok', 'quota_exceeded'])
+  })
+
   it('is removed by a block, which its sender does not see', async () => {
     await runAction(ben, 'blockUser', ana)
 
@@ -102,6 +113,14 @@ describe('a block', () => {
     await runAction(ana, 'unblockUser', ben)
 
     expect(await getOutcome(runAction(ben, 'sendRequest', ana))).toBe('ok')
+  })
+
+  it('hides a later name from a blocked user who blocks back', async () => {
+    await ana.api.callEndpoint(ACCOUNT_ENDPOINTS.updateProfile, { displayName: 'Private name' })
+
+    await runAction(ben, 'blockUser', ana)
+
+    expect(await fetchFriends(ben)).toMatchObject([{ displayName: 'Ana' }])
   })
 
   it('cannot be lifted by the blocked user', async () => {

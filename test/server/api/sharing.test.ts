@@ -1,3 +1,4 @@
+import type { TripChange } from '@contracts/trips'
 import type { TestUser } from '@dev/test-users'
 import { randomUUID } from 'node:crypto'
 import { FEED_ENDPOINTS } from '@contracts/feed'
@@ -93,6 +94,11 @@ describe('a share', () => {
 })
 
 describe('a shared trip', () => {
+  async function sendChange(tripId: string, change: TripChange) {
+    const [result] = await ana.api.callEndpoint(TRIP_ENDPOINTS.applyChanges, { tripId, changes: [change] })
+    return result!.version
+  }
+
   it('cannot be read before the invitation is accepted', async () => {
     const { tripId } = await seedTripInvitation(ana, ben)
 
@@ -122,15 +128,26 @@ describe('a shared trip', () => {
     expect(await server.getDatabase().queryRows('SELECT FROM trips WHERE id = $1', [tripId])).toEqual([])
   })
 
-  it('does not let a repeated change undo a later one', async () => {
+  it('gives a repeated change its first result, and does not let it undo a later one', async () => {
     const { tripId, unlinkedMemberId } = await seedJoinedTrip(ana, ben)
-    const firstChange = createExpenseChange(unlinkedMemberId, unlinkedMemberId)
-    const laterChange = { ...firstChange, changeId: randomUUID(), expense: { ...firstChange.expense, description: 'Lunch' } }
+    const change = createExpenseChange(unlinkedMemberId, unlinkedMemberId)
+    const version = await sendChange(tripId, change)
+    const expenseId = change.expense.id
+    await sendChange(tripId, { kind: 'expense-deletion', changeId: randomUUID(), baseVersion: version!, expenseId })
 
-    for (const change of [firstChange, laterChange, firstChange])
-      await ana.api.callEndpoint(TRIP_ENDPOINTS.applyChanges, { tripId, changes: [change] })
+    expect(await sendChange(tripId, change)).toBe(version)
+    expect((await fetchTrip(ben, tripId)).deletedExpenseIds).toEqual([expenseId])
+  })
 
-    expect((await fetchTrip(ben, tripId)).expenses.at(-1)?.description).toBe('Lunch')
+  it('does not apply a change whose baseVersion is outdated', async () => {
+    const { tripId } = await seedJoinedTrip(ana, ben)
+    const { details, version: baseVersion } = await fetchTrip(ana, tripId)
+    const renameTrip = (name: string) =>
+      sendChange(tripId, { kind: 'details', changeId: randomUUID(), baseVersion, details: { ...details, name } })
+    await renameTrip('Porto')
+
+    expect(await renameTrip('Faro')).toBeNull()
+    expect((await fetchTrip(ben, tripId)).details.name).toBe('Porto')
   })
 
   it.each([

@@ -3,7 +3,7 @@ import type { TestContext } from '@test/support/test-context'
 import type { ShareSubject } from '@/domain/feed/share-subject'
 import { FEED_ENDPOINTS } from '@contracts/feed'
 import { seedFinishedWorkout, seedRoutine } from '@test/support/gym'
-import { createSignedInContext, fetchShares, PHOTO_BYTES, seedShare } from '@test/support/social'
+import { createSignedInContext, fetchShares, PHOTO_BYTES, ROUTINE_PAYLOAD, seedShare } from '@test/support/social'
 import { setUpTestServer } from '@test/support/test-server'
 import { range } from 'es-toolkit'
 import { findExercise, upsertCustomExercises } from '@/db/gym/exercises'
@@ -28,7 +28,7 @@ beforeEach(async () => {
 async function shareSubject(context: TestContext, subject: ShareSubject, recipient: TestUser) {
   const shareId = context.generateId()
   const draft = await loadShareDraft(context.database, subject)
-  await publishShare(context, { ...draft!, shareId, recipientIds: [recipient.userId], allowSave: true })
+  await publishShare(context, { ...draft!, shareId, subjectId: subject.id, recipientIds: [recipient.userId], allowSave: true })
   return shareId
 }
 
@@ -38,7 +38,7 @@ describe('a share draft', () => {
     const workoutId = await seedFinishedWorkout(benContext, { name: 'Push', sets })
     await updateWorkoutSession(benContext.database, workoutId, { note: 'Shoulder hurts' })
 
-    expect((await loadShareDraft(benContext.database, { kind: 'workout', workoutId }))?.payload).toEqual({
+    expect((await loadShareDraft(benContext.database, { kind: 'workout', id: workoutId }))?.payload).toEqual({
       kind: 'workout',
       name: 'Push',
       durationSec: 3600,
@@ -54,7 +54,7 @@ describe('a share draft', () => {
   })
 
   it('holds only the name and count of a streak', async () => {
-    const subject = { kind: 'streak', name: 'Social', count: 4, period: 'daily', selectionToken: 'apps' } as ShareSubject
+    const subject = { kind: 'streak', id: 'group', name: 'Social', count: 4, period: 'daily', selectionToken: 'apps' } as const
 
     expect((await loadShareDraft(benContext.database, subject))?.payload)
       .toEqual({ kind: 'streak', name: 'Social', count: 4, period: 'daily' })
@@ -69,7 +69,7 @@ describe('sharing past the limits of the contract', () => {
   it('truncates the names in a workout', async () => {
     const workoutId = await seedFinishedWorkout(benContext, { name: longName, exerciseId: 'custom', sets: [{ reps: 5 }] })
 
-    await shareSubject(benContext, { kind: 'workout', workoutId }, ana)
+    await shareSubject(benContext, { kind: 'workout', id: workoutId }, ana)
 
     expect(await fetchShares(ana)).toMatchObject([{ payload: { name: expectedName, exercises: [{ name: expectedName }] } }])
   })
@@ -77,7 +77,7 @@ describe('sharing past the limits of the contract', () => {
   it('truncates the names in a routine', async () => {
     const routineId = await seedRoutine(benContext, [{ exerciseId: 'custom' }])
 
-    await shareSubject(benContext, { kind: 'routine', routineId }, ana)
+    await shareSubject(benContext, { kind: 'routine', id: routineId }, ana)
 
     expect(await fetchShares(ana)).toMatchObject([{ payload: { items: [{ name: expectedName }] } }])
   })
@@ -88,7 +88,7 @@ describe('sharing past the limits of the contract', () => {
   ])('names the cause for a routine with %s', async (_description, items, userMessage) => {
     const routineId = await seedRoutine(benContext, items)
 
-    await expect(shareSubject(benContext, { kind: 'routine', routineId }, ana)).rejects.toMatchObject({ userMessage })
+    await expect(shareSubject(benContext, { kind: 'routine', id: routineId }, ana)).rejects.toMatchObject({ userMessage })
   })
 })
 
@@ -100,7 +100,7 @@ describe('saving a routine with a custom exercise', () => {
       { ...CUSTOM_EXERCISE_DEFAULTS, id: 'custom', name: 'Sofa Lift', primaryMuscles: ['glutes'], description: 'Private' },
     ])
     const routineId = await seedRoutine(anaContext, [{ exerciseId: 'custom' }, {}])
-    shareId = await shareSubject(anaContext, { kind: 'routine', routineId }, ben)
+    shareId = await shareSubject(anaContext, { kind: 'routine', id: routineId }, ben)
     await saveSharedRoutine(benContext, shareId)
   })
 
@@ -111,11 +111,41 @@ describe('saving a routine with a custom exercise', () => {
       .toMatchObject({ name: 'Sofa Lift', primaryMuscles: ['glutes'], description: '', isCustom: true })
   })
 
-  it('reuses the copied exercise the second time', async () => {
+  it('stores one copy when repeated', async () => {
     await saveSharedRoutine(benContext, shareId)
+
+    expect(await listRoutines(benContext.database)).toHaveLength(1)
+  })
+
+  it('reuses the copied exercise for another share', async () => {
+    const [share] = await fetchShares(ben)
+
+    await saveSharedRoutine(benContext, await seedShare(ana, ben, { payload: share!.payload }))
 
     const [firstCopy, secondCopy] = await listRoutines(benContext.database)
     expect(secondCopy?.items).toEqual(firstCopy?.items)
+  })
+})
+
+describe('publishing', () => {
+  it('reduces photos to 1,600 pixels', async () => {
+    const encodePhoto = jest.spyOn(benContext.photoPicker, 'encodePhoto')
+    const photo = { id: 'photo', path: 'photos/photo.jpg' }
+    await benContext.fileStore.writeFile(photo.path, PHOTO_BYTES)
+    const share = { shareId: benContext.generateId(), subjectId: 'routine', recipientIds: [ana.userId], allowSave: true }
+
+    await publishShare(benContext, { ...share, payload: ROUTINE_PAYLOAD, photos: [photo] })
+
+    expect(encodePhoto).toHaveBeenCalledWith(benContext.fileStore.getFileUri(photo.path), 1600)
+  })
+
+  it('succeeds when only the refresh afterwards fails', async () => {
+    const id = await seedRoutine(benContext, [{}])
+    jest.spyOn(benContext.connectivity, 'isConnected').mockReturnValue(false).mockReturnValueOnce(true)
+
+    await shareSubject(benContext, { kind: 'routine', id }, ana)
+
+    expect(await fetchShares(ana)).toHaveLength(1)
   })
 })
 

@@ -5,16 +5,17 @@ import { FRIEND_ENDPOINTS } from '@contracts/friends'
 import { exportDocument } from '@test/support/backup'
 import { createSignedInContext } from '@test/support/social'
 import { setUpTestServer } from '@test/support/test-server'
+import { editExpense, inviteMember, syncPhones } from '@test/support/trip-phones'
 import { seedExpense, seedTrip } from '@test/support/trips'
 import { waitFor } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 import { findExpense, listExpensePage } from '@/db/trips/expenses'
-import { deleteTrip, findTrip } from '@/db/trips/trips'
+import { deleteTrip, findTrip, listTripPage } from '@/db/trips/trips'
 import { restoreBackup } from '@/services/settings/restore-backup'
 import { stageBackup } from '@/services/settings/stage-backup'
 import { deleteExpense, removeMember, saveTripDetails } from '@/services/trips/edit-trip'
 import { loadSettlements } from '@/services/trips/load-settlements'
-import { inviteFriend, joinTrip, leaveTrip } from '@/services/trips/share-trip'
+import { joinTrip, joinTripWithoutMerging, leaveTrip, removeTrip } from '@/services/trips/share-trip'
 import { syncTrips } from '@/services/trips/sync-trips'
 
 const server = setUpTestServer()
@@ -27,10 +28,8 @@ let trip: SeededTrip
 let tripId: string
 let expenseId: string
 
-async function inviteBen() {
-  const [ownMemberId, memberId] = trip.memberIds as [string, string]
-  const storedTrip = await findTrip(anaContext.database, tripId)
-  await inviteFriend(anaContext, { trip: storedTrip!, ownMemberId, memberId, userId: ben.userId })
+function inviteBen() {
+  return inviteMember(anaContext, trip, ben)
 }
 
 beforeEach(async () => {
@@ -45,9 +44,8 @@ beforeEach(async () => {
 })
 
 /** Ana's changes reach the server first. */
-async function syncBothPhones() {
-  for (const context of [anaContext, benContext, anaContext])
-    await syncTrips(context)
+function syncBothPhones() {
+  return syncPhones(anaContext, benContext)
 }
 
 function readBothPhones<Result>(readData: (context: TestContext) => Promise<Result>) {
@@ -68,25 +66,6 @@ describe('offline edits of a shared trip', () => {
     const [anaSettlements, benSettlements] = await readBothPhones(({ database }) => loadSettlements(database, tripId))
     expect(anaSettlements).toMatchObject([{ spentMinorUnits: 6004 }])
     expect(benSettlements).toEqual(anaSettlements)
-  })
-
-  it('keep the edit that reaches the server last', async () => {
-    await seedExpense(benContext, trip, { id: expenseId, description: 'Edited by Ben' })
-    await seedExpense(anaContext, trip, { id: expenseId, description: 'Edited by Ana' })
-
-    await syncBothPhones()
-
-    expect(await readBothPhones(({ database }) => findExpense(database, tripId, expenseId)))
-      .toMatchObject([{ description: 'Edited by Ben' }, { description: 'Edited by Ben' }])
-  })
-
-  it('delete an edited expense when the deletion arrives last', async () => {
-    await seedExpense(anaContext, trip, { id: expenseId, description: 'Edited by Ana' })
-    await deleteExpense(benContext, { tripId, expenseId })
-
-    await syncBothPhones()
-
-    expect(await readBothPhones(({ database }) => findExpense(database, tripId, expenseId))).toEqual([null, null])
   })
 
   it('keep a removed member to whom the other phone gave an expense', async () => {
@@ -160,6 +139,28 @@ describe('a trip restored from a backup', () => {
       .toMatchObject([{ description: 'Edited by Ana' }, { description: 'Edited by Ana' }])
   })
 
+  it('keeps an edit made after the restore', async () => {
+    const runRestore = await prepareRestore()
+    await editExpense(anaContext, tripId, expenseId, { amountMinorUnits: 12_000 })
+    await syncBothPhones()
+    await runRestore()
+
+    await editExpense(benContext, tripId, expenseId, { description: 'Lunch' })
+    await syncBothPhones()
+
+    expect(await findExpense(anaContext.database, tripId, expenseId))
+      .toMatchObject({ description: 'Lunch', amountMinorUnits: 12_000 })
+  })
+
+  it('keeps a deletion made after the restore', async () => {
+    await (await prepareRestore())()
+
+    await deleteExpense(benContext, { tripId, expenseId })
+    await syncBothPhones()
+
+    expect(await countExpenses()).toEqual([0, 0])
+  })
+
   it('does not bring back an expense that was deleted since', async () => {
     const runRestore = await prepareRestore()
     await deleteExpense(anaContext, { tripId, expenseId })
@@ -206,6 +207,22 @@ describe('a member who leaves', () => {
     expect(await findTrip(benContext.database, tripId)).toMatchObject({ name: 'Lisbon', isShared: false })
   })
 
+  it('leaves a trip that has no linked friends', async () => {
+    expect(await findTrip(anaContext.database, tripId)).toMatchObject({ hasLinkedFriends: false })
+  })
+
+  it('can join again and keep the copy as a separate trip', async () => {
+    await seedExpense(benContext, trip)
+    await inviteBen()
+
+    await joinTripWithoutMerging(benContext, tripId)
+    await syncBothPhones()
+
+    const copy = (await listTripPage(benContext.database, null)).find(({ isShared }) => !isShared)
+    expect(await listExpensePage(benContext.database, copy!.id, null)).toHaveLength(2)
+    expect(await countExpenses()).toEqual([1, 1])
+  })
+
   it('brings the expenses added meanwhile when joining again', async () => {
     await seedExpense(benContext, trip)
     await inviteBen()
@@ -214,5 +231,29 @@ describe('a member who leaves', () => {
     await syncTrips(anaContext)
 
     expect(await listExpensePage(anaContext.database, tripId, null)).toHaveLength(2)
+  })
+})
+
+describe('a shared trip that is deleted without a session', () => {
+  beforeEach(async () => {
+    await removeTrip(benContext, tripId)
+    await syncBothPhones()
+  })
+
+  it('does not come back', async () => {
+    expect(await findTrip(benContext.database, tripId)).toBeNull()
+  })
+
+  it('is left on the server', async () => {
+    expect((await findTrip(anaContext.database, tripId))?.members[1]).toMatchObject({ name: 'Ben', link: null })
+  })
+
+  it('is downloaded after the user has joined again on another phone', async () => {
+    await inviteBen()
+    await joinTrip(await createSignedInContext(server.getSettings(), ben), tripId)
+
+    await syncTrips(benContext)
+
+    expect(await countExpenses()).toEqual([1, 1])
   })
 })

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { NameSheet } from '@/components/form/name-sheet'
 import { IconButton } from '@/components/ui/button'
 import { toRoutineItem } from '@/domain/gym/routine'
+import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
 import { useRoutineUpdate } from '@/hooks/gym/use-routine-update'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
 import { useSaveRoutineMutation } from '@/hooks/queries/routines'
 import { useDeleteWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useServices } from '@/hooks/use-services'
 import { showToast } from '@/lib/toast'
@@ -19,7 +19,7 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
   const navigation = useAppNavigation()
   const { generateId } = useServices()
   const { showMenu } = useDialogs()
-  const { confirmDelete } = useConfirmations()
+  const confirmDelete = useSubjectDeletionConfirmation(workout.id)
   const startWorkout = useStartWorkout()
   const saveRoutineMutation = useSaveRoutineMutation()
   const deleteWorkoutMutation = useDeleteWorkoutMutation()

@@ -8,9 +8,9 @@ import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { MAX_NAME_LENGTH } from '@/config/limits'
 import { SPACING } from '@/config/tokens'
+import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
 import { useDeleteRoutineMutation, useSaveRoutineMutation } from '@/hooks/queries/routines'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useServices } from '@/hooks/use-services'
 
@@ -19,7 +19,7 @@ export function RoutineCard({ routine, onStart }: { routine: Routine, onStart: (
   const navigation = useAppNavigation()
   const { generateId } = useServices()
   const { showMenu } = useDialogs()
-  const { confirmDelete } = useConfirmations()
+  const confirmDelete = useSubjectDeletionConfirmation(routine.id)
   const saveRoutineMutation = useSaveRoutineMutation()
   const deleteRoutineMutation = useDeleteRoutineMutation()
   const { id: routineId, name } = routine
@@ -50,7 +50,7 @@ export function RoutineCard({ routine, onStart }: { routine: Routine, onStart: (
       <Column>
         <Row gap="xs">
           <Text variant="subheading" isFlexible>{name}</Text>
-          <ShareButton subject={{ kind: 'routine', routineId }} name={name} />
+          <ShareButton subject={{ kind: 'routine', id: routineId }} name={name} />
           <IconButton icon="ellipsis-horizontal" label={t('actions.optionsFor', { name })} onPress={showRoutineMenu} />
         </Row>
         <ExercisePreview exercises={routine.items.map(item => ({ name: item.exerciseName, setCount: item.setCount }))} />
