@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react'
 import type { Dependencies } from '@/services/dependencies'
 import { preventAutoHideAsync } from 'expo-splash-screen'
-import { UndeletedAccountSheet } from '@/components/auth/undeleted-account-sheet'
 import { AppProviders } from '@/providers/app-providers'
 import { AppNavigation } from './navigation/app-navigation'
 
@@ -12,7 +11,6 @@ export function App({ dependencies, children }: PropsWithChildren<{ dependencies
   return (
     <AppProviders dependencies={dependencies}>
       <AppNavigation />
-      <UndeletedAccountSheet />
       {children}
     </AppProviders>
   )

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react'
 import type { CardType } from '@/domain/dashboard/layout'
 import { createElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { UndeletedAccountSheet } from '@/components/auth/undeleted-account-sheet'
 import { ChatHeaderButton } from '@/components/chat/chat-header-button'
 import { ExportSuggestion } from '@/components/dashboard/export-suggestion'
 import { BodyMapCard, LastWorkoutCard } from '@/components/dashboard/gym-cards'
@@ -65,6 +66,7 @@ export function DashboardScreen() {
       {cardTypes.length === 0 && (
         <EmptyState icon="grid-outline" title={t('empty.cardsTitle')} message={t('empty.cards')} action={editAction} />
       )}
+      <UndeletedAccountSheet />
     </Screen>
   )
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { UndeletedAccountSheet } from '@/components/auth/undeleted-account-sheet'
 import { PERMISSION_STEPS, PermissionStep } from '@/components/onboarding/permission-step'
 import { WelcomeStep } from '@/components/onboarding/welcome-step'
 import { useUpdateSettings } from '@/hooks/use-settings'
@@ -16,7 +17,10 @@ export function OnboardingScreen() {
       setStepIndex(stepIndex + 1)
   }
 
-  return step
-    ? <PermissionStep key={step.name} step={step} onContinue={advanceStep} />
-    : <WelcomeStep onContinue={advanceStep} />
+  return (
+    <>
+      {step ? <PermissionStep key={step.name} step={step} onContinue={advanceStep} /> : <WelcomeStep onContinue={advanceStep} />}
+      <UndeletedAccountSheet />
+    </>
+  )
 }

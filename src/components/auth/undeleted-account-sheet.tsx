@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Sheet } from '@/components/ui/sheet'
@@ -6,15 +7,19 @@ import { useAccountDeletionStatusQuery, useKeepAccountMutation, useSignInAndDele
 import { showToast } from '@/lib/toast'
 import { ProviderButtons } from './provider-buttons'
 
-/** Opens when Delete all data has wiped the phone without a session that could delete the account. */
+/**
+ * Opens when Delete all data has wiped the phone without a session that could delete the account. After an offline
+ * deletion, that can turn out when onboarding is already over.
+ */
 export function UndeletedAccountSheet() {
   const { t } = useTranslation('auth')
+  const isFocused = useIsFocused()
   const { data: status } = useAccountDeletionStatusQuery()
   const signInAndDeleteAccountMutation = useSignInAndDeleteAccountMutation()
   const keepAccountMutation = useKeepAccountMutation()
   const keepAccount = () => keepAccountMutation.mutate(undefined, { onSuccess: () => showToast(t('deletion.kept')) })
   const reportDeletion = (isDeleted: boolean) => isDeleted && showToast(t('deletion.done'))
-  return status === 'signInRequired' && (
+  return isFocused && status === 'signInRequired' && (
     <Sheet title={t('deletion.title')} onClose={keepAccount}>
       <Text color="textSecondary">{t('deletion.message')}</Text>
       <ProviderButtons
