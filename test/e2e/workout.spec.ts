@@ -19,6 +19,13 @@ async function logThreeSets(page: Page, exerciseName: string) {
   }
 }
 
+async function renameWorkout(page: Page, name: string) {
+  await clickButton(page, 'Rename')
+  await page.getByRole('textbox', { name: 'Workout name' }).fill(name)
+  await clickButton(page, 'Save')
+  await expect(page.getByRole('heading', { name })).toBeVisible()
+}
+
 test('logs a five-exercise workout across a reload', async ({ page }) => {
   await openAppWithoutAccount(page)
   await clickTab(page, 'Gym')
@@ -30,6 +37,8 @@ test('logs a five-exercise workout across a reload', async ({ page }) => {
   for (const name of EXERCISE_NAMES.slice(0, 2))
     await logThreeSets(page, name)
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(6)
+  // A tick shows before its commit. The new name shows after its own, which follows those of the ticks.
+  await renameWorkout(page, 'Full body')
 
   await page.reload()
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(6)

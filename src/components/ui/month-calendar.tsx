@@ -1,17 +1,15 @@
-import type { DateData } from 'react-native-calendars'
 import type { LocalDate } from '@/domain/date'
-import { createContext, use } from 'react'
+import { chunk } from 'es-toolkit/array/chunk'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Calendar } from 'react-native-calendars'
 import { MIN_TOUCH_SIZE, RADIUS } from '@/config/tokens'
-import { addDaysToDate, getMonthRange, listWeekdays } from '@/domain/date'
+import { addDaysToDate, getMonthRange, getWeekRange, listDates, listWeekdays } from '@/domain/date'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useWeekStartsOn } from '@/hooks/use-settings'
 import { useTheme } from '@/hooks/use-theme'
 import { IconButton } from './button'
-import { Row } from './layout'
+import { Column, Row } from './layout'
 import { Text } from './text'
 import { Touchable } from './touchable'
 
@@ -35,16 +33,11 @@ interface MonthCalendarProps {
   onSelectDate: (date: LocalDate) => void
 }
 
-// The library memoises its day cells and passes them no custom props.
-const CalendarPropsContext = createContext<MonthCalendarProps | null>(null)
-
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 }
 const MAX_DOT_COUNT = 4
 
 const styles = StyleSheet.create({
-  calendar: { paddingLeft: 0, paddingRight: 0 },
-  weekdays: { gap: 0 },
-  day: { minHeight: MIN_TOUCH_SIZE, alignSelf: 'stretch', alignItems: 'center' },
+  week: { gap: 0, marginVertical: 1 },
+  day: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
   circle: { width: 36, height: 36, justifyContent: 'center', borderWidth: 2, borderRadius: RADIUS.pill },
   dots: { flexDirection: 'row', gap: 2, paddingTop: 2 },
   dot: { width: 5, height: 5, borderRadius: RADIUS.pill },
@@ -54,9 +47,9 @@ function isDateDisabled(date: LocalDate, { minDate = date, maxDate = date }: Mon
   return date < minDate || date > maxDate
 }
 
-function DayNumber({ date, fillColor, isSelected }: { date: DateData, fillColor?: string, isSelected: boolean }) {
+function DayNumber({ date, fillColor, isSelected }: { date: LocalDate, fillColor?: string, isSelected: boolean }) {
   const { colors } = useTheme()
-  const isToday = useTodayDate() === date.dateString
+  const isToday = useTodayDate() === date
   const defaultFillColor = isToday ? colors.fill : 'transparent'
   const borderColor = isSelected ? colors.text : 'transparent'
   return (
@@ -67,27 +60,23 @@ function DayNumber({ date, fillColor, isSelected }: { date: DateData, fillColor?
         maxFontSizeMultiplier={1.3}
         isCentered
       >
-        {date.day}
+        {Number(date.slice(-2))}
       </Text>
     </View>
   )
 }
 
-function DayCell({ date }: { date?: DateData }) {
-  const calendarProps = use(CalendarPropsContext)
+function DayCell({ date, ...calendarProps }: MonthCalendarProps & { date: LocalDate }) {
   const { formatDate } = useFormatters()
-  if (!date || !calendarProps)
-    return null
-
-  const { label, fillColor, dotColors = [] } = calendarProps.marks[date.dateString] ?? {}
-  const isSelected = calendarProps.selectedDate === date.dateString
+  const { label, fillColor, dotColors = [] } = calendarProps.marks[date] ?? {}
+  const isSelected = calendarProps.selectedDate === date
   return (
     <Touchable
-      aria-label={[formatDate(date.dateString, 'long'), label].filter(Boolean).join(', ')}
+      aria-label={[formatDate(date, 'long'), label].filter(Boolean).join(', ')}
       aria-selected={isSelected}
-      disabled={isDateDisabled(date.dateString, calendarProps)}
+      disabled={isDateDisabled(date, calendarProps)}
       style={styles.day}
-      onPress={() => calendarProps.onSelectDate(date.dateString)}
+      onPress={() => calendarProps.onSelectDate(date)}
     >
       <DayNumber date={date} fillColor={fillColor} isSelected={isSelected} />
       <View style={styles.dots}>
@@ -99,10 +88,6 @@ function DayCell({ date }: { date?: DateData }) {
   )
 }
 
-function HiddenHeader() {
-  return null
-}
-
 export function MonthCalendar(props: MonthCalendarProps) {
   const { t } = useTranslation()
   const { formatDate, formatWeekday } = useFormatters()
@@ -110,6 +95,10 @@ export function MonthCalendar(props: MonthCalendarProps) {
   const { startDate, endDate } = getMonthRange(props.monthDate)
   const previousMonthDate = addDaysToDate(startDate, -1)
   const nextMonthDate = addDaysToDate(endDate, 1)
+  const weeks = chunk(listDates({
+    startDate: getWeekRange(startDate, weekStartsOn).startDate,
+    endDate: getWeekRange(endDate, weekStartsOn).endDate,
+  }), 7)
 
   return (
     <View>
@@ -130,25 +119,20 @@ export function MonthCalendar(props: MonthCalendarProps) {
           onPress={() => props.onChangeMonth(nextMonthDate)}
         />
       </Row>
-      <Row aria-hidden style={styles.weekdays}>
+      <Row aria-hidden style={styles.week}>
         {listWeekdays(weekStartsOn).map(weekday => (
           <Text key={weekday} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} isCentered isFlexible>
             {formatWeekday(weekday, 'weekdayShort')}
           </Text>
         ))}
       </Row>
-      <CalendarPropsContext value={props}>
-        <Calendar
-          key={startDate}
-          current={startDate}
-          firstDay={weekStartsOn}
-          hideExtraDays
-          customHeader={HiddenHeader}
-          dayComponent={DayCell}
-          theme={CALENDAR_THEME}
-          style={styles.calendar}
-        />
-      </CalendarPropsContext>
+      {weeks.map(weekDates => (
+        <Row key={weekDates[0]} align="flex-start" style={styles.week}>
+          {weekDates.map(date => (
+            <Column key={date} isFlexible>{date >= startDate && date <= endDate && <DayCell date={date} {...props} />}</Column>
+          ))}
+        </Row>
+      ))}
     </View>
   )
 }
