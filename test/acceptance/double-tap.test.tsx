@@ -10,6 +10,7 @@ import { seedAssignment, seedSubject } from '@test/support/school'
 import { createTapEvent } from '@test/support/tap-events'
 import { setUpTestServer } from '@test/support/test-server'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { listOpenGoals } from '@/db/goals/goals'
 import { DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
 import { addShoppingItem, listUncheckedShoppingItems } from '@/services/shopping/shopping-list'
 import { startStudySession } from '@/services/study/study-sessions'
@@ -100,7 +101,7 @@ describe('a goal’s quick add', () => {
     await tapControl('button', ADD_SAVINGS, SECOND_TAP)
     await flushUpdates()
 
-    expect(screen.getByText('900 of 2,500 €')).toBeOnTheScreen()
+    expect(await listOpenGoals(context.database)).toMatchObject([{ title: 'Save', progress: 900 }])
   })
 
   it('keeps its position, disabled, after it completes the goal', async () => {
