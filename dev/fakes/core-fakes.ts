@@ -29,6 +29,7 @@ export function createCoreFakes(environment: FakeEnvironment) {
   const clock = createFakeClock(environment.clock, keyValueStore)
   const fileStore = createFakeFileStore(keyValueStore)
   const reportedCrashes: unknown[] = []
+  const sharedTexts = createEmitter<string>()
   const openedUrls: string[] = []
   const systemSettingsRequests = createEmitter()
   return {
@@ -43,6 +44,8 @@ export function createCoreFakes(environment: FakeEnvironment) {
     photoPicker: createFakePhotoPicker(createFakePermission(keyValueStore, 'camera')),
     systemSettingsRequests,
     openSystemSettings: async () => systemSettingsRequests.emit(),
+    sharedTexts,
+    shareText: async (text: string) => sharedTexts.emit(text),
     openedUrls,
     openUrl: async (url: string) => void openedUrls.push(url),
     legalUrls: {

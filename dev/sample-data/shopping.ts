@@ -1,3 +1,6 @@
+import { upsertShoppingList } from '@/db/shopping/shopping-lists'
+import { addTypedItems } from '@/services/shopping/add-items'
+import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import type { ServiceContext } from '@/services/dependencies'
 import { upsertShoppingItems } from '@/db/shopping/shopping-items'
 import { loadAisles } from '@/services/shopping/shopping-list'
@@ -12,8 +15,13 @@ const SAMPLE_ITEMS = [
   { name: 'Coffee', quantity: '', aisleId: 'drinks', state: 'cleared' },
 ] as const
 
-export async function loadShoppingSamples({ database, generateId }: ServiceContext) {
+export async function loadShoppingSamples(context: ServiceContext) {
+  const { database, generateId } = context
   const aisleIds = (await loadAisles(database)).map(aisle => aisle.id)
   const items = SAMPLE_ITEMS.filter(item => aisleIds.includes(item.aisleId))
-  await upsertShoppingItems(database, items.map(item => ({ ...item, id: generateId(), addedCount: 1 })))
+  await upsertShoppingItems(database, items.map(item => ({ ...item, id: generateId(), listId: DEFAULT_LIST_ID, addedCount: 1 })))
+
+  const listId = generateId()
+  await upsertShoppingList(database, { id: listId, name: 'Chemist' })
+  await addTypedItems(context, { listId, text: 'Sunscreen, 2 packs of plasters, Tissues', quantity: '', aisleId: null })
 }

@@ -1,3 +1,4 @@
+import { isSameName } from './text'
 import type { NumberRange } from './number'
 import type { Translate } from './translate'
 import { z } from 'zod'
@@ -23,6 +24,10 @@ export function createFieldSchemas(decimalSeparator: string, t: Translate) {
     return z.string().trim().max(maxLength, t('validation.tooLong', { maxLength }))
   }
 
+  function requiredText(maxLength = MAX_NAME_LENGTH) {
+    return optionalText(maxLength).min(1, t('validation.required'))
+  }
+
   function optionalNumber(rule: NumberRule) {
     return z.string().trim().transform((text, context) => {
       if (text === '')
@@ -39,7 +44,10 @@ export function createFieldSchemas(decimalSeparator: string, t: Translate) {
     /** Translates the messages of a form's own rules. */
     t,
     optionalText,
-    requiredText: (maxLength = MAX_NAME_LENGTH) => optionalText(maxLength).min(1, t('validation.required')),
+    requiredText,
+    /** A required name that none of `otherNames` equals, ignoring case. */
+    uniqueName: (otherNames: readonly string[]) =>
+      requiredText().refine(name => !otherNames.some(otherName => isSameName(otherName, name)), t('validation.nameInUse')),
     optionalNumber,
     requiredNumber: (rule: NumberRule) => optionalNumber(rule).pipe(z.number(t('validation.required'))),
     /** The default text of a number field. */

@@ -7,3 +7,8 @@ export function normalizeText(text: string): string {
 export function tokenizeText(text: string): string[] {
   return normalizeText(text).replace(/['’]/g, '').match(/[\p{L}\p{N}]+/gu) ?? []
 }
+
+/** Names that identify an item in a list are unique, ignoring case. Accents can distinguish two of them. */
+export function isSameName(firstName: string, secondName: string): boolean {
+  return firstName.toLowerCase() === secondName.toLowerCase()
+}

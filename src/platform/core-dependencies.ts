@@ -32,6 +32,8 @@ export interface CoreDependencies {
   documents: Documents
   archiver: Archiver
   openSystemSettings: () => Promise<void>
+  /** Opens the system share sheet. */
+  shareText: (text: string) => Promise<void>
   openUrl: (url: string) => Promise<void>
   /** A build can lack any of them. */
   legalUrls: Partial<Record<'privacy' | 'terms' | 'support', string>>

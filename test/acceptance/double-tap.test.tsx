@@ -1,3 +1,4 @@
+import { seedShoppingItems } from '@test/support/shopping'
 import type { TestContext } from '@test/support/test-context'
 import { sqlProbe } from '@test/support/app-activity'
 import { seedGoal } from '@test/support/goals'
@@ -12,7 +13,7 @@ import { setUpTestServer } from '@test/support/test-server'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { listOpenGoals } from '@/db/goals/goals'
 import { DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
-import { addShoppingItem, listUncheckedShoppingItems } from '@/services/shopping/shopping-list'
+import { listUncheckedShoppingItems } from '@/services/shopping/shopping-list'
 import { startStudySession } from '@/services/study/study-sessions'
 
 const SECOND_TAP = { delayMs: 200 }
@@ -41,7 +42,7 @@ describe.each([
   beforeEach(async () => {
     context.settingsStore.setState({ dashboardCards: ['shopping'] })
     for (const name of ['Bread', 'Milk'])
-      await addShoppingItem(context.database, { name, quantity: '', aisleId: null, newId: name })
+      await seedShoppingItems(context, name)
     await renderApp(context, target)
   })
 
@@ -64,7 +65,7 @@ describe.each([
 describe('an item checked on Home', () => {
   beforeEach(async () => {
     context.settingsStore.setState({ dashboardCards: ['shopping'] })
-    await addShoppingItem(context.database, { name: 'Bread', quantity: '', aisleId: null, newId: 'bread' })
+    await seedShoppingItems(context, 'Bread')
     await renderApp(context)
     await tapControl('checkbox', 'Bread')
     await flushUpdates()

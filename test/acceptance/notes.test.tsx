@@ -56,6 +56,50 @@ describe('editing', () => {
   })
 })
 
+describe('a note whose text is cleared', () => {
+  it('is deleted with Undo', async () => {
+    await pressButton(/^Packing/)
+    await fillField('Text', 'P')
+    await fillField('Text', '')
+    await pressButton('Back')
+    expect(await listNoteIds()).toEqual(['older'])
+
+    await pressButton('Undo')
+    expect(screen.getByText('Passport')).toBeOnTheScreen()
+  })
+
+  it('stays when it has a photo', async () => {
+    await pressButton(/^Packing/)
+    await pressButton('Add photos')
+    await pressButton(/library/i)
+    await fillField('Text', '')
+    await pressButton('Back')
+    expect(screen.getByRole('button', { name: /^Untitled.*photo/ })).toBeOnTheScreen()
+  })
+})
+
+describe('a checklist', () => {
+  beforeEach(async () => {
+    await pressButton(/^Packing/)
+    await pressButton('Checklist')
+    await fillField('Add an item', 'Charger')
+    await pressButton('Add')
+    await pressRole('checkbox', 'Passport')
+  })
+
+  it('shows its progress in the list', async () => {
+    await pressButton('Back')
+    expect(screen.getByText(/1 of 2 ticked/)).toBeOnTheScreen()
+  })
+
+  it('is sent as text with its boxes', async () => {
+    const handleShare = jest.fn()
+    context.sharedTexts.subscribe(handleShare)
+    await pressButton('Send as text')
+    expect(handleShare).toHaveBeenCalledWith('Packing\n☑ Passport\n☐ Charger')
+  })
+})
+
 describe('finding', () => {
   it('searches without case or accents', async () => {
     await fillField('Search notes and ideas', 'CAFE')

@@ -1,3 +1,4 @@
+import { seedShoppingItems } from '@test/support/shopping'
 import type { TestContext } from '@test/support/test-context'
 import { sqlProbe } from '@test/support/app-activity'
 import { seedGoal } from '@test/support/goals'
@@ -9,7 +10,6 @@ import { seedAssignment, seedExam, seedSubject } from '@test/support/school'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { upsertPrepItem } from '@/db/school/exams'
 import { loadHabitStatuses } from '@/services/habits/habit-status'
-import { addShoppingItem } from '@/services/shopping/shopping-list'
 
 const LATENCY_MS = 30
 const BENCH_SET = 'Bench Press (Barbell) set 1'
@@ -41,7 +41,7 @@ async function openHabits() {
 }
 
 async function openShoppingList() {
-  await addShoppingItem(context.database, { name: 'Milk', quantity: '', aisleId: null, newId: 'milk' })
+  await seedShoppingItems(context, 'Milk')
   await renderApp(context, { name: 'Shopping' })
 }
 

@@ -96,7 +96,10 @@ describe('quick add', () => {
 })
 
 describe('aisles', () => {
-  beforeEach(() => pressButton('Aisles'))
+  beforeEach(async () => {
+    await pressButton('Options for Groceries')
+    await pressButton('Aisles')
+  })
 
   it('reorders the list', async () => {
     for (let moveCount = 0; moveCount < 3; moveCount++)
@@ -110,6 +113,13 @@ describe('aisles', () => {
     await pressButton('Save')
     await pressButton('Back')
     expect(listLabels('heading')).toContain('Fridge')
+  })
+
+  it('refuses the name of another aisle', async () => {
+    await pressButton('Dairy and eggs')
+    await fillField('Name', 'bakery')
+    await pressButton('Save')
+    expect(screen.getByText('That name is already in use.')).toBeOnTheScreen()
   })
 
   it('adds an aisle at the end', async () => {

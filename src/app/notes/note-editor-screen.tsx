@@ -1,5 +1,16 @@
+import { useShareTextMutation } from '@/hooks/queries/sharing'
+import { usePhotoPicker } from '@/hooks/use-photo-picker'
+import { useNoteEditor } from '@/hooks/notes/use-note-editor'
+import { useDeleteNotePhotoMutation } from '@/hooks/queries/notes'
+import { countChecklistItems } from '@/domain/notes/checklist'
+import { convertToChecklist } from '@/domain/notes/checklist'
+import { Row } from '@/components/ui/layout'
+import { PhotoStrip } from '@/components/photos/photo-strip'
+import type { NoteWithPhotos } from '@/domain/notes/note'
+import { NoteChecklist } from '@/components/notes/note-checklist'
+import { MAX_NOTE_PHOTO_COUNT } from '@/domain/notes/note'
+import { Button } from '@/components/ui/button'
 import type { ScreenProps } from '@/config/routes'
-import type { Note } from '@/domain/notes/note'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -11,34 +22,50 @@ import { SegmentedControl } from '@/components/ui/segmented-control'
 import { TextInput } from '@/components/ui/text-input'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { MAX_NOTE_TEXT_LENGTH, NOTE_KINDS } from '@/domain/notes/note'
-import { useDeleteNoteMutation, useNoteQuery, useSaveNoteMutation } from '@/hooks/queries/notes'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useServices } from '@/hooks/use-services'
+import { useNoteQuery } from '@/hooks/queries/notes'
 import { useTheme } from '@/hooks/use-theme'
-import { showUndoToast } from '@/lib/toast'
 
 const styles = StyleSheet.create({
   text: { minHeight: 320, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg, borderRadius: RADIUS.lg },
 })
 
-/** Saves on every change. */
-function NoteEditor({ initialNote }: { initialNote: Note }) {
+function NoteTextInput({ text, onChange }: { text: string, onChange: (text: string) => void }) {
   const { t } = useTranslation('notes')
-  const navigation = useAppNavigation()
-  const { clock } = useServices()
   const { colors } = useTheme()
-  const saveNoteMutation = useSaveNoteMutation()
-  const deleteNoteMutation = useDeleteNoteMutation()
-  const [note, setNote] = useState(initialNote)
+  return (
+    <>
+      <TextInput
+        label={t('text')}
+        placeholder={t('textHint')}
+        value={text}
+        maxLength={MAX_NOTE_TEXT_LENGTH}
+        autoFocus={text === ''}
+        multiline
+        scrollEnabled={false}
+        style={[styles.text, { backgroundColor: colors.surface }]}
+        onChangeText={onChange}
+      />
+      {text.length >= MAX_NOTE_TEXT_LENGTH && (
+        <FieldError message={t('validation.tooLong', { maxLength: MAX_NOTE_TEXT_LENGTH })} />
+      )}
+    </>
+  )
+}
 
-  function changeNote(changes: Partial<Note>) {
-    setNote({ ...note, ...changes })
-    saveNoteMutation.mutate({ ...note, ...changes })
-  }
+function NoteEditor({ storedNote }: { storedNote: NoteWithPhotos }) {
+  const { t } = useTranslation('notes')
+  const { note, isEmpty, isAddingPhotos, changeNote, changeText, addPhotos, requestDeletion } = useNoteEditor(storedNote)
+  const deleteNotePhotoMutation = useDeleteNotePhotoMutation()
+  const shareTextMutation = useShareTextMutation()
+  const [isChecklist, setIsChecklist] = useState(countChecklistItems(note.text).itemCount > 0)
+  const remainingPhotoCount = MAX_NOTE_PHOTO_COUNT - storedNote.photos.length
+  const pickPhotos = usePhotoPicker(remainingPhotoCount, addPhotos)
+  const NoteBody = isChecklist ? NoteChecklist : NoteTextInput
 
-  function handleDeleted() {
-    navigation.goBack()
-    showUndoToast(t(`deleted.${note.kind}`), () => saveNoteMutation.mutate(note))
+  function toggleChecklist() {
+    if (!isChecklist)
+      changeText(convertToChecklist(note.text))
+    setIsChecklist(!isChecklist)
   }
 
   return (
@@ -46,6 +73,12 @@ function NoteEditor({ initialNote }: { initialNote: Note }) {
       title={t(`kinds.${note.kind}`)}
       actions={(
         <>
+          <IconButton
+            icon="share-outline"
+            label={t('actions.sendAsText')}
+            isDisabled={note.text.trim() === ''}
+            onPress={() => shareTextMutation.mutate(note.text)}
+          />
           <IconButton
             icon={note.isPinned ? 'bookmark' : 'bookmark-outline'}
             color={note.isPinned ? 'accent' : 'text'}
@@ -56,8 +89,8 @@ function NoteEditor({ initialNote }: { initialNote: Note }) {
             icon="trash-outline"
             color="danger"
             label={t('actions.delete')}
-            isDisabled={note.text.trim() === ''}
-            onPress={() => deleteNoteMutation.mutate(note.id, { onSuccess: handleDeleted })}
+            isDisabled={isEmpty}
+            onPress={requestDeletion}
           />
         </>
       )}
@@ -68,20 +101,26 @@ function NoteEditor({ initialNote }: { initialNote: Note }) {
         value={note.kind}
         onChange={kind => changeNote({ kind })}
       />
-      <TextInput
-        label={t('text')}
-        placeholder={t('textHint')}
-        value={note.text}
-        maxLength={MAX_NOTE_TEXT_LENGTH}
-        autoFocus={initialNote.text === ''}
-        multiline
-        scrollEnabled={false}
-        style={[styles.text, { backgroundColor: colors.surface }]}
-        onChangeText={text => changeNote({ text, updatedAt: clock.getNow() })}
-      />
-      {note.text.length >= MAX_NOTE_TEXT_LENGTH && (
-        <FieldError message={t('validation.tooLong', { maxLength: MAX_NOTE_TEXT_LENGTH })} />
-      )}
+      <Row isWrapping>
+        <Button
+          icon={isChecklist ? 'create-outline' : 'checkbox-outline'}
+          label={t(isChecklist ? 'editText' : 'checklist')}
+          variant="secondary"
+          isCompact
+          onPress={toggleChecklist}
+        />
+        <Button
+          icon="camera-outline"
+          label={remainingPhotoCount > 0 ? t('photos.add') : t('photoLimit', { maxCount: MAX_NOTE_PHOTO_COUNT })}
+          variant="secondary"
+          isCompact
+          isDisabled={remainingPhotoCount <= 0}
+          isLoading={isAddingPhotos}
+          onPress={pickPhotos}
+        />
+      </Row>
+      <PhotoStrip photos={storedNote.photos} onRemove={deleteNotePhotoMutation.mutate} />
+      <NoteBody text={note.text} onChange={changeText} />
     </Screen>
   )
 }
@@ -90,6 +129,6 @@ export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>) {
   const { t } = useTranslation()
   const query = useNoteQuery(route.params.noteId, route.params.kind)
   return (
-    <QueryScreen title={t('areas.notes')} query={query}>{note => <NoteEditor key={note.id} initialNote={note} />}</QueryScreen>
+    <QueryScreen title={t('areas.notes')} query={query}>{note => <NoteEditor key={note.id} storedNote={note} />}</QueryScreen>
   )
 }

@@ -1,3 +1,4 @@
+import type { ScreenProps } from '@/config/routes'
 import type { Aisle } from '@/domain/shopping/shopping-list'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -13,7 +14,7 @@ import { useAislesQuery, useDeleteAisleMutation, useSaveAislesMutation, useUpdat
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useServices } from '@/hooks/use-services'
 
-function AisleSheet({ aisle, otherAisleName, onClose }: { aisle?: Aisle, otherAisleName?: string, onClose: () => void }) {
+function AisleSheet({ aisle, aisles, onClose }: { aisle?: Aisle, aisles: readonly Aisle[], onClose: () => void }) {
   const { t } = useTranslation('shopping')
   const { generateId } = useServices()
   const { confirmDelete } = useConfirmations()
@@ -21,6 +22,7 @@ function AisleSheet({ aisle, otherAisleName, onClose }: { aisle?: Aisle, otherAi
   const deleteAisleMutation = useDeleteAisleMutation()
 
   async function requestDeletion({ id, name }: Aisle) {
+    const otherAisleName = aisles.find(candidate => candidate.id === OTHER_AISLE_ID)?.name
     if (await confirmDelete(name, t('aisle.deleteMessage', { otherAisleName })))
       deleteAisleMutation.mutate(id, { onSuccess: onClose })
   }
@@ -30,6 +32,7 @@ function AisleSheet({ aisle, otherAisleName, onClose }: { aisle?: Aisle, otherAi
       title={t(aisle ? 'aisle.edit' : 'aisle.new')}
       label={t('name')}
       defaultName={aisle?.name}
+      otherNames={aisles.filter(({ id }) => id !== aisle?.id).map(({ name }) => name)}
       onSubmit={name => saveAislesMutation.mutateAsync([{ id: aisle?.id ?? generateId(), name }])}
       onDelete={aisle && aisle.id !== OTHER_AISLE_ID ? () => requestDeletion(aisle) : undefined}
       onClose={onClose}
@@ -37,16 +40,16 @@ function AisleSheet({ aisle, otherAisleName, onClose }: { aisle?: Aisle, otherAi
   )
 }
 
-export function AislesScreen() {
+export function AislesScreen({ route: { params: { list } } }: ScreenProps<'Aisles'>) {
   const { t } = useTranslation('shopping')
-  const query = useAislesQuery()
+  const query = useAislesQuery(list.id)
   const updateAisleOrderMutation = useUpdateAisleOrderMutation()
   const [sheet, setSheet] = useState<{ aisle?: Aisle } | null>(null)
-  const otherAisle = query.data?.find(aisle => aisle.id === OTHER_AISLE_ID)
 
   return (
     <Screen
       title={t('aisle.listTitle')}
+      subtitle={list.name}
       isScrollable={false}
       actions={<IconButton icon="add" label={t('aisle.new')} isFilled onPress={() => setSheet({})} />}
     >
@@ -57,11 +60,12 @@ export function AislesScreen() {
             getItemName={aisle => aisle.name}
             header={<Text color="textSecondary">{t('aisle.orderHint')}</Text>}
             renderItem={aisle => <ListRow title={aisle.name} onPress={() => setSheet({ aisle })} />}
-            onReorder={orderedAisles => updateAisleOrderMutation.mutate(orderedAisles.map(aisle => aisle.id))}
+            onReorder={orderedAisles =>
+              updateAisleOrderMutation.mutate({ listId: list.id, aisleIds: orderedAisles.map(aisle => aisle.id) })}
           />
         )}
       </QueryState>
-      {sheet && <AisleSheet aisle={sheet.aisle} otherAisleName={otherAisle?.name} onClose={() => setSheet(null)} />}
+      {sheet && <AisleSheet aisle={sheet.aisle} aisles={query.data ?? []} onClose={() => setSheet(null)} />}
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import { PastItemsScreen } from './past-items-screen'
 import { RootStack } from '@/app/navigation/root-stack'
 import { AislesScreen } from './aisles-screen'
 import { ShoppingScreen } from './shopping-screen'
@@ -6,5 +7,6 @@ export const shoppingRoutes = (
   <>
     <RootStack.Screen name="Shopping" getComponent={() => ShoppingScreen} />
     <RootStack.Screen name="Aisles" getComponent={() => AislesScreen} />
+    <RootStack.Screen name="PastItems" getComponent={() => PastItemsScreen} />
   </>
 )

@@ -1,91 +1,52 @@
-import type { PropsWithChildren } from 'react'
-import type { ScreenProps } from '@/config/routes'
-import type { ShoppingItem, ShoppingSection } from '@/domain/shopping/shopping-list'
-import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { QuickAddBar } from '@/components/shopping/quick-add-bar'
-import { ShoppingItemRow } from '@/components/shopping/shopping-item-row'
-import { ShoppingItemSheet } from '@/components/shopping/shopping-item-sheet'
-import { AnimatedRows } from '@/components/ui/animated-rows'
-import { Button } from '@/components/ui/button'
-import { Card } from '@/components/ui/card'
-import { EmptyState } from '@/components/ui/empty-state'
-import { Column } from '@/components/ui/layout'
-import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
-import { StackingRow } from '@/components/ui/stacking-row'
-import { Text } from '@/components/ui/text'
-import { useShoppingSectionsQuery, useUpdateShoppingItemStatesMutation } from '@/hooks/queries/shopping'
-import { useRetainedItems } from '@/hooks/use-retained-items'
-import { showUndoToast } from '@/lib/toast'
-
-interface SectionCardProps extends PropsWithChildren {
-  section: ShoppingSection
-  onToggleItem: (toggledItem: ShoppingItem) => void
-  onEditItem: (item: ShoppingItem) => void
-}
-
-/** `children` are the controls beside the heading. */
-function SectionCard({ section, onToggleItem, onEditItem, children }: SectionCardProps) {
+import { useUpdateSettings } from '@/hooks/use-settings'
+import { useTranslation } from 'react-i18next'
+import { useShoppingListsQuery } from '@/hooks/queries/shopping'
+import { useSetting } from '@/hooks/use-settings'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { Toolbar } from '@/components/ui/toolbar'
+import { ShoppingSections } from '@/components/shopping/shopping-sections'
+import type { ShoppingList } from '@/domain/shopping/shopping-list'
+import { QuickAddBar } from '@/components/shopping/quick-add-bar'
+import { QueryScreen } from '@/components/ui/query-state'
+import { ListMenuButton } from '@/components/shopping/list-menu-button'
+import { IconButton } from '@/components/ui/button'
+import { FilterChips } from '@/components/ui/filter-chips'
+function ShoppingListView({ lists }: { lists: readonly ShoppingList[] }) {
   const { t } = useTranslation('shopping')
-
-  return (
-    <Column gap="xs">
-      <StackingRow trailing={children}>
-        <Text role="heading" variant="smallBold" color="textSecondary">{section.aisle?.name ?? t('checked')}</Text>
-      </StackingRow>
-      <Card isList>
-        {/* The key prevents row animations when the list recycles this card for another section. */}
-        <AnimatedRows key={section.id}>
-          {section.items.map(item => (
-            <ShoppingItemRow key={item.id} item={item} onToggle={onToggleItem} onEdit={() => onEditItem(item)} />
-          ))}
-        </AnimatedRows>
-      </Card>
-    </Column>
-  )
-}
-
-export function ShoppingScreen({ navigation }: ScreenProps<'Shopping'>) {
-  const { t } = useTranslation('shopping')
-  const query = useShoppingSectionsQuery()
-  const { items: sections, retainItem: retainSection, releaseItems: releaseSections } = useRetainedItems(query.data)
-  const updateShoppingItemStatesMutation = useUpdateShoppingItemStatesMutation()
-  const [editedItem, setEditedItem] = useState<ShoppingItem | null>(null)
-
-  function toggleItem(section: ShoppingSection, toggledItem: ShoppingItem) {
-    retainSection({ ...section, items: section.items.map(item => item.id === toggledItem.id ? toggledItem : item) })
-    updateShoppingItemStatesMutation.mutate({ itemIds: [toggledItem.id], state: toggledItem.state })
-  }
-
-  function clearItems(items: ShoppingItem[]) {
-    const itemIds = items.filter(item => item.state === 'checked').map(item => item.id)
-    const restoreItems = () => updateShoppingItemStatesMutation.mutate({ itemIds, state: 'checked' })
-    releaseSections()
-    updateShoppingItemStatesMutation.mutate({ itemIds, state: 'cleared' }, {
-      onSuccess: () => showUndoToast(t('cleared', { count: itemIds.length }), restoreItems),
-    })
-  }
+  const navigation = useAppNavigation()
+  const selectedListId = useSetting('shoppingListId')
+  const updateSettings = useUpdateSettings()
+  const list = lists.find(({ id }) => id === selectedListId) ?? lists[0]!
 
   return (
     <Screen
       title={t('areas.shopping')}
       isScrollable={false}
-      actions={<Button label={t('aisle.listTitle')} variant="ghost" isCompact onPress={() => navigation.navigate('Aisles')} />}
+      actions={(
+        <>
+          <IconButton icon="time-outline" label={t('past.title')} onPress={() => navigation.navigate('PastItems', { list })} />
+          <ListMenuButton list={list} lists={lists} />
+        </>
+      )}
     >
-      <QuickAddBar />
-      <List
-        query={{ ...query, data: sections }}
-        renderItem={section => (
-          <SectionCard section={section} onToggleItem={item => toggleItem(section, item)} onEditItem={setEditedItem}>
-            {!section.aisle && (
-              <Button label={t('clearChecked')} variant="ghost" isCompact onPress={() => clearItems(section.items)} />
-            )}
-          </SectionCard>
+      <Toolbar>
+        {lists.length > 1 && (
+          <FilterChips
+            options={lists.map(({ id, name }) => ({ value: id, label: name }))}
+            value={list.id}
+            onChange={shoppingListId => updateSettings({ shoppingListId })}
+          />
         )}
-        emptyState={<EmptyState icon="cart-outline" title={t('emptyTitle')} message={t('emptyMessage')} />}
-      />
-      {editedItem && <ShoppingItemSheet item={editedItem} onClose={() => setEditedItem(null)} />}
+        <QuickAddBar listId={list.id} />
+      </Toolbar>
+      <ShoppingSections key={list.id} listId={list.id} />
     </Screen>
   )
+}
+
+export function ShoppingScreen() {
+  const { t } = useTranslation()
+  const query = useShoppingListsQuery()
+  return <QueryScreen title={t('areas.shopping')} query={query}>{lists => <ShoppingListView lists={lists} />}</QueryScreen>
 }

@@ -1,3 +1,4 @@
+import { useSetting } from '@/hooks/use-settings'
 import type { ShoppingItem } from '@/domain/shopping/shopping-list'
 import { useTranslation } from 'react-i18next'
 import { AgendaItemRow } from '@/components/agenda/agenda-item-row'
@@ -83,7 +84,7 @@ export function GoalsCard() {
 
 export function ShoppingCard() {
   const { t } = useTranslation('dashboard')
-  const query = useUncheckedShoppingItemsQuery()
+  const query = useUncheckedShoppingItemsQuery(useSetting('shoppingListId'))
   const { items, retainItem, releaseItems } = useRetainedItems(query.data)
   const updateShoppingItemStatesMutation = useUpdateShoppingItemStatesMutation()
 

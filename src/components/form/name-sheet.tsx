@@ -9,16 +9,18 @@ interface NameSheetProps {
   title: string
   label: string
   defaultName?: string
+  /** The names of the list's other items, which are refused. */
+  otherNames?: readonly string[]
   onSubmit: (name: string) => unknown
   onDelete?: () => void
   onClose: () => void
 }
 
 /** A form sheet with a single required name. */
-export function NameSheet({ label, defaultName = '', onSubmit, ...sheetProps }: NameSheetProps) {
-  const { requiredText } = useFieldSchemas()
+export function NameSheet({ label, defaultName = '', otherNames = [], onSubmit, ...sheetProps }: NameSheetProps) {
+  const { uniqueName } = useFieldSchemas()
   const form = useForm({
-    resolver: zodResolver(z.object({ name: requiredText() })),
+    resolver: zodResolver(z.object({ name: uniqueName(otherNames) })),
     defaultValues: { name: defaultName },
   })
   return (

@@ -1,3 +1,4 @@
+import { QuickAddRow } from '@/components/ui/quick-add-row'
 import type { PrepItem } from '@/domain/school/school'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,11 +7,8 @@ import { AnimatedRows } from '@/components/ui/animated-rows'
 import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Checkbox } from '@/components/ui/checkbox'
-import { Column, Row } from '@/components/ui/layout'
 import { ListRow } from '@/components/ui/list-row'
-import { QuickAddInput } from '@/components/ui/quick-add-input'
 import { Text } from '@/components/ui/text'
-import { MAX_NAME_LENGTH } from '@/config/limits'
 import { MAX_PREP_ITEM_COUNT } from '@/domain/school/school'
 import { useDeletePrepItemMutation, useSavePrepItemMutation } from '@/hooks/queries/school'
 import { useServices } from '@/hooks/use-services'
@@ -29,21 +27,7 @@ function PrepItemInput({ examId }: { examId: string }) {
     savePrepItemMutation.mutate({ id: generateId(), examId, text: text.trim(), isDone: false }, { onError: () => setText(text) })
   }
 
-  return (
-    <Row>
-      <Column isFlexible>
-        <QuickAddInput
-          label={t('prep.newItem')}
-          placeholder={t('prep.newItem')}
-          value={text}
-          maxLength={MAX_NAME_LENGTH}
-          onChangeText={setText}
-          onSubmitEditing={addItem}
-        />
-      </Column>
-      <IconButton icon="add" label={t('actions.add')} isFilled isDisabled={text.trim() === ''} onPress={addItem} />
-    </Row>
-  )
+  return <QuickAddRow label={t('prep.newItem')} value={text} onChangeText={setText} onSubmit={addItem} />
 }
 
 export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems: readonly PrepItem[] }) {

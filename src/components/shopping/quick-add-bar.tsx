@@ -1,5 +1,11 @@
+import { useSaveShoppingItemsMutation } from '@/hooks/queries/shopping'
+import { useAddTypedItemsMutation } from '@/hooks/queries/shopping'
+import { splitItemText } from '@/domain/shopping/item-text'
+import { showUndoToast } from '@/lib/toast'
+import type { TypedItems } from '@/services/shopping/add-items'
+import type { QuantityChange } from '@/services/shopping/add-items'
+import { MIN_TOUCH_SIZE } from '@/config/tokens'
 import type { TextInput as NativeTextInput } from 'react-native'
-import type { ShoppingItemInput } from '@/services/shopping/shopping-list'
 import { partition } from 'es-toolkit/array/partition'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,67 +15,87 @@ import { Chip, ChipGroup } from '@/components/ui/chip'
 import { FilterChips } from '@/components/ui/filter-chips'
 import { Row } from '@/components/ui/layout'
 import { QuickAddInput } from '@/components/ui/quick-add-input'
-import { Toolbar } from '@/components/ui/toolbar'
-import { MAX_NAME_LENGTH } from '@/config/limits'
 import { MAX_QUANTITY_LENGTH, OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
-import { useAddShoppingItemMutation, useAislesQuery, useResolvedAisleIdQuery, useShoppingSuggestionsQuery } from '@/hooks/queries/shopping'
+import { useAislesQuery, useResolvedAisleIdQuery, useShoppingSuggestionsQuery } from '@/hooks/queries/shopping'
 import { useFontScale } from '@/hooks/use-font-scale'
-import { useServices } from '@/hooks/use-services'
 
-const EMPTY_INPUT: ShoppingItemInput = { name: '', quantity: '', aisleId: null }
+const MAX_TEXT_LENGTH = 5000
+const EMPTY_INPUT: Omit<TypedItems, 'listId'> = { text: '', quantity: '', aisleId: null }
 
 const styles = StyleSheet.create({
+  text: { minHeight: MIN_TOUCH_SIZE, maxHeight: 132, paddingVertical: 10 },
   flexible: { flex: 1 },
   quantity: { width: 76 },
   fullWidth: { width: '100%' },
 })
 
-/** The aisle that `name` resolves to comes first, so that it is visible without scrolling. */
-function AisleChips({ name, aisleId, onChange }: Omit<ShoppingItemInput, 'quantity'> & { onChange: (aisleId: string) => void }) {
-  const { data: aisles = [] } = useAislesQuery()
-  const { data: resolvedAisleId = OTHER_AISLE_ID } = useResolvedAisleIdQuery(name)
+/** The aisle that `text` resolves to comes first, so that it is visible without scrolling. */
+function AisleChips({ listId, text, aisleId, onChange }: Omit<TypedItems, 'quantity'> & { onChange: (aisleId: string) => void }) {
+  const { data: aisles = [] } = useAislesQuery(listId)
+  const { data: resolvedAisleId = OTHER_AISLE_ID } = useResolvedAisleIdQuery(listId, text)
   const options = partition(aisles, aisle => aisle.id === resolvedAisleId)
     .flat()
     .map(aisle => ({ value: aisle.id, label: aisle.name }))
   return <FilterChips options={options} value={aisleId ?? resolvedAisleId} onChange={onChange} />
 }
 
-/** Adds items without closing the keyboard. While a name is typed, it offers past items and the aisles. */
-export function QuickAddBar() {
+/** Returns a function that announces replaced quantities, with Undo. */
+function useQuantityChangeToast() {
   const { t } = useTranslation('shopping')
-  const { generateId } = useServices()
-  const addShoppingItemMutation = useAddShoppingItemMutation()
-  const { isLargeText } = useFontScale()
-  const nameInputRef = useRef<NativeTextInput>(null)
-  const [input, setInput] = useState(EMPTY_INPUT)
-  const typedName = input.name.trim()
-  const { data: suggestions = [] } = useShoppingSuggestionsQuery(typedName)
+  const saveShoppingItemsMutation = useSaveShoppingItemsMutation()
+  return (changes: QuantityChange[]) => {
+    const lines = changes.map(({ previousItem, quantity }) =>
+      t('quantityChanged', { name: previousItem.name, previousQuantity: previousItem.quantity, quantity }))
+    if (lines.length > 0)
+      showUndoToast(lines.join('\n'), () => saveShoppingItemsMutation.mutate(changes.map(change => change.previousItem)))
+  }
+}
 
-  function addItem(name: string) {
+/** Adds one or several items without closing the keyboard. While one name is typed, it offers past items and the aisles. */
+export function QuickAddBar({ listId }: { listId: string }) {
+  const { t } = useTranslation('shopping')
+  const addTypedItemsMutation = useAddTypedItemsMutation()
+  const showQuantityChanges = useQuantityChangeToast()
+  const { isLargeText } = useFontScale()
+  const textInputRef = useRef<NativeTextInput>(null)
+  const [input, setInput] = useState(EMPTY_INPUT)
+  const typedText = input.text.trim()
+  const itemCount = splitItemText(typedText).length
+  const { data: suggestions = [] } = useShoppingSuggestionsQuery({ listId, searchText: typedText })
+
+  function changeText(text: string) {
+    // A chosen aisle belongs to one item.
+    setInput({ ...input, text, aisleId: splitItemText(text).length === 1 ? input.aisleId : null })
+  }
+
+  function addItems(text: string) {
     setInput(EMPTY_INPUT)
-    addShoppingItemMutation.mutate({ ...input, name, quantity: input.quantity.trim(), newId: generateId() }, {
+    addTypedItemsMutation.mutate({ ...input, listId, text, quantity: input.quantity.trim() }, {
+      onSuccess: showQuantityChanges,
       onError: () => setInput(input),
     })
   }
 
-  function addTypedItem() {
-    nameInputRef.current?.focus()
-    if (typedName !== '')
-      addItem(typedName)
+  function submitText() {
+    textInputRef.current?.focus()
+    if (itemCount > 0)
+      addItems(typedText)
   }
 
   return (
-    <Toolbar>
+    <>
       <Row isWrapping>
         <QuickAddInput
-          ref={nameInputRef}
+          ref={textInputRef}
           label={t('addItem')}
           placeholder={t('addItem')}
-          value={input.name}
-          maxLength={MAX_NAME_LENGTH}
-          style={isLargeText ? styles.fullWidth : styles.flexible}
-          onChangeText={name => setInput({ ...input, name })}
-          onSubmitEditing={addTypedItem}
+          value={input.text}
+          maxLength={MAX_TEXT_LENGTH}
+          // A single-line input turns pasted line breaks into spaces.
+          multiline
+          style={[styles.text, isLargeText ? styles.fullWidth : styles.flexible]}
+          onChangeText={changeText}
+          onSubmitEditing={submitText}
         />
         <QuickAddInput
           label={t('quantity')}
@@ -79,18 +105,16 @@ export function QuickAddBar() {
           autoCapitalize="none"
           style={isLargeText ? styles.flexible : styles.quantity}
           onChangeText={quantity => setInput({ ...input, quantity })}
-          onSubmitEditing={addTypedItem}
+          onSubmitEditing={submitText}
         />
-        <IconButton icon="add" label={t('actions.add')} isFilled onPress={addTypedItem} />
+        <IconButton icon="add" label={t('actions.add')} isFilled onPress={submitText} />
       </Row>
       <ChipGroup isScrollable>
         {suggestions.map(({ id, name }) => (
-          <Chip key={id} icon="add" label={name} accessibilityLabel={t('addNamed', { name })} onPress={() => addItem(name)} />
+          <Chip key={id} icon="add" label={name} accessibilityLabel={t('addNamed', { name })} onPress={() => addItems(name)} />
         ))}
       </ChipGroup>
-      {typedName !== '' && (
-        <AisleChips name={typedName} aisleId={input.aisleId} onChange={aisleId => setInput({ ...input, aisleId })} />
-      )}
-    </Toolbar>
+      {itemCount === 1 && <AisleChips {...input} listId={listId} onChange={aisleId => setInput({ ...input, aisleId })} />}
+    </>
   )
 }

@@ -1,3 +1,4 @@
+import { useUpdateShoppingItemMutation } from '@/hooks/queries/shopping'
 import type { ShoppingItem } from '@/domain/shopping/shopping-list'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
@@ -7,19 +8,26 @@ import { SelectField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { TextField } from '@/components/form/text-field'
 import { MAX_QUANTITY_LENGTH } from '@/domain/shopping/shopping-list'
-import { useAislesQuery, useDeleteShoppingItemMutation, useSaveShoppingItemsMutation } from '@/hooks/queries/shopping'
+import { useAislesQuery, useDeleteShoppingItemMutation } from '@/hooks/queries/shopping'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 
-export function ShoppingItemSheet({ item, onClose }: { item: ShoppingItem, onClose: () => void }) {
+interface ShoppingItemSheetProps {
+  item: ShoppingItem
+  listedItems: readonly ShoppingItem[]
+  onClose: () => void
+}
+
+export function ShoppingItemSheet({ item, listedItems, onClose }: ShoppingItemSheetProps) {
   const { t } = useTranslation('shopping')
   const { confirmDelete } = useConfirmations()
-  const { requiredText, optionalText } = useFieldSchemas()
-  const { data: aisles = [] } = useAislesQuery()
-  const saveShoppingItemsMutation = useSaveShoppingItemsMutation()
+  const { uniqueName, optionalText } = useFieldSchemas()
+  const { data: aisles = [] } = useAislesQuery(item.listId)
+  const updateShoppingItemMutation = useUpdateShoppingItemMutation()
   const deleteShoppingItemMutation = useDeleteShoppingItemMutation()
+  const nameSchema = uniqueName(listedItems.filter(({ id }) => id !== item.id).map(({ name }) => name))
   const form = useForm({
-    resolver: zodResolver(z.object({ name: requiredText(), quantity: optionalText(MAX_QUANTITY_LENGTH), aisleId: z.string() })),
+    resolver: zodResolver(z.object({ name: nameSchema, quantity: optionalText(MAX_QUANTITY_LENGTH), aisleId: z.string() })),
     defaultValues: { name: item.name, quantity: item.quantity, aisleId: item.aisleId },
   })
 
@@ -32,7 +40,7 @@ export function ShoppingItemSheet({ item, onClose }: { item: ShoppingItem, onClo
     <FormSheet
       title={t('editItem')}
       form={form}
-      onSubmit={values => saveShoppingItemsMutation.mutateAsync([{ ...item, ...values }])}
+      onSubmit={values => updateShoppingItemMutation.mutateAsync({ ...item, ...values })}
       onDelete={requestDeletion}
       onClose={onClose}
     >

@@ -1,4 +1,9 @@
+interface ListParams {
+  list: { id: string, name: string }
+}
+
 export interface ShoppingRouteParams {
   Shopping: undefined
-  Aisles: undefined
+  Aisles: ListParams
+  PastItems: ListParams
 }

@@ -18,6 +18,7 @@ import { SOCIAL_MIGRATION } from './016-social'
 import { SETTINGS_MIGRATION } from './017-settings'
 import { FOCUS_LIMITS_MIGRATION } from './018-focus-limits'
 import { SYNC_MIGRATION } from './019-sync'
+import { LISTS_MIGRATION } from './020-lists'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -40,4 +41,5 @@ export const MIGRATIONS: readonly Migration[] = [
   SETTINGS_MIGRATION,
   FOCUS_LIMITS_MIGRATION,
   SYNC_MIGRATION,
+  LISTS_MIGRATION,
 ]

@@ -16,6 +16,7 @@ const MIGRATED_NAMES: string[] = [
   'trip_changes.change_id',
   'trip_changes.is_insert_only',
   'trip_links.version',
+  'aisles.sort_index',
 ]
 
 async function listRowTexts(executor: SqlExecutor, tableName: string, columnNames: string[]) {

@@ -1,3 +1,6 @@
+import { insertRows } from '@/db/rows'
+import type { Photo } from '@/domain/photo'
+import type { NoteWithPhotos } from '@/domain/notes/note'
 import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { Note, NoteKind } from '@/domain/notes/note'
@@ -5,7 +8,11 @@ import { buildSearchConditions, listPageRows } from '@/db/paging'
 import { deleteRow, upsertRows } from '@/db/rows'
 import { normalizeText } from '@/domain/text'
 
-const SELECT_NOTES = 'SELECT id, kind, text, is_pinned AS isPinned, updated_at AS updatedAt FROM notes'
+const SELECT_NOTES = `
+  SELECT id, kind, text, is_pinned AS isPinned, updated_at AS updatedAt, (
+    SELECT json_group_array(json_object('id', id, 'path', path) ORDER BY rowid) FROM note_photos WHERE note_id = notes.id
+  ) AS photos
+  FROM notes`
 
 export interface NoteFilter {
   /** null lists both kinds. */
@@ -13,14 +20,14 @@ export interface NoteFilter {
   searchText: string
 }
 
-function parseNoteRow(row: SqlRow<Note>): Note {
-  return { ...row, isPinned: row.isPinned === 1 }
+function parseNoteRow(row: SqlRow<NoteWithPhotos>): NoteWithPhotos {
+  return { ...row, isPinned: row.isPinned === 1, photos: JSON.parse(row.photos) }
 }
 
 /** Pinned notes first, then the most recently edited. */
 export async function listNotePage(executor: SqlExecutor, { kind, searchText }: NoteFilter, lastNote: Note | null) {
   const kindConditions = kind === null ? [] : [{ sql: 'kind = ?', params: [kind] }]
-  const rows = await listPageRows<SqlRow<Note>>(executor, {
+  const rows = await listPageRows<SqlRow<NoteWithPhotos>>(executor, {
     tableName: 'notes',
     selectSql: SELECT_NOTES,
     conditions: [...kindConditions, ...buildSearchConditions(searchText)],
@@ -31,15 +38,23 @@ export async function listNotePage(executor: SqlExecutor, { kind, searchText }: 
   return rows.map(parseNoteRow)
 }
 
-export async function findNote(executor: SqlExecutor, noteId: string): Promise<Note | null> {
-  const row = await executor.findRow<SqlRow<Note>>(`${SELECT_NOTES} WHERE id = ?`, [noteId])
+export async function findNote(executor: SqlExecutor, noteId: string): Promise<NoteWithPhotos | null> {
+  const row = await executor.findRow<SqlRow<NoteWithPhotos>>(`${SELECT_NOTES} WHERE id = ?`, [noteId])
   return row && parseNoteRow(row)
 }
 
-export function upsertNote(executor: SqlExecutor, note: Note) {
-  return upsertRows(executor, 'notes', [{ ...note, searchText: normalizeText(note.text) }])
+export function upsertNote(executor: SqlExecutor, { id, kind, text, isPinned, updatedAt }: Note) {
+  return upsertRows(executor, 'notes', [{ id, kind, text, isPinned, updatedAt, searchText: normalizeText(text) }])
 }
 
-export function deleteNote(executor: SqlExecutor, noteId: string) {
+export function deleteNoteRow(executor: SqlExecutor, noteId: string) {
   return deleteRow(executor, 'notes', noteId)
+}
+
+export function insertNotePhoto(executor: SqlExecutor, noteId: string, photo: Photo) {
+  return insertRows(executor, 'note_photos', [{ ...photo, noteId }])
+}
+
+export function deleteNotePhotoRow(executor: SqlExecutor, photoId: string) {
+  return deleteRow(executor, 'note_photos', photoId)
 }

@@ -1,3 +1,5 @@
+import { createJsonSchema } from '@/domain/column-schemas'
+import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import type { AreaBackup } from '@/db/backup-table'
 import { z } from 'zod'
 import { defineBackupTable } from '@/db/backup-table'
@@ -8,15 +10,24 @@ import { normalizeText } from '@/domain/text'
 export const SHOPPING_BACKUP: AreaBackup = {
   tables: [
     {
+      name: 'shopping_lists',
+      columns: { id: idSchema, name: nameSchema.nullable(), aisle_order: createJsonSchema(z.array(idSchema)) },
+      hasDefaultRows: true,
+    },
+    {
       name: 'aisles',
-      columns: { id: idSchema, name: nameSchema, sort_index: countSchema.nullable() },
-      rules: { 'an aisle has OTHER_AISLE_ID': `'${OTHER_AISLE_ID}' IN (SELECT id FROM aisles)` },
+      columns: { id: idSchema, name: nameSchema },
+      rules: {
+        'an aisle has OTHER_AISLE_ID': `'${OTHER_AISLE_ID}' IN (SELECT id FROM aisles)`,
+        'a list has DEFAULT_LIST_ID': `'${DEFAULT_LIST_ID}' IN (SELECT id FROM shopping_lists)`,
+      },
       hasDefaultRows: true,
     },
     defineBackupTable({
       name: 'shopping_items',
       columns: {
         id: idSchema,
+        list_id: idSchema,
         aisle_id: idSchema,
         name: nameSchema,
         quantity: nameSchema,

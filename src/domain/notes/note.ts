@@ -1,7 +1,9 @@
+import type { Photo } from '@/domain/photo'
 export const NOTE_KINDS = ['note', 'idea'] as const
 export type NoteKind = typeof NOTE_KINDS[number]
 
 export const MAX_NOTE_TEXT_LENGTH = 50_000
+export const MAX_NOTE_PHOTO_COUNT = 20
 
 // More than a card shows. Native text layout and screen readers process the whole string, even when it is clipped.
 const MAX_PREVIEW_LENGTH = 400
@@ -12,6 +14,10 @@ export interface Note {
   text: string
   isPinned: boolean
   updatedAt: number
+}
+
+export interface NoteWithPhotos extends Note {
+  photos: Photo[]
 }
 
 /** The first line that is not blank is the title. Text beyond `MAX_PREVIEW_LENGTH` is left out. */

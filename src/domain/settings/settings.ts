@@ -1,3 +1,4 @@
+import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import { z } from 'zod'
 import { CARD_TYPES, METRIC_TYPES, SHORTCUT_TYPES } from '@/domain/dashboard/layout'
 import { MS_PER_HOUR } from '@/domain/date'
@@ -14,6 +15,8 @@ export const settingsSchema = z.object({
   distanceUnit: z.enum(DISTANCE_UNITS).default('km'),
   /** Plates that the plate calculator leaves out, in the weight unit. */
   missingPlateWeights: z.array(z.number()).default([]),
+  /** The list that Shopping and its Home card show. */
+  shoppingListId: z.string().default(DEFAULT_LIST_ID),
   themeMode: z.enum(THEME_MODES).default('system'),
   /** null follows the phone's locale. */
   weekStartsOn: z.literal([0, 1, 2, 3, 4, 5, 6]).nullable().default(null),

@@ -13,10 +13,20 @@ export const DEFAULT_AISLE_IDS = [
   'frozen',
   'drinks',
   'household',
+  'health',
   OTHER_AISLE_ID,
 ] as const
 
+/** The first list, which cannot be deleted. */
+export const DEFAULT_LIST_ID = 'default'
+
+export const MAX_LIST_COUNT = 20
 export const MAX_QUANTITY_LENGTH = 20
+
+export interface ShoppingList {
+  id: string
+  name: string
+}
 
 export interface Aisle {
   id: string
@@ -25,6 +35,7 @@ export interface Aisle {
 
 export interface ShoppingItem {
   id: string
+  listId: string
   aisleId: string
   name: string
   /** Free text, such as "2" or "500 g", or empty. */
@@ -33,6 +44,15 @@ export interface ShoppingItem {
   state: 'unchecked' | 'checked' | 'cleared'
   /** How often it was added, which ranks the suggestions. */
   addedCount: number
+}
+
+/** A name that has been on any list. */
+export interface PastItem {
+  /** The normalised name. */
+  id: string
+  name: string
+  /** It is unchecked on the list that is being filled. */
+  isListed: boolean
 }
 
 export interface ShoppingSection {
@@ -50,4 +70,11 @@ export function groupShoppingItems(aisles: readonly Aisle[], items: readonly Sho
     ...aisles.map(aisle => ({ id: aisle.id, aisle, items: itemsByAisleId[aisle.id] ?? [] })),
     { id: 'checked', aisle: null, items: checkedItems },
   ].filter(section => section.items.length > 0)
+}
+
+/** The unchecked items under their aisles, in a form that `parseItemText` reads back. */
+export function formatShoppingList(listName: string, sections: readonly ShoppingSection[]): string {
+  const formatItem = ({ name, quantity }: ShoppingItem) => quantity === '' ? `- ${name}` : `- ${name} (${quantity})`
+  const blocks = sections.flatMap(({ aisle, items }) => aisle ? [`${aisle.name}:`, ...items.map(formatItem)].join('\n') : [])
+  return [`${listName}:`, ...blocks].join('\n\n')
 }

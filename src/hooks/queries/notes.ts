@@ -1,6 +1,11 @@
+import { useServiceMutation } from './base'
+import { deleteNotePhoto } from '@/services/notes/notes'
+import { deleteNote } from '@/services/notes/notes'
+import { addNotePhotos } from '@/services/notes/notes'
+import type { NoteWithPhotos } from '@/domain/notes/note'
 import type { NoteFilter } from '@/db/notes/notes'
-import type { Note, NoteKind } from '@/domain/notes/note'
-import { deleteNote, findNote, listNotePage, upsertNote } from '@/db/notes/notes'
+import type { NoteKind } from '@/domain/notes/note'
+import { findNote, listNotePage, upsertNote } from '@/db/notes/notes'
 import { rootKeys } from '@/lib/query-keys'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery } from './base'
 
@@ -10,23 +15,27 @@ const noteKeys = {
 }
 
 export function useNotesQuery(filter: NoteFilter) {
-  return usePagedQuery<Note>(noteKeys.list(filter), (database, lastNote) => listNotePage(database, filter, lastNote))
+  return usePagedQuery<NoteWithPhotos>(noteKeys.list(filter), (database, lastNote) => listNotePage(database, filter, lastNote))
 }
 
 /** The stored note, or a blank one of `kind`. */
 export function useNoteQuery(noteId: string, kind: NoteKind) {
-  const blankNote: Note = { id: noteId, kind, text: '', isPinned: false, updatedAt: 0 }
+  const blankNote: NoteWithPhotos = { id: noteId, kind, text: '', isPinned: false, updatedAt: 0, photos: [] }
   return useDatabaseQuery(noteKeys.detail(noteId), async database => await findNote(database, noteId) ?? blankNote)
 }
 
-/** Saving blank text deletes the note, so that no empty one remains, even after a force-quit. */
 export function useSaveNoteMutation() {
-  return useDatabaseMutation(
-    (transaction, note: Note) => note.text.trim() === '' ? deleteNote(transaction, note.id) : upsertNote(transaction, note),
-    ['notes'],
-  )
+  return useDatabaseMutation(upsertNote, ['notes'])
 }
 
 export function useDeleteNoteMutation() {
-  return useDatabaseMutation(deleteNote, ['notes'])
+  return useServiceMutation(deleteNote)
+}
+
+export function useAddNotePhotosMutation() {
+  return useServiceMutation(addNotePhotos)
+}
+
+export function useDeleteNotePhotoMutation() {
+  return useServiceMutation(deleteNotePhoto)
 }

@@ -1,36 +1,78 @@
-import type { ShoppingItem, ShoppingSection } from '@/domain/shopping/shopping-list'
-import { deleteAisle, updateAisleOrder, upsertAisles } from '@/db/shopping/aisles'
-import { deleteShoppingItem, listShoppingSuggestions, updateShoppingItemStates, upsertShoppingItems } from '@/db/shopping/shopping-items'
+import { useServiceMutation } from './base'
+import { usePagedQuery } from './base'
+import { useDatabaseQuery } from './base'
+import { useDatabaseMutation } from './base'
+import { upsertShoppingList } from '@/db/shopping/shopping-lists'
+import { upsertShoppingItems } from '@/db/shopping/shopping-items'
+import { upsertAisles } from '@/db/shopping/aisles'
+import { updateShoppingItemStates } from '@/db/shopping/shopping-items'
+import { updateShoppingItem } from '@/db/shopping/shopping-items'
+import { updateAisleOrder } from '@/db/shopping/shopping-lists'
+import { setPastItemListed } from '@/services/shopping/add-items'
 import { rootKeys } from '@/lib/query-keys'
-import { addShoppingItem, listUncheckedShoppingItems, loadAisles, loadShoppingSections, resolveAisleId } from '@/services/shopping/shopping-list'
-import { useDatabaseMutation, useDatabaseQuery } from './base'
-
+import { resolveAisleId } from '@/services/shopping/add-items'
+import { loadShoppingSections } from '@/services/shopping/shopping-list'
+import { loadShoppingLists } from '@/services/shopping/shopping-list'
+import { loadAisles } from '@/services/shopping/shopping-list'
+import { listUncheckedShoppingItems } from '@/services/shopping/shopping-list'
+import { listShoppingSuggestions } from '@/db/shopping/shopping-items'
+import { listPastItemPage } from '@/db/shopping/shopping-items'
+import { deleteShoppingList } from '@/db/shopping/shopping-lists'
+import { deleteShoppingItem } from '@/db/shopping/shopping-items'
+import { deleteAisle } from '@/db/shopping/aisles'
+import { createPagedUpdate } from './base'
+import { addTypedItems } from '@/services/shopping/add-items'
+import type { ShoppingSection } from '@/domain/shopping/shopping-list'
+import type { ShoppingItem } from '@/domain/shopping/shopping-list'
+import type { PastItem } from '@/domain/shopping/shopping-list'
+import type { ItemFilter } from '@/db/shopping/shopping-items'
 const shoppingKeys = {
+  lists: [...rootKeys.shopping, 'lists'],
   aisles: [...rootKeys.shopping, 'aisles'],
-  resolvedAisleId: (itemName: string) => [...rootKeys.shopping, 'resolved-aisle-id', itemName],
+  resolvedAisleId: [...rootKeys.shopping, 'resolved-aisle-id'],
   sections: [...rootKeys.shopping, 'sections'],
   unchecked: [...rootKeys.shopping, 'unchecked'],
-  suggestions: (searchText: string) => [...rootKeys.shopping, 'suggestions', searchText],
+  suggestions: [...rootKeys.shopping, 'suggestions'],
+  pastItems: [...rootKeys.shopping, 'past-items'],
 }
 
-export function useAislesQuery() {
-  return useDatabaseQuery(shoppingKeys.aisles, loadAisles)
+export function useShoppingListsQuery() {
+  return useDatabaseQuery(shoppingKeys.lists, loadShoppingLists)
 }
 
-export function useResolvedAisleIdQuery(itemName: string) {
-  return useDatabaseQuery(shoppingKeys.resolvedAisleId(itemName), database => resolveAisleId(database, itemName))
+export function useAislesQuery(listId: string) {
+  return useDatabaseQuery([...shoppingKeys.aisles, listId], database => loadAisles(database, listId))
 }
 
-export function useShoppingSectionsQuery() {
-  return useDatabaseQuery(shoppingKeys.sections, loadShoppingSections)
+export function useResolvedAisleIdQuery(listId: string, text: string) {
+  return useDatabaseQuery([...shoppingKeys.resolvedAisleId, listId, text], database => resolveAisleId(database, { listId, text }))
 }
 
-export function useUncheckedShoppingItemsQuery() {
-  return useDatabaseQuery(shoppingKeys.unchecked, listUncheckedShoppingItems)
+export function useShoppingSectionsQuery(listId: string) {
+  return useDatabaseQuery([...shoppingKeys.sections, listId], database => loadShoppingSections(database, listId))
 }
 
-export function useShoppingSuggestionsQuery(searchText: string) {
-  return useDatabaseQuery(shoppingKeys.suggestions(searchText), database => listShoppingSuggestions(database, searchText))
+export function useUncheckedShoppingItemsQuery(listId: string) {
+  return useDatabaseQuery([...shoppingKeys.unchecked, listId], database => listUncheckedShoppingItems(database, listId))
+}
+
+export function useShoppingSuggestionsQuery(filter: ItemFilter) {
+  return useDatabaseQuery([...shoppingKeys.suggestions, filter], database => listShoppingSuggestions(database, filter))
+}
+
+export function usePastItemsQuery(filter: ItemFilter) {
+  return usePagedQuery<PastItem>(
+    [...shoppingKeys.pastItems, filter],
+    (database, lastItem) => listPastItemPage(database, filter, lastItem),
+  )
+}
+
+export function useSaveShoppingListMutation() {
+  return useDatabaseMutation(upsertShoppingList, ['shopping'])
+}
+
+export function useDeleteShoppingListMutation() {
+  return useDatabaseMutation(deleteShoppingList, ['shopping'])
 }
 
 export function useSaveAislesMutation() {
@@ -43,6 +85,22 @@ export function useDeleteAisleMutation() {
 
 export function useUpdateAisleOrderMutation() {
   return useDatabaseMutation(updateAisleOrder, ['shopping'])
+}
+
+export function useAddTypedItemsMutation() {
+  return useServiceMutation(addTypedItems)
+}
+
+export function useSaveShoppingItemsMutation() {
+  return useDatabaseMutation(upsertShoppingItems, ['shopping'])
+}
+
+export function useUpdateShoppingItemMutation() {
+  return useDatabaseMutation(updateShoppingItem, ['shopping'])
+}
+
+export function useDeleteShoppingItemMutation() {
+  return useDatabaseMutation(deleteShoppingItem, ['shopping'])
 }
 
 export function useUpdateShoppingItemStatesMutation() {
@@ -58,14 +116,8 @@ export function useUpdateShoppingItemStatesMutation() {
   })
 }
 
-export function useAddShoppingItemMutation() {
-  return useDatabaseMutation(addShoppingItem, ['shopping'])
-}
-
-export function useSaveShoppingItemsMutation() {
-  return useDatabaseMutation(upsertShoppingItems, ['shopping'])
-}
-
-export function useDeleteShoppingItemMutation() {
-  return useDatabaseMutation(deleteShoppingItem, ['shopping'])
+export function useSetPastItemListedMutation() {
+  return useServiceMutation(setPastItemListed, {
+    listCacheUpdates: ({ item }) => [createPagedUpdate<PastItem>(shoppingKeys.pastItems, row => row.id === item.id ? item : row)],
+  })
 }

@@ -1,6 +1,6 @@
 import type { CoreDependencies } from '@/platform/core-dependencies'
 import { randomUUID } from 'expo-crypto'
-import { Appearance, Linking } from 'react-native'
+import { Appearance, Linking, Share } from 'react-native'
 import { env } from '@/config/env'
 import { reportCrash } from './crash-reporting'
 import { createExactAlarmPermission } from './exact-alarms'
@@ -34,6 +34,7 @@ export function createCoreAdapters(): CoreDependencies {
     documents: createExpoDocuments(),
     archiver: createZipArchiver(),
     openSystemSettings: () => Linking.openSettings(),
+    shareText: async message => void await Share.share({ message }),
     openUrl: url => Linking.openURL(url),
     legalUrls: { privacy: env.EXPO_PUBLIC_PRIVACY_URL, terms: env.EXPO_PUBLIC_TERMS_URL, support: env.EXPO_PUBLIC_SUPPORT_URL },
     setNativeThemeMode: themeMode => Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),

@@ -1,0 +1,79 @@
+import { useUpdateSettings } from '@/hooks/use-settings'
+import { useTranslation } from 'react-i18next'
+import { useState } from 'react'
+import { useShoppingSectionsQuery } from '@/hooks/queries/shopping'
+import { useShareTextMutation } from '@/hooks/queries/sharing'
+import { useServices } from '@/hooks/use-services'
+import { useSaveShoppingListMutation } from '@/hooks/queries/shopping'
+import { useDialogs } from '@/hooks/use-dialogs'
+import { useDeleteShoppingListMutation } from '@/hooks/queries/shopping'
+import { useConfirmations } from '@/hooks/use-confirmations'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { formatShoppingList } from '@/domain/shopping/shopping-list'
+import type { ShoppingList } from '@/domain/shopping/shopping-list'
+import { NameSheet } from '@/components/form/name-sheet'
+import { MAX_LIST_COUNT } from '@/domain/shopping/shopping-list'
+import { IconButton } from '@/components/ui/button'
+import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
+interface ListMenuButtonProps {
+  list: ShoppingList
+  lists: readonly ShoppingList[]
+}
+
+export function ListMenuButton({ list, lists }: ListMenuButtonProps) {
+  const { t } = useTranslation('shopping')
+  const { generateId } = useServices()
+  const navigation = useAppNavigation()
+  const { showMenu } = useDialogs()
+  const { confirmDelete } = useConfirmations()
+  const updateSettings = useUpdateSettings()
+  const { data: sections = [] } = useShoppingSectionsQuery(list.id)
+  const saveShoppingListMutation = useSaveShoppingListMutation()
+  const deleteShoppingListMutation = useDeleteShoppingListMutation()
+  const shareTextMutation = useShareTextMutation()
+  const [editedList, setEditedList] = useState<ShoppingList | null>(null)
+
+  async function saveList(savedList: ShoppingList) {
+    await saveShoppingListMutation.mutateAsync(savedList)
+    updateSettings({ shoppingListId: savedList.id })
+  }
+
+  async function requestDeletion() {
+    if (!await confirmDelete(list.name, t('list.deleteMessage')))
+      return
+    updateSettings({ shoppingListId: DEFAULT_LIST_ID })
+    deleteShoppingListMutation.mutate(list.id)
+  }
+
+  function openMenu() {
+    const createList = () => setEditedList({ id: generateId(), name: '' })
+    const shareList = () => shareTextMutation.mutate(formatShoppingList(list.name, sections))
+    const isDeletable = list.id !== DEFAULT_LIST_ID
+    showMenu({
+      title: list.name,
+      actions: [
+        { label: t('aisle.listTitle'), icon: 'swap-vertical-outline', onPress: () => navigation.navigate('Aisles', { list }) },
+        sections.some(section => section.aisle) && { label: t('actions.sendAsText'), icon: 'share-outline', onPress: shareList },
+        lists.length < MAX_LIST_COUNT && { label: t('list.new'), icon: 'add', onPress: createList },
+        { label: t('list.rename'), icon: 'create-outline', onPress: () => setEditedList(list) },
+        isDeletable && { label: t('list.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
+      ],
+    })
+  }
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('actions.optionsFor', { name: list.name })} onPress={openMenu} />
+      {editedList && (
+        <NameSheet
+          title={t(editedList.name === '' ? 'list.new' : 'list.rename')}
+          label={t('name')}
+          defaultName={editedList.name}
+          otherNames={lists.filter(({ id }) => id !== editedList.id).map(({ name }) => name)}
+          onSubmit={name => saveList({ id: editedList.id, name })}
+          onClose={() => setEditedList(null)}
+        />
+      )}
+    </>
+  )
+}
