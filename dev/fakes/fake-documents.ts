@@ -15,6 +15,7 @@ export function createFakeDocuments(fileStore: FileStore) {
   let nextDocument: PickedDocument | null = null
   const documents: Documents = {
     pickDocument: async () => nextDocument,
+    deletePickedDocument: async () => {},
     readText: async uri => new TextDecoder().decode(decodeDataUri(uri)),
     async shareArchive(path) {
       nextDocument = createDocument(path.slice(path.lastIndexOf('/') + 1), await fileStore.readFile(path))

@@ -1,8 +1,16 @@
 import type { FakePermission } from './fake-permission'
 import type { RouteTarget } from '@/config/routes'
 import type { Clock } from '@/platform/clock'
-import type { NotificationRequest } from '@/platform/notifications'
+import type { DonePress, NotificationRequest } from '@/platform/notifications'
+import { addDays } from 'date-fns/addDays'
 import { createEmitter } from '@/lib/emitter'
+
+function computeNextFireAt({ fireAt, repeat }: NotificationRequest, now: number): number {
+  let nextFireAt = fireAt
+  while (nextFireAt <= now)
+    nextFireAt = addDays(nextFireAt, repeat === 'daily' ? 1 : 7).getTime()
+  return nextFireAt
+}
 
 /** Delivers each pending request when `clock` reaches its time. */
 export function createFakeNotifications(clock: Clock, permission: FakePermission) {
@@ -10,12 +18,16 @@ export function createFakeNotifications(clock: Clock, permission: FakePermission
   const deliveredRequests: NotificationRequest[] = []
   const deliveries = createEmitter<NotificationRequest>()
   const taps = createEmitter<RouteTarget>()
+  const donePresses = createEmitter<DonePress>()
   let launchTarget: RouteTarget | null = null
 
   clock.subscribe(() => {
     for (const request of pendingRequests.values()) {
       if (request.fireAt <= clock.getNow()) {
-        pendingRequests.delete(request.id)
+        if (request.repeat)
+          pendingRequests.set(request.id, { ...request, fireAt: computeNextFireAt(request, clock.getNow()) })
+        else
+          pendingRequests.delete(request.id)
         deliveredRequests.push(request)
         deliveries.emit(request)
       }
@@ -41,7 +53,9 @@ export function createFakeNotifications(clock: Clock, permission: FakePermission
       launchTarget = null
       return taps.subscribe(listener)
     },
+    subscribeToDonePresses: donePresses.subscribe,
     deliveredRequests,
+    pressDone: ({ doneAction, fireAt }: NotificationRequest) => donePresses.emit({ action: doneAction!, firedAt: fireAt }),
     subscribeToDeliveries: deliveries.subscribe,
     tapNotification: taps.emit,
     /** Simulates a tap that launches the app. */

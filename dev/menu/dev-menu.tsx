@@ -29,6 +29,7 @@ export function DevMenu({ fakes }: Pick<DevSectionProps, 'fakes'>) {
 
   useEffect(() => fakes.notifications.subscribeToDeliveries(({ title }) => showToast(`Notification: ${title}`)), [fakes])
   useEffect(() => fakes.systemSettingsRequests.subscribe(() => setIsOpen(true)), [fakes])
+  useEffect(() => fakes.sharedTexts.subscribe(showToast), [fakes])
 
   return (
     <DialogProvider>

@@ -1,8 +1,8 @@
-import { addNotePhotos } from '@/services/notes/notes'
-import { createSamplePhotoUri } from '@dev/fakes/fake-photo-picker'
 import type { ServiceContext } from '@/services/dependencies'
+import { createSamplePhotoUri } from '@dev/fakes/fake-photo-picker'
 import { upsertNote } from '@/db/notes/notes'
 import { MS_PER_HOUR } from '@/domain/date'
+import { addNotePhotos } from '@/services/notes/notes'
 
 export const SAMPLE_NOTES = [
   { kind: 'note', isPinned: true, text: 'Packing list\n☑ Passport\n☐ Charger\n☐ Running shoes\n☐ Rain jacket' },

@@ -1,8 +1,8 @@
-import { upsertShoppingList } from '@/db/shopping/shopping-lists'
-import { addTypedItems } from '@/services/shopping/add-items'
-import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import type { ServiceContext } from '@/services/dependencies'
 import { upsertShoppingItems } from '@/db/shopping/shopping-items'
+import { upsertShoppingList } from '@/db/shopping/shopping-lists'
+import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
+import { addTypedItems } from '@/services/shopping/add-items'
 import { loadAisles } from '@/services/shopping/shopping-list'
 
 const SAMPLE_ITEMS = [

@@ -1,9 +1,9 @@
-import { isSameName } from './text'
 import type { NumberRange } from './number'
 import type { Translate } from './translate'
 import { z } from 'zod'
 import { MAX_NAME_LENGTH } from '@/config/limits'
 import { formatDecimalInput, parseDecimalInput } from './number'
+import { isSameName } from './text'
 
 export interface NumberRule extends NumberRange {
   isInteger?: boolean

@@ -6,8 +6,10 @@ export interface PickedDocument {
 
 /** Exchanges files with other apps. */
 export interface Documents {
-  /** Opens the system picker. Resolves with null on cancellation. */
+  /** Opens the system picker and copies the chosen file over the previous one. Resolves with null on cancellation. */
   pickDocument: () => Promise<PickedDocument | null>
+  /** Deletes the copy that `pickDocument` made. */
+  deletePickedDocument: () => Promise<void>
   /** Decodes the file at `uri` as UTF-8. */
   readText: (uri: string) => Promise<string>
   /** Opens the system share sheet for a zip at a path of the file store. */

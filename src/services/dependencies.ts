@@ -21,6 +21,8 @@ export interface ServiceContext extends Dependencies {
   dataChanges: Emitter<DataChange>
   /** Runs the side effects. */
   taskScheduler: TaskScheduler
+  /** The notification ID prefixes that this process has reconciled. */
+  reconciledIdPrefixes: Set<string>
   sessionStore: SessionStore
   syncMutexes: Record<ResourceName, Mutex>
 }

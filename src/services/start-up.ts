@@ -26,6 +26,7 @@ async function createServiceContext(dependencies: Dependencies): Promise<Service
     settingsStore: createSettingsStore(dependencies.keyValueStore),
     dataChanges: createEmitter(),
     taskScheduler: createTaskScheduler(),
+    reconciledIdPrefixes: new Set(),
     sessionStore: createSessionStore(await loadSession(database, dependencies.secureStore)),
     syncMutexes: { profile: new Mutex(), friends: new Mutex(), chat: new Mutex(), feed: new Mutex(), trips: new Mutex() },
   }

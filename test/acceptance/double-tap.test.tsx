@@ -1,4 +1,3 @@
-import { seedShoppingItems } from '@test/support/shopping'
 import type { TestContext } from '@test/support/test-context'
 import { sqlProbe } from '@test/support/app-activity'
 import { seedGoal } from '@test/support/goals'
@@ -8,6 +7,7 @@ import { fillField, flushUpdates, pressButton, pressRole } from '@test/support/i
 import { createAppContext, renderApp } from '@test/support/render-app'
 import { createSignedInApp } from '@test/support/render-signed-in'
 import { seedAssignment, seedSubject } from '@test/support/school'
+import { seedShoppingItems } from '@test/support/shopping'
 import { createTapEvent } from '@test/support/tap-events'
 import { setUpTestServer } from '@test/support/test-server'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'

@@ -1,6 +1,7 @@
 import type { TestContext } from '@test/support/test-context'
 import type { TimerKind } from '@/platform/live-timer'
 import { seedActiveWorkout, SQUAT_ID } from '@test/support/gym'
+import { seedHabit } from '@test/support/habits'
 import { fillField, pressButton, pressRole, runAndFlush } from '@test/support/interactions'
 import { advanceClock, createAppContext, launchApp, quitApp, relaunchApp, renderApp } from '@test/support/render-app'
 import { TEST_NOW } from '@test/support/test-context'
@@ -8,6 +9,7 @@ import { screen } from '@testing-library/react-native'
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
 import { DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
 import { startCardio } from '@/services/cardio/active-cardio'
+import { findHabitStatus } from '@/services/habits/habit-status'
 import { deleteAllData } from '@/services/settings/delete-all-data'
 import { startStudySession } from '@/services/study/study-sessions'
 
@@ -142,5 +144,37 @@ describe('the cardio timer', () => {
     await pressButton('Resume')
 
     expect(findPhases('cardio')).toEqual([{ title: 'Run', detail: 'Cardio', startAt: TEST_NOW + 5 * MS_PER_MINUTE }])
+  })
+})
+
+describe('done on a habit reminder', () => {
+  let habitId: string
+  beforeEach(async () => {
+    habitId = await seedHabit(context, { reminderMinute: 22 * 60 })
+    await renderApp(context)
+    await advanceClock(context, 12 * MS_PER_HOUR)
+  })
+
+  const pressDone = () => runAndFlush(() => context.notifications.pressDone(context.notifications.deliveredRequests[0]!))
+
+  it('checks the habit', async () => {
+    await pressDone()
+
+    expect(screen.getByRole('checkbox', { name: 'Log Read today' })).toBeChecked()
+  })
+
+  it('logs once when it is reported twice', async () => {
+    await pressDone()
+    await pressDone()
+
+    expect(await findHabitStatus(context, habitId)).toMatchObject({ totalCount: 1 })
+  })
+
+  it('logs the reminder’s own date after midnight', async () => {
+    await advanceClock(context, 3 * MS_PER_HOUR)
+
+    await pressDone()
+
+    expect(await findHabitStatus(context, habitId)).toMatchObject({ habitLogs: [{ date: '2027-01-13' }] })
   })
 })

@@ -88,3 +88,13 @@ describe('delete all data', () => {
     expect(await findLastWorkout(context.database)).not.toBeNull()
   })
 })
+
+describe('legal links', () => {
+  it('open the privacy policy from About', async () => {
+    await renderApp(context, { name: 'About' })
+
+    await pressRole('link', 'Privacy policy')
+
+    expect(context.openedUrls).toEqual(['https://daykeel.example/privacy'])
+  })
+})

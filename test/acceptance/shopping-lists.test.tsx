@@ -1,13 +1,10 @@
-import { seedShoppingItems } from '@test/support/shopping'
-import { renderApp } from '@test/support/render-app'
-import { pressRole } from '@test/support/interactions'
-import { pressButton } from '@test/support/interactions'
-import { listAisles } from '@/db/shopping/aisles'
-import { fillField } from '@test/support/interactions'
-import { createAppContext } from '@test/support/render-app'
 import type { TestContext } from '@test/support/test-context'
-import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
+import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { createAppContext, renderApp } from '@test/support/render-app'
+import { seedShoppingItems } from '@test/support/shopping'
 import { screen } from '@testing-library/react-native'
+import { listAisles } from '@/db/shopping/aisles'
+import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 
 let context: TestContext
 beforeEach(async () => {

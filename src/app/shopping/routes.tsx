@@ -1,6 +1,6 @@
-import { PastItemsScreen } from './past-items-screen'
 import { RootStack } from '@/app/navigation/root-stack'
 import { AislesScreen } from './aisles-screen'
+import { PastItemsScreen } from './past-items-screen'
 import { ShoppingScreen } from './shopping-screen'
 
 export const shoppingRoutes = (

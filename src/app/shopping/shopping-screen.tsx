@@ -1,17 +1,17 @@
-import { Screen } from '@/components/ui/screen'
-import { useUpdateSettings } from '@/hooks/use-settings'
-import { useTranslation } from 'react-i18next'
-import { useShoppingListsQuery } from '@/hooks/queries/shopping'
-import { useSetting } from '@/hooks/use-settings'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { Toolbar } from '@/components/ui/toolbar'
-import { ShoppingSections } from '@/components/shopping/shopping-sections'
 import type { ShoppingList } from '@/domain/shopping/shopping-list'
-import { QuickAddBar } from '@/components/shopping/quick-add-bar'
-import { QueryScreen } from '@/components/ui/query-state'
+import { useTranslation } from 'react-i18next'
 import { ListMenuButton } from '@/components/shopping/list-menu-button'
+import { QuickAddBar } from '@/components/shopping/quick-add-bar'
+import { ShoppingSections } from '@/components/shopping/shopping-sections'
 import { IconButton } from '@/components/ui/button'
 import { FilterChips } from '@/components/ui/filter-chips'
+import { QueryScreen } from '@/components/ui/query-state'
+import { Screen } from '@/components/ui/screen'
+import { Toolbar } from '@/components/ui/toolbar'
+import { useShoppingListsQuery } from '@/hooks/queries/shopping'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings'
+
 function ShoppingListView({ lists }: { lists: readonly ShoppingList[] }) {
   const { t } = useTranslation('shopping')
   const navigation = useAppNavigation()

@@ -2,6 +2,7 @@ import type { ProviderName } from '@contracts/auth'
 import { noop } from 'es-toolkit/function/noop'
 import { useTranslation } from 'react-i18next'
 import { ApiError } from '@/api/api-error'
+import { LegalLinks } from '@/components/settings/legal-links'
 import { Button } from '@/components/ui/button'
 import { Column } from '@/components/ui/layout'
 import { Notice } from '@/components/ui/notice'
@@ -43,6 +44,7 @@ export function ProviderButtons({ caption, mutation, onSelect }: ProviderButtons
       {identityProviders.google && (
         <Button label={t('signIn.google')} icon="logo-google" variant="secondary" onPress={() => onSelect('google')} />
       )}
+      <LegalLinks />
     </Column>
   )
 }

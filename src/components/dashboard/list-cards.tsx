@@ -1,4 +1,3 @@
-import { useSetting } from '@/hooks/use-settings'
 import type { ShoppingItem } from '@/domain/shopping/shopping-list'
 import { useTranslation } from 'react-i18next'
 import { AgendaItemRow } from '@/components/agenda/agenda-item-row'
@@ -16,6 +15,7 @@ import { useUncheckedShoppingItemsQuery, useUpdateShoppingItemStatesMutation } f
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useRetainedItems } from '@/hooks/use-retained-items'
+import { useSetting } from '@/hooks/use-settings'
 import { showUndoToast } from '@/lib/toast'
 import { CardMessage, CardRows, DashboardCard } from './dashboard-card'
 

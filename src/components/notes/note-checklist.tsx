@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next'
-import { useState } from 'react'
-import { setLineChecked } from '@/domain/notes/checklist'
-import { parseNoteLines } from '@/domain/notes/checklist'
-import { appendChecklistItem } from '@/domain/notes/checklist'
-import { Text } from '@/components/ui/text'
-import { QuickAddRow } from '@/components/ui/quick-add-row'
-import { MAX_NOTE_TEXT_LENGTH } from '@/domain/notes/note'
 import { MAX_NAME_LENGTH } from '@contracts/fields'
-import { Column } from '@/components/ui/layout'
-import { CheckRow } from '@/components/ui/check-row'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
+import { CheckRow } from '@/components/ui/check-row'
+import { Column } from '@/components/ui/layout'
+import { QuickAddRow } from '@/components/ui/quick-add-row'
+import { Text } from '@/components/ui/text'
+import { appendChecklistItem, parseNoteLines, setLineChecked } from '@/domain/notes/checklist'
+import { MAX_NOTE_TEXT_LENGTH } from '@/domain/notes/note'
 /** A note's lines with tickable items, and a field that appends one. */
 export function NoteChecklist({ text, onChange }: { text: string, onChange: (text: string) => void }) {
   const { t } = useTranslation('notes')

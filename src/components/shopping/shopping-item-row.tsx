@@ -1,9 +1,8 @@
-import { Column } from '@/components/ui/layout'
-import { CheckRow } from '@/components/ui/check-row'
 import type { ShoppingItem } from '@/domain/shopping/shopping-list'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
-import { Row } from '@/components/ui/layout'
+import { CheckRow } from '@/components/ui/check-row'
+import { Column, Row } from '@/components/ui/layout'
 
 interface ShoppingItemRowProps {
   item: ShoppingItem

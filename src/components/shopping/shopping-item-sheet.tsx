@@ -1,4 +1,3 @@
-import { useUpdateShoppingItemMutation } from '@/hooks/queries/shopping'
 import type { ShoppingItem } from '@/domain/shopping/shopping-list'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
@@ -8,7 +7,7 @@ import { SelectField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { TextField } from '@/components/form/text-field'
 import { MAX_QUANTITY_LENGTH } from '@/domain/shopping/shopping-list'
-import { useAislesQuery, useDeleteShoppingItemMutation } from '@/hooks/queries/shopping'
+import { useAislesQuery, useDeleteShoppingItemMutation, useUpdateShoppingItemMutation } from '@/hooks/queries/shopping'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 

@@ -2,8 +2,6 @@ import type { PropsWithChildren } from 'react'
 import type { ShoppingItem, ShoppingSection } from '@/domain/shopping/shopping-list'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ShoppingItemRow } from './shopping-item-row'
-import { ShoppingItemSheet } from './shopping-item-sheet'
 import { AnimatedRows } from '@/components/ui/animated-rows'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -15,6 +13,8 @@ import { Text } from '@/components/ui/text'
 import { useShoppingSectionsQuery, useUpdateShoppingItemStatesMutation } from '@/hooks/queries/shopping'
 import { useRetainedItems } from '@/hooks/use-retained-items'
 import { showUndoToast } from '@/lib/toast'
+import { ShoppingItemRow } from './shopping-item-row'
+import { ShoppingItemSheet } from './shopping-item-sheet'
 
 interface SectionCardProps extends PropsWithChildren {
   section: ShoppingSection

@@ -1,11 +1,12 @@
-import { StyleSheet } from 'react-native'
-import { playHaptic } from '@/lib/haptics'
 import { compact } from 'es-toolkit/array/compact'
-import { Touchable } from './touchable'
-import { Text } from './text'
-import { StackingRow } from './stacking-row'
+import { StyleSheet } from 'react-native'
 import { SPACING } from '@/config/tokens'
+import { playHaptic } from '@/lib/haptics'
 import { CheckMark } from './checkbox'
+import { StackingRow } from './stacking-row'
+import { Text } from './text'
+import { Touchable } from './touchable'
+
 interface CheckRowProps {
   title: string
   /** Shown at the end of the row, and read after the title. */

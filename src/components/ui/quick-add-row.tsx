@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next'
-import { Row } from './layout'
-import { QuickAddInput } from './quick-add-input'
 import { MAX_NAME_LENGTH } from '@contracts/fields'
+import { useTranslation } from 'react-i18next'
 import { IconButton } from './button'
-import { Column } from './layout'
+import { Column, Row } from './layout'
+import { QuickAddInput } from './quick-add-input'
+
 interface QuickAddRowProps {
   label: string
   value: string

@@ -1,11 +1,9 @@
-import { insertRows } from '@/db/rows'
-import type { Photo } from '@/domain/photo'
-import type { NoteWithPhotos } from '@/domain/notes/note'
 import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
-import type { Note, NoteKind } from '@/domain/notes/note'
+import type { Note, NoteKind, NoteWithPhotos } from '@/domain/notes/note'
+import type { Photo } from '@/domain/photo'
 import { buildSearchConditions, listPageRows } from '@/db/paging'
-import { deleteRow, upsertRows } from '@/db/rows'
+import { deleteRow, insertRows, upsertRows } from '@/db/rows'
 import { normalizeText } from '@/domain/text'
 
 const SELECT_NOTES = `

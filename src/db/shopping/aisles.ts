@@ -1,7 +1,7 @@
-import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import type { SqlExecutor } from '@/db/database'
 import type { Aisle } from '@/domain/shopping/shopping-list'
 import { deleteRow, upsertRows } from '@/db/rows'
+import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 
 /** In the order of the list `listId`; aisles added since its last reordering come last. */
 export function listAisles(executor: SqlExecutor, listId = DEFAULT_LIST_ID) {

@@ -1,10 +1,8 @@
-import { createJsonSchema } from '@/domain/column-schemas'
-import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import type { AreaBackup } from '@/db/backup-table'
 import { z } from 'zod'
 import { defineBackupTable } from '@/db/backup-table'
-import { countSchema, idSchema, nameSchema } from '@/domain/column-schemas'
-import { OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
+import { countSchema, createJsonSchema, idSchema, nameSchema } from '@/domain/column-schemas'
+import { DEFAULT_LIST_ID, OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
 import { normalizeText } from '@/domain/text'
 
 export const SHOPPING_BACKUP: AreaBackup = {

@@ -1,12 +1,10 @@
-import { uniqBy } from 'es-toolkit/array/uniqBy'
-import { isSameName } from '@/domain/text'
-import type { SqlRow } from '@/db/rows'
-import type { PastItem } from '@/domain/shopping/shopping-list'
-import { PAGE_SIZE } from '@/config/limits'
 import type { SqlExecutor } from '@/db/database'
-import type { ShoppingItem } from '@/domain/shopping/shopping-list'
+import type { SqlRow } from '@/db/rows'
+import type { PastItem, ShoppingItem } from '@/domain/shopping/shopping-list'
+import { uniqBy } from 'es-toolkit/array/uniqBy'
+import { PAGE_SIZE } from '@/config/limits'
 import { deleteRow, upsertRows } from '@/db/rows'
-import { normalizeText } from '@/domain/text'
+import { isSameName, normalizeText } from '@/domain/text'
 
 const SUGGESTION_COUNT = 8
 const SELECT_ITEMS = `

@@ -1,6 +1,7 @@
+import { createReleaseEnvironment } from '@test/support/release-fixture'
 import { openDatabase } from '@/db/open-database'
 import { listUncheckedShoppingItems } from '@/services/shopping/shopping-list'
-import { createReleaseEnvironment } from '@test/support/release-fixture'
+
 describe('the shopping list of release 1.0.0', () => {
   it('keeps its aisle order', async () => {
     const driver = await (await createReleaseEnvironment('1.0.0')).openSqlDriver()

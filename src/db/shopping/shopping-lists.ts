@@ -1,8 +1,6 @@
-import { upsertRows } from '@/db/rows'
-import { updateRow } from '@/db/rows'
-import { deleteRow } from '@/db/rows'
 import type { SqlExecutor } from '@/db/database'
 import type { ShoppingList } from '@/domain/shopping/shopping-list'
+import { deleteRow, updateRow, upsertRows } from '@/db/rows'
 /** In the order of their creation. `defaultName` replaces a missing name. */
 export function listShoppingLists(executor: SqlExecutor, defaultName: string) {
   return executor.listRows<ShoppingList>('SELECT id, coalesce(name, ?) AS name FROM shopping_lists ORDER BY rowid', [defaultName])

@@ -1,4 +1,5 @@
 import type { Photo } from '@/domain/photo'
+
 export const NOTE_KINDS = ['note', 'idea'] as const
 export type NoteKind = typeof NOTE_KINDS[number]
 

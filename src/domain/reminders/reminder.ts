@@ -20,13 +20,24 @@ export function subtractReminderLead(dueAt: number, leadMin: number): number {
   return leadMin % minutesInDay === 0 ? subDays(dueAt, leadMin / minutesInDay).getTime() : dueAt - leadMin * MS_PER_MINUTE
 }
 
+/** The item that a reminder's Done button completes. */
+export interface DoneAction {
+  kind: 'habit'
+  itemId: string
+}
+
+export type RepeatInterval = 'daily' | 'weekly'
+
 /** The notifications of one item. */
 export interface Reminder {
   itemId: string
   title: string
   /** Called only for the reminders that are scheduled, because formatting is slow. */
   getBody: () => string
-  /** Epoch milliseconds. Past instants are ignored. */
+  /** Epoch milliseconds, ascending. Past instants are ignored. */
   fireTimes: number[]
+  /** The pattern of `fireTimes` has no end, and every notification has the same content, so its triggers can repeat. */
+  isEndless?: boolean
   target: RouteTarget
+  doneAction?: DoneAction
 }

@@ -1,7 +1,7 @@
-import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import { z } from 'zod'
 import { CARD_TYPES, METRIC_TYPES, SHORTCUT_TYPES } from '@/domain/dashboard/layout'
 import { MS_PER_HOUR } from '@/domain/date'
+import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/units'
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const

@@ -1,9 +1,10 @@
 import type { ImportUnits } from '@/domain/gym/import/row-parser'
 import type { PickedDocument } from '@/platform/documents'
 import { useMutation } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import { useServices } from '@/hooks/use-services'
 import { i18n } from '@/lib/i18n'
-import { showToast } from '@/lib/toast'
+import { showErrorToast, showToast } from '@/lib/toast'
 import { importWorkouts, planWorkoutImport } from '@/services/gym/import-workouts'
 import { deleteAllData } from '@/services/settings/delete-all-data'
 import { exportBackup } from '@/services/settings/export-backup'
@@ -11,8 +12,11 @@ import { restoreBackup } from '@/services/settings/restore-backup'
 import { stageBackup } from '@/services/settings/stage-backup'
 import { useServiceMutation } from './base'
 
+/** The picked document is readable until the calling screen closes. */
 export function usePickDocumentMutation() {
-  return useServiceMutation(({ documents }) => documents.pickDocument())
+  const { documents } = useServices()
+  useEffect(() => () => void documents.deletePickedDocument().catch(showErrorToast), [documents])
+  return useServiceMutation(() => documents.pickDocument())
 }
 
 export function useExportBackupMutation() {

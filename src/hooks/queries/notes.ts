@@ -1,13 +1,9 @@
-import { useServiceMutation } from './base'
-import { deleteNotePhoto } from '@/services/notes/notes'
-import { deleteNote } from '@/services/notes/notes'
-import { addNotePhotos } from '@/services/notes/notes'
-import type { NoteWithPhotos } from '@/domain/notes/note'
 import type { NoteFilter } from '@/db/notes/notes'
-import type { NoteKind } from '@/domain/notes/note'
+import type { NoteKind, NoteWithPhotos } from '@/domain/notes/note'
 import { findNote, listNotePage, upsertNote } from '@/db/notes/notes'
 import { rootKeys } from '@/lib/query-keys'
-import { useDatabaseMutation, useDatabaseQuery, usePagedQuery } from './base'
+import { addNotePhotos, deleteNote, deleteNotePhoto } from '@/services/notes/notes'
+import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const noteKeys = {
   list: (filter: NoteFilter) => [...rootKeys.notes, 'list', filter],

@@ -1,16 +1,36 @@
-import type { Documents } from '@/platform/documents'
+import type { Documents, PickedDocument } from '@/platform/documents'
 import { getDocumentAsync } from 'expo-document-picker'
-import { File, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { Image } from 'expo-image'
 import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
+
+const getPickedDirectory = () => new Directory(Paths.cache, 'picked-document')
+
+async function deletePickedDocument() {
+  if (getPickedDirectory().exists)
+    getPickedDirectory().delete()
+}
+
+async function pickDocument(): Promise<PickedDocument | null> {
+  // Providers report CSV and zip files under many MIME types, so the content is validated instead.
+  // The library's own copy would run on Android's main thread.
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0]
+  if (!asset)
+    return null
+  await deletePickedDocument()
+  getPickedDirectory().create()
+  const source = new File(asset.uri)
+  const file = new File(getPickedDirectory(), 'document')
+  // On iOS, `source` is already a temporary copy.
+  await (Platform.OS === 'ios' ? source.move(file) : source.copy(file))
+  return { uri: file.uri, name: asset.name, sizeBytes: file.size }
+}
 
 export function createExpoDocuments(): Documents {
   return {
-    async pickDocument() {
-      // Providers report CSV and zip files under many MIME types, so the content is validated instead.
-      const asset = (await getDocumentAsync()).assets?.[0]
-      return asset ? { uri: asset.uri, name: asset.name, sizeBytes: new File(asset.uri).size } : null
-    },
+    pickDocument,
+    deletePickedDocument,
     readText: uri => new File(uri).text(),
     shareArchive: path =>
       shareAsync(new File(Paths.document, path).uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),

@@ -1,9 +1,11 @@
-import type { RouteTarget } from '@/config/routes'
 import type { Notifications } from '@/platform/notifications'
+import { once } from 'es-toolkit/function/once'
 import * as ExpoNotifications from 'expo-notifications'
+import { Platform } from 'react-native'
 import { i18n } from '@/lib/i18n'
-import { toPermissionStatus } from '@/platform/permission'
-import { parseNotificationData, toExpoRequest } from './notification-mapping'
+import { createPermission, toPermissionStatus } from '@/platform/permission'
+import { DONE_ACTION_ID, parseNotificationContent, toExpoRequest } from './notification-mapping'
+import { subscribeToDonePresses, subscribeToTaps } from './notification-responses'
 
 /** Android shows its permission prompt only after a channel exists. iOS ignores these calls. */
 async function createChannels() {
@@ -15,21 +17,16 @@ async function createChannels() {
   }
 }
 
-async function getPermissionStatus() {
-  return toPermissionStatus(await ExpoNotifications.getPermissionsAsync())
+async function registerChannelsAndActions() {
+  await createChannels()
+  // On iOS, a press that does not open the app is lost when the app is not running.
+  const options = { opensAppToForeground: Platform.OS === 'ios' }
+  const doneButton = { identifier: DONE_ACTION_ID, buttonTitle: i18n.t('actions.done'), options }
+  await ExpoNotifications.setNotificationCategoryAsync(DONE_ACTION_ID, [doneButton])
 }
 
-function subscribeToTaps(listener: (target: RouteTarget) => void) {
-  function handleResponse(response: ExpoNotifications.NotificationResponse | null) {
-    const request = parseNotificationData(response?.notification.request.content.data)
-    ExpoNotifications.clearLastNotificationResponse()
-    if (request)
-      listener(request.target)
-  }
-
-  handleResponse(ExpoNotifications.getLastNotificationResponse())
-  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse)
-  return () => subscription.remove()
+async function getPermissionStatus() {
+  return toPermissionStatus(await ExpoNotifications.getPermissionsAsync())
 }
 
 export function createExpoNotifications(): Notifications {
@@ -41,21 +38,22 @@ export function createExpoNotifications(): Notifications {
       shouldSetBadge: false,
     }),
   })
-  // Deferred until first use, when the language of the channel names is known.
-  let channelCreation: Promise<void> | undefined
-  const ensureChannels = () => channelCreation ??= createChannels()
+  // Deferred until first use, when the language of their names is known.
+  const ensureRegistration = once(registerChannelsAndActions)
 
   return {
-    getPermissionStatus,
-    async requestPermission() {
-      await ensureChannels()
-      return toPermissionStatus(await ExpoNotifications.requestPermissionsAsync())
-    },
+    ...createPermission({
+      getPermissionStatus,
+      async requestPermission() {
+        await ensureRegistration()
+        return toPermissionStatus(await ExpoNotifications.requestPermissionsAsync())
+      },
+    }),
     async scheduleNotification(request) {
       if (await getPermissionStatus() !== 'granted')
         return
-      await ensureChannels()
-      await ExpoNotifications.scheduleNotificationAsync(toExpoRequest(request))
+      await ensureRegistration()
+      await ExpoNotifications.scheduleNotificationAsync(toExpoRequest(request, Date.now()))
     },
     cancelNotification: ExpoNotifications.cancelScheduledNotificationAsync,
     async deleteAllNotifications() {
@@ -64,8 +62,9 @@ export function createExpoNotifications(): Notifications {
     },
     async listPendingNotifications() {
       const requests = await ExpoNotifications.getAllScheduledNotificationsAsync()
-      return requests.flatMap(request => parseNotificationData(request.content.data) ?? [])
+      return requests.flatMap(request => parseNotificationContent(request.content) ?? [])
     },
     subscribeToTaps,
+    subscribeToDonePresses,
   }
 }

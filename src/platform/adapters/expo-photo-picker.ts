@@ -1,7 +1,8 @@
 import type { ImagePickerResult } from 'expo-image-picker'
 import type { PhotoPicker } from '@/platform/photo-picker'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
+import { getCameraPermissionsAsync, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
+import { createPermission, toPermissionStatus } from '@/platform/permission'
 
 const JPEG_QUALITY = 0.8
 
@@ -22,12 +23,15 @@ async function encodePhoto(sourceUri: string, maxEdgePixels: number): Promise<st
 }
 
 export function createExpoPhotoPicker(): PhotoPicker {
+  const cameraPermission = createPermission({
+    getPermissionStatus: async () => toPermissionStatus(await getCameraPermissionsAsync()),
+    requestPermission: async () => toPermissionStatus(await requestCameraPermissionsAsync()),
+  })
   return {
     async pickPhotos(source, maxCount) {
       if (source === 'library')
         return listAssetUris(await launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: maxCount }))
-      const { granted } = await requestCameraPermissionsAsync()
-      return granted ? listAssetUris(await launchCameraAsync()) : 'denied'
+      return await cameraPermission.requestPermission() === 'granted' ? listAssetUris(await launchCameraAsync()) : 'denied'
     },
     encodePhoto,
   }

@@ -1,14 +1,9 @@
-import { upsertNote } from '@/db/notes/notes'
-import { storePhoto } from '@/services/photos'
-import { insertNotePhoto } from '@/db/notes/notes'
-import { findNote } from '@/db/notes/notes'
-import { deletePhotoFiles } from '@/services/photos'
-import { deleteNoteRow } from '@/db/notes/notes'
-import { deleteNotePhotoRow } from '@/db/notes/notes'
-import { commitWrite } from '@/services/commit-write'
-import type { ServiceContext } from '@/services/dependencies'
-import type { Photo } from '@/domain/photo'
 import type { Note } from '@/domain/notes/note'
+import type { Photo } from '@/domain/photo'
+import type { ServiceContext } from '@/services/dependencies'
+import { deleteNotePhotoRow, deleteNoteRow, findNote, insertNotePhoto, upsertNote } from '@/db/notes/notes'
+import { commitWrite } from '@/services/commit-write'
+import { deletePhotoFiles, storePhoto } from '@/services/photos'
 /** Also stores `note`, which has no row yet when it is new and blank. */
 export async function addNotePhotos(context: ServiceContext, { note, sourceUris }: { note: Note, sourceUris: string[] }) {
   await upsertNote(context.database, note)

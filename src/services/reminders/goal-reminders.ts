@@ -23,6 +23,7 @@ export async function listGoalReminders(context: ServiceContext): Promise<Remind
       title,
       getBody: () => formatGoalProgress(goal, i18n.t),
       fireTimes: dates.map(date => toInstant(date, getMinuteOfDay(reminderAt))),
+      isEndless: reminderFrequency !== null,
       target: { name: 'GoalDetail', params: { goalId: id } },
     }]
   })

@@ -40,7 +40,9 @@ export async function listHabitReminders(context: ServiceContext): Promise<Remin
       title: name,
       getBody: () => i18n.t(`reminderBodies.${kind}`, { ns: 'habits' }),
       fireTimes: listFireTimes(status, reminderMinute, calendar),
+      isEndless: true,
       target: { name: 'HabitDetail', params: { habitId: id } },
+      doneAction: kind === 'habit' ? { kind: 'habit', itemId: id } : undefined,
     }]
   })
 }

@@ -1,11 +1,17 @@
 import type { NotificationRequest } from '@/platform/notifications'
 import type { ServiceContext } from '@/services/dependencies'
-import { keyBy } from 'es-toolkit/array/keyBy'
-import { isEqual } from 'es-toolkit/predicate/isEqual'
 
-/** Makes `requests` the only future notifications whose ID starts with `idPrefix`. Unchanged ones are not rescheduled. */
+/** Leaves out `fireAt` of a repeating request, whose time is part of its ID. */
+function serializeRequest(request: NotificationRequest): string {
+  return JSON.stringify({ ...request, fireAt: request.repeat ? undefined : request.fireAt })
+}
+
+/**
+ * Makes `requests` the only future notifications whose ID starts with `idPrefix`. Unchanged ones are rescheduled once
+ * per process, because a force stop on Android cancels their alarms but leaves them in the pending list.
+ */
 export async function reconcileNotifications(
-  { notifications, exactAlarms, clock }: ServiceContext,
+  { notifications, exactAlarms, clock, reconciledIdPrefixes }: ServiceContext,
   idPrefix: string,
   requests: readonly NotificationRequest[],
 ) {
@@ -14,15 +20,16 @@ export async function reconcileNotifications(
   const expectedRequests = requests.map(request => ({ ...request, id: `${idPrefix}:${request.id}:${exactAlarmStatus}` }))
   const expectedIds = new Set(expectedRequests.map(request => request.id))
   const pendingRequests = (await notifications.listPendingNotifications()).filter(({ id }) => id.startsWith(`${idPrefix}:`))
-  const pendingRequestById = keyBy(pendingRequests, request => request.id)
+  const scheduledRequests = new Set(reconciledIdPrefixes.has(idPrefix) ? pendingRequests.map(serializeRequest) : [])
 
-  for (const { id, fireAt } of pendingRequests) {
+  for (const { id, fireAt, repeat } of pendingRequests) {
     // A request that is already due is about to be delivered.
-    if (!expectedIds.has(id) && fireAt > clock.getNow())
+    if (!expectedIds.has(id) && (repeat || fireAt > clock.getNow()))
       await notifications.cancelNotification(id)
   }
   for (const request of expectedRequests) {
-    if (!isEqual(request, pendingRequestById[request.id]) && request.fireAt > clock.getNow())
+    if (!scheduledRequests.has(serializeRequest(request)) && request.fireAt > clock.getNow())
       await notifications.scheduleNotification(request)
   }
+  reconciledIdPrefixes.add(idPrefix)
 }

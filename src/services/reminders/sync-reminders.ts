@@ -1,9 +1,13 @@
 import type { Reminder } from '@/domain/reminders/reminder'
+import type { ReminderTrigger } from '@/domain/reminders/triggers'
 import type { NotificationRequest } from '@/platform/notifications'
 import type { ServiceContext } from '@/services/dependencies'
 import { Mutex } from 'async-mutex'
 import { findActiveStudySession } from '@/db/study/study-sessions'
+import { getMinuteOfDay, getWeekday, toLocalDate } from '@/domain/date'
 import { MAX_PENDING_NOTIFICATION_COUNT, MAX_REMINDER_COUNT } from '@/domain/reminders/reminder'
+import { listReminderTriggers } from '@/domain/reminders/triggers'
+import { i18n } from '@/lib/i18n'
 import { listEventReminders } from './event-reminders'
 import { listGoalReminders } from './goal-reminders'
 import { listHabitReminders } from './habit-reminders'
@@ -30,19 +34,29 @@ async function getReminderLimit({ database }: ServiceContext): Promise<number> {
   return Math.min(MAX_REMINDER_COUNT, MAX_PENDING_NOTIFICATION_COUNT - 2 * roundCount)
 }
 
+function toNotificationRequest({ reminder, fireAt, repeat }: ReminderTrigger): NotificationRequest {
+  const { itemId, title, getBody, target, doneAction } = reminder
+  // The ID of a repeating request stays the same when its next time moves.
+  const repeatKey = `${repeat === 'weekly' ? getWeekday(toLocalDate(fireAt)) : repeat}-${getMinuteOfDay(fireAt)}`
+  const id = `${itemId}:${repeat ? repeatKey : fireAt}`
+  return { id, channel: 'reminders', title, body: getBody(), fireAt, repeat, target, doneAction }
+}
+
+/** Takes the last request when reminders are left out, because iOS may not run the app to schedule more. */
+function createOpenAppRequest(fireAt: number): NotificationRequest {
+  const [title, body] = [i18n.t('lastReminder.title'), i18n.t('lastReminder.body')]
+  return { id: 'open-app', channel: 'reminders', title, body, fireAt, target: { name: 'Tabs' } }
+}
+
 /** Derives every reminder from the database and reconciles the nearest ones with the system. */
 export function syncReminders(context: ServiceContext): Promise<void> {
   return syncMutex.runExclusive(async () => {
     const reminders = await listReminders(context)
+    const triggers = listReminderTriggers(reminders, context.clock.getNow())
     const reminderLimit = await getReminderLimit(context)
-    const now = context.clock.getNow()
-    const requests = reminders
-      .flatMap(reminder => reminder.fireTimes.map(fireAt => ({ reminder, fireAt })))
-      .filter(({ fireAt }) => fireAt > now)
-      .sort((first, second) => first.fireAt - second.fireAt)
-      .slice(0, reminderLimit)
-      .map(({ reminder: { itemId, title, getBody, target }, fireAt }): NotificationRequest =>
-        ({ id: `${itemId}:${fireAt}`, channel: 'reminders', title, body: getBody(), fireAt, target }))
+    const requests = triggers.slice(0, reminderLimit).map(toNotificationRequest)
+    if (triggers.length > reminderLimit)
+      requests.push(createOpenAppRequest(requests.pop()!.fireAt))
     await reconcileNotifications(context, 'reminder', requests)
   })
 }

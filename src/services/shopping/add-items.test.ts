@@ -1,15 +1,13 @@
-import { updateShoppingItemStates } from '@/db/shopping/shopping-items'
-import { updateShoppingItem } from '@/db/shopping/shopping-items'
-import { seedShoppingItems } from '@test/support/shopping'
-import { resolveAisleId } from './add-items'
-import { loadAisles } from './shopping-list'
-import { listUncheckedShoppingItems } from './shopping-list'
-import { listShoppingItemsNamed } from '@/db/shopping/shopping-items'
-import { deleteAisle } from '@/db/shopping/aisles'
-import { createTestContext } from '@test/support/test-context'
 import type { TestContext } from '@test/support/test-context'
 import type { ShoppingItem } from '@/domain/shopping/shopping-list'
+import { seedShoppingItems } from '@test/support/shopping'
+import { createTestContext } from '@test/support/test-context'
+import { deleteAisle } from '@/db/shopping/aisles'
+import { listShoppingItemsNamed, updateShoppingItem, updateShoppingItemStates } from '@/db/shopping/shopping-items'
 import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
+import { resolveAisleId } from './add-items'
+import { listUncheckedShoppingItems, loadAisles } from './shopping-list'
+
 let context: TestContext
 beforeEach(async () => {
   context = await createTestContext()

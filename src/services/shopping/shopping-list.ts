@@ -1,12 +1,9 @@
-import { upsertShoppingList } from '@/db/shopping/shopping-lists'
-import { listShoppingLists } from '@/db/shopping/shopping-lists'
-import type { ShoppingList } from '@/domain/shopping/shopping-list'
-import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import type { SqlExecutor } from '@/db/database'
-import type { Aisle, ShoppingItem, ShoppingSection } from '@/domain/shopping/shopping-list'
+import type { Aisle, ShoppingItem, ShoppingList, ShoppingSection } from '@/domain/shopping/shopping-list'
 import { listAisles, upsertAisles } from '@/db/shopping/aisles'
 import { listShoppingItems } from '@/db/shopping/shopping-items'
-import { DEFAULT_AISLE_IDS, groupShoppingItems } from '@/domain/shopping/shopping-list'
+import { listShoppingLists, upsertShoppingList } from '@/db/shopping/shopping-lists'
+import { DEFAULT_AISLE_IDS, DEFAULT_LIST_ID, groupShoppingItems } from '@/domain/shopping/shopping-list'
 import { i18n } from '@/lib/i18n'
 
 /** Creates the default list and aisles on first use, so that the aisles are in the user's language. */
