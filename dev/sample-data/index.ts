@@ -9,6 +9,7 @@ import { loadGymSamples } from './gym'
 import { loadHabitsSamples } from './habits'
 import { loadImportSamples } from './import'
 import { loadJournalSamples } from './journal'
+import { loadMeasurementsSamples } from './measurements'
 import { loadNotesSamples } from './notes'
 import { loadSchoolSamples } from './school'
 import { loadShoppingSamples } from './shopping'
@@ -17,6 +18,7 @@ import { loadTripsSamples } from './trips'
 
 export async function loadSampleData(context: ServiceContext) {
   await loadGymSamples(context)
+  await loadMeasurementsSamples(context)
   await loadCardioSamples(context)
   await loadImportSamples(context)
   await loadFocusSamples(context)

@@ -14,6 +14,7 @@ export type DataChange
     | 'activeSets'
     | 'restTimer'
     | 'finishedWorkouts'
+    | 'measurements'
     | 'cardio'
     /** A workout must be saved to, or deleted from, the health store. */
     | 'healthQueue'

@@ -11,6 +11,7 @@ export const rootKeys = {
   activeSets: ['active-workout', 'sets'],
   /** Finished workouts and everything derived from them. */
   workouts: ['workouts'],
+  measurements: ['measurements'],
   cardio: ['cardio'],
   focus: ['focus'],
   challenge: ['focus', 'challenge'],
@@ -47,6 +48,7 @@ export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   activeSets: [rootKeys.activeSets],
   restTimer: [rootKeys.activeSets],
   finishedWorkouts: [rootKeys.workouts, rootKeys.activeWorkout, rootKeys.exercises],
+  measurements: [rootKeys.measurements],
   cardio: [rootKeys.cardio],
   healthQueue: [],
   healthRecords: [rootKeys.health],

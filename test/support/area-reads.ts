@@ -22,6 +22,7 @@ import { getTodayDate, getWeekStartsOn } from '@/services/calendar'
 import { loadWeeklyMetric } from '@/services/dashboard/weekly-metric'
 import { loadRegionLoads } from '@/services/gym/region-loads'
 import { loadHabitStatuses } from '@/services/habits/habit-status'
+import { loadMeasurementTrend } from '@/services/measurements/measurement-trend'
 import { loadShoppingSections } from '@/services/shopping/shopping-list'
 import { loadSettlements } from '@/services/trips/load-settlements'
 
@@ -39,6 +40,7 @@ export async function loadEveryArea(context: ServiceContext) {
     routines: await listRoutines(database),
     records: await listRecords(database),
     regionLoads: await loadRegionLoads(database, todayDate),
+    weightTrend: await loadMeasurementTrend(database, 'weight', null),
     cardioSessions: await listCardioPage(database, null),
 
     appGroups: await listAppGroupOverviews(database, todayDate),

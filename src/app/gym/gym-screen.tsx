@@ -15,7 +15,7 @@ import { useRoutinesQuery } from '@/hooks/queries/routines'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 
 export function GymScreen() {
-  const { t } = useTranslation(['gym', 'cardio'])
+  const { t } = useTranslation(['gym', 'cardio', 'measurements'])
   const navigation = useAppNavigation()
   const routinesQuery = useRoutinesQuery()
   const startWorkout = useStartWorkout()
@@ -44,6 +44,13 @@ export function GymScreen() {
                 subtitle={t('cardio:description')}
                 hasChevron
                 onPress={() => navigation.navigate('Cardio')}
+              />
+              <ListRow
+                leading={<IconBadge name="scale-outline" tone="accent" />}
+                title={t('measurements:title')}
+                subtitle={t('measurements:description')}
+                hasChevron
+                onPress={() => navigation.navigate('Measurements')}
               />
             </Card>
             <SectionHeader title={t('routine.listTitle')}>

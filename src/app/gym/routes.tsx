@@ -1,3 +1,4 @@
+import { MeasurementsScreen } from '@/app/measurements/measurements-screen'
 import { RootStack } from '@/app/navigation/root-stack'
 import { ActiveWorkoutScreen } from './active-workout-screen'
 import { BodyMapScreen } from './body-map-screen'
@@ -20,5 +21,6 @@ export const gymRoutes = (
     <RootStack.Screen name="WorkoutHistory" getComponent={() => WorkoutHistoryScreen} />
     <RootStack.Screen name="Records" getComponent={() => RecordsScreen} />
     <RootStack.Screen name="BodyMap" getComponent={() => BodyMapScreen} />
+    <RootStack.Screen name="Measurements" getComponent={() => MeasurementsScreen} />
   </>
 )

@@ -8,4 +8,5 @@ export interface GymRouteParams {
   WorkoutHistory: undefined
   Records: undefined
   BodyMap: undefined
+  Measurements: undefined
 }

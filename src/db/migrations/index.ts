@@ -19,6 +19,7 @@ import { SETTINGS_MIGRATION } from './017-settings'
 import { FOCUS_LIMITS_MIGRATION } from './018-focus-limits'
 import { SYNC_MIGRATION } from './019-sync'
 import { LISTS_MIGRATION } from './020-lists'
+import { PROGRAMMES_MIGRATION } from './021-programmes'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -42,4 +43,5 @@ export const MIGRATIONS: readonly Migration[] = [
   FOCUS_LIMITS_MIGRATION,
   SYNC_MIGRATION,
   LISTS_MIGRATION,
+  PROGRAMMES_MIGRATION,
 ]

@@ -8,6 +8,7 @@ import { GYM_BACKUP } from '@/db/gym/backup-tables'
 import { HABITS_BACKUP } from '@/db/habits/backup-tables'
 import { HEALTH_BACKUP } from '@/db/health/backup-tables'
 import { JOURNAL_BACKUP } from '@/db/journal/backup-tables'
+import { MEASUREMENTS_BACKUP } from '@/db/measurements/backup-tables'
 import { NOTES_BACKUP } from '@/db/notes/backup-tables'
 import { SCHOOL_BACKUP } from '@/db/school/backup-tables'
 import { SHOPPING_BACKUP } from '@/db/shopping/backup-tables'
@@ -18,6 +19,7 @@ import { TRIPS_BACKUP } from '@/db/trips/backup-tables'
 export const AREA_BACKUPS = [
   CARDIO_BACKUP,
   GYM_BACKUP,
+  MEASUREMENTS_BACKUP,
   HEALTH_BACKUP,
   FOCUS_BACKUP,
   SCHOOL_BACKUP,

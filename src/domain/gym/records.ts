@@ -62,7 +62,7 @@ export function computeRecordRange(points: readonly RecordPoint[]): NumberRange 
   return values.length === 0 ? null : { min: Math.min(...values), max: Math.max(...values) }
 }
 
-const MAX_CHART_POINT_COUNT = 90
+export const MAX_CHART_POINT_COUNT = 90
 
 /** Keeps the highest point of each date, and of each run of dates when there are more than a chart can show. */
 export function downsampleSeries(points: readonly RecordPoint[]): RecordPoint[] {

@@ -13,6 +13,7 @@ import gym from './gym.json'
 import habits from './habits.json'
 import health from './health.json'
 import journal from './journal.json'
+import measurements from './measurements.json'
 import notes from './notes.json'
 import onboarding from './onboarding.json'
 import school from './school.json'
@@ -37,6 +38,7 @@ export const en = {
   habits,
   health,
   journal,
+  measurements,
   notes,
   onboarding,
   school,

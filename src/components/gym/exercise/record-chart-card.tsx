@@ -1,11 +1,11 @@
 import type { RecordKind, RecordPoint } from '@/domain/gym/records'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { PeriodControl } from '@/components/gym/period-control'
 import { Card } from '@/components/ui/card'
 import { LineChart } from '@/components/ui/chart'
 import { Chip, ChipGroup } from '@/components/ui/chip'
 import { Column } from '@/components/ui/layout'
-import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
 import { formatTimer, toLocalDate } from '@/domain/date'
 import { computeRecordSeries, downsampleSeries, RECORD_RANGE_DAY_COUNT } from '@/domain/gym/records'
@@ -85,16 +85,7 @@ export function RecordChartCard({ exerciseId, kinds, totalVolumeKg }: RecordChar
         points={computeRecordSeries(summaries, selectedKind, totalVolumeKg)}
         dateStyle={dayCount === null ? 'medium' : 'short'}
       />
-      <SegmentedControl
-        label={t('records.period')}
-        options={[
-          { value: RECORD_RANGE_DAY_COUNT, label: t('records.periods.quarter') },
-          { value: 365, label: t('records.periods.year') },
-          { value: null, label: t('records.periods.all') },
-        ]}
-        value={dayCount}
-        onChange={setDayCount}
-      />
+      <PeriodControl dayCount={dayCount} onChange={setDayCount} />
     </Card>
   )
 }
