@@ -4,9 +4,11 @@ import { CHAT_ENDPOINTS } from '@contracts/chat'
 import { FEED_ENDPOINTS } from '@contracts/feed'
 import { FRIEND_ENDPOINTS } from '@contracts/friends'
 import { TRIP_ENDPOINTS } from '@contracts/trips'
-import { openReleaseFixture, readReleaseFile } from '@test/support/release-fixture'
+import { createReleaseEnvironment, openReleaseFixture, readReleaseFile } from '@test/support/release-fixture'
 import { createTestDatabase, startServerProcess } from '@test/support/server-process'
+import { createTestContext } from '@test/support/test-context'
 import { waitFor } from '@testing-library/react-native'
+import { createDatabase } from '@/db/database'
 import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
 import { createSessionApi, getSession } from '@/services/auth/session'
 import { startLiveSync } from '@/services/sync/live-sync'
@@ -61,6 +63,18 @@ describe('the server on the database of release 1.0.0', () => {
 
     const { expenses } = await createSessionApi(context).callEndpoint(TRIP_ENDPOINTS.getTripPage, { tripId, afterVersion: 0 })
     expect(expenses).toMatchObject([{ description: 'Dinner' }, { description: 'Tram tickets', amountMinorUnits: 900 }])
+  })
+
+  it('receives an edit that the 1.0.0 app had not sent', async () => {
+    const environment = await createReleaseEnvironment('1.0.0')
+    await createDatabase(await environment.openSqlDriver()).executeScript(`
+      UPDATE expenses SET description = 'Supper' WHERE description = 'Dinner';
+      INSERT INTO trip_changes SELECT trip_id, 'expense', id, id, 0 FROM expenses WHERE description = 'Supper';
+    `)
+
+    await syncTrips(await createTestContext({ ...environment, server: context.server }))
+
+    expect(await database.queryRows(`SELECT FROM trip_expenses WHERE expense ->> 'description' = 'Supper'`)).toHaveLength(1)
   })
 
   it('receives the messages that the 1.0.0 app had not sent', async () => {
