@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy'
+import { xor } from 'es-toolkit/array/xor'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { z } from 'zod'
 import { defineEndpoint } from './endpoint'
@@ -8,6 +9,8 @@ export const MAX_AMOUNT_MINOR_UNITS = 100_000_000_000
 /** Removed members keep their rows, so this is above the number of members that a trip shows. */
 export const MAX_MEMBER_ROW_COUNT = 500
 export const MAX_TRIP_CHANGE_COUNT = 50
+export const MAX_SHARE_WEIGHT = 100
+export const EXPENSE_CATEGORIES = ['food', 'groceries', 'transport', 'lodging', 'activities', 'shopping', 'other'] as const
 export const TRIP_RECORD_KINDS = ['details', 'member', 'expense'] as const
 
 /** Increases with every change to a trip and is never reused, also after a restore of the server. 0 precedes all. */
@@ -27,7 +30,13 @@ const memberSchema = z.object({
   isRemoved: z.boolean(),
 })
 
-const memberAmountSchema = z.object({ memberId: idSchema, amountMinorUnits: z.int().nonnegative() })
+const memberAmountSchema = z.object({ memberId: idSchema, amountMinorUnits: z.int() })
+
+/** How the shares were entered. The shares themselves decide the balances. */
+export const expenseSplitSchema = z.discriminatedUnion('mode', [
+  z.object({ mode: z.enum(['equal', 'exact']) }),
+  z.object({ mode: z.literal('weighted'), weightByMemberId: z.record(z.string(), z.int().min(1).max(MAX_SHARE_WEIGHT)) }),
+])
 
 const expenseSchema = z.object({
   id: idSchema,
@@ -36,10 +45,26 @@ const expenseSchema = z.object({
   description: createTextSchema(MAX_NAME_LENGTH),
   date: z.iso.date(),
   payerId: idSchema,
-  amountMinorUnits: z.int().min(1).max(MAX_AMOUNT_MINOR_UNITS),
+  /** Negative for a refund, which `payerId` has received. */
+  amountMinorUnits: z.int().min(-MAX_AMOUNT_MINOR_UNITS).max(MAX_AMOUNT_MINOR_UNITS),
   currencyCode: z.string().regex(/^[A-Z]{3}$/),
   shares: z.array(memberAmountSchema).max(MAX_MEMBER_ROW_COUNT),
+  split: expenseSplitSchema.default({ mode: 'equal' }),
+  category: z.enum(EXPENSE_CATEGORIES).default('other'),
 })
+  .refine(
+    ({ kind, amountMinorUnits }) => kind === 'expense' ? amountMinorUnits !== 0 : amountMinorUnits > 0,
+    'amountMinorUnits must not be 0, and must be positive for a repayment',
+  )
+  .refine(
+    ({ shares, amountMinorUnits }) => shares.every(share => share.amountMinorUnits * amountMinorUnits >= 0),
+    'shares must have the sign of amountMinorUnits',
+  )
+  .refine(
+    ({ shares, split }) =>
+      split.mode !== 'weighted' || xor(Object.keys(split.weightByMemberId), shares.map(share => share.memberId)).length === 0,
+    'weightByMemberId must have the members of shares',
+  )
   .refine(({ shares }) => uniqBy(shares, share => share.memberId).length === shares.length, 'shares must not repeat a memberId')
   .refine(({ kind, shares }) => kind === 'expense' || shares.length === 1, 'a repayment must have one share')
   .refine(

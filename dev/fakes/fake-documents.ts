@@ -20,6 +20,9 @@ export function createFakeDocuments(fileStore: FileStore) {
     async shareArchive(path) {
       nextDocument = createDocument(path.slice(path.lastIndexOf('/') + 1), await fileStore.readFile(path))
     },
+    async shareCsv(fileName, text) {
+      nextDocument = createDocument(fileName, new TextEncoder().encode(text))
+    },
     deleteCaches: async () => {},
   }
   return {

@@ -1,4 +1,4 @@
-import type { TripDetails } from '@contracts/trips'
+import type { Expense, TripDetails } from '@contracts/trips'
 import type { ServiceContext } from '@/services/dependencies'
 import { upsertBases } from '@/db/trips/record-bases'
 import { listMembers } from '@/db/trips/trips'
@@ -14,7 +14,7 @@ interface SampleTrip {
   startOffsetDays: number
   countryCodes: string[]
   memberNames: string[]
-  expenses: [description: string, amountMinorUnits: number, currencyCode: string][]
+  expenses: [description: string, amountMinorUnits: number, currencyCode: string, category: Expense['category']][]
 }
 
 const SAMPLE_TRIPS: SampleTrip[] = [
@@ -24,12 +24,12 @@ const SAMPLE_TRIPS: SampleTrip[] = [
     countryCodes: ['FR', 'CH', 'IT'],
     memberNames: ['Ana', 'Ben', 'Chloe', 'Dev'],
     expenses: [
-      ['Rail passes', 84_800, 'EUR'],
-      ['Hostel in Chamonix', 31_200, 'EUR'],
-      ['Groceries', 6437, 'EUR'],
-      ['Fondue night', 14_250, 'CHF'],
-      ['Cable car', 22_000, 'CHF'],
-      ['Pizza in Milan', 7100, 'EUR'],
+      ['Rail passes', 84_800, 'EUR', 'transport'],
+      ['Hostel in Chamonix', 31_200, 'EUR', 'lodging'],
+      ['Groceries', 6437, 'EUR', 'groceries'],
+      ['Fondue night', 14_250, 'CHF', 'food'],
+      ['Cable car', 22_000, 'CHF', 'transport'],
+      ['Pizza in Milan', 7100, 'EUR', 'food'],
     ],
   },
   { name: 'Japan in spring', startOffsetDays: 80, countryCodes: ['JP'], memberNames: ['Ana', 'Ben'], expenses: [] },
@@ -49,11 +49,11 @@ export async function loadTripsSamples(context: ServiceContext) {
     const startDate = addDaysToDate(getTodayDate(context), startOffsetDays)
     const details = { name, startDate, endDate: addDaysToDate(startDate, TRIP_DAY_COUNT), countryCodes }
     const tripId = context.generateId()
-    await createTrip(context, { tripId, details, memberNames })
+    await createTrip(context, { tripId, details, memberNames, ownName: memberNames[0] })
     if (name === 'Andes')
       await loadSampleConflict(context, tripId, details)
     const participantIds = (await listMembers(context.database, tripId)).map(member => member.id)
-    for (const [index, [description, amountMinorUnits, currencyCode]] of expenses.entries()) {
+    for (const [index, [description, amountMinorUnits, currencyCode, category]] of expenses.entries()) {
       await saveExpense(context, {
         tripId,
         draft: {
@@ -65,6 +65,9 @@ export async function loadTripsSamples(context: ServiceContext) {
           amountMinorUnits,
           currencyCode,
           participantIds,
+          category,
+          splitMode: category === 'lodging' ? 'weighted' : 'equal',
+          splitValues: Object.fromEntries(participantIds.map((memberId, memberIndex) => [memberId, memberIndex === 0 ? 2 : 1])),
         },
       })
     }

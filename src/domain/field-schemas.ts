@@ -2,11 +2,13 @@ import type { NumberRange } from './number'
 import type { Translate } from './translate'
 import { z } from 'zod'
 import { MAX_NAME_LENGTH } from '@/config/limits'
-import { formatDecimalInput, parseDecimalInput } from './number'
+import { formatDecimalInput, MINUS_SIGN, parseDecimalInput } from './number'
 import { isSameName } from './text'
 
 export interface NumberRule extends NumberRange {
   isInteger?: boolean
+  /** Replaces the message for a fraction where `isInteger` is set. */
+  fractionMessage?: string
 }
 
 /** Returns the message for the user when `value`, a result of `parseDecimalInput`, breaks `rule`. */
@@ -14,7 +16,7 @@ function findNumberError(value: number | null, rule: NumberRule, decimalSeparato
   if (value === null)
     return t(rule.isInteger ? 'validation.integer' : 'validation.number', { separator: decimalSeparator })
   if (rule.isInteger && !Number.isInteger(value))
-    return t('validation.integer')
+    return rule.fractionMessage ?? t('validation.integer')
   return value < rule.min || value > rule.max ? t('validation.range', { min: rule.min, max: rule.max }) : null
 }
 
@@ -32,7 +34,8 @@ export function createFieldSchemas(decimalSeparator: string, t: Translate) {
     return z.string().trim().transform((text, context) => {
       if (text === '')
         return null
-      const value = parseDecimalInput(text, decimalSeparator)
+      const magnitude = parseDecimalInput(text.replace(MINUS_SIGN, ''), decimalSeparator)
+      const value = magnitude && MINUS_SIGN.test(text) ? -magnitude : magnitude
       const message = findNumberError(value, rule, decimalSeparator, t)
       if (message !== null)
         context.addIssue({ code: 'custom', message })

@@ -1,3 +1,4 @@
+export const MINUS_SIGN = /^\s*[-−–]/
 const DECIMAL_PATTERN = /^(\d*)(?:([.,])(\d*))?$/
 
 /**

@@ -25,6 +25,7 @@ export const rootKeys = {
   agenda: ['agenda'],
   shopping: ['shopping'],
   trips: ['trips'],
+  tripDetails: ['trips', 'detail'],
   notes: ['notes'],
   albums: ['albums'],
   accountDeletion: ['account-deletion'],
@@ -69,10 +70,10 @@ export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   events: [rootKeys.agenda],
 
   shopping: [rootKeys.shopping],
-  notes: [rootKeys.notes],
-  albums: [rootKeys.albums],
+  notes: [rootKeys.notes, rootKeys.tripDetails],
+  albums: [rootKeys.albums, rootKeys.tripDetails],
 
-  trips: [rootKeys.trips],
+  trips: [rootKeys.trips, rootKeys.agenda],
   tripQueue: [],
 
   profile: [],

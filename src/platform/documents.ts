@@ -14,6 +14,8 @@ export interface Documents {
   readText: (uri: string) => Promise<string>
   /** Opens the system share sheet for a zip at a path of the file store. */
   shareArchive: (path: string) => Promise<void>
+  /** Opens the system share sheet for a CSV file that holds `text`. */
+  shareCsv: (fileName: string, text: string) => Promise<void>
   /** Deletes the temporary copies that pickers and image components have made. */
   deleteCaches: () => Promise<void>
 }

@@ -55,7 +55,7 @@ describe('a trip with friends', () => {
     await renderApp(context, { name: 'Trips' })
 
     await pressButton('Accept: Lisbon')
-    await pressButton('Lisbon, Shared')
+    await pressButton(/^Lisbon, Shared/)
     await pressRole('radio', 'Balances')
 
     expect(await screen.findByLabelText('Ana owes Ben, €30.00')).toBeOnTheScreen()

@@ -13,7 +13,8 @@ export function createMember(name: string) {
 export function createExpenseChange(payerId: string, participantId: string): TripChange & { kind: 'expense' } {
   const shares = [{ memberId: participantId, amountMinorUnits: 3000 }]
   const values = { description: 'Dinner', date: '2027-01-12', amountMinorUnits: 3000, currencyCode: 'EUR' }
-  const expense = { ...values, id: randomUUID(), kind: 'expense' as const, payerId, shares }
+  const fields = { kind: 'expense', category: 'other', split: { mode: 'equal' } } as const
+  const expense = { ...values, ...fields, id: randomUUID(), payerId, shares }
   return { kind: 'expense', changeId: randomUUID(), baseVersion: 0, expense }
 }
 

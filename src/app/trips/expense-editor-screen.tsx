@@ -1,24 +1,30 @@
 import type { Expense } from '@contracts/trips'
 import type { ScreenProps } from '@/config/routes'
 import type { Trip } from '@/domain/trips/trip'
+import { EXPENSE_CATEGORIES } from '@contracts/trips'
 import { useState } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { SelectField } from '@/components/form/choice-fields'
+import { SelectField, SwitchField } from '@/components/form/choice-fields'
 import { DateField } from '@/components/form/date-fields'
 import { FormScreen } from '@/components/form/form-screen'
 import { TextField } from '@/components/form/text-field'
 import { AmountFields } from '@/components/trips/amount-fields'
-import { ParticipantsField } from '@/components/trips/participants-field'
+import { SplitFields } from '@/components/trips/split-fields'
 import { Card } from '@/components/ui/card'
 import { Column } from '@/components/ui/layout'
 import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
+import { isRefund } from '@/domain/trips/expense-form'
 import { useExpenseQuery, useTripQuery } from '@/hooks/queries/trips'
 import { useExpenseForm } from '@/hooks/trips/use-expense-form'
 
 function ExpenseForm({ trip, expense, onDeleted }: { trip: Trip, expense?: Expense, onDeleted?: () => void }) {
   const { t } = useTranslation('trips')
   const { form, memberOptions, isDeletedElsewhere, saveDraft, requestDeletion } = useExpenseForm(trip, 'expense', expense)
+  const isRefunded = useWatch({ control: form.control, compute: isRefund })
+  const payerLabel = t(isRefunded ? 'expense.refundReceiver' : 'expense.payer')
+  const categoryOptions = EXPENSE_CATEGORIES.map(value => ({ value, label: t(`categories.${value}`) }))
   return (
     <FormScreen
       title={t(expense ? 'expense.edit' : 'expense.new')}
@@ -37,11 +43,13 @@ function ExpenseForm({ trip, expense, onDeleted }: { trip: Trip, expense?: Expen
         />
         <Column>
           <AmountFields control={form.control} />
-          <SelectField control={form.control} name="payerId" label={t('expense.payer')} options={memberOptions} />
+          <SelectField control={form.control} name="payerId" label={payerLabel} options={memberOptions} />
           <DateField control={form.control} name="date" label={t('expense.date')} />
+          <SelectField control={form.control} name="category" label={t('expense.category')} options={categoryOptions} />
+          <SwitchField control={form.control} name="isRefund" label={t('expense.refund')} />
         </Column>
       </Card>
-      <ParticipantsField control={form.control} members={trip.members} />
+      <SplitFields control={form.control} members={trip.members} />
     </FormScreen>
   )
 }

@@ -1,6 +1,6 @@
 import type { ScreenProps } from '@/config/routes'
 import type { Trip } from '@/domain/trips/trip'
-import type { TripFormValues } from '@/domain/trips/trip-forms'
+import type { TripFormValues } from '@/domain/trips/trip-form'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { compact } from 'es-toolkit/array/compact'
 import { useState } from 'react'
@@ -13,7 +13,7 @@ import { CountriesField, MemberNamesField } from '@/components/trips/trip-fields
 import { Card } from '@/components/ui/card'
 import { QueryScreen } from '@/components/ui/query-state'
 import { toTripDetails } from '@/domain/trips/trip'
-import { createTripSchema } from '@/domain/trips/trip-forms'
+import { createTripSchema } from '@/domain/trips/trip-form'
 import { useCreateTripMutation, useSaveTripDetailsMutation, useTripQuery } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
@@ -43,13 +43,18 @@ function TripForm({ trip }: { trip?: Trip }) {
   async function saveTrip({ members, ...details }: TripFormValues) {
     const memberNames = compact(members.map(member => member.name))
     if (!trip)
-      await createTripMutation.mutateAsync({ tripId: newTripId, details, memberNames })
+      await createTripMutation.mutateAsync({ tripId: newTripId, details, memberNames, ownName: members[0]?.name })
     else
       await saveTripDetailsMutation.mutateAsync({ tripId: trip.id, details, original })
   }
 
   return (
-    <FormScreen title={t(trip ? 'trip.edit' : 'trip.new')} form={form} onSubmit={saveTrip}>
+    <FormScreen
+      title={t(trip ? 'trip.edit' : 'trip.new')}
+      form={form}
+      savedTarget={trip ? undefined : { name: 'Trip', params: { tripId: newTripId } }}
+      onSubmit={saveTrip}
+    >
       <Card>
         <TextField control={form.control} name="name" label={t('trip.name')} placeholder={t('trip.nameExample')} />
         <DateField control={form.control} name="startDate" label={t('trip.startDate')} initialValue={todayDate} />

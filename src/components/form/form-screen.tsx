@@ -1,8 +1,9 @@
 import type { FieldValues } from 'react-hook-form'
 import type { FormProps } from './submit-button'
 import type { ScreenLayoutProps } from '@/components/ui/screen'
-import { usePreventRemove } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
+import type { RouteTarget } from '@/config/routes'
+import { StackActions, usePreventRemove } from '@react-navigation/native'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
@@ -15,11 +16,13 @@ interface FormScreenProps<Values extends FieldValues, Output>
   extends FormProps<Values, Output>, Pick<ScreenLayoutProps, 'title' | 'isScrollable' | 'children'> {
   /** Shows a Delete button. The surrounding `QueryScreen` closes the screen once the item is gone. */
   onDelete?: () => void
+  /** Replaces the form after a successful submit, instead of going back. */
+  savedTarget?: RouteTarget
 }
 
 /** A full-screen form. It goes back after a successful submit; leaving with unsaved input asks first. */
 export function FormScreen<Values extends FieldValues, Output>(props: FormScreenProps<Values, Output>) {
-  const { title, isScrollable, onDelete, children, ...formProps } = props
+  const { title, isScrollable, onDelete, savedTarget, children, ...formProps } = props
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const { confirmDiscard } = useConfirmations()
@@ -31,11 +34,13 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
       navigation.dispatch(data.action)
   })
 
+  const leaveScreen = useEffectEvent(() =>
+    savedTarget ? navigation.dispatch(StackActions.replace(savedTarget.name, savedTarget.params)) : navigation.goBack())
   // An effect, so that `usePreventRemove` is released before the screen is removed.
   useEffect(() => {
     if (isSaved)
-      navigation.goBack()
-  }, [isSaved, navigation])
+      leaveScreen()
+  }, [isSaved])
 
   return (
     <Screen

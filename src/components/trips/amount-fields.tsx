@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form'
+import type { ExpenseFormValues } from '@/domain/trips/expense-form'
 import type { ExpenseDraft } from '@/domain/trips/trip'
-import type { ExpenseFormValues } from '@/domain/trips/trip-forms'
 import { partition } from 'es-toolkit/array/partition'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
@@ -16,15 +16,15 @@ import { SearchSheet } from './search-sheet'
 export type ExpenseFormControl = Control<ExpenseFormValues, unknown, ExpenseDraft>
 
 /** `preferredCodes` come first. A currency is also found by the countries that use it. */
-function listCurrencyItems(preferredCodes: readonly string[]) {
-  return partition(listCurrencies(), ({ code }) => preferredCodes.includes(code))
+function listCurrencyItems(preferredCodes: readonly string[], language = 'en') {
+  return partition(listCurrencies(language), ({ code }) => preferredCodes.includes(code))
     .flat()
     .map(({ code, name, countryNames }) => ({ id: code, name, searchText: [code, name, ...countryNames].join('\n') }))
 }
 
 /** The amount and currency of an expense or a repayment. */
 export function AmountFields({ control }: { control: ExpenseFormControl }) {
-  const { t } = useTranslation('trips')
+  const { t, i18n } = useTranslation('trips')
   const { deviceLocale } = useServices()
   const { formatNumber } = useFormatters()
   const { field: { value: currencyCode, onChange } } = useController({ control, name: 'currencyCode' })
@@ -50,7 +50,7 @@ export function AmountFields({ control }: { control: ExpenseFormControl }) {
         <SearchSheet
           title={t('expense.currency')}
           searchLabel={t('expense.searchCurrencies')}
-          items={listCurrencyItems([currencyCode, deviceLocale.currencyCode])}
+          items={listCurrencyItems([currencyCode, deviceLocale.currencyCode], i18n.resolvedLanguage)}
           renderItem={({ id: code, name }) => (
             <ListRow
               title={code}

@@ -14,12 +14,15 @@ import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { getMemberName } from '@/domain/trips/trip'
 import { useSettlementsQuery } from '@/hooks/queries/trips'
+import { useBalanceSharing } from '@/hooks/trips/use-balance-sharing'
 import { useTripFormatters } from '@/hooks/trips/use-trip-formatters'
 import { RepaymentSheet } from './repayment-sheet'
 
 interface SettlementProps {
   trip: Trip
   settlement: Settlement
+  /** No currency of the trip has debts. */
+  isTripSettled: boolean
   onMarkPaid: (transfer: SuggestedTransfer) => void
 }
 
@@ -43,12 +46,13 @@ function BalanceRow({ trip, settlement, balance }: SettlementProps & { balance: 
   )
 }
 
-function TransferList({ trip, settlement, onMarkPaid }: SettlementProps) {
+function TransferList({ trip, settlement, isTripSettled, onMarkPaid }: SettlementProps) {
   const { t } = useTranslation('trips')
   const { formatMoney } = useTripFormatters()
   const { currencyCode, transfers, isMinimal } = settlement
+  const settledMessage = t(isTripSettled ? 'balances.settled' : 'balances.settledInCurrency', { currencyCode })
   if (transfers.length === 0)
-    return <Notice tone="success" icon="checkmark-circle-outline" message={t('balances.settled')} />
+    return <Notice tone="success" icon="checkmark-circle-outline" message={settledMessage} />
   return (
     <Column>
       <Text variant="smallBold" color="textSecondary">{t(isMinimal ? 'balances.fewest' : 'balances.suggested')}</Text>
@@ -94,12 +98,25 @@ function SettlementCard(props: SettlementProps) {
 export function BalanceList({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
   const { data, error, refetch } = useSettlementsQuery(trip.id)
+  const shareBalances = useBalanceSharing(trip)
+  const isTripSettled = !data?.some(settlement => settlement.transfers.length > 0)
   const [paidTransfer, setPaidTransfer] = useState<SuggestedTransfer | null>(null)
   return (
     <>
       <List
         query={{ data: data?.map(settlement => ({ ...settlement, id: settlement.currencyCode })), error, refetch }}
-        renderItem={settlement => <SettlementCard trip={trip} settlement={settlement} onMarkPaid={setPaidTransfer} />}
+        header={data && !isTripSettled && (
+          <Button
+            icon="share-outline"
+            label={t('actions.sendAsText')}
+            variant="secondary"
+            isCompact
+            onPress={() => shareBalances(data)}
+          />
+        )}
+        renderItem={settlement => (
+          <SettlementCard trip={trip} settlement={settlement} isTripSettled={isTripSettled} onMarkPaid={setPaidTransfer} />
+        )}
         emptyState={<EmptyState icon="swap-horizontal" title={t('balances.emptyTitle')} message={t('balances.emptyMessage')} />}
       />
       {paidTransfer && <RepaymentSheet trip={trip} transfer={paidTransfer} onClose={() => setPaidTransfer(null)} />}

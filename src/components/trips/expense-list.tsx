@@ -1,4 +1,5 @@
 import type { Expense, Member } from '@contracts/trips'
+import type { IconName } from '@/config/icon-name'
 import type { Trip } from '@/domain/trips/trip'
 import type { TripRecord } from '@/domain/trips/trip-record'
 import { useState } from 'react'
@@ -21,20 +22,31 @@ import { MemberSheet } from './member-sheet'
 import { RepaymentSheet } from './repayment-sheet'
 import { UnresolvedChanges } from './unresolved-changes'
 
+const ICON_BY_CATEGORY: Record<Expense['category'], IconName> = {
+  food: 'restaurant-outline',
+  groceries: 'cart-outline',
+  transport: 'bus-outline',
+  lodging: 'bed-outline',
+  activities: 'ticket-outline',
+  shopping: 'bag-outline',
+  other: 'receipt-outline',
+}
+
 function ExpenseRow({ trip, expense, onPress }: { trip: Trip, expense: Expense, onPress: () => void }) {
   const { t } = useTranslation('trips')
   const { formatMoney } = useTripFormatters()
   const payerName = getMemberName(trip, expense.payerId)
   const participantNames = expense.shares.map(share => getMemberName(trip, share.memberId))
+  const summaryKey = expense.amountMinorUnits < 0 ? 'expense.refundSummary' : 'expense.summary'
   const isRepayment = expense.kind === 'repayment'
   return (
     <Card isList>
       <ListRow
-        icon={isRepayment ? 'swap-horizontal' : 'receipt-outline'}
+        icon={isRepayment ? 'swap-horizontal' : ICON_BY_CATEGORY[expense.category]}
         title={isRepayment ? t('repayment.title') : expense.description}
         subtitle={isRepayment
           ? t('repayment.summary', { fromName: payerName, toName: participantNames[0] })
-          : t('expense.summary', { payerName, count: participantNames.length })}
+          : t(summaryKey, { payerName, count: participantNames.length })}
         value={formatMoney(expense.amountMinorUnits, expense.currencyCode)}
         onPress={onPress}
       />

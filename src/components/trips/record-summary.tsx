@@ -38,6 +38,7 @@ export function RecordSummary({ trip, record, otherVersion }: RecordSummaryProps
         t('unresolved.payment', { amount: formatMoney(amountMinorUnits, currencyCode), payerName: getMemberName(trip, payerId) }),
         t('unresolved.shares', { shares: shareTexts.sort().join(' · ') }),
         formatDate(date),
+        ...version.category === 'other' ? [] : [t(`categories.${version.category}`)],
       ]
     }
     const countryNames = countries.filter(({ code }) => version.countryCodes.includes(code)).map(({ name }) => name)

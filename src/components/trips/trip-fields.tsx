@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form'
-import type { TripFormValues } from '@/domain/trips/trip-forms'
+import type { TripFormValues } from '@/domain/trips/trip-form'
 import { xor } from 'es-toolkit/array/xor'
 import { useState } from 'react'
 import { useController, useFieldArray } from 'react-hook-form'

@@ -1,11 +1,15 @@
-import type { Trip } from '@/domain/trips/trip'
+import type { LocalTripFields, Trip } from '@/domain/trips/trip'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
+import { OptionSheet } from '@/components/ui/option-sheet'
+import { ATTACHMENT_FIELDS, ATTACHMENT_ICONS } from '@/domain/trips/attachment'
 import { useProfile } from '@/hooks/auth/use-profile'
-import { useDeleteTripMutation, useLeaveTripMutation } from '@/hooks/queries/trips'
+import { useDeleteTripMutation, useLeaveTripMutation, useShareExpenseCsvMutation, useUpdateLocalTripFieldsMutation } from '@/hooks/queries/trips'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDialogs } from '@/hooks/use-dialogs'
+import { AttachmentSheet } from './attachment-sheet'
 
 export function TripMenuButton({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
@@ -14,6 +18,10 @@ export function TripMenuButton({ trip }: { trip: Trip }) {
   const { confirmDelete } = useConfirmations()
   const deleteTripMutation = useDeleteTripMutation()
   const leaveTripMutation = useLeaveTripMutation()
+  const shareExpenseCsvMutation = useShareExpenseCsvMutation()
+  const updateLocalTripFieldsMutation = useUpdateLocalTripFieldsMutation()
+  const [editedField, setEditedField] = useState<keyof LocalTripFields | null>(null)
+  const closeSheet = () => setEditedField(null)
   // Leaving sends the pending changes first, which deleting cannot do.
   const isSynchronized = useProfile() !== null && trip.hasLinkedFriends
 
@@ -36,10 +44,18 @@ export function TripMenuButton({ trip }: { trip: Trip }) {
 
   function showTripMenu() {
     const openEditor = () => navigation.navigate('TripEditor', { tripId: trip.id })
+    const canChooseMember = !trip.isShared && trip.members.length > 0
+    const chooseMember = () => setEditedField('ownMemberId')
+    const exportCsv = () => shareExpenseCsvMutation.mutate(trip)
     showMenu({
       title: trip.name,
       actions: [
         { label: t('trip.edit'), icon: 'create-outline', onPress: openEditor },
+        ...ATTACHMENT_FIELDS.map(field => (
+          { label: t(`attachments.${field}.link`), icon: ATTACHMENT_ICONS[field], onPress: () => setEditedField(field) }
+        )),
+        canChooseMember && { label: t('members.chooseOwn'), icon: 'person-outline', onPress: chooseMember },
+        trip.lastExpense !== null && { label: t('expense.exportCsv'), icon: 'download-outline', onPress: exportCsv },
         isSynchronized
           ? { label: t('sharing.leave'), icon: 'log-out-outline', isDestructive: true, onPress: requestDeparture }
           : { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
@@ -47,5 +63,19 @@ export function TripMenuButton({ trip }: { trip: Trip }) {
     })
   }
 
-  return <IconButton icon="ellipsis-horizontal" label={t('actions.moreOptions')} onPress={showTripMenu} />
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('actions.moreOptions')} onPress={showTripMenu} />
+      {editedField === 'ownMemberId' && (
+        <OptionSheet
+          title={t('members.chooseOwn')}
+          options={trip.members.map(({ id, name }) => ({ value: id, label: name }))}
+          value={trip.ownMemberId}
+          onSelect={ownMemberId => updateLocalTripFieldsMutation.mutate({ tripId: trip.id, ownMemberId })}
+          onClose={closeSheet}
+        />
+      )}
+      {editedField && editedField !== 'ownMemberId' && <AttachmentSheet trip={trip} field={editedField} onClose={closeSheet} />}
+    </>
+  )
 }

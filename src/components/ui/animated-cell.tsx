@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list'
 import type { RefObject } from 'react'
 import type { ViewProps } from 'react-native'
 import { xorBy } from 'es-toolkit/array/xorBy'
-import { createContext, use, useDeferredValue, useLayoutEffect, useState } from 'react'
+import { createContext, use, useLayoutEffect, useState } from 'react'
 import Animated from 'react-native-reanimated'
 import { ROW_ANIMATIONS } from './animated-rows'
 
@@ -20,7 +20,8 @@ export function useAnimatedItems<Item extends { id: string }>(
   listRef: RefObject<FlashListRef<Item> | null>,
 ) {
   const [isAnimationEnabled, setIsAnimationEnabled] = useState(false)
-  const previousItems = useDeferredValue(nextItems)
+  // Not `useDeferredValue`: FlashList changes its own state while it renders, so an interrupted render corrupts it.
+  const [previousItems, setPreviousItems] = useState(nextItems)
   const changedCount = previousItems === nextItems ? 0 : xorBy(previousItems, nextItems, item => item.id).length
   const isSingleChange = changedCount === 1 && previousItems.length > 0
   if (changedCount > 0 && isAnimationEnabled !== isSingleChange)
@@ -29,7 +30,9 @@ export function useAnimatedItems<Item extends { id: string }>(
   useLayoutEffect(() => {
     if (isSingleChange)
       listRef.current?.prepareForLayoutAnimationRender()
-  }, [isSingleChange, listRef])
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- A single change needs a second commit.
+    setPreviousItems(nextItems)
+  }, [isSingleChange, listRef, nextItems])
 
   return {
     // A removed cell needs its exiting animation one commit before it unmounts.

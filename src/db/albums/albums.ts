@@ -46,3 +46,8 @@ export function insertAlbumPhoto(executor: SqlExecutor, albumId: string, photo: 
 export function deleteAlbumPhotoRow(executor: SqlExecutor, photoId: string) {
   return deleteRow(executor, 'album_photos', photoId)
 }
+
+/** Newest first. */
+export function listAlbumNames(executor: SqlExecutor) {
+  return executor.listRows<{ id: string, name: string }>('SELECT id, name FROM albums ORDER BY rowid DESC')
+}

@@ -20,6 +20,7 @@ import { FOCUS_LIMITS_MIGRATION } from './018-focus-limits'
 import { SYNC_MIGRATION } from './019-sync'
 import { LISTS_MIGRATION } from './020-lists'
 import { PROGRAMMES_MIGRATION } from './021-programmes'
+import { TRIP_SPLITS_MIGRATION } from './022-trip-splits'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -44,4 +45,5 @@ export const MIGRATIONS: readonly Migration[] = [
   SYNC_MIGRATION,
   LISTS_MIGRATION,
   PROGRAMMES_MIGRATION,
+  TRIP_SPLITS_MIGRATION,
 ]

@@ -4,6 +4,7 @@ import type { Note, NoteKind, NoteWithPhotos } from '@/domain/notes/note'
 import type { Photo } from '@/domain/photo'
 import { buildSearchConditions, listPageRows } from '@/db/paging'
 import { deleteRow, insertRows, upsertRows } from '@/db/rows'
+import { splitNoteText } from '@/domain/notes/note'
 import { normalizeText } from '@/domain/text'
 
 const SELECT_NOTES = `
@@ -55,4 +56,12 @@ export function insertNotePhoto(executor: SqlExecutor, noteId: string, photo: Ph
 
 export function deleteNotePhotoRow(executor: SqlExecutor, photoId: string) {
   return deleteRow(executor, 'note_photos', photoId)
+}
+
+/** The titles of the notes that have a checklist item, most recently edited first. */
+export async function listChecklistNames(executor: SqlExecutor) {
+  const notes = await executor.listRows<Pick<Note, 'id' | 'text'>>(
+    `SELECT id, text FROM notes WHERE text GLOB '*[☐☑]*' OR instr(text, '[ ]') ORDER BY updated_at DESC`,
+  )
+  return notes.map(({ id, text }) => ({ id, name: splitNoteText(text).title }))
 }

@@ -1,5 +1,5 @@
 import type { AreaBackup } from '@/db/backup-table'
-import { MAX_AMOUNT_MINOR_UNITS, TRIP_RECORD_KINDS, TRIP_RECORD_SCHEMAS } from '@contracts/trips'
+import { EXPENSE_CATEGORIES, expenseSplitSchema, MAX_AMOUNT_MINOR_UNITS, TRIP_RECORD_KINDS, TRIP_RECORD_SCHEMAS } from '@contracts/trips'
 import { z } from 'zod'
 import { createJsonSchema, dateSchema, flagSchema, idSchema, nameSchema } from '@/domain/column-schemas'
 
@@ -7,7 +7,7 @@ const FROM_SHARES = 'FROM expense_shares AS share WHERE share.trip_id = expenses
 
 const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/)
 const moneyColumns = {
-  amount_minor_units: z.int().min(0).max(MAX_AMOUNT_MINOR_UNITS),
+  amount_minor_units: z.int().min(-MAX_AMOUNT_MINOR_UNITS).max(MAX_AMOUNT_MINOR_UNITS),
   currency_code: z.string().regex(/^[A-Z]{3}$/),
 }
 const recordKeyColumns = { trip_id: idSchema, record_kind: z.enum(TRIP_RECORD_KINDS), record_id: idSchema }
@@ -32,6 +32,9 @@ export const TRIPS_BACKUP: AreaBackup = {
         start_date: dateSchema.nullable(),
         end_date: dateSchema.nullable(),
         country_codes: createJsonSchema(z.array(countryCodeSchema)),
+        own_member_id: idSchema.nullable(),
+        album_id: idSchema.nullable(),
+        packing_note_id: idSchema.nullable(),
       },
     },
     { name: 'trip_members', columns: { trip_id: idSchema, id: idSchema, name: nameSchema, is_removed: flagSchema } },
@@ -44,11 +47,15 @@ export const TRIPS_BACKUP: AreaBackup = {
         description: nameSchema,
         date: dateSchema,
         payer_id: idSchema,
+        category: z.enum(EXPENSE_CATEGORIES),
+        split: createJsonSchema(expenseSplitSchema),
         ...moneyColumns,
       },
       rules: {
         'the shares sum to the amount': `amount_minor_units IS (SELECT sum(share.amount_minor_units) ${FROM_SHARES})`,
         'the shares have its currency': `NOT EXISTS (SELECT 1 ${FROM_SHARES} AND share.currency_code <> expenses.currency_code)`,
+        'the shares have its sign':
+          `NOT EXISTS (SELECT 1 ${FROM_SHARES} AND sign(share.amount_minor_units) = -sign(expenses.amount_minor_units))`,
         'a repayment has one share': `kind = 'expense' OR (SELECT count(*) ${FROM_SHARES}) = 1`,
       },
     },

@@ -14,14 +14,14 @@ export interface StoredExpense extends Expense {
 async function listExpenses(executor: SqlExecutor, clauses: string, params: SqlValue[]): Promise<StoredExpense[]> {
   const rows = await executor.listRows<SqlRow<StoredExpense>>(
     `SELECT rowid AS rowId, id, kind, description, date, payer_id AS payerId, amount_minor_units AS amountMinorUnits,
-       currency_code AS currencyCode, (
+       currency_code AS currencyCode, category, split, (
          SELECT json_group_array(json_object('memberId', member_id, 'amountMinorUnits', amount_minor_units))
          FROM expense_shares WHERE trip_id = expenses.trip_id AND expense_id = expenses.id
        ) AS shares
      FROM expenses WHERE trip_id = ? ${clauses}`,
     params,
   )
-  return rows.map(row => ({ ...row, shares: JSON.parse(row.shares) }))
+  return rows.map(row => ({ ...row, shares: JSON.parse(row.shares), split: JSON.parse(row.split) }))
 }
 
 /** Newest first. */
@@ -46,8 +46,9 @@ export function listExpensesById(executor: SqlExecutor, tripId: string, expenseI
 
 export async function upsertExpenses(transaction: SqlExecutor, tripId: string, expenses: readonly Expense[]) {
   await upsertRows(transaction, 'expenses', expenses.map((expense) => {
-    const { id, kind, description, date, payerId, amountMinorUnits, currencyCode } = expense
-    return { tripId, id, kind, description, date, payerId, amountMinorUnits, currencyCode }
+    const { id, kind, description, date, payerId, amountMinorUnits, currencyCode, category } = expense
+    const split = JSON.stringify(expense.split)
+    return { tripId, id, kind, description, date, payerId, amountMinorUnits, currencyCode, category, split }
   }))
   await transaction.runStatement(
     'DELETE FROM expense_shares WHERE trip_id = ? AND expense_id IN (SELECT value FROM json_each(?))',

@@ -1,9 +1,10 @@
 import type { Member, MemberLink, TripDetails } from '@contracts/trips'
 import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
-import type { Trip, TripMember, TripOverview } from '@/domain/trips/trip'
+import type { DateRange } from '@/domain/date'
+import type { LocalTripFields, Trip, TripMember, TripOverview } from '@/domain/trips/trip'
 import { PAGE_SIZE } from '@/config/limits'
-import { deleteRow, upsertRows } from '@/db/rows'
+import { deleteRow, updateRow, upsertRows } from '@/db/rows'
 
 export interface StoredTrip extends TripOverview {
   /** Together, the cursor of the list. */
@@ -14,6 +15,11 @@ export interface StoredTrip extends TripOverview {
 const SELECT_TRIPS = `
   SELECT coalesce(start_date, end_date, '9999-12-31') AS sortDate, rowid AS rowId,
     id, name, start_date AS startDate, end_date AS endDate, country_codes AS countryCodes,
+    album_id AS albumId, packing_note_id AS packingNoteId,
+    coalesce((
+      SELECT value ->> 'memberId' FROM trip_links, json_each(member_links), account
+      WHERE trip_id = trips.id AND value ->> 'userId' = account.user_id
+    ), own_member_id) AS ownMemberId,
     EXISTS (SELECT 1 FROM trip_links WHERE trip_id = trips.id) AS isShared,
     EXISTS (SELECT 1 FROM trip_links WHERE trip_id = trips.id AND json_array_length(member_links) > 1) AS hasLinkedFriends,
     (SELECT count(*) FROM trip_changes WHERE trip_id = trips.id) AS pendingChangeCount,
@@ -82,6 +88,22 @@ export async function findTrip(executor: SqlExecutor, tripId: string): Promise<T
 
 export function upsertTrip(executor: SqlExecutor, id: string, { name, startDate, endDate, countryCodes }: TripDetails) {
   return upsertRows(executor, 'trips', [{ id, name, startDate, endDate, countryCodes: JSON.stringify(countryCodes) }])
+}
+
+export function updateLocalTripFields(
+  executor: SqlExecutor,
+  { tripId, ...fields }: Partial<LocalTripFields> & { tripId: string },
+) {
+  return updateRow(executor, 'trips', tripId, fields)
+}
+
+/** A trip with one date lasts that day. */
+export function listTripsInRange(executor: SqlExecutor, { startDate, endDate }: DateRange) {
+  return executor.listRows<Pick<TripOverview, 'id' | 'name'> & DateRange>(
+    `SELECT id, name, coalesce(start_date, end_date) AS startDate, coalesce(end_date, start_date) AS endDate
+     FROM trips WHERE endDate >= ? AND startDate <= ?`,
+    [startDate, endDate],
+  )
 }
 
 export function upsertMembers(executor: SqlExecutor, tripId: string, members: readonly Member[]) {

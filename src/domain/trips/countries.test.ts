@@ -16,3 +16,9 @@ describe('countries', () => {
     expect(new Set(visibleCodes)).toEqual(new Set(listCountries('en').map(({ code }) => code)))
   })
 })
+
+describe('informal names', () => {
+  it.each([['England', 'GB'], ['Holland', 'NL']])('find %s as %s', (name, expectedCode) => {
+    expect(listCountries('en').find(country => country.aliases.includes(name))?.code).toBe(expectedCode)
+  })
+})

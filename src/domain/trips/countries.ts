@@ -46,13 +46,27 @@ const SHORT_NAMES_BY_LANGUAGE: Record<string, Record<string, string>> = {
   es: { KP: 'Corea del Norte', KR: 'Corea del Sur', LA: 'Laos', SY: 'Siria' },
 }
 
+/** Everyday names, in English and Spanish, that the library lacks. */
+const INFORMAL_NAMES_BY_CODE: Record<string, string[]> = {
+  AE: ['Dubai', 'Abu Dhabi'],
+  CV: ['Cabo Verde'],
+  CZ: ['Czechia', 'Chequia'],
+  GB: ['England', 'Scotland', 'Wales', 'Northern Ireland', 'Inglaterra', 'Escocia', 'Gales', 'Irlanda del Norte', 'Gran Bretaña'],
+  MM: ['Burma', 'Birmania'],
+  NL: ['Holland', 'Holanda'],
+  SZ: ['Swaziland', 'Suazilandia'],
+  TL: ['East Timor', 'Timor Oriental'],
+  TR: ['Turkey'],
+  US: ['USA', 'EEUU', 'EE. UU.'],
+}
+
 /** Sorted by name. `language` is the app's resolved language. */
 export const listCountries = memoize((language: string): Country[] => {
   const { countries }: { countries: Record<string, string | string[]> } = language === 'es'
     ? require('i18n-iso-countries/langs/es.json')
     : require('i18n-iso-countries/langs/en.json')
   const namedCountries = Object.entries(countries).map(([code, names]) => {
-    const aliases = [names].flat()
+    const aliases = [names, INFORMAL_NAMES_BY_CODE[code] ?? []].flat()
     return { code, name: SHORT_NAMES_BY_LANGUAGE[language]?.[code] ?? aliases[0]!, aliases }
   })
   return sortBy(namedCountries, [country => normalizeText(country.name)])

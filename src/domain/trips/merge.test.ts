@@ -4,6 +4,8 @@ import { mergeRecords } from './merge'
 const BASE: Expense = {
   id: 'expense',
   kind: 'expense',
+  category: 'other',
+  split: { mode: 'equal' },
   description: 'Dinner',
   date: '2027-01-12',
   payerId: 'ana',

@@ -4,7 +4,7 @@ import { pick } from 'es-toolkit/object/pick'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { isExpense } from './trip-record'
 
-const MONEY_FIELDS: (keyof Expense)[] = ['amountMinorUnits', 'currencyCode', 'payerId', 'shares']
+const MONEY_FIELDS: (keyof Expense)[] = ['amountMinorUnits', 'currencyCode', 'payerId', 'shares', 'split']
 const DATE_FIELDS: (keyof TripDetails)[] = ['startDate', 'endDate']
 
 /** Fields that are valid only together, and so merge as one. Every other field merges by itself. */

@@ -6,10 +6,11 @@ import { memoize } from 'es-toolkit/function/memoize'
 const DEFAULT_FRACTION_DIGIT_COUNT = 2
 
 /** ISO 4217 assigns metals and test codes to the pseudo-countries ZZ01 to ZZ11. */
-export function listCurrencies() {
+export function listCurrencies(language: string) {
+  const nameByCode: Record<string, string> = language === 'es' ? require('@/assets/currency-names.es.json') : {}
   return currencies
     .filter(({ countries }) => !countries[0]?.startsWith('Zz'))
-    .map(({ code, currency, countries }) => ({ code, name: currency, countryNames: countries }))
+    .map(({ code, currency, countries }) => ({ code, name: nameByCode[code] ?? currency, countryNames: countries }))
 }
 
 /** The ISO 4217 minor unit: 2 for EUR, 0 for JPY and 3 for KWD. */
@@ -26,13 +27,12 @@ function toMinorUnits(amount: number, currencyCode: string): number {
 }
 
 /** Parses typed text into minor units. It rejects extra decimals rather than round them. */
-export function createAmountSchema({ requiredNumber, t }: FieldSchemas, currencyCode: string) {
+export function createAmountSchema({ requiredNumber, t }: FieldSchemas, currencyCode: string, minMinorUnits = 1) {
   const count = getFractionDigitCount(currencyCode)
-  return requiredNumber({ min: toMajorUnits(1, currencyCode), max: toMajorUnits(MAX_AMOUNT_MINOR_UNITS, currencyCode) })
-    .refine(
-      amount => toMajorUnits(toMinorUnits(amount, currencyCode), currencyCode) === amount,
-      t(count === 0 ? 'expense.noDecimals' : 'expense.tooManyDecimals', { ns: 'trips', currencyCode, count }),
-    )
+  const range = { min: toMajorUnits(minMinorUnits, currencyCode), max: toMajorUnits(MAX_AMOUNT_MINOR_UNITS, currencyCode) }
+  const decimalsMessage = t(count === 0 ? 'expense.noDecimals' : 'expense.tooManyDecimals', { ns: 'trips', currencyCode, count })
+  return requiredNumber({ ...range, isInteger: count === 0, fractionMessage: decimalsMessage })
+    .refine(amount => toMajorUnits(toMinorUnits(amount, currencyCode), currencyCode) === amount, decimalsMessage)
     .transform(amount => toMinorUnits(amount, currencyCode))
 }
 

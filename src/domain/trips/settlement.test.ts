@@ -1,7 +1,8 @@
 import type { Balance } from './settlement'
 import { range, sum, sumBy } from 'es-toolkit'
+import { without } from 'es-toolkit/array/without'
 import fc from 'fast-check'
-import { computeTransfers, isSettlementMinimal } from './settlement'
+import { applyTransfer, computeTransfers, isSettlementMinimal } from './settlement'
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 }
 
@@ -81,5 +82,18 @@ describe('isSettlementMinimal', () => {
 
   it('does not count exact opposites', () => {
     expect(isSettlementMinimal(createBalances(range(1, 25).flatMap(amount => [amount, -amount])))).toBe(true)
+  })
+})
+
+describe('paying a suggested transfer', () => {
+  it('leaves the other suggestions as they were', () => {
+    // Small amounts cause many ties between minimal settlements.
+    const amountsArbitrary = fc.array(fc.integer({ min: -9, max: 9 }), { minLength: 3, maxLength: 15, size: 'max' })
+    fc.assert(fc.property(amountsArbitrary, (amounts) => {
+      const balances = [...amounts, -sum(amounts)].map((amountMinorUnits, index) => ({ memberId: `${index}`, amountMinorUnits }))
+      const transfers = computeTransfers(balances)
+      for (const paidTransfer of transfers)
+        expect(computeTransfers(applyTransfer(balances, paidTransfer))).toEqual(without(transfers, paidTransfer))
+    }), { seed: 1, numRuns: 300 })
   })
 })

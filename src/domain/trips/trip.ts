@@ -4,6 +4,17 @@ import type { LocalDate } from '@/domain/date'
 
 export const MAX_MEMBER_COUNT = 50
 
+export const SPLIT_MODES = ['equal', 'exact', 'weighted'] as const
+export type SplitMode = typeof SPLIT_MODES[number]
+
+/** The fields of a trip that belong to this phone and are never synchronised. */
+export interface LocalTripFields {
+  /** The member who is the user. In a shared trip, that is the account's member. */
+  ownMemberId: string | null
+  albumId: string | null
+  packingNoteId: string | null
+}
+
 export interface TripMember {
   id: string
   name: string
@@ -12,7 +23,7 @@ export interface TripMember {
   link: MemberLink | null
 }
 
-export interface TripOverview extends TripDetails {
+export interface TripOverview extends TripDetails, LocalTripFields {
   id: string
   /** Changes are synchronised with the server. */
   isShared: boolean
@@ -29,8 +40,24 @@ export interface Trip extends TripOverview {
   lastExpense: Pick<Expense, 'payerId' | 'currencyCode'> | null
 }
 
-export interface ExpenseDraft extends Omit<Expense, 'shares'> {
+export interface ExpenseDraft extends Omit<Expense, 'shares' | 'split' | 'category'> {
+  category?: Expense['category']
+  /** Defaults to an equal split among `participantIds`. */
+  splitMode?: SplitMode
   participantIds: string[]
+  /** By member ID: the unsigned amounts of an exact split in minor units, or the weights of a weighted one. */
+  splitValues?: Record<string, number>
+}
+
+export interface CurrencyAmount {
+  currencyCode: string
+  amountMinorUnits: number
+}
+
+/** What a trip has cost in one currency. Refunds lower it, and repayments do not count. */
+export interface TripTotals extends CurrencyAmount {
+  categories: { category: Expense['category'], amountMinorUnits: number }[]
+  members: { memberId: string, shareMinorUnits: number, spentMinorUnits: number }[]
 }
 
 export interface SuggestedTransfer extends Transfer {

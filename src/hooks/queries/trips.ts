@@ -1,17 +1,24 @@
 import type { StoredExpense } from '@/db/trips/expenses'
+import type { StoredTrip } from '@/db/trips/trips'
 import type { VisitedCountries } from '@/db/trips/visited-countries'
+import type { AttachmentField } from '@/domain/trips/attachment'
+import type { CurrencyAmount } from '@/domain/trips/trip'
 import { union } from 'es-toolkit/array/union'
 import { without } from 'es-toolkit/array/without'
+import { listAlbumNames } from '@/db/albums/albums'
+import { listChecklistNames } from '@/db/notes/notes'
 import { findExpense, listExpensePage } from '@/db/trips/expenses'
 import { deleteConflict } from '@/db/trips/trip-conflicts'
 import { listInvitations } from '@/db/trips/trip-links'
-import { findTrip, listTripPage } from '@/db/trips/trips'
+import { findTrip, updateLocalTripFields } from '@/db/trips/trips'
 import { getVisitedCountries, updateCountryMark } from '@/db/trips/visited-countries'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
 import { createTrip, deleteExpense, markTransferPaid, removeMember, saveExpense, saveMember, saveTripDetails } from '@/services/trips/edit-trip'
 import { loadSettlements } from '@/services/trips/load-settlements'
 import { cancelInvitation, declineInvitation, inviteFriend, joinTrip, joinTripWithoutMerging, leaveTrip, removeTrip } from '@/services/trips/share-trip'
+import { createAttachment } from '@/services/trips/trip-attachments'
+import { loadTripPage, loadTripTotals, shareExpenseCsv } from '@/services/trips/trip-reports'
 import { applyOwnVersion, discardRejectedChange, loadUnresolvedChanges } from '@/services/trips/unresolved-changes'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
@@ -19,15 +26,16 @@ const tripKeys = {
   list: [...rootKeys.trips, 'list'],
   countries: [...rootKeys.trips, 'countries'],
   invitations: [...rootKeys.trips, 'invitations'],
-  detail: (tripId: string) => [...rootKeys.trips, 'detail', tripId],
+  detail: (tripId: string) => [...rootKeys.tripDetails, tripId],
   expenses: (tripId: string) => [...rootKeys.trips, 'expenses', tripId],
   expense: (tripId: string, expenseId: string) => [...rootKeys.trips, 'expense', tripId, expenseId],
   unresolvedChanges: (tripId: string) => [...rootKeys.trips, 'unresolved-changes', tripId],
+  totals: (tripId: string) => [...rootKeys.trips, 'totals', tripId],
   settlements: (tripId: string) => [...rootKeys.trips, 'settlements', tripId],
 }
 
 export function useTripsQuery() {
-  return usePagedQuery(tripKeys.list, listTripPage)
+  return usePagedQuery<StoredTrip & { ownBalances: CurrencyAmount[] }>(tripKeys.list, loadTripPage)
 }
 
 export function useVisitedCountriesQuery() {
@@ -60,6 +68,28 @@ export function useSettlementsQuery(tripId: string) {
 
 export function useUnresolvedChangesQuery(tripId: string) {
   return useDatabaseQuery(tripKeys.unresolvedChanges(tripId), database => loadUnresolvedChanges(database, tripId))
+}
+
+export function useTripTotalsQuery(tripId: string) {
+  return useDatabaseQuery(tripKeys.totals(tripId), database => loadTripTotals(database, tripId))
+}
+
+/** The albums or the checklists that a trip can link. */
+export function useAttachmentOptionsQuery(field: AttachmentField) {
+  const isAlbum = field === 'albumId'
+  return useDatabaseQuery([...isAlbum ? rootKeys.albums : rootKeys.notes, 'names'], isAlbum ? listAlbumNames : listChecklistNames)
+}
+
+export function useCreateAttachmentMutation() {
+  return useServiceMutation(createAttachment)
+}
+
+export function useUpdateLocalTripFieldsMutation() {
+  return useDatabaseMutation(updateLocalTripFields, ['trips'])
+}
+
+export function useShareExpenseCsvMutation() {
+  return useServiceMutation(shareExpenseCsv)
 }
 
 export function useMarkCountryMutation() {

@@ -1,11 +1,11 @@
 import type { Expense } from '@contracts/trips'
+import type { ExpenseFormValues } from '@/domain/trips/expense-form'
 import type { ExpenseDraft, SuggestedTransfer, Trip } from '@/domain/trips/trip'
-import type { ExpenseFormValues } from '@/domain/trips/trip-forms'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { createExpenseSchema, toExpenseFormValues, toTransferFormValues } from '@/domain/trips/trip-forms'
+import { createExpenseSchema, toExpenseFormValues, toTransferFormValues } from '@/domain/trips/expense-form'
 import { useProfile } from '@/hooks/auth/use-profile'
 import { useDeleteExpenseMutation, useExpenseQuery, useMarkTransferPaidMutation, useSaveExpenseMutation } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
@@ -33,6 +33,11 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
       id: generateId(),
       description: '',
       amount: '',
+      isRefund: false,
+      category: 'other',
+      splitMode: 'equal',
+      exact: {},
+      weighted: Object.fromEntries(memberIds.map(memberId => [memberId, '1'])),
       currencyCode: trip.lastExpense?.currencyCode ?? deviceLocale.currencyCode,
       date: todayDate,
       payerId,
@@ -41,7 +46,11 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
     }
   }
 
-  const [defaultValues] = useState(() => expense ? toExpenseFormValues(expense, fieldSchemas) : createInitialValues())
+  const [defaultValues] = useState((): ExpenseFormValues => {
+    const values = expense ? toExpenseFormValues(expense, fieldSchemas) : createInitialValues()
+    const blankTexts = Object.fromEntries(trip.members.map(member => [member.id, '']))
+    return { ...values, exact: { ...blankTexts, ...values.exact }, weighted: { ...blankTexts, ...values.weighted } }
+  })
   const form = useForm({ resolver: zodResolver(createExpenseSchema(fieldSchemas, kind)), defaultValues })
   const { data: storedExpense } = useExpenseQuery(trip.id, defaultValues.id)
   const isDeletedElsewhere = expense !== undefined && storedExpense === null && deleteExpenseMutation.isIdle

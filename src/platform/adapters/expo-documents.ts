@@ -34,6 +34,11 @@ export function createExpoDocuments(): Documents {
     readText: uri => new File(uri).text(),
     shareArchive: path =>
       shareAsync(new File(Paths.document, path).uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
+    async shareCsv(fileName, text) {
+      const file = new File(Paths.cache, fileName)
+      file.write(text)
+      await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' })
+    },
     async deleteCaches() {
       await Image.clearMemoryCache()
       for (const entry of Paths.cache.list())

@@ -12,6 +12,7 @@ import { getTimetableSettings, listLabelledSlots } from '@/db/school/timetable'
 import { listEventItems } from '@/domain/agenda/agenda-item'
 import { getMinuteOfDay, getWeekday, listDates, toLocalDate, toTimeRange } from '@/domain/date'
 import { isDateInTerm } from '@/domain/school/timetable'
+import { loadTripItems } from '@/services/trips/trip-agenda-items'
 
 type AgendaSource = (executor: SqlExecutor, dateRange: DateRange) => Promise<AgendaItem[]>
 
@@ -78,7 +79,7 @@ const loadAssignmentItems: AgendaSource = async (executor, dateRange) => {
   }))
 }
 
-const GENERAL_SOURCES = [loadEventItems, loadGoalItems]
+const GENERAL_SOURCES = [loadEventItems, loadGoalItems, loadTripItems]
 const SCHOOL_SOURCES = [loadClassItems, loadExamItems, loadAssignmentItems]
 
 /** The items of each date that has any: all-day items first, then by start time. */

@@ -2,7 +2,7 @@ import type { Expense, TripDetails } from '@contracts/trips'
 import type { ExpenseDraft } from '@/domain/trips/trip'
 import type { ServiceContext } from '@/services/dependencies'
 import { findExpense } from '@/db/trips/expenses'
-import { findTrip, listMembers, upsertMembers, upsertTrip } from '@/db/trips/trips'
+import { findTrip, listMembers, updateLocalTripFields, upsertMembers, upsertTrip } from '@/db/trips/trips'
 import { buildExpense, computeRepaymentId } from '@/domain/trips/expense'
 import { hasDuplicateName, MAX_MEMBER_COUNT } from '@/domain/trips/trip'
 import { normalizeExpense } from '@/domain/trips/trip-record'
@@ -32,8 +32,8 @@ function validateMemberNames(names: readonly string[]) {
     throw new UserFacingError('names must be unique within a trip', i18n.t('members.duplicate', { ns: 'trips' }))
 }
 
-/** Repeating a `tripId` changes nothing. */
-export async function createTrip(context: ServiceContext, params: TripParams & { memberNames: string[] }) {
+/** `ownName` is the user's among `memberNames`. Repeating a `tripId` changes nothing. */
+export async function createTrip(context: ServiceContext, params: TripParams & { memberNames: string[], ownName?: string }) {
   const { tripId, details, memberNames } = params
   validateMemberNames(memberNames)
   const members = memberNames.map(name => ({ id: context.generateId(), name, isRemoved: false }))
@@ -42,6 +42,7 @@ export async function createTrip(context: ServiceContext, params: TripParams & {
       return
     await upsertTrip(transaction, tripId, details)
     await upsertMembers(transaction, tripId, members)
+    await updateLocalTripFields(transaction, { tripId, ownMemberId: members.find(({ name }) => name === params.ownName)?.id })
   })
 }
 
