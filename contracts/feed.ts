@@ -15,6 +15,11 @@ export const routineTargetsSchema = z.object({
   setCount: z.int().min(1).max(100),
   reps: z.int().min(1).max(86_400),
   restSec: z.int().min(0).max(3600),
+  // Absent when the item does not set them, and in every share of release 1.0.
+  maxReps: z.int().min(1).max(86_400).optional(),
+  incrementKg: z.number().min(0).max(250).optional(),
+  warmUpCount: z.int().min(0).max(100).optional(),
+  warmUpRestSec: z.int().min(0).max(3600).optional(),
 })
 
 const routinePayloadSchema = z.object({

@@ -3,6 +3,7 @@ import type { LoggedWorkout } from '@/services/gym/logged-workouts'
 import { createSamplePhotoUri } from '@dev/fakes/fake-photo-picker'
 import { range } from 'es-toolkit'
 import { upsertRoutine } from '@/db/gym/routines'
+import { updateWorkoutSession } from '@/db/gym/workouts'
 import { addDaysToDate, MS_PER_MINUTE, toInstant } from '@/domain/date'
 import { createRoutineItem } from '@/domain/gym/routine'
 import { getTodayDate } from '@/services/calendar'
@@ -59,11 +60,20 @@ export async function loadGymSamples(context: ServiceContext) {
   }))
 
   const workoutIds = await context.database.runTransaction(async (transaction) => {
+    const storedIds = await storeLoggedWorkouts(context, transaction, workouts)
     for (const [name, weights] of SAMPLE_ROUTINES) {
-      const items = Object.keys(weights).map(id => createRoutineItem({ id, name: id, setMetricKind: 'weight-reps' }))
-      await upsertRoutine(transaction, { id: context.generateId(), name, items })
+      const routineId = context.generateId()
+      const items = Object.keys(weights).map((id, itemIndex) => ({
+        ...createRoutineItem(id, { id, name: id, equipment: 'other', setMetricKind: 'weight-reps' }),
+        reps: 5,
+        maxReps: 7,
+        warmUpCount: itemIndex === 0 ? 2 : null,
+      }))
+      await upsertRoutine(transaction, { id: routineId, name, weekdays: [], items })
+      for (const workoutId of storedIds.filter((_, workoutIndex) => workouts[workoutIndex]!.name === name))
+        await updateWorkoutSession(transaction, workoutId, { routineId })
     }
-    return storeLoggedWorkouts(context, transaction, workouts)
+    return storedIds
   })
   await addWorkoutPhotos(context, { workoutId: workoutIds.at(-1)!, sourceUris: [createSamplePhotoUri(2)] })
 }

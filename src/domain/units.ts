@@ -6,6 +6,13 @@ export type WeightUnit = typeof WEIGHT_UNITS[number]
 export const DISTANCE_UNITS = ['km', 'mi'] as const
 export type DistanceUnit = typeof DISTANCE_UNITS[number]
 
+export const UNITS_BY_MEASUREMENT_SYSTEM = {
+  metric: { weightUnit: 'kg', distanceUnit: 'km' },
+  uk: { weightUnit: 'kg', distanceUnit: 'mi' },
+  us: { weightUnit: 'lb', distanceUnit: 'mi' },
+} as const
+export type MeasurementSystem = keyof typeof UNITS_BY_MEASUREMENT_SYSTEM
+
 const KG_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 }
 const METERS_PER_UNIT: Record<DistanceUnit, number> = { km: 1000, mi: 1609.344 }
 

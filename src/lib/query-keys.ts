@@ -44,11 +44,11 @@ export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   units: [],
 
   exercises: [rootKeys.exercises, rootKeys.routines, rootKeys.activeWorkout, rootKeys.workouts],
-  routines: [rootKeys.routines, rootKeys.exercises],
+  routines: [rootKeys.routines, rootKeys.agenda, rootKeys.exercises],
   activeWorkout: [rootKeys.activeWorkout],
   activeSets: [rootKeys.activeSets],
   restTimer: [rootKeys.activeSets],
-  finishedWorkouts: [rootKeys.workouts, rootKeys.activeWorkout, rootKeys.exercises],
+  finishedWorkouts: [rootKeys.workouts, rootKeys.routines, rootKeys.agenda, rootKeys.activeWorkout, rootKeys.exercises],
   measurements: [rootKeys.measurements],
   cardio: [rootKeys.cardio],
   healthQueue: [],

@@ -23,7 +23,7 @@ async function createServiceContext(dependencies: Dependencies): Promise<Service
   const context: ServiceContext = {
     ...dependencies,
     database,
-    settingsStore: createSettingsStore(dependencies.keyValueStore),
+    settingsStore: createSettingsStore(dependencies.keyValueStore, dependencies.deviceLocale.measurementSystem),
     dataChanges: createEmitter(),
     taskScheduler: createTaskScheduler(),
     reconciledIdPrefixes: new Set(),

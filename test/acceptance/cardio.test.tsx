@@ -5,7 +5,7 @@ import { advanceClock, changeAppState, createAppContext, launchApp, quitApp, ren
 import { TEST_NOW } from '@test/support/test-context'
 import { screen } from '@testing-library/react-native'
 import { findCardioSession, insertCardioSessions } from '@/db/cardio/cardio-sessions'
-import { MS_PER_MINUTE, toInstant } from '@/domain/date'
+import { MS_PER_HOUR, MS_PER_MINUTE, toInstant } from '@/domain/date'
 import { saveCardio } from '@/services/cardio/cardio-history'
 
 let context: TestContext
@@ -78,6 +78,34 @@ describe('timed cardio', () => {
 
     expect(screen.getByRole('heading', { name: 'No cardio yet' })).toBeOnTheScreen()
     expect(context.healthStore.savedWorkoutIds).toEqual([])
+  })
+})
+
+describe('a timer that was left for 20 hours', () => {
+  const expectedTimes = { startedAt: TEST_NOW, endedAt: TEST_NOW + 30 * MS_PER_MINUTE }
+
+  beforeEach(async () => {
+    jest.spyOn(context.healthStore, 'saveWorkout')
+    await startRun()
+    await advanceClock(context, 30 * MS_PER_MINUTE)
+  })
+
+  it('reaches the health store with the time up to its pause', async () => {
+    await pressButton('Pause')
+    await advanceClock(context, 20 * MS_PER_HOUR)
+
+    await pressButton('Finish workout')
+
+    expect(jest.mocked(context.healthStore.saveWorkout).mock.lastCall?.[0]).toMatchObject(expectedTimes)
+  })
+
+  it('asks for the duration while it is running', async () => {
+    await advanceClock(context, 20 * MS_PER_HOUR)
+
+    await fillField('Total minutes', '30')
+    await pressButton('Finish workout')
+
+    expect(jest.mocked(context.healthStore.saveWorkout).mock.lastCall?.[0]).toMatchObject(expectedTimes)
   })
 })
 

@@ -3,7 +3,7 @@ import { BENCH_PRESS_ID, seedActiveWorkout, seedFinishedWorkout, seedRoutine, SQ
 import { fillField, pressButton, pressRole, pressTab } from '@test/support/interactions'
 import { advanceClock, createAppContext, launchApp, quitApp, relaunchApp, renderApp } from '@test/support/render-app'
 import { TEST_NOW } from '@test/support/test-context'
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { findLastWorkout } from '@/db/gym/history'
 import { findActiveWorkout } from '@/db/gym/workouts'
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
@@ -134,7 +134,7 @@ describe('finishing', () => {
     await pressButton(/^Bench Press \(Barbell\)/)
 
     expect(await screen.findByLabelText(/^Heaviest weight, 13 Jan 2027.*, 85 kg$/s)).toBeOnTheScreen()
-    expect(screen.getByLabelText(/^Best set, 11 Jan 2027.*, 400 kg$/s)).toBeOnTheScreen()
+    expect(screen.getByLabelText(/^Best set, 11 Jan 2027 · 80 kg × 5.*, 400 kg$/s)).toBeOnTheScreen()
   })
 
   it('shows the workout on the dashboard', async () => {
@@ -164,7 +164,67 @@ describe('finishing', () => {
   })
 })
 
+describe('after 80 kg × 5, 80 kg × 5 and 8 kg × 20', () => {
+  beforeEach(async () => {
+    const heavySet = { weightKg: 80, reps: 5 }
+    await seedFinishedWorkout(context, { sets: [heavySet, heavySet, { weightKg: 8, reps: 20 }] })
+    await renderActiveWorkout()
+  })
+
+  async function typeFirstWeight(text: string) {
+    await fireEvent(screen.getByLabelText(`${SET_1}, Weight`), 'focus')
+    for (let length = 1; length <= text.length; length++)
+      await fillField(`${SET_1}, Weight`, text.slice(0, length))
+  }
+
+  async function listStoredWeights() {
+    return (await findActiveWorkout(context.database))?.exercises[0]?.sets.map(set => set.weightKg)
+  }
+
+  it('carries a typed weight to the sets that had the same one before typing', async () => {
+    await typeFirstWeight('85')
+
+    expect(await listStoredWeights()).toEqual([85, 85, 8])
+  })
+
+  it('does not carry a weight to a ticked set', async () => {
+    await toggleSet(SET_2)
+
+    await typeFirstWeight('85')
+
+    expect(await listStoredWeights()).toEqual([85, 80, 8])
+  })
+
+  it('shows a record on the row of the first set that exceeds it', async () => {
+    await typeFirstWeight('85')
+
+    await toggleSet(SET_1)
+    await toggleSet(SET_2)
+
+    expect(screen.getByLabelText(/^New record/)).toHaveAccessibleName('New record: Heaviest weight')
+  })
+
+  it('stops Finish at a ticked weight with an error, and stores no part of it', async () => {
+    await toggleSet(SET_1)
+    await typeFirstWeight('8250')
+
+    await pressButton('Finish')
+
+    expect(screen.getByText('Correct the marked set first.')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Finish workout' })).toBeNull()
+    expect(await listStoredWeights()).toEqual([80, 80, 8])
+  })
+})
+
 describe('sets', () => {
+  it('shows the time of a timed set that also holds reps', async () => {
+    await seedFinishedWorkout(context, { exerciseId: 'plank', sets: [{ reps: 1, durationSec: 70 }] })
+
+    await renderActiveWorkout([{ exerciseId: 'plank', setCount: 1 }])
+
+    expect(screen.getByText('1:10')).toBeOnTheScreen()
+  })
+
   it('shows and prefills the values of the previous session', async () => {
     await seedFinishedWorkout(context, { sets: [{ weightKg: 80, reps: 5 }] })
 

@@ -6,5 +6,5 @@ import { TEST_NOW } from './test-context'
 export function createRun({ id = 'run', daysAgo = 1, distanceM = 5000 } = {}): CardioSession {
   const startedAt = TEST_NOW - daysAgo * 24 * MS_PER_HOUR
   const segments = [{ type: 'running' as const, durationSec: 1800, distanceM }]
-  return { id, startedAt, endedAt: startedAt + 30 * MS_PER_MINUTE, resumedAt: null, segments, note: '' }
+  return { id, startedAt, endedAt: startedAt + 30 * MS_PER_MINUTE, resumedAt: null, pausedAt: null, segments, note: '' }
 }

@@ -18,6 +18,7 @@ export const TEST_LOCALE: DeviceLocale = {
   languageTag: 'en-GB',
   decimalSeparator: '.',
   currencyCode: 'EUR',
+  measurementSystem: 'metric',
   weekStartsOn: 1,
   uses24HourClock: true,
 }

@@ -1,4 +1,5 @@
 import type { Workout } from '@/domain/gym/workout'
+import { useKeepAwake } from 'expo-keep-awake'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -17,9 +18,11 @@ import { EndedWorkoutRedirect } from '@/components/watch/ended-workout-redirect'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { computeElapsedSec, computeRemainingRestSec, isSetDone, isWorkoutStale, listSets } from '@/domain/gym/workout'
 import { useEndWorkout } from '@/hooks/gym/use-end-workout'
+import { useSetValidation } from '@/hooks/gym/use-set-validation'
 import { useEditWorkoutDetailsMutation } from '@/hooks/queries/workout-edits'
 import { useActiveWorkoutQuery } from '@/hooks/queries/workouts'
 import { useClockValue } from '@/hooks/use-clock'
+import { useSetting } from '@/hooks/use-settings'
 import { useTheme } from '@/hooks/use-theme'
 
 interface WorkoutViewProps {
@@ -54,11 +57,19 @@ function StaleWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) {
   )
 }
 
+function KeepAwakeEffect() {
+  // Deactivation rejects on Android once the activity has been destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  return null
+}
+
 function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) {
   const { t } = useTranslation('gym')
   const { colors } = useTheme()
   const isResting = useClockValue(now => computeRemainingRestSec(workout, now) > 0)
   const editWorkoutDetailsMutation = useEditWorkoutDetailsMutation()
+  const isScreenKeptAwake = useSetting('isScreenKeptAwake')
+  const { invalidInputs, validateSets } = useSetValidation()
   const [isRenaming, setIsRenaming] = useState(false)
   return (
     <Screen
@@ -72,13 +83,14 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
               getDurationSec={now => computeElapsedSec(workout, now)}
             />
           </Row>
-          <Button label={t('finish.action')} isCompact onPress={onFinish} />
+          <Button label={t('finish.action')} isCompact onPress={() => validateSets() && onFinish()} />
         </>
       )}
       footer={isResting && <RestBar session={workout} />}
     >
+      {isScreenKeptAwake && <KeepAwakeEffect />}
       <LiveHealthCard session={workout} isHiddenWhenBlank />
-      <WorkoutLog workout={workout} />
+      <WorkoutLog workout={workout} invalidInputs={invalidInputs} />
       <NotificationNotice />
       <Row isWrapping>
         <Button label={t('workout.rename')} variant="secondary" onPress={() => setIsRenaming(true)} />

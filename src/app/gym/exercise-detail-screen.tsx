@@ -21,6 +21,7 @@ function ExerciseGuide({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation('gym')
   return (
     <>
+      <ExerciseMusclesCard exercise={exercise} />
       <Card>
         <Text role="heading" variant="subheading">{t('exercise.description')}</Text>
         <Text>{exercise.description || t('exercise.noDescription')}</Text>
@@ -56,7 +57,6 @@ function ExerciseDetail({ exercise }: { exercise: Exercise }) {
     <Screen {...screenProps}>
       {segmentedControl}
       {exercise.isArchived && <Notice icon="archive-outline" message={t('exercise.archivedNotice')} />}
-      <ExerciseMusclesCard exercise={exercise} />
       {segment === 'summary' ? <ExerciseRecords exercise={exercise} /> : <ExerciseGuide exercise={exercise} />}
     </Screen>
   )

@@ -1,73 +1,83 @@
 import { useTranslation } from 'react-i18next'
 import { RoutineCard } from '@/components/gym/routine/routine-card'
-import { Button, IconButton } from '@/components/ui/button'
-import { Card } from '@/components/ui/card'
-import { EmptyState } from '@/components/ui/empty-state'
-import { IconBadge } from '@/components/ui/icon'
+import { RoutineListHeader } from '@/components/gym/routine/routine-list-header'
+import { StarterPlanList } from '@/components/gym/routine/starter-plan-list'
+import { Button } from '@/components/ui/button'
+import { Column } from '@/components/ui/layout'
 import { List } from '@/components/ui/list'
-import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
-import { SectionHeader } from '@/components/ui/section-header'
+import { Text } from '@/components/ui/text'
 import { TileGrid } from '@/components/ui/tile-grid'
 import { AREA_LINKS } from '@/config/area-links'
+import { findNextRoutine } from '@/domain/gym/routine-schedule'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
 import { useRoutinesQuery } from '@/hooks/queries/routines'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useTodayDate } from '@/hooks/use-clock'
+
+function GymLinks() {
+  const { t } = useTranslation(['gym', 'measurements'])
+  return (
+    <Column gap="sm">
+      <TileGrid
+        columnCount={4}
+        tiles={[
+          { label: t('library.title'), icon: 'search-outline', target: { name: 'ExerciseLibrary' } },
+          { label: t('history.title'), icon: 'time-outline', target: { name: 'WorkoutHistory' } },
+          { label: t('records.title'), icon: 'trophy-outline', target: { name: 'Records' } },
+          { label: t('bodyMap.title'), icon: 'body-outline', target: { name: 'BodyMap' } },
+        ]}
+      />
+      <TileGrid
+        tiles={[
+          { label: t('progress.title'), icon: 'stats-chart-outline', target: { name: 'GymProgress' } },
+          { label: t('measurements:kinds.weight'), icon: 'scale-outline', target: { name: 'Measurements' } },
+          { label: t('areas.cardio'), ...AREA_LINKS.cardio },
+        ]}
+      />
+    </Column>
+  )
+}
 
 export function GymScreen() {
-  const { t } = useTranslation(['gym', 'cardio', 'measurements'])
-  const navigation = useAppNavigation()
+  const { t } = useTranslation('gym')
   const routinesQuery = useRoutinesQuery()
   const startWorkout = useStartWorkout()
-  const createRoutine = () => navigation.navigate('RoutineEditor')
+  const routines = routinesQuery.data ?? []
+  const nextRoutine = findNextRoutine(routines, useTodayDate())
 
   return (
     <Screen title={t('tabs.Gym')} isTab isScrollable={false}>
       <List
         query={routinesQuery}
+        // A plan is added from far down the list, and its routines appear at the top.
+        scrollResetKey={routines.length === 0 ? 'plans' : 'routines'}
         header={(
           <>
-            <Button icon="play" label={t('start.empty')} onPress={() => startWorkout({ kind: 'empty' })} />
-            <TileGrid
-              columnCount={4}
-              tiles={[
-                { label: t('library.title'), icon: 'search-outline', target: { name: 'ExerciseLibrary' } },
-                { label: t('history.title'), icon: 'time-outline', target: { name: 'WorkoutHistory' } },
-                { label: t('records.title'), icon: 'trophy-outline', target: { name: 'Records' } },
-                { label: t('bodyMap.title'), icon: 'body-outline', target: { name: 'BodyMap' } },
-              ]}
+            <Button
+              icon="play"
+              label={t('start.empty')}
+              variant={nextRoutine ? 'secondary' : 'primary'}
+              onPress={() => startWorkout({ kind: 'empty' })}
             />
-            <Card isList>
-              <ListRow
-                leading={<IconBadge name={AREA_LINKS.cardio.icon} tone="accent" />}
-                title={t('areas.cardio')}
-                subtitle={t('cardio:description')}
-                hasChevron
-                onPress={() => navigation.navigate('Cardio')}
-              />
-              <ListRow
-                leading={<IconBadge name="scale-outline" tone="accent" />}
-                title={t('measurements:title')}
-                subtitle={t('measurements:description')}
-                hasChevron
-                onPress={() => navigation.navigate('Measurements')}
-              />
-            </Card>
-            <SectionHeader title={t('routine.listTitle')}>
-              <IconButton icon="add" label={t('routine.new')} isFilled onPress={createRoutine} />
-            </SectionHeader>
+            <GymLinks />
+            <RoutineListHeader routines={routines} />
           </>
         )}
         renderItem={routine => (
-          <RoutineCard routine={routine} onStart={() => startWorkout({ kind: 'routine', routineId: routine.id })} />
+          <RoutineCard
+            routine={routine}
+            isNext={routine.id === nextRoutine?.id}
+            onStart={() => startWorkout({ kind: 'routine', routineId: routine.id })}
+          />
         )}
         emptyState={(
-          <EmptyState
-            icon="clipboard-outline"
-            title={t('routine.emptyTitle')}
-            message={t('routine.emptyMessage')}
-            action={{ label: t('routine.create'), onPress: createRoutine }}
-          />
+          <Column gap="md">
+            <Column>
+              <Text variant="bodyBold">{t('routine.emptyTitle')}</Text>
+              <Text color="textSecondary">{t('routine.emptyMessage')}</Text>
+            </Column>
+            <StarterPlanList />
+          </Column>
         )}
       />
     </Screen>

@@ -19,7 +19,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation'
 function ExerciseRecordsCard({ exerciseId, records }: { exerciseId: string, records: PersonalRecord[] }) {
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
-  const { formatRecord } = useGymFormatters()
+  const { formatRecord, formatRecordSet } = useGymFormatters()
   const sortedRecords = sortBy(records, [record => RECORD_KINDS.findIndex(kind => kind === record.kind)])
   return (
     <Card onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}>
@@ -27,8 +27,13 @@ function ExerciseRecordsCard({ exerciseId, records }: { exerciseId: string, reco
       <Column gap="sm">
         {chunk(sortedRecords, 2).map((rowRecords, rowIndex) => (
           <MetricRow key={rowIndex}>
-            {rowRecords.map(({ kind, value }) => (
-              <Metric key={kind} title={t(`recordKinds.${kind}`)} value={formatRecord(kind, value)} />
+            {rowRecords.map(record => (
+              <Metric
+                key={record.kind}
+                title={t(`recordKinds.${record.kind}`)}
+                value={formatRecord(record.kind, record.value)}
+                detail={formatRecordSet(record)}
+              />
             ))}
           </MetricRow>
         ))}

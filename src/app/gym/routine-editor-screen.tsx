@@ -3,22 +3,23 @@ import type { Routine } from '@/domain/gym/routine'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { WeekdaysField } from '@/components/form/choice-fields'
 import { FormScreen } from '@/components/form/form-screen'
 import { TextField } from '@/components/form/text-field'
 import { RoutineItemsField } from '@/components/gym/routine/routine-items-field'
 import { QueryScreen } from '@/components/ui/query-state'
-import { createRoutineSchema, toRoutineFormItem } from '@/domain/gym/routine-form'
+import { useRoutineForm } from '@/hooks/gym/use-routine-form'
 import { useRoutineQuery, useSaveRoutineMutation } from '@/hooks/queries/routines'
-import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
 
 function RoutineForm({ routine }: { routine?: Routine }) {
   const { t } = useTranslation('gym')
   const { generateId } = useServices()
   const saveRoutineMutation = useSaveRoutineMutation()
+  const { schema, toFormItem } = useRoutineForm()
   const form = useForm({
-    resolver: zodResolver(createRoutineSchema(useFieldSchemas())),
-    defaultValues: { name: routine?.name ?? '', items: routine?.items.map(toRoutineFormItem) ?? [] },
+    resolver: zodResolver(schema),
+    defaultValues: { name: routine?.name ?? '', weekdays: routine?.weekdays ?? [], items: routine?.items.map(toFormItem) ?? [] },
   })
   return (
     <FormScreen
@@ -27,6 +28,7 @@ function RoutineForm({ routine }: { routine?: Routine }) {
       onSubmit={values => saveRoutineMutation.mutateAsync({ ...values, id: routine?.id ?? generateId() })}
     >
       <TextField control={form.control} name="name" label={t('routine.name')} placeholder={t('routine.nameExample')} />
+      <WeekdaysField control={form.control} name="weekdays" label={t('routine.weekdays')} />
       <RoutineItemsField form={form} />
     </FormScreen>
   )

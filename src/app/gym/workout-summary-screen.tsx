@@ -1,10 +1,12 @@
 import type { ScreenProps } from '@/config/routes'
 import type { Workout } from '@/domain/gym/workout'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ShareButton } from '@/components/feed/share-button'
 import { LoggedExerciseCard } from '@/components/gym/history/logged-exercise-card'
 import { WorkoutMenuButton } from '@/components/gym/history/workout-menu-button'
 import { WorkoutMetrics } from '@/components/gym/history/workout-metrics'
+import { RoutineUpdateSheet } from '@/components/gym/routine/routine-update-sheet'
 import { WorkoutPhotos } from '@/components/gym/workout/workout-photos'
 import { HealthSummary } from '@/components/health/health-summary'
 import { Button } from '@/components/ui/button'
@@ -18,7 +20,7 @@ import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { toLocalDate } from '@/domain/date'
 import { getSupersetLetter } from '@/domain/gym/superset'
-import { isSetDone } from '@/domain/gym/workout'
+import { listDoneExercises } from '@/domain/gym/workout'
 import { useRoutineUpdate } from '@/hooks/gym/use-routine-update'
 import { useWorkoutRecordsQuery } from '@/hooks/queries/records'
 import { useWorkoutOverviewQuery, useWorkoutQuery } from '@/hooks/queries/workouts'
@@ -42,7 +44,19 @@ function CompletionBanner({ recordCount }: { recordCount: number }) {
 function RoutineUpdateNotice({ workout }: { workout: Workout }) {
   const { t } = useTranslation('gym')
   const update = useRoutineUpdate(workout)
-  return update?.hasNewExercise && <Notice icon="sync-outline" message={t('summary.routineChanged')} action={update.action} />
+  const [openUpdate, setOpenUpdate] = useState<typeof update>(null)
+  return (
+    <>
+      {update?.changes.some(change => change.kind === 'addition') && (
+        <Notice
+          icon="sync-outline"
+          message={t('summary.routineChanged')}
+          action={{ label: t('history.updateRoutine', { name: update.routine.name }), onPress: () => setOpenUpdate(update) }}
+        />
+      )}
+      {openUpdate && <RoutineUpdateSheet {...openUpdate} onClose={() => setOpenUpdate(null)} />}
+    </>
+  )
 }
 
 export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'WorkoutSummary'>) {
@@ -76,7 +90,7 @@ export function WorkoutSummaryScreen({ route, navigation }: ScreenProps<'Workout
           </Card>
           {isJustFinished && <RoutineUpdateNotice workout={workout} />}
           <WorkoutPhotos workout={workout} />
-          {workout.exercises.filter(exercise => exercise.sets.some(isSetDone)).map(exercise => (
+          {listDoneExercises(workout).map(exercise => (
             <LoggedExerciseCard
               key={exercise.id}
               exercise={exercise}

@@ -12,8 +12,8 @@ import { TimerText } from '@/components/ui/timer-text'
 import { SPACING } from '@/config/tokens'
 import { computeActiveSec, getLastSegment, MAX_SEGMENT_COUNT } from '@/domain/cardio/cardio-session'
 import { useCardioTypeMenu } from '@/hooks/cardio/use-cardio-type-menu'
-import { useAddCardioSegmentMutation, useDeleteCardioMutation, useFinishCardioMutation, useSetCardioPausedMutation } from '@/hooks/queries/cardio'
-import { useDialogs } from '@/hooks/use-dialogs'
+import { useAddCardioSegmentMutation, useFinishCardioMutation, useSetCardioPausedMutation } from '@/hooks/queries/cardio'
+import { DiscardCardioButton } from './discard-cardio-button'
 import { SegmentList } from './segment-list'
 
 const styles = StyleSheet.create({
@@ -23,25 +23,12 @@ const styles = StyleSheet.create({
 
 export function CardioTimerView({ session }: { session: CardioSession }) {
   const { t } = useTranslation('cardio')
-  const { requestConfirmation } = useDialogs()
   const setCardioPausedMutation = useSetCardioPausedMutation()
   const addCardioSegmentMutation = useAddCardioSegmentMutation()
   const finishCardioMutation = useFinishCardioMutation()
-  const deleteCardioMutation = useDeleteCardioMutation()
   const sessionId = session.id
   const isPaused = session.resumedAt === null
   const showSegmentMenu = useCardioTypeMenu(t('segments.next'), type => addCardioSegmentMutation.mutate({ sessionId, type }))
-
-  async function requestDiscard() {
-    const isConfirmed = await requestConfirmation({
-      title: t('timer.discardTitle'),
-      message: t('confirm.deleteMessage'),
-      confirmLabel: t('actions.discard'),
-      isDestructive: true,
-    })
-    if (isConfirmed)
-      deleteCardioMutation.mutate(sessionId)
-  }
 
   return (
     <Screen
@@ -81,7 +68,7 @@ export function CardioTimerView({ session }: { session: CardioSession }) {
       <SectionHeader title={t('segments.title')} />
       <SegmentList session={session} />
       <HealthNotice />
-      <Button label={t('timer.discard')} variant="danger" onPress={requestDiscard} />
+      <DiscardCardioButton sessionId={sessionId} />
     </Screen>
   )
 }

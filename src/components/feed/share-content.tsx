@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
 import { formatTimer, MS_PER_SECOND } from '@/domain/date'
 import { toExerciseDefinition } from '@/domain/feed/shared-exercise'
+import { formatRange } from '@/domain/gym/set-format'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useFormatters } from '@/hooks/use-formatters'
 
@@ -43,13 +44,16 @@ function ExerciseRows({ rows, isExpanded }: { rows: { name: string, details: (st
 function RoutineContent({ payload, isExpanded }: ContentProps<RoutinePayload>) {
   const { t } = useTranslation(['feed', 'gym'])
   const { formatMuscles } = useGymFormatters()
+  const { formatWeight } = useFormatters()
   const rows = payload.items.map((item) => {
     const { primaryMuscles, secondaryMuscles, equipment } = toExerciseDefinition(item)
     const isCustom = item.catalogueId === null
     return {
       name: item.name,
       details: [
-        `${item.setCount} × ${item.setMetricKind === 'duration' ? formatTimer(item.reps) : item.reps}`,
+        `${item.setCount} × ${formatRange(item.reps, item.maxReps, item.setMetricKind === 'duration' ? formatTimer : String)}`,
+        Boolean(item.warmUpCount) && t('gym:warmUpCount', { count: item.warmUpCount }),
+        Boolean(item.incrementKg) && t('gym:routine.incrementOf', { weight: formatWeight(item.incrementKg ?? 0) }),
         t('content.rest', { duration: formatTimer(item.restSec) }),
         item.supersetLetter !== null && t('gym:superset.label', { letter: item.supersetLetter }),
         isCustom && formatMuscles([...primaryMuscles, ...secondaryMuscles]),

@@ -5,6 +5,7 @@ import { HideStudiesRow } from '@/components/school/hide-studies-row'
 import { Card } from '@/components/ui/card'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { SelectRow } from '@/components/ui/select-row'
+import { SwitchRow } from '@/components/ui/switch-row'
 import { listWeekdays } from '@/domain/date'
 import { THEME_MODES } from '@/domain/settings/settings'
 import { useFormatters } from '@/hooks/use-formatters'
@@ -36,6 +37,11 @@ export function PreferencesCard() {
         ]}
         value={useSetting('weekStartsOn')}
         onChange={weekStartsOn => updateSettings({ weekStartsOn })}
+      />
+      <SwitchRow
+        label={t('keepAwake')}
+        value={useSetting('isScreenKeptAwake')}
+        onChange={isScreenKeptAwake => updateSettings({ isScreenKeptAwake })}
       />
       <HideStudiesRow />
     </Card>

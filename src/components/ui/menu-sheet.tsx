@@ -16,9 +16,9 @@ export function MenuSheet({ title, actions, onClose }: MenuOptions & { onClose: 
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
-        {compact(actions).map(action => (
+        {compact(actions).map((action, actionIndex) => (
           <ListRow
-            key={action.label}
+            key={actionIndex}
             title={action.label}
             icon={action.icon}
             isDestructive={action.isDestructive}

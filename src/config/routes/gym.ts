@@ -8,5 +8,8 @@ export interface GymRouteParams {
   WorkoutHistory: undefined
   Records: undefined
   BodyMap: undefined
+  GymProgress: undefined
+  StarterPlans: undefined
+  StarterPlan: { planId: string }
   Measurements: undefined
 }

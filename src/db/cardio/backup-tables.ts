@@ -26,6 +26,7 @@ export const CARDIO_BACKUP: AreaBackup = {
       started_at: instantSchema,
       ended_at: instantSchema.nullable(),
       resumed_at: instantSchema.nullable(),
+      paused_at: instantSchema.nullable(),
       segments: createJsonSchema(z.array(segmentSchema).min(1)),
       note: textSchema,
     },

@@ -8,15 +8,15 @@ import { deleteRow, insertRows, updateRow } from '@/db/rows'
 
 async function listSessions(executor: SqlExecutor, clauses: string, params: SqlValue[] = []): Promise<CardioSession[]> {
   const rows = await executor.listRows<SqlRow<CardioSession>>(
-    `SELECT id, started_at AS startedAt, ended_at AS endedAt, resumed_at AS resumedAt, segments, note
+    `SELECT id, started_at AS startedAt, ended_at AS endedAt, resumed_at AS resumedAt, paused_at AS pausedAt, segments, note
      FROM cardio_sessions ${clauses}`,
     params,
   )
   return rows.map(row => ({ ...row, segments: JSON.parse(row.segments) }))
 }
 
-function toRow({ id, startedAt, endedAt, resumedAt, segments, note }: CardioSession): SqlRow<CardioSession> {
-  return { id, startedAt, endedAt, resumedAt, segments: JSON.stringify(segments), note }
+function toRow({ id, startedAt, endedAt, resumedAt, pausedAt, segments, note }: CardioSession): SqlRow<CardioSession> {
+  return { id, startedAt, endedAt, resumedAt, pausedAt, segments: JSON.stringify(segments), note }
 }
 
 export async function findCardioSession(executor: SqlExecutor, sessionId: string): Promise<CardioSession | null> {

@@ -1,7 +1,7 @@
 import type { AreaBackup } from '@/db/backup-table'
 import { z } from 'zod'
 import { defineBackupTable } from '@/db/backup-table'
-import { countSchema, createJsonSchema, flagSchema, idSchema, instantSchema, nameSchema, photoPathSchema, quantitySchema, textSchema } from '@/domain/column-schemas'
+import { countSchema, createJsonSchema, flagSchema, idSchema, instantSchema, nameSchema, photoPathSchema, quantitySchema, textSchema, weekdaySchema } from '@/domain/column-schemas'
 import { EQUIPMENT_TYPES, MUSCLES, SET_METRIC_KINDS } from '@/domain/gym/exercise'
 import { toNameKey } from '@/domain/gym/exercise-names'
 import { SET_TYPES, WEIGHT_RULE } from '@/domain/gym/workout'
@@ -11,6 +11,7 @@ import { toSearchText } from './exercises'
 // A routine that was saved from an imported workout can exceed the editor's limit.
 const MAX_STORED_SET_COUNT = 1000
 
+const weightSchema = quantitySchema.max(WEIGHT_RULE.max)
 const musclesSchema = createJsonSchema(z.array(z.enum(MUSCLES)))
 
 export const GYM_BACKUP: AreaBackup = {
@@ -33,7 +34,10 @@ export const GYM_BACKUP: AreaBackup = {
       exportCondition: 'catalogue_index IS NULL OR is_archived',
       bundledCondition: 'catalogue_index IS NOT NULL',
     }),
-    { name: 'routines', columns: { id: idSchema, name: nameSchema } },
+    {
+      name: 'routines',
+      columns: { id: idSchema, name: nameSchema, sort_index: countSchema, weekdays: createJsonSchema(z.array(weekdaySchema)) },
+    },
     {
       name: 'routine_items',
       columns: {
@@ -41,7 +45,12 @@ export const GYM_BACKUP: AreaBackup = {
         sort_index: countSchema,
         exercise_id: idSchema,
         set_count: countSchema.max(MAX_STORED_SET_COUNT),
+        item_id: idSchema,
         reps: countSchema,
+        max_reps: countSchema.nullable(),
+        increment_kg: weightSchema.nullable(),
+        warm_up_count: countSchema.max(MAX_STORED_SET_COUNT).nullable(),
+        warm_up_rest_sec: countSchema,
         rest_sec: countSchema,
         superset_id: nameSchema.nullable(),
       },
@@ -68,7 +77,11 @@ export const GYM_BACKUP: AreaBackup = {
         exercise_id: idSchema,
         sort_index: countSchema,
         rest_sec: countSchema,
+        routine_item_id: idSchema.nullable(),
         target_reps: countSchema.nullable(),
+        target_max_reps: countSchema.nullable(),
+        warm_up_rest_sec: countSchema.nullable(),
+        progression_kg: weightSchema.nullable(),
         note: textSchema,
         superset_id: nameSchema.nullable(),
       },
@@ -80,7 +93,7 @@ export const GYM_BACKUP: AreaBackup = {
         workout_exercise_id: idSchema,
         sort_index: countSchema,
         set_type: z.enum(SET_TYPES),
-        weight_kg: quantitySchema.max(WEIGHT_RULE.max).nullable(),
+        weight_kg: weightSchema.nullable(),
         reps: countSchema.nullable(),
         duration_sec: countSchema.nullable(),
         rpe: quantitySchema.nullable(),

@@ -7,7 +7,7 @@ import { PAGE_SIZE } from '@/config/limits'
 export async function listExerciseSessionPage(executor: SqlExecutor, exerciseId: string, lastSession: ExerciseSession | null) {
   const isSummarised = 'session_id = summary.session_id AND exercise_id = summary.exercise_id'
   const rows = await executor.listRows<SqlRow<ExerciseSession>>(
-    `SELECT session_id AS id, name AS workoutName, summary.started_at AS startedAt,
+    `SELECT session_id AS id, name AS workoutName, summary.started_at AS startedAt, one_rep_max_kg AS oneRepMaxKg,
        (SELECT coalesce(group_concat(nullif(note, ''), char(10)), '') FROM workout_exercises WHERE ${isSummarised}) AS note,
        (
          SELECT json_group_array(json_object(

@@ -32,7 +32,7 @@ export async function listMatchingExercises(
   const offset = lastResult === null ? 0 : lastResult.resultIndex + 1
 
   const rows = await executor.listRows<SqlRow<ExerciseSearchResult>>(
-    `SELECT id, name, primary_muscles AS primaryMuscles, set_metric_kind AS setMetricKind
+    `SELECT id, name, primary_muscles AS primaryMuscles, equipment, set_metric_kind AS setMetricKind
      FROM exercises
      WHERE NOT is_archived AND ${buildWordConditions('search_text')}
        AND equipment = coalesce(?, equipment)

@@ -67,22 +67,38 @@ export function upsertCustomExercises(executor: SqlExecutor, exercises: readonly
   return upsertExerciseRows(executor, exercises.map(exercise => toExerciseRow({ ...exercise, aliases: [] }, null)))
 }
 
-export async function findExercise(executor: SqlExecutor, exerciseId: string): Promise<Exercise | null> {
-  const row = await executor.findRow<SqlRow<Exercise>>(
+export async function listExercises(executor: SqlExecutor, exerciseIds: readonly string[]): Promise<Exercise[]> {
+  const rows = await executor.listRows<SqlRow<Exercise>>(
     `SELECT id, name, description, primary_muscles AS primaryMuscles, secondary_muscles AS secondaryMuscles, equipment,
        set_metric_kind AS setMetricKind, catalogue_index IS NULL AS isCustom, is_archived AS isArchived,
        ${IS_REFERENCED} AS isReferenced
-     FROM exercises WHERE id = ?`,
-    [exerciseId],
+     FROM exercises WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(exerciseIds)],
   )
-  return row && {
+  return rows.map(row => ({
     ...row,
     primaryMuscles: JSON.parse(row.primaryMuscles),
     secondaryMuscles: JSON.parse(row.secondaryMuscles),
     isCustom: row.isCustom === 1,
     isArchived: row.isArchived === 1,
     isReferenced: row.isReferenced === 1,
-  }
+  }))
+}
+
+export async function findExercise(executor: SqlExecutor, exerciseId: string): Promise<Exercise | null> {
+  const [exercise] = await listExercises(executor, [exerciseId])
+  return exercise ?? null
+}
+
+/** Finds another exercise with the name of `exercise`. A name that `exercise` already has is no conflict. */
+export function findNameConflict(executor: SqlExecutor, exercise: { id?: string, name: string }) {
+  return executor.findRow<SqlRow<Pick<Exercise, 'name' | 'isArchived'>>>(
+    `SELECT name, is_archived AS isArchived FROM exercises AS other
+     WHERE name_key = ? AND NOT EXISTS (SELECT 1 FROM exercises WHERE id = ? AND name_key = other.name_key)
+       AND (catalogue_index IS NULL OR NOT is_archived)
+     ORDER BY is_archived LIMIT 1`,
+    [toNameKey(exercise.name), exercise.id ?? null],
+  )
 }
 
 export function updateExerciseArchived(executor: SqlExecutor, { id, isArchived }: Pick<Exercise, 'id' | 'isArchived'>) {

@@ -44,11 +44,20 @@ export async function findLastWorkout(executor: SqlExecutor): Promise<WorkoutOve
   return overview ?? null
 }
 
-export function getWorkoutTotals(executor: SqlExecutor, { startAt, endAt }: TimeRange) {
-  return executor.getRow<{ workoutCount: number, volumeKg: number }>(
-    `SELECT count(*) AS workoutCount,
+/** The totals of the workouts that started within each of `ranges`. */
+export function listWorkoutTotals(executor: SqlExecutor, ranges: readonly TimeRange[]) {
+  return executor.listRows<{ workoutCount: number, volumeKg: number }>(
+    `SELECT count(workout.id) AS workoutCount,
        total((SELECT total(volume_kg) FROM exercise_summaries WHERE session_id = workout.id)) AS volumeKg
-     FROM workout_sessions AS workout WHERE state = 'finished' AND started_at >= ? AND started_at < ?`,
-    [startAt, endAt],
+     FROM json_each(?) AS time_range
+     LEFT JOIN workout_sessions AS workout ON state = 'finished'
+       AND started_at >= time_range.value ->> 'startAt' AND started_at < time_range.value ->> 'endAt'
+     GROUP BY time_range.key ORDER BY time_range.key`,
+    [JSON.stringify(ranges)],
   )
+}
+
+export async function getWorkoutTotals(executor: SqlExecutor, range: TimeRange) {
+  const [totals] = await listWorkoutTotals(executor, [range])
+  return totals!
 }

@@ -1,38 +1,46 @@
 import type { SqlExecutor } from '@/db/database'
 import type { PersonalRecord } from '@/domain/gym/records'
+import { WEIGHT_TOLERANCE_KG } from '@/domain/gym/workout'
 
-const SUMMARY_COLUMN_BY_KIND = {
-  maxWeight: 'max_weight_kg',
-  bestSet: 'best_set_kg',
-  bestSession: 'volume_kg',
-  maxReps: 'max_reps',
-  maxDuration: 'max_duration_sec',
-}
+/** A summary within `tolerance` of the highest value ties with it. */
+const MAXIMUM_RECORDS = [
+  { kind: 'maxWeight', column: 'max_weight_kg', tolerance: `${WEIGHT_TOLERANCE_KG}` },
+  { kind: 'bestSet', column: 'best_set_kg', tolerance: `${WEIGHT_TOLERANCE_KG} * best_set_reps` },
+  { kind: 'bestSession', column: 'volume_kg', tolerance: `${WEIGHT_TOLERANCE_KG} * max_reps * set_count` },
+  { kind: 'maxReps', column: 'max_reps', tolerance: '0' },
+  { kind: 'maxDuration', column: 'max_duration_sec', tolerance: '0' },
+]
+
+const MAXIMUM_COLUMNS = MAXIMUM_RECORDS.map(({ kind, column }) => `max(${column}) AS ${kind}`).join(', ')
+
+// With min(), SQLite takes the other columns from the same row, so a tie keeps the earliest session.
+const SELECT_RECORD_HOLDERS = MAXIMUM_RECORDS.map(({ kind, column, tolerance }) => `
+  SELECT exercise_id, '${kind}', ${column}, session_id, min(started_at) FROM maxima CROSS JOIN candidates USING (exercise_id)
+  WHERE ${kind} IS NOT NULL AND ${column} >= ${kind} - ${tolerance} GROUP BY exercise_id`).join(' UNION ALL ')
 
 const SELECT_RECORDS = `
-  SELECT exercise_id AS exerciseId, name AS exerciseName, kind, value, session_id AS sessionId,
-    achieved_at AS achievedAt
-  FROM personal_records JOIN exercises ON exercises.id = exercise_id`
+  SELECT exercise_id AS exerciseId, name AS exerciseName, kind, value, session_id AS sessionId, achieved_at AS achievedAt,
+    CASE kind WHEN 'bestSet' THEN (
+      SELECT best_set_reps FROM exercise_summaries
+      WHERE (exercise_id, started_at, session_id) = (record.exercise_id, achieved_at, record.session_id)
+    ) END AS reps
+  FROM personal_records AS record JOIN exercises ON exercises.id = exercise_id`
 
-/** Merges the summaries that match `condition` into the stored records, which must not include them yet. */
-async function upsertRecords(executor: SqlExecutor, condition: string, param: string) {
-  for (const [kind, column] of Object.entries(SUMMARY_COLUMN_BY_KIND)) {
-    // The higher value wins; a tie keeps the earlier date.
-    await executor.runStatement(
-      `INSERT INTO personal_records (exercise_id, kind, value, session_id, achieved_at)
-       SELECT exercise_id, ?, ${column}, session_id, started_at FROM exercise_summaries
-       WHERE ${condition} AND ${column} IS NOT NULL
-       ON CONFLICT DO UPDATE
-       SET value = excluded.value, session_id = excluded.session_id, achieved_at = excluded.achieved_at
-       WHERE excluded.value > value OR (excluded.value = value AND excluded.achieved_at < achieved_at)`,
-      [kind, param],
-    )
-  }
-  // Volume is a total, dated by the latest session that added to it.
+/** Stores the best of `candidates`, the body of a common table expression over summaries. */
+async function upsertMaximumRecords(executor: SqlExecutor, candidates: string, params: string[]) {
+  await executor.runStatement(
+    `WITH candidates AS ${candidates}, maxima AS (SELECT exercise_id, ${MAXIMUM_COLUMNS} FROM candidates GROUP BY exercise_id)
+     REPLACE INTO personal_records (exercise_id, kind, value, session_id, achieved_at) ${SELECT_RECORD_HOLDERS}`,
+    params,
+  )
+}
+
+/** Adds the summaries that match `condition` to the total volume, which is dated by the latest session that added to it. */
+async function upsertVolumeRecords(executor: SqlExecutor, condition: string, param: string) {
   await executor.runStatement(
     `INSERT INTO personal_records (exercise_id, kind, value, session_id, achieved_at)
-     SELECT exercise_id, 'volume', volume_kg, session_id, started_at FROM exercise_summaries
-     WHERE ${condition} AND volume_kg IS NOT NULL
+     SELECT exercise_id, 'volume', round(sum(volume_kg), 6), session_id, max(started_at) FROM exercise_summaries
+     WHERE ${condition} AND volume_kg IS NOT NULL GROUP BY exercise_id
      ON CONFLICT DO UPDATE
      SET value = round(value + excluded.value, 6), achieved_at = max(achieved_at, excluded.achieved_at),
        session_id = iif(excluded.achieved_at > achieved_at, excluded.session_id, session_id)`,
@@ -40,17 +48,27 @@ async function upsertRecords(executor: SqlExecutor, condition: string, param: st
   )
 }
 
-/** Adds a newly finished workout to the records, at a cost that does not depend on the length of the history. */
-export function upsertWorkoutRecords(executor: SqlExecutor, workoutId: string) {
-  return upsertRecords(executor, 'session_id = ?', workoutId)
+/** Compares a newly finished workout with the sessions that hold a record, so the cost does not grow with the history. */
+export async function upsertWorkoutRecords(executor: SqlExecutor, workoutId: string) {
+  await upsertMaximumRecords(executor, `MATERIALIZED (
+    SELECT * FROM exercise_summaries WHERE session_id = ?
+    UNION ALL
+    SELECT holder.* FROM exercise_summaries AS summary
+    CROSS JOIN personal_records AS record USING (exercise_id)
+    CROSS JOIN exercise_summaries AS holder
+      ON (holder.exercise_id, holder.started_at, holder.session_id) = (record.exercise_id, achieved_at, record.session_id)
+    WHERE summary.session_id = ?
+  )`, [workoutId, workoutId])
+  await upsertVolumeRecords(executor, 'session_id = ?', workoutId)
 }
 
 /** Recomputes the records of `exerciseIds` from all their summaries. */
 export async function updateExerciseRecords(executor: SqlExecutor, exerciseIds: readonly string[]) {
   const condition = 'exercise_id IN (SELECT entry.value FROM json_each(?) AS entry)'
-  const exerciseIdsJson = JSON.stringify(exerciseIds)
-  await executor.runStatement(`DELETE FROM personal_records WHERE ${condition}`, [exerciseIdsJson])
-  await upsertRecords(executor, condition, exerciseIdsJson)
+  const idsJson = JSON.stringify(exerciseIds)
+  await executor.runStatement(`DELETE FROM personal_records WHERE ${condition}`, [idsJson])
+  await upsertMaximumRecords(executor, `NOT MATERIALIZED (SELECT * FROM exercise_summaries WHERE ${condition})`, [idsJson])
+  await upsertVolumeRecords(executor, condition, idsJson)
 }
 
 export function listRecords(executor: SqlExecutor) {

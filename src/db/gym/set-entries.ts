@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/db/database'
-import type { SetEntry, SetValues, WorkoutSession } from '@/domain/gym/workout'
+import type { SetMetricKind } from '@/domain/gym/exercise'
+import type { SetEntry, SetValues } from '@/domain/gym/workout'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { deleteRow, insertRows, updateRow, updateRows } from '@/db/rows'
 
@@ -9,16 +10,6 @@ export interface SetEntryRow extends SetEntry {
 }
 
 export const SET_VALUE_COLUMNS = 'set_type AS setType, weight_kg AS weightKg, reps, duration_sec AS durationSec'
-
-/** A subquery for the latest other workout with an exercise. Its parameters are a session's `startedAt` and `id`. */
-export function buildPreviousSessionQuery(exerciseIdColumn: string): string {
-  return `SELECT session_id FROM exercise_summaries
-    WHERE exercise_id = ${exerciseIdColumn} AND started_at <= ? AND session_id <> ? ORDER BY started_at DESC LIMIT 1`
-}
-
-function toSetValues({ setType, weightKg, reps, durationSec }: SetValues): SetValues {
-  return { setType, weightKg, reps, durationSec }
-}
 
 export function toSetEntry({ id, setType, weightKg, reps, durationSec, rpe, doneAt }: SetEntry): SetEntry {
   return { id, setType, weightKg, reps, durationSec, rpe, doneAt }
@@ -38,26 +29,12 @@ export async function listWorkoutSets(executor: SqlExecutor, workoutId: string):
   ), toSetEntry)
 }
 
-/** Returns, by exercise ID, the done sets of the latest other workout that started no later than `session`. */
-export async function listPreviousSets(
-  executor: SqlExecutor,
-  exerciseIds: readonly string[],
-  session: Pick<WorkoutSession, 'id' | 'startedAt'>,
-): Promise<Map<string, SetValues[]>> {
-  return groupByParentId(await executor.listRows<SetValues & { parentId: string }>(
-    `SELECT exercise_id AS parentId, ${SET_VALUE_COLUMNS}
-     FROM (SELECT DISTINCT value AS id FROM json_each(?)) AS requested
-     CROSS JOIN workout_exercises ON exercise_id = requested.id AND session_id = (${buildPreviousSessionQuery('requested.id')})
-     CROSS JOIN set_entries ON workout_exercise_id = workout_exercises.id AND done_at IS NOT NULL
-     ORDER BY workout_exercises.sort_index, set_entries.sort_index`,
-    [JSON.stringify(exerciseIds), session.startedAt, session.id],
-  ), toSetValues)
-}
-
 export function findLastSet(executor: SqlExecutor, workoutExerciseId: string) {
-  return executor.findRow<SetValues & { sortIndex: number }>(
-    `SELECT ${SET_VALUE_COLUMNS}, sort_index AS sortIndex FROM set_entries
-     WHERE workout_exercise_id = ? ORDER BY sort_index DESC LIMIT 1`,
+  return executor.findRow<SetValues & { sortIndex: number, setMetricKind: SetMetricKind }>(
+    `SELECT ${SET_VALUE_COLUMNS}, set_entries.sort_index AS sortIndex, set_metric_kind AS setMetricKind
+     FROM set_entries
+     JOIN workout_exercises ON workout_exercises.id = workout_exercise_id JOIN exercises ON exercises.id = exercise_id
+     WHERE workout_exercise_id = ? ORDER BY set_entries.sort_index DESC LIMIT 1`,
     [workoutExerciseId],
   )
 }
@@ -80,7 +57,7 @@ export function updateSetEntry(executor: SqlExecutor, setId: string, changes: Pa
   return updateRow(executor, 'set_entries', setId, changes)
 }
 
-export function updateSetEntries(executor: SqlExecutor, sets: readonly SetEntry[]) {
+export function updateSetEntries(executor: SqlExecutor, sets: readonly (Partial<SetEntry> & { id: string })[]) {
   return updateRows(executor, 'set_entries', sets)
 }
 

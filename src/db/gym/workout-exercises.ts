@@ -1,41 +1,48 @@
 import type { SqlExecutor } from '@/db/database'
-import type { ExerciseProgress, WorkoutExercise, WorkoutSession } from '@/domain/gym/workout'
+import type { SqlRow } from '@/db/rows'
+import type { ExerciseProgress, ExerciseTargets, WorkoutExercise, WorkoutSession } from '@/domain/gym/workout'
 import { deleteRow, insertRows, updateRow, updateSortOrder } from '@/db/rows'
-import { buildPreviousSessionQuery, listPreviousSets, listWorkoutSets } from './set-entries'
+import { buildPreviousSessionQuery, listPreviousSets } from './previous-sets'
+import { listWorkoutSets } from './set-entries'
 
 export type WorkoutExerciseChanges = Partial<Pick<WorkoutExercise, 'restSec' | 'note' | 'supersetId'>>
 
-export interface StoredWorkoutExercise extends Required<WorkoutExerciseChanges> {
+export interface StoredWorkoutExercise extends Required<WorkoutExerciseChanges>, Partial<ExerciseTargets> {
   id: string
   sessionId: string
   exerciseId: string
   sortIndex: number
-  targetReps?: number | null
 }
 
 export async function listWorkoutExercises(executor: SqlExecutor, session: WorkoutSession): Promise<WorkoutExercise[]> {
-  const rows = await executor.listRows<Omit<WorkoutExercise, 'sets' | 'previousSets'>>(
-    `SELECT entry.id, exercise_id AS exerciseId, name, equipment, set_metric_kind AS setMetricKind,
-       rest_sec AS restSec, target_reps AS targetReps, note, superset_id AS supersetId, (
+  const rows = await executor.listRows<SqlRow<Omit<WorkoutExercise, 'sets' | 'previousSets'>>>(
+    `SELECT entry.id, exercise_id AS exerciseId, name, equipment, set_metric_kind AS setMetricKind, rest_sec AS restSec,
+       routine_item_id AS routineItemId, target_reps AS targetReps, target_max_reps AS targetMaxReps,
+       warm_up_rest_sec AS warmUpRestSec, progression_kg AS progressionKg, note, superset_id AS supersetId,
+       (
          SELECT note FROM workout_exercises
          WHERE exercise_id = entry.exercise_id AND note <> '' AND session_id = (${buildPreviousSessionQuery('entry.exercise_id')})
-       ) AS previousNote
+       ) AS previousNote,
+       (SELECT json_group_object(kind, value) FROM personal_records WHERE exercise_id = entry.exercise_id) AS recordValues
      FROM workout_exercises AS entry JOIN exercises ON exercises.id = exercise_id
      WHERE session_id = ? ORDER BY sort_index`,
     [session.startedAt, session.id, session.id],
   )
   const setsById = await listWorkoutSets(executor, session.id)
-  const previousSetsByExerciseId = await listPreviousSets(executor, rows.map(row => row.exerciseId), session)
-  return rows.map(row => ({
+  const references = rows.map(({ exerciseId, routineItemId }) => ({ exerciseId, routineItemId, routineId: session.routineId }))
+  const previousSetLists = await listPreviousSets(executor, references, session)
+  return rows.map((row, rowIndex) => ({
     ...row,
     sets: setsById.get(row.id) ?? [],
-    previousSets: previousSetsByExerciseId.get(row.exerciseId) ?? [],
+    previousSets: previousSetLists[rowIndex]!,
+    recordValues: session.state === 'active' ? JSON.parse(row.recordValues) : {},
   }))
 }
 
 export async function listExerciseProgress(executor: SqlExecutor, workoutId: string): Promise<ExerciseProgress[]> {
   const rows = await executor.listRows<Omit<ExerciseProgress, 'sets'>>(
-    'SELECT id, rest_sec AS restSec, superset_id AS supersetId FROM workout_exercises WHERE session_id = ?',
+    `SELECT id, rest_sec AS restSec, warm_up_rest_sec AS warmUpRestSec, superset_id AS supersetId
+     FROM workout_exercises WHERE session_id = ?`,
     [workoutId],
   )
   const setsById = await listWorkoutSets(executor, workoutId)

@@ -16,7 +16,7 @@ export interface MinuteRange {
 /** What the agenda shows of something on one date. */
 export interface AgendaItem {
   id: string
-  kind: 'event' | 'class' | 'exam' | 'assignment' | 'goal' | 'trip'
+  kind: 'event' | 'class' | 'exam' | 'assignment' | 'goal' | 'trip' | 'routine'
   date: LocalDate
   /** null for the whole day. */
   time: MinuteRange | null

@@ -56,7 +56,7 @@ export type CardioFormOutput = z.output<SessionSchema>
 /** A session that is entered afterwards ends at `anchorAt`. */
 export function toNewSession(id: string, { anchorAt, segments, note }: CardioFormOutput): CardioSession {
   const startedAt = anchorAt - computeTotals(segments).durationSec * MS_PER_SECOND
-  return { id, startedAt, endedAt: anchorAt, resumedAt: null, segments, note }
+  return { id, startedAt, endedAt: anchorAt, resumedAt: null, pausedAt: null, segments, note }
 }
 
 /** An edited session starts at `anchorAt`. It keeps its pauses for as long as its duration is unchanged. */

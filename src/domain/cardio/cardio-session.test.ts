@@ -1,6 +1,6 @@
 import type { CardioSession } from './cardio-session'
 import { MS_PER_HOUR } from '@/domain/date'
-import { finishSession, getMainType } from './cardio-session'
+import { finishSession, getMainType, pauseTimer } from './cardio-session'
 
 const STARTED_AT = 1_800_000_000_000
 const ACTIVE_SESSION: CardioSession = {
@@ -8,6 +8,7 @@ const ACTIVE_SESSION: CardioSession = {
   startedAt: STARTED_AT,
   endedAt: null,
   resumedAt: STARTED_AT + 60_000,
+  pausedAt: null,
   segments: [{ type: 'running', durationSec: 60, distanceM: null }],
   note: '',
 }
@@ -18,8 +19,19 @@ describe('finishSession', () => {
       .toMatchObject({ endedAt: STARTED_AT + 60_000, segments: [{ durationSec: 60 }] })
   })
 
+  it('ends a paused session at the pause', () => {
+    const pausedSession = pauseTimer(ACTIVE_SESSION, STARTED_AT + 1_800_000)
+
+    expect(finishSession(pausedSession, STARTED_AT + 20 * MS_PER_HOUR).endedAt).toBe(STARTED_AT + 1_800_000)
+  })
+
+  it('ends a session that release 1.0 paused after its timed duration', () => {
+    expect(finishSession({ ...ACTIVE_SESSION, resumedAt: null }, STARTED_AT + 20 * MS_PER_HOUR).endedAt).toBe(STARTED_AT + 60_000)
+  })
+
   it('limits a forgotten segment to 24 hours', () => {
-    expect(finishSession(ACTIVE_SESSION, STARTED_AT + 100 * MS_PER_HOUR).segments).toMatchObject([{ durationSec: 86_400 }])
+    expect(finishSession(ACTIVE_SESSION, STARTED_AT + 100 * MS_PER_HOUR))
+      .toMatchObject({ endedAt: STARTED_AT + 24 * MS_PER_HOUR, segments: [{ durationSec: 86_400 }] })
   })
 })
 

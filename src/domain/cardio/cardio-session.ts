@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math/clamp'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { MS_PER_SECOND } from '@/domain/date'
+import { STALE_WORKOUT_AGE_MS } from '@/domain/gym/workout'
 
 export const CARDIO_TYPES = [
   'running',
@@ -34,6 +35,8 @@ export interface CardioSession {
   endedAt: number | null
   /** While the timer runs, the time since this instant is not yet part of the last segment. */
   resumedAt: number | null
+  /** Set while the timer is paused. */
+  pausedAt: number | null
   /** At least one. */
   segments: CardioSegment[]
   note: string
@@ -58,11 +61,17 @@ export function pauseTimer(session: CardioSession, now: number): CardioSession {
   const segment = getLastSegment(session)
   const runningSec = (now - session.resumedAt) / MS_PER_SECOND
   const durationSec = clamp(segment.durationSec + runningSec, segment.durationSec, MAX_SEGMENT_DURATION_MIN * 60)
-  return { ...session, resumedAt: null, segments: [...session.segments.slice(0, -1), { ...segment, durationSec }] }
+  const segments = [...session.segments.slice(0, -1), { ...segment, durationSec }]
+  return { ...session, resumedAt: null, pausedAt: now, segments }
 }
 
 export function resumeTimer(session: CardioSession, now: number): CardioSession {
-  return { ...session, resumedAt: session.resumedAt ?? now }
+  return { ...session, resumedAt: session.resumedAt ?? now, pausedAt: null }
+}
+
+/** True when the timer was last started, paused or resumed more than 12 hours ago. */
+export function isTimerStale({ startedAt, resumedAt, pausedAt }: CardioSession, now: number): boolean {
+  return now - (resumedAt ?? pausedAt ?? startedAt) > STALE_WORKOUT_AGE_MS
 }
 
 /** The timed duration of all segments, without pauses. */
@@ -76,14 +85,23 @@ function closeSegments(session: CardioSession, now: number): CardioSegment[] {
 }
 
 export function startNextSegment(session: CardioSession, type: CardioType, now: number): CardioSession {
-  return { ...session, resumedAt: now, segments: [...closeSegments(session, now), { type, durationSec: 0, distanceM: null }] }
+  const segments = [...closeSegments(session, now), { type, durationSec: 0, distanceM: null }]
+  return { ...session, resumedAt: now, pausedAt: null, segments }
+}
+
+/** The timer stops at its pause, or when the last segment reaches its limit. Release 1.0 did not store the pause. */
+function getTimerStoppedAt(session: CardioSession, now: number): number {
+  if (session.resumedAt === null)
+    return session.pausedAt ?? session.startedAt
+  const remainingSec = MAX_SEGMENT_DURATION_MIN * 60 - getLastSegment(session).durationSec
+  return Math.min(now, session.resumedAt + Math.round(remainingSec * MS_PER_SECOND))
 }
 
 export function finishSession(session: CardioSession, now: number): CardioSession {
   const segments = closeSegments(session, now)
   // The clock can have moved back since the start.
-  const endedAt = Math.max(now, session.startedAt + computeTotals(segments).durationSec * MS_PER_SECOND)
-  return { ...session, resumedAt: null, segments, endedAt }
+  const minEndedAt = session.startedAt + computeTotals(segments).durationSec * MS_PER_SECOND
+  return { ...session, resumedAt: null, pausedAt: null, segments, endedAt: Math.max(getTimerStoppedAt(session, now), minEndedAt) }
 }
 
 /** The type with the most time. */

@@ -6,7 +6,7 @@ import type { Photo } from '@/domain/photo'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { pick } from 'es-toolkit/object/pick'
 import { getSupersetLetter } from '@/domain/gym/superset'
-import { computeElapsedSec, isSetDone } from '@/domain/gym/workout'
+import { computeElapsedSec, getRepsOrSeconds, isSetDone } from '@/domain/gym/workout'
 import { truncateName } from './payload-limits'
 
 /** Everything that leaves the phone when an item is shared. */
@@ -26,6 +26,10 @@ export function buildRoutinePayload(routine: Routine, exercises: readonly Exerci
         name: truncateName(exercise.name),
         ...pick(exercise, ['primaryMuscles', 'secondaryMuscles', 'equipment', 'setMetricKind']),
         ...pick(item, ['setCount', 'reps', 'restSec']),
+        maxReps: item.maxReps ?? undefined,
+        incrementKg: item.incrementKg ?? undefined,
+        warmUpCount: item.warmUpCount ?? undefined,
+        warmUpRestSec: item.warmUpCount ? item.warmUpRestSec : undefined,
         catalogueId: exercise.isCustom ? null : exercise.id,
         supersetLetter: getSupersetLetter(routine.items, item.supersetId),
       }
@@ -38,7 +42,7 @@ function summarizeExercise({ name, setMetricKind, sets }: WorkoutExercise): Work
   const workingSets = sets.filter(set => isSetDone(set) && set.setType !== 'warm-up')
   const [bestSet] = orderBy(
     workingSets,
-    [set => set.weightKg ?? 0, set => set.reps ?? set.durationSec],
+    [set => set.weightKg ?? 0, set => getRepsOrSeconds(set, setMetricKind) ?? 0],
     [setMetricKind === 'assisted' ? 'asc' : 'desc', 'desc'],
   )
   const summary = { name: truncateName(name), setMetricKind, setCount: workingSets.length }

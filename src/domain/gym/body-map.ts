@@ -9,6 +9,9 @@ export type ShadeLevel = typeof SHADE_LEVELS[number]
 
 export const BODY_REGIONS = uniq(Object.values(REGION_BY_MUSCLE))
 const SECONDARY_WEIGHT = 0.5
+const MAJOR_REGIONS: readonly BodyRegion[] = ['chest', 'deltoids', 'upper-back', 'gluteal', 'quadriceps', 'hamstring']
+/** Few programmes train these, so they would always lead the list. */
+const MINOR_REGIONS: readonly BodyRegion[] = ['tibialis', 'neck']
 
 interface TrainedMuscles {
   primaryMuscles: Muscle[]
@@ -35,7 +38,7 @@ export function computeRegionWeights({ primaryMuscles, secondaryMuscles }: Train
   return weightByRegion
 }
 
-/** Returns every region, least trained first. */
+/** Returns every region, least trained first. Major regions win a tie, and minor ones come last. */
 export function computeRegionLoads(exercises: readonly ExerciseSetCount[]): RegionLoad[] {
   const loads = BODY_REGIONS.map(region => ({ region, setCount: 0 }))
   for (const exercise of exercises) {
@@ -43,7 +46,8 @@ export function computeRegionLoads(exercises: readonly ExerciseSetCount[]): Regi
     for (const load of loads)
       load.setCount += exercise.setCount * (weightByRegion.get(load.region) ?? 0)
   }
-  return sortBy(loads, ['setCount']).map(load => ({ ...load, shadeLevel: getShadeLevel(load.setCount) }))
+  return sortBy(loads, [load => MINOR_REGIONS.includes(load.region), 'setCount', load => !MAJOR_REGIONS.includes(load.region)])
+    .map(load => ({ ...load, shadeLevel: getShadeLevel(load.setCount) }))
 }
 
 export function getShadeLevel(setCount: number): ShadeLevel {

@@ -86,7 +86,7 @@ export interface Exercise extends ExerciseDefinition {
   isReferenced: boolean
 }
 
-export interface ExerciseSearchResult extends Pick<Exercise, 'id' | 'name' | 'primaryMuscles' | 'setMetricKind'> {
+export interface ExerciseSearchResult extends Pick<Exercise, 'id' | 'name' | 'primaryMuscles' | 'equipment' | 'setMetricKind'> {
   resultIndex: number
 }
 

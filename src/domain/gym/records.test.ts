@@ -2,7 +2,8 @@ import type { ExerciseSummary } from './records'
 import { computeRecordRange, computeRecordSeries } from './records'
 
 function createSummary(maxWeight: number, bestSession: number): ExerciseSummary {
-  return { sessionId: '', startedAt: 0, setCount: 3, maxWeight, bestSession, bestSet: null, maxReps: null, maxDuration: null }
+  const otherValues = { bestSet: null, maxReps: null, maxDuration: null, oneRepMax: null, minAssistance: null }
+  return { sessionId: '', startedAt: 0, setCount: 3, maxWeight, bestSession, ...otherValues }
 }
 
 const summaries = [createSummary(80, 1000), createSummary(90, 500), createSummary(70, 700)]

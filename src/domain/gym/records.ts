@@ -1,3 +1,4 @@
+import type { SetMetricKind } from './exercise'
 import type { NumberRange } from '@/domain/number'
 import { chunk } from 'es-toolkit/array/chunk'
 import { groupBy } from 'es-toolkit/array/groupBy'
@@ -10,6 +11,9 @@ export const RECORD_KINDS = ['maxWeight', 'bestSet', 'bestSession', 'maxReps', '
 /** `maxDuration` is the longest set of a `duration` exercise. */
 export type RecordKind = typeof RECORD_KINDS[number] | 'maxDuration'
 
+/** What an exercise's chart can show. */
+export type SeriesKind = RecordKind | 'oneRepMax' | 'minAssistance'
+
 export const RECORD_RANGE_DAY_COUNT = 90
 
 export interface PersonalRecord {
@@ -18,12 +22,14 @@ export interface PersonalRecord {
   kind: RecordKind
   /** kg, kg × reps, reps or seconds, depending on `kind`. */
   value: number
+  /** The reps of the set, for `bestSet`. */
+  reps: number | null
   sessionId: string
   achievedAt: number
 }
 
 /** One exercise in one finished workout. A value is null when it does not apply. */
-export interface ExerciseSummary extends Record<Exclude<RecordKind, 'volume'>, number | null> {
+export interface ExerciseSummary extends Record<Exclude<SeriesKind, 'volume'>, number | null> {
   sessionId: string
   startedAt: number
   setCount: number
@@ -40,7 +46,7 @@ export interface RecordPoint {
  */
 export function computeRecordSeries(
   summaries: readonly ExerciseSummary[],
-  kind: RecordKind,
+  kind: SeriesKind,
   totalVolumeKg: number,
 ): RecordPoint[] {
   const points = summaries.flatMap((summary) => {
@@ -62,11 +68,24 @@ export function computeRecordRange(points: readonly RecordPoint[]): NumberRange 
   return values.length === 0 ? null : { min: Math.min(...values), max: Math.max(...values) }
 }
 
+/** The charts of an exercise that holds records of `recordKinds`, the default one first. */
+export function listSeriesKinds(setMetricKind: SetMetricKind, recordKinds: readonly RecordKind[]): readonly SeriesKind[] {
+  if (setMetricKind === 'assisted')
+    return ['minAssistance', ...recordKinds]
+  return recordKinds.flatMap(kind => kind === 'maxWeight' && setMetricKind === 'weight-reps' ? [kind, 'oneRepMax'] : kind)
+}
+
+/** -1 when a lower value is better. */
+export function getProgressSign(kind: SeriesKind): number {
+  return kind === 'minAssistance' ? -1 : 1
+}
+
 export const MAX_CHART_POINT_COUNT = 90
 
-/** Keeps the highest point of each date, and of each run of dates when there are more than a chart can show. */
-export function downsampleSeries(points: readonly RecordPoint[]): RecordPoint[] {
+/** Keeps the best point of each date, and of each run of dates when there are more than a chart can show. */
+export function downsampleSeries(points: readonly RecordPoint[], kind: SeriesKind): RecordPoint[] {
   const dailyPoints = Object.values(groupBy(points, point => toLocalDate(point.startedAt)))
   const bucketSize = Math.max(1, Math.ceil(dailyPoints.length / MAX_CHART_POINT_COUNT))
-  return chunk(dailyPoints, bucketSize).flatMap(bucket => maxBy(bucket.flat(), point => point.value) ?? [])
+  return chunk(dailyPoints, bucketSize)
+    .flatMap(bucket => maxBy(bucket.flat(), point => point.value * getProgressSign(kind)) ?? [])
 }

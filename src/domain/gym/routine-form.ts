@@ -1,28 +1,63 @@
 import type { RoutineItem } from './routine'
 import type { FieldSchemas } from '@/domain/field-schemas'
+import type { WeightUnit } from '@/domain/units'
 import { z } from 'zod'
-import { SET_METRIC_KINDS } from './exercise'
+import { weekdaySchema } from '@/domain/column-schemas'
+import { convertFromKg, convertToKg } from '@/domain/units'
+import { EQUIPMENT_TYPES, SET_METRIC_KINDS } from './exercise'
+import { WARM_UP_COUNT_RULE } from './routine'
 import { REPS_RULE, REST_RULE, SET_COUNT_RULE } from './workout'
 
-export function createRoutineSchema({ requiredText, requiredNumber, t }: FieldSchemas) {
+/** In the user's weight unit. */
+const INCREMENT_RULE = { min: 0, max: 250 }
+
+export function createRoutineForm(fieldSchemas: FieldSchemas, weightUnit: WeightUnit) {
+  const { requiredText, requiredNumber, optionalNumber, formatNumberInput, t } = fieldSchemas
+  const toIncrement = (incrementKg: number | null) => incrementKg && convertFromKg(incrementKg, weightUnit)
+
   const itemSchema = z.object({
+    itemId: z.string(),
     exerciseId: z.string(),
     exerciseName: z.string(),
+    equipment: z.enum(EQUIPMENT_TYPES),
     setMetricKind: z.enum(SET_METRIC_KINDS),
     setCount: requiredNumber(SET_COUNT_RULE),
     reps: requiredNumber(REPS_RULE),
+    maxReps: optionalNumber(REPS_RULE),
+    increment: optionalNumber(INCREMENT_RULE),
+    incrementKg: z.number().nullable(),
+    warmUpCount: optionalNumber(WARM_UP_COUNT_RULE),
+    warmUpRestSec: requiredNumber(REST_RULE),
     restSec: requiredNumber(REST_RULE),
     supersetId: z.string().nullable(),
+  }).refine(
+    ({ reps, maxReps }) => maxReps === null || maxReps >= reps,
+    { path: ['maxReps'], error: t('routine.rangeReversed', { ns: 'gym' }) },
+  ).transform(({ increment, ...item }): RoutineItem => {
+    // An unchanged increment keeps the precision that its field does not show.
+    const isUnchanged = increment === toIncrement(item.incrementKg)
+    return isUnchanged ? item : { ...item, incrementKg: increment && convertToKg(increment, weightUnit) }
   })
-  return z.object({
-    name: requiredText(),
-    items: z.array(itemSchema).min(1, t('routine.itemsRequired', { ns: 'gym' })),
-  })
+
+  return {
+    schema: z.object({
+      name: requiredText(),
+      weekdays: z.array(weekdaySchema),
+      items: z.array(itemSchema).min(1, t('routine.itemsRequired', { ns: 'gym' })),
+    }),
+    toFormItem: (item: RoutineItem): z.input<typeof itemSchema> => ({
+      ...item,
+      setCount: formatNumberInput(item.setCount),
+      reps: formatNumberInput(item.reps),
+      maxReps: formatNumberInput(item.maxReps),
+      increment: formatNumberInput(toIncrement(item.incrementKg)),
+      warmUpCount: formatNumberInput(item.warmUpCount),
+      warmUpRestSec: formatNumberInput(item.warmUpRestSec),
+      restSec: formatNumberInput(item.restSec),
+    }),
+  }
 }
 
-export type RoutineFormValues = z.input<ReturnType<typeof createRoutineSchema>>
-export type RoutineFormOutput = z.output<ReturnType<typeof createRoutineSchema>>
-
-export function toRoutineFormItem(item: RoutineItem): RoutineFormValues['items'][number] {
-  return { ...item, setCount: String(item.setCount), reps: String(item.reps), restSec: String(item.restSec) }
-}
+type RoutineSchema = ReturnType<typeof createRoutineForm>['schema']
+export type RoutineFormValues = z.input<RoutineSchema>
+export type RoutineFormOutput = z.output<RoutineSchema>

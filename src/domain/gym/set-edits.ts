@@ -1,11 +1,18 @@
-import type { ExerciseProgress, SetEntry, SetValues, WorkoutSession } from './workout'
+import type { ExerciseProgress, SetEntry, SetValues, WorkoutExercise, WorkoutSession } from './workout'
 import { MS_PER_SECOND } from '@/domain/date'
-import { isRoundComplete } from './workout'
+import { findMatchingSet, isRoundComplete, isSetDone, isWorkingSet, WEIGHT_TOLERANCE_KG } from './workout'
 
 /** The part of a workout that a tick reads and changes. */
 type TickableWorkout = Pick<WorkoutSession, 'endedAt' | 'restEndsAt' | 'restSetId'> & { exercises: ExerciseProgress[] }
 
 export type SetChanges = Partial<Omit<SetEntry, 'id' | 'doneAt'>>
+
+export interface SetEdit {
+  setId: string
+  changes: SetChanges
+  /** The sets that also take `changes.weightKg`, from `listFollowerIds`. */
+  followerIds?: readonly string[]
+}
 
 export interface SetCompletion {
   setId: string
@@ -14,12 +21,48 @@ export interface SetCompletion {
   values?: Partial<SetValues>
 }
 
+/** A set that joins a finished workout, whose end is `endedAt`, is done as soon as it has reps or seconds. */
+export function createSetEntry(id: string, values: SetValues, endedAt: number | null): SetEntry {
+  return { ...values, id, rpe: null, doneAt: values.reps || values.durationSec ? endedAt : null }
+}
+
 function mapSetLists<Target extends TickableWorkout>(workout: Target, mapSets: (sets: SetEntry[]) => SetEntry[]): Target {
   return { ...workout, exercises: workout.exercises.map(exercise => ({ ...exercise, sets: mapSets(exercise.sets) })) }
 }
 
-export function applySetChanges<Target extends TickableWorkout>(workout: Target, setId: string, changes: Partial<SetEntry>) {
+function applySetChanges<Target extends TickableWorkout>(workout: Target, setId: string, changes: Partial<SetEntry>) {
   return mapSetLists(workout, sets => sets.map(set => set.id === setId ? { ...set, ...changes } : set))
+}
+
+/** The later undone sets that have the weight of `set`. Warm-up and working sets do not follow each other. */
+export function listFollowerIds(sets: readonly SetEntry[], set: SetEntry): string[] {
+  const hasSameWeight = ({ weightKg }: SetEntry) => Math.abs((weightKg ?? 0) - (set.weightKg ?? 0)) <= WEIGHT_TOLERANCE_KG
+  return sets.slice(sets.indexOf(set) + 1)
+    .filter(laterSet => !isSetDone(laterSet) && isWorkingSet(laterSet) === isWorkingSet(set) && hasSameWeight(laterSet))
+    .map(({ id }) => id)
+}
+
+/** What an edit changes in its set and in the followers. In a finished workout, entering reps or seconds ticks the set. */
+export function resolveSetEdit({ endedAt }: Pick<WorkoutSession, 'endedAt'>, { changes, followerIds = [] }: SetEdit) {
+  const { weightKg, reps, durationSec } = changes
+  const setChanges: Partial<SetEntry> = endedAt !== null && (reps || durationSec) ? { doneAt: endedAt, ...changes } : changes
+  return { setChanges, followers: weightKg === undefined ? [] : followerIds.map(id => ({ id, weightKg })) }
+}
+
+export function applySetEdit<Target extends TickableWorkout>(workout: Target, edit: SetEdit): Target {
+  const { setChanges, followers } = resolveSetEdit(workout, edit)
+  return followers.reduce(
+    (editedWorkout, follower) => applySetChanges(editedWorkout, follower.id, follower),
+    applySetChanges(workout, edit.setId, setChanges),
+  )
+}
+
+/** The undone working sets, with the values of the previous session in place of the progressed ones. */
+export function listRevertedSets({ sets, previousSets }: WorkoutExercise): SetEntry[] {
+  return sets.filter(set => isWorkingSet(set) && !isSetDone(set)).map((set) => {
+    const previousSet = findMatchingSet(sets, set, previousSets) ?? previousSets.findLast(isWorkingSet)
+    return { ...set, ...previousSet, setType: set.setType }
+  })
 }
 
 /** Unticks a set, and ends the rest that its tick started. */
@@ -46,6 +89,10 @@ function fillLaterSets(sets: SetEntry[], sourceId: string): SetEntry[] {
   return sets.map((set, setIndex) => setIndex > sourceIndex && set.doneAt === null ? fillEmptyValues(set, source) : set)
 }
 
+function getRestSec({ restSec, warmUpRestSec }: ExerciseProgress, set: SetEntry): number {
+  return isWorkingSet(set) ? restSec : Math.min(restSec, warmUpRestSec ?? restSec)
+}
+
 /**
  * Ticks a set and gives it `values`. In an active workout, the rest starts at `doneAt` unless the superset's round
  * continues, or another set has been ticked since `doneAt`. Unchanged sets keep their identity.
@@ -63,6 +110,6 @@ export function applySetCompletion<Target extends TickableWorkout>(workout: Targ
   const hasLaterTick = doneAt < now && exercises.some(({ sets }) => sets.some(other => (other.doneAt ?? 0) > doneAt))
   if (workout.endedAt !== null || hasLaterTick)
     return filledWorkout
-  const restSec = isRoundComplete(exercises, exercise, set) ? exercise.restSec : 0
+  const restSec = isRoundComplete(exercises, exercise, set) ? getRestSec(exercise, set) : 0
   return { ...filledWorkout, restEndsAt: doneAt + restSec * MS_PER_SECOND, restSetId: setId }
 }

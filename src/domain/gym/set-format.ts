@@ -15,7 +15,12 @@ export const WEIGHT_SIGN_BY_METRIC_KIND: Record<SetMetricKind, string> = {
 export function formatSet(set: SetValues, setMetricKind: SetMetricKind, { formatWeight }: Formatters, t: Translate): string {
   const { weightKg, reps, durationSec } = set
   const weightText = weightKg ? WEIGHT_SIGN_BY_METRIC_KIND[setMetricKind] + formatWeight(weightKg) : null
-  if (reps === null)
+  if (reps === null || (setMetricKind === 'duration' && durationSec !== null))
     return [weightText, durationSec && formatTimer(durationSec)].filter(Boolean).join(' · ')
   return weightText ? `${weightText} × ${reps}` : t('repCount', { ns: 'gym', count: reps })
+}
+
+/** "6–8", or "6" without a higher `maxCount`. */
+export function formatRange(minCount: number, maxCount: number | null | undefined, formatCount: (count: number) => string) {
+  return maxCount && maxCount > minCount ? `${formatCount(minCount)}–${formatCount(maxCount)}` : formatCount(minCount)
 }

@@ -1,27 +1,69 @@
 import type { SetMetricKind } from './exercise'
-import type { SetValues } from './workout'
+import type { RoutineItem } from './routine'
+import type { ExerciseTargets, SetValues } from './workout'
+import type { WeightUnit } from '@/domain/units'
 import { partition } from 'es-toolkit/array/partition'
-import { DEFAULT_SET_COUNT } from './workout'
+import { clamp } from 'es-toolkit/math/clamp'
+import { range } from 'es-toolkit/math/range'
+import { computeProgressionKg, getDefaultIncrementKg } from './progression'
+import { toExerciseTargets } from './routine'
+import { DEFAULT_SET_COUNT, getRepsOrSeconds, isWorkingSet, WEIGHT_RULE } from './workout'
 
-export interface SetTarget {
-  setMetricKind: SetMetricKind
-  setCount: number
-  /** Seconds for a `duration` exercise. */
-  reps: number
+export interface PlannedExercise extends Partial<ExerciseTargets> {
+  exerciseId: string
+  restSec: number
+  supersetId: string | null
+  sets: readonly SetValues[]
 }
 
 export const EMPTY_SET: SetValues = { setType: 'normal', weightKg: null, reps: null, durationSec: null }
 
-/**
- * Returns the prefilled sets of an exercise that joins a workout: those of the previous session, fitted to
- * `target.setCount` working sets when a routine supplies a target. The target's reps apply when there is no history.
- */
-export function planSets(previousSets: readonly SetValues[], target: SetTarget | null): SetValues[] {
-  if (target === null)
-    return previousSets.length > 0 ? [...previousSets] : Array.from({ length: DEFAULT_SET_COUNT }, () => EMPTY_SET)
+/** New warm-up sets rise from `start` towards `end` of the working weight. */
+const WARM_UP_FRACTIONS = { start: 0.5, end: 0.9 }
 
-  const [warmUpSets, workingSets] = partition(previousSets, set => set.setType === 'warm-up')
-  const targetSet = { ...EMPTY_SET, [target.setMetricKind === 'duration' ? 'durationSec' : 'reps']: target.reps }
-  const extraSet: SetValues = { ...(workingSets.at(-1) ?? targetSet), setType: 'normal' }
-  return [...warmUpSets, ...Array.from({ length: target.setCount }, (_, setIndex) => workingSets[setIndex] ?? extraSet)]
+function toCountFields(count: number | null, setMetricKind: SetMetricKind): Pick<SetValues, 'reps' | 'durationSec'> {
+  return setMetricKind === 'duration' ? { reps: null, durationSec: count } : { reps: count, durationSec: null }
+}
+
+/** Copies only the fields that the exercise shows. An imported set can hold both reps and seconds. */
+export function copySetValues(set: SetValues, setMetricKind: SetMetricKind): SetValues {
+  return { setType: set.setType, weightKg: set.weightKg, ...toCountFields(getRepsOrSeconds(set, setMetricKind), setMetricKind) }
+}
+
+/** The prefilled sets of an exercise that no routine planned. */
+export function planSets(previousSets: readonly SetValues[]): readonly SetValues[] {
+  return previousSets.length > 0 ? previousSets : range(DEFAULT_SET_COUNT).map(() => EMPTY_SET)
+}
+
+function planWorkingSets(item: RoutineItem, previousSets: readonly SetValues[], progressionKg: number | null): SetValues[] {
+  const { setCount, setMetricKind, reps } = item
+  const extraSet: SetValues = { ...previousSets.at(-1) ?? EMPTY_SET, setType: 'normal' }
+  return range(setCount).map((setIndex) => {
+    const set = previousSets[setIndex] ?? extraSet
+    if (progressionKg === null || set.setType === 'drop')
+      return { ...set, ...toCountFields(getRepsOrSeconds(set, setMetricKind) ?? reps, setMetricKind) }
+    const weightKg = (set.weightKg ?? 0) + (setMetricKind === 'assisted' ? -progressionKg : progressionKg)
+    return { ...set, weightKg: clamp(weightKg, 0, WEIGHT_RULE.max), ...toCountFields(reps, setMetricKind) }
+  })
+}
+
+function planWarmUpSets(item: RoutineItem, previousSets: SetValues[], workingWeightKg: number, weightUnit: WeightUnit) {
+  const { warmUpCount, setMetricKind } = item
+  if (warmUpCount === null)
+    return previousSets
+  const stepKg = getDefaultIncrementKg(item.equipment, weightUnit)
+  return range(warmUpCount).map((setIndex): SetValues => {
+    const fraction = WARM_UP_FRACTIONS.start + (WARM_UP_FRACTIONS.end - WARM_UP_FRACTIONS.start) * setIndex / warmUpCount
+    const weightKg = setMetricKind === 'weight-reps' ? Math.round(workingWeightKg * fraction / stepKg) * stepKg || null : null
+    return previousSets[setIndex] ?? { setType: 'warm-up', weightKg, ...toCountFields(item.reps, setMetricKind) }
+  })
+}
+
+/** Fits `previousSets` to the item's numbers of sets, and applies double progression. Its reps apply without history. */
+export function planRoutineItem(item: RoutineItem, previousSets: readonly SetValues[], weightUnit: WeightUnit) {
+  const [previousWorkingSets, previousWarmUpSets] = partition(previousSets, isWorkingSet)
+  const progressionKg = computeProgressionKg(item, previousWorkingSets, weightUnit)
+  const workingSets = planWorkingSets(item, previousWorkingSets, progressionKg)
+  const warmUpSets = planWarmUpSets(item, previousWarmUpSets, workingSets[0]?.weightKg ?? 0, weightUnit)
+  return { ...item, ...toExerciseTargets(item), progressionKg, sets: [...warmUpSets, ...workingSets] }
 }

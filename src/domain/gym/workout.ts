@@ -1,4 +1,5 @@
 import type { Equipment, SetMetricKind } from './exercise'
+import type { RecordKind } from './records'
 import type { Photo } from '@/domain/photo'
 import { MS_PER_HOUR, MS_PER_SECOND } from '@/domain/date'
 
@@ -10,7 +11,9 @@ export const DEFAULT_SET_COUNT = 3
 export const REST_STEP_SEC = 15
 export const MAX_EXERCISE_COUNT = 60
 export const MAX_WORKOUT_PHOTO_COUNT = 10
-const STALE_WORKOUT_AGE_MS = 12 * MS_PER_HOUR
+/** A weight is shown to two decimals, so retyping it in the other unit changes it by up to this much. */
+export const WEIGHT_TOLERANCE_KG = 0.005
+export const STALE_WORKOUT_AGE_MS = 12 * MS_PER_HOUR
 
 /** In the user's weight unit. */
 export const WEIGHT_RULE = { min: 0, max: 5000 }
@@ -35,26 +38,46 @@ export interface SetEntry extends SetValues {
   doneAt: number | null
 }
 
-export interface WorkoutExercise {
+/** What a routine planned for an exercise of a workout. */
+export interface ExerciseTargets {
+  routineItemId: string | null
+  /** Reps or seconds. */
+  targetReps: number | null
+  targetMaxReps: number | null
+  /** null when a warm-up set has the rest of a working set. */
+  warmUpRestSec: number | null
+  /** The weight that double progression added to the prefilled sets, or the assistance that it removed. */
+  progressionKg: number | null
+}
+
+export const NO_TARGETS: ExerciseTargets = {
+  routineItemId: null,
+  targetReps: null,
+  targetMaxReps: null,
+  warmUpRestSec: null,
+  progressionKg: null,
+}
+
+export interface WorkoutExercise extends ExerciseTargets {
   id: string
   exerciseId: string
   name: string
   equipment: Equipment
   setMetricKind: SetMetricKind
   restSec: number
-  /** The routine's target reps or seconds. null for an exercise that no routine planned. */
-  targetReps: number | null
   note: string
   supersetId: string | null
   sets: SetEntry[]
-  /** The sets of this exercise in the latest earlier workout. */
+  /** The latest earlier sets of this routine item, or else of this exercise. */
   previousSets: SetValues[]
-  /** Its note in that workout. */
+  /** The exercise's note in its latest earlier workout. */
   previousNote: string | null
+  /** The records that a set can exceed. Empty in a finished workout. */
+  recordValues: Partial<Record<RecordKind, number>>
 }
 
 /** The part of an exercise that decides the rest after a tick. */
-export type ExerciseProgress = Pick<WorkoutExercise, 'id' | 'restSec' | 'supersetId' | 'sets'>
+export type ExerciseProgress = Pick<WorkoutExercise, 'id' | 'restSec' | 'warmUpRestSec' | 'supersetId' | 'sets'>
 
 export interface WorkoutSession {
   id: string
@@ -92,6 +115,18 @@ export function listSets(workout: { exercises: ExerciseProgress[] }): SetEntry[]
 
 export function isSetDone(set: SetEntry): boolean {
   return set.doneAt !== null
+}
+
+export function listDoneExercises(workout: Workout): WorkoutExercise[] {
+  return workout.exercises.filter(exercise => exercise.sets.some(isSetDone))
+}
+
+export function isWorkingSet(set: SetValues): boolean {
+  return set.setType !== 'warm-up'
+}
+
+export function getRepsOrSeconds(set: SetValues, setMetricKind: SetMetricKind): number | null {
+  return setMetricKind === 'duration' ? set.durationSec : set.reps
 }
 
 export function isWorkoutStale(session: WorkoutSession, now: number): boolean {

@@ -1,8 +1,9 @@
+import type { MeasurementSystem } from '@/domain/units'
 import { z } from 'zod'
 import { CARD_TYPES, METRIC_TYPES, SHORTCUT_TYPES } from '@/domain/dashboard/layout'
 import { MS_PER_HOUR } from '@/domain/date'
 import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
-import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/units'
+import { DISTANCE_UNITS, UNITS_BY_MEASUREMENT_SYSTEM, WEIGHT_UNITS } from '@/domain/units'
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const
 export const MAX_GREETING_LENGTH = 40
@@ -17,6 +18,8 @@ export const settingsSchema = z.object({
   missingPlateWeights: z.array(z.number()).default([]),
   /** The list that Shopping and its Home card show. */
   shoppingListId: z.string().default(DEFAULT_LIST_ID),
+  /** While the active workout is on screen. */
+  isScreenKeptAwake: z.boolean().default(true),
   themeMode: z.enum(THEME_MODES).default('system'),
   /** null follows the phone's locale. */
   weekStartsOn: z.literal([0, 1, 2, 3, 4, 5, 6]).nullable().default(null),
@@ -32,6 +35,10 @@ export const settingsSchema = z.object({
 })
 
 export type Settings = z.infer<typeof settingsSchema>
+
+export function createDefaultSettings(measurementSystem: MeasurementSystem): Settings {
+  return settingsSchema.parse(UNITS_BY_MEASUREMENT_SYSTEM[measurementSystem])
+}
 
 export function isExportDue(settings: Pick<Settings, 'lastExportAt' | 'exportSuggestionResetAt'>, now: number): boolean {
   const intervalStartAt = Math.max(settings.lastExportAt ?? 0, settings.exportSuggestionResetAt ?? now)

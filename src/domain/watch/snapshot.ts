@@ -26,6 +26,10 @@ export const watchExerciseSchema = z.object({
   name: z.string(),
   setMetricKind: z.enum(SET_METRIC_KINDS),
   restSec: restSecSchema,
+  warmUpRestSec: restSecSchema.nullable().default(null),
+  targetReps: z.int().positive().nullable().default(null),
+  targetMaxReps: z.int().positive().nullable().default(null),
+  progressionKg: z.number().positive().nullable().default(null),
   supersetId: z.string().nullable().default(null),
   sets: z.array(watchSetSchema),
 })
@@ -51,6 +55,7 @@ export interface WatchCardio {
   /** The timed duration up to `resumedAt`, or up to the pause. */
   durationSec: number
   resumedAt: number | null
+  pausedAt: number | null
 }
 
 /** Everything that the watch shows. */

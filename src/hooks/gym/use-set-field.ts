@@ -1,19 +1,36 @@
 import type { NumberRule } from '@/domain/field-schemas'
+import type { WeightUnit } from '@/domain/units'
 import { useState } from 'react'
+import { convertFromKg, convertToKg } from '@/domain/units'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 
 interface SetFieldOptions {
-  value: number | null
+  storedValue: number | null
+  /** The unit in which a stored weight is shown and typed. */
+  weightUnit?: WeightUnit
   rule: NumberRule
   /** A done set cannot lose a required value. */
   isRequired: boolean
-  onSave: (value: number | null) => void
+  onFocus?: () => void
+  onSave: (storedValue: number | null) => void
 }
 
-/** A number input that saves every valid keystroke. Invalid text stays in the field, with a message, and is not saved. */
-export function useSetField({ value, rule, isRequired, onSave }: SetFieldOptions) {
+interface Draft {
+  text: string
+  /** undefined while `text` is invalid. */
+  value?: number | null
+  /** The stored value before the first keystroke. */
+  initialStoredValue: number | null
+}
+
+/**
+ * A number input that saves every keystroke. Invalid text stays in the field, with a message, and the stored value returns
+ * to what it was, so that typing 8250 does not leave 825.
+ */
+export function useSetField({ storedValue, weightUnit, rule, isRequired, onFocus, onSave }: SetFieldOptions) {
   const { optionalNumber, requiredNumber, formatNumberInput } = useFieldSchemas()
-  const [draft, setDraft] = useState<{ text: string, value?: number | null } | null>(null)
+  const value = storedValue && weightUnit ? convertFromKg(storedValue, weightUnit) : storedValue
+  const [draft, setDraft] = useState<Draft | null>(null)
   const [isFocused, setIsFocused] = useState(false)
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
   const text = draft?.text ?? formatNumberInput(value)
@@ -29,10 +46,18 @@ export function useSetField({ value, rule, isRequired, onSave }: SetFieldOptions
   }
 
   function handleChangeText(nextText: string) {
-    const result = validateText(nextText, isRequired)
-    setDraft({ text: nextText, value: result.data })
-    if (result.success)
-      onSave(result.data)
+    const { success: isValid, data: nextValue } = validateText(nextText, isRequired)
+    const initialStoredValue = draft ? draft.initialStoredValue : storedValue
+    setDraft({ text: nextText, value: nextValue, initialStoredValue })
+    if (isValid)
+      onSave(nextValue && weightUnit ? convertToKg(nextValue, weightUnit) : nextValue)
+    else
+      onSave(initialStoredValue)
+  }
+
+  function handleFocus() {
+    setIsFocused(true)
+    onFocus?.()
   }
 
   return {
@@ -41,7 +66,7 @@ export function useSetField({ value, rule, isRequired, onSave }: SetFieldOptions
       value: text,
       isInvalid: errorMessage !== null,
       onChangeText: handleChangeText,
-      onFocus: () => setIsFocused(true),
+      onFocus: handleFocus,
       onBlur: () => setIsFocused(false),
     },
     validateField: (isValueRequired: boolean) => validateText(text, isValueRequired).success,

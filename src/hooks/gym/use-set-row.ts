@@ -1,42 +1,55 @@
-import type { SetMetricKind } from '@/domain/gym/exercise'
-import type { SetChanges } from '@/domain/gym/set-edits'
-import type { SetEntry } from '@/domain/gym/workout'
+import type { SetEntry, WorkoutExercise } from '@/domain/gym/workout'
+import { intersection } from 'es-toolkit/array/intersection'
+import { useState } from 'react'
 import { Keyboard } from 'react-native'
-import { REPS_RULE, SET_DURATION_RULE, WEIGHT_RULE } from '@/domain/gym/workout'
-import { convertFromKg, convertToKg } from '@/domain/units'
+import { listFollowerIds } from '@/domain/gym/set-edits'
+import { findSetRecordKind } from '@/domain/gym/set-records'
+import { getRepsOrSeconds, REPS_RULE, SET_DURATION_RULE, WEIGHT_RULE } from '@/domain/gym/workout'
 import { useCompleteSetMutation, useEditSetMutation, useReopenSetMutation } from '@/hooks/queries/workout-edits'
 import { useSetting } from '@/hooks/use-settings'
+import { playSuccessHaptic } from '@/lib/haptics'
 import { useSetField } from './use-set-field'
 
 /** The two inputs and the tick of a set row. `countField` holds reps, or seconds for a duration exercise. */
-export function useSetRow(workoutId: string, set: SetEntry, setMetricKind: SetMetricKind) {
-  const weightUnit = useSetting('weightUnit')
+export function useSetRow(workoutId: string, exercise: WorkoutExercise, set: SetEntry) {
   const editSetMutation = useEditSetMutation()
   const completeSetMutation = useCompleteSetMutation()
   const reopenSetMutation = useReopenSetMutation()
-  const saveChanges = (changes: SetChanges) => editSetMutation.mutate({ workoutId, setId: set.id, changes })
-  const isTimed = setMetricKind === 'duration'
+  // Typing 105 passes through 10, which must not make a later set of 10 a follower.
+  const [followerIdsAtFocus, setFollowerIdsAtFocus] = useState<string[] | null>(null)
+  const params = { workoutId, setId: set.id }
+  const isTimed = exercise.setMetricKind === 'duration'
+
+  function saveWeight(weightKg: number | null) {
+    const currentIds = listFollowerIds(exercise.sets, set)
+    const followerIds = intersection(currentIds, followerIdsAtFocus ?? currentIds)
+    editSetMutation.mutate({ ...params, changes: { weightKg }, followerIds })
+  }
 
   const weightField = useSetField({
-    value: set.weightKg === null ? null : convertFromKg(set.weightKg, weightUnit),
+    storedValue: set.weightKg,
+    weightUnit: useSetting('weightUnit'),
     rule: WEIGHT_RULE,
     isRequired: false,
-    onSave: weight => saveChanges({ weightKg: weight === null ? null : convertToKg(weight, weightUnit) }),
+    onFocus: () => setFollowerIdsAtFocus(listFollowerIds(exercise.sets, set)),
+    onSave: saveWeight,
   })
   const countField = useSetField({
-    value: isTimed ? set.durationSec : set.reps,
+    storedValue: getRepsOrSeconds(set, exercise.setMetricKind),
     rule: isTimed ? SET_DURATION_RULE : REPS_RULE,
     isRequired: set.doneAt !== null,
-    onSave: count => saveChanges(isTimed ? { durationSec: count } : { reps: count }),
+    onSave: count => editSetMutation.mutate({ ...params, changes: isTimed ? { durationSec: count } : { reps: count } }),
   })
 
   function setIsDone(isDone: boolean) {
     if (!isDone) {
-      reopenSetMutation.mutate({ workoutId, setId: set.id })
+      reopenSetMutation.mutate(params)
     }
     else if (weightField.validateField(false) && countField.validateField(true)) {
       Keyboard.dismiss()
-      completeSetMutation.mutate({ workoutId, setId: set.id })
+      completeSetMutation.mutate(params)
+      if (findSetRecordKind(exercise, set))
+        playSuccessHaptic()
     }
   }
 

@@ -1,7 +1,8 @@
 import type { ExerciseFilter, ExerciseSearchResult } from '@/domain/gym/exercise'
 import { listMatchingExercises } from '@/db/gym/exercise-search'
-import { deleteExercise, findExercise, updateExerciseArchived, upsertCustomExercises } from '@/db/gym/exercises'
+import { deleteExercise, findExercise, findNameConflict, updateExerciseArchived, upsertCustomExercises } from '@/db/gym/exercises'
 import { mergeExercise } from '@/db/gym/merge-exercise'
+import { useServices } from '@/hooks/use-services'
 import { rootKeys } from '@/lib/query-keys'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery } from './base'
 
@@ -19,6 +20,12 @@ export function useExerciseSearchQuery(filter: ExerciseFilter) {
 
 export function useExerciseQuery(exerciseId: string) {
   return useDatabaseQuery(exerciseKeys.detail(exerciseId), database => findExercise(database, exerciseId))
+}
+
+/** Returns a function that finds another exercise with a name. `exerciseId` is undefined for a new exercise. */
+export function useFindNameConflict(exerciseId: string | undefined) {
+  const { database } = useServices()
+  return (name: string) => findNameConflict(database, { id: exerciseId, name })
 }
 
 export function useSaveExercisesMutation() {

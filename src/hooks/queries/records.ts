@@ -1,10 +1,12 @@
 import type { LocalDate } from '@/domain/date'
 import { listExerciseRecords, listRecords, listWorkoutRecords } from '@/db/gym/records'
-import { listExerciseSummaries } from '@/db/gym/summaries'
+import { findMinAssistance, listExerciseSummaries } from '@/db/gym/summaries'
 import { getTrailingRange, toTimeRange } from '@/domain/date'
 import { useTodayDate } from '@/hooks/use-clock'
+import { useWeekStartsOn } from '@/hooks/use-settings'
 import { rootKeys } from '@/lib/query-keys'
 import { loadRegionLoads } from '@/services/gym/region-loads'
+import { loadWeeklyProgress } from '@/services/gym/weekly-progress'
 import { useDatabaseQuery } from './base'
 
 const recordKeys = {
@@ -13,6 +15,8 @@ const recordKeys = {
   workout: (workoutId: string) => [...rootKeys.workouts, 'workout-records', workoutId],
   summaries: (exerciseId: string, startAt: number) => [...rootKeys.workouts, 'summaries', exerciseId, startAt],
   regionLoads: (todayDate: LocalDate) => [...rootKeys.workouts, 'region-loads', todayDate],
+  minAssistance: (exerciseId: string) => [...rootKeys.workouts, 'min-assistance', exerciseId],
+  weeks: (todayDate: LocalDate, weekStartsOn: number) => [...rootKeys.workouts, 'weeks', todayDate, weekStartsOn],
 }
 
 export function useRecordsQuery() {
@@ -40,4 +44,17 @@ export function useExerciseSummariesQuery(exerciseId: string, dayCount: number |
 export function useRegionLoadsQuery() {
   const todayDate = useTodayDate()
   return useDatabaseQuery(recordKeys.regionLoads(todayDate), database => loadRegionLoads(database, todayDate))
+}
+
+export function useMinAssistanceQuery(exerciseId: string) {
+  return useDatabaseQuery(recordKeys.minAssistance(exerciseId), database => findMinAssistance(database, exerciseId))
+}
+
+export function useWeeklyProgressQuery() {
+  const todayDate = useTodayDate()
+  const weekStartsOn = useWeekStartsOn()
+  return useDatabaseQuery(
+    recordKeys.weeks(todayDate, weekStartsOn),
+    database => loadWeeklyProgress(database, todayDate, weekStartsOn),
+  )
 }

@@ -1,11 +1,11 @@
 import type { CacheUpdate } from './base'
 import type { Workout } from '@/domain/gym/workout'
-import { applySetChanges, applySetCompletion, applySetReopening } from '@/domain/gym/set-edits'
+import { applySetCompletion, applySetEdit, applySetReopening } from '@/domain/gym/set-edits'
 import { useServices } from '@/hooks/use-services'
 import { rootKeys } from '@/lib/query-keys'
 import { adjustRest, editWorkoutDetails, skipRest } from '@/services/gym/edit-workout'
 import { addSet, completeSet, deleteSet, editSet, reopenSet } from '@/services/gym/sets'
-import { addExercises, deleteWorkoutExercise, editExercise, linkExerciseWithNext, reorderExercises, replaceExercise } from '@/services/gym/workout-exercises'
+import { addExercises, deleteWorkoutExercise, editExercise, linkExerciseWithNext, reorderExercises, replaceExercise, revertProgression } from '@/services/gym/workout-exercises'
 import { addWorkoutPhotos, deleteWorkoutPhoto } from '@/services/gym/workout-photos'
 import { useServiceMutation } from './base'
 import { workoutKeys } from './workouts'
@@ -31,6 +31,10 @@ export function useReplaceExerciseMutation() {
   return useServiceMutation(replaceExercise)
 }
 
+export function useRevertProgressionMutation() {
+  return useServiceMutation(revertProgression)
+}
+
 export function useDeleteWorkoutExerciseMutation() {
   return useServiceMutation(deleteWorkoutExercise)
 }
@@ -45,8 +49,7 @@ export function useSkipRestMutation() {
 
 export function useEditSetMutation() {
   return useServiceMutation(editSet, {
-    listCacheUpdates: ({ workoutId, setId, changes }) =>
-      listWorkoutUpdates(workoutId, workout => applySetChanges(workout, setId, changes)),
+    listCacheUpdates: params => listWorkoutUpdates(params.workoutId, workout => applySetEdit(workout, params)),
   })
 }
 

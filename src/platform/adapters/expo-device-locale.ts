@@ -9,6 +9,7 @@ export function readDeviceLocale(): DeviceLocale {
     languageTag: locale.languageTag,
     decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.',
     currencyCode: locale.currencyCode ?? 'USD',
+    measurementSystem: locale.measurementSystem ?? 'metric',
     // expo-localization numbers weekdays from 1 (Sunday).
     weekStartsOn: ((calendar.firstWeekday ?? 2) - 1) % 7 as Weekday,
     uses24HourClock: calendar.uses24hourClock ?? true,

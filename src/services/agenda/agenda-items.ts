@@ -12,9 +12,11 @@ import { getTimetableSettings, listLabelledSlots } from '@/db/school/timetable'
 import { listEventItems } from '@/domain/agenda/agenda-item'
 import { getMinuteOfDay, getWeekday, listDates, toLocalDate, toTimeRange } from '@/domain/date'
 import { isDateInTerm } from '@/domain/school/timetable'
+import { getTodayDate } from '@/services/calendar'
+import { loadRoutineItems } from '@/services/gym/scheduled-routines'
 import { loadTripItems } from '@/services/trips/trip-agenda-items'
 
-type AgendaSource = (executor: SqlExecutor, dateRange: DateRange) => Promise<AgendaItem[]>
+type AgendaSource = (executor: SqlExecutor, dateRange: DateRange, todayDate: LocalDate) => Promise<AgendaItem[]>
 
 function toDateAndTime(instant: number): Pick<AgendaItem, 'date' | 'time'> {
   const minuteOfDay = getMinuteOfDay(instant)
@@ -79,16 +81,14 @@ const loadAssignmentItems: AgendaSource = async (executor, dateRange) => {
   }))
 }
 
-const GENERAL_SOURCES = [loadEventItems, loadGoalItems, loadTripItems]
+const GENERAL_SOURCES = [loadEventItems, loadGoalItems, loadTripItems, loadRoutineItems]
 const SCHOOL_SOURCES = [loadClassItems, loadExamItems, loadAssignmentItems]
 
 /** The items of each date that has any: all-day items first, then by start time. */
-export async function loadAgenda(
-  { database, settingsStore }: ServiceContext,
-  dateRange: DateRange,
-): Promise<Record<LocalDate, AgendaItem[]>> {
+export async function loadAgenda(context: ServiceContext, dateRange: DateRange): Promise<Record<LocalDate, AgendaItem[]>> {
+  const { database, settingsStore } = context
   const sources = settingsStore.getState().isStudiesHidden ? GENERAL_SOURCES : [...GENERAL_SOURCES, ...SCHOOL_SOURCES]
-  const items = (await Promise.all(sources.map(loadItems => loadItems(database, dateRange)))).flat()
+  const items = (await Promise.all(sources.map(loadItems => loadItems(database, dateRange, getTodayDate(context))))).flat()
   items.sort((first, second) => (first.time?.startMinute ?? -1) - (second.time?.startMinute ?? -1))
   return groupBy(items, item => item.date)
 }

@@ -21,7 +21,8 @@ export function startCardio(context: ServiceContext, params: CardioParams & { ty
     if (activeSession)
       throw new UserFacingError(`Cardio session ${activeSession.id} is active`, i18n.t('alreadyActive', { ns: 'cardio' }))
     const segments = [{ type, durationSec: 0, distanceM: null }]
-    await insertCardioSessions(transaction, [{ id, startedAt, endedAt: null, resumedAt: startedAt, segments, note: '' }])
+    const session = { id, startedAt, endedAt: null, resumedAt: startedAt, pausedAt: null, segments, note: '' }
+    await insertCardioSessions(transaction, [session])
   })
 }
 

@@ -2,14 +2,14 @@ import type { RoutinePayload } from '@contracts/feed'
 import type { SqlExecutor } from '@/db/database'
 import type { RoutineItem } from '@/domain/gym/routine'
 import type { ServiceContext } from '@/services/dependencies'
-import { FEED_ENDPOINTS } from '@contracts/feed'
+import { FEED_ENDPOINTS, routineTargetsSchema } from '@contracts/feed'
 import { memoize } from 'es-toolkit/function/memoize'
-import { pick } from 'es-toolkit/object/pick'
 import { v5 as createNameBasedUuid } from 'uuid'
 import { findMatchingExerciseId } from '@/db/feed/exercise-match'
 import { upsertCustomExercises } from '@/db/gym/exercises'
 import { findRoutine, upsertRoutine } from '@/db/gym/routines'
 import { toExerciseDefinition } from '@/domain/feed/shared-exercise'
+import { createRoutineItem } from '@/domain/gym/routine'
 import { createSessionApi } from '@/services/auth/session'
 import { commitWrite } from '@/services/commit-write'
 
@@ -39,14 +39,14 @@ export async function saveSharedRoutine(context: ServiceContext, shareId: string
     if (await isSharedRoutineSaved(transaction, shareId))
       return
     const items: RoutineItem[] = []
-    for (const item of payload.items) {
+    for (const [itemIndex, item] of payload.items.entries()) {
+      const exercise = { ...toExerciseDefinition(item), id: await resolveExerciseId(context, transaction, item) }
       items.push({
-        ...pick(item, ['setMetricKind', 'setCount', 'reps', 'restSec']),
-        exerciseId: await resolveExerciseId(context, transaction, item),
-        exerciseName: item.name,
+        ...createRoutineItem(String(itemIndex), exercise),
+        ...routineTargetsSchema.parse(item),
         supersetId: getSupersetId(item.supersetLetter),
       })
     }
-    await upsertRoutine(transaction, { id: computeRoutineId(shareId), name: payload.name, items })
+    await upsertRoutine(transaction, { id: computeRoutineId(shareId), name: payload.name, weekdays: [], items })
   })
 }

@@ -72,7 +72,7 @@ function toCardioSession(id: string, { startedAt, note }: ImportedWorkout, sets:
   const segments = compact(sets.map(toCardioSegment))
   const endedAt = startedAt + computeTotals(segments).durationSec * MS_PER_SECOND
   const notes = uniq(compact([note, ...sets.map(set => set.note)]))
-  return { id, startedAt, endedAt, resumedAt: null, segments, note: notes.join('\n') }
+  return { id, startedAt, endedAt, resumedAt: null, pausedAt: null, segments, note: notes.join('\n') }
 }
 
 /** Reads and matches a CSV export without storing anything. */

@@ -1,13 +1,15 @@
 import type { TestContext } from '@test/support/test-context'
 import type { SetValues } from '@/domain/gym/workout'
-import { BENCH_PRESS_ID, loadWorkout, seedActiveWorkout, seedFinishedWorkout } from '@test/support/gym'
+import { BENCH_PRESS_ID, loadWorkout, logRoutineWorkout, seedActiveWorkout, seedFinishedWorkout, seedRoutine } from '@test/support/gym'
 import { createTestContext, TEST_NOW } from '@test/support/test-context'
 import { maxBy, sortBy, sum } from 'es-toolkit'
 import fc from 'fast-check'
 import { listWorkoutPage } from '@/db/gym/history'
-import { listExerciseRecords } from '@/db/gym/records'
+import { listExerciseRecords, listWorkoutRecords } from '@/db/gym/records'
+import { findMinAssistance, listExerciseSummaries } from '@/db/gym/summaries'
 import { MS_PER_HOUR } from '@/domain/date'
 import { isSetDone, listSets, SET_TYPES } from '@/domain/gym/workout'
+import { convertToKg } from '@/domain/units'
 import { deleteWorkout } from './delete-workout'
 import { editWorkoutDetails } from './edit-workout'
 import { finishWorkout } from './finish-workout'
@@ -40,6 +42,53 @@ describe('personal records', () => {
 
   it('has no weight record for a bodyweight set without added weight', async () => {
     expect(await computeRecordValues('pull-up', [{ weightKg: 0, reps: 12 }])).toEqual({ maxReps: 12 })
+  })
+})
+
+describe.each([
+  ['140 kg as 308.65 lb', 140, convertToKg(308.65, 'lb')],
+  ['225 lb as 102.06 kg', convertToKg(225, 'lb'), 102.06],
+])('retyping %s', (_weights, bestWeightKg, retypedWeightKg) => {
+  let context: TestContext
+  beforeEach(async () => {
+    context = await createTestContext()
+    await seedFinishedWorkout(context, { sets: [{ weightKg: bestWeightKg, reps: 10 }] })
+  })
+
+  it('is a tie when the workout is finished', async () => {
+    const workout = await logRoutineWorkout(context, await seedRoutine(context), [[[retypedWeightKg, 10]]])
+
+    expect(await listWorkoutRecords(context.database, workout.id)).toEqual([])
+  })
+
+  it('is a tie when the records are recomputed', async () => {
+    const workoutId = await seedFinishedWorkout(context, { daysAgo: 1, sets: [{ weightKg: retypedWeightKg, reps: 10 }] })
+
+    expect(await listWorkoutRecords(context.database, workoutId)).toEqual([])
+  })
+})
+
+describe('the estimated one-rep max', () => {
+  it.each<[string, Partial<SetValues>[], number | null]>([
+    ['the highest estimate', [{ weightKg: 100, reps: 6 }, { weightKg: 105, reps: 2 }], 120],
+    ['the weight of a single rep', [{ weightKg: 140, reps: 1 }], 140],
+    ['null for a warm-up', [{ setType: 'warm-up', weightKg: 60, reps: 5 }], null],
+    ['null above 12 reps', [{ weightKg: 60, reps: 13 }], null],
+  ])('is %s', async (_result, sets, expectedKg) => {
+    const context = await createTestContext()
+    await seedFinishedWorkout(context, { sets })
+
+    expect(await listExerciseSummaries(context.database, BENCH_PRESS_ID, 0)).toMatchObject([{ oneRepMax: expectedKg }])
+  })
+})
+
+describe('findMinAssistance', () => {
+  it('returns the least assistance of the working sets', async () => {
+    const context = await createTestContext()
+    const sets: Partial<SetValues>[] = [{ setType: 'warm-up', weightKg: 5 }, { weightKg: 20 }, { weightKg: 30 }]
+    await seedFinishedWorkout(context, { exerciseId: 'pull-up-assisted', sets: sets.map(set => ({ ...set, reps: 5 })) })
+
+    expect(await findMinAssistance(context.database, 'pull-up-assisted')).toMatchObject({ value: 20 })
   })
 })
 

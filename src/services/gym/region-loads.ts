@@ -6,5 +6,6 @@ import { BODY_MAP_DAY_COUNT, computeRegionLoads } from '@/domain/gym/body-map'
 
 export async function loadRegionLoads(executor: SqlExecutor, todayDate: LocalDate) {
   const range = toTimeRange(getTrailingRange(todayDate, BODY_MAP_DAY_COUNT))
-  return computeRegionLoads(await listExerciseSetCounts(executor, range))
+  const [setCounts = []] = await listExerciseSetCounts(executor, [range])
+  return computeRegionLoads(setCounts)
 }

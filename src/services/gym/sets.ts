@@ -1,14 +1,14 @@
 import type { WorkoutParams } from './edit-workout'
 import type { PreparedExercise } from './start-workout'
-import type { SetChanges, SetCompletion } from '@/domain/gym/set-edits'
+import type { SetCompletion, SetEdit } from '@/domain/gym/set-edits'
 import type { SetEntry } from '@/domain/gym/workout'
 import type { ServiceContext } from '@/services/dependencies'
 import { difference } from 'es-toolkit/array/difference'
 import { deleteSetEntry, findLastSet, insertSetEntries, updateSetEntries, updateSetEntry } from '@/db/gym/set-entries'
 import { listExerciseProgress } from '@/db/gym/workout-exercises'
 import { deleteOrphanedRest, getWorkout, updateWorkoutSession } from '@/db/gym/workouts'
-import { applySetCompletion } from '@/domain/gym/set-edits'
-import { EMPTY_SET } from '@/domain/gym/set-plan'
+import { applySetCompletion, createSetEntry, resolveSetEdit } from '@/domain/gym/set-edits'
+import { copySetValues, EMPTY_SET } from '@/domain/gym/set-plan'
 import { listSets } from '@/domain/gym/workout'
 import { editWorkout, editWorkoutProgress, editWorkoutSets } from './edit-workout'
 import { insertPreparedExercise } from './start-workout'
@@ -17,8 +17,13 @@ export interface SetParams extends WorkoutParams {
   setId: string
 }
 
-export function editSet(context: ServiceContext, { workoutId, setId, changes }: SetParams & { changes: SetChanges }) {
-  return editWorkoutSets(context, workoutId, transaction => updateSetEntry(transaction, setId, changes))
+/** Stores the result of `resolveSetEdit`. */
+export function editSet(context: ServiceContext, { workoutId, ...edit }: WorkoutParams & SetEdit) {
+  return editWorkoutSets(context, workoutId, async (transaction, session) => {
+    const { setChanges, followers } = resolveSetEdit(session, edit)
+    await updateSetEntry(transaction, edit.setId, setChanges)
+    await updateSetEntries(transaction, followers)
+  })
 }
 
 /** Stores the result of `applySetCompletion`. */
@@ -58,17 +63,11 @@ export function restoreDoneSet(context: ServiceContext, { workoutId, exercise, s
 /** Appends a normal set with the values of the exercise's last set. */
 export function addSet(context: ServiceContext, params: WorkoutParams & { workoutExerciseId: string }) {
   const { workoutId, workoutExerciseId } = params
-  return editWorkoutSets(context, workoutId, async (transaction) => {
-    const lastSet = await findLastSet(transaction, workoutExerciseId) ?? { ...EMPTY_SET, sortIndex: -1 }
-    await insertSetEntries(transaction, [{
-      ...lastSet,
-      id: context.generateId(),
-      workoutExerciseId,
-      sortIndex: lastSet.sortIndex + 1,
-      setType: 'normal',
-      rpe: null,
-      doneAt: null,
-    }])
+  return editWorkoutSets(context, workoutId, async (transaction, session) => {
+    const lastSet = await findLastSet(transaction, workoutExerciseId)
+    const values = lastSet ? copySetValues(lastSet, lastSet.setMetricKind) : EMPTY_SET
+    const set = createSetEntry(context.generateId(), { ...values, setType: 'normal' }, session.endedAt)
+    await insertSetEntries(transaction, [{ ...set, workoutExerciseId, sortIndex: lastSet ? lastSet.sortIndex + 1 : 0 }])
   })
 }
 

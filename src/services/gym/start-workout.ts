@@ -1,17 +1,20 @@
-import type { PlannedExercise } from './workout-exercises'
 import type { SqlExecutor } from '@/db/database'
+import type { PlannedExercise } from '@/domain/gym/set-plan'
 import type { SetValues, WorkoutSession } from '@/domain/gym/workout'
+import type { WeightUnit } from '@/domain/units'
 import type { ServiceContext } from '@/services/dependencies'
 import { findRoutine } from '@/db/gym/routines'
-import { insertSetEntries, listPreviousSets } from '@/db/gym/set-entries'
+import { insertSetEntries } from '@/db/gym/set-entries'
 import { getNextExerciseSortIndex, insertWorkoutExercises } from '@/db/gym/workout-exercises'
 import { findActiveSession, getWorkout, insertWorkoutSessions } from '@/db/gym/workouts'
-import { planSets } from '@/domain/gym/set-plan'
+import { toExerciseTargets } from '@/domain/gym/routine'
+import { copySetValues } from '@/domain/gym/set-plan'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
 import { commitWrite } from '@/services/commit-write'
 import { getWorkoutSession } from './edit-workout'
-import { appendPlannedExercises } from './workout-exercises'
+import { planRoutines } from './plan-routines'
+import { appendPlannedExercises, toWorkoutExerciseRow } from './workout-exercises'
 
 export type WorkoutSource
   = | { kind: 'empty' }
@@ -31,22 +34,25 @@ export interface PreparedExercise extends PlannedExercise {
   sets: readonly (SetValues & { id: string })[]
 }
 
-async function planWorkout(executor: SqlExecutor, source: WorkoutSource, start: SessionStart): Promise<WorkoutPlan> {
+async function planRepeat(executor: SqlExecutor, workoutId: string): Promise<WorkoutPlan> {
+  const workout = await getWorkout(executor, await getWorkoutSession(executor, workoutId))
+  const exercises = workout.exercises.map(exercise => (
+    { ...exercise, progressionKg: null, sets: exercise.sets.map(set => copySetValues(set, exercise.setMetricKind)) }
+  ))
+  return { ...workout, exercises }
+}
+
+async function planWorkout(executor: SqlExecutor, source: WorkoutSource, startedAt: number, weightUnit: WeightUnit) {
   if (source.kind === 'empty')
     return { name: i18n.t('workout.defaultName', { ns: 'gym' }), routineId: null, exercises: [] }
   if (source.kind === 'repeat')
-    return getWorkout(executor, await getWorkoutSession(executor, source.workoutId))
+    return planRepeat(executor, source.workoutId)
 
   const routine = await findRoutine(executor, source.routineId)
   if (!routine)
     throw new Error(`No routine has routineId ${source.routineId}`)
-  const previousSets = await listPreviousSets(executor, routine.items.map(item => item.exerciseId), start)
-  const exercises = routine.items.map(item => ({
-    ...item,
-    targetReps: item.reps,
-    sets: planSets(previousSets.get(item.exerciseId) ?? [], item),
-  }))
-  return { name: routine.name, routineId: routine.id, exercises }
+  const [plan] = await planRoutines(executor, [routine], startedAt, weightUnit)
+  return plan!
 }
 
 async function insertActiveSession(transaction: SqlExecutor, session: NewSession) {
@@ -60,17 +66,18 @@ async function insertActiveSession(transaction: SqlExecutor, session: NewSession
 export function startWorkout(context: ServiceContext, params: WorkoutSource & Partial<SessionStart>): Promise<string> {
   const { id = context.generateId(), startedAt = context.clock.getNow() } = params
   return commitWrite(context, ['activeWorkout'], async (transaction) => {
-    const { name, routineId, exercises } = await planWorkout(transaction, params, { id, startedAt })
+    const { weightUnit } = context.settingsStore.getState()
+    const { name, routineId, exercises } = await planWorkout(transaction, params, startedAt, weightUnit)
     await insertActiveSession(transaction, { id, routineId, name, startedAt })
-    await appendPlannedExercises(context, transaction, id, exercises)
+    await appendPlannedExercises(context, transaction, { id, endedAt: null }, exercises)
     return id
   })
 }
 
 export async function insertPreparedExercise(transaction: SqlExecutor, sessionId: string, exercise: PreparedExercise) {
-  const { id, exerciseId, restSec, targetReps, supersetId, sets } = exercise
+  const { id, sets } = exercise
   const sortIndex = await getNextExerciseSortIndex(transaction, sessionId)
-  await insertWorkoutExercises(transaction, [{ id, sessionId, exerciseId, sortIndex, restSec, targetReps, supersetId, note: '' }])
+  await insertWorkoutExercises(transaction, [toWorkoutExerciseRow(exercise, sessionId, sortIndex)])
   await insertSetEntries(transaction, sets.map((set, setIndex) => (
     { ...set, workoutExerciseId: id, sortIndex: setIndex, rpe: null, doneAt: null }
   )))
@@ -85,8 +92,8 @@ export function startPreparedWorkout(context: ServiceContext, workout: NewSessio
     for (const [exerciseIndex, exercise] of exercises.entries()) {
       // The routine can have changed since the watch received it.
       const item = routine?.items[exerciseIndex]
-      const targetReps = item?.exerciseId === exercise.exerciseId ? item.reps : null
-      await insertPreparedExercise(transaction, session.id, { ...exercise, targetReps })
+      const targets = item?.exerciseId === exercise.exerciseId ? toExerciseTargets(item) : {}
+      await insertPreparedExercise(transaction, session.id, { ...exercise, ...targets })
     }
   })
 }

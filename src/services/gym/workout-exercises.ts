@@ -1,9 +1,12 @@
 import type { WorkoutParams } from './edit-workout'
 import type { SqlExecutor } from '@/db/database'
-import type { WorkoutExerciseChanges } from '@/db/gym/workout-exercises'
-import type { SetValues } from '@/domain/gym/workout'
+import type { StoredWorkoutExercise, WorkoutExerciseChanges } from '@/db/gym/workout-exercises'
+import type { PlannedExercise } from '@/domain/gym/set-plan'
+import type { WorkoutSession } from '@/domain/gym/workout'
 import type { ServiceContext } from '@/services/dependencies'
-import { deleteExerciseSets, insertSetEntries, listPreviousSets } from '@/db/gym/set-entries'
+import { pick } from 'es-toolkit/object/pick'
+import { listPreviousSets } from '@/db/gym/previous-sets'
+import { deleteExerciseSets, insertSetEntries, updateSetEntries } from '@/db/gym/set-entries'
 import {
   deleteWorkoutExerciseRow,
   findLastRestSec,
@@ -13,71 +16,76 @@ import {
   updateWorkoutExercise,
   updateWorkoutExerciseOrder,
 } from '@/db/gym/workout-exercises'
+import { createSetEntry, listRevertedSets } from '@/domain/gym/set-edits'
 import { planSets } from '@/domain/gym/set-plan'
 import { linkWithNext } from '@/domain/gym/superset'
-import { DEFAULT_REST_SEC } from '@/domain/gym/workout'
+import { DEFAULT_REST_SEC, NO_TARGETS } from '@/domain/gym/workout'
 import { editWorkout } from './edit-workout'
-
-export interface PlannedExercise {
-  exerciseId: string
-  restSec: number
-  targetReps?: number | null
-  supersetId: string | null
-  sets: readonly SetValues[]
-}
 
 interface ExerciseParams extends WorkoutParams {
   workoutExerciseId: string
 }
 
-function toUndoneSetRows({ generateId }: ServiceContext, workoutExerciseId: string, sets: readonly SetValues[]) {
-  return sets.map((set, sortIndex) => ({
-    ...set,
-    id: generateId(),
-    workoutExerciseId,
-    sortIndex,
-    rpe: null,
-    doneAt: null,
-  }))
+type IdentifiedExercise = PlannedExercise & { id: string }
+
+export function toWorkoutExerciseRow(exercise: IdentifiedExercise, sessionId: string, sortIndex: number): StoredWorkoutExercise {
+  const { routineItemId, targetReps, targetMaxReps, warmUpRestSec, progressionKg } = exercise
+  const targets = { routineItemId, targetReps, targetMaxReps, warmUpRestSec, progressionKg }
+  return { ...pick(exercise, ['id', 'exerciseId', 'restSec', 'supersetId']), ...targets, sessionId, sortIndex, note: '' }
+}
+
+function toSetRows({ generateId }: ServiceContext, exercise: Pick<IdentifiedExercise, 'id' | 'sets'>, endedAt: number | null) {
+  return exercise.sets.map((set, sortIndex) => (
+    { ...createSetEntry(generateId(), set, endedAt), workoutExerciseId: exercise.id, sortIndex }
+  ))
 }
 
 export async function appendPlannedExercises(
   context: ServiceContext,
   transaction: SqlExecutor,
-  workoutId: string,
+  session: Pick<WorkoutSession, 'id' | 'endedAt'>,
   plannedExercises: readonly PlannedExercise[],
 ) {
-  const firstSortIndex = await getNextExerciseSortIndex(transaction, workoutId)
+  const firstSortIndex = await getNextExerciseSortIndex(transaction, session.id)
   const exercises = plannedExercises.map(exercise => ({ ...exercise, id: context.generateId() }))
-  await insertWorkoutExercises(transaction, exercises.map(({ id, exerciseId, restSec, targetReps, supersetId }, index) => (
-    { id, sessionId: workoutId, exerciseId, sortIndex: firstSortIndex + index, restSec, targetReps, supersetId, note: '' }
-  )))
-  await insertSetEntries(transaction, exercises.flatMap(({ id, sets }) => toUndoneSetRows(context, id, sets)))
+  const rows = exercises.map((exercise, index) => toWorkoutExerciseRow(exercise, session.id, firstSortIndex + index))
+  await insertWorkoutExercises(transaction, rows)
+  await insertSetEntries(transaction, exercises.flatMap(exercise => toSetRows(context, exercise, session.endedAt)))
 }
 
-export function addExercises(context: ServiceContext, params: WorkoutParams & { exerciseIds: string[] }) {
-  return editWorkout(context, params.workoutId, async (transaction, session) => {
-    const previousSets = await listPreviousSets(transaction, params.exerciseIds, session)
-    const plannedExercises = await Promise.all(params.exerciseIds.map(async exerciseId => ({
+export function addExercises(context: ServiceContext, { workoutId, exerciseIds }: WorkoutParams & { exerciseIds: string[] }) {
+  return editWorkout(context, workoutId, async (transaction, session) => {
+    // The existing exercises decide which occurrence of its exercise each new one is.
+    const existingIds = (await listWorkoutExercises(transaction, session)).map(exercise => exercise.exerciseId)
+    const references = [...existingIds, ...exerciseIds].map(exerciseId => ({ exerciseId }))
+    const previousSetLists = (await listPreviousSets(transaction, references, session)).slice(existingIds.length)
+    const plannedExercises = await Promise.all(exerciseIds.map(async (exerciseId, index) => ({
       exerciseId,
       restSec: await findLastRestSec(transaction, exerciseId) ?? DEFAULT_REST_SEC,
-      targetReps: null,
       supersetId: null,
-      sets: planSets(previousSets.get(exerciseId) ?? [], null),
+      sets: planSets(previousSetLists[index]!),
     })))
-    await appendPlannedExercises(context, transaction, session.id, plannedExercises)
+    await appendPlannedExercises(context, transaction, session, plannedExercises)
   })
 }
 
 /** Keeps the position, rest and superset. The sets are replaced by those of the new exercise's previous session. */
 export function replaceExercise(context: ServiceContext, params: ExerciseParams & { exerciseId: string }) {
-  const { workoutId, workoutExerciseId, exerciseId } = params
+  const { workoutId, workoutExerciseId: id, exerciseId } = params
   return editWorkout(context, workoutId, async (transaction, session) => {
-    const previousSets = await listPreviousSets(transaction, [exerciseId], session)
-    const sets = planSets(previousSets.get(exerciseId) ?? [], null)
-    await updateWorkoutExercise(transaction, workoutExerciseId, { exerciseId, targetReps: null })
-    await deleteExerciseSets(transaction, workoutExerciseId)
-    await insertSetEntries(transaction, toUndoneSetRows(context, workoutExerciseId, sets))
+    const [previousSets = []] = await listPreviousSets(transaction, [{ exerciseId }], session)
+    await updateWorkoutExercise(transaction, id, { exerciseId, ...NO_TARGETS })
+    await deleteExerciseSets(transaction, id)
+    await insertSetEntries(transaction, toSetRows(context, { id, sets: planSets(previousSets) }, session.endedAt))
+  })
+}
+
+/** Returns the undone sets to the weight and reps of the previous session. */
+export function revertProgression(context: ServiceContext, { workoutId, workoutExerciseId }: ExerciseParams) {
+  return editWorkout(context, workoutId, async (transaction, session) => {
+    const exercises = await listWorkoutExercises(transaction, session)
+    await updateSetEntries(transaction, exercises.filter(({ id }) => id === workoutExerciseId).flatMap(listRevertedSets))
+    await updateWorkoutExercise(transaction, workoutExerciseId, { progressionKg: null })
   })
 }
 

@@ -1,7 +1,7 @@
 import type { AccountDeletionStatus } from '@/services/auth/delete-account-data'
 import type { ServiceContext } from '@/services/dependencies'
 import { deleteAllRows, deleteFreePages } from '@/db/settings/delete-all-rows'
-import { settingsSchema } from '@/domain/settings/settings'
+import { createDefaultSettings } from '@/domain/settings/settings'
 import { deleteAccountData } from '@/services/auth/delete-account-data'
 import { deleteActivityData } from '@/services/delete-activity-data'
 import { syncExerciseCatalogue } from '@/services/gym/exercise-catalogue'
@@ -40,7 +40,7 @@ async function deleteDeviceData(context: ServiceContext) {
   await deleteActivityData(context)
   await notifications.deleteAllNotifications()
   await documents.deleteCaches()
-  settingsStore.setState(settingsSchema.parse({}), true)
+  settingsStore.setState(createDefaultSettings(context.deviceLocale.measurementSystem), true)
   keyValueStore.removeItem(PHASE_KEY)
 }
 

@@ -6,29 +6,36 @@ import { omit } from 'es-toolkit/object/omit'
 import { pick } from 'es-toolkit/object/pick'
 import { findActiveCardioSession } from '@/db/cardio/cardio-sessions'
 import { listRoutines } from '@/db/gym/routines'
-import { listPreviousSets } from '@/db/gym/set-entries'
 import { listPendingHealthRecords } from '@/db/health/health-records'
 import { findHealthWorkout } from '@/db/health/health-workouts'
 import { findLastCommandId } from '@/db/watch/receipts'
 import { computeTotals, getLastSegment } from '@/domain/cardio/cardio-session'
-import { planSets } from '@/domain/gym/set-plan'
 import { WATCH_PROTOCOL_VERSION } from '@/domain/watch/snapshot'
+import { planRoutines } from '@/services/gym/plan-routines'
 
 const REVISION_KEY = 'watch.revision'
 
-async function listWatchRoutines(executor: SqlExecutor, now: number): Promise<WatchRoutine[]> {
-  const routines = await listRoutines(executor)
-  const exerciseIds = routines.flatMap(routine => routine.items.map(item => item.exerciseId))
-  const previousSets = await listPreviousSets(executor, exerciseIds, { id: '', startedAt: now })
-  return routines.map(({ id, name, items }) => ({
-    id,
+const EXERCISE_KEYS = [
+  'exerciseId',
+  'setMetricKind',
+  'restSec',
+  'warmUpRestSec',
+  'targetReps',
+  'targetMaxReps',
+  'progressionKg',
+  'supersetId',
+] as const
+
+async function listWatchRoutines({ database, clock, settingsStore }: ServiceContext): Promise<WatchRoutine[]> {
+  const plans = await planRoutines(database, await listRoutines(database), clock.getNow(), settingsStore.getState().weightUnit)
+  return plans.map(({ routineId, name, exercises }) => ({
+    id: routineId,
     name,
-    exercises: items.map((item, itemIndex) => ({
-      ...pick(item, ['exerciseId', 'setMetricKind', 'restSec', 'supersetId']),
-      id: String(itemIndex),
-      name: item.exerciseName,
-      sets: planSets(previousSets.get(item.exerciseId) ?? [], item)
-        .map((set, setIndex) => ({ ...set, id: String(setIndex), doneAt: null })),
+    exercises: exercises.map((exercise, exerciseIndex) => ({
+      ...pick(exercise, EXERCISE_KEYS),
+      id: String(exerciseIndex),
+      name: exercise.exerciseName,
+      sets: exercise.sets.map((set, setIndex) => ({ ...set, id: String(setIndex), doneAt: null })),
     })),
   }))
 }
@@ -37,7 +44,7 @@ function toWatchWorkout(workout: Workout): WatchWorkout {
   return {
     ...pick(workout, ['id', 'name', 'startedAt', 'restEndsAt', 'restSetId']),
     exercises: workout.exercises.map(exercise => ({
-      ...pick(exercise, ['id', 'exerciseId', 'name', 'setMetricKind', 'restSec', 'supersetId']),
+      ...pick(exercise, ['id', 'name', ...EXERCISE_KEYS]),
       sets: exercise.sets.map(set => omit(set, ['rpe'])),
     })),
   }
@@ -46,7 +53,7 @@ function toWatchWorkout(workout: Workout): WatchWorkout {
 async function findWatchCardio(executor: SqlExecutor): Promise<WatchCardio | null> {
   const session = await findActiveCardioSession(executor)
   return session && {
-    ...pick(session, ['id', 'startedAt', 'resumedAt']),
+    ...pick(session, ['id', 'startedAt', 'resumedAt', 'pausedAt']),
     type: getLastSegment(session).type,
     durationSec: computeTotals(session.segments).durationSec,
   }
@@ -80,11 +87,11 @@ export function buildEmptySnapshot(context: ServiceContext): WatchSnapshot {
 
 /** `workout` is the active workout. */
 export async function buildSnapshot(context: ServiceContext, workout: Workout | null): Promise<WatchSnapshot> {
-  const { database, clock } = context
+  const { database } = context
   return {
     ...buildEmptySnapshot(context),
     lastCommandId: await findLastCommandId(database),
-    routines: await listWatchRoutines(database, clock.getNow()),
+    routines: await listWatchRoutines(context),
     workout: workout && toWatchWorkout(workout),
     cardio: await findWatchCardio(database),
     // Read last, so that a workout that finishes meanwhile is not missing from both lists.

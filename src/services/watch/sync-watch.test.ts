@@ -3,7 +3,7 @@ import type { WatchWorkout } from '@/domain/watch/snapshot'
 import watchCommands from '@test/fixtures/watch-commands.json'
 import finalSnapshot from '@test/fixtures/watch-snapshot-final.json'
 import initialSnapshot from '@test/fixtures/watch-snapshot-initial.json'
-import { loadWorkout, seedActiveWorkout, seedRoutine, SQUAT_ID } from '@test/support/gym'
+import { loadWorkout, logRoutineWorkout, seedActiveWorkout, seedRoutine, SQUAT_ID } from '@test/support/gym'
 import { createTestContext, TEST_NOW } from '@test/support/test-context'
 import { deleteRoutine } from '@/db/gym/routines'
 import { findActiveWorkout, findWorkout } from '@/db/gym/workouts'
@@ -71,6 +71,12 @@ describe('with an active workout', () => {
     expect(context.watch.listUnacknowledgedCommands()).toHaveLength(1)
 
     expect((await syncSnapshot()).workout?.exercises[0]?.sets[0]?.doneAt).toBe(TEST_NOW)
+  })
+
+  it('carries a weight from the watch to the later sets', async () => {
+    context.watch.issueCommand({ type: 'editSet', workoutId, set: { ...getSet(1), weightKg: 50 } })
+
+    expect((await syncSnapshot()).workout?.exercises[0]?.sets.map(set => set.weightKg)).toEqual([null, 50, 50])
   })
 
   it('acknowledges an invalid action without applying it', async () => {
@@ -143,6 +149,20 @@ describe('with an active workout', () => {
 })
 
 describe('a start from the watch', () => {
+  it('carries the range, the warm-up and the progression', async () => {
+    const routineId = await seedRoutine(context, [{ setCount: 1, reps: 6, maxReps: 8, warmUpCount: 1, incrementKg: 5 }])
+    await logRoutineWorkout(context, routineId, [[[20, 10], [60, 8]]])
+
+    context.watch.startRoutine((await syncSnapshot()).routines[0]!)
+
+    expect((await syncSnapshot()).workout?.exercises).toMatchObject([{
+      targetMaxReps: 8,
+      warmUpRestSec: 45,
+      progressionKg: 5,
+      sets: [{ setType: 'warm-up', weightKg: 20 }, { weightKg: 65, reps: 6 }],
+    }])
+  })
+
   it('succeeds when its routine was deleted meanwhile', async () => {
     const routineId = await seedRoutine(context)
     context.watch.startRoutine((await syncSnapshot()).routines[0]!)

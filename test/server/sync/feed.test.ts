@@ -127,6 +127,25 @@ describe('saving a routine with a custom exercise', () => {
   })
 })
 
+describe('saving a routine’s programme', () => {
+  it('keeps its range, warm-ups and increment', async () => {
+    const anaContext = await createSignedInContext(server.getSettings(), ana)
+    const targets = { reps: 6, maxReps: 8, warmUpCount: 2, warmUpRestSec: 30, incrementKg: 1.25 }
+    const routineId = await seedRoutine(anaContext, [targets])
+
+    await saveSharedRoutine(benContext, await shareSubject(anaContext, { kind: 'routine', id: routineId }, ben))
+
+    expect(await listRoutines(benContext.database)).toMatchObject([{ items: [targets] }])
+  })
+
+  it('uses the defaults for a payload of release 1.0', async () => {
+    await saveSharedRoutine(benContext, await seedShare(ana, ben, { payload: ROUTINE_PAYLOAD }))
+
+    const [routine] = await listRoutines(benContext.database)
+    expect(routine?.items[0]).toMatchObject({ maxReps: null, warmUpCount: null, warmUpRestSec: 45, incrementKg: null })
+  })
+})
+
 describe('publishing', () => {
   it('reduces photos to 1,600 pixels', async () => {
     const encodePhoto = jest.spyOn(benContext.photoPicker, 'encodePhoto')

@@ -63,6 +63,12 @@ export function ExerciseBrowser({ initialMuscles = [], renderExercise }: Exercis
   const [isCreating, setIsCreating] = useState(false)
   const query = useExerciseSearchQuery({ searchText, muscles, equipment })
 
+  function showExercise(name: string) {
+    setSearchText(name)
+    setMuscles([])
+    setEquipment(null)
+  }
+
   return (
     <>
       <Column gap="xs" style={{ paddingHorizontal: SPACING.lg }}>
@@ -103,7 +109,7 @@ export function ExerciseBrowser({ initialMuscles = [], renderExercise }: Exercis
         )}
       />
       {isCreating && (
-        <ExerciseFormSheet exercise={{ name: searchText }} onSaved={setSearchText} onClose={() => setIsCreating(false)} />
+        <ExerciseFormSheet exercise={{ name: searchText }} onSaved={showExercise} onClose={() => setIsCreating(false)} />
       )}
     </>
   )

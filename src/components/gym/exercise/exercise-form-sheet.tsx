@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/button'
 import { MAX_NOTE_LENGTH } from '@/config/limits'
 import { CUSTOM_EXERCISE_DEFAULTS, EQUIPMENT_TYPES, MUSCLES, SET_METRIC_KINDS } from '@/domain/gym/exercise'
 import { useExerciseOptions } from '@/hooks/gym/use-exercise-options'
-import { useSaveExercisesMutation } from '@/hooks/queries/exercises'
+import { useFindNameConflict, useSaveExercisesMutation } from '@/hooks/queries/exercises'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useServices } from '@/hooks/use-services'
 
@@ -29,8 +29,13 @@ export function ExerciseFormSheet({ exercise, onSaved, onClose }: ExerciseFormSh
   const { requiredText, optionalText } = useFieldSchemas()
   const { muscleOptions, equipmentOptions, metricKindOptions } = useExerciseOptions()
   const saveExercisesMutation = useSaveExercisesMutation()
+  const findNameConflict = useFindNameConflict(exercise.id)
   const schema = z.object({
-    name: requiredText(),
+    name: requiredText().superRefine(async (name, context) => {
+      const conflict = await findNameConflict(name)
+      if (conflict)
+        context.addIssue(t(conflict.isArchived ? 'exercise.nameArchived' : 'exercise.nameTaken', { name: conflict.name }))
+    }),
     description: optionalText(MAX_NOTE_LENGTH),
     equipment: z.enum(EQUIPMENT_TYPES),
     setMetricKind: z.enum(SET_METRIC_KINDS),

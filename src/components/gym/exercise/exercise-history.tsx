@@ -10,7 +10,6 @@ import { List } from '@/components/ui/list'
 import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
 import { toLocalDate } from '@/domain/date'
-import { estimateOneRepMaxKg } from '@/domain/gym/exercise-session'
 import { useExerciseHistoryQuery } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useFormatters } from '@/hooks/use-formatters'
@@ -19,7 +18,7 @@ function SessionCard({ session, setMetricKind }: { session: ExerciseSession, set
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
   const { formatDate, formatVolume } = useFormatters()
-  const oneRepMaxKg = setMetricKind === 'weight-reps' ? estimateOneRepMaxKg(session.sets) : null
+  const { oneRepMaxKg } = session
   return (
     <Card style={{ gap: SPACING.sm }} onPress={() => navigation.push('WorkoutSummary', { workoutId: session.id })}>
       <Row align="flex-start">

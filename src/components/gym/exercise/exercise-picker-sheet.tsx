@@ -5,18 +5,15 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { Button } from '@/components/ui/button'
-import { CheckMark } from '@/components/ui/checkbox'
 import { Row } from '@/components/ui/layout'
-import { ListRow } from '@/components/ui/list-row'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
-import { Touchable } from '@/components/ui/touchable'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { MAX_EXERCISE_COUNT } from '@/domain/gym/workout'
-import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useTheme } from '@/hooks/use-theme'
 import { showToast } from '@/lib/toast'
 import { ExerciseBrowser } from './exercise-browser'
+import { ExerciseRow } from './exercise-row'
 
 interface ExercisePickerSheetProps {
   /** The number of exercises that the workout or routine already has. */
@@ -33,7 +30,6 @@ const styles = StyleSheet.create({
 export function ExercisePickerSheet({ existingCount, onPick, onClose }: ExercisePickerSheetProps) {
   const { t } = useTranslation('gym')
   const { colors } = useTheme()
-  const { formatMuscles } = useGymFormatters()
   const [selection, setSelection] = useState<ExerciseSearchResult[]>([])
 
   function toggleExercise(exercise: ExerciseSearchResult) {
@@ -51,20 +47,7 @@ export function ExercisePickerSheet({ existingCount, onPick, onClose }: Exercise
 
   function renderExercise(exercise: ExerciseSearchResult) {
     const isSelected = selection.some(({ id }) => id === exercise.id)
-    return (
-      <Touchable
-        role="checkbox"
-        aria-label={exercise.name}
-        aria-checked={isSelected}
-        onPress={() => toggleExercise(exercise)}
-      >
-        <ListRow
-          title={exercise.name}
-          subtitle={formatMuscles(exercise.primaryMuscles)}
-          trailing={<CheckMark isChecked={isSelected} />}
-        />
-      </Touchable>
-    )
+    return <ExerciseRow exercise={exercise} isSelected={isSelected} onPress={() => toggleExercise(exercise)} />
   }
 
   return (

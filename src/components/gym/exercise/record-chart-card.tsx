@@ -1,4 +1,4 @@
-import type { RecordKind, RecordPoint } from '@/domain/gym/records'
+import type { RecordPoint, SeriesKind } from '@/domain/gym/records'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PeriodControl } from '@/components/gym/period-control'
@@ -8,7 +8,7 @@ import { Chip, ChipGroup } from '@/components/ui/chip'
 import { Column } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { formatTimer, toLocalDate } from '@/domain/date'
-import { computeRecordSeries, downsampleSeries, RECORD_RANGE_DAY_COUNT } from '@/domain/gym/records'
+import { computeRecordSeries, downsampleSeries, getProgressSign, RECORD_RANGE_DAY_COUNT } from '@/domain/gym/records'
 import { convertFromKg } from '@/domain/units'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useExerciseSummariesQuery } from '@/hooks/queries/records'
@@ -16,7 +16,7 @@ import { useFormatters } from '@/hooks/use-formatters'
 import { useSetting } from '@/hooks/use-settings'
 
 interface RecordChartProps {
-  kind: RecordKind
+  kind: SeriesKind
   points: RecordPoint[]
   dateStyle: 'short' | 'medium'
 }
@@ -29,7 +29,7 @@ function RecordChart({ kind, points, dateStyle }: RecordChartProps) {
   const [firstPoint] = points
   const lastPoint = points.at(-1)
   if (!firstPoint || !lastPoint)
-    return <Text color="textSecondary" isCentered>{t('records.noSessions')}</Text>
+    return <Text color="textSecondary" isCentered>{t(kind === 'oneRepMax' ? 'records.noEstimate' : 'records.noSessions')}</Text>
 
   const change = lastPoint.value - firstPoint.value
   const isWeight = kind !== 'maxReps' && kind !== 'maxDuration'
@@ -37,7 +37,7 @@ function RecordChart({ kind, points, dateStyle }: RecordChartProps) {
     <>
       <Column>
         <Text variant="title" isTabular>{formatRecord(kind, lastPoint.value)}</Text>
-        <Text variant="small" color={change > 0 ? 'success' : 'textSecondary'}>
+        <Text variant="small" color={change * getProgressSign(kind) > 0 ? 'success' : 'textSecondary'}>
           {t('records.change', {
             change: (change < 0 ? '−' : '+') + formatRecord(kind, Math.abs(change)),
             date: formatDate(toLocalDate(firstPoint.startedAt), dateStyle),
@@ -46,7 +46,7 @@ function RecordChart({ kind, points, dateStyle }: RecordChartProps) {
       </Column>
       <LineChart
         label={t(`recordKinds.${kind}`)}
-        points={downsampleSeries(points).map(({ startedAt, value }) => ({
+        points={downsampleSeries(points, kind).map(({ startedAt, value }) => ({
           label: formatDate(toLocalDate(startedAt), dateStyle),
           value: isWeight ? convertFromKg(value, weightUnit) : value,
         }))}
@@ -58,7 +58,7 @@ function RecordChart({ kind, points, dateStyle }: RecordChartProps) {
 
 interface RecordChartCardProps {
   exerciseId: string
-  kinds: readonly RecordKind[]
+  kinds: readonly SeriesKind[]
   totalVolumeKg: number
 }
 

@@ -22,7 +22,7 @@ interface LoggedExerciseCardProps {
 export function LoggedExerciseCard({ exercise, supersetLetter, records }: LoggedExerciseCardProps) {
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
-  const { formatRecord } = useGymFormatters()
+  const { formatRecord, formatRecordSet } = useGymFormatters()
   return (
     <Card
       style={{ gap: SPACING.sm }}
@@ -35,11 +35,12 @@ export function LoggedExerciseCard({ exercise, supersetLetter, records }: Logged
       </Column>
       <LoggedSets sets={exercise.sets.filter(isSetDone)} setMetricKind={exercise.setMetricKind} />
       {records.length > 0 && <Divider />}
-      {records.map(({ kind, value }) => (
-        <Row key={kind}>
+      {records.map(record => (
+        <Row key={record.kind}>
           <Icon name="trophy" size={16} color="streak" />
           <Text variant="smallBold" color="streak" isFlexible>
-            {`${t(`recordKinds.${kind}`)}: ${formatRecord(kind, value)}`}
+            {`${t(`recordKinds.${record.kind}`)}: ${formatRecord(record.kind, record.value)}`}
+            {record.reps !== null && ` (${formatRecordSet(record)})`}
           </Text>
         </Row>
       ))}

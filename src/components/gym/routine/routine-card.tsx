@@ -1,4 +1,4 @@
-import type { Routine } from '@/domain/gym/routine'
+import type { StoredRoutine } from '@/domain/gym/routine'
 import { useTranslation } from 'react-i18next'
 import { ShareButton } from '@/components/feed/share-button'
 import { ExercisePreview } from '@/components/gym/exercise-preview'
@@ -8,13 +8,43 @@ import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { MAX_NAME_LENGTH } from '@/config/limits'
 import { SPACING } from '@/config/tokens'
+import { listWeekdays, toLocalDate } from '@/domain/date'
 import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
 import { useDeleteRoutineMutation, useSaveRoutineMutation } from '@/hooks/queries/routines'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
+import { useFormatters } from '@/hooks/use-formatters'
 import { useServices } from '@/hooks/use-services'
+import { useWeekStartsOn } from '@/hooks/use-settings'
 
-export function RoutineCard({ routine, onStart }: { routine: Routine, onStart: () => void }) {
+interface RoutineCardProps {
+  routine: StoredRoutine
+  isNext: boolean
+  onStart: () => void
+}
+
+function RoutineStatus({ routine: { weekdays, lastDoneAt }, isNext }: Omit<RoutineCardProps, 'onStart'>) {
+  const { t } = useTranslation('gym')
+  const { formatWeekday, formatRelativeDate } = useFormatters()
+  const todayDate = useTodayDate()
+  const scheduleText = listWeekdays(useWeekStartsOn())
+    .filter(weekday => weekdays.includes(weekday))
+    .map(weekday => formatWeekday(weekday, 'weekdayShort'))
+    .join(', ')
+  const lastDoneText = lastDoneAt === null
+    ? t('routine.neverDone')
+    : t('routine.lastDone', { date: formatRelativeDate(toLocalDate(lastDoneAt), todayDate) })
+  return (
+    <Row isWrapping style={{ rowGap: 0, paddingBottom: SPACING.sm }}>
+      {isNext && <Text variant="smallBold" color="accent">{t('routine.nextUp')}</Text>}
+      {scheduleText !== '' && <Text variant="smallBold">{scheduleText}</Text>}
+      <Text variant="small">{lastDoneText}</Text>
+    </Row>
+  )
+}
+
+export function RoutineCard({ routine, isNext, onStart }: RoutineCardProps) {
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
   const { generateId } = useServices()
@@ -53,9 +83,15 @@ export function RoutineCard({ routine, onStart }: { routine: Routine, onStart: (
           <ShareButton subject={{ kind: 'routine', id: routineId }} name={name} />
           <IconButton icon="ellipsis-horizontal" label={t('actions.optionsFor', { name })} onPress={showRoutineMenu} />
         </Row>
+        <RoutineStatus routine={routine} isNext={isNext} />
         <ExercisePreview exercises={routine.items.map(item => ({ name: item.exerciseName, setCount: item.setCount }))} />
       </Column>
-      <Button label={t('routine.start')} accessibilityLabel={t('routine.startNamed', { name })} onPress={onStart} />
+      <Button
+        label={t('routine.start')}
+        accessibilityLabel={t('routine.startNamed', { name })}
+        variant={isNext ? 'primary' : 'secondary'}
+        onPress={onStart}
+      />
     </Card>
   )
 }

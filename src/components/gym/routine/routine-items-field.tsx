@@ -1,81 +1,35 @@
-import type { Control, UseFormReturn } from 'react-hook-form'
+import type { UseFormReturn } from 'react-hook-form'
+import type { ExerciseSearchResult } from '@/domain/gym/exercise'
 import type { RoutineFormOutput, RoutineFormValues } from '@/domain/gym/routine-form'
 import { useState } from 'react'
 import { useFieldArray, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FieldError } from '@/components/form/field'
-import { NumberField } from '@/components/form/text-field'
 import { ExercisePickerSheet } from '@/components/gym/exercise/exercise-picker-sheet'
-import { SupersetLabel } from '@/components/gym/superset-label'
-import { Button, IconButton } from '@/components/ui/button'
-import { Card } from '@/components/ui/card'
-import { Column, Row } from '@/components/ui/layout'
+import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
-import { SPACING } from '@/config/tokens'
 import { createRoutineItem } from '@/domain/gym/routine'
-import { toRoutineFormItem } from '@/domain/gym/routine-form'
 import { getSupersetLetter, linkWithNext } from '@/domain/gym/superset'
+import { useRoutineForm } from '@/hooks/gym/use-routine-form'
 import { useDialogs } from '@/hooks/use-dialogs'
-import { useFontScale } from '@/hooks/use-font-scale'
 import { useServices } from '@/hooks/use-services'
+import { RoutineItemCard } from './routine-item-card'
 
 type FormItem = RoutineFormValues['items'][number]
-
-interface RoutineItemCardProps {
-  control: Control<RoutineFormValues, unknown, RoutineFormOutput>
-  item: FormItem
-  itemIndex: number
-  supersetLetter: string | null
-  onShowMenu: () => void
-}
-
-const MIN_TARGET_WIDTH = 70
-
-function RoutineItemCard({ control, item, itemIndex, supersetLetter, onShowMenu }: RoutineItemCardProps) {
-  const { t } = useTranslation('gym')
-  const { fontScale } = useFontScale()
-  const name = item.exerciseName
-  const labelByTarget = {
-    setCount: t('routine.sets'),
-    reps: t(item.setMetricKind === 'duration' ? 'set.seconds' : 'set.reps'),
-    restSec: t('routine.restSec'),
-  }
-  return (
-    <Card style={{ paddingTop: SPACING.sm, gap: SPACING.xs }}>
-      <Row>
-        <Column isFlexible>
-          <Text variant="bodyBold">{name}</Text>
-          <SupersetLabel letter={supersetLetter} />
-        </Column>
-        <IconButton icon="ellipsis-horizontal" label={t('actions.optionsFor', { name })} onPress={onShowMenu} />
-      </Row>
-      <Row align="flex-start" isWrapping>
-        {(['setCount', 'reps', 'restSec'] as const).map(target => (
-          <Column key={target} style={{ flexGrow: 1, flexBasis: MIN_TARGET_WIDTH * fontScale }}>
-            <NumberField
-              control={control}
-              name={`items.${itemIndex}.${target}`}
-              label={labelByTarget[target]}
-              aria-label={`${name}, ${labelByTarget[target]}`}
-              isInteger
-              isStacked
-              style={{ textAlign: 'center' }}
-            />
-          </Column>
-        ))}
-      </Row>
-    </Card>
-  )
-}
 
 export function RoutineItemsField({ form }: { form: UseFormReturn<RoutineFormValues, unknown, RoutineFormOutput> }) {
   const { t } = useTranslation('gym')
   const { generateId } = useServices()
   const { showMenu } = useDialogs()
+  const { toFormItem } = useRoutineForm()
   const { control, getValues } = form
   const { fields, append, move, remove, replace, update } = useFieldArray({ control, name: 'items' })
   const { errors } = useFormState({ control })
   const [isPicking, setIsPicking] = useState(false)
+
+  function appendExercises(exercises: ExerciseSearchResult[]) {
+    append(exercises.map(exercise => toFormItem(createRoutineItem(generateId(), exercise))), { shouldFocus: false })
+  }
 
   function showItemMenu({ exerciseName, supersetId }: FormItem, index: number) {
     const isLast = index === fields.length - 1
@@ -96,6 +50,7 @@ export function RoutineItemsField({ form }: { form: UseFormReturn<RoutineFormVal
 
   return (
     <>
+      {fields.length > 0 && <Text variant="small" color="textSecondary">{t('routine.rangeHint')}</Text>}
       {fields.map((item, itemIndex) => (
         <RoutineItemCard
           key={item.id}
@@ -111,7 +66,7 @@ export function RoutineItemsField({ form }: { form: UseFormReturn<RoutineFormVal
       {isPicking && (
         <ExercisePickerSheet
           existingCount={fields.length}
-          onPick={exercises => append(exercises.map(createRoutineItem).map(toRoutineFormItem), { shouldFocus: false })}
+          onPick={appendExercises}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -1,15 +1,17 @@
+import type { SetRecordKind } from '@/domain/gym/set-records'
 import type { SetEntry, WorkoutExercise } from '@/domain/gym/workout'
 import { compact } from 'es-toolkit/array/compact'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { FieldError } from '@/components/form/field'
 import { Checkbox } from '@/components/ui/checkbox'
+import { Icon } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
-import { TextInput } from '@/components/ui/text-input'
 import { Touchable } from '@/components/ui/touchable'
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/config/tokens'
 import { WEIGHT_SIGN_BY_METRIC_KIND } from '@/domain/gym/set-format'
+import { findSetRecordKind } from '@/domain/gym/set-records'
 import { findMatchingSet, getRoundIndex, isSetDone } from '@/domain/gym/workout'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useSetRow } from '@/hooks/gym/use-set-row'
@@ -17,6 +19,7 @@ import { useFontScale } from '@/hooks/use-font-scale'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useSetting } from '@/hooks/use-settings'
 import { useTheme } from '@/hooks/use-theme'
+import { SetInput } from './set-input'
 
 const COLOR_BY_SET_TYPE = { 'normal': 'text', 'warm-up': 'streak', 'drop': 'accent', 'failure': 'danger' } as const
 
@@ -26,8 +29,7 @@ const styles = StyleSheet.create({
   badge: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   previousColumn: { flex: 1.35 },
   inputColumn: { flex: 1 },
-  input: { paddingHorizontal: 0, textAlign: 'center', fontWeight: '600' },
-  doneInput: { backgroundColor: 'transparent' },
+  recordText: { flexShrink: 1 },
 })
 
 export function SetColumnLabels({ exercise }: { exercise: WorkoutExercise }) {
@@ -52,6 +54,16 @@ export function SetColumnLabels({ exercise }: { exercise: WorkoutExercise }) {
   )
 }
 
+function RecordLabel({ kind }: { kind: SetRecordKind }) {
+  const { t } = useTranslation('gym')
+  return (
+    <Row accessible aria-label={t('set.newRecord', { name: t(`recordKinds.${kind}`) })} gap="xs" justify="center">
+      <Icon name="trophy" size={14} color="streak" />
+      <Text variant="caption" style={styles.recordText}>{t(`set.recordLabels.${kind}`)}</Text>
+    </Row>
+  )
+}
+
 interface SetRowProps {
   workoutId: string
   exercise: WorkoutExercise
@@ -64,12 +76,12 @@ export function SetRow({ workoutId, exercise, set, onShowOptions }: SetRowProps)
   const { colors } = useTheme()
   const { formatNumber } = useFormatters()
   const { formatSet, formatSetBadge } = useGymFormatters()
-  const { weightField, countField, setIsDone } = useSetRow(workoutId, set, exercise.setMetricKind)
+  const { weightField, countField, setIsDone } = useSetRow(workoutId, exercise, set)
   const previousSet = findMatchingSet(exercise.sets, set, exercise.previousSets)
   const previousText = previousSet && formatSet(previousSet, exercise.setMetricKind)
   const { isLargeText } = useFontScale()
   const isDone = isSetDone(set)
-  const inputStyle = [styles.inputColumn, styles.input, isDone && styles.doneInput]
+  const recordKind = isDone ? findSetRecordKind(exercise, set) : undefined
   const name = t(set.setType === 'warm-up' ? 'set.warmUpName' : 'set.name', {
     exerciseName: exercise.name,
     number: getRoundIndex(exercise.sets, set) + 1,
@@ -93,21 +105,23 @@ export function SetRow({ workoutId, exercise, set, onShowOptions }: SetRowProps)
           )}
         </Touchable>
         {!isLargeText && (
-          <Text variant="caption" color="textSecondary" isCentered style={styles.previousColumn}>{previousText ?? '—'}</Text>
+          <Column style={styles.previousColumn}>
+            {recordKind
+              ? <RecordLabel kind={recordKind} />
+              : <Text variant="caption" color="textSecondary" isCentered>{previousText ?? '—'}</Text>}
+          </Column>
         )}
-        <TextInput
+        <SetInput
           label={`${name}, ${t('set.weight')}`}
           inputMode="decimal"
           placeholder="0"
-          selectTextOnFocus
-          style={inputStyle}
+          isDone={isDone}
           {...weightField.inputProps}
         />
-        <TextInput
+        <SetInput
           label={`${name}, ${t(exercise.setMetricKind === 'duration' ? 'set.seconds' : 'set.reps')}`}
           inputMode="numeric"
-          selectTextOnFocus
-          style={inputStyle}
+          isDone={isDone}
           {...countField.inputProps}
         />
         <Checkbox label={name} isChecked={isDone} onChange={setIsDone} />
@@ -115,6 +129,7 @@ export function SetRow({ workoutId, exercise, set, onShowOptions }: SetRowProps)
       {isLargeText && previousText && (
         <Text variant="caption" color="textSecondary" isCentered>{`${t('set.previous')}: ${previousText}`}</Text>
       )}
+      {isLargeText && recordKind && <RecordLabel kind={recordKind} />}
       <FieldError message={weightField.errorMessage ?? countField.errorMessage} />
     </Column>
   )

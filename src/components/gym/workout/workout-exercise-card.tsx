@@ -11,11 +11,13 @@ import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/tokens'
+import { formatRange } from '@/domain/gym/set-format'
 import { SET_COUNT_RULE } from '@/domain/gym/workout'
 import { useAddSetMutation, useEditExerciseMutation } from '@/hooks/queries/workout-edits'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { ExerciseMenuButton } from './exercise-menu-button'
 import { NoteInput } from './note-input'
+import { ProgressionNotice } from './progression-notice'
 import { RestChip } from './rest-chip'
 import { SetOptionsSheet } from './set-options-sheet'
 import { SetColumnLabels, SetRow } from './set-row'
@@ -26,8 +28,8 @@ const styles = StyleSheet.create({
 })
 
 // The query keeps the identity of unchanged exercises, so editing one exercise re-renders only its card.
-export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
-  const { workoutId, exercise, supersetLetter } = props
+export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps & { isActive: boolean }) => {
+  const { workoutId, exercise, supersetLetter, isActive } = props
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
   const [isNoteVisible, setIsNoteVisible] = useState(exercise.note !== '')
@@ -54,7 +56,10 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
           <Text variant="bodyBold" color="accent">{exercise.name}</Text>
           {exercise.targetReps !== null && (
             <Text variant="caption" color="textSecondary">
-              {t(exercise.setMetricKind === 'duration' ? 'set.targetSeconds' : 'set.targetReps', { count: exercise.targetReps })}
+              {t(exercise.setMetricKind === 'duration' ? 'set.targetSeconds' : 'set.targetReps', {
+                count: exercise.targetMaxReps ?? exercise.targetReps,
+                range: formatRange(exercise.targetReps, exercise.targetMaxReps, String),
+              })}
             </Text>
           )}
           <SupersetLabel letter={supersetLetter} />
@@ -85,6 +90,8 @@ export const WorkoutExerciseCard = memo((props: WorkoutExerciseProps) => {
           />
         ))}
       </AnimatedRows>
+      {/* Below the sets, so that they do not move when the last tick removes it. */}
+      {isActive && <ProgressionNotice workoutId={workoutId} exercise={exercise} />}
       <Button
         icon="add"
         label={t('set.add')}

@@ -1,3 +1,4 @@
+import type { InvalidInputs } from '@/context/invalid-inputs-context'
 import type { Workout } from '@/domain/gym/workout'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -8,6 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { ReorderList } from '@/components/ui/reorder-list'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
+import { InvalidInputsContext } from '@/context/invalid-inputs-context'
 import { getSupersetLetter } from '@/domain/gym/superset'
 import { useAddExercisesMutation, useEditWorkoutDetailsMutation, useReorderExercisesMutation } from '@/hooks/queries/workout-edits'
 import { NoteInput } from './note-input'
@@ -15,7 +17,7 @@ import { WorkoutExerciseCard } from './workout-exercise-card'
 import { WorkoutPhotos } from './workout-photos'
 
 /** The exercises, note and photos of an active or a finished workout. Every change is saved at once. */
-export function WorkoutLog({ workout }: { workout: Workout }) {
+export function WorkoutLog({ workout, invalidInputs }: { workout: Workout, invalidInputs: InvalidInputs }) {
   const { t } = useTranslation('gym')
   const { id: workoutId, exercises } = workout
   const [openSheet, setOpenSheet] = useState<'picker' | 'reorder' | null>(null)
@@ -25,7 +27,7 @@ export function WorkoutLog({ workout }: { workout: Workout }) {
   const openReorderSheet = useCallback(() => setOpenSheet('reorder'), [])
 
   return (
-    <>
+    <InvalidInputsContext value={invalidInputs}>
       <AnimatedRows gap="md">
         {exercises.length === 0 && (
           <EmptyState icon="barbell-outline" title={t('workout.emptyTitle')} message={t('workout.emptyMessage')} />
@@ -36,6 +38,7 @@ export function WorkoutLog({ workout }: { workout: Workout }) {
             workoutId={workoutId}
             exercise={exercise}
             supersetLetter={getSupersetLetter(exercises, exercise.supersetId)}
+            isActive={workout.state === 'active'}
             isLast={exercise === exercises.at(-1)}
             onReorder={openReorderSheet}
           />
@@ -65,6 +68,6 @@ export function WorkoutLog({ workout }: { workout: Workout }) {
           />
         </Sheet>
       )}
-    </>
+    </InvalidInputsContext>
   )
 }
