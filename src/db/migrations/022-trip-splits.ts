@@ -23,8 +23,7 @@ INSERT INTO new_expenses SELECT *, 'other', '{"mode":"equal"}' FROM expenses ORD
 DROP TABLE expenses;
 ALTER TABLE new_expenses RENAME TO expenses;
 CREATE INDEX expenses_by_date ON expenses (trip_id, date);
-CREATE INDEX expenses_by_payer ON expenses (trip_id, payer_id, currency_code, kind, amount_minor_units);
-CREATE INDEX expenses_by_category ON expenses (trip_id, kind, currency_code, category, amount_minor_units);
+CREATE INDEX expenses_by_payer ON expenses (trip_id, payer_id);
 
 CREATE TABLE new_expense_shares (
   trip_id TEXT NOT NULL,
@@ -39,5 +38,25 @@ CREATE TABLE new_expense_shares (
 INSERT INTO new_expense_shares SELECT * FROM expense_shares;
 DROP TABLE expense_shares;
 ALTER TABLE new_expense_shares RENAME TO expense_shares;
-CREATE INDEX expense_shares_by_member ON expense_shares (trip_id, member_id, currency_code, amount_minor_units);
+CREATE INDEX expense_shares_by_member ON expense_shares (trip_id, member_id);
+
+-- Sums of both expense tables, so that balances and totals do not read every share.
+CREATE TABLE trip_totals (
+  trip_id TEXT NOT NULL REFERENCES trips ON DELETE CASCADE,
+  member_id TEXT NOT NULL,
+  currency_code TEXT NOT NULL,
+  kind TEXT NOT NULL,
+  category TEXT NOT NULL,
+  paid_minor_units INTEGER NOT NULL,
+  share_minor_units INTEGER NOT NULL,
+  row_count INTEGER NOT NULL,
+  PRIMARY KEY (trip_id, member_id, currency_code, kind, category)
+) STRICT, WITHOUT ROWID;
+INSERT INTO trip_totals
+  SELECT trip_id, member_id, currency_code, kind, 'other', sum(paid), sum(share), count(*) FROM (
+    SELECT trip_id, payer_id AS member_id, currency_code, kind, amount_minor_units AS paid, 0 AS share FROM expenses
+    UNION ALL
+    SELECT share.trip_id, member_id, share.currency_code, kind, 0, share.amount_minor_units
+    FROM expense_shares AS share JOIN expenses ON expenses.trip_id = share.trip_id AND id = expense_id
+  ) GROUP BY trip_id, member_id, currency_code, kind;
 `

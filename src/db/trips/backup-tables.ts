@@ -2,6 +2,7 @@ import type { AreaBackup } from '@/db/backup-table'
 import { EXPENSE_CATEGORIES, expenseSplitSchema, MAX_AMOUNT_MINOR_UNITS, TRIP_RECORD_KINDS, TRIP_RECORD_SCHEMAS } from '@contracts/trips'
 import { z } from 'zod'
 import { createJsonSchema, dateSchema, flagSchema, idSchema, nameSchema } from '@/domain/column-schemas'
+import { insertAllTripTotals } from './trip-totals'
 
 const FROM_SHARES = 'FROM expense_shares AS share WHERE share.trip_id = expenses.trip_id AND share.expense_id = expenses.id'
 
@@ -71,4 +72,6 @@ export const TRIPS_BACKUP: AreaBackup = {
       rules: { 'the own record is of its kind': buildRecordKindRule('own_record') },
     },
   ],
+  excludedTableNames: ['trip_totals'],
+  completeRestore: insertAllTripTotals,
 }

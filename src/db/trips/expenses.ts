@@ -1,10 +1,10 @@
 import type { Expense } from '@contracts/trips'
 import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
-import type { Balance } from '@/domain/trips/settlement'
 import type { SqlValue } from '@/platform/sql-driver'
 import { PAGE_SIZE } from '@/config/limits'
 import { insertRows, upsertRows } from '@/db/rows'
+import { updateTotalsAround } from './trip-totals'
 
 export interface StoredExpense extends Expense {
   /** Orders the expenses of one date. */
@@ -44,7 +44,7 @@ export function listExpensesById(executor: SqlExecutor, tripId: string, expenseI
     : listExpenses(executor, 'ORDER BY rowid', [tripId])
 }
 
-export async function upsertExpenses(transaction: SqlExecutor, tripId: string, expenses: readonly Expense[]) {
+async function upsertExpenseRows(transaction: SqlExecutor, tripId: string, expenses: readonly Expense[]) {
   await upsertRows(transaction, 'expenses', expenses.map((expense) => {
     const { id, kind, description, date, payerId, amountMinorUnits, currencyCode, category } = expense
     const split = JSON.stringify(expense.split)
@@ -59,26 +59,14 @@ export async function upsertExpenses(transaction: SqlExecutor, tripId: string, e
   ))
 }
 
-export async function deleteExpenses(executor: SqlExecutor, tripId: string, expenseIds: readonly string[]) {
-  await executor.runStatement(
-    'DELETE FROM expenses WHERE trip_id = ? AND id IN (SELECT value FROM json_each(?))',
-    [tripId, JSON.stringify(expenseIds)],
-  )
+export function upsertExpenses(transaction: SqlExecutor, tripId: string, expenses: readonly Expense[]) {
+  const expenseIds = expenses.map(expense => expense.id)
+  return updateTotalsAround(transaction, { tripId, expenseIds }, () => upsertExpenseRows(transaction, tripId, expenses))
 }
 
-/** One row per member and currency. `spentMinorUnits` is what the member paid, without repayments. */
-export function listBalances(executor: SqlExecutor, tripId: string) {
-  return executor.listRows<Balance & { currencyCode: string, spentMinorUnits: number }>(
-    `SELECT currency_code AS currencyCode, member_id AS memberId, sum(net) AS amountMinorUnits, sum(spent) AS spentMinorUnits
-     FROM (
-       SELECT payer_id AS member_id, currency_code, sum(amount_minor_units) AS net,
-         iif(kind = 'expense', sum(amount_minor_units), 0) AS spent
-       FROM expenses WHERE trip_id = ? GROUP BY payer_id, currency_code, kind
-       UNION ALL
-       SELECT member_id, currency_code, -sum(amount_minor_units), 0
-       FROM expense_shares WHERE trip_id = ? GROUP BY member_id, currency_code
-     )
-     GROUP BY currency_code, member_id ORDER BY currency_code, amountMinorUnits DESC, member_id`,
-    [tripId, tripId],
-  )
+export function deleteExpenses(transaction: SqlExecutor, tripId: string, expenseIds: readonly string[]) {
+  return updateTotalsAround(transaction, { tripId, expenseIds }, () => transaction.runStatement(
+    'DELETE FROM expenses WHERE trip_id = ? AND id IN (SELECT value FROM json_each(?))',
+    [tripId, JSON.stringify(expenseIds)],
+  ))
 }

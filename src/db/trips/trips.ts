@@ -116,7 +116,7 @@ export async function updateTripId(transaction: SqlExecutor, tripId: string, new
   await transaction.runStatement('DELETE FROM trip_record_bases WHERE trip_id = ?', [tripId])
   await transaction.runStatement('UPDATE trip_conflicts SET record_id = ? WHERE record_id = ?', [newTripId, tripId])
   await transaction.runStatement('UPDATE trips SET id = ? WHERE id = ?', [newTripId, tripId])
-  for (const tableName of ['trip_members', 'expenses', 'expense_shares', 'trip_conflicts'])
+  for (const tableName of ['trip_members', 'expenses', 'expense_shares', 'trip_totals', 'trip_conflicts'])
     await transaction.runStatement(`UPDATE ${tableName} SET trip_id = ? WHERE trip_id = ?`, [newTripId, tripId])
 }
 

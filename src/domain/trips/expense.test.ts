@@ -4,7 +4,8 @@ import { createTestContext } from '@test/support/test-context'
 import { sum } from 'es-toolkit/math/sum'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import fc from 'fast-check'
-import { listBalances, upsertExpenses } from '@/db/trips/expenses'
+import { deleteExpenses, upsertExpenses } from '@/db/trips/expenses'
+import { insertAllTripTotals, listBalances } from '@/db/trips/trip-totals'
 import { upsertMembers, upsertTrip } from '@/db/trips/trips'
 import { buildExpense } from './expense'
 import { computeWeightedShares } from './shares'
@@ -14,7 +15,7 @@ const MEMBER_IDS = ['a', 'b', 'c', 'd']
 const DRAFT_FIELDS = { kind: 'expense', description: 'Dinner', date: '2027-01-13', currencyCode: 'EUR' } as const
 
 const draftArbitrary = fc.record({
-  id: fc.uuid(),
+  id: fc.constantFrom('first', 'second', 'third'),
   payerId: fc.constantFrom(...MEMBER_IDS),
   sign: fc.constantFrom(1, -1),
   units: fc.integer({ min: 1, max: MAX_AMOUNT_MINOR_UNITS }),
@@ -27,6 +28,13 @@ const draftArbitrary = fc.record({
   amountMinorUnits: sign * (fields.splitMode === 'exact' ? sum(Object.values(fields.splitValues)) : units),
 }))
 
+async function createTripDatabase() {
+  const { database } = await createTestContext()
+  await upsertTrip(database, 'trip', { name: 'Trip', startDate: null, endDate: null, countryCodes: [] })
+  await upsertMembers(database, 'trip', MEMBER_IDS.map(id => ({ id, name: id, isRemoved: false })))
+  return database
+}
+
 describe('any split of an expense or a refund', () => {
   it('has shares that sum to the amount', () => {
     fc.assert(fc.property(draftArbitrary, (draft) => {
@@ -35,13 +43,23 @@ describe('any split of an expense or a refund', () => {
   })
 
   it('gives stored balances that sum to zero', async () => {
-    const { database } = await createTestContext()
-    await upsertTrip(database, 'trip', { name: 'Trip', startDate: null, endDate: null, countryCodes: [] })
-    await upsertMembers(database, 'trip', MEMBER_IDS.map(id => ({ id, name: id, isRemoved: false })))
+    const database = await createTripDatabase()
 
     await fc.assert(fc.asyncProperty(draftArbitrary, async (draft) => {
       await upsertExpenses(database, 'trip', [buildExpense(draft)])
       expect(sumBy(await listBalances(database, 'trip'), balance => balance.amountMinorUnits)).toBe(0)
+    }), { seed: 1 })
+  })
+
+  it('keeps the stored totals equal to a recomputation after edits and deletions', async () => {
+    const database = await createTripDatabase()
+
+    await fc.assert(fc.asyncProperty(draftArbitrary, fc.boolean(), async (draft, isDeletion) => {
+      await (isDeletion ? deleteExpenses(database, 'trip', [draft.id]) : upsertExpenses(database, 'trip', [buildExpense(draft)]))
+      const storedTotals = await database.listRows('SELECT * FROM trip_totals')
+      await database.executeScript('DELETE FROM trip_totals')
+      await insertAllTripTotals(database)
+      expect(storedTotals).toEqual(await database.listRows('SELECT * FROM trip_totals'))
     }), { seed: 1 })
   })
 })

@@ -38,6 +38,11 @@ export function applyTransfer(balances: readonly Balance[], { fromMemberId, toMe
     .filter(balance => balance.amountMinorUnits !== 0)
 }
 
+/** Each transfer clears a balance, and the last one two. */
+function countMostTransfers(balances: readonly Balance[]): number {
+  return balances.length - 1
+}
+
 /**
  * The first debtor pays as much as possible to the first creditor with whom the settlement stays minimal, and so on.
  * The result is the lexicographically greatest minimal settlement, so paying any of its transfers leaves the others.
@@ -53,14 +58,15 @@ function settleInOrder(balances: readonly Balance[], countTransfers: (balances: 
   }))
   const transferCount = countTransfers(balances)
   const transfer = candidates.find(candidate => countTransfers(applyTransfer(balances, candidate)) < transferCount)!
-  return [transfer, ...settleInOrder(applyTransfer(balances, transfer), countTransfers)]
+  // Without a zero-sum subgroup, every order is minimal.
+  const countLaterTransfers = transferCount === countMostTransfers(balances) ? countMostTransfers : countTransfers
+  return [transfer, ...settleInOrder(applyTransfer(balances, transfer), countLaterTransfers)]
 }
 
-/** Above `MAX_EXACT_BALANCE_COUNT`, n balances get at most n − 1 transfers, because each transfer clears one. */
 function settleGroup(group: readonly Balance[]): Transfer[] {
   const countFewestTransfers = createTransferCounter()
   return settleInOrder(sortBy(group, ['memberId']), balances => group.length > MAX_EXACT_BALANCE_COUNT
-    ? balances.length
+    ? countMostTransfers(balances)
     : countFewestTransfers(balances.map(balance => balance.amountMinorUnits)))
 }
 

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { Settlement } from '@/domain/trips/trip'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { sumBy } from 'es-toolkit/math/sumBy'
-import { listBalances } from '@/db/trips/expenses'
+import { listBalances } from '@/db/trips/trip-totals'
 import { computeTransfers, isSettlementMinimal } from '@/domain/trips/settlement'
 
 /** One settlement per currency that the trip uses. */

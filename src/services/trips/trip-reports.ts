@@ -5,8 +5,8 @@ import type { ServiceContext } from '@/services/dependencies'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { orderBy } from 'es-toolkit/array/orderBy'
 import { sumBy } from 'es-toolkit/math/sumBy'
-import { listBalances, listExpensesById } from '@/db/trips/expenses'
-import { listCategoryTotals, listNetRepayments, listOwnBalances } from '@/db/trips/trip-totals'
+import { listExpensesById } from '@/db/trips/expenses'
+import { listBalances, listCategoryTotals, listOwnBalances } from '@/db/trips/trip-totals'
 import { listTripPage } from '@/db/trips/trips'
 import { tokenizeText } from '@/domain/text'
 import { formatExpenseCsv } from '@/domain/trips/expense-csv'
@@ -15,16 +15,9 @@ import { i18n } from '@/lib/i18n'
 export async function loadTripTotals(executor: SqlExecutor, tripId: string): Promise<TripTotals[]> {
   const categoriesByCurrency = groupBy(await listCategoryTotals(executor, tripId), total => total.currencyCode)
   const balances = await listBalances(executor, tripId)
-  const repayments = await listNetRepayments(executor, tripId)
   return Object.keys(categoriesByCurrency).sort().map((currencyCode) => {
     const categories = categoriesByCurrency[currencyCode]!
-    const members = balances.filter(balance => balance.currencyCode === currencyCode).map((balance) => {
-      const { memberId, spentMinorUnits } = balance
-      const repayment = repayments.find(entry => entry.memberId === memberId && entry.currencyCode === currencyCode)
-      // A balance is what the member has spent and repaid, less their share.
-      const shareMinorUnits = spentMinorUnits + (repayment?.amountMinorUnits ?? 0) - balance.amountMinorUnits
-      return { memberId, spentMinorUnits, shareMinorUnits }
-    })
+    const members = balances.filter(balance => balance.currencyCode === currencyCode)
     const amountMinorUnits = sumBy(categories, category => category.amountMinorUnits)
     return { currencyCode, amountMinorUnits, categories, members: orderBy(members, ['shareMinorUnits'], ['desc']) }
   })
