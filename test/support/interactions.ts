@@ -4,8 +4,8 @@ import { sqlProbe, waitUntilAppIsIdle } from './app-activity'
 
 type Name = string | RegExp
 
-// The tab navigator updates its state 32 ms after the frame that ends a transition.
-const TAB_TRANSITION_MS = 64
+const MOCK_ANIMATION_MS = 16
+const TAB_DETACH_DELAY_MS = 32
 
 /** Waits for local reads, writes and side effects, until the renders that follow them start no further statement. */
 export async function flushUpdates() {
@@ -36,9 +36,17 @@ export function pressButton(name: Name) {
   return pressRole('button', name)
 }
 
+/** The tab navigator updates its state on a timer that starts when its animation ends, also after mounting. */
+export function waitForTabTransition() {
+  return runAndFlush(async () => {
+    await waitForTimeout(MOCK_ANIMATION_MS)
+    await waitForTimeout(TAB_DETACH_DELAY_MS)
+  })
+}
+
 export async function pressTab(name: string) {
   await pressButton(new RegExp(`^${name}, tab`))
-  await runAndFlush(() => waitForTimeout(TAB_TRANSITION_MS))
+  await waitForTabTransition()
 }
 
 /** Replaces the text of the field labelled `label`. */

@@ -13,7 +13,7 @@ import { App } from '@/app/app'
 import { createEmitter } from '@/lib/emitter'
 import { sqlProbe, trackTaskScheduler } from './app-activity'
 import { openBetterSqliteDriver } from './better-sqlite-driver'
-import { flushUpdates, runAndFlush } from './interactions'
+import { runAndFlush, waitForTabTransition } from './interactions'
 import { createLatencyDriver } from './latency-driver'
 import { createTestContext, openTestContext } from './test-context'
 
@@ -48,7 +48,7 @@ export async function renderApp(context: TestContext, target?: RouteTarget) {
   trackTaskScheduler(context.taskScheduler)
   await render(<App dependencies={context.dependencies} />)
   await screen.findAllByRole('heading')
-  await flushUpdates()
+  await waitForTabTransition()
 }
 
 /** Ends the app as a force-quit does: only the database file and the state of the fakes remain. */
