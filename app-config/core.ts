@@ -39,6 +39,7 @@ export const coreConfig: ExpoConfig = {
     'expo-font',
     'expo-image',
     'expo-image-picker',
+    'expo-local-authentication',
     'expo-sqlite',
     'expo-background-task',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],

@@ -14,7 +14,7 @@ export const socialConfig: Partial<ExpoConfig> = {
   plugins: [
     'expo-apple-authentication',
     ...googlePlugins,
-    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-audio', { enableBackgroundPlayback: false }],
     ['react-native-ble-plx', { neverForLocation: true }],
     './app-config/plugins/without-ml-kit-uploads.ts',

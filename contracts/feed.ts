@@ -62,6 +62,8 @@ const sharePayloadSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('goal'),
     name: nameSchema,
+    /** 0 when absent. */
+    startValue: z.number().optional(),
     progress: z.number(),
     target: z.number(),
     unit: createTextSchema(MAX_NAME_LENGTH),

@@ -6,9 +6,8 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   // NetInfo's Wi-Fi details.
   'android.permission.ACCESS_WIFI_STATE',
-  // expo-secure-store's `requireAuthentication`.
-  'android.permission.USE_BIOMETRIC',
-  'android.permission.USE_FINGERPRINT',
+  // expo-screen-capture's screenshot listener.
+  'android.permission.READ_MEDIA_IMAGES',
   // expo-application's install referrer.
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   // expo-notifications' remote push and launcher badge counts.

@@ -2,6 +2,7 @@ import type { CoreDependencies } from '@/platform/core-dependencies'
 import { createEmitter } from '@/lib/emitter'
 import { createFakeClock } from './fake-clock'
 import { createFakeConnectivity } from './fake-connectivity'
+import { createFakeDeviceLock } from './fake-device-lock'
 import { createFakeArchiver, createFakeDocuments } from './fake-documents'
 import { createFakeFileStore } from './fake-file-store'
 import { createFakeNotifications } from './fake-notifications'
@@ -38,6 +39,7 @@ export function createCoreFakes(environment: FakeEnvironment) {
     connectivity: createFakeConnectivity(),
     notifications: createFakeNotifications(clock, createFakePermission(keyValueStore, 'notifications')),
     exactAlarms: createFakePermission(keyValueStore, 'exactAlarms', 'granted'),
+    deviceLock: createFakeDeviceLock(),
     fileStore,
     documents: createFakeDocuments(fileStore),
     archiver: createFakeArchiver(fileStore),

@@ -1,15 +1,38 @@
+import type { Goal } from '@/domain/goals/goal'
 import type { ServiceContext } from '@/services/dependencies'
-import { upsertGoal } from '@/db/goals/goals'
+import { upsertGoalValues } from '@/db/goals/goal-history'
 import { addDaysToDate } from '@/domain/date'
 import { getTodayDate } from '@/services/calendar'
+import { saveGoal } from '@/services/goals/goal-progress'
+
+export const SAMPLE_GOAL: Omit<Goal, 'id'> = {
+  title: 'Read books',
+  startValue: 0,
+  target: 12,
+  progress: 10,
+  unit: 'books',
+  quickAddAmount: 1,
+  source: null,
+  sourceStartDate: null,
+  dueDate: null,
+  reminderAt: null,
+  reminderFrequency: null,
+}
+
+/** The part of the progress that was reached `daysAgo`. */
+const SAMPLE_HISTORY = [{ daysAgo: 40, fraction: 0.2 }, { daysAgo: 33, fraction: 0.4 }, { daysAgo: 5, fraction: 0.8 }]
 
 export async function loadGoalsSamples(context: ServiceContext) {
-  const todayDate = getTodayDate(context)
-  const goals = [
-    { title: 'Run 100 km', target: 100, progress: 62.5, unit: 'km', quickAddAmount: 5, dueDate: addDaysToDate(todayDate, 18) },
-    { title: 'Save for Japan', target: 2500, progress: 900, unit: '€', quickAddAmount: 50, dueDate: null },
-    { title: 'Cook 10 new recipes', target: 10, progress: 10, unit: 'recipes', quickAddAmount: 1, dueDate: null },
+  const getDate = (dayOffset: number) => addDaysToDate(getTodayDate(context), dayOffset)
+  const goalOverrides: Partial<Goal>[] = [
+    { title: 'Run 100 km', target: 100, unit: 'km', source: 'cardio', sourceStartDate: getDate(-12), dueDate: getDate(18) },
+    { title: 'Save for Japan', target: 2500, progress: 900, unit: '€', quickAddAmount: 50 },
+    { title: 'Cook 10 new recipes', target: 10, progress: 10, unit: 'recipes' },
   ]
-  for (const goal of goals)
-    await upsertGoal(context.database, { ...goal, id: context.generateId(), reminderAt: null, reminderFrequency: null })
+  for (const overrides of goalOverrides) {
+    const goal = { ...SAMPLE_GOAL, ...overrides, id: context.generateId() }
+    const values = SAMPLE_HISTORY.map(({ daysAgo, fraction }) => ({ date: getDate(-daysAgo), value: goal.progress * fraction }))
+    await saveGoal(context, goal)
+    await upsertGoalValues(context.database, goal.id, goal.source === null ? values : [])
+  }
 }

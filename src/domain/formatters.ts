@@ -97,6 +97,8 @@ export function createFormatters(options: FormatterOptions, t: Translate) {
     ...createDateFormatters(options, t),
     formatDuration: (durationSec: number) => formatDuration(durationSec, t),
     formatNumber,
+    /** `unit` is the user's own text, and can be ''. */
+    formatAmount: (amount: number, unit: string) => `${formatNumber(amount)} ${unit}`.trim(),
     formatWeight: (weightKg: number) => `${formatNumber(convertFromKg(weightKg, weightUnit))} ${weightUnit}`,
     /** A total of weight × reps, without decimals. */
     formatVolume: (volumeKg: number) => `${formatNumber(convertFromKg(volumeKg, weightUnit), 0)} ${weightUnit}`,

@@ -29,6 +29,7 @@ export type DataChange
     | 'goals'
     | 'journalEntries'
     | 'journalDrafts'
+    | 'journalReminder'
 
     | 'studySessions'
     | 'school'

@@ -3,6 +3,7 @@ import type { Clock } from './clock'
 import type { Connectivity } from './connectivity'
 import type { DateTimePickerProps } from './date-time-picker'
 import type { DeviceLocale } from './device-locale'
+import type { DeviceLock } from './device-lock'
 import type { Archiver, Documents } from './documents'
 import type { FileStore } from './file-store'
 import type { KeyValueStore } from './key-value-store'
@@ -27,6 +28,7 @@ export interface CoreDependencies {
   notifications: Notifications
   /** Android's "Alarms & reminders" access, without which notifications can fire late. Always granted on iOS. */
   exactAlarms: Permission
+  deviceLock: DeviceLock
   fileStore: FileStore
   photoPicker: PhotoPicker
   documents: Documents

@@ -1,4 +1,5 @@
 import { FocusEffect } from './focus-effect'
+import { JournalLockEffect } from './journal-lock-effect'
 import { MaintenanceEffect } from './maintenance-effect'
 import { NotificationTapEffect } from './notification-tap-effect'
 import { SocialEffect } from './social-effect'
@@ -16,6 +17,7 @@ export function AppEffects() {
       <FocusEffect />
       <WatchEffect />
       <StudyEffect />
+      <JournalLockEffect />
       <SocialEffect />
     </>
   )

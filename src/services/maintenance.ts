@@ -1,6 +1,7 @@
 import type { ServiceContext } from './dependencies'
 import { notifyNewMessages } from './chat/message-notifications'
 import { syncFocus } from './focus/sync-focus'
+import { syncSourcedGoals } from './goals/goal-progress'
 import { syncRestNotification } from './gym/rest-timer'
 import { syncHealthStore } from './health/sync-health-store'
 import { syncLiveTimers } from './live-timers/sync-live-timers'
@@ -14,6 +15,7 @@ const MAINTENANCE_TASKS: ((context: ServiceContext) => Promise<void>)[] = [
   syncFocus,
   syncHealthStore,
   syncStudy,
+  syncSourcedGoals,
   syncReminders,
   syncWatch,
   syncLiveTimers,

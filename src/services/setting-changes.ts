@@ -7,6 +7,8 @@ const SETTING_CHANGES: readonly [keyof Settings, DataChange][] = [
   ['weightUnit', 'units'],
   ['distanceUnit', 'units'],
   ['isStudiesHidden', 'school'],
+  ['weekStartsOn', 'habits'],
+  ['journalReminderMinute', 'journalReminder'],
 ]
 
 export function subscribeSettingChanges({ settingsStore, dataChanges }: ServiceContext) {

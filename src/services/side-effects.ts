@@ -2,6 +2,7 @@ import type { ServiceContext } from './dependencies'
 import type { DataChange } from '@/lib/data-change'
 import { requestWithdrawals } from './feed/withdrawals'
 import { syncFocus } from './focus/sync-focus'
+import { syncSourcedGoals } from './goals/goal-progress'
 import { syncRestNotification } from './gym/rest-timer'
 import { syncHealthStore } from './health/sync-health-store'
 import { syncLiveTimer } from './live-timers/sync-live-timers'
@@ -23,7 +24,8 @@ async function syncRemindersAndStudyNotifications(context: ServiceContext) {
 /** Each effect derives state outside the database from the stored data, so it is idempotent. */
 const SIDE_EFFECTS: readonly SideEffect[] = [
   { runEffect: syncRestNotification, changes: ['restTimer'] },
-  { runEffect: syncReminders, changes: ['habits', 'goals', 'school', 'events'] },
+  { runEffect: syncSourcedGoals, changes: ['measurements', 'finishedWorkouts', 'cardio', 'studySessions'] },
+  { runEffect: syncReminders, changes: ['habits', 'goals', 'journalEntries', 'journalReminder', 'school', 'events'] },
   { runEffect: syncRemindersAndStudyNotifications, changes: ['studySessions'] },
   { runEffect: syncFocus, changes: ['studySessions'] },
   { runEffect: context => syncLiveTimer(context, 'rest'), changes: ['restTimer', 'activeSets', 'units'] },

@@ -4,6 +4,7 @@ import { openDatabase } from '@/db/open-database'
 import { createEmitter } from '@/lib/emitter'
 import { i18n } from '@/lib/i18n'
 import { createTaskScheduler } from '@/lib/task-scheduler'
+import { createJournalLockStore } from '@/stores/journal-lock-store'
 import { createSessionStore } from '@/stores/session-store'
 import { createSettingsStore } from '@/stores/settings-store'
 import { watchPendingRequests } from './auth/pending-requests'
@@ -24,6 +25,7 @@ async function createServiceContext(dependencies: Dependencies): Promise<Service
     ...dependencies,
     database,
     settingsStore: createSettingsStore(dependencies.keyValueStore, dependencies.deviceLocale.measurementSystem),
+    journalLockStore: createJournalLockStore(),
     dataChanges: createEmitter(),
     taskScheduler: createTaskScheduler(),
     reconciledIdPrefixes: new Set(),

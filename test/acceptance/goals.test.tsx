@@ -5,6 +5,7 @@ import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { listPendingSummaries } from '@test/support/pending-notifications'
 import { createAppContext, renderApp } from '@test/support/render-app'
 import { screen, waitFor } from '@testing-library/react-native'
+import { upsertMeasurements } from '@/db/measurements/measurements'
 import { toInstant } from '@/domain/date'
 
 let context: TestContext
@@ -130,5 +131,36 @@ describe('goal deletion', () => {
     await pressButton('Delete')
     await pressButton('Delete')
     expect(await screen.findByText('No goals in progress')).toBeOnTheScreen()
+  })
+})
+
+describe('a descending goal', () => {
+  it('moves down with one tap', async () => {
+    await renderGoals({ title: 'Debt', unit: '€', startValue: 400, progress: 400, target: 0, quickAddAmount: 100 })
+    await pressButton('Subtract 100 € from Debt')
+    expect(screen.getByText('300 €, target 0 €')).toBeOnTheScreen()
+    expect(screen.getByText('25%')).toBeOnTheScreen()
+  })
+
+  it('starts at the latest body weight when it follows that', async () => {
+    await upsertMeasurements(context.database, [{ id: 'weight', kind: 'weight', date: '2027-01-12', value: 84 }])
+    await renderApp(context, { name: 'Goals' })
+    await pressButton('Set a goal')
+    await fillField('Title', 'Get lighter')
+    await pressButton(/^Tracking/)
+    await pressRole('radio', 'Body weight')
+    await fillField('Target (kg)', '78')
+    await pressButton('Save')
+    expect(screen.getByText('84 kg, target 78 kg')).toBeOnTheScreen()
+  })
+})
+
+describe('the goal screen', () => {
+  it('shows the reminder with a notice while notifications are off', async () => {
+    context.notifications.setPermissionStatus('denied')
+    const goalId = await seedGoal(context, { reminderAt: toInstant('2027-01-07', 540), reminderFrequency: 'weekly' })
+    await renderApp(context, { name: 'GoalDetail', params: { goalId } })
+    expect(screen.getByText(/^Tomorrow, 0?9:00$/)).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen()
   })
 })

@@ -4,6 +4,7 @@ import { seedHabit } from '@test/support/habits'
 import { fillField, pressButton, pressRole, pressTab } from '@test/support/interactions'
 import { listPendingSummaries } from '@test/support/pending-notifications'
 import { advanceClock, createAppContext, launchApp, quitApp, renderApp } from '@test/support/render-app'
+import { renderHabitDetail, renderHabitsTab } from '@test/support/render-habits'
 import { act, screen } from '@testing-library/react-native'
 import { findHabit, listHabits } from '@/db/habits/habits'
 import { MS_PER_HOUR } from '@/domain/date'
@@ -13,18 +14,9 @@ beforeEach(async () => {
   context = await createAppContext()
 })
 
-async function renderHabitsTab() {
-  await renderApp(context)
-  await pressTab('Habits')
-}
-
-function renderHabitDetail(habitId: string) {
-  return renderApp(context, { name: 'HabitDetail', params: { habitId } })
-}
-
 describe('logging', () => {
   it('marks the week met and raises the streak after 3 logs (acceptance check 7)', async () => {
-    await renderHabitsTab()
+    await renderHabitsTab(context)
     await pressButton('New habit')
     await fillField('Name', 'Run')
     await pressRole('radio', 'Weekly')
@@ -42,21 +34,21 @@ describe('logging', () => {
 
   it('undoes a met day with a second tap', async () => {
     await seedHabit(context, {}, ['2027-01-12', '2027-01-13'])
-    await renderHabitsTab()
+    await renderHabitsTab(context)
     await pressRole('checkbox', 'Log Read today')
     expect(screen.getByRole('button', { name: 'Read, 1 day, To do today' })).toBeOnTheScreen()
   })
 
   it('undoes one log of a partial day', async () => {
     await seedHabit(context, { targetCount: 8 }, ['2027-01-13', '2027-01-13'])
-    await renderHabitsTab()
+    await renderHabitsTab(context)
     await pressButton('Undo the last log of Read')
     expect(screen.getByText('1/8 today')).toBeOnTheScreen()
   })
 
   it('opens a new day when midnight passes with the screen open', async () => {
     await seedHabit(context, {}, ['2027-01-13'])
-    await renderHabitsTab()
+    await renderHabitsTab(context)
     await advanceClock(context, 14 * MS_PER_HOUR)
     await pressRole('checkbox', 'Log Read today')
     expect(screen.getByRole('button', { name: 'Read, 2 days, Done today' })).toBeOnTheScreen()
@@ -64,7 +56,7 @@ describe('logging', () => {
 
   it('regroups the week when the week start changes', async () => {
     await seedHabit(context, { period: 'weekly', targetCount: 3 }, ['2027-01-10', '2027-01-11'])
-    await renderHabitsTab()
+    await renderHabitsTab(context)
     await act(async () => context.settingsStore.setState({ weekStartsOn: 0 }))
     expect(await screen.findByText('2/3 this week')).toBeOnTheScreen()
   })
@@ -72,7 +64,7 @@ describe('logging', () => {
 
 describe('a habit linked to workouts', () => {
   beforeEach(async () => {
-    await seedHabit(context, { name: 'Train', linkedActivity: 'workout', reminderMinute: 18 * 60 })
+    await seedHabit(context, { name: 'Train', linkedActivity: 'workout', reminderMinutes: [18 * 60] })
     await seedActiveWorkout(context, [{ setCount: 1 }])
     await renderApp(context)
     await pressRole('checkbox', 'Bench Press (Barbell) set 1')
@@ -97,7 +89,7 @@ describe('a habit linked to workouts', () => {
 
 describe('calendar', () => {
   it('joins two streaks when a past day is corrected', async () => {
-    await renderHabitDetail(await seedHabit(context, { startDate: '2027-01-09' }, ['2027-01-10', '2027-01-12']))
+    await renderHabitDetail(context, await seedHabit(context, { startDate: '2027-01-09' }, ['2027-01-10', '2027-01-12']))
     await pressButton('Monday 11 January')
     await pressButton(/^Add one/)
     expect(screen.getByLabelText('Current streak: 3 days')).toBeOnTheScreen()
@@ -106,14 +98,14 @@ describe('calendar', () => {
   })
 
   it('disables future days', async () => {
-    await renderHabitDetail(await seedHabit(context))
+    await renderHabitDetail(context, await seedHabit(context))
     expect(screen.getByRole('button', { name: 'Thursday 14 January' })).toBeDisabled()
   })
 })
 
 describe('anti-habits', () => {
   beforeEach(async () => {
-    await renderHabitDetail(await seedHabit(context, { name: 'Smoking', kind: 'anti' }, ['2027-01-05']))
+    await renderHabitDetail(context, await seedHabit(context, { name: 'Smoking', kind: 'anti' }, ['2027-01-05']))
     await pressButton('Relapsed: Smoking')
   })
 
@@ -150,7 +142,7 @@ describe('editing', () => {
   })
 
   it('changes nothing when the editor is opened and saved', async () => {
-    const habitId = await seedHabit(context, { weekdays: [1, 3], reminderMinute: 450, linkedActivity: 'study' })
+    const habitId = await seedHabit(context, { weekdays: [1, 3], reminderMinutes: [450], linkedActivity: 'study' })
     const originalHabit = await findHabit(context.database, habitId)
     await renderApp(context, { name: 'HabitEditor', params: { habitId } })
     await pressButton('Save')
@@ -166,7 +158,7 @@ describe('editing', () => {
   })
 
   it('moves an archived habit from the list to the archive', async () => {
-    await renderHabitDetail(await seedHabit(context))
+    await renderHabitDetail(context, await seedHabit(context))
     await pressButton('Options for Read')
     await pressButton('Archive')
     await pressButton('Back')
@@ -187,7 +179,7 @@ describe('editing', () => {
 
   it('deletes a habit after confirmation', async () => {
     const habitId = await seedHabit(context, {}, ['2027-01-12'])
-    await renderHabitDetail(habitId)
+    await renderHabitDetail(context, habitId)
     await pressButton('Options for Read')
     await pressButton('Delete')
     await pressButton('Delete')
@@ -197,8 +189,8 @@ describe('editing', () => {
 
 describe('reminders', () => {
   beforeEach(async () => {
-    await seedHabit(context, { reminderMinute: 18 * 60 })
-    await renderHabitsTab()
+    await seedHabit(context, { reminderMinutes: [18 * 60] })
+    await renderHabitsTab(context)
   })
 
   it('does not remind once today is logged', async () => {

@@ -1,10 +1,11 @@
 import type { TestContext } from '@test/support/test-context'
 import type { JournalEntry } from '@/domain/journal/journal-entry'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { seedJournalEntry } from '@test/support/journal'
 import { advanceClock, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
 import { listJournalDrafts } from '@/db/journal/drafts'
-import { listJournalPage, upsertJournalEntry } from '@/db/journal/entries'
+import { listJournalPage } from '@/db/journal/entries'
 import { MS_PER_HOUR } from '@/domain/date'
 
 let context: TestContext
@@ -13,15 +14,13 @@ beforeEach(async () => {
 })
 
 async function renderJournal(entries: Partial<JournalEntry>[] = []) {
-  for (const overrides of entries) {
-    const entry: JournalEntry = { id: context.generateId(), date: '2027-01-12', minuteOfDay: 600, mood: 3, text: 'Rainy day' }
-    await upsertJournalEntry(context.database, { ...entry, ...overrides })
-  }
+  for (const overrides of entries)
+    await seedJournalEntry(context, overrides)
   await renderApp(context, { name: 'Journal' })
 }
 
 function listEntries() {
-  return listJournalPage(context.database, '', null)
+  return listJournalPage(context.database, {}, null)
 }
 
 describe('writing', () => {
@@ -32,9 +31,10 @@ describe('writing', () => {
     expect(await listEntries()).toMatchObject([{ date: '2027-01-13', mood: 5 }, { date: '2027-01-13', mood: 3 }])
   })
 
-  it('dates a new entry today after an untouched one was left yesterday', async () => {
+  it('dates a new entry today after one with only a mood was left yesterday', async () => {
     await renderJournal()
     await pressButton('New entry')
+    await pressRole('radio', 'Good')
     await pressButton('Back')
     await advanceClock(context, 24 * MS_PER_HOUR)
     await pressButton('New entry')
@@ -85,9 +85,16 @@ describe('a draft', () => {
     expect(await listJournalDrafts(context.database)).toEqual([])
   })
 
-  it('keeps its date when an entry is added to another day', async () => {
-    await relaunchApp(context, { name: 'JournalEditor', params: { entryId: null, date: '2027-01-05' } })
-    expect(await screen.findByLabelText('Date')).toHaveDisplayValue('2027-01-13')
+  it.each([
+    [['Continue it on 13 Jan'], { date: '2027-01-13', text: 'Half a thought' }],
+    [['Move it to 5 Jan'], { date: '2027-01-05', text: 'Half a thought' }],
+    [['Discard it and start again', 'Discard'], { date: '2027-01-05', text: '' }],
+  ])('follows the choice %j when an entry is added to another day', async (buttonNames, expectedEntry) => {
+    context = await relaunchApp(context, { name: 'JournalEditor', params: { entryId: null, date: '2027-01-05', mood: 3 } })
+    for (const buttonName of buttonNames)
+      await pressButton(buttonName)
+    await pressButton('Save')
+    expect(await listEntries()).toMatchObject([expectedEntry])
   })
 
   it('does not backdate the next day’s mood when it has no text', async () => {

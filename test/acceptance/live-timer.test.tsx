@@ -150,7 +150,7 @@ describe('the cardio timer', () => {
 describe('done on a habit reminder', () => {
   let habitId: string
   beforeEach(async () => {
-    habitId = await seedHabit(context, { reminderMinute: 22 * 60 })
+    habitId = await seedHabit(context, { reminderMinutes: [22 * 60] })
     await renderApp(context)
     await advanceClock(context, 12 * MS_PER_HOUR)
   })

@@ -44,7 +44,7 @@ describe.each([5, 12])('a workout of %i exercises, with a watch', (exerciseCount
 describe.each([20, 40])('%i habits with reminders', (habitCount) => {
   beforeEach(async () => {
     for (const habitIndex of range(habitCount))
-      await seedHabit(context, { name: `Habit ${habitIndex}`, reminderMinute: 18 * 60 }, ['2027-01-12'])
+      await seedHabit(context, { name: `Habit ${habitIndex}`, reminderMinutes: [18 * 60] }, ['2027-01-12'])
   })
 
   it('runs at most 25 statements for a habit tap', async () => {

@@ -176,11 +176,15 @@ describe('permissions', () => {
   it.each([
     'ACCESS_WIFI_STATE',
     'READ_EXTERNAL_STORAGE',
-    'USE_BIOMETRIC',
+    'READ_MEDIA_IMAGES',
     'com.google.android.c2dm.permission.RECEIVE',
     'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ])('removes %s from the merged Android manifest', (permission) => {
     expect(listAndroidPermissions(/tools:node="remove"/)).toContain(permission)
+  })
+
+  it('requests USE_BIOMETRIC for the journal lock', () => {
+    expect(output.readFile(ANDROID_MANIFEST)).toContain('<uses-permission android:name="android.permission.USE_BIOMETRIC"/>')
   })
 
   it('requests location and the legacy Bluetooth permissions only up to Android 11', () => {

@@ -8,7 +8,9 @@ import { listWorkoutPage } from '@/db/gym/history'
 import { listRecords } from '@/db/gym/records'
 import { listRoutines } from '@/db/gym/routines'
 import { findActiveWorkout } from '@/db/gym/workouts'
+import { listHabitPauses } from '@/db/habits/habit-skips'
 import { listJournalPage } from '@/db/journal/entries'
+import { listTagMoods } from '@/db/journal/tags'
 import { listNotePage } from '@/db/notes/notes'
 import { listGradePage } from '@/db/school/grades'
 import { getTimetable } from '@/db/school/timetable'
@@ -20,6 +22,7 @@ import { getMonthRange, getWeekRange } from '@/domain/date'
 import { loadAgenda } from '@/services/agenda/agenda-items'
 import { getTodayDate, getWeekStartsOn } from '@/services/calendar'
 import { loadWeeklyMetric } from '@/services/dashboard/weekly-metric'
+import { loadGoalHistory } from '@/services/goals/goal-history'
 import { loadRegionLoads } from '@/services/gym/region-loads'
 import { loadHabitStatuses } from '@/services/habits/habit-status'
 import { loadMeasurementTrend } from '@/services/measurements/measurement-trend'
@@ -31,6 +34,7 @@ export async function loadEveryArea(context: ServiceContext) {
   const { database } = context
   const todayDate = getTodayDate(context)
   const week = getWeekRange(todayDate, getWeekStartsOn(context))
+  const goals = await listOpenGoals(database)
   const trips = await listTripPage(database, null)
   return {
     metrics: await Promise.all(METRIC_TYPES.map(type => loadWeeklyMetric(database, type, week))),
@@ -47,8 +51,11 @@ export async function loadEveryArea(context: ServiceContext) {
     challenge: await findChallenge(database),
 
     habits: await loadHabitStatuses(context),
-    goals: await listOpenGoals(database),
-    journalEntries: await listJournalPage(database, '', null),
+    habitPauses: await listHabitPauses(database),
+    goals,
+    goalHistories: await Promise.all(goals.map(goal => loadGoalHistory(database, goal))),
+    journalEntries: await listJournalPage(database, {}, null),
+    tagMoods: await listTagMoods(database, getMonthRange(todayDate)),
 
     studySessions: await listStudyHistoryPage(database, null),
     timetable: await getTimetable(database),

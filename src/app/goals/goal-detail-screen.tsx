@@ -3,40 +3,22 @@ import type { Goal } from '@/domain/goals/goal'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ShareButton } from '@/components/feed/share-button'
+import { GoalHistoryCard } from '@/components/goals/goal-history-card'
+import { GoalPlanCard } from '@/components/goals/goal-plan-card'
 import { GoalProgressButtons } from '@/components/goals/goal-progress-buttons'
 import { GoalProgressSheet } from '@/components/goals/goal-progress-sheet'
 import { GoalSummary } from '@/components/goals/goal-summary'
 import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { ListRow } from '@/components/ui/list-row'
 import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
-import { countDaysBetween } from '@/domain/date'
 import { isGoalComplete } from '@/domain/goals/goal'
 import { useGoalQuery } from '@/hooks/queries/goals'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useTodayDate } from '@/hooks/use-clock'
-import { useFormatters } from '@/hooks/use-formatters'
-
-function GoalPlanCard({ goal: { progress, target, unit, dueDate } }: { goal: Goal }) {
-  const { t } = useTranslation('goals')
-  const { formatDate, formatNumber } = useFormatters()
-  const todayDate = useTodayDate()
-  const formatAmount = (amount: number) => `${formatNumber(amount)} ${unit}`.trim()
-  const remainingDayCount = dueDate === null ? 0 : countDaysBetween(todayDate, dueDate) + 1
-
-  return (
-    <Card isList>
-      <ListRow title={t('remaining')} value={formatAmount(target - progress)} />
-      {dueDate !== null && <ListRow title={t('form.dueDate')} value={formatDate(dueDate)} />}
-      {remainingDayCount > 0 && <ListRow title={t('dailyPace')} value={formatAmount((target - progress) / remainingDayCount)} />}
-    </Card>
-  )
-}
 
 function GoalDetailContent({ goal }: { goal: Goal }) {
-  const { id: goalId, title, progress, target, unit } = goal
+  const { id: goalId, title, startValue, progress, target, unit } = goal
   const { t } = useTranslation('goals')
   const navigation = useAppNavigation()
   const [isUpdating, setIsUpdating] = useState(false)
@@ -46,7 +28,7 @@ function GoalDetailContent({ goal }: { goal: Goal }) {
       title={t('goal')}
       actions={(
         <>
-          <ShareButton subject={{ kind: 'goal', id: goalId, name: title, progress, target, unit }} name={title} />
+          <ShareButton subject={{ kind: 'goal', id: goalId, name: title, startValue, progress, target, unit }} name={title} />
           <IconButton icon="create-outline" label={t('edit')} onPress={() => navigation.navigate('GoalEditor', { goalId })} />
         </>
       )}
@@ -57,6 +39,7 @@ function GoalDetailContent({ goal }: { goal: Goal }) {
         <GoalProgressButtons goal={goal} onUpdate={() => setIsUpdating(true)} />
       </Card>
       {!isGoalComplete(goal) && <GoalPlanCard goal={goal} />}
+      <GoalHistoryCard goal={goal} />
       {isUpdating && <GoalProgressSheet goal={goal} onClose={() => setIsUpdating(false)} />}
     </Screen>
   )

@@ -7,14 +7,14 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { List } from '@/components/ui/list'
 import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
-import { useHabitListQuery, useSaveHabitMutation } from '@/hooks/queries/habits'
+import { useHabitListQuery, useSetHabitArchivedMutation } from '@/hooks/queries/habits'
 import { useFormatters } from '@/hooks/use-formatters'
 
 export function HabitArchiveScreen({ navigation }: ScreenProps<'HabitArchive'>) {
   const { t } = useTranslation('habits')
   const { formatDate } = useFormatters()
   const query = useHabitListQuery({ isArchived: true })
-  const saveHabitMutation = useSaveHabitMutation()
+  const setHabitArchivedMutation = useSetHabitArchivedMutation()
 
   return (
     <Screen title={t('archive.title')} isScrollable={false}>
@@ -32,7 +32,7 @@ export function HabitArchiveScreen({ navigation }: ScreenProps<'HabitArchive'>) 
                   accessibilityLabel={t('archive.restoreNamed', { name: habit.name })}
                   variant="secondary"
                   isCompact
-                  onPress={() => saveHabitMutation.mutate({ ...habit, isArchived: false })}
+                  onPress={() => setHabitArchivedMutation.mutate({ habitId: habit.id, isArchived: false })}
                 />
               )}
               onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id })}

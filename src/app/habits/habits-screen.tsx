@@ -1,20 +1,45 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { HabitPauseNotice } from '@/components/habits/habit-pause-notice'
 import { HabitRow } from '@/components/habits/habit-row'
 import { RecentDaysStrip } from '@/components/habits/recent-days-strip'
 import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
+import { Chip, ChipGroup } from '@/components/ui/chip'
 import { EmptyState } from '@/components/ui/empty-state'
 import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
 import { TileGrid } from '@/components/ui/tile-grid'
 import { AREA_LINKS } from '@/config/area-links'
+import { SPACING } from '@/config/tokens'
 import { useHabitStatusesQuery } from '@/hooks/queries/habits'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useFormatters } from '@/hooks/use-formatters'
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings'
 
 const LINKED_AREAS = ['goals', 'journal'] as const
+
+const styles = StyleSheet.create({
+  compactCard: { paddingVertical: 2, paddingHorizontal: SPACING.md },
+})
+
+function AreaLinks({ isCompact }: { isCompact: boolean }) {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const links = LINKED_AREAS.map(area => ({ ...AREA_LINKS[area], label: t(`areas.${area}`) }))
+
+  if (!isCompact)
+    return <TileGrid columnCount={2} tiles={links} />
+  return (
+    <ChipGroup>
+      {links.map(({ icon, label, target }) => (
+        <Chip key={label} icon={icon} label={label} isCompact onPress={() => navigation.navigate(target.name)} />
+      ))}
+    </ChipGroup>
+  )
+}
 
 export function HabitsScreen() {
   const { t } = useTranslation('habits')
@@ -23,6 +48,8 @@ export function HabitsScreen() {
   const { formatDate } = useFormatters()
   const todayDate = useTodayDate()
   const query = useHabitStatusesQuery()
+  const isCompact = useSetting('isHabitListCompact')
+  const updateSettings = useUpdateSettings()
   const createHabit = () => navigation.navigate('HabitEditor')
 
   function showListMenu() {
@@ -30,6 +57,12 @@ export function HabitsScreen() {
     showMenu({
       title: t('tabs.Habits'),
       actions: [
+        {
+          label: t(isCompact ? 'showCards' : 'showCompactList'),
+          icon: isCompact ? 'albums-outline' : 'list-outline',
+          onPress: () => updateSettings({ isHabitListCompact: !isCompact }),
+        },
+        { label: t('pause.action'), icon: 'pause-circle-outline', onPress: () => navigation.navigate('HabitPauses') },
         canReorder && { label: t('reorder'), icon: 'swap-vertical', onPress: () => navigation.navigate('HabitOrder') },
         { label: t('archive.title'), icon: 'archive-outline', onPress: () => navigation.navigate('HabitArchive') },
       ],
@@ -51,13 +84,17 @@ export function HabitsScreen() {
     >
       <List
         query={query}
+        gap={isCompact ? SPACING.xs : SPACING.md}
         header={(
-          <TileGrid columnCount={2} tiles={LINKED_AREAS.map(area => ({ ...AREA_LINKS[area], label: t(`areas.${area}`) }))} />
+          <>
+            <AreaLinks isCompact={isCompact} />
+            <HabitPauseNotice />
+          </>
         )}
         renderItem={status => (
-          <Card>
-            <HabitRow status={status} />
-            <RecentDaysStrip status={status} />
+          <Card style={isCompact && styles.compactCard}>
+            <HabitRow status={status} isCompact={isCompact} />
+            {!isCompact && <RecentDaysStrip status={status} />}
           </Card>
         )}
         emptyState={(

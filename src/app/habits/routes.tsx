@@ -3,6 +3,7 @@ import { HabitArchiveScreen } from './habit-archive-screen'
 import { HabitDetailScreen } from './habit-detail-screen'
 import { HabitEditorScreen } from './habit-editor-screen'
 import { HabitOrderScreen } from './habit-order-screen'
+import { HabitPausesScreen } from './habit-pauses-screen'
 
 export const habitsRoutes = (
   <>
@@ -10,5 +11,6 @@ export const habitsRoutes = (
     <RootStack.Screen name="HabitEditor" getComponent={() => HabitEditorScreen} />
     <RootStack.Screen name="HabitOrder" getComponent={() => HabitOrderScreen} />
     <RootStack.Screen name="HabitArchive" getComponent={() => HabitArchiveScreen} />
+    <RootStack.Screen name="HabitPauses" getComponent={() => HabitPausesScreen} />
   </>
 )

@@ -1,115 +1,69 @@
-import type { FieldValues } from 'react-hook-form'
-import type { FieldProps } from '@/components/form/field'
 import type { ScreenProps } from '@/config/routes'
+import type { LocalDate } from '@/domain/date'
+import type { JournalDraft } from '@/domain/journal/journal-entry'
 import type { JournalEditorState } from '@/services/journal/journal-editor'
-import { zodResolver } from '@hookform/resolvers/zod'
-import { useEffect } from 'react'
-import { useController, useForm } from 'react-hook-form'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { DateField, TimeField } from '@/components/form/date-fields'
-import { FieldLayout } from '@/components/form/field'
-import { SubmitButton } from '@/components/form/submit-button'
-import { TextField } from '@/components/form/text-field'
-import { MoodPicker } from '@/components/journal/mood-picker'
-import { Button, IconButton } from '@/components/ui/button'
+import { JournalForm } from '@/components/journal/journal-form'
+import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
-import { createJournalEntrySchema } from '@/domain/journal/journal-entry'
-import { useDeleteJournalDraftMutation, useDeleteJournalEntryMutation, useJournalEditorQuery, useSaveJournalDraftMutation, useSaveJournalEntryMutation } from '@/hooks/queries/journal'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { Text } from '@/components/ui/text'
+import { useDiscardJournalDraftMutation, useJournalEditorQuery, useSaveJournalDraftMutation } from '@/hooks/queries/journal'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useConfirmations } from '@/hooks/use-confirmations'
-import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useFormatters } from '@/hooks/use-formatters'
 
-const styles = StyleSheet.create({
-  text: { minHeight: 200 },
-})
-
-function MoodField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
-  const { field, fieldState } = useController(props)
-  return (
-    <FieldLayout label={props.label} errorMessage={fieldState.error?.message} isStacked>
-      <MoodPicker value={field.value} onChange={field.onChange} />
-    </FieldLayout>
-  )
+interface DraftChoiceProps {
+  draft: JournalDraft
+  requestedDate: LocalDate
+  onChosen: () => void
 }
 
-/** Every change is stored as a draft, so leaving the screen needs no confirmation. */
-function JournalForm({ draft: { entryId, ...defaultValues }, isDraftStored }: JournalEditorState) {
+function DraftChoice({ draft, requestedDate, onChosen }: DraftChoiceProps) {
   const { t } = useTranslation('journal')
-  const navigation = useAppNavigation()
-  const { confirmDelete, confirmDiscard } = useConfirmations()
   const { formatDate } = useFormatters()
-  const todayDate = useTodayDate()
-  const { mutate: saveDraft } = useSaveJournalDraftMutation()
-  const deleteJournalDraftMutation = useDeleteJournalDraftMutation()
-  const saveJournalEntryMutation = useSaveJournalEntryMutation()
-  const deleteJournalEntryMutation = useDeleteJournalEntryMutation()
-  const form = useForm({ resolver: zodResolver(createJournalEntrySchema(useFieldSchemas())), defaultValues })
-  const { control, subscribe } = form
-
-  useEffect(() => subscribe({
-    formState: { values: true },
-    callback: ({ values, type }) => {
-      if (type === 'change')
-        saveDraft({ ...values, entryId })
-    },
-  }), [subscribe, saveDraft, entryId])
+  const { confirmDiscard } = useConfirmations()
+  const saveJournalDraftMutation = useSaveJournalDraftMutation()
+  const discardJournalDraftMutation = useDiscardJournalDraftMutation()
+  const dates = { draftDate: formatDate(draft.date, 'short'), requestedDate: formatDate(requestedDate, 'short') }
+  const moveDraft = () => saveJournalDraftMutation.mutate({ ...draft, date: requestedDate }, { onSuccess: onChosen })
 
   async function requestDiscard() {
     if (await confirmDiscard())
-      deleteJournalDraftMutation.mutate(entryId, { onSuccess: () => navigation.goBack() })
-  }
-
-  async function requestDeletion() {
-    if (entryId !== null && await confirmDelete(t('entryOfDate', { date: formatDate(defaultValues.date) })))
-      deleteJournalEntryMutation.mutate(entryId)
+      discardJournalDraftMutation.mutate(null, { onSuccess: onChosen })
   }
 
   return (
-    <Screen
-      title={t(entryId === null ? 'new' : 'edit')}
-      subtitle={isDraftStored ? t('draft.saved') : undefined}
-      actions={(
-        <>
-          {isDraftStored && <Button label={t('draft.discard')} variant="ghost" isCompact onPress={requestDiscard} />}
-          {entryId !== null && (
-            <IconButton icon="trash-outline" color="danger" label={t('actions.delete')} onPress={requestDeletion} />
-          )}
-        </>
-      )}
-      footer={(
-        <SubmitButton
-          form={form}
-          onSubmit={values => saveJournalEntryMutation.mutateAsync({ ...values, entryId })}
-          onSaved={navigation.goBack}
-        />
-      )}
-    >
+    <Screen title={t('new')}>
       <Card>
-        <MoodField control={control} name="mood" label={t('form.mood')} />
-        <TextField
-          control={control}
-          name="text"
-          label={t('form.text')}
-          placeholder={t('form.textHint')}
-          multiline
-          style={styles.text}
-        />
+        <Text variant="subheading">{t('draft.choiceTitle', dates)}</Text>
+        {draft.text !== '' && <Text color="textSecondary" numberOfLines={5}>{draft.text}</Text>}
       </Card>
-      <Card>
-        <DateField control={control} name="date" label={t('form.date')} maxDate={todayDate} />
-        <TimeField control={control} name="minuteOfDay" label={t('form.time')} />
-      </Card>
+      <Button label={t('draft.keepDate', dates)} onPress={onChosen} />
+      <Button label={t('draft.move', dates)} variant="secondary" onPress={moveDraft} />
+      <Button label={t('draft.replace')} variant="danger" onPress={requestDiscard} />
     </Screen>
   )
 }
 
-export function JournalEditorScreen({ route }: ScreenProps<'JournalEditor'>) {
+/** Offers a choice first when the draft of a new entry has another date than `requestedDate`. */
+function JournalEditor({ state, requestedDate }: { state: JournalEditorState, requestedDate: LocalDate }) {
+  const { draft, isDraftStored } = state
+  const [isChoosing, setIsChoosing] = useState(isDraftStored && draft.entryId === null && draft.date !== requestedDate)
+  if (isChoosing)
+    return <DraftChoice draft={draft} requestedDate={requestedDate} onChosen={() => setIsChoosing(false)} />
+  return <JournalForm {...state} />
+}
+
+export function JournalEditorScreen({ route: { params } }: ScreenProps<'JournalEditor'>) {
   const { t } = useTranslation()
-  const query = useJournalEditorQuery(route.params)
-  return <QueryScreen title={t('areas.journal')} query={query}>{state => <JournalForm {...state} />}</QueryScreen>
+  const todayDate = useTodayDate()
+  const query = useJournalEditorQuery(params)
+  return (
+    <QueryScreen title={t('areas.journal')} query={query}>
+      {state => <JournalEditor state={state} requestedDate={params.date ?? todayDate} />}
+    </QueryScreen>
+  )
 }

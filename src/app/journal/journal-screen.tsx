@@ -20,7 +20,12 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
     <Screen
       title={t('areas.journal')}
       isScrollable={false}
-      actions={<IconButton icon="add" label={t('new')} isFilled onPress={createEntry} />}
+      actions={(
+        <>
+          <IconButton icon="options-outline" label={t('settings')} onPress={() => navigation.navigate('JournalSettings')} />
+          <IconButton icon="add" label={t('new')} isFilled onPress={createEntry} />
+        </>
+      )}
     >
       <Toolbar>
         <SegmentedControl

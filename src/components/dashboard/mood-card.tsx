@@ -8,6 +8,7 @@ import { QueryState } from '@/components/ui/query-state'
 import { Text } from '@/components/ui/text'
 import { getTrailingRange, listDates } from '@/domain/date'
 import { roundMood } from '@/domain/journal/journal-entry'
+import { useIsJournalLocked } from '@/hooks/journal/use-is-journal-locked'
 import { useDailyMoodsQuery } from '@/hooks/queries/journal'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
@@ -30,30 +31,34 @@ function DayMood({ date, averageMood }: { date: LocalDate, averageMood?: number 
 }
 
 /** Asks for today's mood, and shows the last seven days once it is logged. */
-export function MoodCard() {
+function RecentMoods() {
   const { t } = useTranslation('dashboard')
   const navigation = useAppNavigation()
   const todayDate = useTodayDate()
   const range = getTrailingRange(todayDate, 7)
   const query = useDailyMoodsQuery(range)
   return (
-    <DashboardCard type="mood">
-      <QueryState query={query}>
-        {days => days.some(day => day.date === todayDate)
-          ? (
-              <Row justify="space-between">
-                {listDates(range).map(date => (
-                  <DayMood key={date} date={date} averageMood={days.find(day => day.date === date)?.averageMood} />
-                ))}
-              </Row>
-            )
-          : (
-              <>
-                <CardMessage>{t('empty.mood')}</CardMessage>
-                <MoodPicker value={null} onChange={mood => navigation.navigate('JournalEditor', { entryId: null, mood })} />
-              </>
-            )}
-      </QueryState>
-    </DashboardCard>
+    <QueryState query={query}>
+      {days => days.some(day => day.date === todayDate)
+        ? (
+            <Row justify="space-between">
+              {listDates(range).map(date => (
+                <DayMood key={date} date={date} averageMood={days.find(day => day.date === date)?.averageMood} />
+              ))}
+            </Row>
+          )
+        : (
+            <>
+              <CardMessage>{t('empty.mood')}</CardMessage>
+              <MoodPicker value={null} onChange={mood => navigation.navigate('JournalEditor', { entryId: null, mood })} />
+            </>
+          )}
+    </QueryState>
   )
+}
+
+export function MoodCard() {
+  const { t } = useTranslation('journal')
+  const isLocked = useIsJournalLocked()
+  return <DashboardCard type="mood">{isLocked ? <CardMessage>{t('lock.title')}</CardMessage> : <RecentMoods />}</DashboardCard>
 }

@@ -10,9 +10,11 @@ import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
 import { formatTimer, MS_PER_SECOND } from '@/domain/date'
 import { toExerciseDefinition } from '@/domain/feed/shared-exercise'
+import { computeGoalFraction, formatGoalProgress } from '@/domain/goals/goal'
 import { formatRange } from '@/domain/gym/set-format'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useFormatters } from '@/hooks/use-formatters'
+import { i18n } from '@/lib/i18n'
 
 interface ContentProps<Payload> {
   payload: Payload
@@ -83,14 +85,13 @@ function WorkoutContent({ payload, isExpanded }: ContentProps<WorkoutPayload>) {
   )
 }
 
-function GoalContent({ payload: { name, progress, target, unit } }: ContentProps<Extract<SharePayload, { kind: 'goal' }>>) {
-  const { t } = useTranslation('feed')
-  const { formatNumber } = useFormatters()
+function GoalContent({ payload }: ContentProps<Extract<SharePayload, { kind: 'goal' }>>) {
+  const goal = { ...payload, startValue: payload.startValue ?? 0 }
   return (
     <Column gap="sm">
-      <ProgressBar label={name} fraction={target > 0 ? progress / target : 0} />
+      <ProgressBar label={goal.name} fraction={computeGoalFraction(goal)} />
       <Text variant="small" color="textSecondary" isTabular>
-        {t('content.goalProgress', { progress: formatNumber(progress), target: formatNumber(target), unit })}
+        {formatGoalProgress(goal, i18n.t)}
       </Text>
     </Column>
   )

@@ -2,7 +2,8 @@ import type { Goal } from '@/domain/goals/goal'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
-import { isGoalComplete } from '@/domain/goals/goal'
+import { Text } from '@/components/ui/text'
+import { isGoalComplete, isGoalDescending } from '@/domain/goals/goal'
 import { useChangeGoalProgressMutation } from '@/hooks/goals/use-change-goal-progress-mutation'
 import { useFormatters } from '@/hooks/use-formatters'
 import { playSuccessHaptic } from '@/lib/haptics'
@@ -15,17 +16,18 @@ interface GoalProgressButtonsProps {
   onComplete?: (completedGoal: Goal) => void
 }
 
-/** Quick add, with undo, and the button that opens `GoalProgressSheet` through `onUpdate`. */
-export function GoalProgressButtons({ goal, isQuickAddDisabled, onUpdate, onComplete }: GoalProgressButtonsProps) {
+function ManualButtons({ goal, isQuickAddDisabled, onUpdate, onComplete }: GoalProgressButtonsProps) {
   const { title, unit, quickAddAmount } = goal
   const { t } = useTranslation('goals')
-  const { formatNumber } = useFormatters()
+  const { formatAmount } = useFormatters()
   const changeGoalProgressMutation = useChangeGoalProgressMutation()
-  const amountText = `${formatNumber(quickAddAmount)} ${unit}`.trim()
+  const amountText = formatAmount(quickAddAmount, unit)
+  const isDescending = isGoalDescending(goal)
 
   function addQuickAmount() {
-    const updatedGoal = { ...goal, progress: goal.progress + quickAddAmount }
-    changeGoalProgressMutation.mutate({ goal, amount: quickAddAmount })
+    const amount = isDescending ? -Math.min(quickAddAmount, goal.progress) : quickAddAmount
+    const updatedGoal = { ...goal, progress: goal.progress + amount }
+    changeGoalProgressMutation.mutate({ goal, amount })
     if (isGoalComplete(updatedGoal) && !isGoalComplete(goal)) {
       playSuccessHaptic()
       onComplete?.(updatedGoal)
@@ -35,9 +37,9 @@ export function GoalProgressButtons({ goal, isQuickAddDisabled, onUpdate, onComp
   return (
     <Row isWrapping>
       <Button
-        icon="add"
+        icon={isDescending ? 'remove' : 'add'}
         label={amountText}
-        accessibilityLabel={t('quickAdd', { amount: amountText, title })}
+        accessibilityLabel={t(isDescending ? 'quickSubtract' : 'quickAdd', { amount: amountText, title })}
         isCompact
         isFlexible
         isRepeatable
@@ -54,4 +56,16 @@ export function GoalProgressButtons({ goal, isQuickAddDisabled, onUpdate, onComp
       />
     </Row>
   )
+}
+
+/** Quick add, with undo, and the button that opens `GoalProgressSheet` through `onUpdate`. A source replaces them. */
+export function GoalProgressButtons(props: GoalProgressButtonsProps) {
+  const { t } = useTranslation('goals')
+  const { formatDate } = useFormatters()
+  const { source, sourceStartDate } = props.goal
+  if (source === null || sourceStartDate === null)
+    return <ManualButtons {...props} />
+  if (source === 'weight')
+    return <Button label={t('logWeight')} variant="secondary" isCompact onPress={props.onUpdate} />
+  return <Text variant="small" color="textSecondary">{t(`sourceHints.${source}`, { date: formatDate(sourceStartDate) })}</Text>
 }

@@ -6,22 +6,33 @@ import { z } from 'zod'
 import { SegmentedField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { NumberField } from '@/components/form/text-field'
-import { formatGoalProgress, GOAL_PROGRESS_RULE } from '@/domain/goals/goal'
+import { MeasurementSheet } from '@/components/measurements/measurement-sheet'
+import { formatGoalProgress, isGoalDescending } from '@/domain/goals/goal'
+import { GOAL_VALUE_RULE } from '@/domain/goals/goal-form'
 import { useChangeGoalProgressMutation } from '@/hooks/goals/use-change-goal-progress-mutation'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { i18n } from '@/lib/i18n'
 
-const UPDATE_MODES = ['add', 'set'] as const
+const ASCENDING_MODES = ['add', 'set'] as const
+const DESCENDING_MODES = ['replace', 'subtract'] as const
 
-export function GoalProgressSheet({ goal, onClose }: { goal: Goal, onClose: () => void }) {
+interface GoalProgressSheetProps {
+  goal: Goal
+  onClose: () => void
+}
+
+function ManualProgressSheet({ goal, onClose }: GoalProgressSheetProps) {
   const { t } = useTranslation('goals')
   const { requiredNumber } = useFieldSchemas()
   const changeGoalProgressMutation = useChangeGoalProgressMutation()
-  const schema = z.object({ mode: z.enum(UPDATE_MODES), amount: requiredNumber(GOAL_PROGRESS_RULE) })
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { mode: UPDATE_MODES[0], amount: '' } })
+  const modes = isGoalDescending(goal) ? DESCENDING_MODES : ASCENDING_MODES
+  const schema = z.object({ mode: z.enum(modes), amount: requiredNumber(GOAL_VALUE_RULE) })
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { mode: modes[0], amount: '' } })
 
   function saveProgress({ mode, amount }: z.output<typeof schema>) {
-    return changeGoalProgressMutation.mutateAsync({ goal, amount: mode === 'add' ? amount : amount - goal.progress })
+    const difference = amount - goal.progress
+    const changeByMode = { add: amount, subtract: -Math.min(amount, goal.progress), set: difference, replace: difference }
+    return changeGoalProgressMutation.mutateAsync({ goal, amount: changeByMode[mode] })
   }
 
   return (
@@ -30,9 +41,15 @@ export function GoalProgressSheet({ goal, onClose }: { goal: Goal, onClose: () =
         control={form.control}
         name="mode"
         label={formatGoalProgress(goal, i18n.t)}
-        options={UPDATE_MODES.map(value => ({ value, label: t(`updateModes.${value}`) }))}
+        options={modes.map(value => ({ value, label: t(`updateModes.${value}`) }))}
       />
       <NumberField control={form.control} name="amount" label={t('amount')} autoFocus />
     </FormSheet>
   )
+}
+
+export function GoalProgressSheet(props: GoalProgressSheetProps) {
+  if (props.goal.source === 'weight')
+    return <MeasurementSheet kind="weight" onClose={props.onClose} />
+  return <ManualProgressSheet {...props} />
 }

@@ -5,7 +5,7 @@ import { ProgressBar } from '@/components/ui/progress-bar'
 import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { countDaysBetween } from '@/domain/date'
-import { formatGoalProgress, isGoalComplete } from '@/domain/goals/goal'
+import { computeGoalFraction, formatGoalProgress, isGoalComplete } from '@/domain/goals/goal'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useTheme } from '@/hooks/use-theme'
 import { i18n } from '@/lib/i18n'
@@ -26,11 +26,11 @@ function GoalStatus({ goal }: { goal: Goal }) {
 
 /** A goal's title, progress bar and due state. */
 export function GoalSummary({ goal }: { goal: Goal }) {
-  const { title, progress, target } = goal
+  const { title } = goal
   const { t } = useTranslation('goals')
   const { colors } = useTheme()
   const colorName = isGoalComplete(goal) ? 'success' : 'accent'
-  const percent = isGoalComplete(goal) ? 100 : Math.min(99, Math.round(progress / target * 100))
+  const percent = isGoalComplete(goal) ? 100 : Math.min(99, Math.round(computeGoalFraction(goal) * 100))
 
   return (
     <Column gap="sm">

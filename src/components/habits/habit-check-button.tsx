@@ -1,69 +1,97 @@
+import type { HabitDaySelection } from './habit-day-sheet'
 import type { HabitStatus } from '@/domain/habits/habit'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { IconButton } from '@/components/ui/button'
 import { Pulse } from '@/components/ui/feedback'
 import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/layout'
 import { ProgressRing } from '@/components/ui/progress-ring'
 import { Touchable } from '@/components/ui/touchable'
-import { useAddHabitLogMutation, useDeleteHabitLogMutation } from '@/hooks/queries/habits'
+import { MIN_TOUCH_SIZE } from '@/config/tokens'
+import { roundAmount } from '@/domain/habits/habit'
+import { useAddHabitCountMutation } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useTheme } from '@/hooks/use-theme'
 import { playHaptic, playSuccessHaptic } from '@/lib/haptics'
+import { showUndoToast } from '@/lib/toast'
+import { HabitDaySheet } from './habit-day-sheet'
 
-/** Each tap logs today once, until the period is met; a further tap takes the last one back. */
-export function HabitCheckButton({ status }: { status: HabitStatus }) {
+const styles = StyleSheet.create({
+  ring: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+})
+
+/** Each tap adds a step to today. Where one step meets the target, a second tap takes it back. */
+export function HabitCheckButton({ status, isCompact }: { status: HabitStatus, isCompact?: boolean }) {
   const { habit, todayCount, periodCount, isPeriodMet } = status
+  const { name, step, targetCount, unit } = habit
   const { t } = useTranslation('habits')
   const { swatches } = useTheme()
-  const addHabitLogMutation = useAddHabitLogMutation()
-  const deleteHabitLogMutation = useDeleteHabitLogMutation()
-  const habitDay = { habitId: habit.id, date: useTodayDate() }
+  const date = useTodayDate()
+  const addHabitCountMutation = useAddHabitCountMutation()
+  const [editedDay, setEditedDay] = useState<HabitDaySelection | null>(null)
+  const isSingleStep = step >= targetCount
   const isChecked = isPeriodMet && todayCount > 0
+  const isUncheckable = isChecked && isSingleStep
+  const addCount = (count: number) => addHabitCountMutation.mutate({ habitId: habit.id, date, count })
+  const openDaySheet = () => setEditedDay({ habit, date })
 
-  function handlePress() {
-    if (!isPeriodMet && periodCount + 1 >= habit.targetCount)
+  function addStep() {
+    if (!isPeriodMet && roundAmount(periodCount + step) >= targetCount)
       playSuccessHaptic()
     else
       playHaptic()
-    const mutation = isChecked ? deleteHabitLogMutation : addHabitLogMutation
-    mutation.mutate(habitDay)
+    addCount(step)
+  }
+
+  function uncheckToday() {
+    const removedCount = Math.min(step, todayCount)
+    playHaptic()
+    addCount(-removedCount)
+    showUndoToast(t('logRemoved', { name }), () => addCount(removedCount))
   }
 
   return (
     <Row gap="xs">
-      {todayCount > 0 && !isChecked && (
+      {unit !== '' && (
+        <IconButton icon="create-outline" color="textSecondary" label={t('enterAmount', { name })} onPress={openDaySheet} />
+      )}
+      {unit === '' && todayCount > 0 && !isUncheckable && (
         <IconButton
           icon="arrow-undo-outline"
           color="textSecondary"
-          label={t('undoLog', { name: habit.name })}
+          label={t('undoLog', { name })}
           isRepeatable
-          onPress={() => deleteHabitLogMutation.mutate(habitDay)}
+          onPress={() => addCount(-step)}
         />
       )}
       <Touchable
         role="checkbox"
-        aria-label={t('logToday', { name: habit.name })}
+        aria-label={t('logToday', { name })}
         aria-checked={isChecked}
         isRepeatable={!isChecked}
-        onPress={handlePress}
+        style={styles.ring}
+        onPress={isUncheckable ? uncheckToday : addStep}
+        onLongPress={openDaySheet}
       >
         <Pulse isActive={isChecked}>
           <ProgressRing
-            size={48}
+            size={isCompact ? 38 : 48}
             strokeWidth={4}
-            fraction={periodCount / habit.targetCount}
+            fraction={periodCount / targetCount}
             color={swatches[habit.color]}
             isFilled={isChecked}
           >
             <Icon
-              name={isChecked || habit.targetCount === 1 ? 'checkmark' : 'add'}
+              name={isChecked || isSingleStep ? 'checkmark' : 'add'}
               size={24}
               color={isChecked ? 'textInverse' : 'textSecondary'}
             />
           </ProgressRing>
         </Pulse>
       </Touchable>
+      {editedDay && <HabitDaySheet {...editedDay} onClose={() => setEditedDay(null)} />}
     </Row>
   )
 }

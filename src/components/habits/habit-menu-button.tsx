@@ -2,7 +2,7 @@ import type { StoredHabit } from '@/domain/habits/habit'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
 import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
-import { useDeleteHabitMutation, useSaveHabitMutation } from '@/hooks/queries/habits'
+import { useDeleteHabitMutation, useSetHabitArchivedMutation } from '@/hooks/queries/habits'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useDialogs } from '@/hooks/use-dialogs'
 
@@ -11,7 +11,7 @@ export function HabitMenuButton({ habit }: { habit: StoredHabit }) {
   const navigation = useAppNavigation()
   const { showMenu } = useDialogs()
   const confirmDelete = useSubjectDeletionConfirmation(habit.id)
-  const saveHabitMutation = useSaveHabitMutation()
+  const setHabitArchivedMutation = useSetHabitArchivedMutation()
   const deleteHabitMutation = useDeleteHabitMutation()
 
   async function requestDeletion() {
@@ -21,7 +21,7 @@ export function HabitMenuButton({ habit }: { habit: StoredHabit }) {
 
   function showHabitMenu() {
     const openEditor = () => navigation.navigate('HabitEditor', { habitId: habit.id })
-    const toggleArchived = () => saveHabitMutation.mutate({ ...habit, isArchived: !habit.isArchived })
+    const toggleArchived = () => setHabitArchivedMutation.mutate({ habitId: habit.id, isArchived: !habit.isArchived })
     showMenu({
       title: habit.name,
       actions: [

@@ -25,21 +25,24 @@ function WeekPills({ status }: { status: HabitStatus }) {
   return <DayPills days={days} />
 }
 
-function StatisticsRow({ status: { habit, bestStreak, completionRate, totalCount } }: { status: HabitStatus }) {
+function StatisticsRow({ status }: { status: HabitStatus }) {
+  const { habit, bestStreak, bestStreakPeriod, completionRate, totalCount } = status
   const { t } = useTranslation('habits')
   const { formatNumber } = useFormatters()
-  const { formatStreak } = useHabitFormatters()
+  const { formatCount, formatStreak } = useHabitFormatters()
   const isAnti = habit.kind === 'anti'
   const formatRate = (rate: number | null) => rate === null ? '—' : t('statistics.percent', { percent: Math.round(rate * 100) })
 
   return (
     <MetricRow>
-      <Metric title={t(isAnti ? 'statistics.bestRun' : 'statistics.best')} value={formatStreak(habit.period, bestStreak)} />
+      <Metric title={t(isAnti ? 'statistics.bestRun' : 'statistics.best')} value={formatStreak(bestStreakPeriod, bestStreak)} />
       {!isAnti && (
         <Metric
           title={t('statistics.rate')}
           value={formatRate(completionRate)}
-          detail={t('statistics.total', { count: totalCount })}
+          detail={habit.unit === ''
+            ? t('statistics.total', { count: totalCount })
+            : t('statistics.totalAmount', { amount: formatCount(habit, totalCount) })}
         />
       )}
       {isAnti && <Metric title={t('statistics.relapses')} value={formatNumber(totalCount)} />}
@@ -62,7 +65,7 @@ export function HabitStreakCard({ status }: { status: HabitStatus }) {
           <Text variant="heading" aria-label={`${t('statistics.current')}: ${streakText}`}>{streakText}</Text>
           <Text variant="small" color={isPeriodMet ? 'success' : 'textSecondary'}>{formatPeriodProgress(status)}</Text>
         </Column>
-        {isAnti ? <RelapseButton habit={habit} /> : <HabitCheckButton status={status} />}
+        {isAnti ? <RelapseButton status={status} /> : <HabitCheckButton status={status} />}
       </Row>
       {!isAnti && <WeekPills status={status} />}
       <Divider />

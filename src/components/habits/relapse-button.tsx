@@ -1,19 +1,20 @@
-import type { Habit } from '@/domain/habits/habit'
+import type { HabitStatus } from '@/domain/habits/habit'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
-import { useAddHabitLogMutation, useDeleteHabitLogMutation } from '@/hooks/queries/habits'
+import { useAddHabitCountMutation, useLogRelapseMutation } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { showUndoToast } from '@/lib/toast'
 
-export function RelapseButton({ habit }: { habit: Habit }) {
+/** Logs the day's first relapse, so that one Undo always restores the run. The calendar adds further ones. */
+export function RelapseButton({ status: { habit, todayCount } }: { status: HabitStatus }) {
   const { t } = useTranslation('habits')
-  const addHabitLogMutation = useAddHabitLogMutation()
-  const deleteHabitLogMutation = useDeleteHabitLogMutation()
+  const logRelapseMutation = useLogRelapseMutation()
+  const addHabitCountMutation = useAddHabitCountMutation()
   const habitDay = { habitId: habit.id, date: useTodayDate() }
 
   function logRelapse() {
-    addHabitLogMutation.mutate(habitDay, {
-      onSuccess: () => showUndoToast(t('anti.relapseLogged'), () => deleteHabitLogMutation.mutate(habitDay)),
+    logRelapseMutation.mutate(habitDay, {
+      onSuccess: () => showUndoToast(t('anti.relapseLogged'), () => addHabitCountMutation.mutate({ ...habitDay, count: -1 })),
     })
   }
 
@@ -23,6 +24,7 @@ export function RelapseButton({ habit }: { habit: Habit }) {
       accessibilityLabel={t('anti.relapsedNamed', { name: habit.name })}
       variant="secondary"
       isCompact
+      isDisabled={todayCount > 0}
       onPress={logRelapse}
     />
   )

@@ -1,7 +1,10 @@
+import type { JournalFilter } from '@/domain/journal/journal-entry'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
+import { Column, Row } from '@/components/ui/layout'
 import { List } from '@/components/ui/list'
 import { Notice } from '@/components/ui/notice'
 import { SearchField } from '@/components/ui/search-field'
@@ -9,6 +12,7 @@ import { Text } from '@/components/ui/text'
 import { useJournalDraftsQuery, useJournalEntriesQuery } from '@/hooks/queries/journal'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { JournalEntryCard } from './journal-entry-card'
+import { JournalFilterChips } from './journal-filter-chips'
 import { MoodPicker } from './mood-picker'
 
 /** Offers the unfinished draft if there is one, and otherwise starts an entry from a mood. */
@@ -18,7 +22,7 @@ function EntryPrompt() {
   const draft = useJournalDraftsQuery().data?.[0]
 
   if (draft) {
-    const openDraft = () => navigation.navigate('JournalEditor', { entryId: draft.entryId })
+    const openDraft = () => navigation.navigate('JournalEditor', { entryId: draft.entryId, date: draft.date })
     return <Notice icon="create-outline" message={t('draft.notice')} action={{ label: t('draft.open'), onPress: openDraft }} />
   }
   return (
@@ -32,19 +36,31 @@ function EntryPrompt() {
 export function JournalEntryList() {
   const { t } = useTranslation('journal')
   const [searchText, setSearchText] = useState('')
-  const query = useJournalEntriesQuery(searchText)
+  // null while the chips are hidden.
+  const [chipFilter, setChipFilter] = useState<JournalFilter | null>(null)
+  const query = useJournalEntriesQuery({ ...chipFilter, searchText })
+  const isUnfiltered = searchText === '' && chipFilter === null
 
   return (
     <List
       query={query}
       header={(
         <>
-          <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
-          {searchText === '' && <EntryPrompt />}
+          <Row>
+            <Column isFlexible><SearchField label={t('search')} value={searchText} onChange={setSearchText} /></Column>
+            <IconButton
+              icon={chipFilter ? 'close' : 'filter'}
+              label={t(chipFilter ? 'clearFilter' : 'filter')}
+              isFilled
+              onPress={() => setChipFilter(chipFilter ? null : {})}
+            />
+          </Row>
+          {chipFilter && <JournalFilterChips filter={chipFilter} onChange={setChipFilter} />}
+          {isUnfiltered && <EntryPrompt />}
         </>
       )}
       renderItem={entry => <JournalEntryCard entry={entry} />}
-      emptyState={searchText === ''
+      emptyState={isUnfiltered
         ? <EmptyState icon="book-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
         : <EmptyState icon="search-outline" title={t('noMatchTitle')} message={t('noMatchMessage')} />}
     />

@@ -19,8 +19,10 @@ import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
 import { MoodFace } from './mood-face'
+import { MoodYearCard } from './mood-year-card'
+import { TagMoodsCard } from './tag-moods-card'
 
-const DAY_COUNTS = [7, 30, 90]
+const DAY_COUNTS = [7, 30, 90, 365]
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.md },
@@ -59,7 +61,7 @@ function MoodCharts({ dailyMoods }: { dailyMoods: DailyMood[] }) {
   if (dailyMoods.length === 0)
     return <EmptyState icon="analytics-outline" title={t('trends.emptyTitle')} message={t('trends.emptyMessage')} />
   const averageMood = meanBy(dailyMoods, day => day.averageMood)
-  const points = dailyMoods.map(day => ({ label: formatDate(day.date, 'short'), value: day.averageMood }))
+  const points = dailyMoods.map(day => ({ date: day.date, label: formatDate(day.date, 'short'), value: day.averageMood }))
   return (
     <>
       <Card>
@@ -77,7 +79,8 @@ function MoodCharts({ dailyMoods }: { dailyMoods: DailyMood[] }) {
 export function MoodTrends() {
   const { t } = useTranslation('journal')
   const [dayCount, setDayCount] = useState(30)
-  const query = useDailyMoodsQuery(getTrailingRange(useTodayDate(), dayCount))
+  const dateRange = getTrailingRange(useTodayDate(), dayCount)
+  const query = useDailyMoodsQuery(dateRange)
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -87,6 +90,8 @@ export function MoodTrends() {
         onChange={setDayCount}
       />
       <QueryState query={query}>{dailyMoods => <MoodCharts dailyMoods={dailyMoods} />}</QueryState>
+      <TagMoodsCard dateRange={dateRange} />
+      <MoodYearCard />
     </ScrollView>
   )
 }

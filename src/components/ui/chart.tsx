@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react'
+import type { LocalDate } from '@/domain/date'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { BarChart as KitBarChart, LineChart as KitLineChart } from 'react-native-chart-kit/v2'
+import { toInstant, toLocalDate } from '@/domain/date'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
 
@@ -9,6 +11,8 @@ export interface ChartPoint {
   /** The x-axis label, unique within a chart. */
   label: string
   value: number
+  /** Set on every point of a line chart to space the points by time. */
+  date?: LocalDate
 }
 
 interface ChartProps {
@@ -33,8 +37,8 @@ function useKitProps({ points, color, formatValue }: ChartProps) {
   const { colors } = useTheme()
   const { formatNumber } = useFormatters()
   return {
-    data: points.map(({ label, value }) => ({ label, value })),
-    xKey: 'label' as const,
+    data: points.map(({ label, value, date }) => ({ x: date === undefined ? label : new Date(toInstant(date)), value })),
+    xKey: 'x' as const,
     yKey: 'value' as const,
     height: CHART_HEIGHT,
     legend: false,
@@ -82,6 +86,7 @@ export function BarChart(props: ChartProps) {
 export function LineChart({ valueRange, referenceLine, ...props }: LineChartProps) {
   const { colors } = useTheme()
   const kitProps = useKitProps(props)
+  const { formatDate } = useFormatters()
   const referenceLines = referenceLine
     ? [{ y: referenceLine.value, label: referenceLine.label, color: colors.danger, strokeDasharray: [4, 4] }]
     : []
@@ -95,6 +100,7 @@ export function LineChart({ valueRange, referenceLine, ...props }: LineChartProp
           yDomain={valueRange ?? { min: 'dataMin', max: 'dataMax', nice: true }}
           referenceLines={referenceLines}
           labelStrategy="skip"
+          formatXLabel={x => x instanceof Date ? formatDate(toLocalDate(x), 'short') : String(x)}
           showDots={props.points.length <= MAX_POINT_COUNT_WITH_DOTS}
         />
       )}

@@ -18,6 +18,9 @@ export interface DayMark {
   label: string
   fillColor?: string
   dotColors?: string[]
+  /** Fills the whole cell, so that consecutive dates form a band. */
+  backgroundColor?: string
+  isStruckThrough?: boolean
 }
 
 interface MonthCalendarProps {
@@ -37,9 +40,10 @@ const MAX_DOT_COUNT = 4
 
 const styles = StyleSheet.create({
   week: { gap: 0, marginVertical: 1 },
-  day: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
+  day: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', paddingTop: 3 },
   circle: { width: 36, height: 36, justifyContent: 'center', borderWidth: 2, borderRadius: RADIUS.pill },
-  dots: { flexDirection: 'row', gap: 2, paddingTop: 2 },
+  struckThrough: { textDecorationLine: 'line-through' },
+  dots: { flexDirection: 'row', gap: 2, height: 6, paddingTop: 1 },
   dot: { width: 5, height: 5, borderRadius: RADIUS.pill },
 })
 
@@ -47,7 +51,8 @@ function isDateDisabled(date: LocalDate, { minDate = date, maxDate = date }: Mon
   return date < minDate || date > maxDate
 }
 
-function DayNumber({ date, fillColor, isSelected }: { date: LocalDate, fillColor?: string, isSelected: boolean }) {
+function DayNumber({ date, mark, isSelected }: { date: LocalDate, mark?: DayMark, isSelected: boolean }) {
+  const { fillColor, isStruckThrough } = mark ?? {}
   const { colors } = useTheme()
   const isToday = useTodayDate() === date
   const defaultFillColor = isToday ? colors.fill : 'transparent'
@@ -59,6 +64,7 @@ function DayNumber({ date, fillColor, isSelected }: { date: LocalDate, fillColor
         color={fillColor ? 'textInverse' : 'text'}
         maxFontSizeMultiplier={1.3}
         isCentered
+        style={isStruckThrough && styles.struckThrough}
       >
         {Number(date.slice(-2))}
       </Text>
@@ -68,17 +74,18 @@ function DayNumber({ date, fillColor, isSelected }: { date: LocalDate, fillColor
 
 function DayCell({ date, ...calendarProps }: MonthCalendarProps & { date: LocalDate }) {
   const { formatDate } = useFormatters()
-  const { label, fillColor, dotColors = [] } = calendarProps.marks[date] ?? {}
+  const mark = calendarProps.marks[date]
+  const { label, backgroundColor, dotColors = [] } = mark ?? {}
   const isSelected = calendarProps.selectedDate === date
   return (
     <Touchable
       aria-label={[formatDate(date, 'long'), label].filter(Boolean).join(', ')}
       aria-selected={isSelected}
       disabled={isDateDisabled(date, calendarProps)}
-      style={styles.day}
+      style={[styles.day, { backgroundColor }]}
       onPress={() => calendarProps.onSelectDate(date)}
     >
-      <DayNumber date={date} fillColor={fillColor} isSelected={isSelected} />
+      <DayNumber date={date} mark={mark} isSelected={isSelected} />
       <View style={styles.dots}>
         {dotColors.slice(0, MAX_DOT_COUNT).map((backgroundColor, dotIndex) => (
           <View key={dotIndex} style={[styles.dot, { backgroundColor }]} />

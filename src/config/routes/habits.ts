@@ -3,4 +3,5 @@ export interface HabitsRouteParams {
   HabitEditor: { habitId: string } | undefined
   HabitOrder: undefined
   HabitArchive: undefined
+  HabitPauses: undefined
 }

@@ -4,13 +4,15 @@ import { listPageRows } from '@/db/paging'
 import { deleteRow, upsertRows } from '@/db/rows'
 
 const SELECT_GOALS = `
-  SELECT id, title, target, progress, unit, quick_add_amount AS quickAddAmount, due_date AS dueDate,
-    reminder_at AS reminderAt, reminder_frequency AS reminderFrequency
+  SELECT id, title, start_value AS startValue, target, progress, unit, quick_add_amount AS quickAddAmount, source,
+    source_start_date AS sourceStartDate, due_date AS dueDate, reminder_at AS reminderAt, reminder_frequency AS reminderFrequency
   FROM goals`
+
+const IS_COMPLETE = 'iif(target < start_value, progress <= target, progress >= target)'
 
 /** The nearest due date first. */
 export function listOpenGoals(executor: SqlExecutor) {
-  return executor.listRows<Goal>(`${SELECT_GOALS} WHERE progress < target ORDER BY due_date NULLS LAST, rowid`)
+  return executor.listRows<Goal>(`${SELECT_GOALS} WHERE NOT ${IS_COMPLETE} ORDER BY due_date NULLS LAST, rowid`)
 }
 
 /** The most recently created first. */
@@ -18,11 +20,15 @@ export function listCompletedGoalPage(executor: SqlExecutor, lastGoal: Goal | nu
   return listPageRows<Goal>(executor, {
     tableName: 'goals',
     selectSql: SELECT_GOALS,
-    conditions: [{ sql: 'progress >= target', params: [] }],
+    conditions: [{ sql: IS_COMPLETE, params: [] }],
     sortColumns: [],
     direction: 'DESC',
     lastRow: lastGoal,
   })
+}
+
+export function listSourcedGoals(executor: SqlExecutor) {
+  return executor.listRows<Goal>(`${SELECT_GOALS} WHERE source IS NOT NULL`)
 }
 
 export function findGoal(executor: SqlExecutor, goalId: string) {

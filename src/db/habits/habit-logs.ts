@@ -1,42 +1,47 @@
 import type { SqlExecutor } from '@/db/database'
-import type { DateRange, LocalDate } from '@/domain/date'
+import type { DateRange } from '@/domain/date'
 import type { HabitDay, HabitLog } from '@/domain/habits/habit'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { insertRows } from '@/db/rows'
-import { deleteOutdatedCheckpoint } from './habit-checkpoints'
+import { roundAmount } from '@/domain/habits/habit'
+import { getHabitRecords } from './habit-records'
 
 /** One log per date, newest first. */
-export function listHabitLogs(executor: SqlExecutor, habitId: string, { startDate, endDate }: DateRange) {
-  return executor.listRows<HabitLog>(
-    `SELECT habit_id AS habitId, date, count(*) AS count FROM habit_logs
-     WHERE habit_id = ? AND date BETWEEN ? AND ? GROUP BY date ORDER BY date DESC`,
-    [habitId, startDate, endDate],
-  )
+export async function listHabitLogs(executor: SqlExecutor, habitId: string, dateRange: DateRange): Promise<HabitLog[]> {
+  const { habitLogs } = await getHabitRecords(executor, habitId, dateRange)
+  return habitLogs.map(log => ({ habitId, ...log }))
 }
 
-/** One log per habit and date, newest first, from each habit's own start date up to `endDate`. */
-export function listHabitLogsSince(executor: SqlExecutor, startDateByHabitId: Record<string, LocalDate>, endDate: LocalDate) {
-  return executor.listRows<HabitLog>(
-    `SELECT habit_id AS habitId, date, count(*) AS count
-     FROM json_each(?) AS start CROSS JOIN habit_logs ON habit_id = start.key AND date BETWEEN start.value AND ?
-     GROUP BY date, habit_id ORDER BY date DESC, habit_id DESC`,
-    [JSON.stringify(startDateByHabitId), endDate],
-  )
+/** Adds each `count`, which must be positive, to its day. */
+export function insertHabitLogs(executor: SqlExecutor, habitLogs: readonly HabitLog[]) {
+  return insertRows(executor, 'habit_logs', habitLogs.map(({ habitId, date, count }) => ({ habitId, date, amount: count })))
 }
 
-/** Adds one to the day's count. */
-export async function insertHabitLog(transaction: SqlExecutor, { habitId, date }: HabitDay) {
-  await deleteOutdatedCheckpoint(transaction, { habitId, date })
-  await insertRows(transaction, 'habit_logs', [{ habitId, date }])
-}
-
-/** Subtracts one from the day's count, taking a manual log before a linked one. */
-export async function deleteHabitLog(transaction: SqlExecutor, { habitId, date }: HabitDay) {
-  await deleteOutdatedCheckpoint(transaction, { habitId, date })
-  await transaction.runStatement(
-    `DELETE FROM habit_logs WHERE rowid = (
-       SELECT rowid FROM habit_logs WHERE habit_id = ? AND date = ?
-       ORDER BY coalesce(workout_id, study_session_id) NULLS FIRST LIMIT 1
-     )`,
+/** Sets the day's count to the result of `computeCount`. A reduction takes manual logs before linked ones. */
+export async function updateHabitCount(
+  transaction: SqlExecutor,
+  { habitId, date }: HabitDay,
+  computeCount: (storedCount: number) => number,
+) {
+  const rows = await transaction.listRows<{ rowId: number, amount: number }>(
+    `SELECT rowid AS rowId, amount FROM habit_logs WHERE habit_id = ? AND date = ?
+     ORDER BY coalesce(workout_id, cardio_session_id, study_session_id) NULLS LAST, rowid`,
     [habitId, date],
   )
+  let remainingCount = roundAmount(computeCount(sumBy(rows, row => row.amount)))
+  const excessRowIds: number[] = []
+  for (const { rowId, amount } of rows) {
+    if (amount <= remainingCount)
+      remainingCount = roundAmount(remainingCount - amount)
+    else
+      excessRowIds.push(rowId)
+  }
+  if (excessRowIds.length > 0) {
+    await transaction.runStatement(
+      'DELETE FROM habit_logs WHERE rowid IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(excessRowIds)],
+    )
+  }
+  if (remainingCount > 0)
+    await insertHabitLogs(transaction, [{ habitId, date, count: remainingCount }])
 }

@@ -5,13 +5,20 @@ import { omit } from 'es-toolkit/object/omit'
 import { deleteRow, updateSortOrder, upsertRows } from '@/db/rows'
 
 const SELECT_HABITS = `
-  SELECT id, name, kind, period, target_count AS targetCount, weekdays, start_date AS startDate, color,
-    reminder_minute AS reminderMinute, linked_activity AS linkedActivity, is_archived AS isArchived,
+  SELECT id, name, kind, period, target_count AS targetCount, weekdays, past_rules AS pastRules, unit, step,
+    start_date AS startDate, color, icon, reminder_minutes AS reminderMinutes, linked_activity AS linkedActivity,
+    is_archived AS isArchived, (SELECT min(date) FROM habit_logs WHERE habit_id = habits.id) AS firstLogDate,
     iif(kind = 'anti', (SELECT max(date) FROM habit_logs WHERE habit_id = habits.id), NULL) AS lastRelapseDate
   FROM habits`
 
 function parseHabitRow(row: SqlRow<StoredHabit>): StoredHabit {
-  return { ...row, weekdays: row.weekdays === null ? null : JSON.parse(row.weekdays), isArchived: row.isArchived === 1 }
+  return {
+    ...row,
+    weekdays: row.weekdays === null ? null : JSON.parse(row.weekdays),
+    pastRules: JSON.parse(row.pastRules),
+    reminderMinutes: JSON.parse(row.reminderMinutes),
+    isArchived: row.isArchived === 1,
+  }
 }
 
 /** In the user's order; habits added since the last reordering come last. */
@@ -28,10 +35,14 @@ export async function findHabit(executor: SqlExecutor, habitId: string): Promise
   return row && parseHabitRow(row)
 }
 
-/** `lastRelapseDate` is derived from the logs, so it is not stored. */
-export function upsertHabit(executor: SqlExecutor, habit: StoredHabit) {
-  const weekdays = habit.weekdays && JSON.stringify(habit.weekdays)
-  return upsertRows(executor, 'habits', [{ ...omit(habit, ['lastRelapseDate']), weekdays }])
+/** `firstLogDate` and `lastRelapseDate` are derived from the logs. To archive or restore, call `updateHabitArchived`. */
+export function upsertHabits(executor: SqlExecutor, habits: readonly StoredHabit[]) {
+  return upsertRows(executor, 'habits', habits.map(habit => ({
+    ...omit(habit, ['firstLogDate', 'lastRelapseDate']),
+    weekdays: habit.weekdays && JSON.stringify(habit.weekdays),
+    pastRules: JSON.stringify(habit.pastRules),
+    reminderMinutes: JSON.stringify(habit.reminderMinutes),
+  })))
 }
 
 export function updateHabitOrder(executor: SqlExecutor, habitIds: string[]) {

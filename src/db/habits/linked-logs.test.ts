@@ -1,9 +1,12 @@
 import type { TestContext } from '@test/support/test-context'
 import type { StoredHabit } from '@/domain/habits/habit'
+import { createRun } from '@test/support/cardio'
 import { seedFinishedWorkout } from '@test/support/gym'
 import { seedHabit } from '@test/support/habits'
 import { createTestContext } from '@test/support/test-context'
 import { toInstant } from '@/domain/date'
+import { finishCardio, startCardio } from '@/services/cardio/active-cardio'
+import { deleteCardio, saveCardio } from '@/services/cardio/cardio-history'
 import { deleteWorkout } from '@/services/gym/delete-workout'
 import { listHabitLogs } from './habit-logs'
 import { upsertWorkoutHabitLogs } from './linked-logs'
@@ -46,5 +49,31 @@ describe('upsertWorkoutHabitLogs', () => {
     await logWorkout('2027-01-13')
     await deleteWorkout(context, { workoutId })
     expect(await listLogs(habitId)).toEqual([{ habitId, date: '2027-01-13', count: 1 }])
+  })
+})
+
+describe('a habit linked to cardio', () => {
+  let habitId: string
+  beforeEach(async () => {
+    habitId = await seedHabit(context, { linkedActivity: 'cardio' })
+  })
+
+  it('is logged when a session finishes', async () => {
+    await startCardio(context, { sessionId: 'run', type: createRun().segments[0]!.type })
+    context.clock.advanceBy(600_000)
+    await finishCardio(context, { sessionId: 'run' })
+    expect(await listLogs(habitId)).toEqual([{ habitId, date: '2027-01-13', count: 1 }])
+  })
+
+  it('follows the date of an edited session', async () => {
+    await saveCardio(context, createRun({ daysAgo: 1 }))
+    await saveCardio(context, createRun({ daysAgo: 3 }))
+    expect(await listLogs(habitId)).toEqual([{ habitId, date: '2027-01-10', count: 1 }])
+  })
+
+  it('loses the log of a deleted session', async () => {
+    await saveCardio(context, createRun())
+    await deleteCardio(context, 'run')
+    expect(await listLogs(habitId)).toEqual([])
   })
 })

@@ -1,7 +1,8 @@
 import type { TestContext } from '@test/support/test-context'
+import { seedJournalEntry } from '@test/support/journal'
 import { createTestContext } from '@test/support/test-context'
 import { range } from 'es-toolkit'
-import { listJournalPage, upsertJournalEntry } from './entries'
+import { listJournalPage } from './entries'
 
 let context: TestContext
 beforeEach(async () => {
@@ -10,7 +11,7 @@ beforeEach(async () => {
 
 async function seedEntries(texts: string[]) {
   for (const text of texts)
-    await upsertJournalEntry(context.database, { id: context.generateId(), date: '2027-01-13', minuteOfDay: 600, mood: 3, text })
+    await seedJournalEntry(context, { text })
 }
 
 describe('listJournalPage', () => {
@@ -24,14 +25,14 @@ describe('listJournalPage', () => {
     ['\' OR 1=1 --', []],
   ])('matches %j literally, ignoring case and accents', async (searchText, expectedTexts) => {
     await seedEntries(['Un café con Íñigo', 'Gave 100% [really]'])
-    const entries = await listJournalPage(context.database, searchText, null)
+    const entries = await listJournalPage(context.database, { searchText }, null)
     expect(entries.map(entry => entry.text)).toEqual(expectedTexts)
   })
 
   it('continues after lastEntry among entries of the same minute', async () => {
     await seedEntries(range(32).map(String))
-    const firstPage = await listJournalPage(context.database, '', null)
-    const secondPage = await listJournalPage(context.database, '', firstPage.at(-1)!)
+    const firstPage = await listJournalPage(context.database, {}, null)
+    const secondPage = await listJournalPage(context.database, {}, firstPage.at(-1)!)
     expect(secondPage.map(entry => entry.text)).toEqual(['1', '0'])
   })
 })

@@ -21,6 +21,7 @@ import { SYNC_MIGRATION } from './019-sync'
 import { LISTS_MIGRATION } from './020-lists'
 import { PROGRAMMES_MIGRATION } from './021-programmes'
 import { TRIP_SPLITS_MIGRATION } from './022-trip-splits'
+import { HABIT_HISTORY_MIGRATION } from './023-habit-history'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -46,4 +47,5 @@ export const MIGRATIONS: readonly Migration[] = [
   LISTS_MIGRATION,
   PROGRAMMES_MIGRATION,
   TRIP_SPLITS_MIGRATION,
+  HABIT_HISTORY_MIGRATION,
 ]

@@ -12,6 +12,8 @@ import { listColumns, listTableNames } from '@/db/schema'
 const MIGRATED_NAMES: string[] = [
   // Start-up consumes its row.
   'pending_restore',
+  'habit_checkpoints',
+  'habits.reminder_minute',
   'app_groups.first_unjudged_date',
   'trip_changes.change_id',
   'trip_changes.is_insert_only',

@@ -12,9 +12,10 @@ describe('getHabitDayStatus', () => {
     [{ period: 'weekly' }, '2027-01-12', 'skipped'],
     [{ kind: 'anti' }, '2027-01-11', 'missed'],
     [{ kind: 'anti' }, '2027-01-12', 'met'],
+    [{ kind: 'anti', startDate: '2027-01-13', firstLogDate: '2027-01-11' }, '2027-01-12', 'met'],
   ])('with %j and one log on 11 January, maps %s to %s', (overrides, date, expectedStatus) => {
     const habit = { ...createDefaultHabit('habit', '2027-01-10'), ...overrides }
     const habitLogs = [{ habitId: habit.id, date: '2027-01-11', count: 1 }]
-    expect(getHabitDayStatus({ habit, habitLogs }, date, '2027-01-13')).toBe(expectedStatus)
+    expect(getHabitDayStatus({ habit, habitLogs, skips: [] }, date, '2027-01-13')).toBe(expectedStatus)
   })
 })

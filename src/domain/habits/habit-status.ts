@@ -1,29 +1,32 @@
-import type { HabitCalendar, HabitLog, HabitStatus } from './habit'
+import type { DailyCount, HabitCalendar, HabitLog, HabitStatus } from './habit'
 import { orderBy } from 'es-toolkit/array/orderBy'
-import { getWeekday } from '@/domain/date'
-import { getLogCount, isScheduledWeekday } from './habit'
+import { findRangeOnDate, getLogCount, isScheduledWeekday, roundAmount } from './habit'
+import { getIndexWeekday, toDayIndex } from './period'
 import { computeHabitStatistics } from './streak'
 
 export function computeHabitStatus(
-  { habit, habitLogs, checkpoint }: Pick<HabitStatus, 'habit' | 'habitLogs' | 'checkpoint'>,
-  calendar: HabitCalendar,
+  { habit, habitLogs, skips, checkpoint }: Pick<HabitStatus, 'habit' | 'habitLogs' | 'skips' | 'checkpoint'>,
+  { todayDate, weekStartsOn }: HabitCalendar,
 ): HabitStatus {
+  const todaySkipReason = findRangeOnDate(skips, todayDate)?.reason ?? null
   return {
-    ...computeHabitStatistics({ habit, habitLogs, ...calendar }, checkpoint),
     id: habit.id,
     habit,
     checkpoint,
     habitLogs,
-    todayCount: getLogCount(habitLogs, calendar.todayDate),
-    isScheduledToday: isScheduledWeekday(habit, getWeekday(calendar.todayDate)),
+    skips,
+    todayCount: getLogCount(habitLogs, todayDate),
+    todaySkipReason,
+    isScheduledToday: todaySkipReason === null && isScheduledWeekday(habit, getIndexWeekday(toDayIndex(todayDate))),
+    ...computeHabitStatistics({ habit, habitLogs, skips, todayDate, weekStartsOn }, checkpoint),
   }
 }
 
 /** Adds `change.count`, which can be negative, to the log of `change.date`. */
-export function addLogCount(habitLogs: readonly HabitLog[], change: HabitLog): HabitLog[] {
-  const count = getLogCount(habitLogs, change.date) + change.count
+export function addLogCount(habitLogs: readonly DailyCount[], change: DailyCount): DailyCount[] {
+  const count = roundAmount(getLogCount(habitLogs, change.date) + change.count)
   const otherLogs = habitLogs.filter(log => log.date !== change.date)
-  return count > 0 ? orderBy([...otherLogs, { ...change, count }], ['date'], ['desc']) : otherLogs
+  return count > 0 ? orderBy([...otherLogs, { date: change.date, count }], ['date'], ['desc']) : otherLogs
 }
 
 /** Returns `status` itself when `change` concerns another habit, or a date that the checkpoint covers. */
@@ -33,5 +36,5 @@ export function applyLogChange(status: HabitStatus, change: HabitLog, calendar: 
     return status
   const habitLogs = addLogCount(status.habitLogs, change)
   const lastRelapseDate = habit.kind === 'anti' ? habitLogs[0]?.date ?? habit.lastRelapseDate : null
-  return computeHabitStatus({ habit: { ...habit, lastRelapseDate }, habitLogs, checkpoint }, calendar)
+  return computeHabitStatus({ ...status, habit: { ...habit, lastRelapseDate }, habitLogs }, calendar)
 }

@@ -8,6 +8,7 @@ function createHistory(overrides: Partial<Habit>, logDates: string[], calendar: 
   return {
     habit: { ...createDefaultHabit('habit', '2027-01-04'), ...overrides },
     habitLogs: logDates.map(date => ({ habitId: 'habit', date, count: 1 })),
+    skips: [],
     // A Wednesday.
     todayDate: '2027-01-13',
     weekStartsOn: 1,

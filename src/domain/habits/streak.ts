@@ -1,80 +1,95 @@
-import type { Habit, HabitCheckpoint, HabitHistory, HabitStatistics } from './habit'
-import { countDaysBetween } from '@/domain/date'
-import { getPeriodIndex, isScheduledPeriod } from './period'
+import type { HabitCheckpoint, HabitHistory, HabitPeriod, HabitStatistics } from './habit'
+import type { PeriodResult } from './period-results'
+import { sumBy } from 'es-toolkit/math/sumBy'
+import { roundAmount } from './habit'
+import { formatDayIndex, toDayIndex } from './period'
+import { listPeriodResults } from './period-results'
 
 type HabitTotals = Omit<HabitCheckpoint, 'date'>
 
+const DAY_COUNT_BY_PERIOD: Record<HabitPeriod, number> = { daily: 1, weekly: 7, monthly: 30 }
+
 /** Precedes every log. */
-export const INITIAL_CHECKPOINT: HabitCheckpoint
-  = { date: '0001-01-01', streak: 0, bestStreak: 0, metCount: 0, scheduledCount: 0, totalCount: 0 }
-
-/** Logs after `todayDate`, which a change of time zone can leave, are ignored. */
-function sumCountsByPeriod({ habit, habitLogs, todayDate, weekStartsOn }: HabitHistory): Map<number, number> {
-  const countByPeriod = new Map<number, number>()
-  for (const { habitId, date, count } of habitLogs) {
-    if (habitId === habit.id && date <= todayDate) {
-      const periodIndex = getPeriodIndex(habit.period, date, weekStartsOn)
-      countByPeriod.set(periodIndex, (countByPeriod.get(periodIndex) ?? 0) + count)
-    }
-  }
-  return countByPeriod
+export const INITIAL_CHECKPOINT: HabitCheckpoint = {
+  date: '0001-01-01',
+  streak: 0,
+  streakPeriod: 'daily',
+  bestStreak: 0,
+  bestStreakPeriod: 'daily',
+  metCount: 0,
+  scheduledCount: 0,
+  totalCount: 0,
 }
 
-/** Adds a scheduled period with `count` logs to `totals`. */
-function addPeriod(totals: HabitTotals, { kind, targetCount }: Habit, count: number) {
-  const isMet = kind === 'anti' ? count === 0 : count >= targetCount
+/** A running streak keeps its length when the period changes: 15 days become 2 weeks. */
+function convertStreak(totals: HabitTotals, period: HabitPeriod) {
+  if (period === totals.streakPeriod)
+    return
+  totals.streak = Math.floor(totals.streak * DAY_COUNT_BY_PERIOD[totals.streakPeriod] / DAY_COUNT_BY_PERIOD[period])
+  totals.streakPeriod = period
+  if (totals.bestStreak === 0)
+    totals.bestStreakPeriod = period
+}
+
+function addPeriod(totals: HabitTotals, { habit }: HabitHistory, { span, outcome }: PeriodResult) {
+  const { period } = span.rule
+  convertStreak(totals, period)
+  if (outcome === 'skipped')
+    return
   // The day after a relapse is one day since it.
-  const resetStreak = kind === 'anti' ? 1 : 0
-  totals.streak = isMet ? totals.streak + 1 : resetStreak
-  totals.bestStreak = Math.max(totals.bestStreak, totals.streak)
-  totals.metCount += Number(isMet)
+  const resetStreak = habit.kind === 'anti' ? 1 : 0
+  totals.streak = outcome === 'met' ? totals.streak + 1 : resetStreak
+  totals.metCount += Number(outcome === 'met')
   totals.scheduledCount++
-}
-
-/** Adds the periods before the current one to `checkpoint`. A log before `startDate` moves the start back. */
-function sumClosedPeriods(history: HabitHistory, { date, ...totals }: HabitCheckpoint) {
-  const { habit, todayDate, weekStartsOn } = history
-  const countByPeriod = sumCountsByPeriod(history)
-  const checkpointIndex = getPeriodIndex(habit.period, date, weekStartsOn)
-  const currentIndex = getPeriodIndex(habit.period, todayDate, weekStartsOn)
-  const startIndex = Math.min(getPeriodIndex(habit.period, habit.startDate, weekStartsOn), ...countByPeriod.keys())
-  const firstIndex = totals.totalCount > 0 ? checkpointIndex : Math.max(checkpointIndex, startIndex)
-
-  for (let periodIndex = firstIndex; periodIndex < currentIndex; periodIndex++) {
-    const count = countByPeriod.get(periodIndex) ?? 0
-    totals.totalCount += count
-    if (isScheduledPeriod(habit, periodIndex))
-      addPeriod(totals, habit, count)
+  if (totals.streak * DAY_COUNT_BY_PERIOD[period] > totals.bestStreak * DAY_COUNT_BY_PERIOD[totals.bestStreakPeriod]) {
+    totals.bestStreak = totals.streak
+    totals.bestStreakPeriod = period
   }
-  return { totals, currentIndex, currentCount: countByPeriod.get(currentIndex) ?? 0 }
 }
 
-/** Moves `checkpoint` to `history.todayDate`, which must start a period. `history` must hold the logs in between. */
-export function advanceHabitCheckpoint(history: HabitHistory, checkpoint: HabitCheckpoint): HabitCheckpoint {
-  return { ...sumClosedPeriods(history, checkpoint).totals, date: history.todayDate }
+/** Lists the periods from `checkpoint` to `history.todayDate`, and adds their logs to `totals.totalCount`. */
+function evaluateSinceCheckpoint(history: HabitHistory, { date: checkpointDate, ...totals }: HabitCheckpoint) {
+  const { habit, todayDate } = history
+  const habitLogs = history.habitLogs.filter(log => log.date >= checkpointDate && log.date <= todayDate)
+  // A log before `startDate` moves the start back.
+  const firstDate = habitLogs.reduce((date, log) => log.date < date ? log.date : date, habit.startDate)
+  const startIndex = toDayIndex(totals.totalCount > 0 || firstDate < checkpointDate ? checkpointDate : firstDate)
+  totals.totalCount = roundAmount(totals.totalCount + sumBy(habitLogs, log => log.count))
+  return { totals, results: listPeriodResults({ ...history, habitLogs }, { startIndex, endIndex: toDayIndex(todayDate) + 1 }) }
 }
 
-/** `history` must hold every log since `checkpoint`. */
+/** Moves `checkpoint` to `dayIndex`, a result of `getPeriodBoundary`. `history` must hold the records in between. */
+export function advanceHabitCheckpoint(history: HabitHistory, checkpoint: HabitCheckpoint, dayIndex: number): HabitCheckpoint {
+  const { totals, results } = evaluateSinceCheckpoint({ ...history, todayDate: formatDayIndex(dayIndex - 1) }, checkpoint)
+  results.forEach(result => addPeriod(totals, history, result))
+  return { ...totals, date: formatDayIndex(dayIndex) }
+}
+
+/** `history` must hold every record since `checkpoint`. */
 export function computeHabitStatistics(history: HabitHistory, checkpoint = INITIAL_CHECKPOINT): HabitStatistics {
   const { habit, todayDate } = history
-  const { totals, currentIndex, currentCount } = sumClosedPeriods(history, checkpoint)
-  const totalCount = totals.totalCount + currentCount
+  const { totals, results } = evaluateSinceCheckpoint(history, checkpoint)
+  const currentResult = results.pop()
+  results.forEach(result => addPeriod(totals, history, result))
   if (habit.kind === 'anti') {
-    const streak = Math.max(0, countDaysBetween(habit.lastRelapseDate ?? habit.startDate, todayDate))
-    return { streak, bestStreak: totals.bestStreak, totalCount, completionRate: null, periodCount: 0, isPeriodMet: false }
+    const { bestStreak, bestStreakPeriod, totalCount } = totals
+    const streak = Math.max(0, toDayIndex(todayDate) - toDayIndex(habit.lastRelapseDate ?? habit.startDate))
+    return { streak, bestStreak, bestStreakPeriod, totalCount, completionRate: null, periodCount: 0, isPeriodMet: false }
   }
 
-  const isPeriodMet = currentCount >= habit.targetCount
-  if (isPeriodMet && isScheduledPeriod(habit, currentIndex))
-    addPeriod(totals, habit, currentCount)
-  const { streak, bestStreak, metCount, scheduledCount } = totals
+  if (currentResult?.outcome === 'met')
+    addPeriod(totals, history, currentResult)
+  convertStreak(totals, habit.period)
+  const { streak, bestStreak, bestStreakPeriod, totalCount, metCount, scheduledCount } = totals
   const completionRate = scheduledCount === 0 ? null : metCount / scheduledCount
-  return { streak, bestStreak, totalCount, completionRate, periodCount: currentCount, isPeriodMet }
+  const periodCount = currentResult?.count ?? 0
+  const isPeriodMet = periodCount >= habit.targetCount
+  return { streak, bestStreak, bestStreakPeriod, totalCount, completionRate, periodCount, isPeriodMet }
 }
 
 /**
- * Counts consecutive met periods. The current period counts once it is met and breaks nothing while it is open;
- * unscheduled weekdays are skipped. For an anti-habit, counts calendar days since the last relapse or the start.
+ * Counts consecutive met periods. The current period counts once it is met and breaks nothing while it is open; skipped
+ * periods and unscheduled weekdays are left out. For an anti-habit, counts calendar days since the last relapse or the start.
  */
 export function computeHabitStreak(history: HabitHistory): number {
   return computeHabitStatistics(history).streak

@@ -9,6 +9,7 @@ export type Mood = typeof MOODS[number]
 export const MOOD_SWATCHES: Record<Mood, SwatchName> = { 1: 'red', 2: 'yellow', 3: 'purple', 4: 'blue', 5: 'green' }
 
 const MAX_ENTRY_LENGTH = 20_000
+export const MAX_JOURNAL_PHOTO_COUNT = 10
 
 export interface JournalEntry {
   id: string
@@ -16,6 +17,18 @@ export interface JournalEntry {
   minuteOfDay: number
   mood: Mood
   text: string
+  tagIds: string[]
+}
+
+export interface StoredJournalEntry extends JournalEntry {
+  photoPaths: string[]
+}
+
+/** An entry must match every field that is set. */
+export interface JournalFilter {
+  searchText?: string
+  mood?: Mood
+  tagId?: string
 }
 
 /** Unsaved input of the editor. */
@@ -41,5 +54,6 @@ export function createJournalEntrySchema({ optionalText, t }: FieldSchemas) {
     minuteOfDay: z.number(),
     mood: z.literal(MOODS).nullable().pipe(z.literal(MOODS, t('form.noMood', { ns: 'journal' }))),
     text: optionalText(MAX_ENTRY_LENGTH),
+    tagIds: z.array(z.string()),
   })
 }

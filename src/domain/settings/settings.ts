@@ -20,6 +20,10 @@ export const settingsSchema = z.object({
   shoppingListId: z.string().default(DEFAULT_LIST_ID),
   /** While the active workout is on screen. */
   isScreenKeptAwake: z.boolean().default(true),
+  isHabitListCompact: z.boolean().default(false),
+  isJournalLockEnabled: z.boolean().default(false),
+  /** The minute of the day of the journal's daily reminder. */
+  journalReminderMinute: z.int().min(0).max(1439).nullable().default(null),
   themeMode: z.enum(THEME_MODES).default('system'),
   /** null follows the phone's locale. */
   weekStartsOn: z.literal([0, 1, 2, 3, 4, 5, 6]).nullable().default(null),

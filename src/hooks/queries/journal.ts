@@ -1,25 +1,33 @@
 import type { RootParamList } from '@/config/routes'
 import type { DateRange, LocalDate } from '@/domain/date'
-import type { JournalEntry } from '@/domain/journal/journal-entry'
+import type { JournalFilter, StoredJournalEntry } from '@/domain/journal/journal-entry'
+import type { JournalTag } from '@/domain/journal/journal-tag'
 import { useQuery } from '@tanstack/react-query'
-import { deleteJournalDraft, listJournalDrafts, upsertJournalDraft } from '@/db/journal/drafts'
-import { deleteJournalEntry, listDailyMoods, listJournalEntriesOnDate, listJournalPage } from '@/db/journal/entries'
+import { listJournalDrafts, upsertJournalDraft } from '@/db/journal/drafts'
+import { listDailyMoods, listJournalEntriesOnDate, listJournalPage } from '@/db/journal/entries'
+import { deleteJournalTag, listJournalTags, listTagMoods, upsertJournalTags } from '@/db/journal/tags'
+import { getTagName } from '@/domain/journal/journal-tag'
 import { useServices } from '@/hooks/use-services'
+import { i18n } from '@/lib/i18n'
 import { rootKeys } from '@/lib/query-keys'
-import { loadJournalEditorState, saveJournalEntry } from '@/services/journal/journal-editor'
+import { deleteJournalEntry, discardJournalDraft, loadJournalEditorState, saveJournalEntry } from '@/services/journal/journal-editor'
+import { setJournalLockEnabled, unlockJournal } from '@/services/journal/journal-lock'
+import { addJournalPhotos, deleteJournalPhoto } from '@/services/journal/journal-photos'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const journalKeys = {
-  list: (searchText: string) => [...rootKeys.journal, 'list', searchText],
+  list: (filter: JournalFilter) => [...rootKeys.journal, 'list', filter],
+  tags: [...rootKeys.journal, 'tags'],
+  tagMoods: (dateRange: DateRange) => [...rootKeys.journal, 'tag-moods', dateRange],
   day: (date: LocalDate) => [...rootKeys.journal, 'day', date],
   moods: (dateRange: DateRange) => [...rootKeys.journal, 'moods', dateRange],
   editor: (params: RootParamList['JournalEditor']) => [...rootKeys.journalDrafts, 'editor', params],
 }
 
-export function useJournalEntriesQuery(searchText: string) {
-  return usePagedQuery<JournalEntry>(
-    journalKeys.list(searchText),
-    (database, lastEntry) => listJournalPage(database, searchText, lastEntry),
+export function useJournalEntriesQuery(filter: JournalFilter) {
+  return usePagedQuery<StoredJournalEntry>(
+    journalKeys.list(filter),
+    (database, lastEntry) => listJournalPage(database, filter, lastEntry),
   )
 }
 
@@ -29,6 +37,15 @@ export function useJournalDayQuery(date: LocalDate) {
 
 export function useDailyMoodsQuery(dateRange: DateRange) {
   return useDatabaseQuery(journalKeys.moods(dateRange), database => listDailyMoods(database, dateRange))
+}
+
+export function useJournalTagsQuery() {
+  return useDatabaseQuery(journalKeys.tags, async database =>
+    (await listJournalTags(database)).map((tag): JournalTag => ({ id: tag.id, name: getTagName(tag, i18n.t) })))
+}
+
+export function useTagMoodsQuery(dateRange: DateRange) {
+  return useDatabaseQuery(journalKeys.tagMoods(dateRange), database => listTagMoods(database, dateRange))
 }
 
 export function useJournalDraftsQuery() {
@@ -45,8 +62,8 @@ export function useSaveJournalDraftMutation() {
   return useDatabaseMutation(upsertJournalDraft, ['journalDrafts'])
 }
 
-export function useDeleteJournalDraftMutation() {
-  return useDatabaseMutation(deleteJournalDraft, ['journalDrafts'])
+export function useDiscardJournalDraftMutation() {
+  return useServiceMutation(discardJournalDraft)
 }
 
 export function useSaveJournalEntryMutation() {
@@ -54,5 +71,29 @@ export function useSaveJournalEntryMutation() {
 }
 
 export function useDeleteJournalEntryMutation() {
-  return useDatabaseMutation(deleteJournalEntry, ['journalEntries'])
+  return useServiceMutation(deleteJournalEntry)
+}
+
+export function useAddJournalPhotosMutation() {
+  return useServiceMutation(addJournalPhotos)
+}
+
+export function useDeleteJournalPhotoMutation() {
+  return useServiceMutation(deleteJournalPhoto)
+}
+
+export function useUnlockJournalMutation() {
+  return useServiceMutation(unlockJournal)
+}
+
+export function useSetJournalLockEnabledMutation() {
+  return useServiceMutation(setJournalLockEnabled)
+}
+
+export function useSaveJournalTagMutation() {
+  return useDatabaseMutation((transaction, tag: JournalTag) => upsertJournalTags(transaction, [tag]), ['journalEntries'])
+}
+
+export function useDeleteJournalTagMutation() {
+  return useDatabaseMutation(deleteJournalTag, ['journalEntries'])
 }

@@ -5,6 +5,7 @@ import { env } from '@/config/env'
 import { reportCrash } from './crash-reporting'
 import { createExactAlarmPermission } from './exact-alarms'
 import { readDeviceLocale } from './expo-device-locale'
+import { createExpoDeviceLock } from './expo-device-lock'
 import { createExpoDocuments } from './expo-documents'
 import { createExpoFileStore } from './expo-file-store'
 import { createExpoNotifications } from './expo-notifications'
@@ -29,6 +30,7 @@ export function createCoreAdapters(): CoreDependencies {
     computeSha256,
     notifications: createExpoNotifications(),
     exactAlarms: createExactAlarmPermission(),
+    deviceLock: createExpoDeviceLock(),
     fileStore: createExpoFileStore(),
     photoPicker: createExpoPhotoPicker(),
     documents: createExpoDocuments(),

@@ -1,11 +1,12 @@
 import type { CardioSegment, CardioSession, CardioType } from '@/domain/cardio/cardio-session'
 import type { ServiceContext } from '@/services/dependencies'
 import { findActiveCardioSession, insertCardioSessions, updateCardioSession } from '@/db/cardio/cardio-sessions'
+import { upsertCardioHabitLogs } from '@/db/habits/linked-logs'
 import { insertPendingHealthRecord } from '@/db/health/health-records'
 import { finishSession, pauseTimer, resumeTimer, startNextSegment } from '@/domain/cardio/cardio-session'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
-import { commitWrite } from '@/services/commit-write'
+import { commitWrite, emitChanges } from '@/services/commit-write'
 
 export interface CardioParams {
   sessionId: string
@@ -38,8 +39,10 @@ function editActiveSession(
       return
     const session = applyEdit(activeSession, occurredAt)
     await updateCardioSession(transaction, session)
-    if (session.endedAt !== null)
+    if (session.endedAt !== null) {
+      await upsertCardioHabitLogs(transaction, session)
       await insertPendingHealthRecord(transaction, sessionId, 'phone')
+    }
   })
 }
 
@@ -63,5 +66,5 @@ export function editCardioSegment(
 
 export async function finishCardio(context: ServiceContext, params: CardioParams) {
   await editActiveSession(context, params, finishSession)
-  context.dataChanges.emit('healthQueue')
+  emitChanges(context, ['habits', 'healthQueue'])
 }

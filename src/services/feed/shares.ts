@@ -45,7 +45,7 @@ export async function loadShareDraft(executor: SqlExecutor, subject: ShareSubjec
     case 'workout':
       return loadWorkoutDraft(executor, subject.id)
     case 'goal':
-      return { payload: pick(subject, ['kind', 'name', 'progress', 'target', 'unit']), photos: [] }
+      return { payload: pick(subject, ['kind', 'name', 'startValue', 'progress', 'target', 'unit']), photos: [] }
     case 'streak':
       return { payload: pick(subject, ['kind', 'name', 'count', 'period', 'isAntiHabit']), photos: [] }
   }

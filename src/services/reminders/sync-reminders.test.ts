@@ -31,14 +31,14 @@ describe('reconciliation', () => {
   })
 
   it('keeps reminding of a daily habit while the app does not run', async () => {
-    await seedHabit(context, { reminderMinute: EVENING_MINUTE })
+    await seedHabit(context, { reminderMinutes: [EVENING_MINUTE] })
     await syncReminders(context)
     context.clock.setNow(toInstant('2027-12-01'))
     expect(await listPendingSummaries(context)).toEqual(['2027-12-01 18:00 Read'])
   })
 
   it('schedules every pending reminder again in a new process', async () => {
-    await seedHabit(context, { reminderMinute: EVENING_MINUTE })
+    await seedHabit(context, { reminderMinutes: [EVENING_MINUTE] })
     await syncReminders(context)
     const scheduleSpy = jest.spyOn(context.notifications, 'scheduleNotification')
     await syncReminders({ ...context, reconciledIdPrefixes: new Set() })
@@ -46,7 +46,7 @@ describe('reconciliation', () => {
   })
 
   it('schedules nothing again when nothing changed', async () => {
-    await seedHabit(context, { reminderMinute: EVENING_MINUTE })
+    await seedHabit(context, { reminderMinutes: [EVENING_MINUTE] })
     await syncReminders(context)
     const scheduleSpy = jest.spyOn(context.notifications, 'scheduleNotification')
     await syncReminders(context)
@@ -76,7 +76,7 @@ describe('reconciliation', () => {
   })
 
   it('cancels the reminders of a deleted item', async () => {
-    const habitId = await seedHabit(context, { reminderMinute: EVENING_MINUTE })
+    const habitId = await seedHabit(context, { reminderMinutes: [EVENING_MINUTE] })
     await syncReminders(context)
     await deleteHabit(context.database, habitId)
     expect(await syncAndList()).toEqual([])
@@ -91,24 +91,24 @@ describe('habit reminders', () => {
     ['a partial week', { period: 'weekly', targetCount: 3 }, '2027-01-14 18:00 Read'],
     ['a met month', { period: 'monthly' }, '2027-02-01 18:00 Read'],
   ])('picks the next reminder after today’s log makes %s', async (_description, overrides, expectedSummary) => {
-    await seedHabit(context, { reminderMinute: EVENING_MINUTE, ...overrides }, ['2027-01-13'])
+    await seedHabit(context, { reminderMinutes: [EVENING_MINUTE], ...overrides }, ['2027-01-13'])
     expect(await syncAndList(1)).toEqual([expectedSummary])
   })
 
   it('reminds only on scheduled weekdays', async () => {
-    await seedHabit(context, { reminderMinute: EVENING_MINUTE, weekdays: [0, 5] })
+    await seedHabit(context, { reminderMinutes: [EVENING_MINUTE], weekdays: [0, 5] })
     expect(await syncAndList()).toEqual(['2027-01-15 18:00 Read', '2027-01-17 18:00 Read'])
   })
 
   it('does not remind of an archived habit', async () => {
-    await seedHabit(context, { reminderMinute: EVENING_MINUTE, isArchived: true })
+    await seedHabit(context, { reminderMinutes: [EVENING_MINUTE], isArchived: true })
     expect(await syncAndList()).toEqual([])
   })
 
   it.each(TEST_TIME_ZONES)('keeps the local time across DST in %s', async (timeZone) => {
     setTimeZone(timeZone)
     context.clock.setNow(toInstant('2027-03-01'))
-    await seedHabit(context, { reminderMinute: EVENING_MINUTE }, ['2027-03-01'])
+    await seedHabit(context, { reminderMinutes: [EVENING_MINUTE] }, ['2027-03-01'])
     expect((await syncAndList()).at(-1)).toBe('2027-04-19 18:00 Read')
   })
 })

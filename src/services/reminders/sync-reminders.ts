@@ -11,12 +11,14 @@ import { i18n } from '@/lib/i18n'
 import { listEventReminders } from './event-reminders'
 import { listGoalReminders } from './goal-reminders'
 import { listHabitReminders } from './habit-reminders'
+import { listJournalReminders } from './journal-reminders'
 import { reconcileNotifications } from './reconcile-notifications'
 import { listSchoolReminders } from './school-reminders'
 
 const REMINDER_SOURCES: ((context: ServiceContext) => Promise<Reminder[]>)[] = [
   listHabitReminders,
   listGoalReminders,
+  listJournalReminders,
   listSchoolReminders,
   listEventReminders,
 ]

@@ -5,6 +5,7 @@ import { BACKUP_TABLES } from '@/db/settings/backup-tables'
 import { countTableRows, listPageRanges, listPhotoPaths, listTableRows } from '@/db/settings/table-rows'
 import { toLocalDate } from '@/domain/date'
 import { BACKUP_FORMAT_VERSION, getPagePath, MANIFEST_PATH, SETTINGS_PATH } from '@/domain/settings/backup'
+import { requireUnlockedJournal } from '@/services/journal/journal-lock'
 import { deleteStagedFiles, STAGED_CONTENT_DIRECTORY, STAGING_DIRECTORY } from './backup-staging'
 import { findPhotoBytes } from './photo-files'
 
@@ -85,6 +86,7 @@ async function writeArchive(context: ServiceContext, archivePath: string, onProg
 
 /** Writes the backup archive and opens the share sheet. */
 export async function exportBackup(context: ServiceContext, onProgress: ProgressListener): Promise<BackupManifest> {
+  await requireUnlockedJournal(context)
   const archivePath = `${STAGING_DIRECTORY}/daykeel-backup-${toLocalDate(context.clock.getNow())}.zip`
   const manifest = await writeArchive(context, archivePath, onProgress)
   // The archive stays on disk, because the receiving app can still be reading it after the share sheet closes.

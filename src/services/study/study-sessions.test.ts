@@ -31,7 +31,7 @@ describe('study notifications', () => {
   })
 
   it('leaves one of 64 requests free during the longest session', async () => {
-    await seedHabit(context, { reminderMinute: 18 * 60 })
+    await seedHabit(context, { reminderMinutes: [18 * 60] })
     await startStudySession(context, { ...DEFAULT_STUDY_PLAN, roundCount: 12 })
     expect(await listPendingSummaries(context)).toHaveLength(63)
   })
