@@ -22,7 +22,7 @@ describe('the phone’s locale', () => {
 
     await renderApp(context)
 
-    expect(screen.getByLabelText('Bench Press (Barbell), serie 1, Peso')).toHaveDisplayValue('62,5')
+    expect(screen.getByLabelText('Press de banca (barra), serie 1, Peso')).toHaveDisplayValue('62,5')
   })
 
   it('falls back to English text for another language', async () => {

@@ -18,9 +18,10 @@ describe('a launch with the current catalogue installed', () => {
     const modulePaths = [
       '@/locales/en/common.json',
       '@/assets/exercises.json',
+      '@/assets/exercises-es.json',
       '@/assets/country-shapes.json',
     ]
-    await upsertCatalogue(await openDatabase(await openSqlDriver()), CATALOGUE_VERSION, [])
+    await upsertCatalogue(await openDatabase(await openSqlDriver()), `${CATALOGUE_VERSION}-en`, [])
     const context = await createAppContext({ openSqlDriver })
     context.settingsStore.setState({ dashboardCards: [...CARD_TYPES] })
 

@@ -110,7 +110,7 @@ describe('a workout started on the phone', () => {
 
     await issueCommand({ type: 'setUnits', weightUnit: 'lb', distanceUnit: 'km' })
 
-    expect(screen.getByDisplayValue('220.46')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Bench Press (Barbell) set 1, Weight')).toHaveDisplayValue('220.46')
   })
 
   it('applies a duplicated command once', async () => {

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { CatalogueExercise, Exercise, ExerciseDefinition } from '@/domain/gym/exercise'
 import { uniq } from 'es-toolkit/array/uniq'
-import { deleteRow, updateRow, upsertRows } from '@/db/rows'
+import { deleteRow, updateRow, updateRows, upsertRows } from '@/db/rows'
 import { toNameKey } from '@/domain/gym/exercise-names'
 
 const IS_REFERENCED = `(
@@ -15,7 +15,7 @@ export function toSearchText(nameKeys: readonly string[]): string {
 }
 
 function toExerciseRow(exercise: CatalogueExercise, catalogueIndex: number | null) {
-  const nameKeys = [exercise.name, ...exercise.aliases].map(toNameKey)
+  const nameKeys = uniq([exercise.name, ...exercise.aliases].map(toNameKey))
   return {
     id: exercise.id,
     name: exercise.name,
@@ -41,11 +41,11 @@ async function upsertExerciseRows(executor: SqlExecutor, rows: ReturnType<typeof
   await upsertSearchWords(executor, rows)
 }
 
-/** Matches a name or an alias by `toNameKey`. An exercise with that name wins over one with that alias. */
+/** Matches a name or an alias by `toNameKey`. A name wins over an alias, and a custom exercise over the catalogue. */
 export async function findExerciseIdByName(executor: SqlExecutor, name: string): Promise<string | null> {
   const nameKey = toNameKey(name)
   const row = await executor.findRow<{ id: string }>(
-    'SELECT id FROM exercises WHERE instr(search_text, ?) ORDER BY name_key <> ?, is_archived LIMIT 1',
+    'SELECT id FROM exercises WHERE instr(search_text, ?) ORDER BY name_key <> ?, is_archived, catalogue_index LIMIT 1',
     [`| ${nameKey} |`, nameKey],
   )
   return row?.id ?? null
@@ -56,10 +56,21 @@ export async function findCatalogueVersion(executor: SqlExecutor): Promise<strin
   return row?.version ?? null
 }
 
+/** The rules of `toNameKey` can change together with the catalogue. */
+async function updateCustomNameKeys(executor: SqlExecutor) {
+  const exercises = await executor.listRows<Pick<Exercise, 'id' | 'name'>>(
+    'SELECT id, name FROM exercises WHERE catalogue_index IS NULL',
+  )
+  const rows = exercises.map(({ id, name }) => ({ id, nameKey: toNameKey(name), searchText: toSearchText([toNameKey(name)]) }))
+  await updateRows(executor, 'exercises', rows)
+  await upsertSearchWords(executor, rows)
+}
+
 /** An exercise that `catalogue` no longer lists is archived, so that history can still refer to it. */
 export async function upsertCatalogue(executor: SqlExecutor, version: string, catalogue: readonly CatalogueExercise[]) {
   await executor.runStatement('UPDATE exercises SET is_archived = 1 WHERE catalogue_index IS NOT NULL')
   await upsertExerciseRows(executor, catalogue.map(toExerciseRow))
+  await updateCustomNameKeys(executor)
   await upsertRows(executor, 'exercise_catalogue', [{ id: 1, version }])
 }
 

@@ -14,6 +14,8 @@ const MIGRATED_NAMES: string[] = [
   'pending_restore',
   'habit_checkpoints',
   'habits.reminder_minute',
+  'exercise_catalogue',
+  'exercises.search_text',
   'app_groups.first_unjudged_date',
   'trip_changes.change_id',
   'trip_changes.is_insert_only',

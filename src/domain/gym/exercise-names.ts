@@ -1,5 +1,4 @@
 import { uniq } from 'es-toolkit/array/uniq'
-import Fuse from 'fuse.js'
 import { tokenizeText } from '@/domain/text'
 
 /** Abbreviations, synonyms, other spellings, irregular plurals and compounds that are also written as two words. */
@@ -31,36 +30,41 @@ const CANONICAL_WORDS = new Map(Object.entries({
   stepup: ['step', 'up'],
 }))
 
-const FUSE_OPTIONS = { threshold: 0.45, ignoreLocation: true }
+export const SPELLING_VARIANTS = [...CANONICAL_WORDS.keys()]
 
-function removePluralSuffix(word: string): string {
-  return word.length > 2 && word.endsWith('s') && !word.endsWith('ss') ? word.slice(0, -1) : word
+/** Spanish words that people leave out, as in "press banca". */
+const STOP_WORDS = new Set(['al', 'con', 'de', 'del', 'el', 'en', 'la', 'las', 'los'])
+
+/** Spanish plurals such as "elevaciones", "talones" and "laterales". */
+const ES_PLURAL_PATTERN = /(?:ion|alon|\w{3}(?:al|ar|or))es$/
+
+export function removePluralSuffix(word: string): string {
+  if (word.length <= 2 || !word.endsWith('s') || word.endsWith('ss'))
+    return word
+  return word.slice(0, ES_PLURAL_PATTERN.test(word) ? -2 : -1)
 }
 
-export function tokenizeExerciseName(name: string): string[] {
+/** True for a valid word that no name key holds, because `toWordTokens` replaces or drops it. */
+export function isReplacedWord(word: string): boolean {
+  return CANONICAL_WORDS.has(word) || STOP_WORDS.has(word)
+}
+
+export function toWordTokens(word: string): string[] {
+  const singular = removePluralSuffix(word)
+  return STOP_WORDS.has(word) ? [] : CANONICAL_WORDS.get(singular) ?? [singular]
+}
+
+export function splitExerciseName(name: string): string[] {
   // "Low to high" and "high to low" name different exercises, so they must differ by more than word order.
-  const words = tokenizeText(name.replace(/low[ -]to[ -]high/i, '$& upward').replace(/\bone(?=[ -](?:arm|leg))/i, 'single'))
-  return uniq(words.map(removePluralSuffix).flatMap(word => CANONICAL_WORDS.get(word) ?? word))
+  return tokenizeText(name.replace(/low[ -]to[ -]high/i, '$& upward').replace(/\bone(?=[ -](?:arm|leg))/i, 'single'))
 }
 
 export function joinNameKey(words: readonly string[]): string {
-  return [...words].sort().join(' ')
+  return uniq(words).sort().join(' ')
 }
 
 /** Equal for names that differ only in case, accents, punctuation, plurals or word order. */
 export function toNameKey(name: string): string {
   // A name without letters or digits is its own key.
-  return joinNameKey(tokenizeExerciseName(name)) || name
-}
-
-function sortLetters(word: string): string {
-  return [...word].sort().join('')
-}
-
-/** Returns the tokens of the closest known word or compound, the earliest on a tie, or `word` when none is close. */
-export function correctWord(word: string, knownWords: readonly string[]): string[] {
-  const candidates = [...knownWords, ...CANONICAL_WORDS.keys()].filter(candidate => candidate[0] === word[0])
-  // Fuse counts two swapped letters as two errors.
-  const transposedWord = candidates.find(candidate => sortLetters(candidate) === sortLetters(word))
-  return tokenizeExerciseName(transposedWord ?? new Fuse(candidates, FUSE_OPTIONS).search(word)[0]?.item ?? word)
+  return joinNameKey(splitExerciseName(name).flatMap(toWordTokens)) || name
 }

@@ -79,6 +79,9 @@ export interface CatalogueExercise extends ExerciseDefinition {
   aliases: string[]
 }
 
+/** An entry of src/assets/exercises-es.json, which lists the same IDs in the same order. */
+export type ExerciseTranslation = Pick<CatalogueExercise, 'id' | 'name' | 'aliases' | 'description'>
+
 export interface Exercise extends ExerciseDefinition {
   isCustom: boolean
   isArchived: boolean
@@ -88,6 +91,8 @@ export interface Exercise extends ExerciseDefinition {
 
 export interface ExerciseSearchResult extends Pick<Exercise, 'id' | 'name' | 'primaryMuscles' | 'equipment' | 'setMetricKind'> {
   resultIndex: number
+  /** The search found it only after treating every word as a possible typo. */
+  isSecondPass: boolean
 }
 
 export interface ExerciseFilter {

@@ -5,18 +5,23 @@ import { findNextRoutine } from '@/domain/gym/routine-schedule'
 import { useRoutinesQuery } from '@/hooks/queries/routines'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
+import { showErrorToast } from '@/lib/toast'
 import { useStartWorkout } from './use-start-workout'
 
 /** Returns a function that offers the routines, the next one first. Without routines, it starts an empty workout. */
 export function useStartWorkoutMenu() {
   const { t } = useTranslation('gym')
   const { showMenu } = useDialogs()
-  const { data: routines = [] } = useRoutinesQuery()
+  const routinesQuery = useRoutinesQuery()
   const todayDate = useTodayDate()
   const startWorkout = useStartWorkout()
   const startEmptyWorkout = () => startWorkout({ kind: 'empty' })
 
-  return () => {
+  return async () => {
+    // A tap just after launch can precede the first read.
+    const { data: routines, error } = routinesQuery.data ? routinesQuery : await routinesQuery.refetch()
+    if (!routines)
+      return showErrorToast(error)
     const nextRoutine = findNextRoutine(routines, todayDate)
     if (!nextRoutine)
       return startEmptyWorkout()
