@@ -39,7 +39,7 @@ function TrendChart({ kind, points, dateStyle }: TrendChartProps) {
   })
   const chartPoints = chunk(points, Math.ceil(points.length / MAX_CHART_POINT_COUNT))
     .map(bucket => bucket.at(-1)!)
-    .map(point => ({ label: formatDate(point.date, dateStyle), value: convertToUnit(point[seriesName], unit) }))
+    .map(point => ({ date: point.date, label: formatDate(point.date, dateStyle), value: convertToUnit(point[seriesName], unit) }))
   return (
     <>
       <MetricRow>
