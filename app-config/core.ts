@@ -42,6 +42,7 @@ export const coreConfig: ExpoConfig = {
     'expo-local-authentication',
     'expo-sqlite',
     'expo-background-task',
+    ['expo-calendar', { remindersPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: '#2563EB' }],
     ['expo-splash-screen', { image: './src/assets/icon-foreground.png', imageWidth: 220, backgroundColor: '#09090B' }],

@@ -1,6 +1,8 @@
 /** The text of the iOS permission prompts. The watch's is in targets/watch. */
 const en = {
   NSBluetoothAlwaysUsageDescription: 'Daykeel uses Bluetooth to find friends next to you while the Nearby screen is open.',
+  NSCalendarsFullAccessUsageDescription: 'Daykeel shows the calendars you choose in your agenda. It never changes them.',
+  NSCalendarsUsageDescription: 'Daykeel shows the calendars you choose in your agenda. It never changes them.',
   NSCameraUsageDescription: 'Daykeel uses the camera for the photos you add and to scan a friend’s QR code.',
   NSFaceIDUsageDescription: 'Daykeel uses Face ID to unlock your journal.',
   NSHealthShareUsageDescription: 'Daykeel shows your heart rate and active calories for your workouts.',
@@ -11,6 +13,8 @@ const en = {
 
 const es: typeof en = {
   NSBluetoothAlwaysUsageDescription: 'Daykeel usa Bluetooth para encontrar amigos a tu lado mientras buscas gente cerca.',
+  NSCalendarsFullAccessUsageDescription: 'Daykeel muestra en tu agenda los calendarios que elijas. Nunca los modifica.',
+  NSCalendarsUsageDescription: 'Daykeel muestra en tu agenda los calendarios que elijas. Nunca los modifica.',
   NSCameraUsageDescription: 'Daykeel usa la cámara para las fotos que añades y para escanear el QR de un amigo.',
   NSFaceIDUsageDescription: 'Daykeel usa Face ID para desbloquear tu diario.',
   NSHealthShareUsageDescription: 'Daykeel muestra tu frecuencia cardiaca y tus calorías activas en tus entrenos.',

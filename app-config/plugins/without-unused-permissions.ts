@@ -4,6 +4,8 @@ import { AndroidConfig, withAndroidManifest, withEntitlementsPlist, withInfoPlis
 const UNUSED_ANDROID_PERMISSIONS = [
   // The system pickers grant access per file.
   'android.permission.READ_EXTERNAL_STORAGE',
+  // The phone's calendars are only read.
+  'android.permission.WRITE_CALENDAR',
   // NetInfo's Wi-Fi details.
   'android.permission.ACCESS_WIFI_STATE',
   // expo-screen-capture's screenshot listener.

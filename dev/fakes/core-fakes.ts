@@ -2,6 +2,7 @@ import type { CoreDependencies } from '@/platform/core-dependencies'
 import { createEmitter } from '@/lib/emitter'
 import { createFakeClock } from './fake-clock'
 import { createFakeConnectivity } from './fake-connectivity'
+import { createFakeDeviceCalendars } from './fake-device-calendars'
 import { createFakeDeviceLock } from './fake-device-lock'
 import { createFakeArchiver, createFakeDocuments } from './fake-documents'
 import { createFakeFileStore } from './fake-file-store'
@@ -37,6 +38,7 @@ export function createCoreFakes(environment: FakeEnvironment) {
     ...environment,
     clock,
     connectivity: createFakeConnectivity(),
+    deviceCalendars: createFakeDeviceCalendars(createFakePermission(keyValueStore, 'calendars')),
     notifications: createFakeNotifications(clock, createFakePermission(keyValueStore, 'notifications')),
     exactAlarms: createFakePermission(keyValueStore, 'exactAlarms', 'granted'),
     deviceLock: createFakeDeviceLock(),

@@ -38,6 +38,7 @@ export function CoreSection({ fakes, onClose }: DevSectionProps) {
       <DevGroup title="Connection and permissions">
         <DevToggle label="Online" initialValue={connectivity.isConnected()} onChange={connectivity.setConnected} />
         <PermissionToggle label="Notifications" permission={fakes.notifications} />
+        <PermissionToggle label="Calendars" permission={fakes.deviceCalendars} />
         <PermissionToggle label="Exact alarms" permission={fakes.exactAlarms} />
         <PermissionToggle label="Camera" permission={fakes.photoPicker.cameraPermission} />
       </DevGroup>

@@ -1,19 +1,19 @@
 import type { EventValues } from '@/domain/agenda/event'
 import type { ServiceContext } from '@/services/dependencies'
-import { upsertEvent } from '@/db/agenda/events'
+import { upsertEvents } from '@/db/agenda/events'
 import { createEventValues } from '@/domain/agenda/event-form'
 import { addDaysToDate } from '@/domain/date'
 import { getTodayDate } from '@/services/calendar'
 
 export async function loadAgendaSamples(context: ServiceContext) {
+  const { database, generateId } = context
   const getDate = (dayOffset: number) => addDaysToDate(getTodayDate(context), dayOffset)
   const events: EventValues[] = [
-    { ...createEventValues(getDate(0), 12 * 60), title: 'Lunch with Lucía', color: 'pink' },
+    { ...createEventValues(getDate(0), 12 * 60), title: 'Lunch with Lucía', color: 'pink', location: 'Casa Paco' },
     { ...createEventValues(getDate(0), 12 * 60 + 30), title: 'Call the bank', color: 'teal' },
     { ...createEventValues(getDate(-9), 19 * 60), title: 'Climbing', color: 'green', frequency: 'weekly' },
     { ...createEventValues(getDate(4), 17 * 60), title: 'Dentist', color: 'red', reminderLeadMin: 60 },
     { ...createEventValues(getDate(14), 0), title: 'Lisbon', color: 'yellow', isAllDay: true, endDate: getDate(16) },
   ]
-  for (const values of events)
-    await upsertEvent(context.database, { ...values, id: context.generateId(), seriesId: null, excludedDates: [] })
+  await upsertEvents(database, events.map(values => ({ ...values, id: generateId(), seriesId: null, excludedDates: [] })))
 }

@@ -14,6 +14,7 @@ import { loadNotesSamples } from './notes'
 import { loadSchoolSamples } from './school'
 import { loadShoppingSamples } from './shopping'
 import { loadStudySamples } from './study'
+import { loadTasksSamples } from './tasks'
 import { loadTripsSamples } from './trips'
 
 export async function loadSampleData(context: ServiceContext) {
@@ -28,6 +29,7 @@ export async function loadSampleData(context: ServiceContext) {
   await loadSchoolSamples(context)
   await loadStudySamples(context)
   await loadAgendaSamples(context)
+  await loadTasksSamples(context)
   await loadShoppingSamples(context)
   await loadNotesSamples(context)
   await loadAlbumsSamples(context)

@@ -1,11 +1,13 @@
 import type { TimetableSlot } from '@/domain/school/timetable'
 import type { ServiceContext } from '@/services/dependencies'
 import { upsertAssignment } from '@/db/school/assignments'
-import { upsertExam, upsertPrepItem } from '@/db/school/exams'
+import { insertPrepItem, upsertExam } from '@/db/school/exams'
 import { upsertGrade } from '@/db/school/grades'
-import { upsertSubject } from '@/db/school/subjects'
+import { upsertHolidays } from '@/db/school/holidays'
+import { upsertSubjects } from '@/db/school/subjects'
 import { updateTimetableSlots, upsertTimetableSettings } from '@/db/school/timetable'
 import { addDaysToDate, toInstant } from '@/domain/date'
+import { DEFAULT_TERM_ID } from '@/domain/school/term'
 import { DEFAULT_TIMETABLE_SETTINGS } from '@/domain/school/timetable'
 import { getTodayDate } from '@/services/calendar'
 
@@ -23,9 +25,10 @@ async function loadCoursework(context: ServiceContext, subjectId: string, subjec
     toInstant(addDaysToDate(getTodayDate(context), dayCount), hour * 60)
   const examId = generateId()
   const startsAt = getUpcomingInstant(3 + subjectIndex * 7, 16)
-  await upsertExam(database, { id: examId, subjectId, title: 'Midterm', startsAt, reminderLeadMin: 1440 })
+  const details = { durationMin: 120, room: 'Main hall', weight: 2 }
+  await upsertExam(database, { ...details, id: examId, subjectId, title: 'Midterm', startsAt, reminderLeadMin: 1440 })
   for (const [topicIndex, text] of PREP_TOPICS.entries())
-    await upsertPrepItem(database, { id: generateId(), examId, text, isDone: topicIndex + subjectIndex < 2 })
+    await insertPrepItem(database, { id: generateId(), examId, text, isDone: topicIndex + subjectIndex < 2 })
   const dueAt = getUpcomingInstant(subjectIndex * 4 - 1, 18)
   const title = `Worksheet ${subjectIndex + 2}`
   await upsertAssignment(database, { id: generateId(), subjectId, title, dueAt, isDone: false, reminderLeadMin: null })
@@ -36,13 +39,18 @@ export async function loadSchoolSamples(context: ServiceContext) {
   const slots: TimetableSlot[] = []
   for (const [subjectIndex, { room, weekdays, startHour, gradeValues, ...subject }] of SAMPLE_SUBJECTS.entries()) {
     const subjectId = generateId()
-    await upsertSubject(database, { ...subject, id: subjectId })
+    await upsertSubjects(database, [{ ...subject, id: subjectId, termId: DEFAULT_TERM_ID, targetValue: 7.5 }])
     await loadCoursework(context, subjectId, subjectIndex)
-    for (const [gradeIndex, value] of gradeValues.entries())
-      await upsertGrade(database, { id: generateId(), subjectId, title: `Quiz ${gradeIndex + 1}`, value, weight: 1 })
+    for (const [gradeIndex, value] of gradeValues.entries()) {
+      const title = `Quiz ${gradeIndex + 1}`
+      await upsertGrade(database, { id: generateId(), subjectId, examId: null, title, value, weight: 1 })
+    }
     const startMinute = startHour * 60
-    slots.push(...weekdays.map(weekday => ({ subjectId, weekday, startMinute, endMinute: startMinute + 90, room })))
+    const week = subject.name === 'Physics' ? 'A' as const : null
+    slots.push(...weekdays.map(weekday => ({ subjectId, weekday, week, startMinute, endMinute: startMinute + 90, room })))
   }
-  await updateTimetableSlots(database, slots)
+  await updateTimetableSlots(database, { termId: DEFAULT_TERM_ID, slots })
+  const startDate = addDaysToDate(getTodayDate(context), 20)
+  await upsertHolidays(database, [{ id: generateId(), name: 'Reading days', startDate, endDate: addDaysToDate(startDate, 1) }])
   await upsertTimetableSettings(database, { ...DEFAULT_TIMETABLE_SETTINGS, endHour: 16 })
 }

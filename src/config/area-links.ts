@@ -12,5 +12,6 @@ export const AREA_LINKS = {
   school: { icon: 'school-outline', target: { name: 'School' } },
   shopping: { icon: 'cart-outline', target: { name: 'Shopping' } },
   study: { icon: 'timer-outline', target: { name: 'Study' } },
+  tasks: { icon: 'checkbox-outline', target: { name: 'Tasks' } },
   trips: { icon: 'airplane-outline', target: { name: 'Trips' } },
 } satisfies Record<string, { icon: IconName, target: RouteTarget }>

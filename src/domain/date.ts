@@ -57,6 +57,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return differenceInCalendarDays(toInstant(endDate), toInstant(startDate))
 }
 
+export function isDateInRange(date: LocalDate, { startDate, endDate }: DateRange): boolean {
+  return date >= startDate && date <= endDate
+}
+
 export function getWeekday(date: LocalDate): Weekday {
   return new Date(toInstant(date)).getDay() as Weekday
 }

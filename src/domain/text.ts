@@ -12,3 +12,17 @@ export function tokenizeText(text: string): string[] {
 export function isSameName(firstName: string, secondName: string): boolean {
   return firstName.toLowerCase() === secondName.toLowerCase()
 }
+
+/** Breaks `text` only between words. A long word, and the last of `maxLineCount` lines, can exceed `maxLineLength`. */
+export function wrapWords(text: string, maxLineLength: number, maxLineCount: number): string[] {
+  const [firstWord = '', ...otherWords] = text.split(/\s+/)
+  const lines = [firstWord]
+  for (const word of otherWords) {
+    const extendedLine = `${lines.at(-1)} ${word}`
+    if (extendedLine.length <= maxLineLength || lines.length === maxLineCount)
+      lines[lines.length - 1] = extendedLine
+    else
+      lines.push(word)
+  }
+  return lines
+}

@@ -35,6 +35,8 @@ export type DataChange
     | 'school'
     | 'prepItems'
     | 'events'
+    | 'tasks'
+    | 'shownCalendars'
 
     | 'shopping'
     | 'notes'

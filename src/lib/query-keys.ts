@@ -24,6 +24,8 @@ export const rootKeys = {
   study: ['study'],
   school: ['school'],
   agenda: ['agenda'],
+  tasks: ['tasks'],
+  deviceCalendars: ['device-calendars'],
   shopping: ['shopping'],
   trips: ['trips'],
   tripDetails: ['trips', 'detail'],
@@ -40,8 +42,8 @@ export const rootKeys = {
 /** The queries that each change outdates. */
 export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   all: [rootKeys.all],
-  foreground: [rootKeys.permissions],
-  permissions: [rootKeys.permissions],
+  foreground: [rootKeys.permissions, rootKeys.deviceCalendars],
+  permissions: [rootKeys.permissions, rootKeys.deviceCalendars],
   units: [],
 
   exercises: [rootKeys.exercises, rootKeys.routines, rootKeys.activeWorkout, rootKeys.workouts],
@@ -77,6 +79,8 @@ export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   school: [rootKeys.school, rootKeys.agenda, rootKeys.study],
   prepItems: [rootKeys.school],
   events: [rootKeys.agenda],
+  tasks: [rootKeys.tasks, rootKeys.agenda],
+  shownCalendars: [rootKeys.deviceCalendars],
 
   shopping: [rootKeys.shopping],
   notes: [rootKeys.notes, rootKeys.tripDetails],

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react'
 import type { Clock } from './clock'
 import type { Connectivity } from './connectivity'
 import type { DateTimePickerProps } from './date-time-picker'
+import type { DeviceCalendars } from './device-calendars'
 import type { DeviceLocale } from './device-locale'
 import type { DeviceLock } from './device-lock'
 import type { Archiver, Documents } from './documents'
@@ -20,6 +21,7 @@ export interface CoreDependencies {
   keyValueStore: KeyValueStore
   clock: Clock
   connectivity: Connectivity
+  deviceCalendars: DeviceCalendars
   deviceLocale: DeviceLocale
   /** Returns a random UUID. */
   generateId: () => string

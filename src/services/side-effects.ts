@@ -25,7 +25,7 @@ async function syncRemindersAndStudyNotifications(context: ServiceContext) {
 const SIDE_EFFECTS: readonly SideEffect[] = [
   { runEffect: syncRestNotification, changes: ['restTimer'] },
   { runEffect: syncSourcedGoals, changes: ['measurements', 'finishedWorkouts', 'cardio', 'studySessions'] },
-  { runEffect: syncReminders, changes: ['habits', 'goals', 'journalEntries', 'journalReminder', 'school', 'events'] },
+  { runEffect: syncReminders, changes: ['habits', 'goals', 'journalEntries', 'journalReminder', 'school', 'events', 'tasks'] },
   { runEffect: syncRemindersAndStudyNotifications, changes: ['studySessions'] },
   { runEffect: syncFocus, changes: ['studySessions'] },
   { runEffect: context => syncLiveTimer(context, 'rest'), changes: ['restTimer', 'activeSets', 'units'] },

@@ -1,11 +1,13 @@
 import type { TestContext } from '@test/support/test-context'
 import type { TimerKind } from '@/platform/live-timer'
+import { seedTask } from '@test/support/agenda'
 import { seedActiveWorkout, SQUAT_ID } from '@test/support/gym'
 import { seedHabit } from '@test/support/habits'
 import { fillField, pressButton, pressRole, runAndFlush } from '@test/support/interactions'
 import { advanceClock, createAppContext, launchApp, quitApp, relaunchApp, renderApp } from '@test/support/render-app'
 import { TEST_NOW } from '@test/support/test-context'
 import { screen } from '@testing-library/react-native'
+import { listDoneTaskPage } from '@/db/tasks/tasks'
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
 import { DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
 import { startCardio } from '@/services/cardio/active-cardio'
@@ -21,6 +23,7 @@ beforeEach(async () => {
 })
 
 const findPhases = (kind: TimerKind) => context.liveTimer.shownTimers.get(kind)?.phases
+const pressDone = () => runAndFlush(() => context.notifications.pressDone(context.notifications.deliveredRequests[0]!))
 
 describe('the rest timer', () => {
   beforeEach(async () => {
@@ -155,8 +158,6 @@ describe('done on a habit reminder', () => {
     await advanceClock(context, 12 * MS_PER_HOUR)
   })
 
-  const pressDone = () => runAndFlush(() => context.notifications.pressDone(context.notifications.deliveredRequests[0]!))
-
   it('checks the habit', async () => {
     await pressDone()
 
@@ -176,5 +177,28 @@ describe('done on a habit reminder', () => {
     await pressDone()
 
     expect(await findHabitStatus(context, habitId)).toMatchObject({ habitLogs: [{ date: '2027-01-13' }] })
+  })
+})
+
+describe('done on a reminder of a daily task', () => {
+  beforeEach(async () => {
+    await seedTask(context, { frequency: 'daily', dueMinute: 22 * 60, reminderLeadMin: 0 })
+    await renderApp(context, { name: 'Tasks' })
+    await advanceClock(context, 12 * MS_PER_HOUR)
+  })
+
+  it('completes one occurrence when it is reported twice', async () => {
+    await pressDone()
+    await pressDone()
+
+    expect(screen.getByRole('button', { name: 'Call the landlord, Tomorrow · 22:00 · Repeats' })).toBeOnTheScreen()
+  })
+
+  it('completes the reminder’s own occurrence after midnight', async () => {
+    await advanceClock(context, 3 * MS_PER_HOUR)
+
+    await pressDone()
+
+    expect(await listDoneTaskPage(context.database, null)).toMatchObject([{ dueDate: '2027-01-13' }])
   })
 })

@@ -8,7 +8,7 @@ import { createAppContext, renderApp } from '@test/support/render-app'
 import { seedAssignment, seedExam, seedSubject } from '@test/support/school'
 import { seedShoppingItems } from '@test/support/shopping'
 import { fireEvent, screen } from '@testing-library/react-native'
-import { upsertPrepItem } from '@/db/school/exams'
+import { insertPrepItem } from '@/db/school/exams'
 import { loadHabitStatuses } from '@/services/habits/habit-status'
 
 const LATENCY_MS = 30
@@ -53,7 +53,7 @@ async function openAssignments() {
 
 async function openExam() {
   const examId = await seedExam(context, await seedSubject(context))
-  await upsertPrepItem(context.database, { id: 'limits', examId, text: 'Limits', isDone: false })
+  await insertPrepItem(context.database, { id: 'limits', examId, text: 'Limits', isDone: false })
   await renderApp(context, { name: 'ExamDetail', params: { examId } })
 }
 

@@ -9,6 +9,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { listTimetableSlots } from '@/db/school/timetable'
 import { findLatestStudySession, listFocusBySubject } from '@/db/study/study-sessions'
 import { getMonthRange, MS_PER_HOUR, toInstant, toTimeRange } from '@/domain/date'
+import { DEFAULT_TERM_ID } from '@/domain/school/term'
 import { DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
 import { startStudySession } from '@/services/study/study-sessions'
 
@@ -138,7 +139,7 @@ describe('deleting a subject', () => {
 })
 
 describe('timetable', () => {
-  const listSlots = () => listTimetableSlots(context.database)
+  const listSlots = () => listTimetableSlots(context.database, DEFAULT_TERM_ID)
 
   /** The grid starts on Monday at 08:00; a column is 100 points wide and a row 32 high. */
   const getCellCenter = (columnIndex: number, rowIndex: number) => ({ x: columnIndex * 100 + 50, y: rowIndex * 32 + 16 })
@@ -170,7 +171,8 @@ describe('timetable', () => {
   })
 
   it('paints one slot without a gap from a fast drag', async () => {
-    expect(await listSlots()).toEqual([{ subjectId: mathsId, weekday: 2, startMinute: 540, endMinute: 720, room: '' }])
+    expect(await listSlots())
+      .toEqual([{ subjectId: mathsId, weekday: 2, week: null, startMinute: 540, endMinute: 720, room: '' }])
   })
 
   it('saves nothing for a stroke that is not released', async () => {

@@ -149,12 +149,12 @@ describe('exam preparation', () => {
     expect(screen.getByLabelText('Prepared: 1 of 2')).toBeOnTheScreen()
   })
 
-  it('restores a removed topic with undo', async () => {
+  it('restores a removed topic to its position with undo', async () => {
     await pressButton('Remove Limits')
     expect(screen.queryByText('Limits')).toBeNull()
 
     await pressButton('Undo')
-    expect(screen.getByText('Limits')).toBeOnTheScreen()
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Limits')
   })
 
   it('starts a session for the exam’s subject', async () => {

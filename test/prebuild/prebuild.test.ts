@@ -168,6 +168,10 @@ describe('permissions', () => {
     })
   })
 
+  it('requests READ_CALENDAR', () => {
+    expect(output.readFile(ANDROID_MANIFEST)).toContain('<uses-permission android:name="android.permission.READ_CALENDAR"/>')
+  })
+
   it('translates the iOS usage descriptions', () => {
     expect(output.readFile('ios/Daykeel/Supporting/es.lproj/InfoPlist.strings'))
       .toMatch(/NSHealthUpdateUsageDescription"? = "Daykeel guarda los entrenos que terminas\.";/)
@@ -178,6 +182,7 @@ describe('permissions', () => {
     'READ_EXTERNAL_STORAGE',
     'READ_MEDIA_IMAGES',
     'com.google.android.c2dm.permission.RECEIVE',
+    'WRITE_CALENDAR',
     'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ])('removes %s from the merged Android manifest', (permission) => {
     expect(listAndroidPermissions(/tools:node="remove"/)).toContain(permission)

@@ -13,6 +13,7 @@ import { listJournalPage } from '@/db/journal/entries'
 import { listTagMoods } from '@/db/journal/tags'
 import { listNotePage } from '@/db/notes/notes'
 import { listGradePage } from '@/db/school/grades'
+import { listHolidayPage } from '@/db/school/holidays'
 import { getTimetable } from '@/db/school/timetable'
 import { listStudyHistoryPage } from '@/db/study/study-sessions'
 import { listTripPage } from '@/db/trips/trips'
@@ -27,6 +28,7 @@ import { loadRegionLoads } from '@/services/gym/region-loads'
 import { loadHabitStatuses } from '@/services/habits/habit-status'
 import { loadMeasurementTrend } from '@/services/measurements/measurement-trend'
 import { loadShoppingSections } from '@/services/shopping/shopping-list'
+import { loadDoneOccurrencePage, loadOpenOccurrences } from '@/services/tasks/task-lists'
 import { loadSettlements } from '@/services/trips/load-settlements'
 
 /** What the first screen of each area reads. */
@@ -36,6 +38,7 @@ export async function loadEveryArea(context: ServiceContext) {
   const week = getWeekRange(todayDate, getWeekStartsOn(context))
   const goals = await listOpenGoals(database)
   const trips = await listTripPage(database, null)
+  const timetable = await getTimetable(database, null, todayDate)
   return {
     metrics: await Promise.all(METRIC_TYPES.map(type => loadWeeklyMetric(database, type, week))),
 
@@ -58,9 +61,12 @@ export async function loadEveryArea(context: ServiceContext) {
     tagMoods: await listTagMoods(database, getMonthRange(todayDate)),
 
     studySessions: await listStudyHistoryPage(database, null),
-    timetable: await getTimetable(database),
-    grades: await listGradePage(database, null, null),
+    timetable,
+    holidays: await listHolidayPage(database, null),
+    grades: await listGradePage(database, { termId: timetable.term.id, subjectId: null }, null),
     agenda: await loadAgenda(context, getMonthRange(todayDate)),
+    openTasks: await loadOpenOccurrences(database, todayDate),
+    doneTasks: await loadDoneOccurrencePage(database, null),
 
     shoppingSections: await loadShoppingSections(database),
     notes: await listNotePage(database, { kind: null, searchText: '' }, null),

@@ -1,14 +1,21 @@
 import type { TestContext } from './test-context'
 import type { Assignment, Exam, Subject } from '@/domain/school/school'
+import type { Term } from '@/domain/school/term'
+import type { TimetableSlot } from '@/domain/school/timetable'
+import { insertRows } from '@/db/rows'
 import { upsertAssignment } from '@/db/school/assignments'
 import { upsertExam } from '@/db/school/exams'
 import { upsertGrade } from '@/db/school/grades'
-import { upsertSubject } from '@/db/school/subjects'
+import { upsertSubjects } from '@/db/school/subjects'
+import { upsertTerm } from '@/db/school/terms'
 import { toInstant } from '@/domain/date'
+import { PRESET_SCALES } from '@/domain/school/grade-scale'
+import { DEFAULT_TERM_ID } from '@/domain/school/term'
 
 export async function seedSubject(context: TestContext, overrides: Partial<Subject> = {}): Promise<string> {
   const id = context.generateId()
-  await upsertSubject(context.database, { id, name: 'Maths', color: 'blue', creditWeight: 6, ...overrides })
+  const defaults: Subject = { id, termId: DEFAULT_TERM_ID, name: 'Maths', color: 'blue', creditWeight: 6, targetValue: null }
+  await upsertSubjects(context.database, [{ ...defaults, ...overrides }])
   return id
 }
 
@@ -16,7 +23,8 @@ export async function seedSubject(context: TestContext, overrides: Partial<Subje
 export async function seedExam(context: TestContext, subjectId: string, overrides: Partial<Exam> = {}): Promise<string> {
   const id = context.generateId()
   const startsAt = toInstant('2027-01-20', 9 * 60)
-  await upsertExam(context.database, { id, subjectId, title: 'Midterm', startsAt, reminderLeadMin: null, ...overrides })
+  const defaults = { title: 'Midterm', startsAt, durationMin: null, room: '', weight: null, reminderLeadMin: null }
+  await upsertExam(context.database, { ...defaults, id, subjectId, ...overrides })
   return id
 }
 
@@ -27,5 +35,19 @@ export async function seedAssignment(context: TestContext, subjectId: string, ov
 }
 
 export function seedGrade(context: TestContext, subjectId: string, value: number, weight: number) {
-  return upsertGrade(context.database, { id: context.generateId(), subjectId, title: '', value, weight })
+  return upsertGrade(context.database, { id: context.generateId(), subjectId, examId: null, title: '', value, weight })
+}
+
+/** Stores a term, by default "Spring" from Monday 18 January 2027, which is in week A. */
+export async function seedTerm(context: TestContext, overrides: Partial<Term> = {}): Promise<Term> {
+  const dates = { startDate: '2027-01-18', endDate: null, rotationStartDate: '2027-01-18' }
+  const term = { ...dates, id: context.generateId(), name: 'Spring', scale: PRESET_SCALES.ten, ...overrides }
+  await upsertTerm(context.database, term)
+  return term
+}
+
+/** Stores a class, by default every Wednesday from 10:00 to 11:00 in B12. */
+export function seedSlot(context: TestContext, subjectId: string, overrides: Partial<TimetableSlot> = {}) {
+  const slot: TimetableSlot = { subjectId, weekday: 3, week: null, startMinute: 600, endMinute: 660, room: 'B12', ...overrides }
+  return insertRows(context.database, 'timetable_slots', [slot])
 }

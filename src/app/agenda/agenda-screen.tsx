@@ -1,26 +1,47 @@
 import type { ScreenProps } from '@/config/routes'
+import type { LocalDate } from '@/domain/date'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AgendaDayView } from '@/components/agenda/agenda-day-view'
 import { AgendaMonthView } from '@/components/agenda/agenda-month-view'
+import { AgendaWeekView } from '@/components/agenda/agenda-week-view'
+import { DeviceCalendarsSheet } from '@/components/agenda/device-calendars-sheet'
+import { TaskEntry } from '@/components/tasks/task-entry'
 import { Button, IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Toolbar } from '@/components/ui/toolbar'
 import { useTodayDate } from '@/hooks/use-clock'
+import { useDialogs } from '@/hooks/use-dialogs'
 import { useSelectedDate } from '@/hooks/use-selected-date'
 import { useServices } from '@/hooks/use-services'
 
-const VIEW_NAMES = ['month', 'day'] as const
+const VIEW_NAMES = ['month', 'week', 'day'] as const
 const DEFAULT_START_HOUR = 9
 
 export function AgendaScreen({ navigation }: ScreenProps<'Agenda'>) {
   const { t } = useTranslation('agenda')
   const { clock } = useServices()
+  const { showMenu } = useDialogs()
+  const [isChoosingCalendars, setIsChoosingCalendars] = useState(false)
   const [viewName, setViewName] = useState<typeof VIEW_NAMES[number]>('month')
   const [date, setDate] = useSelectedDate()
   const isToday = useTodayDate() === date
-  const AgendaView = viewName === 'month' ? AgendaMonthView : AgendaDayView
+
+  function openDay(dayDate: LocalDate) {
+    setDate(dayDate)
+    setViewName('day')
+  }
+
+  function showAgendaMenu() {
+    showMenu({
+      title: t('areas.agenda'),
+      actions: [
+        { label: t('areas.tasks'), icon: 'checkbox-outline', onPress: () => navigation.navigate('Tasks') },
+        { label: t('calendars.title'), icon: 'calendar-outline', onPress: () => setIsChoosingCalendars(true) },
+      ],
+    })
+  }
 
   function createEvent() {
     const nextHour = Math.min(23, new Date(clock.getNow()).getHours() + 1)
@@ -34,9 +55,11 @@ export function AgendaScreen({ navigation }: ScreenProps<'Agenda'>) {
       actions={(
         <>
           {!isToday && <Button label={t('dates.today')} variant="ghost" isCompact onPress={() => setDate(null)} />}
+          <IconButton icon="ellipsis-horizontal" label={t('actions.moreOptions')} onPress={showAgendaMenu} />
           <IconButton icon="add" label={t('new')} isFilled onPress={createEvent} />
         </>
       )}
+      footer={viewName !== 'week' && <TaskEntry dueDate={date} />}
     >
       <Toolbar>
         <SegmentedControl
@@ -46,7 +69,10 @@ export function AgendaScreen({ navigation }: ScreenProps<'Agenda'>) {
           onChange={setViewName}
         />
       </Toolbar>
-      <AgendaView date={date} onChangeDate={setDate} />
+      {viewName === 'month' && <AgendaMonthView date={date} onChangeDate={setDate} />}
+      {viewName === 'week' && <AgendaWeekView date={date} onChangeDate={setDate} onOpenDay={openDay} />}
+      {viewName === 'day' && <AgendaDayView date={date} onChangeDate={setDate} />}
+      {isChoosingCalendars && <DeviceCalendarsSheet onClose={() => setIsChoosingCalendars(false)} />}
     </Screen>
   )
 }

@@ -8,7 +8,7 @@ import { AREA_LINKS } from '@/config/area-links'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useVisibleItems } from '@/hooks/use-visible-items'
 
-const AREAS = ['study', 'school', 'agenda', 'shopping', 'trips', 'notes', 'albums'] as const
+const AREAS = ['study', 'school', 'agenda', 'tasks', 'shopping', 'trips', 'notes', 'albums'] as const
 
 export function MoreScreen() {
   const { t } = useTranslation()

@@ -17,6 +17,7 @@ import { schoolRoutes } from '@/app/school/routes'
 import { settingsRoutes } from '@/app/settings/routes'
 import { shoppingRoutes } from '@/app/shopping/routes'
 import { studyRoutes } from '@/app/study/routes'
+import { tasksRoutes } from '@/app/tasks/routes'
 import { tripsRoutes } from '@/app/trips/routes'
 import { useSetting } from '@/hooks/use-settings'
 import { RootStack } from './root-stack'
@@ -40,6 +41,7 @@ export function RootNavigator() {
               {studyRoutes}
               {schoolRoutes}
               {agendaRoutes}
+              {tasksRoutes}
               {shoppingRoutes}
               {tripsRoutes}
               {notesRoutes}

@@ -3,6 +3,7 @@ import type { ExamOverview } from '@/domain/school/school'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ExamSummary } from '@/components/school/exam-card'
+import { ExamGradeRow } from '@/components/school/exam-grade-row'
 import { ExamSheet } from '@/components/school/exam-sheet'
 import { PrepChecklist } from '@/components/school/prep-checklist'
 import { StartStudyButton } from '@/components/study/start-study-button'
@@ -25,6 +26,7 @@ function ExamDetailContent({ exam }: { exam: ExamOverview }) {
       footer={<StartStudyButton label={t('exam.study')} subjectId={exam.subjectId} />}
     >
       <Card><ExamSummary exam={exam} /></Card>
+      <ExamGradeRow exam={exam} />
       <SectionHeader title={t('prep.title')} />
       <QueryState query={prepItemsQuery}>{prepItems => <PrepChecklist examId={exam.id} prepItems={prepItems} />}</QueryState>
       {isEditing && <ExamSheet exam={exam} onClose={() => setIsEditing(false)} />}

@@ -1,27 +1,30 @@
-import type { SubjectOverview } from '@/domain/school/grades'
+import type { TermOverview } from '@/domain/school/term'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AssignmentList } from '@/components/school/assignment-list'
 import { ExamList } from '@/components/school/exam-list'
 import { GradeList } from '@/components/school/grade-list'
+import { TermPicker } from '@/components/school/term-picker'
 import { Card } from '@/components/ui/card'
 import { IconBadge } from '@/components/ui/icon'
 import { Metric, MetricRow } from '@/components/ui/metric'
-import { QueryState } from '@/components/ui/query-state'
+import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { TileGrid } from '@/components/ui/tile-grid'
 import { computeCreditWeightedAverage, computeGradeAverage } from '@/domain/school/grades'
-import { useSubjectsQuery } from '@/hooks/queries/school'
-import { useAverageFormatter } from '@/hooks/school/use-average-formatter'
+import { useTermQuery } from '@/hooks/queries/terms'
+import { useGradeFormatters } from '@/hooks/school/use-grade-formatters'
 
 const LIST_BY_SECTION = { exams: ExamList, assignments: AssignmentList, grades: GradeList }
 const SECTIONS = ['exams', 'assignments', 'grades'] as const
 
-function AverageCard({ subjects }: { subjects: readonly SubjectOverview[] }) {
+function AverageCard({ term: { subjects, scale } }: { term: TermOverview }) {
   const { t } = useTranslation('school')
-  const formatAverage = useAverageFormatter()
+  const { formatAverage } = useGradeFormatters()
+  const average = computeGradeAverage(subjects)
   const creditWeightedAverage = computeCreditWeightedAverage(subjects)
+  const isGpa = scale.kind === 'letters'
 
   return (
     <Card>
@@ -29,33 +32,34 @@ function AverageCard({ subjects }: { subjects: readonly SubjectOverview[] }) {
         <Metric
           leading={<IconBadge name="ribbon" tone="accent" />}
           title={t('grade.average')}
-          value={formatAverage(computeGradeAverage(subjects))}
+          value={formatAverage(average, scale)}
         />
-        {creditWeightedAverage !== null && (
-          <Metric title={t('grade.creditAverage')} value={formatAverage(creditWeightedAverage)} />
+        {(isGpa || creditWeightedAverage !== average) && (
+          <Metric title={t(isGpa ? 'grade.gpa' : 'grade.creditAverage')} value={formatAverage(creditWeightedAverage, scale)} />
         )}
       </MetricRow>
     </Card>
   )
 }
 
-export function SchoolScreen() {
+function SchoolContent({ term }: { term: TermOverview }) {
   const { t } = useTranslation('school')
-  const subjectsQuery = useSubjectsQuery()
   const [section, setSection] = useState<typeof SECTIONS[number]>('exams')
   const SectionList = LIST_BY_SECTION[section]
 
   return (
     <Screen title={t('areas.school')} isScrollable={false}>
       <SectionList
+        term={term}
         header={(
           <>
-            <QueryState query={subjectsQuery}>{subjects => <AverageCard subjects={subjects} />}</QueryState>
+            <TermPicker selectedTermId={term.id} />
+            <AverageCard term={term} />
             <TileGrid
-              columnCount={2}
               tiles={[
                 { label: t('timetable.title'), icon: 'grid-outline', target: { name: 'Timetable' } },
                 { label: t('subject.listTitle'), icon: 'library-outline', target: { name: 'Subjects' } },
+                { label: t('term.listTitle'), icon: 'calendar-outline', target: { name: 'Terms' } },
               ]}
             />
             <SegmentedControl
@@ -69,4 +73,10 @@ export function SchoolScreen() {
       />
     </Screen>
   )
+}
+
+export function SchoolScreen() {
+  const { t } = useTranslation()
+  const query = useTermQuery()
+  return <QueryScreen title={t('areas.school')} query={query}>{term => <SchoolContent term={term} />}</QueryScreen>
 }

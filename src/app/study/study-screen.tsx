@@ -1,9 +1,13 @@
+import type { StudySession } from '@/domain/study/study-session'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ExamCard } from '@/components/school/exam-card'
 import { StartStudyButton } from '@/components/study/start-study-button'
+import { StudyEntrySheet } from '@/components/study/study-entry-sheet'
 import { StudyHistoryRow } from '@/components/study/study-history-row'
 import { StudyProgressCard } from '@/components/study/study-progress-card'
-import { Button } from '@/components/ui/button'
+import { StudyTargetCard } from '@/components/study/study-target-card'
+import { Button, IconButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
@@ -36,22 +40,30 @@ export function StudyScreen() {
   const { t } = useTranslation('study')
   const historyQuery = useStudyHistoryQuery()
   const hasHistory = Boolean(historyQuery.data?.length)
+  const [entrySheet, setEntrySheet] = useState<{ storedSession?: StudySession } | null>(null)
 
   return (
-    <Screen title={t('areas.study')} isScrollable={false} footer={<StartStudyButton label={t('start')} />}>
+    <Screen
+      title={t('areas.study')}
+      isScrollable={false}
+      actions={<IconButton icon="add" label={t('entry.new')} isFilled onPress={() => setEntrySheet({})} />}
+      footer={<StartStudyButton label={t('start')} />}
+    >
       <List
         query={historyQuery}
         gap={SPACING.sm}
         header={(
           <>
+            <StudyTargetCard />
             {hasHistory && <StudyProgressCard />}
             <ExamPreparationSection />
             {hasHistory && <SectionHeader title={t('history.title')} />}
           </>
         )}
-        renderItem={session => <StudyHistoryRow session={session} />}
+        renderItem={session => <StudyHistoryRow session={session} onPress={() => setEntrySheet({ storedSession: session })} />}
         emptyState={<EmptyState icon="timer-outline" title={t('history.emptyTitle')} message={t('history.emptyMessage')} />}
       />
+      {entrySheet && <StudyEntrySheet {...entrySheet} onClose={() => setEntrySheet(null)} />}
     </Screen>
   )
 }

@@ -19,10 +19,11 @@ import { useClockValue } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useFormatters } from '@/hooks/use-formatters'
 
-function TimerControls({ isPaused }: { isPaused: boolean }) {
+function TimerControls({ session }: { session: StudySession }) {
   const { t } = useTranslation('study')
   const { requestConfirmation } = useDialogs()
   const runStudyCommandMutation = useRunStudyCommandMutation()
+  const skipPhase = () => runStudyCommandMutation.mutate('skip')
 
   async function requestEnd() {
     const isConfirmed = await requestConfirmation({
@@ -37,19 +38,17 @@ function TimerControls({ isPaused }: { isPaused: boolean }) {
 
   return (
     <>
-      {isPaused
+      {session.state === 'paused'
         ? <Button icon="play" label={t('timer.resume')} onPress={() => runStudyCommandMutation.mutate('resume')} />
         : <Button icon="pause" label={t('timer.pause')} onPress={() => runStudyCommandMutation.mutate('pause')} />}
-      <Row isWrapping>
-        <Button icon="stop" label={t('timer.end')} variant="secondary" isFlexible onPress={requestEnd} />
-        <Button
-          icon="play-skip-forward"
-          label={t('timer.skip')}
-          variant="secondary"
-          isFlexible
-          onPress={() => runStudyCommandMutation.mutate('skip')}
-        />
-      </Row>
+      {session.mode === 'rounds'
+        ? (
+            <Row isWrapping>
+              <Button icon="stop" label={t('timer.end')} variant="secondary" isFlexible onPress={requestEnd} />
+              <Button icon="play-skip-forward" label={t('timer.skip')} variant="secondary" isFlexible onPress={skipPhase} />
+            </Row>
+          )
+        : <Button icon="stop" label={t('timer.finish')} variant="secondary" onPress={skipPhase} />}
     </>
   )
 }
@@ -58,12 +57,15 @@ function SessionMetrics({ session }: { session: StudySession }) {
   const { t } = useTranslation('study')
   const { formatDuration, formatTime } = useFormatters()
   const focusMin = useClockValue(now => Math.floor(advanceStudySession(session, now).focusMs / MS_PER_MINUTE))
+  const endText = session.state === 'running' ? formatTime(computeStudyEndAt(session)) : '—'
 
   return (
     <Card>
       <MetricRow>
         <Metric title={t('focusTime')} value={formatDuration(focusMin * 60)} />
-        <Metric title={t('timer.endsAt')} value={session.state === 'running' ? formatTime(computeStudyEndAt(session)) : '—'} />
+        {session.mode === 'rounds'
+          ? <Metric title={t('timer.endsAt')} value={endText} />
+          : <Metric title={t('timer.startedAt')} value={formatTime(session.startedAt)} />}
       </MetricRow>
     </Card>
   )
@@ -83,7 +85,7 @@ function StudyTimerContent({ session }: { session: StudySessionOverview }) {
     )
   }
   return (
-    <Screen title={title} footer={<TimerControls isPaused={session.state === 'paused'} />}>
+    <Screen title={title} footer={<TimerControls session={session} />}>
       <StudyTimerCard session={session} />
       <SessionMetrics session={session} />
       <NotificationNotice />

@@ -4,22 +4,23 @@ import { range } from 'es-toolkit/math/range'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { IconButton } from '@/components/ui/button'
-import { Chip, ChipGroup } from '@/components/ui/chip'
+import { ChipGroup } from '@/components/ui/chip'
 import { convertMinutesToPoints, HOUR_HEIGHT, HourGrid, HourGridBlock } from '@/components/ui/hour-grid'
-import { Row } from '@/components/ui/layout'
 import { QueryState } from '@/components/ui/query-state'
-import { Text } from '@/components/ui/text'
 import { Toolbar } from '@/components/ui/toolbar'
 import { Touchable } from '@/components/ui/touchable'
 import { layOutTimeline } from '@/domain/agenda/timeline'
-import { addDaysToDate, getMinuteOfDay } from '@/domain/date'
+import { getMinuteOfDay } from '@/domain/date'
 import { useAgendaItemFormatter } from '@/hooks/agenda/use-agenda-item-formatter'
+import { useOpenAgendaItem } from '@/hooks/agenda/use-open-agenda-item'
 import { useDayAgendaQuery } from '@/hooks/queries/agenda'
 import { useOpenTarget } from '@/hooks/use-app-navigation'
 import { useClockValue, useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
+import { AgendaItemChip } from './agenda-item-chip'
+import { DeviceCalendarNotice } from './device-calendar-notice'
+import { PeriodStepper } from './period-stepper'
 
 const EMPTY_DAY_SCROLL_MINUTE = 8 * 60
 
@@ -37,6 +38,7 @@ function CurrentTimeLine() {
 function DayTimeline({ date, items }: { date: LocalDate, items: AgendaItem[] }) {
   const { t } = useTranslation('agenda')
   const openTarget = useOpenTarget()
+  const openItem = useOpenAgendaItem()
   const formatItem = useAgendaItemFormatter()
   const { formatMinuteOfDay } = useFormatters()
   const todayDate = useTodayDate()
@@ -71,7 +73,7 @@ function DayTimeline({ date, items }: { date: LocalDate, items: AgendaItem[] }) 
             durationMin={endMinute - startMinute}
             columnIndex={columnIndex}
             columnCount={columnCount}
-            onPress={() => openTarget(item.target)}
+            onPress={() => openItem(item)}
           />
         ))}
         {date === todayDate && <CurrentTimeLine />}
@@ -81,41 +83,16 @@ function DayTimeline({ date, items }: { date: LocalDate, items: AgendaItem[] }) 
 }
 
 export function AgendaDayView({ date, onChangeDate }: { date: LocalDate, onChangeDate: (date: LocalDate) => void }) {
-  const { t } = useTranslation('agenda')
-  const openTarget = useOpenTarget()
-  const formatItem = useAgendaItemFormatter()
   const { formatDate } = useFormatters()
   const query = useDayAgendaQuery(date)
+  const chipItems = query.data?.filter(item => item.time === null || item.checkTarget)
 
   return (
     <>
       <Toolbar>
-        <Row>
-          <IconButton
-            icon="chevron-back"
-            label={t('previousDay')}
-            isRepeatable
-            onPress={() => onChangeDate(addDaysToDate(date, -1))}
-          />
-          <Text role="heading" variant="subheading" isCentered isFlexible>{formatDate(date, 'long')}</Text>
-          <IconButton
-            icon="chevron-forward"
-            label={t('nextDay')}
-            isRepeatable
-            onPress={() => onChangeDate(addDaysToDate(date, 1))}
-          />
-        </Row>
-        <ChipGroup isScrollable>
-          {query.data?.filter(item => item.time === null).map(item => (
-            <Chip
-              key={item.id}
-              icon={item.kind === 'goal' ? 'flag-outline' : 'sunny-outline'}
-              label={item.title}
-              accessibilityLabel={`${item.title}, ${formatItem(item)}`}
-              onPress={() => openTarget(item.target)}
-            />
-          ))}
-        </ChipGroup>
+        <PeriodStepper period="day" title={formatDate(date, 'long')} date={date} onChangeDate={onChangeDate} />
+        <DeviceCalendarNotice dateRange={{ startDate: date, endDate: date }} />
+        <ChipGroup isScrollable>{chipItems?.map(item => <AgendaItemChip key={item.id} item={item} />)}</ChipGroup>
       </Toolbar>
       <QueryState query={query}>{items => <DayTimeline date={date} items={items} />}</QueryState>
     </>

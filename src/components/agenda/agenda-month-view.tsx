@@ -15,6 +15,7 @@ import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
 import { AgendaItemRow } from './agenda-item-row'
+import { DeviceCalendarNotice } from './device-calendar-notice'
 
 export function AgendaMonthView({ date, onChangeDate }: { date: LocalDate, onChangeDate: (date: LocalDate) => void }) {
   const { t } = useTranslation('agenda')
@@ -48,6 +49,7 @@ export function AgendaMonthView({ date, onChangeDate }: { date: LocalDate, onCha
               onSelectDate={onChangeDate}
             />
           </Card>
+          <DeviceCalendarNotice dateRange={getMonthRange(date)} />
           <Text role="heading" variant="heading">{formatRelativeDate(date, todayDate)}</Text>
         </>
       )}

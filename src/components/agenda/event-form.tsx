@@ -1,45 +1,52 @@
-import type { EditScope, EventOccurrence, EventValues } from '@/domain/agenda/event'
-import { useState } from 'react'
-import { useWatch } from 'react-hook-form'
+import type { EventOccurrence, EventValues } from '@/domain/agenda/event'
+import { FormProvider, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { SwitchField } from '@/components/form/choice-fields'
 import { DateField, TimeField } from '@/components/form/date-fields'
+import { FieldLayout } from '@/components/form/field'
 import { FormScreen } from '@/components/form/form-screen'
 import { SwatchField } from '@/components/form/swatch-field'
 import { TextField } from '@/components/form/text-field'
 import { Card } from '@/components/ui/card'
+import { Chip, ChipGroup } from '@/components/ui/chip'
 import { Column } from '@/components/ui/layout'
-import { SegmentedControl } from '@/components/ui/segmented-control'
-import { EDIT_SCOPES } from '@/domain/agenda/event'
-import { addDaysToDate } from '@/domain/date'
+import { EDIT_SCOPES } from '@/domain/agenda/series-edit'
 import { useEventActions } from '@/hooks/agenda/use-event-actions'
 import { useEventForm } from '@/hooks/agenda/use-event-form'
-import { FrequencyField } from './frequency-field'
 import { ReminderLeadField } from './reminder-lead-field'
+import { RepeatFields } from './repeat-fields'
 
 export function EventForm({ defaultValues, occurrence }: { defaultValues: EventValues, occurrence?: EventOccurrence }) {
   const { t } = useTranslation('agenda')
-  const { saveEvent, requestDeletion } = useEventActions(occurrence)
+  const { confirmSave, saveEvent, requestDeletion } = useEventActions(occurrence)
   const isSeries = defaultValues.frequency !== null
-  const [scope, setScope] = useState<EditScope>(isSeries ? 'occurrence' : 'series')
-  const form = useEventForm(defaultValues, scope)
+  const isFirstOccurrence = occurrence?.date === occurrence?.event.startDate
+  const { form, scope, changeScope } = useEventForm(defaultValues, occurrence)
   const { control } = form
-  const [isAllDay, frequency, startDate] = useWatch({ control, name: ['isAllDay', 'frequency', 'startDate'] })
+  const [isAllDay, startDate] = useWatch({ control, name: ['isAllDay', 'startDate'] })
 
   return (
     <FormScreen
       title={t(occurrence ? 'event' : 'new')}
       form={form}
+      confirmSubmit={values => confirmSave(values, scope)}
       onSubmit={values => saveEvent(values, scope)}
       onDelete={requestDeletion}
     >
       {isSeries && (
-        <SegmentedControl
-          label={t('form.scope')}
-          options={EDIT_SCOPES.map(value => ({ value, label: t(`scopes.${value}`) }))}
-          value={scope}
-          onChange={setScope}
-        />
+        <FieldLayout label={t('form.scope')} isStacked>
+          <ChipGroup>
+            {EDIT_SCOPES.filter(value => value !== 'following' || !isFirstOccurrence).map(value => (
+              <Chip
+                key={value}
+                role="radio"
+                label={t(`scopes.${value}`)}
+                isSelected={value === scope}
+                onPress={() => changeScope(value)}
+              />
+            ))}
+          </ChipGroup>
+        </FieldLayout>
       )}
       <Card>
         <TextField control={control} name="title" label={t('form.title')} placeholder={t('form.titleExample')} />
@@ -52,13 +59,11 @@ export function EventForm({ defaultValues, occurrence }: { defaultValues: EventV
         </Column>
       </Card>
       <Card>
-        {scope === 'series' && <FrequencyField control={control} name="frequency" />}
-        {scope === 'series' && frequency !== null && (
-          <DateField control={control} name="untilDate" label={t('form.untilDate')} initialValue={addDaysToDate(startDate, 90)} />
-        )}
+        {scope !== 'occurrence' && <FormProvider {...form}><RepeatFields startDate={startDate} /></FormProvider>}
         <ReminderLeadField control={control} name="reminderLeadMin" isAllDay={isAllDay} />
       </Card>
       <Card>
+        <TextField control={control} name="location" label={t('form.location')} />
         <SwatchField control={control} name="color" label={t('form.color')} />
         <TextField control={control} name="note" label={t('form.note')} multiline />
       </Card>

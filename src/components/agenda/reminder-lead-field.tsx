@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/use-formatters'
 
 /** The field's value is the minutes between the reminder and its item, or null for no reminder. */
 export function ReminderLeadField<Values extends FieldValues, Output>(
-  { control, name, isAllDay }: Omit<FieldProps<Values, Output>, 'label'> & { isAllDay?: boolean },
+  { control, name, label, isAllDay }: Omit<FieldProps<Values, Output>, 'label'> & { label?: string, isAllDay?: boolean },
 ) {
   const { t } = useTranslation('agenda')
   const { formatMinuteOfDay } = useFormatters()
@@ -19,7 +19,7 @@ export function ReminderLeadField<Values extends FieldValues, Output>(
 
   return (
     <>
-      <SelectField control={control} name={name} label={t('form.reminder')} options={options} />
+      <SelectField control={control} name={name} label={label ?? t('form.reminder')} options={options} />
       {hasReminder && isAllDay && (
         <Text variant="small" color="textSecondary">
           {t('form.allDayReminderHint', { time: formatMinuteOfDay(DEFAULT_REMINDER_MINUTE) })}

@@ -7,13 +7,15 @@ import { Button } from '@/components/ui/button'
 export interface FormProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>
   submitLabel?: string
+  /** Runs before `onSubmit`. When it resolves with false, nothing is saved and the form stays open. */
+  confirmSubmit?: (values: Output) => Promise<boolean>
   /** Saves the validated values. When it rejects, the error is shown and the form keeps its input. */
   onSubmit: (values: Output) => unknown
 }
 
 /** Validates and submits `form`, then calls `onSaved`. A double tap saves once. */
 export function SubmitButton<Values extends FieldValues, Output>(
-  { form, submitLabel, onSubmit, onSaved }: FormProps<Values, Output> & { onSaved: () => void },
+  { form, submitLabel, confirmSubmit, onSubmit, onSaved }: FormProps<Values, Output> & { onSaved: () => void },
 ) {
   const { t } = useTranslation()
   // The button can be tapped again before it renders as busy, and while its screen slides away.
@@ -22,7 +24,7 @@ export function SubmitButton<Values extends FieldValues, Output>(
     // Mutations of one scope run in sequence.
     scope: { id: useId() },
     mutationFn: () => form.handleSubmit(async (values) => {
-      if (isSavedRef.current)
+      if (isSavedRef.current || (confirmSubmit && !await confirmSubmit(values)))
         return
       await onSubmit(values)
       isSavedRef.current = true

@@ -1,5 +1,5 @@
-import type { Subject } from '@/domain/school/school'
-import type { Brush } from '@/domain/school/timetable'
+import type { TermOverview } from '@/domain/school/term'
+import type { Brush, RotationWeek } from '@/domain/school/timetable'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Chip, ChipGroup } from '@/components/ui/chip'
@@ -10,14 +10,18 @@ import { MIN_TOUCH_SIZE } from '@/config/tokens'
 import { NewSubjectChip } from './new-subject-chip'
 
 interface BrushPickerProps {
-  subjects: readonly Subject[]
+  term: TermOverview
+  /** The week that a stroke changes. null is both. */
+  week: RotationWeek | null
   brush: Brush | null
   onChange: (brush: Brush | null) => void
 }
 
 /** Pressing the selected brush deselects it. */
-export function BrushPicker({ subjects, brush, onChange }: BrushPickerProps) {
+export function BrushPicker({ term, week, brush, onChange }: BrushPickerProps) {
+  const { subjects } = term
   const { t } = useTranslation('school')
+  const paintHint = week ? t('timetable.paintWeekHint', { week }) : t('timetable.paintHint')
 
   function getChipProps(subjectId: string | null) {
     const isSelected = brush?.subjectId === subjectId
@@ -27,7 +31,7 @@ export function BrushPicker({ subjects, brush, onChange }: BrushPickerProps) {
   return (
     <>
       <Row style={{ minHeight: MIN_TOUCH_SIZE }}>
-        <Text variant="small" color="textSecondary" isFlexible>{t(brush ? 'timetable.paintHint' : 'timetable.chooseHint')}</Text>
+        <Text variant="small" color="textSecondary" isFlexible>{brush ? paintHint : t('timetable.chooseHint')}</Text>
         {brush && <Button label={t('actions.done')} isCompact onPress={() => onChange(null)} />}
       </Row>
       <ChipGroup isScrollable>
@@ -35,7 +39,7 @@ export function BrushPicker({ subjects, brush, onChange }: BrushPickerProps) {
         {subjects.map(({ id, name, color }) => (
           <Chip key={id} label={name} leading={<ColorDot color={color} />} {...getChipProps(id)} />
         ))}
-        <NewSubjectChip onCreated={subjectId => onChange({ subjectId })} />
+        <NewSubjectChip term={term} onCreated={subjectId => onChange({ subjectId })} />
       </ChipGroup>
     </>
   )

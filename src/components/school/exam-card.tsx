@@ -1,4 +1,5 @@
 import type { ExamOverview } from '@/domain/school/school'
+import { compact } from 'es-toolkit/array/compact'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { ColorDot } from '@/components/ui/color-dot'
@@ -10,6 +11,7 @@ import { countDaysBetween, toLocalDate } from '@/domain/date'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDateTimeFormatter } from '@/hooks/use-date-time-formatter'
+import { useFormatters } from '@/hooks/use-formatters'
 import { useTheme } from '@/hooks/use-theme'
 
 const URGENT_DAY_COUNT = 3
@@ -29,10 +31,12 @@ function ExamCountdown({ startsAt }: { startsAt: number }) {
 
 /** An exam's title, subject, time, countdown and preparation progress. */
 export function ExamSummary({ exam }: { exam: ExamOverview }) {
-  const { prepItemCount, donePrepItemCount } = exam
+  const { prepItemCount, donePrepItemCount, durationMin } = exam
   const { t } = useTranslation('school')
   const { swatches } = useTheme()
   const formatDateTime = useDateTimeFormatter()
+  const { formatDuration } = useFormatters()
+  const detailText = compact([durationMin && formatDuration(durationMin * 60), exam.room]).join(' · ')
 
   return (
     <Column gap="md">
@@ -43,6 +47,7 @@ export function ExamSummary({ exam }: { exam: ExamOverview }) {
             <Text variant="bodyBold">{exam.title}</Text>
           </StackingRow>
           <Text variant="small" color="textSecondary">{`${exam.subjectName} · ${formatDateTime(exam.startsAt)}`}</Text>
+          {detailText !== '' && <Text variant="small" color="textSecondary">{detailText}</Text>}
         </Column>
       </Row>
       {prepItemCount > 0 && (

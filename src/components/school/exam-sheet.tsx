@@ -1,4 +1,4 @@
-import type { Exam } from '@/domain/school/school'
+import type { ExamOverview } from '@/domain/school/school'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { minutesInDay } from 'date-fns/constants'
 import { useForm } from 'react-hook-form'
@@ -7,9 +7,12 @@ import { z } from 'zod'
 import { ReminderLeadField } from '@/components/agenda/reminder-lead-field'
 import { DateTimeField } from '@/components/form/date-fields'
 import { FormSheet } from '@/components/form/form-sheet'
-import { TextField } from '@/components/form/text-field'
+import { MoreOptions } from '@/components/form/more-options'
+import { NumberField, TextField } from '@/components/form/text-field'
+import { MAX_NAME_LENGTH } from '@/config/limits'
 import { addDaysToDate, toInstant } from '@/domain/date'
-import { createSubjectIdSchema } from '@/domain/school/school'
+import { WEIGHT_RULE } from '@/domain/school/grades'
+import { createSubjectIdSchema, EXAM_DURATION_RULE } from '@/domain/school/school'
 import { useDeleteExamMutation, useSaveExamMutation } from '@/hooks/queries/school'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useConfirmations } from '@/hooks/use-confirmations'
@@ -18,11 +21,13 @@ import { useServices } from '@/hooks/use-services'
 import { i18n } from '@/lib/i18n'
 import { SubjectField } from './subject-field'
 
-export function ExamSheet({ exam, onClose }: { exam?: Exam, onClose: () => void }) {
+const NEW_EXAM_VALUES = { title: '', subjectId: null, reminderLeadMin: minutesInDay, room: '', durationMin: null, weight: null }
+
+export function ExamSheet({ exam, onClose }: { exam?: ExamOverview, onClose: () => void }) {
   const { t } = useTranslation('school')
   const { generateId } = useServices()
   const { confirmDelete } = useConfirmations()
-  const { requiredText } = useFieldSchemas()
+  const { requiredText, optionalText, optionalNumber, formatNumberInput } = useFieldSchemas()
   const startsAt = toInstant(addDaysToDate(useTodayDate(), 7), 9 * 60)
   const saveExamMutation = useSaveExamMutation()
   const deleteExamMutation = useDeleteExamMutation()
@@ -31,11 +36,17 @@ export function ExamSheet({ exam, onClose }: { exam?: Exam, onClose: () => void 
     subjectId: createSubjectIdSchema(i18n.t),
     startsAt: z.number(),
     reminderLeadMin: z.number().nullable(),
+    room: optionalText(MAX_NAME_LENGTH),
+    durationMin: optionalNumber(EXAM_DURATION_RULE),
+    weight: optionalNumber(WEIGHT_RULE),
   })
-  const newValues: z.input<typeof schema> = { title: '', subjectId: null, startsAt, reminderLeadMin: minutesInDay }
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: exam ?? newValues })
+  const { durationMin, weight, ...otherValues } = exam ?? { ...NEW_EXAM_VALUES, startsAt }
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { ...otherValues, durationMin: formatNumberInput(durationMin), weight: formatNumberInput(weight) },
+  })
 
-  async function requestDeletion({ id, title }: Exam) {
+  async function requestDeletion({ id, title }: ExamOverview) {
     if (await confirmDelete(title, t('exam.deleteMessage')))
       deleteExamMutation.mutate(id)
   }
@@ -49,9 +60,14 @@ export function ExamSheet({ exam, onClose }: { exam?: Exam, onClose: () => void 
       onClose={onClose}
     >
       <TextField control={form.control} name="title" label={t('itemTitle')} placeholder={t('exam.titleExample')} />
-      <SubjectField control={form.control} name="subjectId" />
+      <SubjectField control={form.control} name="subjectId" termId={exam?.termId} />
       <DateTimeField control={form.control} name="startsAt" label={t('exam.start')} />
       <ReminderLeadField control={form.control} name="reminderLeadMin" />
+      <MoreOptions isInitiallyOpen={exam !== undefined}>
+        <TextField control={form.control} name="room" label={t('timetable.room')} />
+        <NumberField control={form.control} name="durationMin" label={t('exam.duration')} isInteger />
+        <NumberField control={form.control} name="weight" label={t('grade.weight')} />
+      </MoreOptions>
     </FormSheet>
   )
 }

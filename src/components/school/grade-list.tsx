@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react'
-import type { GradeOverview, SubjectOverview } from '@/domain/school/grades'
+import type { GradeScale } from '@/domain/school/grade-scale'
+import type { Grade, SubjectOverview } from '@/domain/school/grades'
+import type { TermOverview } from '@/domain/school/term'
 import { compact } from 'es-toolkit/array/compact'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,51 +9,59 @@ import { Card } from '@/components/ui/card'
 import { ColorDot } from '@/components/ui/color-dot'
 import { EmptyState } from '@/components/ui/empty-state'
 import { LabelledBar } from '@/components/ui/labelled-bar'
+import { Column } from '@/components/ui/layout'
 import { List } from '@/components/ui/list'
 import { ListRow } from '@/components/ui/list-row'
+import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
-import { computeGradeAverage, MAX_GRADE_VALUE } from '@/domain/school/grades'
-import { useGradesQuery, useSubjectsQuery } from '@/hooks/queries/school'
-import { useAverageFormatter } from '@/hooks/school/use-average-formatter'
-import { useFormatters } from '@/hooks/use-formatters'
+import { normalizeGrade } from '@/domain/school/grade-scale'
+import { computeGradeAverage } from '@/domain/school/grades'
+import { useGradesQuery } from '@/hooks/queries/school'
+import { useGradeFormatters } from '@/hooks/school/use-grade-formatters'
 import { useTheme } from '@/hooks/use-theme'
+import { GradeScaleRow } from './grade-scale-row'
 import { GradeSheet } from './grade-sheet'
 import { ListControls } from './list-controls'
 
-function SubjectAveragesCard({ subjects }: { subjects: readonly SubjectOverview[] }) {
+function SubjectAveragesCard({ subjects, scale }: { subjects: readonly SubjectOverview[], scale: GradeScale }) {
   const { swatches } = useTheme()
-  const formatAverage = useAverageFormatter()
+  const { formatAverage, formatTarget } = useGradeFormatters()
 
   return (
     <Card>
       {subjects.map((subject) => {
         const average = computeGradeAverage([subject])
+        const targetText = formatTarget(subject, scale)
         return (
-          <LabelledBar
-            key={subject.id}
-            label={subject.name}
-            value={formatAverage(average)}
-            fraction={(average ?? 0) / MAX_GRADE_VALUE}
-            color={swatches[subject.color]}
-          />
+          <Column key={subject.id} gap="xs">
+            <LabelledBar
+              label={subject.name}
+              value={formatAverage(average, scale)}
+              fraction={average === null ? 0 : normalizeGrade(average, scale)}
+              color={swatches[subject.color]}
+            />
+            {targetText !== null && <Text variant="small" color="textSecondary">{targetText}</Text>}
+          </Column>
         )
       })}
     </Card>
   )
 }
 
-export function GradeList({ header }: { header: ReactNode }) {
+export function GradeList({ term, header }: { term: TermOverview, header: ReactNode }) {
+  const { subjects, scale } = term
   const { t } = useTranslation('school')
-  const { formatNumber } = useFormatters()
-  const { data: subjects = [] } = useSubjectsQuery()
+  const { formatGrade } = useGradeFormatters()
   const [filterId, setFilterId] = useState<string | null>(null)
-  const [sheet, setSheet] = useState<{ grade?: GradeOverview } | null>(null)
-  // The chosen subject can have been deleted since.
+  const [editedGrade, setEditedGrade] = useState<Partial<Grade> | null>(null)
+  // The chosen subject can be deleted, or belong to another term.
   const subject = subjects.find(({ id }) => id === filterId)
   const subjectId = subject?.id ?? null
   const subjectOptions = subjects.map(({ id, name }) => ({ value: id, label: name }))
-  const createGrade = () => setSheet({})
-  const query = useGradesQuery(subjectId)
+  const createGrade = () => setEditedGrade({ subjectId: subject?.id })
+  const query = useGradesQuery({ termId: term.id, subjectId })
+  const shownSubjects = subject ? [subject] : subjects
+  const hasAverages = shownSubjects.some(({ weightSum, targetValue }) => weightSum > 0 || targetValue !== null)
 
   return (
     <>
@@ -61,6 +71,7 @@ export function GradeList({ header }: { header: ReactNode }) {
         header={(
           <>
             {header}
+            <GradeScaleRow key={term.id} term={term} />
             <ListControls
               options={[{ value: null, label: t('grade.allSubjects') }, ...subjectOptions]}
               value={subjectId}
@@ -68,7 +79,7 @@ export function GradeList({ header }: { header: ReactNode }) {
               onChange={setFilterId}
               onAdd={createGrade}
             />
-            {Boolean(query.data?.length) && <SubjectAveragesCard subjects={subject ? [subject] : subjects} />}
+            {hasAverages && <SubjectAveragesCard subjects={shownSubjects} scale={scale} />}
           </>
         )}
         renderItem={grade => (
@@ -76,9 +87,9 @@ export function GradeList({ header }: { header: ReactNode }) {
             <ListRow
               title={grade.title || grade.subjectName}
               subtitle={compact([grade.title && grade.subjectName, t('grade.weightOf', { weight: grade.weight })]).join(' · ')}
-              value={formatNumber(grade.value)}
+              value={formatGrade(grade.value, scale)}
               leading={<ColorDot color={grade.subjectColor} />}
-              onPress={() => setSheet({ grade })}
+              onPress={() => setEditedGrade(grade)}
             />
           </Card>
         )}
@@ -91,7 +102,7 @@ export function GradeList({ header }: { header: ReactNode }) {
           />
         )}
       />
-      {sheet && <GradeSheet grade={sheet.grade} defaultSubjectId={subjectId} onClose={() => setSheet(null)} />}
+      {editedGrade && <GradeSheet term={term} grade={editedGrade} onClose={() => setEditedGrade(null)} />}
     </>
   )
 }

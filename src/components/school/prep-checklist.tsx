@@ -10,21 +10,21 @@ import { ListRow } from '@/components/ui/list-row'
 import { QuickAddRow } from '@/components/ui/quick-add-row'
 import { Text } from '@/components/ui/text'
 import { MAX_PREP_ITEM_COUNT } from '@/domain/school/school'
-import { useDeletePrepItemMutation, useSavePrepItemMutation } from '@/hooks/queries/school'
+import { useAddPrepItemMutation, useDeletePrepItemMutation, useRestorePrepItemMutation, useUpdatePrepItemMutation } from '@/hooks/queries/school'
 import { useServices } from '@/hooks/use-services'
 import { showUndoToast } from '@/lib/toast'
 
 function PrepItemInput({ examId }: { examId: string }) {
   const { t } = useTranslation('school')
   const { generateId } = useServices()
-  const savePrepItemMutation = useSavePrepItemMutation()
+  const addPrepItemMutation = useAddPrepItemMutation()
   const [text, setText] = useState('')
 
   function addItem() {
     if (text.trim() === '')
       return
     setText('')
-    savePrepItemMutation.mutate({ id: generateId(), examId, text: text.trim(), isDone: false }, { onError: () => setText(text) })
+    addPrepItemMutation.mutate({ id: generateId(), examId, text: text.trim(), isDone: false }, { onError: () => setText(text) })
   }
 
   return <QuickAddRow label={t('prep.newItem')} value={text} onChangeText={setText} onSubmit={addItem} />
@@ -32,13 +32,14 @@ function PrepItemInput({ examId }: { examId: string }) {
 
 export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems: readonly PrepItem[] }) {
   const { t } = useTranslation('school')
-  const savePrepItemMutation = useSavePrepItemMutation()
+  const updatePrepItemMutation = useUpdatePrepItemMutation()
+  const restorePrepItemMutation = useRestorePrepItemMutation()
   const deletePrepItemMutation = useDeletePrepItemMutation()
   const [editedItem, setEditedItem] = useState<PrepItem | null>(null)
 
   function removeItem(item: PrepItem) {
     deletePrepItemMutation.mutate(item.id, {
-      onSuccess: () => showUndoToast(t('prep.removed'), () => savePrepItemMutation.mutate(item)),
+      onSuccess: () => showUndoToast(t('prep.removed'), () => restorePrepItemMutation.mutate(item)),
     })
   }
 
@@ -54,7 +55,7 @@ export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems
               <Checkbox
                 label={item.text}
                 isChecked={item.isDone}
-                onChange={isDone => savePrepItemMutation.mutate({ ...item, isDone })}
+                onChange={isDone => updatePrepItemMutation.mutate({ ...item, isDone })}
               />
             )}
             trailing={(
@@ -77,7 +78,7 @@ export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems
           title={t('prep.edit')}
           label={t('prep.item')}
           defaultName={editedItem.text}
-          onSubmit={text => savePrepItemMutation.mutateAsync({ ...editedItem, text })}
+          onSubmit={text => updatePrepItemMutation.mutateAsync({ ...editedItem, text })}
           onClose={() => setEditedItem(null)}
         />
       )}

@@ -5,17 +5,24 @@ import { useTranslation } from 'react-i18next'
 import { FieldLayout } from '@/components/form/field'
 import { Chip, ChipGroup } from '@/components/ui/chip'
 import { useSubjectsQuery } from '@/hooks/queries/school'
+import { useTermQuery } from '@/hooks/queries/terms'
 import { NewSubjectChip } from './new-subject-chip'
 
-type SubjectFieldProps<Values extends FieldValues, Output> = Omit<FieldProps<Values, Output>, 'label'> & { isOptional?: boolean }
+interface SubjectFieldProps<Values extends FieldValues, Output> extends Omit<FieldProps<Values, Output>, 'label'> {
+  /** The term whose subjects are offered. By default, the one that is selected in School. */
+  termId?: string
+  isOptional?: boolean
+}
 
 /** The field's value is a subject ID or null. A missing subject can be created in place. */
 export function SubjectField<Values extends FieldValues, Output>(
-  { control, name, isOptional }: SubjectFieldProps<Values, Output>,
+  { control, name, termId, isOptional }: SubjectFieldProps<Values, Output>,
 ) {
   const { t } = useTranslation('school')
   const { field: { value, onChange }, fieldState } = useController({ control, name })
-  const { data: subjects = [] } = useSubjectsQuery()
+  const { data: term } = useTermQuery(termId)
+  const { data: allSubjects = [] } = useSubjectsQuery()
+  const subjects = allSubjects.filter(subject => subject.termId === term?.id || subject.id === value)
   const choices = isOptional ? [{ id: null, name: t('subject.none') }, ...subjects] : subjects
 
   return (
@@ -30,7 +37,7 @@ export function SubjectField<Values extends FieldValues, Output>(
             onPress={() => onChange(choice.id)}
           />
         ))}
-        <NewSubjectChip onCreated={onChange} />
+        {term && <NewSubjectChip term={term} onCreated={onChange} />}
       </ChipGroup>
     </FieldLayout>
   )

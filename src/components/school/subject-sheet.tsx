@@ -1,4 +1,5 @@
 import type { Subject } from '@/domain/school/school'
+import type { TermOverview } from '@/domain/school/term'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,12 +9,15 @@ import { SwatchField } from '@/components/form/swatch-field'
 import { NumberField, TextField } from '@/components/form/text-field'
 import { SWATCH_NAMES } from '@/config/tokens'
 import { WEIGHT_RULE } from '@/domain/school/grades'
-import { useDeleteSubjectMutation, useSaveSubjectMutation, useSubjectItemCountsQuery, useSubjectsQuery } from '@/hooks/queries/school'
+import { isSameName } from '@/domain/text'
+import { useDeleteSubjectMutation, useSaveSubjectsMutation, useSubjectItemCountsQuery } from '@/hooks/queries/school'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useGeneratedId } from '@/hooks/use-generated-id'
+import { GradeValueField } from './grade-value-field'
 
 interface SubjectSheetProps {
+  term: TermOverview
   subject?: Subject
   onSaved?: (subjectId: string) => void
   onClose: () => void
@@ -21,25 +25,29 @@ interface SubjectSheetProps {
 
 const ITEM_COUNT_NAMES = ['slotCount', 'examCount', 'assignmentCount', 'gradeCount'] as const
 
-export function SubjectSheet({ subject, onSaved, onClose }: SubjectSheetProps) {
+export function SubjectSheet({ term: { id: termId, subjects, scale }, subject, onSaved, onClose }: SubjectSheetProps) {
   const { t } = useTranslation('school')
   const { confirmDelete } = useConfirmations()
-  const { requiredText, requiredNumber, formatNumberInput } = useFieldSchemas()
-  const { data: subjects = [] } = useSubjectsQuery()
+  const { uniqueName, requiredNumber, optionalNumber, formatNumberInput } = useFieldSchemas()
   const unusedColor = SWATCH_NAMES.find(swatchName => subjects.every(({ color }) => color !== swatchName)) ?? 'blue'
-  const newSubject: Subject = { id: useGeneratedId(), name: '', color: unusedColor, creditWeight: 1 }
-  const { id, name, color, creditWeight } = subject ?? newSubject
+  const newSubject: Subject = { id: useGeneratedId(), termId, name: '', color: unusedColor, creditWeight: 1, targetValue: null }
+  const { id, name, color, creditWeight, targetValue } = subject ?? newSubject
   const { data: itemCounts } = useSubjectItemCountsQuery(id)
-  const saveSubjectMutation = useSaveSubjectMutation()
+  const saveSubjectsMutation = useSaveSubjectsMutation()
   const deleteSubjectMutation = useDeleteSubjectMutation()
-  const schema = z.object({ name: requiredText(), color: z.enum(SWATCH_NAMES), creditWeight: requiredNumber(WEIGHT_RULE) })
+  const schema = z.object({
+    name: uniqueName(subjects.map(otherSubject => otherSubject.name).filter(otherName => !isSameName(otherName, name))),
+    color: z.enum(SWATCH_NAMES),
+    creditWeight: requiredNumber(WEIGHT_RULE),
+    targetValue: optionalNumber(scale),
+  })
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name, color, creditWeight: formatNumberInput(creditWeight) },
+    defaultValues: { name, color, creditWeight: formatNumberInput(creditWeight), targetValue: formatNumberInput(targetValue) },
   })
 
   async function saveSubject(values: z.output<typeof schema>) {
-    await saveSubjectMutation.mutateAsync({ ...values, id })
+    await saveSubjectsMutation.mutateAsync([{ ...values, id, termId }])
     onSaved?.(id)
   }
 
@@ -63,6 +71,13 @@ export function SubjectSheet({ subject, onSaved, onClose }: SubjectSheetProps) {
       <TextField control={form.control} name="name" label={t('subject.name')} autoFocus={!subject} />
       <SwatchField control={form.control} name="color" label={t('subject.color')} />
       <NumberField control={form.control} name="creditWeight" label={t('subject.credits')} />
+      <GradeValueField
+        control={form.control}
+        name="targetValue"
+        label={t('target.label')}
+        scale={scale}
+        storedValue={targetValue}
+      />
     </FormSheet>
   )
 }

@@ -2,7 +2,7 @@ import type { StudySessionOverview } from '@/domain/study/study-session'
 import { useTranslation } from 'react-i18next'
 import { RunningBar } from '@/components/ui/running-bar'
 import { TimerText } from '@/components/ui/timer-text'
-import { getStudyPhase } from '@/domain/study/study-timer'
+import { getStudyPhase, getStudyTimerSec } from '@/domain/study/study-timer'
 import { useActiveStudySessionQuery } from '@/hooks/queries/study'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useClockValue } from '@/hooks/use-clock'
@@ -20,7 +20,7 @@ function SessionBar({ session }: { session: StudySessionOverview }) {
       accessibilityLabel={t('timer.return')}
       onPress={() => navigation.navigate('StudyTimer')}
     >
-      <TimerText variant="smallBold" color="textInverse" getDurationSec={now => getStudyPhase(session, now).remainingSec} />
+      <TimerText variant="smallBold" color="textInverse" getDurationSec={now => getStudyTimerSec(session, now)} />
     </RunningBar>
   )
 }

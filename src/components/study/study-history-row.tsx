@@ -10,7 +10,7 @@ import { useConfirmations } from '@/hooks/use-confirmations'
 import { useDateTimeFormatter } from '@/hooks/use-date-time-formatter'
 import { useFormatters } from '@/hooks/use-formatters'
 
-export function StudyHistoryRow({ session }: { session: StudySessionOverview }) {
+export function StudyHistoryRow({ session, onPress }: { session: StudySessionOverview, onPress: () => void }) {
   const { t } = useTranslation('study')
   const { confirmDelete } = useConfirmations()
   const { formatDuration } = useFormatters()
@@ -39,6 +39,7 @@ export function StudyHistoryRow({ session }: { session: StudySessionOverview }) 
             onPress={requestDeletion}
           />
         )}
+        onPress={onPress}
       />
     </Card>
   )

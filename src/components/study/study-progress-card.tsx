@@ -10,6 +10,7 @@ import { Metric, MetricRow } from '@/components/ui/metric'
 import { QueryState } from '@/components/ui/query-state'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
+import { getChartUnit } from '@/domain/study/chart-unit'
 import { STUDY_PERIODS } from '@/domain/study/study-session'
 import { useStudyProgressQuery } from '@/hooks/queries/study'
 import { useFormatters } from '@/hooks/use-formatters'
@@ -25,14 +26,16 @@ function ProgressCharts({ period, subjects, intervals }: StudyProgress) {
 
   if (totalSec === 0)
     return <Text color="textSecondary">{t('progress.empty')}</Text>
+  const unit = getChartUnit(Math.max(...intervals.map(interval => interval.focusSec)))
+  const formatValue = (value: number) => t(`progress.axisUnits.${unit.name}`, { value: formatNumber(value) })
   const points = intervals.map(({ startDate, focusSec }) => ({
     label: formatDate(startDate, DATE_STYLE_BY_PERIOD[period]),
-    value: focusSec / 3600,
+    value: focusSec / unit.lengthSec,
   }))
   return (
     <>
       <MetricRow><Metric title={t('focusTime')} value={formatDuration(totalSec)} /></MetricRow>
-      <BarChart label={t('focusTime')} points={points} formatValue={hours => t('units.hours', { hours: formatNumber(hours) })} />
+      <BarChart label={t('focusTime')} points={points} formatValue={formatValue} />
       {subjects.map(({ subjectId, subjectName, subjectColor, focusSec }) => (
         <LabelledBar
           key={subjectId ?? 'none'}

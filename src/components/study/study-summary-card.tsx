@@ -29,12 +29,14 @@ export function StudySummaryCard({ session }: { session: StudySession }) {
           <Text color="textSecondary">{t('timer.summary', { duration })}</Text>
         </Column>
       </Row>
-      <LabelledBar
-        label={`${formatTime(session.startedAt)}–${formatTime(session.checkpointAt)}`}
-        value={t('timer.ofPlan', { duration, plannedDuration: formatDuration(plannedSec) })}
-        fraction={focusSec / plannedSec}
-        color={colors[tone]}
-      />
+      {session.mode === 'rounds' && (
+        <LabelledBar
+          label={`${formatTime(session.startedAt)}–${formatTime(session.checkpointAt)}`}
+          value={t('timer.ofPlan', { duration, plannedDuration: formatDuration(plannedSec) })}
+          fraction={focusSec / plannedSec}
+          color={colors[tone]}
+        />
+      )}
     </Card>
   )
 }

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text'
 import { TimerText } from '@/components/ui/timer-text'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { MS_PER_SECOND } from '@/domain/date'
-import { getStudyPhase } from '@/domain/study/study-timer'
+import { getStudyPhase, getStudyTimerSec } from '@/domain/study/study-timer'
 import { useClockValue } from '@/hooks/use-clock'
 import { useTheme } from '@/hooks/use-theme'
 
@@ -22,12 +22,15 @@ const styles = StyleSheet.create({
   round: { flex: 1, maxWidth: 40, height: 6, borderRadius: RADIUS.pill },
 })
 
+/** The ring empties during a phase. For a stopwatch it fills once an hour. */
 function PhaseRing({ session, color, children }: PropsWithChildren<{ session: StudySession, color: string }>) {
-  const remainingFraction = useClockValue((now) => {
+  const fraction = useClockValue((now) => {
+    if (session.mode === 'stopwatch')
+      return round(getStudyTimerSec(session, now) % 3600 / 3600, 2)
     const { startMs, endMs, remainingSec } = getStudyPhase(session, now)
     return round(remainingSec * MS_PER_SECOND / (endMs - startMs), 2)
   })
-  return <ProgressRing size={256} strokeWidth={12} fraction={remainingFraction} color={color}>{children}</ProgressRing>
+  return <ProgressRing size={256} strokeWidth={12} fraction={fraction} color={color}>{children}</ProgressRing>
 }
 
 export function StudyTimerCard({ session }: { session: StudySession }) {
@@ -37,6 +40,8 @@ export function StudyTimerCard({ session }: { session: StudySession }) {
   const roundNumber = useClockValue(now => getStudyPhase(session, now).roundNumber)
   const phaseColor = phaseKind === 'focus' ? 'accent' : 'success'
   const isPaused = session.state === 'paused'
+  const hasRounds = session.mode === 'rounds'
+  const runningText = hasRounds ? t('timer.round', { roundNumber, roundCount: session.roundCount }) : t('modes.stopwatch')
 
   return (
     <Card style={styles.card}>
@@ -46,20 +51,22 @@ export function StudyTimerCard({ session }: { session: StudySession }) {
           variant="display"
           maxFontSizeMultiplier={1}
           style={styles.countdown}
-          getDurationSec={now => getStudyPhase(session, now).remainingSec}
+          getDurationSec={now => getStudyTimerSec(session, now)}
         />
         <Text color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {isPaused ? t('timer.paused') : t('timer.round', { roundNumber, roundCount: session.roundCount })}
+          {isPaused ? t('timer.paused') : runningText}
         </Text>
       </PhaseRing>
-      <Row aria-hidden gap="xs" justify="center" style={styles.rounds}>
-        {range(session.roundCount).map(roundIndex => (
-          <View
-            key={roundIndex}
-            style={[styles.round, { backgroundColor: roundIndex < roundNumber ? colors.accent : colors.fill }]}
-          />
-        ))}
-      </Row>
+      {hasRounds && (
+        <Row aria-hidden gap="xs" justify="center" style={styles.rounds}>
+          {range(session.roundCount).map(roundIndex => (
+            <View
+              key={roundIndex}
+              style={[styles.round, { backgroundColor: roundIndex < roundNumber ? colors.accent : colors.fill }]}
+            />
+          ))}
+        </Row>
+      )}
     </Card>
   )
 }

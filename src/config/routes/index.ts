@@ -17,6 +17,7 @@ import type { SchoolRouteParams } from './school'
 import type { SettingsRouteParams } from './settings'
 import type { ShoppingRouteParams } from './shopping'
 import type { StudyRouteParams } from './study'
+import type { TasksRouteParams } from './tasks'
 import type { TripsRouteParams } from './trips'
 
 /** React Navigation requires an index-compatible type, which an interface is not. */
@@ -42,6 +43,7 @@ export type RootParamList = ParamList<
   & StudyRouteParams
   & SchoolRouteParams
   & AgendaRouteParams
+  & TasksRouteParams
   & ShoppingRouteParams
   & TripsRouteParams
   & NotesRouteParams

@@ -2,17 +2,18 @@ import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { AgendaEvent } from '@/domain/agenda/event'
 import type { DateRange, LocalDate } from '@/domain/date'
+import { parseWeekdays, REPEAT_COLUMNS } from '@/db/repeat-columns'
 import { deleteRow, upsertRows } from '@/db/rows'
 import { getLastEventDate } from '@/domain/agenda/event'
 
 const SELECT_EVENTS = `
   SELECT id, series_id AS seriesId, title, note, color, is_all_day AS isAllDay, start_date AS startDate,
-    start_minute AS startMinute, end_date AS endDate, end_minute AS endMinute, frequency, until_date AS untilDate,
+    start_minute AS startMinute, end_date AS endDate, end_minute AS endMinute, location, ${REPEAT_COLUMNS},
     excluded_dates AS excludedDates, reminder_lead_min AS reminderLeadMin
   FROM events`
 
 function parseEventRow(row: SqlRow<AgendaEvent>): AgendaEvent {
-  return { ...row, isAllDay: row.isAllDay === 1, excludedDates: JSON.parse(row.excludedDates) }
+  return { ...row, isAllDay: row.isAllDay === 1, weekdays: parseWeekdays(row), excludedDates: JSON.parse(row.excludedDates) }
 }
 
 /** The events and series that can have an occurrence in the range. */
@@ -29,9 +30,26 @@ export async function findEvent(executor: SqlExecutor, eventId: string): Promise
   return row && parseEventRow(row)
 }
 
+/** A series must be stored before, or together with, its detached occurrences. */
+export function upsertEvents(executor: SqlExecutor, events: readonly AgendaEvent[]) {
+  return upsertRows(executor, 'events', events.map(event => ({
+    ...event,
+    weekdays: JSON.stringify(event.weekdays),
+    excludedDates: JSON.stringify(event.excludedDates),
+    lastDate: getLastEventDate(event),
+  })))
+}
+
 export function upsertEvent(executor: SqlExecutor, event: AgendaEvent) {
-  const excludedDates = JSON.stringify(event.excludedDates)
-  return upsertRows(executor, 'events', [{ ...event, excludedDates, lastDate: getLastEventDate(event) }])
+  return upsertEvents(executor, [event])
+}
+
+/** Moves the detached occurrences that start on or after `startDate` to the series `nextSeriesId`. */
+export async function updateSeriesLinks(executor: SqlExecutor, seriesId: string, startDate: LocalDate, nextSeriesId: string) {
+  await executor.runStatement(
+    'UPDATE events SET series_id = ? WHERE series_id = ? AND start_date >= ?',
+    [nextSeriesId, seriesId, startDate],
+  )
 }
 
 /** Makes the detached occurrences of a series independent events. */

@@ -22,6 +22,7 @@ import { LISTS_MIGRATION } from './020-lists'
 import { PROGRAMMES_MIGRATION } from './021-programmes'
 import { TRIP_SPLITS_MIGRATION } from './022-trip-splits'
 import { HABIT_HISTORY_MIGRATION } from './023-habit-history'
+import { SEMESTER_MIGRATION } from './024-semester'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -48,4 +49,5 @@ export const MIGRATIONS: readonly Migration[] = [
   PROGRAMMES_MIGRATION,
   TRIP_SPLITS_MIGRATION,
   HABIT_HISTORY_MIGRATION,
+  SEMESTER_MIGRATION,
 ]

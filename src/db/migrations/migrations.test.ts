@@ -17,6 +17,8 @@ const MIGRATED_NAMES: string[] = [
   'exercise_catalogue',
   'exercises.search_text',
   'app_groups.first_unjudged_date',
+  'timetable_settings.term_start_date',
+  'timetable_settings.term_end_date',
   'trip_changes.change_id',
   'trip_changes.is_insert_only',
   'trip_links.version',

@@ -3,12 +3,14 @@ import type { SqlRow } from '@/db/rows'
 import type { LocalDate, TimeRange } from '@/domain/date'
 import type { Exam, ExamFilter, ExamOverview, PrepItem } from '@/domain/school/school'
 import { listPageRows } from '@/db/paging'
-import { deleteRow, upsertRows } from '@/db/rows'
+import { deleteRow, insertRows, updateRow, upsertRows } from '@/db/rows'
 import { toInstant } from '@/domain/date'
+import { findExamGrade, updateGradeTotals } from './grades'
 import { SUBJECT_COLUMNS } from './subjects'
 
 const SELECT_EXAMS = `
   SELECT exams.id, ${SUBJECT_COLUMNS}, title, starts_at AS startsAt, reminder_lead_min AS reminderLeadMin,
+    term_id AS termId, duration_min AS durationMin, room, weight,
     (SELECT count(*) FROM exam_prep_items WHERE exam_id = exams.id) AS prepItemCount,
     (SELECT count(*) FROM exam_prep_items WHERE exam_id = exams.id AND is_done) AS donePrepItemCount
   FROM exams JOIN subjects ON subjects.id = subject_id`
@@ -39,24 +41,50 @@ export function findExam(executor: SqlExecutor, examId: string) {
   return executor.findRow<ExamOverview>(`${SELECT_EXAMS} WHERE exams.id = ?`, [examId])
 }
 
-export function upsertExam(executor: SqlExecutor, exam: Exam) {
-  return upsertRows(executor, 'exams', [exam])
+/** The exam's grade, if any, takes its subject and weight. */
+export async function upsertExam(transaction: SqlExecutor, exam: Exam) {
+  await upsertRows(transaction, 'exams', [exam])
+  const grade = await findExamGrade(transaction, exam.id)
+  if (!grade)
+    return
+  await updateRow(transaction, 'grades', grade.id, { subjectId: exam.subjectId, weight: exam.weight ?? grade.weight })
+  await updateGradeTotals(transaction)
 }
 
+/** The exam's grade remains. */
 export function deleteExam(executor: SqlExecutor, examId: string) {
   return deleteRow(executor, 'exams', examId)
 }
 
 export async function listPrepItems(executor: SqlExecutor, examId: string): Promise<PrepItem[]> {
   const rows = await executor.listRows<SqlRow<PrepItem>>(
-    'SELECT id, exam_id AS examId, text, is_done AS isDone FROM exam_prep_items WHERE exam_id = ? ORDER BY rowid',
+    `SELECT id, exam_id AS examId, text, is_done AS isDone, sort_index AS sortIndex
+     FROM exam_prep_items WHERE exam_id = ? ORDER BY sort_index`,
     [examId],
   )
   return rows.map(row => ({ ...row, isDone: row.isDone === 1 }))
 }
 
-export function upsertPrepItem(executor: SqlExecutor, prepItem: PrepItem) {
-  return upsertRows(executor, 'exam_prep_items', [prepItem])
+/** Adds the item at the end of its checklist. */
+export async function insertPrepItem(executor: SqlExecutor, { id, examId, text, isDone }: Omit<PrepItem, 'sortIndex'>) {
+  await executor.runStatement(
+    `INSERT INTO exam_prep_items (id, exam_id, text, is_done, sort_index)
+     SELECT ?, ?, ?, ?, coalesce(max(sort_index) + 1, 0) FROM exam_prep_items WHERE exam_id = ?`,
+    [id, examId, text, Number(isDone), examId],
+  )
+}
+
+/** Adds the item at its `sortIndex`, before any item that has taken that index since. */
+export async function insertPrepItemAtIndex(transaction: SqlExecutor, prepItem: PrepItem) {
+  await transaction.runStatement(
+    'UPDATE exam_prep_items SET sort_index = sort_index + 1 WHERE exam_id = ? AND sort_index >= ?',
+    [prepItem.examId, prepItem.sortIndex],
+  )
+  await insertRows(transaction, 'exam_prep_items', [prepItem])
+}
+
+export function updatePrepItem(executor: SqlExecutor, { id, text, isDone }: PrepItem) {
+  return updateRow(executor, 'exam_prep_items', id, { text, isDone })
 }
 
 export function deletePrepItem(executor: SqlExecutor, prepItemId: string) {

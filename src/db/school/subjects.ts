@@ -6,15 +6,28 @@ import { deleteRow, upsertRows } from '@/db/rows'
 /** Selects `subjectId` and a `SubjectLabel` from a table that is joined with `subjects`. */
 export const SUBJECT_COLUMNS = 'subject_id AS subjectId, subjects.name AS subjectName, subjects.color AS subjectColor'
 
+const OWN_COLUMNS = 'id, term_id AS termId, name, color, credit_weight AS creditWeight, target_value AS targetValue'
+
+/** The subjects of every term. */
 export function listSubjects(executor: SqlExecutor) {
+  return executor.listRows<Subject>(`SELECT ${OWN_COLUMNS} FROM subjects ORDER BY name COLLATE NOCASE`)
+}
+
+export function listTermSubjects(executor: SqlExecutor, termId: string) {
   return executor.listRows<SubjectOverview>(
-    `SELECT id, name, color, credit_weight AS creditWeight, weighted_value_sum AS weightedValueSum, weight_sum AS weightSum
-     FROM subjects ORDER BY name COLLATE NOCASE`,
+    `SELECT ${OWN_COLUMNS}, weighted_value_sum AS weightedValueSum, weight_sum AS weightSum,
+       (SELECT total(weight) FROM exams
+        WHERE subject_id = subjects.id AND weight IS NOT NULL AND NOT EXISTS (SELECT 1 FROM grades WHERE exam_id = exams.id)
+       ) AS remainingWeight
+     FROM subjects WHERE term_id = ? ORDER BY name COLLATE NOCASE`,
+    [termId],
   )
 }
 
-export function upsertSubject(executor: SqlExecutor, subject: Subject) {
-  return upsertRows(executor, 'subjects', [subject])
+export function upsertSubjects(executor: SqlExecutor, subjects: readonly Subject[]) {
+  return upsertRows(executor, 'subjects', subjects.map(({ id, termId, name, color, creditWeight, targetValue }) => (
+    { id, termId, name, color, creditWeight, targetValue }
+  )))
 }
 
 /** Counts the rows that `deleteSubject` deletes with the subject. */

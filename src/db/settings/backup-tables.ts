@@ -13,6 +13,7 @@ import { NOTES_BACKUP } from '@/db/notes/backup-tables'
 import { SCHOOL_BACKUP } from '@/db/school/backup-tables'
 import { SHOPPING_BACKUP } from '@/db/shopping/backup-tables'
 import { STUDY_BACKUP } from '@/db/study/backup-tables'
+import { TASKS_BACKUP } from '@/db/tasks/backup-tables'
 import { TRIPS_BACKUP } from '@/db/trips/backup-tables'
 
 /** Each after the areas whose tables it refers to. */
@@ -28,6 +29,7 @@ export const AREA_BACKUPS = [
   GOALS_BACKUP,
   JOURNAL_BACKUP,
   AGENDA_BACKUP,
+  TASKS_BACKUP,
   SHOPPING_BACKUP,
   NOTES_BACKUP,
   ALBUMS_BACKUP,

@@ -1,11 +1,12 @@
-import type { AgendaEvent } from './event'
+import type { AgendaEvent, EventSpan } from './event'
 import type { RouteTarget } from '@/config/routes'
 import type { SwatchName } from '@/config/tokens'
 import type { DateRange, LocalDate } from '@/domain/date'
+import type { TaskOccurrenceKey } from '@/domain/tasks/task'
 import { minutesInDay } from 'date-fns/constants'
-import { range } from 'es-toolkit/math/range'
-import { addDaysToDate, countDaysBetween } from '@/domain/date'
-import { listEventStartDates } from './event'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { addDaysToDate, countDaysBetween, listDates } from '@/domain/date'
+import { listEventStartDates, moveDateRange } from './event'
 
 /** Minutes of one day. They are equal for a point in time. */
 export interface MinuteRange {
@@ -13,43 +14,68 @@ export interface MinuteRange {
   endMinute: number
 }
 
+/** What the checkbox of an item completes. */
+export type CheckTarget = ({ kind: 'task' } & TaskOccurrenceKey) | { kind: 'assignment', assignmentId: string }
+
 /** What the agenda shows of something on one date. */
 export interface AgendaItem {
   id: string
-  kind: 'event' | 'class' | 'exam' | 'assignment' | 'goal' | 'trip' | 'routine'
+  kind: 'event' | 'task' | 'class' | 'holiday' | 'exam' | 'assignment' | 'goal' | 'trip' | 'routine'
   date: LocalDate
   /** null for the whole day. */
   time: MinuteRange | null
   title: string
-  /** A room or a subject, or empty. */
+  /** A location, room or subject, or empty. */
   detail: string
   color: SwatchName
   isDone?: boolean
-  target: RouteTarget
+  checkTarget?: CheckTarget
+  /** The earlier date on which an overdue task was due. */
+  missedDate?: LocalDate
+  /** An event of the phone's calendars has none. */
+  target?: RouteTarget
 }
 
-/** The part of day `dayIndex` that an event covers, of which day `lastDayIndex` is the last. */
-function getEventTime(event: AgendaEvent, dayIndex: number, lastDayIndex: number): MinuteRange | null {
-  const startMinute = dayIndex === 0 ? event.startMinute : 0
-  const endMinute = dayIndex === lastDayIndex ? event.endMinute : minutesInDay
-  return event.isAllDay || endMinute - startMinute === minutesInDay ? null : { startMinute, endMinute }
+/** Only dates that have items are keys. */
+export type AgendaItemsByDate = Record<LocalDate, AgendaItem[]>
+
+/** Each date has its all-day items first, then the others by start time. */
+export function groupAgendaItems(items: readonly AgendaItem[]): AgendaItemsByDate {
+  const sortedItems = [...items].sort((first, second) => (first.time?.startMinute ?? -1) - (second.time?.startMinute ?? -1))
+  return groupBy(sortedItems, item => item.date)
+}
+
+export function listCommonDates(first: DateRange, second: DateRange): LocalDate[] {
+  const startDate = first.startDate > second.startDate ? first.startDate : second.startDate
+  const endDate = first.endDate < second.endDate ? first.endDate : second.endDate
+  return startDate === endDate ? [startDate] : listDates({ startDate, endDate })
+}
+
+/** The part of each date of `dateRange` that `span` covers. An end at midnight does not cover the day that it begins. */
+export function listSpanDays(span: EventSpan, dateRange: DateRange): Pick<AgendaItem, 'date' | 'time'>[] {
+  return listCommonDates(span, dateRange).flatMap((date) => {
+    const startMinute = date === span.startDate ? span.startMinute : 0
+    const endMinute = date === span.endDate ? span.endMinute : minutesInDay
+    const time = span.isAllDay || endMinute - startMinute === minutesInDay ? null : { startMinute, endMinute }
+    return time?.endMinute === 0 && date !== span.startDate ? [] : [{ date, time }]
+  })
 }
 
 /** One item for each date of `dateRange` that an occurrence covers. */
 export function listEventItems(event: AgendaEvent, dateRange: DateRange): AgendaItem[] {
-  const lastDayIndex = countDaysBetween(event.startDate, event.endDate)
-  const endsAtMidnight = !event.isAllDay && lastDayIndex > 0 && event.endMinute === 0
-  const dayIndexes = range(endsAtMidnight ? lastDayIndex : lastDayIndex + 1)
-  return listEventStartDates(event, { ...dateRange, startDate: addDaysToDate(dateRange.startDate, -lastDayIndex) })
-    .flatMap(startDate => dayIndexes.map((dayIndex): AgendaItem => ({
-      id: `${event.id}:${startDate}:${dayIndex}`,
+  const { id: eventId, title, location, color, isAllDay, startMinute, endMinute } = event
+  const minStartDate = addDaysToDate(dateRange.startDate, -countDaysBetween(event.startDate, event.endDate))
+  return listEventStartDates(event, { ...dateRange, startDate: minStartDate }).flatMap((startDate) => {
+    const span = { ...moveDateRange(event, startDate), isAllDay, startMinute, endMinute }
+    return listSpanDays(span, dateRange).map(({ date, time }): AgendaItem => ({
+      id: `${eventId}:${startDate}:${date}`,
       kind: 'event',
-      date: addDaysToDate(startDate, dayIndex),
-      time: getEventTime(event, dayIndex, lastDayIndex),
-      title: event.title,
-      detail: '',
-      color: event.color,
-      target: { name: 'EventEditor', params: { eventId: event.id, date: startDate } },
-    })))
-    .filter(({ date }) => date >= dateRange.startDate && date <= dateRange.endDate)
+      date,
+      time,
+      title,
+      detail: location,
+      color,
+      target: { name: 'EventEditor', params: { eventId, date: startDate } },
+    }))
+  })
 }

@@ -1,47 +1,58 @@
-import type { EditScope, EventOccurrence, EventValues } from './event'
+import type { EventValues } from './event'
+import type { EditScope } from './series-edit'
 import type { LocalDate } from '@/domain/date'
 import type { FieldSchemas } from '@/domain/field-schemas'
-import { omit } from 'es-toolkit/object/omit'
+import { range } from 'es-toolkit/math/range'
 import { z } from 'zod'
 import { MAX_NOTE_LENGTH } from '@/config/limits'
 import { SWATCH_NAMES } from '@/config/tokens'
-import { addDaysToDate, countDaysBetween, getMinuteOfDay, toInstant, toLocalDate } from '@/domain/date'
-import { FREQUENCIES, getOccurrenceDate } from '@/domain/recurrence'
+import { addDaysToDate, countDaysBetween, parseUtcWallTime, toUtcWallTime } from '@/domain/date'
+import { getOccurrenceDate, MAX_DATE, NO_REPEAT } from '@/domain/recurrence'
+import { normalizeRecurrence, repeatRuleSchema } from '@/domain/repeat-rule'
 import { moveDateRange } from './event'
 
 export const MAX_EVENT_DAY_COUNT = 366
+const MAX_LOCATION_LENGTH = 200
+
+type EventEnd = Pick<EventValues, 'endDate' | 'endMinute'>
+
+function toEventEnd(wallTime: number): EventEnd {
+  const { date, minuteOfDay } = parseUtcWallTime(Math.min(wallTime, toUtcWallTime(MAX_DATE, 23 * 60 + 59)))
+  return { endDate: date, endMinute: minuteOfDay }
+}
 
 /** A one-hour event. */
 export function createEventValues(startDate: LocalDate, startMinute: number): EventValues {
-  const endAt = toInstant(startDate, startMinute + 60)
   return {
+    ...NO_REPEAT,
+    ...toEventEnd(toUtcWallTime(startDate, startMinute + 60)),
     title: '',
+    location: '',
     note: '',
     color: 'blue',
     isAllDay: false,
     startDate,
     startMinute,
-    endDate: toLocalDate(endAt),
-    endMinute: getMinuteOfDay(endAt),
-    frequency: null,
-    untilDate: null,
     reminderLeadMin: null,
   }
 }
 
-export function getOccurrenceValues({ event, date }: EventOccurrence): EventValues {
-  return { ...omit(event, ['id', 'seriesId', 'excludedDates']), ...moveDateRange(event, date) }
+function normalizeSeries(values: EventValues): EventValues {
+  const recurrence = normalizeRecurrence(values, values.startDate)
+  return { ...values, ...recurrence, ...moveDateRange(values, recurrence.startDate) }
 }
 
-export function removeRepeat(values: EventValues): EventValues {
-  return { ...values, frequency: null, untilDate: null }
+function hasOverlappingOccurrences(values: EventValues): boolean {
+  return values.frequency !== null && range(Math.max(1, values.weekdays.length)).some(occurrenceIndex =>
+    moveDateRange(values, getOccurrenceDate(values, occurrenceIndex)).endDate > getOccurrenceDate(values, occurrenceIndex + 1))
 }
 
 export function createEventSchema({ requiredText, optionalText, t }: FieldSchemas, scope: EditScope) {
   const endBeforeStartMessage = t('form.endBeforeStart', { ns: 'agenda' })
-  return z
-    .object({
+  return repeatRuleSchema
+    .extend({
       title: requiredText(),
+      location: optionalText(MAX_LOCATION_LENGTH),
       note: optionalText(MAX_NOTE_LENGTH),
       color: z.enum(SWATCH_NAMES),
       isAllDay: z.boolean(),
@@ -49,13 +60,11 @@ export function createEventSchema({ requiredText, optionalText, t }: FieldSchema
       startMinute: z.number(),
       endDate: z.string(),
       endMinute: z.number(),
-      frequency: z.enum(FREQUENCIES).nullable(),
-      untilDate: z.string().nullable(),
       reminderLeadMin: z.number().nullable(),
     })
-    .transform(values => values.frequency === null || scope === 'occurrence' ? removeRepeat(values) : values)
+    .transform(values => scope === 'occurrence' ? { ...values, ...NO_REPEAT } : normalizeSeries(values))
     .refine(
-      ({ startDate, endDate, frequency }) => frequency === null || endDate <= getOccurrenceDate({ startDate, frequency }, 1),
+      values => !hasOverlappingOccurrences(values),
       { path: ['frequency'], message: t('form.longerThanRepeat', { ns: 'agenda' }) },
     )
     .refine(({ startDate, endDate }) => endDate >= startDate, { path: ['endDate'], message: endBeforeStartMessage })
@@ -73,12 +82,31 @@ export function createEventSchema({ requiredText, optionalText, t }: FieldSchema
     )
 }
 
-type EventStart = Pick<EventValues, 'startDate' | 'startMinute'>
-type EventEnd = Pick<EventValues, 'endDate' | 'endMinute'>
+function isOvernight({ isAllDay, startDate, startMinute, endDate, endMinute }: EventValues): boolean {
+  return !isAllDay && countDaysBetween(startDate, endDate) === 1 && endMinute < startMinute
+}
 
-/** Moves `end` by as much wall-clock time as the start moved, so that the event keeps its length. */
-export function moveEventEnd(end: EventEnd, previousStart: EventStart, start: EventStart): EventEnd {
-  const endDate = addDaysToDate(end.endDate, countDaysBetween(previousStart.startDate, start.startDate))
-  const endAt = toInstant(endDate, end.endMinute + start.startMinute - previousStart.startMinute)
-  return { endDate: toLocalDate(endAt), endMinute: getMinuteOfDay(endAt) }
+/** An all-day event does not take the day that a timed one only ran into. */
+function getAllDayEndDate(timedValues: EventValues): LocalDate {
+  const { startDate, endDate, endMinute } = timedValues
+  return isOvernight(timedValues) || (endDate > startDate && endMinute === 0) ? addDaysToDate(endDate, -1) : endDate
+}
+
+/** Within 24 hours, the end time decides between the same day and the next. */
+function getTimedEndDate(previousValues: EventValues, { startDate, startMinute, endDate, endMinute }: EventValues): LocalDate {
+  if (endDate !== startDate && !isOvernight(previousValues))
+    return endDate
+  return endMinute < startMinute ? addDaysToDate(startDate, 1) : startDate
+}
+
+/** Returns the end that follows from one edit of the form. A moved start keeps the event's wall-clock length. */
+export function adjustEventEnd(previousValues: EventValues, values: EventValues): EventEnd {
+  const { isAllDay, endDate, endMinute } = values
+  const getStartTime = ({ startDate, startMinute }: EventValues) => toUtcWallTime(startDate, startMinute)
+  const shiftMs = getStartTime(values) - getStartTime(previousValues)
+  if (shiftMs !== 0)
+    return toEventEnd(toUtcWallTime(endDate, endMinute) + shiftMs)
+  if (isAllDay === previousValues.isAllDay && endMinute === previousValues.endMinute)
+    return { endDate, endMinute }
+  return { endDate: isAllDay ? getAllDayEndDate(previousValues) : getTimedEndDate(previousValues, values), endMinute }
 }

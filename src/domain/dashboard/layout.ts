@@ -20,6 +20,7 @@ export const SHORTCUT_TYPES = [
   'study',
   'school',
   'agenda',
+  'tasks',
   'journal',
   'goals',
   'shopping',

@@ -20,10 +20,17 @@ export function subtractReminderLead(dueAt: number, leadMin: number): number {
   return leadMin % minutesInDay === 0 ? subDays(dueAt, leadMin / minutesInDay).getTime() : dueAt - leadMin * MS_PER_MINUTE
 }
 
+/** The occurrences from today that fill the limit. The reminders of today's and of those within the lead may have passed. */
+export function countRequiredOccurrences(leadMin: number): number {
+  return MAX_REMINDER_COUNT + 1 + Math.ceil(leadMin / minutesInDay)
+}
+
 /** The item that a reminder's Done button completes. */
 export interface DoneAction {
-  kind: 'habit'
+  kind: 'habit' | 'task'
   itemId: string
+  /** The days from the notification to the date of its occurrence. 0 by default. */
+  leadDayCount?: number
 }
 
 export type RepeatInterval = 'daily' | 'weekly'

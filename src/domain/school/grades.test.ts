@@ -21,7 +21,7 @@ describe('computeCreditWeightedAverage', () => {
     expect(computeCreditWeightedAverage([gradedSubject, { creditWeight: 2, weightedValueSum: 40, weightSum: 10 }])).toBe(7)
   })
 
-  it('returns null when only an ungraded subject differs in credits', () => {
-    expect(computeCreditWeightedAverage([gradedSubject, { creditWeight: 2, weightedValueSum: 0, weightSum: 0 }])).toBeNull()
+  it('leaves out an ungraded subject', () => {
+    expect(computeCreditWeightedAverage([gradedSubject, { creditWeight: 2, weightedValueSum: 0, weightSum: 0 }])).toBe(8)
   })
 })

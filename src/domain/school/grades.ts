@@ -2,13 +2,15 @@ import type { Subject, SubjectLabel } from './school'
 import { round } from 'es-toolkit/math/round'
 import { sumBy } from 'es-toolkit/math/sumBy'
 
-export const MAX_GRADE_VALUE = 10
 export const WEIGHT_RULE = { min: 0.01, max: 1000 }
 
 export interface Grade {
   id: string
   subjectId: string
+  /** The exam that this grade marks. The two have the same subject and weight. */
+  examId: string | null
   title: string
+  /** On the grade scale of the subject's term. */
   value: number
   weight: number
 }
@@ -24,7 +26,10 @@ export interface GradeTotals {
   weightSum: number
 }
 
-export type SubjectOverview = Subject & GradeTotals
+export interface SubjectOverview extends Subject, GradeTotals {
+  /** Σweight of the exams that have no grade yet. */
+  remainingWeight: number
+}
 
 /** Divides and rounds half up to two decimals. The inner rounding removes binary error, so that 1.005 gives 1.01. */
 function divideToHundredths(dividend: number, divisor: number): number {
@@ -37,10 +42,10 @@ export function computeGradeAverage(subjects: readonly GradeTotals[]): number | 
   return weightSum === 0 ? null : divideToHundredths(sumBy(subjects, subject => subject.weightedValueSum), weightSum)
 }
 
-/** The subject averages weighted by credits, or null unless the graded subjects differ in credits. */
+/** The subject averages weighted by credits, or null without grades. */
 export function computeCreditWeightedAverage(subjects: readonly GradeTotals[]): number | null {
   const gradedSubjects = subjects.filter(subject => subject.weightSum > 0)
-  if (new Set(gradedSubjects.map(subject => subject.creditWeight)).size < 2)
+  if (gradedSubjects.length === 0)
     return null
   return divideToHundredths(
     sumBy(gradedSubjects, subject => subject.weightedValueSum / subject.weightSum * subject.creditWeight),

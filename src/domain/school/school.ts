@@ -3,12 +3,16 @@ import type { Translate } from '@/domain/translate'
 import { z } from 'zod'
 
 export const MAX_PREP_ITEM_COUNT = 200
+export const EXAM_DURATION_RULE = { min: 1, max: 24 * 60, isInteger: true }
 
 export interface Subject {
   id: string
+  termId: string
   name: string
   color: SwatchName
   creditWeight: number
+  /** The average to reach, on the term's grade scale. */
+  targetValue: number | null
 }
 
 /** The subject's fields that are shown beside one of its items. */
@@ -22,10 +26,15 @@ export interface Exam {
   subjectId: string
   title: string
   startsAt: number
+  durationMin: number | null
+  room: string
+  /** The weight of the grade that the exam becomes. */
+  weight: number | null
   reminderLeadMin: number | null
 }
 
 export interface ExamOverview extends Exam, SubjectLabel {
+  termId: string
   prepItemCount: number
   donePrepItemCount: number
 }
@@ -39,6 +48,7 @@ export interface PrepItem {
   examId: string
   text: string
   isDone: boolean
+  sortIndex: number
 }
 
 export interface Assignment {

@@ -1,14 +1,19 @@
-import type { LocalDate, Weekday } from '@/domain/date'
+import type { Weekday } from '@/domain/date'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { range } from 'es-toolkit/math/range'
 import { listWeekdays } from '@/domain/date'
 
 export const CELL_DURATION_MIN = 30
 
-/** Slots never overlap. */
+export const ROTATION_WEEKS = ['A', 'B'] as const
+export type RotationWeek = typeof ROTATION_WEEKS[number]
+
+/** The slots of one term and week never overlap. */
 export interface TimetableSlot {
   subjectId: string
   weekday: Weekday
+  /** null is both weeks. */
+  week: RotationWeek | null
   startMinute: number
   /** Exclusive, at most 1440. */
   endMinute: number
@@ -19,24 +24,20 @@ export interface TimetableSettings {
   hasWeekend: boolean
   startHour: number
   endHour: number
-  /** The agenda shows classes only within the term. null leaves that end open. */
-  termStartDate: LocalDate | null
-  termEndDate: LocalDate | null
+  /** Applies to every class. null is no reminder. */
+  reminderLeadMin: number | null
 }
 
 export const DEFAULT_TIMETABLE_SETTINGS: TimetableSettings = {
   hasWeekend: false,
   startHour: 8,
   endHour: 18,
-  termStartDate: null,
-  termEndDate: null,
-}
-
-export function isDateInTerm(date: LocalDate, { termStartDate, termEndDate }: TimetableSettings): boolean {
-  return date >= (termStartDate ?? date) && date <= (termEndDate ?? date)
+  reminderLeadMin: null,
 }
 
 export interface TimetableLayout {
+  /** The week that is shown and painted. null is both. */
+  week: RotationWeek | null
   weekdays: Weekday[]
   startHour: number
   endHour: number
@@ -52,54 +53,84 @@ export function computeTimetableLayout(
   settings: TimetableSettings,
   slots: readonly TimetableSlot[],
   weekStartsOn: Weekday,
+  week: RotationWeek | null,
 ): TimetableLayout {
   const isVisible = (weekday: Weekday) =>
     settings.hasWeekend || (weekday !== 0 && weekday !== 6) || slots.some(slot => slot.weekday === weekday)
   return {
+    week,
     weekdays: listWeekdays(weekStartsOn).filter(isVisible),
     startHour: Math.min(settings.startHour, ...slots.map(slot => Math.floor(slot.startMinute / 60))),
     endHour: Math.max(settings.endHour, ...slots.map(slot => Math.ceil(slot.endMinute / 60))),
   }
 }
 
-type WeeklyInterval = Pick<TimetableSlot, 'weekday' | 'startMinute' | 'endMinute'>
+type WeeklyInterval = Pick<TimetableSlot, 'weekday' | 'week' | 'startMinute' | 'endMinute'>
 
-export function areSlotsOverlapping(first: WeeklyInterval, second: WeeklyInterval): boolean {
-  return first.weekday === second.weekday && first.startMinute < second.endMinute && second.startMinute < first.endMinute
+export function hasCommonWeek(first: Pick<TimetableSlot, 'week'>, second: Pick<TimetableSlot, 'week'>): boolean {
+  return first.week === null || second.week === null || first.week === second.week
 }
 
-/** Removes `interval`, splitting a slot that extends beyond it on both sides. */
-function eraseInterval(slots: readonly TimetableSlot[], interval: WeeklyInterval): TimetableSlot[] {
-  return slots.flatMap((slot) => {
-    if (!areSlotsOverlapping(slot, interval))
-      return [slot]
-    const parts = [{ ...slot, endMinute: interval.startMinute }, { ...slot, startMinute: interval.endMinute }]
-    return parts.filter(part => part.startMinute < part.endMinute)
-  })
+export function areSlotsOverlapping(first: WeeklyInterval, second: WeeklyInterval): boolean {
+  const hasCommonMinute = first.startMinute < second.endMinute && second.startMinute < first.endMinute
+  return first.weekday === second.weekday && hasCommonWeek(first, second) && hasCommonMinute
 }
 
 /** Adjacent slots of one subject merge, unless that would lose a room. */
 function canMergeSlots(first: TimetableSlot, second: TimetableSlot): boolean {
   const isAdjacent = first.endMinute === second.startMinute || second.endMinute === first.startMinute
   const hasRoomConflict = first.room !== '' && second.room !== '' && first.room !== second.room
-  return first.subjectId === second.subjectId && first.weekday === second.weekday && isAdjacent && !hasRoomConflict
+  const isSameDay = first.weekday === second.weekday && first.week === second.week
+  return first.subjectId === second.subjectId && isSameDay && isAdjacent && !hasRoomConflict
 }
 
-function paintInterval(slots: readonly TimetableSlot[], interval: WeeklyInterval, subjectId: string): TimetableSlot[] {
-  const room = slots.find(slot => slot.subjectId === subjectId && areSlotsOverlapping(slot, interval))?.room ?? ''
-  const paintedSlot = { ...interval, subjectId, room }
+/** Adds `newSlot`, which overlaps none of `slots`, and merges it with its neighbours. */
+function addSlot(slots: readonly TimetableSlot[], newSlot: TimetableSlot): TimetableSlot[] {
+  const mergedSlot = { ...newSlot }
   const otherSlots: TimetableSlot[] = []
-  for (const slot of eraseInterval(slots, interval)) {
-    if (canMergeSlots(paintedSlot, slot)) {
-      paintedSlot.startMinute = Math.min(paintedSlot.startMinute, slot.startMinute)
-      paintedSlot.endMinute = Math.max(paintedSlot.endMinute, slot.endMinute)
-      paintedSlot.room ||= slot.room
+  for (const slot of slots) {
+    if (canMergeSlots(mergedSlot, slot)) {
+      mergedSlot.startMinute = Math.min(mergedSlot.startMinute, slot.startMinute)
+      mergedSlot.endMinute = Math.max(mergedSlot.endMinute, slot.endMinute)
+      mergedSlot.room ||= slot.room
     }
     else {
       otherSlots.push(slot)
     }
   }
-  return sortSlots([...otherSlots, paintedSlot])
+  return sortSlots([...otherSlots, mergedSlot])
+}
+
+/** The part of a slot of both weeks that remains in the other week when `interval` is erased from one. */
+function getOtherWeekPart(slot: TimetableSlot, interval: WeeklyInterval): TimetableSlot {
+  return {
+    ...slot,
+    week: interval.week === 'A' ? 'B' : 'A',
+    startMinute: Math.max(slot.startMinute, interval.startMinute),
+    endMinute: Math.min(slot.endMinute, interval.endMinute),
+  }
+}
+
+/** Removes `interval`, splitting a slot that extends beyond it. */
+function eraseInterval(slots: readonly TimetableSlot[], interval: WeeklyInterval): TimetableSlot[] {
+  const remainingSlots = slots.flatMap((slot) => {
+    if (!areSlotsOverlapping(slot, interval))
+      return [slot]
+    const parts = [{ ...slot, endMinute: interval.startMinute }, { ...slot, startMinute: interval.endMinute }]
+    return parts.filter(part => part.startMinute < part.endMinute)
+  })
+  return slots
+    .filter(slot => interval.week !== null && slot.week === null && areSlotsOverlapping(slot, interval))
+    .map(slot => getOtherWeekPart(slot, interval))
+    .reduce(addSlot, remainingSlots)
+}
+
+function paintInterval(slots: TimetableSlot[], interval: WeeklyInterval, subjectId: string): TimetableSlot[] {
+  const ownSlot = slots.find(slot => slot.subjectId === subjectId && areSlotsOverlapping(slot, interval))
+  // Painting one week of the subject's own slot would only split that slot in two.
+  if (interval.week !== null && ownSlot?.week === null)
+    return slots
+  return addSlot(eraseInterval(slots, interval), { ...interval, subjectId, room: ownSlot?.room ?? '' })
 }
 
 export function sortSlots(slots: readonly TimetableSlot[]): TimetableSlot[] {
@@ -122,7 +153,7 @@ function interpolateCells(sampledCells: readonly GridCell[]): GridCell[] {
 
 function getCellInterval({ columnIndex, rowIndex }: GridCell, layout: TimetableLayout): WeeklyInterval {
   const startMinute = layout.startHour * 60 + rowIndex * CELL_DURATION_MIN
-  return { weekday: layout.weekdays[columnIndex]!, startMinute, endMinute: startMinute + CELL_DURATION_MIN }
+  return { weekday: layout.weekdays[columnIndex]!, week: layout.week, startMinute, endMinute: startMinute + CELL_DURATION_MIN }
 }
 
 export function findSlotAtCell(slots: readonly TimetableSlot[], cell: GridCell, layout: TimetableLayout) {

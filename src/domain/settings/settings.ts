@@ -7,11 +7,15 @@ import { DISTANCE_UNITS, UNITS_BY_MEASUREMENT_SYSTEM, WEIGHT_UNITS } from '@/dom
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const
 export const MAX_GREETING_LENGTH = 40
+export const STUDY_TARGET_RULE = { min: 1, max: 24 * 60, isInteger: true }
 const EXPORT_SUGGESTION_INTERVAL_MS = 30 * 24 * MS_PER_HOUR
 
 export const settingsSchema = z.object({
   isOnboardingComplete: z.boolean().default(false),
   isStudiesHidden: z.boolean().default(false),
+  /** The term that School shows. null follows the calendar. */
+  schoolTermId: z.string().nullable().default(null),
+  studyTargetMin: z.int().min(STUDY_TARGET_RULE.min).max(STUDY_TARGET_RULE.max).nullable().default(null),
   weightUnit: z.enum(WEIGHT_UNITS).default('kg'),
   distanceUnit: z.enum(DISTANCE_UNITS).default('km'),
   /** Plates that the plate calculator leaves out, in the weight unit. */

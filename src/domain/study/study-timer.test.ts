@@ -1,6 +1,7 @@
+import { range } from 'es-toolkit'
 import { MS_PER_MINUTE } from '@/domain/date'
 import { createStudySession, DEFAULT_STUDY_PLAN } from './study-session'
-import { advanceStudySession, applyStudyCommand, getStudyPhase } from './study-timer'
+import { advanceStudySession, applyStudyCommand, getStudyPhase, listStudyPhases } from './study-timer'
 
 const toMs = (minutes: number) => minutes * MS_PER_MINUTE
 
@@ -54,5 +55,37 @@ describe('applyStudyCommand', () => {
 
   it('does not cancel a session whose time has run out', () => {
     expect(applyStudyCommand(SESSION, 'cancel', toMs(116)).state).toBe('done')
+  })
+})
+
+describe('the end state', () => {
+  const skipPhases = (phaseCount: number) =>
+    range(phaseCount).reduce(session => applyStudyCommand(session, 'skip', 3000), SESSION)
+
+  it('is cancelled when every phase is skipped', () => {
+    expect(skipPhases(7)).toMatchObject({ state: 'cancelled', focusMs: 3000 })
+  })
+
+  it('is cancelled when the time runs out with less than half of the planned focus', () => {
+    expect(advanceStudySession(skipPhases(6), toMs(600)).state).toBe('cancelled')
+  })
+})
+
+describe('a long break', () => {
+  it('replaces the break after every second round', () => {
+    const phases = listStudyPhases({ ...DEFAULT_STUDY_PLAN, longBreakInterval: 2 })
+    expect(phases.map(phase => phase.endMs / MS_PER_MINUTE)).toEqual([25, 30, 55, 70, 95, 100, 125])
+  })
+})
+
+describe('a stopwatch', () => {
+  const stopwatch = createStudySession('session', { ...DEFAULT_STUDY_PLAN, mode: 'stopwatch' }, 0)
+
+  it.each([[59_999, 'cancelled'], [60_000, 'done']])('that is finished after %i ms is %s', (focusMs, state) => {
+    expect(applyStudyCommand(stopwatch, 'skip', focusMs)).toMatchObject({ state, focusMs })
+  })
+
+  it('ends after 12 hours', () => {
+    expect(advanceStudySession(stopwatch, toMs(2000))).toMatchObject({ state: 'done', focusMs: toMs(720) })
   })
 })

@@ -1,33 +1,46 @@
-import type { EditScope, EventValues } from '@/domain/agenda/event'
+import type { EventOccurrence, EventValues } from '@/domain/agenda/event'
+import type { EditScope } from '@/domain/agenda/series-edit'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { pick } from 'es-toolkit/object/pick'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
-import { useEffect } from 'react'
-import { useForm } from 'react-hook-form'
-import { createEventSchema, moveEventEnd } from '@/domain/agenda/event-form'
+import { useEffect, useRef, useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { adjustEventEnd, createEventSchema } from '@/domain/agenda/event-form'
+import { getScopeValues, moveUntilDate } from '@/domain/agenda/series-edit'
+import { addDaysToDate, countDaysBetween } from '@/domain/date'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 
-/** The event form's state. Changing the start moves the end with it. */
-export function useEventForm(defaultValues: EventValues, scope: EditScope) {
+/** The event form's state. The end follows the start, and so does the until date of a series until the user sets it. */
+export function useEventForm(defaultValues: EventValues, occurrence: EventOccurrence | undefined) {
+  const [scope, setScope] = useState<EditScope>(defaultValues.frequency === null ? 'series' : 'occurrence')
+  const [storedValues, setStoredValues] = useState(defaultValues)
   const form = useForm({ resolver: zodResolver(createEventSchema(useFieldSchemas(), scope)), defaultValues })
-  const { subscribe, getValues, setValue } = form
+  const { control, getValues, setValues } = form
+  const watchedValues = useWatch({ control })
+  const previousValuesRef = useRef(defaultValues)
+  const isUntilDateEditedRef = useRef(false)
 
   useEffect(() => {
-    let previousStart = pick(getValues(), ['startDate', 'startMinute'])
-    return subscribe({
-      name: ['startDate', 'startMinute'],
-      formState: { values: true },
-      callback: ({ values }) => {
-        const start = pick(values, ['startDate', 'startMinute'])
-        if (isEqual(start, previousStart))
-          return
-        const { endDate, endMinute } = moveEventEnd(values, previousStart, start)
-        previousStart = start
-        setValue('endDate', endDate)
-        setValue('endMinute', endMinute)
-      },
-    })
-  }, [subscribe, getValues, setValue])
+    const values = getValues()
+    isUntilDateEditedRef.current = isUntilDateEditedRef.current || values.untilDate !== previousValuesRef.current.untilDate
+    const untilDate = isUntilDateEditedRef.current ? values.untilDate : moveUntilDate(storedValues, values)
+    const changes = { ...adjustEventEnd(previousValuesRef.current, values), untilDate }
+    previousValuesRef.current = { ...values, ...changes }
+    if (!isEqual(previousValuesRef.current, values))
+      setValues(changes, { shouldDirty: true })
+  }, [watchedValues, storedValues, getValues, setValues])
 
-  return form
+  /** Shows the start of `nextScope`, moved by as many days as the user has moved the current one. */
+  function changeScope(nextScope: EditScope) {
+    const nextValues = getScopeValues(occurrence!, nextScope)
+    const { startDate, repeatCount } = getValues()
+    setScope(nextScope)
+    setStoredValues(nextValues)
+    setValues({
+      startDate: addDaysToDate(nextValues.startDate, countDaysBetween(storedValues.startDate, startDate)),
+      repeatCount: repeatCount === storedValues.repeatCount ? nextValues.repeatCount : repeatCount,
+      monthDay: nextValues.monthDay,
+    }, { shouldDirty: true })
+  }
+
+  return { form, scope, changeScope }
 }

@@ -1,23 +1,47 @@
+import type { AgendaItem, AgendaItemsByDate } from '@/domain/agenda/agenda-item'
 import type { DateRange, LocalDate } from '@/domain/date'
+import { mapValues } from 'es-toolkit/object/mapValues'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { deleteEvent, upsertEvent } from '@/db/agenda/events'
+import { groupAgendaItems } from '@/domain/agenda/agenda-item'
+import { useTodayDate } from '@/hooks/use-clock'
 import { useSetting } from '@/hooks/use-settings'
 import { rootKeys } from '@/lib/query-keys'
-import { loadAgenda, loadDayAgenda } from '@/services/agenda/agenda-items'
-import { detachOccurrence, excludeOccurrence, findEventOccurrence, truncateSeries, updateSeries } from '@/services/agenda/event-occurrences'
-import { useDatabaseMutation, useDatabaseQuery, useServiceQuery } from './base'
+import { loadAgenda } from '@/services/agenda/agenda-items'
+import { checkAgendaItem } from '@/services/agenda/check-item'
+import { detachOccurrence, excludeOccurrence, findEventOccurrence, splitSeries, truncateSeries, updateSeries } from '@/services/agenda/event-occurrences'
+import { useDatabaseMutation, useDatabaseQuery, useServiceMutation, useServiceQuery } from './base'
+import { useDeviceItemsQuery } from './device-calendars'
 
 const agendaKeys = {
-  range: (dateRange: DateRange, isStudiesHidden: boolean) => [...rootKeys.agenda, 'range', dateRange, isStudiesHidden],
-  day: (date: LocalDate, isStudiesHidden: boolean) => [...rootKeys.agenda, 'day', date, isStudiesHidden],
+  ranges: [...rootKeys.agenda, 'range'],
+  range: (dateRange: DateRange, todayDate: LocalDate, isStudiesHidden: boolean) =>
+    [...rootKeys.agenda, 'range', dateRange, todayDate, isStudiesHidden],
   occurrence: (eventId: string, date: LocalDate) => [...rootKeys.agenda, 'occurrence', eventId, date],
 }
 
+/** The app's items together with those of the phone's shown calendars. */
 export function useAgendaQuery(dateRange: DateRange) {
-  return useServiceQuery(agendaKeys.range(dateRange, useSetting('isStudiesHidden')), context => loadAgenda(context, dateRange))
+  const queryKey = agendaKeys.range(dateRange, useTodayDate(), useSetting('isStudiesHidden'))
+  const { data: ownItems, error, refetch } = useServiceQuery(queryKey, context => loadAgenda(context, dateRange))
+  const { data: deviceItems } = useDeviceItemsQuery(dateRange)
+  const data = ownItems && deviceItems?.length ? groupAgendaItems([...Object.values(ownItems).flat(), ...deviceItems]) : ownItems
+  return { data, error, refetch }
 }
 
 export function useDayAgendaQuery(date: LocalDate) {
-  return useServiceQuery(agendaKeys.day(date, useSetting('isStudiesHidden')), context => loadDayAgenda(context, date))
+  const { data: itemsByDate, error, refetch } = useAgendaQuery({ startDate: date, endDate: date })
+  return { data: itemsByDate && (itemsByDate[date] ?? []), error, refetch }
+}
+
+export function useCheckAgendaItemMutation() {
+  return useServiceMutation(checkAgendaItem, {
+    listCacheUpdates({ checkTarget, isDone }) {
+      const updateItem = (item: AgendaItem) => isEqual(item.checkTarget, checkTarget) ? { ...item, isDone } : item
+      const updateData = (itemsByDate: AgendaItemsByDate) => mapValues(itemsByDate, items => items.map(updateItem))
+      return [{ queryKey: agendaKeys.ranges, updateData }]
+    },
+  })
 }
 
 export function useEventOccurrenceQuery(eventId: string, date: LocalDate) {
@@ -30,6 +54,10 @@ export function useSaveEventMutation() {
 
 export function useUpdateSeriesMutation() {
   return useDatabaseMutation(updateSeries, ['events'])
+}
+
+export function useSplitSeriesMutation() {
+  return useDatabaseMutation(splitSeries, ['events'])
 }
 
 export function useTruncateSeriesMutation() {

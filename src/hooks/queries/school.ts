@@ -1,11 +1,11 @@
+import type { GradeFilter } from '@/db/school/grades'
 import type { LocalDate } from '@/domain/date'
 import type { GradeOverview } from '@/domain/school/grades'
 import type { AssignmentOverview, ExamFilter, ExamOverview, PrepItem } from '@/domain/school/school'
 import { deleteAssignment, findAssignment, listAssignmentPage, updateAssignmentDone, upsertAssignment } from '@/db/school/assignments'
-import { deleteExam, deletePrepItem, findExam, findNextExam, listExamPage, listPrepItems, upsertExam, upsertPrepItem } from '@/db/school/exams'
-import { deleteGrade, listGradePage, upsertGrade } from '@/db/school/grades'
-import { countSubjectItems, deleteSubject, listSubjects, upsertSubject } from '@/db/school/subjects'
-import { getTimetable, updateTimetableSlots, upsertTimetableSettings } from '@/db/school/timetable'
+import { deleteExam, deletePrepItem, findExam, findNextExam, insertPrepItem, insertPrepItemAtIndex, listExamPage, listPrepItems, updatePrepItem, upsertExam } from '@/db/school/exams'
+import { deleteGrade, findExamGrade, listGradePage, upsertGrade } from '@/db/school/grades'
+import { countSubjectItems, deleteSubject, listSubjects, upsertSubjects } from '@/db/school/subjects'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
 import { setStudiesHidden } from '@/services/school/hide-studies'
@@ -14,7 +14,6 @@ import { createPagedUpdate, useDatabaseMutation, useDatabaseQuery, usePagedQuery
 const schoolKeys = {
   subjects: [...rootKeys.school, 'subjects'],
   subjectItemCounts: (subjectId: string) => [...rootKeys.school, 'subject-item-counts', subjectId],
-  timetable: [...rootKeys.school, 'timetable'],
   exams: (filter: ExamFilter, todayDate: LocalDate) => [...rootKeys.school, 'exams', filter, todayDate],
   nextExam: (todayDate: LocalDate) => [...rootKeys.school, 'next-exam', todayDate],
   exam: (examId: string) => [...rootKeys.school, 'exam', examId],
@@ -22,7 +21,8 @@ const schoolKeys = {
   assignmentLists: [...rootKeys.school, 'assignments'],
   assignments: (isDone: boolean) => [...rootKeys.school, 'assignments', isDone],
   assignment: (assignmentId: string) => [...rootKeys.school, 'assignment', assignmentId],
-  grades: (subjectId: string | null) => [...rootKeys.school, 'grades', subjectId],
+  grades: (filter: GradeFilter) => [...rootKeys.school, 'grades', filter],
+  examGrade: (examId: string) => [...rootKeys.school, 'exam-grade', examId],
 }
 
 export function useSubjectsQuery() {
@@ -31,10 +31,6 @@ export function useSubjectsQuery() {
 
 export function useSubjectItemCountsQuery(subjectId: string) {
   return useDatabaseQuery(schoolKeys.subjectItemCounts(subjectId), database => countSubjectItems(database, subjectId))
-}
-
-export function useTimetableQuery() {
-  return useDatabaseQuery(schoolKeys.timetable, getTimetable)
 }
 
 export function useExamsQuery(filter: ExamFilter) {
@@ -69,11 +65,15 @@ export function useAssignmentQuery(assignmentId: string) {
   return useDatabaseQuery(schoolKeys.assignment(assignmentId), database => findAssignment(database, assignmentId))
 }
 
-export function useGradesQuery(subjectId: string | null) {
+export function useGradesQuery(filter: GradeFilter) {
   return usePagedQuery<GradeOverview>(
-    schoolKeys.grades(subjectId),
-    (database, lastGrade) => listGradePage(database, subjectId, lastGrade),
+    schoolKeys.grades(filter),
+    (database, lastGrade) => listGradePage(database, filter, lastGrade),
   )
+}
+
+export function useExamGradeQuery(examId: string) {
+  return useDatabaseQuery(schoolKeys.examGrade(examId), database => findExamGrade(database, examId))
 }
 
 export function useSetStudiesHiddenMutation() {
@@ -112,8 +112,16 @@ export function useDeleteGradeMutation() {
   return useDatabaseMutation(deleteGrade, ['school'])
 }
 
-export function useSavePrepItemMutation() {
-  return useDatabaseMutation(upsertPrepItem, ['prepItems'], {
+export function useAddPrepItemMutation() {
+  return useDatabaseMutation(insertPrepItem, ['prepItems'])
+}
+
+export function useRestorePrepItemMutation() {
+  return useDatabaseMutation(insertPrepItemAtIndex, ['prepItems'])
+}
+
+export function useUpdatePrepItemMutation() {
+  return useDatabaseMutation(updatePrepItem, ['prepItems'], {
     listCacheUpdates: prepItem => [{
       queryKey: schoolKeys.prepItems(prepItem.examId),
       updateData: (items: PrepItem[]) => items.map(item => item.id === prepItem.id ? prepItem : item),
@@ -125,18 +133,10 @@ export function useDeletePrepItemMutation() {
   return useDatabaseMutation(deletePrepItem, ['prepItems'])
 }
 
-export function useSaveSubjectMutation() {
-  return useDatabaseMutation(upsertSubject, ['school'])
+export function useSaveSubjectsMutation() {
+  return useDatabaseMutation(upsertSubjects, ['school'])
 }
 
 export function useDeleteSubjectMutation() {
   return useDatabaseMutation(deleteSubject, ['school'])
-}
-
-export function useSaveTimetableSettingsMutation() {
-  return useDatabaseMutation(upsertTimetableSettings, ['school'])
-}
-
-export function useUpdateTimetableSlotsMutation() {
-  return useDatabaseMutation(updateTimetableSlots, ['school'])
 }

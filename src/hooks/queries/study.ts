@@ -1,11 +1,12 @@
 import type { LocalDate } from '@/domain/date'
 import type { StudyPeriod } from '@/domain/study/study-session'
 import { listAppGroupNames } from '@/db/focus/app-group-names'
-import { deleteStudySession, findActiveStudySession, findLatestStudySession, listStudyHistoryPage } from '@/db/study/study-sessions'
+import { deleteStudySession, findActiveStudySession, findLatestStudySession, getStudyFocusSec, listStudyHistoryPage } from '@/db/study/study-sessions'
+import { toTimeRange } from '@/domain/date'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
 import { loadStudyProgress } from '@/services/study/study-progress'
-import { runStudyCommand, startStudySession } from '@/services/study/study-sessions'
+import { runStudyCommand, saveEndedSession, startStudySession } from '@/services/study/study-sessions'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation, useServiceQuery } from './base'
 
 const studyKeys = {
@@ -13,6 +14,7 @@ const studyKeys = {
   latest: [...rootKeys.study, 'latest'],
   history: [...rootKeys.study, 'history'],
   progress: (period: StudyPeriod, todayDate: LocalDate) => [...rootKeys.study, 'progress', period, todayDate],
+  dayFocus: (date: LocalDate) => [...rootKeys.study, 'day-focus', date],
   blockableGroups: [...rootKeys.focus, 'group-names'],
 }
 
@@ -32,6 +34,12 @@ export function useStudyProgressQuery(period: StudyPeriod) {
   return useServiceQuery(studyKeys.progress(period, useTodayDate()), context => loadStudyProgress(context, period))
 }
 
+export function useTodayFocusSecQuery() {
+  const todayDate = useTodayDate()
+  const timeRange = toTimeRange({ startDate: todayDate, endDate: todayDate })
+  return useDatabaseQuery(studyKeys.dayFocus(todayDate), database => getStudyFocusSec(database, timeRange))
+}
+
 export function useBlockableGroupsQuery() {
   return useDatabaseQuery(studyKeys.blockableGroups, listAppGroupNames)
 }
@@ -42,6 +50,10 @@ export function useStartStudyMutation() {
 
 export function useRunStudyCommandMutation() {
   return useServiceMutation(runStudyCommand)
+}
+
+export function useSaveEndedSessionMutation() {
+  return useServiceMutation(saveEndedSession)
 }
 
 export function useDeleteStudySessionMutation() {

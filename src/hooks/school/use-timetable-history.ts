@@ -1,17 +1,17 @@
 import type { TimetableSlot } from '@/domain/school/timetable'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { useState } from 'react'
-import { useUpdateTimetableSlotsMutation } from '@/hooks/queries/school'
+import { useUpdateTimetableSlotsMutation } from '@/hooks/queries/terms'
 
 /** The slots being edited, with undo. Each change shows at once and is saved; a failed save restores `storedSlots`. */
-export function useTimetableHistory(storedSlots: TimetableSlot[]) {
+export function useTimetableHistory(termId: string, storedSlots: TimetableSlot[]) {
   const updateTimetableSlotsMutation = useUpdateTimetableSlotsMutation()
   const [slots, setSlots] = useState(storedSlots)
   const [undoStack, setUndoStack] = useState<TimetableSlot[][]>([])
 
   function saveSlots(nextSlots: TimetableSlot[]) {
     setSlots(nextSlots)
-    updateTimetableSlotsMutation.mutate(nextSlots, { onError: () => setSlots(storedSlots) })
+    updateTimetableSlotsMutation.mutate({ termId, slots: nextSlots }, { onError: () => setSlots(storedSlots) })
   }
 
   function changeSlots(nextSlots: TimetableSlot[]) {

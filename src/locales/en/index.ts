@@ -20,6 +20,7 @@ import school from './school.json'
 import settings from './settings.json'
 import shopping from './shopping.json'
 import study from './study.json'
+import tasks from './tasks.json'
 import trips from './trips.json'
 
 export const en = {
@@ -45,5 +46,6 @@ export const en = {
   settings,
   shopping,
   study,
+  tasks,
   trips,
 }

@@ -4,6 +4,7 @@ import { Appearance, Linking, Share } from 'react-native'
 import { env } from '@/config/env'
 import { reportCrash } from './crash-reporting'
 import { createExactAlarmPermission } from './exact-alarms'
+import { calendarPermission, listDeviceCalendars, listDeviceEvents } from './expo-calendars'
 import { readDeviceLocale } from './expo-device-locale'
 import { createExpoDeviceLock } from './expo-device-lock'
 import { createExpoDocuments } from './expo-documents'
@@ -25,6 +26,13 @@ export function createCoreAdapters(): CoreDependencies {
     keyValueStore: createMmkvKeyValueStore(),
     clock: createSystemClock(),
     connectivity: createNetInfoConnectivity(),
+    // The wrappers defer the evaluation of expo-calendar until its first use.
+    deviceCalendars: {
+      getPermissionStatus: () => calendarPermission.getPermissionStatus(),
+      requestPermission: () => calendarPermission.requestPermission(),
+      listCalendars: () => listDeviceCalendars(),
+      listEvents: (calendarIds, dateRange) => listDeviceEvents(calendarIds, dateRange),
+    },
     deviceLocale: readDeviceLocale(),
     generateId: randomUUID,
     computeSha256,

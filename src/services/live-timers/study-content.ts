@@ -3,7 +3,7 @@ import type { TimerContent } from '@/platform/live-timer'
 import type { ServiceContext } from '@/services/dependencies'
 import { findActiveStudySession } from '@/db/study/study-sessions'
 import { formatTimer } from '@/domain/date'
-import { computePositionInstant, computeStudyEndAt, getStudyPhase, listStudyPhases } from '@/domain/study/study-timer'
+import { computePositionInstant, computeStudyEndAt, getStudyTimerSec, listStudyPhases } from '@/domain/study/study-timer'
 import { i18n } from '@/lib/i18n'
 
 export async function findStudyContent({ database, clock }: ServiceContext): Promise<TimerContent | null> {
@@ -14,7 +14,7 @@ export async function findStudyContent({ database, clock }: ServiceContext): Pro
   const now = clock.getNow()
   const subjectName = session.subjectName ?? t('areas.study')
   if (session.state === 'paused') {
-    const detail = `${t('timer.paused')} · ${formatTimer(getStudyPhase(session, now).remainingSec)}`
+    const detail = `${t('timer.paused')} · ${formatTimer(getStudyTimerSec(session, now))}`
     return { phases: [{ title: subjectName, detail }] }
   }
 
@@ -27,6 +27,8 @@ export async function findStudyContent({ database, clock }: ServiceContext): Pro
   const [currentPhase, ...laterPhases] = listStudyPhases(session).map(toTimerPhase).filter(phase => phase.endAt > now)
   if (!currentPhase)
     return null
+  if (session.mode === 'stopwatch')
+    return { phases: [{ title: subjectName, detail: t('modes.stopwatch'), startAt: currentPhase.startAt }] }
   return {
     phases: [currentPhase, ...laterPhases],
     stalePhase: { ...currentPhase, title: subjectName, detail: t('timer.liveSession'), endAt: computeStudyEndAt(session) },

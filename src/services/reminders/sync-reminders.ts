@@ -8,19 +8,23 @@ import { getMinuteOfDay, getWeekday, toLocalDate } from '@/domain/date'
 import { MAX_PENDING_NOTIFICATION_COUNT, MAX_REMINDER_COUNT } from '@/domain/reminders/reminder'
 import { listReminderTriggers } from '@/domain/reminders/triggers'
 import { i18n } from '@/lib/i18n'
+import { listClassReminders } from './class-reminders'
 import { listEventReminders } from './event-reminders'
 import { listGoalReminders } from './goal-reminders'
 import { listHabitReminders } from './habit-reminders'
 import { listJournalReminders } from './journal-reminders'
 import { reconcileNotifications } from './reconcile-notifications'
 import { listSchoolReminders } from './school-reminders'
+import { listTaskReminders } from './task-reminders'
 
 const REMINDER_SOURCES: ((context: ServiceContext) => Promise<Reminder[]>)[] = [
   listHabitReminders,
   listGoalReminders,
   listJournalReminders,
   listSchoolReminders,
+  listClassReminders,
   listEventReminders,
+  listTaskReminders,
 ]
 
 // Without it, a run that read before a write could reschedule a reminder that the next run has cancelled.

@@ -2,6 +2,7 @@ import type { AccountDeletionStatus } from '@/services/auth/delete-account-data'
 import type { ServiceContext } from '@/services/dependencies'
 import { deleteAllRows, deleteFreePages } from '@/db/settings/delete-all-rows'
 import { createDefaultSettings } from '@/domain/settings/settings'
+import { deleteShownCalendars } from '@/services/agenda/device-calendars'
 import { deleteAccountData } from '@/services/auth/delete-account-data'
 import { deleteActivityData } from '@/services/delete-activity-data'
 import { syncExerciseCatalogue } from '@/services/gym/exercise-catalogue'
@@ -40,6 +41,7 @@ async function deleteDeviceData(context: ServiceContext) {
   await deleteActivityData(context)
   await notifications.deleteAllNotifications()
   await documents.deleteCaches()
+  deleteShownCalendars(context)
   settingsStore.setState(createDefaultSettings(context.deviceLocale.measurementSystem), true)
   keyValueStore.removeItem(PHASE_KEY)
 }

@@ -4,7 +4,7 @@ import type { NotificationRequest } from '@/platform/notifications'
 import type { ServiceContext } from '@/services/dependencies'
 import { Mutex } from 'async-mutex'
 import { findActiveStudySession } from '@/db/study/study-sessions'
-import { computePositionInstant, listStudyPhases } from '@/domain/study/study-timer'
+import { advanceStudySession, computePositionInstant, listStudyPhases } from '@/domain/study/study-timer'
 import { i18n } from '@/lib/i18n'
 import { reconcileNotifications } from '@/services/reminders/reconcile-notifications'
 
@@ -13,11 +13,22 @@ const t = i18n.getFixedT(null, 'study')
 // Without it, a slow schedule call could complete after the cancel call that follows it.
 const syncMutex = new Mutex()
 
-function describePhaseChange({ focusMin, breakMin, roundCount }: StudySession, nextPhase: StudyPhase | undefined) {
+function describeSessionEnd(session: StudySession) {
+  if (session.mode === 'stopwatch')
+    return { title: t('notifications.stopwatchTitle'), body: t('notifications.stopwatchBody') }
+  return advanceStudySession(session, Infinity).state === 'done'
+    ? { title: t('endStates.done'), body: t('notifications.doneBody') }
+    : { title: t('notifications.endedTitle'), body: t('notifications.endedBody') }
+}
+
+function describePhaseChange(session: StudySession, nextPhase: StudyPhase | undefined) {
   if (!nextPhase)
-    return { title: t('endStates.done'), body: t('notifications.doneBody') }
-  if (nextPhase.kind === 'break')
-    return { title: t('notifications.breakTitle'), body: t('notifications.breakBody', { breakMin }) }
+    return describeSessionEnd(session)
+  if (nextPhase.kind !== 'focus') {
+    const breakMin = nextPhase.kind === 'break' ? session.breakMin : session.longBreakMin
+    return { title: t(`notifications.${nextPhase.kind}Title`), body: t('notifications.breakBody', { breakMin }) }
+  }
+  const { focusMin, roundCount } = session
   const { roundNumber } = nextPhase
   return { title: t('notifications.focusTitle'), body: t('notifications.focusBody', { roundNumber, roundCount, focusMin }) }
 }

@@ -1,12 +1,16 @@
 import type { TestContext } from '@test/support/test-context'
+import { seedEvent } from '@test/support/agenda'
+import { seedAppGroup } from '@test/support/focus'
 import { seedHabit } from '@test/support/habits'
 import { listPendingSummaries } from '@test/support/pending-notifications'
-import { createTestContext } from '@test/support/test-context'
+import { createTestContext, TEST_NOW } from '@test/support/test-context'
 import { findActiveStudySession } from '@/db/study/study-sessions'
-import { MS_PER_HOUR } from '@/domain/date'
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
+import { applyStudyEntry, createManualSession } from '@/domain/study/study-entry'
 import { DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
 import { loadHabitStatuses } from '@/services/habits/habit-status'
-import { runStudyCommand, startStudySession } from './study-sessions'
+import { findStudyContent } from '@/services/live-timers/study-content'
+import { runStudyCommand, saveEndedSession, startStudySession } from './study-sessions'
 import { syncStudy } from './sync-study'
 
 let context: TestContext
@@ -31,7 +35,7 @@ describe('study notifications', () => {
   })
 
   it('leaves one of 64 requests free during the longest session', async () => {
-    await seedHabit(context, { reminderMinutes: [18 * 60] })
+    await seedEvent(context, { frequency: 'daily', reminderLeadMin: 0 })
     await startStudySession(context, { ...DEFAULT_STUDY_PLAN, roundCount: 12 })
     expect(await listPendingSummaries(context)).toHaveLength(63)
   })
@@ -61,5 +65,63 @@ describe('startStudySession', () => {
     await startStudySession(context, DEFAULT_STUDY_PLAN)
     await startStudySession(context, { ...DEFAULT_STUDY_PLAN, focusMin: 50 })
     expect(await findActiveStudySession(context.database)).toMatchObject({ focusMin: 25 })
+  })
+})
+
+describe('saveEndedSession', () => {
+  const session = createManualSession('session', TEST_NOW)
+  beforeEach(async () => {
+    await seedHabit(context, { linkedActivity: 'study' })
+    await saveEndedSession(context, session)
+  })
+
+  it('logs a linked habit', async () => {
+    expect(await loadHabitStatuses(context)).toMatchObject([{ todayCount: 1 }])
+  })
+
+  it('takes the habit log from the date that a session leaves', async () => {
+    const entry = { subjectId: null, startedAt: TEST_NOW - 24 * MS_PER_HOUR, durationMin: 30 }
+    await saveEndedSession(context, applyStudyEntry(session, entry))
+    expect(await loadHabitStatuses(context)).toMatchObject([{ todayCount: 0 }])
+  })
+})
+
+describe('a stopwatch', () => {
+  beforeEach(async () => {
+    const inactiveSchedule = { weekdays: [0 as const], startMinute: 0, endMinute: 60 }
+    const groupId = await seedAppGroup(context, { limit: { type: 'schedule', schedule: inactiveSchedule } })
+    await startStudySession(context, { ...DEFAULT_STUDY_PLAN, mode: 'stopwatch', blockGroupIds: [groupId] })
+    await context.taskScheduler.waitUntilIdle()
+    context.clock.advanceBy(3 * MS_PER_HOUR)
+  })
+
+  it('blocks its app groups until it is finished', async () => {
+    expect(context.screenTime.isAppShielded('Instagram')).toBe(true)
+
+    await runStudyCommand(context, 'skip')
+    await context.taskScheduler.waitUntilIdle()
+    expect(context.screenTime.isAppShielded('Instagram')).toBe(false)
+  })
+
+  it('shows its elapsed time on the lock screen while paused', async () => {
+    await runStudyCommand(context, 'pause')
+    expect(await findStudyContent(context)).toEqual({ phases: [{ title: 'Study', detail: 'Paused · 3:00:00' }] })
+  })
+
+  it('counts up on the lock screen without the time of a pause', async () => {
+    await runStudyCommand(context, 'pause')
+    context.clock.advanceBy(MS_PER_HOUR)
+    await runStudyCommand(context, 'resume')
+    expect(await findStudyContent(context))
+      .toEqual({ phases: [{ title: 'Study', detail: 'Stopwatch', startAt: TEST_NOW + MS_PER_HOUR }] })
+  })
+})
+
+describe('a long break', () => {
+  it('counts down on the lock screen', async () => {
+    await startStudySession(context, { ...DEFAULT_STUDY_PLAN, longBreakInterval: 2 })
+    context.clock.advanceBy(MS_PER_HOUR)
+    expect((await findStudyContent(context))?.phases[0])
+      .toMatchObject({ title: 'Long break · Study', endAt: TEST_NOW + 70 * MS_PER_MINUTE })
   })
 })
