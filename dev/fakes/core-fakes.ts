@@ -5,6 +5,7 @@ import { createFakeConnectivity } from './fake-connectivity'
 import { createFakeDeviceCalendars } from './fake-device-calendars'
 import { createFakeDeviceLock } from './fake-device-lock'
 import { createFakeArchiver, createFakeDocuments } from './fake-documents'
+import { createFakeExternalDirectories } from './fake-external-directories'
 import { createFakeFileStore } from './fake-file-store'
 import { createFakeNotifications } from './fake-notifications'
 import { createFakePermission } from './fake-permission'
@@ -45,6 +46,7 @@ export function createCoreFakes(environment: FakeEnvironment) {
     fileStore,
     documents: createFakeDocuments(fileStore),
     archiver: createFakeArchiver(fileStore),
+    externalDirectories: createFakeExternalDirectories(fileStore),
     photoPicker: createFakePhotoPicker(createFakePermission(keyValueStore, 'camera')),
     systemSettingsRequests,
     openSystemSettings: async () => systemSettingsRequests.emit(),

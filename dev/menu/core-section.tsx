@@ -40,6 +40,11 @@ export function CoreSection({ fakes, onClose }: DevSectionProps) {
         <PermissionToggle label="Notifications" permission={fakes.notifications} />
         <PermissionToggle label="Calendars" permission={fakes.deviceCalendars} />
         <PermissionToggle label="Exact alarms" permission={fakes.exactAlarms} />
+        <DevToggle
+          label="Backup folder"
+          initialValue={!fakes.externalDirectories.faults.isUnavailable}
+          onChange={isAvailable => Object.assign(fakes.externalDirectories.faults, { isUnavailable: !isAvailable })}
+        />
         <PermissionToggle label="Camera" permission={fakes.photoPicker.cameraPermission} />
       </DevGroup>
     </>

@@ -6,6 +6,7 @@ import type { DeviceCalendars } from './device-calendars'
 import type { DeviceLocale } from './device-locale'
 import type { DeviceLock } from './device-lock'
 import type { Archiver, Documents } from './documents'
+import type { ExternalDirectories } from './external-directories'
 import type { FileStore } from './file-store'
 import type { KeyValueStore } from './key-value-store'
 import type { Notifications } from './notifications'
@@ -35,6 +36,7 @@ export interface CoreDependencies {
   photoPicker: PhotoPicker
   documents: Documents
   archiver: Archiver
+  externalDirectories: ExternalDirectories
   openSystemSettings: () => Promise<void>
   /** Opens the system share sheet. */
   shareText: (text: string) => Promise<void>

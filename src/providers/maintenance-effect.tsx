@@ -4,7 +4,7 @@ import { useForegroundEffect } from '@/hooks/use-foreground-effect'
 import { useServices } from '@/hooks/use-services'
 import { useWeekStartsOn } from '@/hooks/use-settings'
 import { showErrorToast } from '@/lib/toast'
-import { runMaintenanceTasks } from '@/services/maintenance'
+import { runForegroundTasks } from '@/services/maintenance'
 
 /** Runs the maintenance tasks at launch, when the date or the week start changes, and on foreground. Shows their failures. */
 export function MaintenanceEffect() {
@@ -14,9 +14,9 @@ export function MaintenanceEffect() {
 
   useEffect(() => context.taskScheduler.errors.subscribe(showErrorToast), [context])
   useEffect(() => {
-    runMaintenanceTasks(context).catch(showErrorToast)
+    runForegroundTasks(context).catch(showErrorToast)
   }, [context, todayDate, weekStartsOn])
-  useForegroundEffect(() => runMaintenanceTasks(context).catch(showErrorToast))
+  useForegroundEffect(() => runForegroundTasks(context).catch(showErrorToast))
 
   return null
 }

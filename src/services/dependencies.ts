@@ -7,6 +7,7 @@ import type { TaskScheduler } from '@/lib/task-scheduler'
 import type { ActivityDependencies } from '@/platform/activity-dependencies'
 import type { CoreDependencies } from '@/platform/core-dependencies'
 import type { SocialDependencies } from '@/platform/social-dependencies'
+import type { AutomaticBackupStore } from '@/stores/automatic-backup-store'
 import type { JournalLockStore } from '@/stores/journal-lock-store'
 import type { SessionStore } from '@/stores/session-store'
 import type { SettingsStore } from '@/stores/settings-store'
@@ -18,6 +19,7 @@ export type Dependencies = CoreDependencies & ActivityDependencies & SocialDepen
 export interface ServiceContext extends Dependencies {
   database: Database
   settingsStore: SettingsStore
+  automaticBackupStore: AutomaticBackupStore
   journalLockStore: JournalLockStore
   /** Every writer emits here. Queries, side effects and sync subscribe. */
   dataChanges: Emitter<DataChange>

@@ -1,4 +1,5 @@
 import type { ServiceContext } from './dependencies'
+import { runAutomaticBackup } from '@/services/settings/automatic-backup'
 import { notifyNewMessages } from './chat/message-notifications'
 import { syncFocus } from './focus/sync-focus'
 import { syncSourcedGoals } from './goals/goal-progress'
@@ -6,7 +7,7 @@ import { syncRestNotification } from './gym/rest-timer'
 import { syncHealthStore } from './health/sync-health-store'
 import { syncLiveTimers } from './live-timers/sync-live-timers'
 import { syncReminders } from './reminders/sync-reminders'
-import { startExportSuggestionInterval } from './settings/export-suggestion'
+import { syncBackupReminder } from './settings/backup-reminder'
 import { syncStudy } from './study/sync-study'
 import { syncWatch } from './watch/sync-watch'
 
@@ -19,7 +20,7 @@ const MAINTENANCE_TASKS: ((context: ServiceContext) => Promise<void>)[] = [
   syncReminders,
   syncWatch,
   syncLiveTimers,
-  startExportSuggestionInterval,
+  syncBackupReminder,
 ]
 
 /**
@@ -35,5 +36,10 @@ export async function runMaintenanceTasks(context: ServiceContext): Promise<void
 }
 
 export function runBackgroundTasks(context: ServiceContext): Promise<void> {
-  return runMaintenanceTasks(context).finally(() => notifyNewMessages(context))
+  return runMaintenanceTasks(context).finally(() => notifyNewMessages(context)).finally(() => runAutomaticBackup(context))
+}
+
+/** The backup comes last, because a write would make it read the tables again. */
+export function runForegroundTasks(context: ServiceContext): Promise<void> {
+  return runMaintenanceTasks(context).finally(() => runAutomaticBackup(context))
 }

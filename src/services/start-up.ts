@@ -4,6 +4,7 @@ import { openDatabase } from '@/db/open-database'
 import { createEmitter } from '@/lib/emitter'
 import { i18n } from '@/lib/i18n'
 import { createTaskScheduler } from '@/lib/task-scheduler'
+import { createAutomaticBackupStore } from '@/stores/automatic-backup-store'
 import { createJournalLockStore } from '@/stores/journal-lock-store'
 import { createSessionStore } from '@/stores/session-store'
 import { createSettingsStore } from '@/stores/settings-store'
@@ -26,6 +27,7 @@ async function createServiceContext(dependencies: Dependencies): Promise<Service
     database,
     settingsStore: createSettingsStore(dependencies.keyValueStore, dependencies.deviceLocale.measurementSystem),
     journalLockStore: createJournalLockStore(),
+    automaticBackupStore: createAutomaticBackupStore(dependencies.keyValueStore),
     dataChanges: createEmitter(),
     taskScheduler: createTaskScheduler(),
     reconciledIdPrefixes: new Set(),

@@ -36,11 +36,12 @@ async function confirmRestore(document: PickedDocument) {
 
 describe('export', () => {
   it('shares a dated zip and shows the export as the last one', async () => {
-    await pressButton('Export, No export yet')
+    await pressButton('Back up and export, No backup yet')
 
     await pressButton('Export a backup')
 
-    expect(await screen.findByText('Last export: 13 Jan 2027')).toBeOnTheScreen()
+    await pressButton('Yes, I saved it')
+    expect(await screen.findByText('Last backup: 13 Jan 2027')).toBeOnTheScreen()
     expect(await context.documents.pickDocument()).toMatchObject({ name: 'daykeel-backup-2027-01-13.zip' })
   })
 })

@@ -237,7 +237,7 @@ describe('cloud backup', () => {
 
 describe('autolinking', () => {
   it.each([
-    { platform: 'apple', expectedNames: ['BleAdvertiser', 'DaykeelScreenTime', 'DaykeelWatchConnection'] },
+    { platform: 'apple', expectedNames: ['BleAdvertiser', 'DaykeelScreenTime', 'DaykeelWatchConnection', 'DirectoryBookmark'] },
     { platform: 'android', expectedNames: ['ble-advertiser', 'exact-alarms', 'health-rationale', 'live-timer', 'screen-time'] },
   ] as const)('links the local modules on $platform', ({ platform, expectedNames }) => {
     const modulesJson = output.resolveModules(platform)

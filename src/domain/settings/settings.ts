@@ -1,14 +1,12 @@
 import type { MeasurementSystem } from '@/domain/units'
 import { z } from 'zod'
 import { CARD_TYPES, METRIC_TYPES, SHORTCUT_TYPES } from '@/domain/dashboard/layout'
-import { MS_PER_HOUR } from '@/domain/date'
 import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import { DISTANCE_UNITS, UNITS_BY_MEASUREMENT_SYSTEM, WEIGHT_UNITS } from '@/domain/units'
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const
 export const MAX_GREETING_LENGTH = 40
 export const STUDY_TARGET_RULE = { min: 1, max: 24 * 60, isInteger: true }
-const EXPORT_SUGGESTION_INTERVAL_MS = 30 * 24 * MS_PER_HOUR
 
 export const settingsSchema = z.object({
   isOnboardingComplete: z.boolean().default(false),
@@ -37,18 +35,16 @@ export const settingsSchema = z.object({
   dashboardCards: z.array(z.enum(CARD_TYPES)).default(['streaks', 'habits', 'exam', 'lastWorkout', 'screenTime', 'metrics']),
   dashboardShortcuts: z.array(z.enum(SHORTCUT_TYPES)).default(['workout', 'study', 'journal', 'shopping']),
   dashboardMetrics: z.array(z.enum(METRIC_TYPES)).default(['workoutCount', 'volume', 'studyTime', 'screenTime']),
+  /** The last verified copy, or share that the user has confirmed. */
   lastExportAt: z.int().nullable().default(null),
   /** When the first record was found or the export suggestion was last dismissed. null until there is a record. */
   exportSuggestionResetAt: z.int().nullable().default(null),
+  hasImportedData: z.boolean().default(false),
+  isAutomaticBackupOfferDismissed: z.boolean().default(false),
 })
 
 export type Settings = z.infer<typeof settingsSchema>
 
 export function createDefaultSettings(measurementSystem: MeasurementSystem): Settings {
   return settingsSchema.parse(UNITS_BY_MEASUREMENT_SYSTEM[measurementSystem])
-}
-
-export function isExportDue(settings: Pick<Settings, 'lastExportAt' | 'exportSuggestionResetAt'>, now: number): boolean {
-  const intervalStartAt = Math.max(settings.lastExportAt ?? 0, settings.exportSuggestionResetAt ?? now)
-  return now - intervalStartAt >= EXPORT_SUGGESTION_INTERVAL_MS
 }

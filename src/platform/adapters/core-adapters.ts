@@ -8,6 +8,7 @@ import { calendarPermission, listDeviceCalendars, listDeviceEvents } from './exp
 import { readDeviceLocale } from './expo-device-locale'
 import { createExpoDeviceLock } from './expo-device-lock'
 import { createExpoDocuments } from './expo-documents'
+import { createExpoExternalDirectories } from './expo-external-directories'
 import { createExpoFileStore } from './expo-file-store'
 import { createExpoNotifications } from './expo-notifications'
 import { createExpoPhotoPicker } from './expo-photo-picker'
@@ -43,6 +44,7 @@ export function createCoreAdapters(): CoreDependencies {
     photoPicker: createExpoPhotoPicker(),
     documents: createExpoDocuments(),
     archiver: createZipArchiver(),
+    externalDirectories: createExpoExternalDirectories(),
     openSystemSettings: () => Linking.openSettings(),
     shareText: async message => void await Share.share({ message }),
     openUrl: url => Linking.openURL(url),

@@ -6,6 +6,7 @@ import { deleteShownCalendars } from '@/services/agenda/device-calendars'
 import { deleteAccountData } from '@/services/auth/delete-account-data'
 import { deleteActivityData } from '@/services/delete-activity-data'
 import { syncExerciseCatalogue } from '@/services/gym/exercise-catalogue'
+import { disableAutomaticBackup } from './automatic-backup'
 import { deleteStagedFiles } from './backup-staging'
 import { deleteUnreferencedPhotos } from './photo-files'
 
@@ -34,6 +35,7 @@ async function deleteRecords(context: ServiceContext) {
 async function deleteDeviceData(context: ServiceContext) {
   const { database, documents, keyValueStore, notifications, settingsStore } = context
   keyValueStore.setItem(PHASE_KEY, 'device')
+  await disableAutomaticBackup(context)
   await deleteUnreferencedPhotos(context)
   await deleteStagedFiles(context)
   await deleteFreePages(database)
