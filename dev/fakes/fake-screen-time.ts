@@ -7,6 +7,7 @@ import type { KeyValueStore } from '@/platform/key-value-store'
 import type { AppPicker, InstalledApp, PauseOutcome } from '@/platform/screen-time'
 import { partition, sumBy } from 'es-toolkit'
 import { toLocalDate } from '@/domain/date'
+import { TOTAL_USAGE_ID } from '@/domain/focus/day-result'
 import { isShieldActive } from '@/domain/focus/shield-rule'
 import { createStoredValue } from './fake-key-value-store'
 import { createFakePermission } from './fake-permission'
@@ -48,6 +49,7 @@ export function createFakeScreenTime(clock: Clock, keyValueStore: KeyValueStore)
     },
     listUsage: async () => usage.getValue(),
     listEnforcementGaps: async () => gaps.getValue(),
+    isPauseRefused: async () => false,
     async deleteData() {
       rules.setValue([])
       usage.setValue([])
@@ -65,10 +67,13 @@ export function createFakeScreenTime(clock: Clock, keyValueStore: KeyValueStore)
       if (isAppShielded(appToken))
         pauseRequest.setValue({ appToken, appName: appToken, requestedAt: clock.getNow() })
     },
-    /** Adds `minutes` to today's use of every group that contains the app. */
+    /** Adds `minutes` to today's use of every group that contains the app, and once to the total. */
     addUsage(appToken: string, minutes: number) {
       const date = toLocalDate(clock.getNow())
-      for (const { groupId } of listRulesOfApp(appToken)) {
+      const groupIds = listRulesOfApp(appToken).map(rule => rule.groupId)
+      if (groupIds.length === 0)
+        return
+      for (const groupId of [...groupIds, TOTAL_USAGE_ID]) {
         const [matches, others] = partition(usage.getValue(), entry => entry.groupId === groupId && entry.date === date)
         usage.setValue([...others, { groupId, date, minutes: minutes + sumBy(matches, entry => entry.minutes) }])
       }

@@ -10,6 +10,8 @@ export type DataChange
     | 'exercises'
     | 'routines'
     | 'activeWorkout'
+    /** A workout has started or ended. */
+    | 'workoutState'
     /** Only the sets of the active workout. */
     | 'activeSets'
     | 'restTimer'

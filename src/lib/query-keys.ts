@@ -49,6 +49,7 @@ export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   exercises: [rootKeys.exercises, rootKeys.routines, rootKeys.activeWorkout, rootKeys.workouts],
   routines: [rootKeys.routines, rootKeys.agenda, rootKeys.exercises],
   activeWorkout: [rootKeys.activeWorkout],
+  workoutState: [],
   activeSets: [rootKeys.activeSets],
   restTimer: [rootKeys.activeSets],
   finishedWorkouts: [

@@ -29,6 +29,7 @@ export interface ShieldText {
   title: string
   phrases: string[]
   studyMessage: string
+  workoutMessage: string
   unknownAppMessage: string
   closeLabel: string
   openLabel: string
@@ -51,10 +52,12 @@ export interface ScreenTime extends Permission {
   findPauseRequest: () => Promise<PauseRequest | null>
   /** Does nothing when a newer request has replaced `request`. */
   resolvePauseRequest: (request: PauseRequest, outcome: PauseOutcome) => Promise<void>
-  /** Minutes per group and recent date, counted while the group had a rule. */
+  /** Minutes per group and recent date, counted while the group had a rule, and their total under `TOTAL_USAGE_ID`. */
   listUsage: () => Promise<UsageMeasurement[]>
   /** Periods in which the rules were not enforced, including one that is still going on. */
   listEnforcementGaps: () => Promise<TimeRange[]>
+  /** True after Android has refused both the pause screen and the overlay, until the pause screen opens again. */
+  isPauseRefused: () => Promise<boolean>
   /** Removes the shields and everything that native code has stored. */
   deleteData: () => Promise<void>
 }

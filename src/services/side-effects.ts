@@ -1,7 +1,7 @@
 import type { ServiceContext } from './dependencies'
 import type { DataChange } from '@/lib/data-change'
 import { requestWithdrawals } from './feed/withdrawals'
-import { syncFocus } from './focus/sync-focus'
+import { syncFocus, syncWorkoutBlock } from './focus/sync-focus'
 import { syncSourcedGoals } from './goals/goal-progress'
 import { syncRestNotification } from './gym/rest-timer'
 import { syncHealthStore } from './health/sync-health-store'
@@ -28,6 +28,7 @@ const SIDE_EFFECTS: readonly SideEffect[] = [
   { runEffect: syncReminders, changes: ['habits', 'goals', 'journalEntries', 'journalReminder', 'school', 'events', 'tasks'] },
   { runEffect: syncRemindersAndStudyNotifications, changes: ['studySessions'] },
   { runEffect: syncFocus, changes: ['studySessions'] },
+  { runEffect: syncWorkoutBlock, changes: ['workoutState'] },
   { runEffect: context => syncLiveTimer(context, 'rest'), changes: ['restTimer', 'activeSets', 'units'] },
   { runEffect: context => syncLiveTimer(context, 'study'), changes: ['studySessions'] },
   { runEffect: context => syncLiveTimer(context, 'cardio'), changes: ['cardio'] },

@@ -3,6 +3,7 @@ import { seedAppGroup } from '@test/support/focus'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { advanceClock, createAppContext, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
+import { findChallenge } from '@/db/focus/challenge'
 import { MS_PER_HOUR, toInstant } from '@/domain/date'
 import { startChallenge } from '@/services/focus/start-challenge'
 import { unlockApp } from '@/services/focus/unlock-app'
@@ -56,14 +57,38 @@ describe('a running challenge', () => {
     expect(screen.getByRole('heading', { name: 'Challenge complete' })).toBeOnTheScreen()
   })
 
-  it('fails on a date with enforcement off', async () => {
+  it('neither counts nor fails a date with enforcement off', async () => {
     context.screenTime.addEnforcementGap({ startAt: toInstant('2027-01-15', 600), endAt: toInstant('2027-01-15', 700) })
-    context.clock.advanceBy(8 * MS_PER_DAY)
+    context.clock.advanceBy(7 * MS_PER_DAY)
 
     await renderChallenge()
 
-    expect(screen.getByRole('heading', { name: 'Challenge ended' })).toBeOnTheScreen()
-    expect(screen.getByText('2 of 7 days met')).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: 'Day 7 of 7' })).toBeOnTheScreen()
+    expect(screen.getByText('6 of 7 days met')).toBeOnTheScreen()
+  })
+
+  describe('when a looser limit is saved', () => {
+    beforeEach(async () => {
+      await renderChallenge()
+      await pressButton(/^Social/)
+      await pressButton('Edit group')
+      await fillField('Opens a day', '500')
+      await pressButton('Save')
+    })
+
+    it('ends after a confirmation', async () => {
+      await pressButton('Save and end the challenge')
+      await pressButton('Back')
+
+      expect(screen.getByText(/^You loosened the limits of Social/)).toBeOnTheScreen()
+    })
+
+    it('goes on, with the input kept, when the confirmation is cancelled', async () => {
+      await pressButton('Cancel')
+
+      expect(screen.getByLabelText('Opens a day')).toHaveDisplayValue('500')
+      expect(await findChallenge(context.database)).toMatchObject({ state: 'running', group: { pendingChange: null } })
+    })
   })
 
   it('restarts tomorrow after today is lost', async () => {

@@ -1,15 +1,16 @@
 import type { TestContext } from '@test/support/test-context'
-import type { Limit } from '@/domain/focus/app-group'
-import { loadAppGroup, seedAppGroup } from '@test/support/focus'
+import type { Limit } from '@/domain/focus/limit'
+import { createScheduleLimit, loadAppGroup, seedAppGroup } from '@test/support/focus'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { advanceClock, changeAppState, createAppContext, launchApp, quitApp, renderApp } from '@test/support/render-app'
 import { TEST_NOW } from '@test/support/test-context'
 import { screen } from '@testing-library/react-native'
 import { MS_PER_HOUR, MS_PER_MINUTE, toInstant } from '@/domain/date'
+import { createUsageLimit } from '@/domain/focus/limit'
 
 const FOCUS_TAB = { name: 'Tabs', params: { screen: 'Focus' } } as const
 const MS_UNTIL_MIDNIGHT = 14 * MS_PER_HOUR
-const MORNING_SCHEDULE: Limit = { type: 'schedule', schedule: { weekdays: [3], startMinute: 9 * 60, endMinute: 12 * 60 } }
+const MORNING_SCHEDULE = createScheduleLimit(9, 12, [3])
 
 let context: TestContext
 beforeEach(async () => {
@@ -110,7 +111,7 @@ describe('pause screen', () => {
   })
 
   it('shows today’s use when the app is launched with a pending request', async () => {
-    await seedAppGroup(context, { limit: { type: 'minutes', value: 30 } })
+    await seedAppGroup(context, { limits: [createUsageLimit('minutes', 30)] })
     context.screenTime.addUsage('Instagram', 12)
     context.screenTime.openApp('Instagram')
 
@@ -143,10 +144,10 @@ describe('pause screen', () => {
   })
 
   it.each<[string, Limit]>([
-    ['a spent limit', { type: 'minutes', value: 30 }],
+    ['a spent limit', createUsageLimit('minutes', 30)],
     ['an active schedule', MORNING_SCHEDULE],
   ])('warns before continuing past %s, then fails the day', async (_name, limit) => {
-    await renderWithGroup({ limit })
+    await renderWithGroup({ limits: [limit] })
     context.screenTime.addUsage('Instagram', 30)
 
     await answerPause('Continue once')
@@ -225,7 +226,7 @@ describe('groups', () => {
     await pressButton('Save')
 
     expect(context.screenTime.listShieldRules()).toMatchObject([
-      { appTokens: ['Netflix'], schedule: { weekdays: [0, 1, 2, 3, 4, 5], startMinute: 1410, endMinute: 420 } },
+      { appTokens: ['Netflix'], schedules: [{ weekdays: [0, 1, 2, 3, 4, 5], startMinute: 1410, endMinute: 420 }] },
     ])
   })
 
@@ -277,7 +278,7 @@ describe('groups', () => {
 
 describe('usage', () => {
   async function renderGroupScreen() {
-    const groupId = await seedAppGroup(context, { limit: { type: 'minutes', value: 30 } })
+    const groupId = await seedAppGroup(context, { limits: [createUsageLimit('minutes', 30)] })
     context.screenTime.addUsage('Instagram', 25)
     context.clock.advanceBy(24 * MS_PER_HOUR)
     context.screenTime.addUsage('Instagram', 10)
@@ -307,19 +308,6 @@ describe('usage', () => {
 
     expect(screen.getByText('≈ 10 of 30 min today')).toBeOnTheScreen()
     expect(screen.getByText(/^Minutes are approximate/)).toBeOnTheScreen()
-  })
-})
-
-describe('totals', () => {
-  it.each([
-    { behaviour: 'say', appToken: 'Instagram', expectedCount: 1 },
-    { behaviour: 'do not say', appToken: 'YouTube', expectedCount: 0 },
-  ])('$behaviour that an app counts twice when a second group has $appToken', async ({ appToken, expectedCount }) => {
-    await seedAppGroup(context, { name: 'Evening', appTokens: [appToken] })
-
-    await renderWithGroup()
-
-    expect(screen.queryAllByText('An app in several groups is counted once for each.')).toHaveLength(expectedCount)
   })
 })
 

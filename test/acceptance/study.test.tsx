@@ -1,6 +1,6 @@
 import type { TestContext } from '@test/support/test-context'
 import type { StudyPlan } from '@/domain/study/study-session'
-import { loadAppGroup, seedAppGroup } from '@test/support/focus'
+import { createScheduleLimit, loadAppGroup, seedAppGroup } from '@test/support/focus'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { advanceClock, changeAppState, createAppContext, launchApp, quitApp, renderApp } from '@test/support/render-app'
 import { seedExam, seedSubject } from '@test/support/school'
@@ -87,12 +87,16 @@ describe('app block', () => {
 
   let groupId: string
   beforeEach(async () => {
-    const inactiveSchedule = { weekdays: [0 as const], startMinute: 0, endMinute: 60 }
-    groupId = await seedAppGroup(context, { streak: 4, limit: { type: 'schedule', schedule: inactiveSchedule } })
+    const inactiveSchedule = createScheduleLimit(0, 1, [0])
+    groupId = await seedAppGroup(context, { streak: 4, limits: [inactiveSchedule] })
     await renderApp(context, { name: 'Study' })
     await pressButton('Start studying')
     await pressRole('checkbox', 'Social')
     await pressButton('Start')
+  })
+
+  it('is named on the running timer', () => {
+    expect(screen.getByText('Blocked until you finish: Social')).toBeOnTheScreen()
   })
 
   it('lifts at the end while the app is closed', async () => {

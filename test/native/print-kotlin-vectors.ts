@@ -3,13 +3,15 @@ import shieldVectors from '../fixtures/shield-vectors.json'
 
 type Rule = typeof shieldVectors[number]['rule']
 
-function formatSchedule(schedule: Rule['schedule']) {
-  return schedule && `Schedule(listOf(${schedule.weekdays.join()}), ${schedule.startMinute}, ${schedule.endMinute})`
+function formatSchedules(schedules: Rule['schedules']) {
+  const expressions = schedules?.map(({ weekdays, startMinute, endMinute }) =>
+    `Schedule(listOf(${weekdays.join()}), ${startMinute}, ${endMinute})`)
+  return expressions ? `listOf(${expressions.join()})` : 'null'
 }
 
-function formatRule({ schedule, scheduleChange, unlockedUntil, blockedUntil }: Rule) {
-  const change = scheduleChange && `ScheduleChange(${scheduleChange.startAt}, ${formatSchedule(scheduleChange.schedule)})`
-  return `ShieldRule("group", listOf("app"), ${formatSchedule(schedule)}, ${change}, ${unlockedUntil}, ${blockedUntil})`
+function formatRule({ schedules, scheduleChange, unlockedUntil, blockedUntil }: Rule) {
+  const change = scheduleChange && `ScheduleChange(${scheduleChange.startAt}, ${formatSchedules(scheduleChange.schedules)})`
+  return `ShieldRule("group", listOf("app"), ${formatSchedules(schedules)}, ${change}, ${unlockedUntil}, ${blockedUntil})`
 }
 
 const vectorExpressions = shieldVectors.map(({ name, timeZone, now, rule, expected }) =>

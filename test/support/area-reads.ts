@@ -3,6 +3,7 @@ import { listAlbumPage } from '@/db/albums/albums'
 import { listCardioPage } from '@/db/cardio/cardio-sessions'
 import { listAppGroupOverviews } from '@/db/focus/app-groups'
 import { findChallenge } from '@/db/focus/challenge'
+import { listUsageTotals } from '@/db/focus/usage-days'
 import { listOpenGoals } from '@/db/goals/goals'
 import { listWorkoutPage } from '@/db/gym/history'
 import { listRecords } from '@/db/gym/records'
@@ -51,6 +52,7 @@ export async function loadEveryArea(context: ServiceContext) {
     cardioSessions: await listCardioPage(database, null),
 
     appGroups: await listAppGroupOverviews(database, todayDate),
+    usageTotals: await listUsageTotals(database, week),
     challenge: await findChallenge(database),
 
     habits: await loadHabitStatuses(context),

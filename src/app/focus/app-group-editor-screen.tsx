@@ -5,15 +5,15 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AppSelectionField } from '@/components/focus/app-selection-field'
-import { LimitFields } from '@/components/focus/limit-fields'
+import { RestrictionFields } from '@/components/focus/restriction-fields'
 import { ScreenTimeGate } from '@/components/focus/screen-time-gate'
 import { FormScreen } from '@/components/form/form-screen'
 import { TextField } from '@/components/form/text-field'
-import { Card } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
 import { createAppGroupSchema, toAppGroupFormValues } from '@/domain/focus/app-group-form'
 import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
+import { useLooseningConfirmation } from '@/hooks/focus/use-loosening-confirmation'
 import { useAppGroupQuery, useDeleteAppGroupMutation, useSaveAppGroupMutation, useStartChallengeMutation } from '@/hooks/queries/focus'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useGeneratedId } from '@/hooks/use-generated-id'
@@ -26,10 +26,11 @@ function AppGroupForm({ group, isChallenge }: { group?: AppGroup, isChallenge?: 
   const startChallengeMutation = useStartChallengeMutation()
   const newGroupId = useGeneratedId()
   const groupId = group?.id ?? newGroupId
+  const confirmLoosening = useLooseningConfirmation(groupId)
   const defaultName = isChallenge ? t('editor.nameExample') : ''
   const form = useForm<AppGroupFormValues, unknown, AppGroupFormOutput>({
     resolver: zodResolver(createAppGroupSchema(useFieldSchemas())),
-    defaultValues: toAppGroupFormValues(group?.name ?? defaultName, (group?.pendingChange ?? group)?.restriction),
+    defaultValues: toAppGroupFormValues(group, defaultName),
   })
   const editorTitle = t(group ? 'editor.editTitle' : 'groups.new')
 
@@ -49,12 +50,13 @@ function AppGroupForm({ group, isChallenge }: { group?: AppGroup, isChallenge?: 
       title={isChallenge ? t('challenge.setLimit') : editorTitle}
       form={form}
       submitLabel={isChallenge ? t('challenge.start') : undefined}
+      confirmSubmit={confirmLoosening}
       onSubmit={saveGroup}
       onDelete={group && !isChallenge ? () => requestRemoval(group.name) : undefined}
     >
       <TextField control={form.control} name="name" label={t('editor.name')} placeholder={t('editor.nameExample')} />
       <ScreenTimeGate><AppSelectionField control={form.control} /></ScreenTimeGate>
-      <Card><LimitFields control={form.control} /></Card>
+      <RestrictionFields form={form} />
       <Notice message={t('editor.changeRule')} />
     </FormScreen>
   )

@@ -12,13 +12,13 @@ import { Card, Divider } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
-import { useFocusFormatters } from '@/hooks/focus/use-focus-formatters'
+import { useLimitFormatters } from '@/hooks/focus/use-limit-formatters'
 import { useAppGroupQuery } from '@/hooks/queries/focus'
 
 export function AppGroupScreen({ route, navigation }: ScreenProps<'AppGroup'>) {
   const { groupId } = route.params
   const { t } = useTranslation('focus')
-  const { formatLimit } = useFocusFormatters()
+  const { formatLimits, formatDetails } = useLimitFormatters()
   const query = useAppGroupQuery(groupId)
   const openEditor = () => navigation.navigate('AppGroupEditor', { groupId })
 
@@ -43,13 +43,13 @@ export function AppGroupScreen({ route, navigation }: ScreenProps<'AppGroup'>) {
           <Card>
             <TodayUse group={group} />
             <Divider />
-            <UsageMetrics groups={[group]} />
+            <UsageMetrics recentDays={group.recentDays} />
           </Card>
           <UsageChartCard group={group} />
           <Card isList>
             <ListRow
-              title={formatLimit(group.restriction.limit)}
-              subtitle={t('limit.details', { count: group.restriction.appTokens.length, minutes: group.restriction.unlockMin })}
+              title={formatLimits(group.restriction.limits)}
+              subtitle={formatDetails(group.restriction)}
               hasChevron
               onPress={openEditor}
             />

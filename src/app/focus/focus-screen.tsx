@@ -2,9 +2,10 @@ import type { AppGroupOverview } from '@/domain/focus/app-group'
 import { useTranslation } from 'react-i18next'
 import { AppGroupCard } from '@/components/focus/app-group-card'
 import { ChallengeCard } from '@/components/focus/challenge-card'
+import { PauseRefusalNotice } from '@/components/focus/pause-refusal-notice'
 import { ScreenTimeGate } from '@/components/focus/screen-time-gate'
 import { ShieldNotificationNotice } from '@/components/focus/shield-notification-notice'
-import { UsageMetrics } from '@/components/focus/usage-metrics'
+import { TotalUsageMetrics } from '@/components/focus/usage-metrics'
 import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
@@ -39,8 +40,9 @@ function GroupList({ groups }: { groups: AppGroupOverview[] }) {
   }
   return (
     <>
-      <ScreenTimeGate><Card><UsageMetrics groups={groups} /></Card></ScreenTimeGate>
+      <ScreenTimeGate><Card><TotalUsageMetrics /></Card></ScreenTimeGate>
       <ShieldNotificationNotice />
+      <PauseRefusalNotice />
       <ChallengeCard />
       <SectionHeader title={t('groups.title')}>
         <IconButton icon="add" label={t('groups.new')} isFilled isDisabled={isFull || !isGranted} onPress={createGroup} />

@@ -1,11 +1,13 @@
 import type { ScreenProps } from '@/config/routes'
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
+import { BlockPause } from '@/components/focus/pause/block-pause'
 import { LimitPause } from '@/components/focus/pause/limit-pause'
-import { StudyPause } from '@/components/focus/pause/study-pause'
 import { UnknownAppPause } from '@/components/focus/pause/unknown-app-pause'
 import { useUnlockApp } from '@/hooks/focus/use-unlock-app'
 import { usePauseQuery } from '@/hooks/queries/focus'
+
+const ROUTE_BY_REASON = { study: 'StudyTimer', workout: 'ActiveWorkout' } as const
 
 export function PauseScreen({ navigation }: ScreenProps<'Pause'>) {
   const { data: pause } = usePauseQuery()
@@ -19,11 +21,11 @@ export function PauseScreen({ navigation }: ScreenProps<'Pause'>) {
 
   if (!pause)
     return null
-  const { request, groups, blockedUntil } = pause
+  const { request, groups, block } = pause
   const { appToken } = request
   if (appToken === null)
     return <UnknownAppPause request={request} onOpenFocus={() => navigation.popTo('Tabs', { screen: 'Focus' })} />
-  if (blockedUntil !== null)
-    return <StudyPause request={request} blockedUntil={blockedUntil} onOpenTimer={() => navigation.popTo('StudyTimer')} />
+  if (block)
+    return <BlockPause request={request} block={block} onOpenSession={() => navigation.popTo(ROUTE_BY_REASON[block.reason])} />
   return <LimitPause key={request.requestedAt} pause={pause} onUnlock={mode => unlockApp(groups, { appToken, mode })} />
 }

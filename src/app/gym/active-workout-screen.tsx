@@ -3,6 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { AppBlockNotice } from '@/components/focus/app-block-notice'
 import { NameSheet } from '@/components/form/name-sheet'
 import { RestBar } from '@/components/gym/workout/rest-bar'
 import { WorkoutLog } from '@/components/gym/workout/workout-log'
@@ -89,6 +90,7 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
       footer={isResting && <RestBar session={workout} />}
     >
       {isScreenKeptAwake && <KeepAwakeEffect />}
+      <AppBlockNotice reason="workout" />
       <LiveHealthCard session={workout} isHiddenWhenBlank />
       <WorkoutLog workout={workout} invalidInputs={invalidInputs} />
       <NotificationNotice />

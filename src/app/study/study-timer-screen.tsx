@@ -1,5 +1,6 @@
 import type { StudySession, StudySessionOverview } from '@/domain/study/study-session'
 import { useTranslation } from 'react-i18next'
+import { AppBlockNotice } from '@/components/focus/app-block-notice'
 import { NotificationNotice } from '@/components/permissions/notification-notice'
 import { StudyProgressCard } from '@/components/study/study-progress-card'
 import { StudySummaryCard } from '@/components/study/study-summary-card'
@@ -88,6 +89,7 @@ function StudyTimerContent({ session }: { session: StudySessionOverview }) {
     <Screen title={title} footer={<TimerControls session={session} />}>
       <StudyTimerCard session={session} />
       <SessionMetrics session={session} />
+      <AppBlockNotice reason="study" />
       <NotificationNotice />
     </Screen>
   )

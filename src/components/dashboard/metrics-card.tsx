@@ -1,11 +1,9 @@
 import type { MetricType } from '@/domain/dashboard/layout'
 import { chunk } from 'es-toolkit/array/chunk'
 import { useTranslation } from 'react-i18next'
-import { SharedAppNote } from '@/components/focus/shared-app-note'
 import { Column } from '@/components/ui/layout'
 import { Metric, MetricRow } from '@/components/ui/metric'
 import { QueryFallback } from '@/components/ui/query-state'
-import { useAppGroupsQuery } from '@/hooks/queries/focus'
 import { useWeeklyMetricQuery } from '@/hooks/queries/metrics'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useSetting } from '@/hooks/use-settings'
@@ -42,7 +40,6 @@ function MetricTile({ type }: { type: MetricType }) {
 export function MetricsCard() {
   const { t } = useTranslation('dashboard')
   const types = useVisibleItems(useSetting('dashboardMetrics'))
-  const { data: groups = [] } = useAppGroupsQuery()
   return (
     <DashboardCard type="metrics">
       <Column gap="lg">
@@ -50,7 +47,6 @@ export function MetricsCard() {
         {chunk(types, 2).map(rowTypes => (
           <MetricRow key={rowTypes.join()}>{rowTypes.map(type => <MetricTile key={type} type={type} />)}</MetricRow>
         ))}
-        {types.includes('screenTime') && <SharedAppNote groups={groups} />}
       </Column>
     </DashboardCard>
   )

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { TodayUse } from '@/components/focus/today-use'
-import { UsageMetrics } from '@/components/focus/usage-metrics'
+import { TotalUsageMetrics } from '@/components/focus/usage-metrics'
 import { Text } from '@/components/ui/text'
 import { useAppGroupsQuery } from '@/hooks/queries/focus'
 import { CardRows, DashboardCard } from './dashboard-card'
@@ -11,7 +11,7 @@ export function ScreenTimeCard() {
   const groups = query.data ?? []
   return (
     <DashboardCard type="screenTime">
-      {groups.length > 0 && <UsageMetrics groups={groups} />}
+      {groups.length > 0 && <TotalUsageMetrics />}
       <CardRows
         query={query}
         maxCount={3}

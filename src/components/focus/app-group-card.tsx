@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { useFocusFormatters } from '@/hooks/focus/use-focus-formatters'
 import { useGroupStatus } from '@/hooks/focus/use-group-status'
+import { useLimitFormatters } from '@/hooks/focus/use-limit-formatters'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { StreakBadge } from './streak-badge'
 import { TodayUse } from './today-use'
@@ -12,15 +13,17 @@ import { TodayUse } from './today-use'
 export function AppGroupCard({ group }: { group: AppGroupOverview }) {
   const { t } = useTranslation('focus')
   const navigation = useAppNavigation()
-  const { formatLimit, formatTodayUse } = useFocusFormatters()
+  const { listTodayUses } = useFocusFormatters()
+  const { formatLimits } = useLimitFormatters()
   const status = useGroupStatus(group)
-  const labelParts = [group.name, t('streak.length', { count: group.streak }), formatTodayUse(group), status.label]
+  const useTexts = listTodayUses(group).map(({ text }) => text)
+  const labelParts = [group.name, t('streak.length', { count: group.streak }), ...useTexts, status.label]
   return (
     <Card accessibilityLabel={labelParts.join(', ')} onPress={() => navigation.navigate('AppGroup', { groupId: group.id })}>
       <Row align="flex-start">
         <Column isFlexible>
           <Text variant="subheading" numberOfLines={2}>{group.name}</Text>
-          <Text variant="small" color="textSecondary">{formatLimit(group.restriction.limit)}</Text>
+          <Text variant="small" color="textSecondary">{formatLimits(group.restriction.limits)}</Text>
         </Column>
         <StreakBadge group={group} />
       </Row>

@@ -1,17 +1,32 @@
 import type { AppGroupOverview } from '@/domain/focus/app-group'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '@/components/ui/notice'
-import { useFocusFormatters } from '@/hooks/focus/use-focus-formatters'
+import { addDaysToDate } from '@/domain/date'
+import { useLimitFormatters } from '@/hooks/focus/use-limit-formatters'
 import { useClockValue } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
+
+function PendingChangeNotice({ group: { pendingChange, today } }: { group: AppGroupOverview }) {
+  const { t } = useTranslation('focus')
+  const { formatDate } = useFormatters()
+  const { formatLimits, formatDetails } = useLimitFormatters()
+  if (!pendingChange)
+    return null
+  const { startDate, restriction } = pendingChange
+  // The start date is later than tomorrow after the clock has moved back.
+  const message = t(startDate === addDaysToDate(today.date, 1) ? 'notices.pendingChange' : 'notices.datedChange', {
+    date: formatDate(startDate, 'short'),
+    limit: formatLimits(restriction.limits, '; '),
+    details: formatDetails(restriction),
+  })
+  return <Notice icon="time-outline" message={message} />
+}
 
 export function AppGroupNotices({ group, onChooseApps }: { group: AppGroupOverview, onChooseApps: () => void }) {
   const { t } = useTranslation('focus')
   const { formatDate, formatTime } = useFormatters()
-  const { formatLimit } = useFocusFormatters()
   const ignoredUntil = group.ignoredUntil ?? 0
   const isIgnored = useClockValue(now => now < ignoredUntil)
-  const pendingRestriction = group.pendingChange?.restriction
   const unenforcedDates = group.recentDays.filter(day => day.result === 'unenforced').map(day => formatDate(day.date, 'short'))
   return (
     <>
@@ -28,15 +43,7 @@ export function AppGroupNotices({ group, onChooseApps }: { group: AppGroupOvervi
       {unenforcedDates.length > 0 && (
         <Notice message={t('notices.unenforced', { count: unenforcedDates.length, dates: unenforcedDates.join(', ') })} />
       )}
-      {pendingRestriction && (
-        <Notice
-          icon="time-outline"
-          message={t('notices.pendingChange', {
-            limit: formatLimit(pendingRestriction.limit),
-            details: t('limit.details', { count: pendingRestriction.appTokens.length, minutes: pendingRestriction.unlockMin }),
-          })}
-        />
-      )}
+      <PendingChangeNotice group={group} />
     </>
   )
 }

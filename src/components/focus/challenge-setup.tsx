@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row'
 import { QueryState } from '@/components/ui/query-state'
 import { SectionHeader } from '@/components/ui/section-header'
 import { MAX_GROUP_COUNT } from '@/domain/focus/app-group'
-import { useFocusFormatters } from '@/hooks/focus/use-focus-formatters'
+import { useLimitFormatters } from '@/hooks/focus/use-limit-formatters'
 import { useAppGroupsQuery } from '@/hooks/queries/focus'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { ScreenTimeGate } from './screen-time-gate'
@@ -14,7 +14,7 @@ import { ScreenTimeGate } from './screen-time-gate'
 export function ChallengeSetup() {
   const { t } = useTranslation('focus')
   const navigation = useAppNavigation()
-  const { formatLimit } = useFocusFormatters()
+  const { formatLimits } = useLimitFormatters()
   const query = useAppGroupsQuery()
   const openEditor = (groupId?: string) => navigation.navigate('AppGroupEditor', { groupId, isChallenge: true })
   return (
@@ -29,7 +29,7 @@ export function ChallengeSetup() {
                 <ListRow
                   key={id}
                   title={name}
-                  subtitle={formatLimit(restriction.limit)}
+                  subtitle={formatLimits(restriction.limits)}
                   hasChevron
                   onPress={() => openEditor(id)}
                 />

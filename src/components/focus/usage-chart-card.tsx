@@ -1,11 +1,13 @@
-import type { AppGroupOverview, UsageMetric } from '@/domain/focus/app-group'
+import type { AppGroupOverview } from '@/domain/focus/app-group'
+import type { UsageMetric } from '@/domain/focus/limit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { LineChart } from '@/components/ui/chart'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
-import { USAGE_METRICS } from '@/domain/focus/app-group'
+import { findDailyLimit } from '@/domain/focus/app-group'
+import { USAGE_METRICS } from '@/domain/focus/limit'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useServices } from '@/hooks/use-services'
 
@@ -16,10 +18,13 @@ export function UsageChartCard({ group }: { group: AppGroupOverview }) {
   const { t } = useTranslation('focus')
   const { formatDate } = useFormatters()
   const { isUsageEstimated } = useServices().screenTime
-  const { limit } = group.restriction
-  const [metric, setMetric] = useState<UsageMetric>(limit.type === 'opens' ? 'opens' : 'minutes')
+  const [metric, setMetric] = useState<UsageMetric>(group.restriction.limits[0]?.type === 'opens' ? 'opens' : 'minutes')
   const points = group.recentDays.map(day => ({ label: formatDate(day.date, 'weekdayShort'), value: Math.floor(day[metric]) }))
-  const limitLine = limit.type === metric ? { value: limit.value, label: t('usage.limit', { value: limit.value }) } : undefined
+  const limit = findDailyLimit(group, metric, group.today.date)
+  const isConstant = group.recentDays.every(day => findDailyLimit(group, metric, day.date) === limit)
+  const limitLine = limit === null
+    ? undefined
+    : { value: limit, label: t(isConstant ? 'usage.limit' : 'usage.todayLimit', { value: limit }) }
   const maxValue = Math.max(limitLine?.value ?? 0, ...points.map(point => point.value))
 
   return (

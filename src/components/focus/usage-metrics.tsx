@@ -1,12 +1,13 @@
-import type { AppGroupOverview, UsageDay } from '@/domain/focus/app-group'
+import type { UsageTotal } from '@/domain/focus/app-group'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { useTranslation } from 'react-i18next'
-import { Column } from '@/components/ui/layout'
 import { Metric, MetricRow } from '@/components/ui/metric'
+import { QueryState } from '@/components/ui/query-state'
 import { useFocusFormatters } from '@/hooks/focus/use-focus-formatters'
-import { SharedAppNote } from './shared-app-note'
+import { useUsageTotalsQuery } from '@/hooks/queries/focus'
+import { useTodayDate } from '@/hooks/use-clock'
 
-function UsageMetric({ title, days }: { title: string, days: readonly UsageDay[] }) {
+function UsageMetric({ title, days }: { title: string, days: readonly UsageTotal[] }) {
   const { t } = useTranslation('focus')
   const { formatUsedMinutes } = useFocusFormatters()
   return (
@@ -18,16 +19,19 @@ function UsageMetric({ title, days }: { title: string, days: readonly UsageDay[]
   )
 }
 
-/** Totals over `groups`. Use is measured per group, so an app that two groups share counts twice. */
-export function UsageMetrics({ groups }: { groups: readonly AppGroupOverview[] }) {
+export function UsageMetrics({ recentDays }: { recentDays: readonly UsageTotal[] }) {
   const { t } = useTranslation('focus')
+  const todayDate = useTodayDate()
   return (
-    <Column gap="sm">
-      <MetricRow>
-        <UsageMetric title={t('dates.today')} days={groups.map(group => group.today)} />
-        <UsageMetric title={t('usage.lastSevenDays')} days={groups.flatMap(group => group.recentDays)} />
-      </MetricRow>
-      <SharedAppNote groups={groups} />
-    </Column>
+    <MetricRow>
+      <UsageMetric title={t('dates.today')} days={recentDays.filter(day => day.date === todayDate)} />
+      <UsageMetric title={t('usage.lastSevenDays')} days={recentDays} />
+    </MetricRow>
   )
+}
+
+/** The use of all limited apps, each counted once. */
+export function TotalUsageMetrics() {
+  const query = useUsageTotalsQuery()
+  return <QueryState query={query}>{totals => <UsageMetrics recentDays={totals} />}</QueryState>
 }

@@ -2,21 +2,26 @@ import type { AreaBackup } from '@/db/backup-table'
 import type { Restriction } from '@/domain/focus/app-group'
 import { z } from 'zod'
 import { countSchema, createJsonSchema, dateSchema, idSchema, instantSchema, minuteOfDaySchema, nameSchema, quantitySchema, streakDateSchema, textSchema, weekdaySchema } from '@/domain/column-schemas'
-import { MAX_GROUP_COUNT, USAGE_METRICS } from '@/domain/focus/app-group'
+import { MAX_GROUP_COUNT } from '@/domain/focus/app-group'
+import { USAGE_METRICS } from '@/domain/focus/limit'
 
-const scheduleSchema = z.object({
-  weekdays: z.array(weekdaySchema).min(1),
-  startMinute: minuteOfDaySchema,
-  endMinute: minuteOfDaySchema,
-})
+const weekdaysSchema = z.array(weekdaySchema).min(1)
+
+const limitSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(USAGE_METRICS), weekdays: weekdaysSchema, value: countSchema.min(1) }),
+  z.object({
+    type: z.literal('schedule'),
+    weekdays: weekdaysSchema,
+    startMinute: minuteOfDaySchema,
+    endMinute: minuteOfDaySchema,
+  }),
+])
 
 const restrictionSchema: z.ZodType<Restriction> = z.object({
   appTokens: z.array(textSchema),
-  limit: z.discriminatedUnion('type', [
-    z.object({ type: z.enum(USAGE_METRICS), value: countSchema.min(1) }),
-    z.object({ type: z.literal('schedule'), schedule: scheduleSchema }),
-  ]),
+  limits: z.array(limitSchema).min(1),
   unlockMin: minuteOfDaySchema.min(1),
+  isBlockedDuringWorkouts: z.boolean(),
 })
 
 export const FOCUS_BACKUP: AreaBackup = {
@@ -26,9 +31,11 @@ export const FOCUS_BACKUP: AreaBackup = {
       columns: {
         id: idSchema,
         name: nameSchema,
+        phrase: nameSchema,
         created_at: instantSchema,
         restriction: createJsonSchema(restrictionSchema),
         pending_change: createJsonSchema(z.object({ startDate: dateSchema, restriction: restrictionSchema })).nullable(),
+        past_restrictions: createJsonSchema(z.array(z.object({ replacedDate: dateSchema, restriction: restrictionSchema }))),
         unlocked_until: instantSchema.nullable(),
         ignored_until: instantSchema.nullable(),
         first_unevaluated_date: streakDateSchema,
@@ -44,9 +51,14 @@ export const FOCUS_BACKUP: AreaBackup = {
         date: dateSchema,
         opens: countSchema,
         minutes: quantitySchema,
+        exempt_minutes: quantitySchema,
         result: z.enum(['passed', 'failed', 'unenforced']).nullable(),
       },
     },
-    { name: 'focus_challenge', columns: { id: z.literal(1), group_id: idSchema, start_date: streakDateSchema } },
+    { name: 'usage_totals', columns: { date: dateSchema, opens: countSchema, minutes: quantitySchema } },
+    {
+      name: 'focus_challenge',
+      columns: { id: z.literal(1), group_id: idSchema, start_date: streakDateSchema, loosened_date: dateSchema.nullable() },
+    },
   ],
 }

@@ -17,6 +17,8 @@ const MIGRATED_NAMES: string[] = [
   'exercise_catalogue',
   'exercises.search_text',
   'app_groups.first_unjudged_date',
+  'app_groups.restriction',
+  'app_groups.pending_change',
   'timetable_settings.term_start_date',
   'timetable_settings.term_end_date',
   'trip_changes.change_id',

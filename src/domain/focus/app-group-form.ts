@@ -1,62 +1,96 @@
-import type { Limit, Restriction } from './app-group'
-import type { Schedule } from './schedule'
+import type { AppGroup, Restriction } from './app-group'
+import type { Limit } from './limit'
+import type { Weekday } from '@/domain/date'
 import type { FieldSchemas } from '@/domain/field-schemas'
 import { z } from 'zod'
 import { DEFAULT_UNLOCK_MIN } from './app-group'
+import { ALL_WEEKDAYS, createUsageLimit, USAGE_METRICS } from './limit'
 
 export const UNLOCK_MIN_OPTIONS = [1, 2, 3, 5, 10, 15, 20]
+export const LIMIT_TYPES = [...USAGE_METRICS, 'schedule'] as const
+export const MAX_LIMIT_COUNT = 6
 
+// Each schedule takes one of the 20 activities that iOS monitors.
+const MAX_SCHEDULE_COUNT = 2
+const MAX_PHRASE_LENGTH = 120
 const OPENS_RULE = { min: 1, max: 500, isInteger: true }
 const MINUTES_RULE = { min: 1, max: 1440, isInteger: true }
 
-const DEFAULT_OPENS = 5
-const DEFAULT_MINUTES = 30
-const DEFAULT_SCHEDULE: Schedule = { weekdays: [0, 1, 2, 3, 4, 5, 6], startMinute: 22 * 60, endMinute: 7 * 60 }
+const WEEKEND: Weekday[] = [0, 6]
+const DEFAULT_LIMIT_FIELDS = { opens: '5', minutes: '30', weekdays: ALL_WEEKDAYS, startMinute: 22 * 60, endMinute: 7 * 60 }
 const DEFAULT_RESTRICTION: Restriction = {
   appTokens: [],
-  limit: { type: 'minutes', value: DEFAULT_MINUTES },
+  limits: [createUsageLimit('minutes', Number(DEFAULT_LIMIT_FIELDS.minutes))],
   unlockMin: DEFAULT_UNLOCK_MIN,
+  isBlockedDuringWorkouts: false,
 }
 
-/** The form keeps the fields of every limit type, and validates those of the selected one. */
-export function createAppGroupSchema({ requiredText, requiredNumber, t }: FieldSchemas) {
-  const weekdays = z.array(z.literal([0, 1, 2, 3, 4, 5, 6]))
-  const schedule = z.object({ weekdays, startMinute: z.number(), endMinute: z.number() })
+/** A limit keeps the fields of every type, and validates those of the selected one. */
+function createLimitSchema({ requiredNumber, t }: FieldSchemas) {
   const fields = z.object({
-    name: requiredText(),
-    appTokens: z.array(z.string()).min(1, t('editor.appsRequired', { ns: 'focus' })),
-    unlockMin: z.number(),
     opens: z.string(),
     minutes: z.string(),
-    schedule,
+    weekdays: z.array(z.literal(ALL_WEEKDAYS)).min(1, t('editor.weekdaysRequired', { ns: 'focus' })),
+    startMinute: z.number(),
+    endMinute: z.number(),
   })
-  return z.discriminatedUnion('limitType', [
-    fields.extend({ limitType: z.literal('opens'), opens: requiredNumber(OPENS_RULE) }),
-    fields.extend({ limitType: z.literal('minutes'), minutes: requiredNumber(MINUTES_RULE) }),
-    fields.extend({
-      limitType: z.literal('schedule'),
-      schedule: schedule.extend({ weekdays: weekdays.min(1, t('editor.weekdaysRequired', { ns: 'focus' })) }),
+  return z.discriminatedUnion('type', [
+    fields.extend({ type: z.literal('opens'), opens: requiredNumber(OPENS_RULE) }),
+    fields.extend({ type: z.literal('minutes'), minutes: requiredNumber(MINUTES_RULE) }),
+    fields.extend({ type: z.literal('schedule') }),
+  ]).transform((values): Limit => {
+    const { weekdays, startMinute, endMinute } = values
+    if (values.type === 'schedule')
+      return { type: 'schedule', weekdays, startMinute, endMinute }
+    return createUsageLimit(values.type, values.type === 'opens' ? values.opens : values.minutes, weekdays)
+  })
+}
+
+export function createAppGroupSchema(fieldSchemas: FieldSchemas) {
+  const { requiredText, optionalText, t } = fieldSchemas
+  return z.object({
+    name: requiredText(),
+    phrase: optionalText(MAX_PHRASE_LENGTH),
+    appTokens: z.array(z.string()).min(1, t('editor.appsRequired', { ns: 'focus' })),
+    limits: z.array(createLimitSchema(fieldSchemas)).superRefine((limits, context) => {
+      const scheduleIndexes = limits.flatMap((limit, limitIndex) => limit.type === 'schedule' ? [limitIndex] : [])
+      const message = t('editor.tooManySchedules', { ns: 'focus', maxCount: MAX_SCHEDULE_COUNT })
+      for (const limitIndex of scheduleIndexes.slice(MAX_SCHEDULE_COUNT))
+        context.addIssue({ code: 'custom', path: [limitIndex, 'type'], message })
     }),
-  ]).transform((values) => {
-    const limit: Limit = values.limitType === 'schedule'
-      ? { type: 'schedule', schedule: values.schedule }
-      : { type: values.limitType, value: values.limitType === 'opens' ? values.opens : values.minutes }
-    return { name: values.name, restriction: { appTokens: values.appTokens, limit, unlockMin: values.unlockMin } }
-  })
+    unlockMin: z.number(),
+    isBlockedDuringWorkouts: z.boolean(),
+  }).transform(({ name, phrase, ...restriction }) => ({ name, phrase, restriction }))
 }
 
 export type AppGroupFormValues = z.input<ReturnType<typeof createAppGroupSchema>>
 export type AppGroupFormOutput = z.output<ReturnType<typeof createAppGroupSchema>>
+type LimitFormValues = AppGroupFormValues['limits'][number]
 
-export function toAppGroupFormValues(name: string, restriction = DEFAULT_RESTRICTION): AppGroupFormValues {
-  const { appTokens, limit, unlockMin } = restriction
+function toLimitFormValues(limit: Limit): LimitFormValues {
+  return limit.type === 'schedule'
+    ? { ...DEFAULT_LIMIT_FIELDS, ...limit }
+    : { ...DEFAULT_LIMIT_FIELDS, type: limit.type, weekdays: limit.weekdays, [limit.type]: String(limit.value) }
+}
+
+/** An existing group shows its deferred edit, when it has one. */
+export function toAppGroupFormValues(group: AppGroup | undefined, defaultName: string): AppGroupFormValues {
+  const restriction = (group?.pendingChange ?? group)?.restriction ?? DEFAULT_RESTRICTION
   return {
-    name,
-    appTokens,
-    unlockMin,
-    limitType: limit.type,
-    opens: String(limit.type === 'opens' ? limit.value : DEFAULT_OPENS),
-    minutes: String(limit.type === 'minutes' ? limit.value : DEFAULT_MINUTES),
-    schedule: limit.type === 'schedule' ? limit.schedule : DEFAULT_SCHEDULE,
+    ...restriction,
+    name: group?.name ?? defaultName,
+    phrase: group?.phrase ?? '',
+    limits: restriction.limits.map(toLimitFormValues),
   }
+}
+
+/** Returns a limit of a type that `limits` lacks, preferably a schedule. */
+export function createAdditionalLimit(limits: readonly LimitFormValues[]): LimitFormValues {
+  const unusedTypes = LIMIT_TYPES.filter(type => !limits.some(limit => limit.type === type))
+  return { ...DEFAULT_LIMIT_FIELDS, type: unusedTypes.at(-1) ?? 'schedule' }
+}
+
+/** Returns a copy of `limit` for Saturday and Sunday. */
+export function createWeekendLimit(limit: LimitFormValues): LimitFormValues {
+  return { ...limit, weekdays: WEEKEND }
 }

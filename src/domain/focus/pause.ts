@@ -1,6 +1,9 @@
+import type { AppBlock } from './app-block'
 import type { AppGroupOverview } from './app-group'
 import { MS_PER_MINUTE } from '@/domain/date'
-import { isScheduleActive } from './schedule'
+import { findDailyLimit, getRemainingUse } from './app-group'
+import { isBlockedBySchedule } from './group-schedule'
+import { USAGE_METRICS } from './limit'
 
 export const PAUSE_COUNTDOWN_SEC = 5
 const PAUSE_REQUEST_TTL_MS = 10 * MS_PER_MINUTE
@@ -18,26 +21,20 @@ export interface Pause {
   request: PauseRequest
   /** The groups that contain the app. */
   groups: AppGroupOverview[]
-  /** The end of the study block that covers the app, or null without one. */
-  blockedUntil: number | null
+  /** The study or workout block that covers the app. */
+  block: AppBlock | null
 }
 
 export function isPauseRequestExpired(request: PauseRequest, now: number): boolean {
   return Math.abs(now - request.requestedAt) > PAUSE_REQUEST_TTL_MS
 }
 
-/** False for a schedule outside its hours. */
-export function isLimitInEffect({ restriction: { limit } }: AppGroupOverview, now: number): boolean {
-  return limit.type !== 'schedule' || isScheduleActive(limit.schedule, now)
+/** False outside the group's schedules on a date without an open or minutes limit. */
+export function isLimitInEffect(group: AppGroupOverview, now: number): boolean {
+  return isBlockedBySchedule(group, now) || USAGE_METRICS.some(metric => findDailyLimit(group, metric, group.today.date) !== null)
 }
 
 /** True when one more open fails the day. */
-export function isLimitSpent({ restriction: { limit }, today }: AppGroupOverview, now: number): boolean {
-  return limit.type === 'schedule' ? isScheduleActive(limit.schedule, now) : today[limit.type] >= limit.value
-}
-
-/** The unlock time, shortened to what remains of a minutes limit that is not yet spent. */
-export function computeUnlockMs({ restriction: { limit, unlockMin }, today }: AppGroupOverview): number {
-  const remainingMin = limit.type === 'minutes' && today.minutes < limit.value ? limit.value - today.minutes : Infinity
-  return Math.floor(Math.min(unlockMin, remainingMin) * MS_PER_MINUTE)
+export function isLimitSpent(group: AppGroupOverview, now: number): boolean {
+  return isBlockedBySchedule(group, now) || USAGE_METRICS.some(metric => getRemainingUse(group, group.today, metric) <= 0)
 }

@@ -22,12 +22,13 @@ export function isScheduleActive(schedule: Schedule, now: number): boolean {
   return containsMinute(schedule, new Date(now).getDay(), getMinuteOfDay(now))
 }
 
-/** True when `outer` is active at every minute at which `inner` is. */
-export function containsSchedule(outer: Schedule, inner: Schedule): boolean {
+/** True when one of `outerSchedules` is active at every minute at which `inner` is. */
+export function containsSchedule(outerSchedules: readonly Schedule[], inner: Schedule): boolean {
   const endMinute = inner.endMinute > inner.startMinute ? inner.endMinute : inner.endMinute + MINUTES_PER_DAY
   for (const weekday of inner.weekdays) {
     for (let minute = inner.startMinute; minute < endMinute; minute++) {
-      if (!containsMinute(outer, weekday + Math.floor(minute / MINUTES_PER_DAY), minute % MINUTES_PER_DAY))
+      const dayOffset = Math.floor(minute / MINUTES_PER_DAY)
+      if (!outerSchedules.some(outer => containsMinute(outer, weekday + dayOffset, minute % MINUTES_PER_DAY)))
         return false
     }
   }

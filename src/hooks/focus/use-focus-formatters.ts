@@ -1,16 +1,15 @@
-import type { AppGroupOverview, Limit } from '@/domain/focus/app-group'
-import type { Schedule } from '@/domain/focus/schedule'
+import type { AppGroupOverview } from '@/domain/focus/app-group'
+import type { UsageMetric } from '@/domain/focus/limit'
 import { useTranslation } from 'react-i18next'
-import { listWeekdays } from '@/domain/date'
+import { findDailyLimit, getCountedUse } from '@/domain/focus/app-group'
+import { USAGE_METRICS } from '@/domain/focus/limit'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useServices } from '@/hooks/use-services'
-import { useWeekStartsOn } from '@/hooks/use-settings'
 
 export function useFocusFormatters() {
   const { t } = useTranslation('focus')
-  const { formatDuration, formatMinuteOfDay, formatWeekday } = useFormatters()
+  const { formatDuration } = useFormatters()
   const { isUsageEstimated } = useServices().screenTime
-  const orderedWeekdays = listWeekdays(useWeekStartsOn())
 
   function markEstimate(text: string) {
     return isUsageEstimated ? t('usage.approximate', { value: text }) : text
@@ -21,31 +20,24 @@ export function useFocusFormatters() {
     return markEstimate(formatDuration(Math.floor(minutes) * 60))
   }
 
-  function formatSchedule({ weekdays, startMinute, endMinute }: Schedule) {
-    const dayNames = orderedWeekdays.filter(day => weekdays.includes(day)).map(day => formatWeekday(day, 'weekdayShort'))
-    return t('limit.schedule', {
-      days: weekdays.length === orderedWeekdays.length ? t('limit.everyDay') : dayNames.join(', '),
-      start: formatMinuteOfDay(startMinute),
-      end: formatMinuteOfDay(endMinute),
+  function formatUse(metric: UsageMetric, used: number, limit: number) {
+    return metric === 'opens'
+      ? t('usage.opensToday', { used, count: limit })
+      : markEstimate(t('usage.minutesToday', { used: Math.floor(used), limit }))
+  }
+
+  /** Today's use against each of today's limits, such as "2 of 3 opens today". Without a limit, the minutes alone. */
+  function listTodayUses(group: AppGroupOverview): { text: string, fraction: number | null }[] {
+    const { today } = group
+    const uses = USAGE_METRICS.flatMap((metric) => {
+      const limit = findDailyLimit(group, metric, today.date)
+      const used = getCountedUse(today, metric)
+      return limit === null ? [] : [{ text: formatUse(metric, used, limit), fraction: used / limit }]
     })
+    if (uses.length > 0)
+      return uses
+    return [{ text: t('usage.timeToday', { duration: formatUsedMinutes(today.minutes) }), fraction: null }]
   }
 
-  function formatLimit(limit: Limit) {
-    if (limit.type === 'schedule')
-      return formatSchedule(limit.schedule)
-    return limit.type === 'opens'
-      ? t('limit.opens', { count: limit.value })
-      : t('limit.minutes', { duration: formatDuration(limit.value * 60) })
-  }
-
-  /** Today's use against the limit, such as "2 of 3 opens today". */
-  function formatTodayUse({ restriction: { limit }, today }: AppGroupOverview) {
-    if (limit.type === 'schedule')
-      return t('usage.timeToday', { duration: formatUsedMinutes(today.minutes) })
-    return limit.type === 'opens'
-      ? t('usage.opensToday', { used: today.opens, count: limit.value })
-      : markEstimate(t('usage.minutesToday', { used: Math.floor(today.minutes), limit: limit.value }))
-  }
-
-  return { formatUsedMinutes, formatLimit, formatTodayUse }
+  return { formatUsedMinutes, listTodayUses }
 }

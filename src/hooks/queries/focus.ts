@@ -3,8 +3,12 @@ import type { InstalledApp, PauseOutcome } from '@/platform/screen-time'
 import { useQuery } from '@tanstack/react-query'
 import { findAppGroupOverview, listAppGroupOverviews } from '@/db/focus/app-groups'
 import { deleteChallenge, findChallenge } from '@/db/focus/challenge'
+import { listUsageTotals } from '@/db/focus/usage-days'
+import { getTrailingRange } from '@/domain/date'
+import { USAGE_DAY_COUNT } from '@/domain/focus/app-group'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
+import { listAppBlocks } from '@/services/focus/app-blocks'
 import { deleteAppGroup, saveAppGroup } from '@/services/focus/app-groups'
 import { findPause, resolvePause } from '@/services/focus/pause'
 import { startChallenge } from '@/services/focus/start-challenge'
@@ -14,6 +18,9 @@ import { useDatabaseMutation, useDatabaseQuery, useServiceMutation, useServiceQu
 const focusKeys = {
   groups: (todayDate: string) => [...rootKeys.focus, 'groups', todayDate],
   group: (groupId: string, todayDate: string) => [...rootKeys.focus, 'group', groupId, todayDate],
+  totals: (todayDate: string) => [...rootKeys.focus, 'totals', todayDate],
+  blocks: [...rootKeys.focus, 'blocks'],
+  isPauseRefused: [...rootKeys.focus, 'is-pause-refused'],
   // Outside the focus root, because no write outdates it and listing the apps is slow.
   installedApps: ['installed-apps'],
 }
@@ -26,6 +33,20 @@ export function useAppGroupsQuery() {
 export function useAppGroupQuery(groupId: string) {
   const todayDate = useTodayDate()
   return useDatabaseQuery(focusKeys.group(groupId, todayDate), database => findAppGroupOverview(database, groupId, todayDate))
+}
+
+export function useUsageTotalsQuery() {
+  const todayDate = useTodayDate()
+  const range = getTrailingRange(todayDate, USAGE_DAY_COUNT)
+  return useDatabaseQuery(focusKeys.totals(todayDate), database => listUsageTotals(database, range))
+}
+
+export function useAppBlocksQuery() {
+  return useServiceQuery(focusKeys.blocks, listAppBlocks)
+}
+
+export function useIsPauseRefusedQuery() {
+  return useServiceQuery(focusKeys.isPauseRefused, ({ screenTime }) => screenTime.isPauseRefused())
 }
 
 export function useChallengeQuery() {

@@ -19,6 +19,8 @@ interface ScreenTimeModule extends Pick<ScreenTime, SharedFunctionName> {
   pickApps: (options: SystemPickerOptions) => Promise<string[] | null | undefined>
   /** Android only. */
   listApps: () => Promise<InstalledApp[]>
+  /** Android only. */
+  isPauseRefused: () => Promise<boolean>
 }
 
 // Above this count, ManagedSettings shields nothing.
@@ -45,6 +47,7 @@ export function createNativeScreenTime(): ScreenTime {
     resolvePauseRequest: (request, outcome) => nativeModule.resolvePauseRequest(request.requestedAt, outcome),
     listUsage: () => nativeModule.listUsage(),
     listEnforcementGaps: () => nativeModule.listEnforcementGaps(),
+    isPauseRefused: async () => !isIos && nativeModule.isPauseRefused(),
     deleteData: () => nativeModule.deleteData(),
   }
 }

@@ -1,9 +1,8 @@
 import type { TestContext } from '@test/support/test-context'
-import { seedAppGroup, TEST_RESTRICTION } from '@test/support/focus'
+import { saveRestriction, seedAppGroup } from '@test/support/focus'
 import { createTestContext } from '@test/support/test-context'
 import { listAppGroupNames } from '@/db/focus/app-group-names'
 import { MS_PER_HOUR } from '@/domain/date'
-import { saveAppGroup } from './app-groups'
 import { syncFocus } from './sync-focus'
 
 let context: TestContext
@@ -16,7 +15,7 @@ describe('saveAppGroup', () => {
     for (let groupIndex = 0; groupIndex < 6; groupIndex++)
       await seedAppGroup(context)
 
-    await expect(saveAppGroup(context, { id: 'seventh', name: 'Games', restriction: TEST_RESTRICTION }))
+    await expect(saveRestriction(context, 'seventh'))
       .rejects
       .toThrow('The group count must be at most 6, got 7')
     expect(await listAppGroupNames(context.database)).toHaveLength(6)
@@ -26,7 +25,7 @@ describe('saveAppGroup', () => {
     context.screenTime.maxAppCount = 2
     await seedAppGroup(context, { appTokens: ['TikTok', 'Reddit'] })
 
-    await expect(saveAppGroup(context, { id: 'second', name: 'Photos', restriction: TEST_RESTRICTION }))
+    await expect(saveRestriction(context, 'second'))
       .rejects
       .toThrow('appCount must be at most 2, got 3')
   })
@@ -35,7 +34,7 @@ describe('saveAppGroup', () => {
 describe('a removed app', () => {
   beforeEach(async () => {
     const id = await seedAppGroup(context, { appTokens: ['Instagram', 'TikTok'] })
-    await saveAppGroup(context, { id, name: 'Social', restriction: TEST_RESTRICTION })
+    await saveRestriction(context, id)
   })
 
   it('stays shielded today', () => {

@@ -5,60 +5,70 @@ import type { UsageReport } from '@/domain/focus/day-result'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
-import { deletePassedResultsFrom, listResultsBefore, listUsageDays, upsertUsageDays } from '@/db/focus/usage-days'
-import { listDates, MS_PER_MINUTE, toLocalDate } from '@/domain/date'
-import { getUsageDay, IGNORE_DURATION_MIN } from '@/domain/focus/app-group'
+import { deleteUnusedDaysAfter, listResultsBefore, listUsageDays, upsertTotalMinutes, upsertUsageDays } from '@/db/focus/usage-days'
+import { countDaysBetween, listDates, toLocalDate } from '@/domain/date'
+import { getUsageDay } from '@/domain/focus/app-group'
 import { computeStreaks, evaluateUsageDay } from '@/domain/focus/day-result'
+import { applyDueChange, revertFutureChanges } from '@/domain/focus/restriction-change'
+import { clampUnlocks } from '@/domain/focus/unlock'
 
-/** After the clock has moved back, today and later dates are no longer complete. */
-async function revertFutureDates(transaction: SqlExecutor, group: AppGroup, now: number): Promise<AppGroup> {
+// Native code keeps this many dates of use. A longer interval between two evaluations is treated as a clock error.
+const MAX_CATCH_UP_DAY_COUNT = 90
+
+/**
+ * Continues from today after the clock has moved back, or implausibly far forward. The skipped dates get no result, and
+ * the streaks are rebuilt from the stored results.
+ */
+async function applyClockJump(transaction: SqlExecutor, group: AppGroup, now: number): Promise<AppGroup> {
   const todayDate = toLocalDate(now)
-  if (group.firstUnevaluatedDate <= todayDate)
+  const elapsedDayCount = countDaysBetween(group.firstUnevaluatedDate, todayDate)
+  if (elapsedDayCount >= 0 && elapsedDayCount <= MAX_CATCH_UP_DAY_COUNT)
     return group
-  await deletePassedResultsFrom(transaction, group.id, todayDate)
+  // After a longer jump back the results stay, because the jump that corrects the clock would not recreate them.
+  if (Math.abs(elapsedDayCount) <= MAX_CATCH_UP_DAY_COUNT)
+    await deleteUnusedDaysAfter(transaction, group.id, todayDate)
+  const createdAt = countDaysBetween(todayDate, toLocalDate(group.createdAt)) > MAX_CATCH_UP_DAY_COUNT ? now : group.createdAt
   return {
-    ...group,
+    ...revertFutureChanges(group, todayDate),
     ...computeStreaks({ streak: 0, bestStreak: 0 }, await listResultsBefore(transaction, group.id, todayDate)),
-    firstUnevaluatedDate: toLocalDate(Math.max(now, group.createdAt)),
+    createdAt,
+    firstUnevaluatedDate: toLocalDate(Math.max(now, createdAt)),
   }
 }
 
-async function evaluateGroupDates(transaction: SqlExecutor, group: AppGroup, report: UsageReport, todayDate: LocalDate) {
-  if (group.firstUnevaluatedDate > todayDate)
-    return group
-  const range = { startDate: group.firstUnevaluatedDate, endDate: todayDate }
+/** Stores and returns the group's days from its first unevaluated date. The last one is today. */
+async function evaluateGroupDays(transaction: SqlExecutor, group: AppGroup, report: UsageReport, todayDate: LocalDate) {
+  const range = { startDate: group.firstUnevaluatedDate < todayDate ? group.firstUnevaluatedDate : todayDate, endDate: todayDate }
   const storedDaysByDate = groupBy(await listUsageDays(transaction, range), day => day.date)
   const previousDays = listDates(range).map(date => getUsageDay(storedDaysByDate[date] ?? [], group.id, date))
   const days = previousDays.map(day => evaluateUsageDay(group, day, report, todayDate))
   await upsertUsageDays(transaction, days.filter((day, index) => !isEqual(day, previousDays[index])))
-  return { ...group, ...computeStreaks(group, days.slice(0, -1)), firstUnevaluatedDate: todayDate }
+  return days
 }
 
-function applyDueChange(group: AppGroup, todayDate: LocalDate): AppGroup {
-  const { pendingChange } = group
-  return pendingChange && pendingChange.startDate <= todayDate
-    ? { ...group, restriction: pendingChange.restriction, pendingChange: null }
-    : group
-}
-
-/** Keeps a clock that has moved back from extending an unlock. */
-function clampUnlocks(group: AppGroup, now: number): AppGroup {
-  const clampEnd = (endAt: number | null, durationMin: number) => endAt && Math.min(endAt, now + durationMin * MS_PER_MINUTE)
-  return {
-    ...group,
-    unlockedUntil: clampEnd(group.unlockedUntil, group.restriction.unlockMin),
-    ignoredUntil: clampEnd(group.ignoredUntil, IGNORE_DURATION_MIN),
-  }
+async function evaluateGroup(transaction: SqlExecutor, storedGroup: AppGroup, report: UsageReport, now: number) {
+  const todayDate = toLocalDate(now)
+  const group = await applyClockJump(transaction, storedGroup, now)
+  const days = await evaluateGroupDays(transaction, group, report, todayDate)
+  const completedDays = days.slice(0, -1)
+  const evaluatedGroup = completedDays.length === 0
+    ? group
+    : { ...group, ...computeStreaks(group, completedDays), firstUnevaluatedDate: todayDate }
+  return clampUnlocks(applyDueChange(evaluatedGroup, todayDate), days.at(-1)!, now)
 }
 
 /** Brings every group up to `now`: stores its use and results, extends its streaks and applies a deferred edit. */
 export async function evaluateUsageDates(transaction: SqlExecutor, report: UsageReport, now: number) {
-  const todayDate = toLocalDate(now)
-  for (const storedGroup of await listAppGroups(transaction)) {
-    const revertedGroup = await revertFutureDates(transaction, storedGroup, now)
-    const evaluatedGroup = await evaluateGroupDates(transaction, revertedGroup, report, todayDate)
-    const group = clampUnlocks(applyDueChange(evaluatedGroup, todayDate), now)
+  const storedGroups = await listAppGroups(transaction)
+  for (const storedGroup of storedGroups) {
+    const group = await evaluateGroup(transaction, storedGroup, report, now)
     if (!isEqual(group, storedGroup))
       await updateAppGroup(transaction, group)
   }
+  // The groups' measurements are included, because an estimated total can lag behind one of them.
+  const todayDate = toLocalDate(now)
+  const measurements = report.measurements
+    .filter(({ date }) => date === todayDate || storedGroups.some(group => date >= group.firstUnevaluatedDate))
+  if (measurements.length > 0)
+    await upsertTotalMinutes(transaction, measurements)
 }

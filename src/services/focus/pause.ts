@@ -2,24 +2,23 @@ import type { Pause, PauseRequest } from '@/domain/focus/pause'
 import type { PauseOutcome } from '@/platform/screen-time'
 import type { ServiceContext } from '@/services/dependencies'
 import { listAppGroupOverviews } from '@/db/focus/app-groups'
+import { findActiveBlock } from '@/domain/focus/app-block'
 import { isPauseRequestExpired } from '@/domain/focus/pause'
-import { isShieldActive } from '@/domain/focus/shield-rule'
+import { isShieldActive, toShieldRule } from '@/domain/focus/shield-rule'
 import { getTodayDate } from '@/services/calendar'
-import { buildShieldRules } from './shield-rules'
+import { listAppBlocks } from './app-blocks'
 
 /** Returns null when no rule shields the requested app any more. */
 async function buildPause(context: ServiceContext, request: PauseRequest): Promise<Pause | null> {
   const { appToken } = request
   if (appToken === null)
-    return { request, groups: [], blockedUntil: null }
+    return { request, groups: [], block: null }
 
   const allGroups = await listAppGroupOverviews(context.database, getTodayDate(context))
   const groups = allGroups.filter(group => group.restriction.appTokens.includes(appToken))
-  const rules = await buildShieldRules(context, groups)
   const now = context.clock.getNow()
-  if (!rules.some(rule => isShieldActive(rule, now)))
-    return null
-  return { request, groups, blockedUntil: rules.find(rule => rule.blockedUntil > now)?.blockedUntil ?? null }
+  const block = findActiveBlock(await listAppBlocks(context), groups.map(group => group.id), now)
+  return groups.some(group => isShieldActive(toShieldRule(group, block), now)) ? { request, groups, block } : null
 }
 
 /** Returns what the pause screen shows, or null when no request is waiting for an answer. */

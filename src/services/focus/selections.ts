@@ -12,6 +12,7 @@ export async function clearInvalidSelections({ screenTime }: ServiceContext, tra
       ...group,
       restriction: { ...restriction, appTokens: [] },
       pendingChange: pendingChange && { ...pendingChange, restriction: { ...pendingChange.restriction, appTokens: [] } },
+      pastRestrictions: [],
     })
   }
 }

@@ -1,16 +1,17 @@
 import type { TestContext } from '@test/support/test-context'
-import { loadAppGroup, seedAppGroup, TEST_RESTRICTION } from '@test/support/focus'
+import { loadAppGroup, saveRestriction, seedAppGroup } from '@test/support/focus'
 import { createTestContext } from '@test/support/test-context'
 import { setTimeZone } from '@test/support/time-zone'
 import { array, assert, asyncProperty, integer } from 'fast-check'
 import { getTotalScreenMinutes } from '@/db/focus/usage-days'
 import { addDaysToDate, MS_PER_HOUR, MS_PER_MINUTE, toInstant } from '@/domain/date'
-import { deleteAppGroup, saveAppGroup } from './app-groups'
+import { createUsageLimit } from '@/domain/focus/limit'
+import { deleteAppGroup } from './app-groups'
 import { reconcileRestoredFocus } from './restore-focus'
 import { syncFocus } from './sync-focus'
 import { unlockApp } from './unlock-app'
 
-const THIRTY_MINUTES = { type: 'minutes', value: 30 } as const
+const THIRTY_MINUTES = createUsageLimit('minutes', 30)
 
 let context: TestContext
 beforeEach(async () => {
@@ -40,7 +41,7 @@ describe('evaluating dates', () => {
   })
 
   it('catches up several dates in order', async () => {
-    const groupId = await seedAppGroup(context, { limit: THIRTY_MINUTES, streak: 4 })
+    const groupId = await seedAppGroup(context, { limits: [THIRTY_MINUTES], streak: 4 })
     context.clock.setNow(toInstant('2027-01-14', 600))
     context.screenTime.addUsage('Instagram', 45)
 
@@ -54,7 +55,7 @@ describe('evaluating dates', () => {
     { minutes: 31, expectedStreak: 5 },
     { minutes: 31.1, expectedStreak: 0 },
   ])('gives streak $expectedStreak for $minutes measured minutes of 30', async ({ minutes, expectedStreak }) => {
-    const groupId = await seedAppGroup(context, { limit: THIRTY_MINUTES, streak: 4 })
+    const groupId = await seedAppGroup(context, { limits: [THIRTY_MINUTES], streak: 4 })
     context.screenTime.addUsage('Instagram', minutes)
 
     await syncOnDate('2027-01-14')
@@ -64,7 +65,7 @@ describe('evaluating dates', () => {
 
   it('never fails a date on estimated minutes alone', async () => {
     context.screenTime.isUsageEstimated = true
-    const groupId = await seedAppGroup(context, { limit: THIRTY_MINUTES })
+    const groupId = await seedAppGroup(context, { limits: [THIRTY_MINUTES] })
     context.screenTime.addUsage('Instagram', 60)
 
     await syncOnDate('2027-01-14')
@@ -104,9 +105,8 @@ describe('evaluating dates', () => {
   })
 
   it('evaluates each date by the limit that applied on it', async () => {
-    const id = await seedAppGroup(context, { limit: THIRTY_MINUTES })
-    const restriction = { ...TEST_RESTRICTION, limit: { ...THIRTY_MINUTES, value: 60 } }
-    await saveAppGroup(context, { id, name: 'Social', restriction })
+    const id = await seedAppGroup(context, { limits: [THIRTY_MINUTES] })
+    await saveRestriction(context, id, { limits: [createUsageLimit('minutes', 60)] })
     context.screenTime.addUsage('Instagram', 45)
     context.clock.advanceBy(24 * MS_PER_HOUR)
     context.screenTime.addUsage('Instagram', 45)
@@ -118,7 +118,99 @@ describe('evaluating dates', () => {
   })
 })
 
+describe('an Ignore at 23:55 that is used until 00:20', () => {
+  let groupId: string
+  beforeEach(async () => {
+    groupId = await seedAppGroup(context, { limits: [createUsageLimit('minutes', 10)] })
+    context.clock.setNow(toInstant('2027-01-13', 23 * 60 + 55))
+    await failToday()
+    context.clock.advanceBy(25 * MS_PER_MINUTE)
+    context.screenTime.addUsage('Instagram', 20)
+  })
+
+  it('loses only the date of the tap', async () => {
+    await syncOnDate('2027-01-15')
+
+    const { recentDays } = await loadAppGroup(context, groupId)
+    expect(recentDays.slice(-3).map(day => day.result)).toEqual(['failed', 'passed', null])
+  })
+
+  it.each([
+    { minutes: 10, expectedStreak: 1 },
+    { minutes: 12, expectedStreak: 0 },
+  ])('gives streak $expectedStreak after $minutes more minutes of 10', async ({ minutes, expectedStreak }) => {
+    await syncOnDate('2027-01-14')
+    context.screenTime.addUsage('Instagram', minutes)
+
+    await syncOnDate('2027-01-15')
+
+    expect(await loadStreak(groupId)).toBe(expectedStreak)
+  })
+})
+
+describe('an implausible clock jump', () => {
+  it('stores no dates for a jump to 2099', async () => {
+    await seedAppGroup(context, { streak: 4 })
+
+    await syncOnDate('2099-01-13')
+
+    expect(await context.database.listRows('SELECT date FROM usage_days')).toHaveLength(4)
+  })
+
+  it.each(['2099-01-13', '1970-01-02'])('keeps the streak after a jump to %s and back', async (date) => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+    await syncOnDate(date)
+
+    await syncOnDate('2027-01-13')
+
+    expect(await loadAppGroup(context, groupId)).toMatchObject({ streak: 4, bestStreak: 4 })
+  })
+
+  it.each(['1970-01-02', '2099-01-13'])('counts only the real dates of a group created on %s', async (date) => {
+    await syncOnDate(date)
+    const groupId = await seedAppGroup(context)
+    await syncOnDate('2027-01-13')
+
+    await syncOnDate('2027-01-15')
+
+    expect(await loadStreak(groupId)).toBe(2)
+  })
+
+  it('does not skip a failed date', async () => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+    await failToday()
+
+    await syncOnDate('2099-01-13')
+
+    expect(await loadStreak(groupId)).toBe(0)
+  })
+
+  it.each([
+    { dayCount: 90, expectedStreak: 94 },
+    { dayCount: 91, expectedStreak: 4 },
+  ])('gives streak $expectedStreak after $dayCount days without an evaluation', async ({ dayCount, expectedStreak }) => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+
+    await syncOnDate(addDaysToDate('2027-01-13', dayCount))
+
+    expect(await loadStreak(groupId)).toBe(expectedStreak)
+  })
+})
+
 describe('clock and zone changes', () => {
+  it.each(['2027-01-14', '2099-01-13'])('still defers a raised limit after a move to %s and back', async (date) => {
+    const groupId = await seedAppGroup(context)
+    await saveRestriction(context, groupId, { limits: [createUsageLimit('opens', 50)] })
+    await syncOnDate(date)
+
+    await syncOnDate('2027-01-13')
+
+    expect(await loadAppGroup(context, groupId)).toMatchObject({
+      restriction: { limits: [{ value: 3 }] },
+      pendingChange: { startDate: '2027-01-14', restriction: { limits: [{ value: 50 }] } },
+    })
+  })
+
   it('drops the passed results of today and later when the clock moves back', async () => {
     const groupId = await seedAppGroup(context, { streak: 4 })
     await syncOnDate('2027-02-13')
@@ -210,10 +302,24 @@ describe('reconcileRestoredFocus', () => {
   })
 
   it.each([
+    { date: '2028-01-13', expectedStreak: 24 },
+    // Here the 13th is caught up, as an unenforced date.
+    { date: '2027-02-13', expectedStreak: 23 },
+  ])('lets the streak grow for 20 days after a restore with the clock at $date', async ({ date, expectedStreak }) => {
+    const groupId = await seedAppGroup(context, { streak: 4 })
+    await restoreOnDate(date)
+    await syncOnDate('2027-01-13')
+
+    await syncOnDate('2027-02-02')
+
+    expect(await loadStreak(groupId)).toBe(expectedStreak)
+  })
+
+  it.each([
     { appTokens: ['Instagram'], expectedTokens: ['Instagram'] },
     { appTokens: ['foreign-token'], expectedTokens: [] },
   ])('turns the selection $appTokens into $expectedTokens', async ({ appTokens, expectedTokens }) => {
-    await saveAppGroup(context, { id: 'group', name: 'Social', restriction: { ...TEST_RESTRICTION, appTokens } })
+    await saveRestriction(context, 'group', { appTokens })
 
     await restoreOnDate('2027-01-20')
 
@@ -230,6 +336,16 @@ describe('reconcileRestoredFocus', () => {
 })
 
 describe('getTotalScreenMinutes', () => {
+  it('counts an app of two groups once', async () => {
+    await seedAppGroup(context)
+    await seedAppGroup(context)
+    context.screenTime.addUsage('Instagram', 20)
+
+    await syncOnDate('2027-01-15')
+
+    expect(await getTotalScreenMinutes(context.database, { startDate: '2027-01-13', endDate: '2027-01-15' })).toBe(20)
+  })
+
   it('adds up every group within the range', async () => {
     await seedAppGroup(context)
     await seedAppGroup(context, { appTokens: ['YouTube'] })

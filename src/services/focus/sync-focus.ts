@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { UsageReport } from '@/domain/focus/day-result'
 import type { ServiceContext } from '@/services/dependencies'
 import { Mutex } from 'async-mutex'
+import { listWorkoutBlockGroupIds } from '@/db/focus/app-groups'
 import { evaluateUsageDates } from './evaluate-usage-dates'
 import { resolveObsoletePauseRequest } from './pause'
 import { clearInvalidSelections } from './selections'
@@ -44,7 +45,13 @@ export function editFocus(context: ServiceContext, applyEdit: (transaction: SqlE
   })
 }
 
-/** Evaluates the completed dates and applies all shield rules, including the study block. */
+/** Evaluates the completed dates and applies all shield rules, including the study and workout blocks. */
 export function syncFocus(context: ServiceContext): Promise<void> {
   return editFocus(context, async () => {})
+}
+
+/** Applies or lifts the workout block. It costs one statement when no group has one. */
+export async function syncWorkoutBlock(context: ServiceContext): Promise<void> {
+  if ((await listWorkoutBlockGroupIds(context.database)).length > 0)
+    await syncFocus(context)
 }

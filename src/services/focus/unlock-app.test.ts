@@ -1,11 +1,13 @@
 import type { TestContext } from '@test/support/test-context'
-import type { Limit } from '@/domain/focus/app-group'
-import { loadAppGroup, seedAppGroup } from '@test/support/focus'
+import { createScheduleLimit, loadAppGroup, saveRestriction, seedAppGroup } from '@test/support/focus'
 import { createTestContext, TEST_NOW } from '@test/support/test-context'
-import { MS_PER_MINUTE } from '@/domain/date'
+import { MS_PER_MINUTE, toInstant } from '@/domain/date'
+import { createUsageLimit } from '@/domain/focus/limit'
+import { syncFocus } from './sync-focus'
 import { unlockApp } from './unlock-app'
 
-const EVENING_SCHEDULE: Limit = { type: 'schedule', schedule: { weekdays: [3], startMinute: 20 * 60, endMinute: 23 * 60 } }
+const EVENING_SCHEDULE = createScheduleLimit(20, 23, [3])
+const THIRTY_MINUTES = createUsageLimit('minutes', 30)
 
 let context: TestContext
 beforeEach(async () => {
@@ -26,7 +28,7 @@ describe('unlockApp', () => {
   })
 
   it('unlocks for no longer than what remains of a minutes limit', async () => {
-    const groupId = await seedAppGroup(context, { limit: { type: 'minutes', value: 30 } })
+    const groupId = await seedAppGroup(context, { limits: [THIRTY_MINUTES] })
     context.screenTime.addUsage('Instagram', 28)
 
     await continueOnce()
@@ -36,7 +38,7 @@ describe('unlockApp', () => {
 
   it('fails the day when an estimated minutes limit is spent', async () => {
     context.screenTime.isUsageEstimated = true
-    const groupId = await seedAppGroup(context, { limit: { type: 'minutes', value: 30 } })
+    const groupId = await seedAppGroup(context, { limits: [THIRTY_MINUTES] })
     context.screenTime.addUsage('Instagram', 30)
 
     await continueOnce()
@@ -45,9 +47,64 @@ describe('unlockApp', () => {
   })
 })
 
+describe('the end of a Continue once', () => {
+  async function loadUnlockedUntil(groupId: string) {
+    return (await loadAppGroup(context, groupId)).unlockedUntil
+  }
+
+  it('is the start of the schedule', async () => {
+    const groupId = await seedAppGroup(context, { limits: [THIRTY_MINUTES, EVENING_SCHEDULE] })
+    context.clock.setNow(toInstant('2027-01-13', 19 * 60 + 58))
+
+    await continueOnce()
+
+    expect(await loadUnlockedUntil(groupId)).toBe(toInstant('2027-01-13', 20 * 60))
+  })
+
+  it('comes at once when an edit adds an active schedule', async () => {
+    const groupId = await seedAppGroup(context, { limits: [THIRTY_MINUTES] })
+    await continueOnce()
+
+    await saveRestriction(context, groupId, { limits: [THIRTY_MINUTES, createScheduleLimit(9, 12)] })
+
+    expect(context.screenTime.isAppShielded('Instagram')).toBe(true)
+  })
+
+  it('stays within tomorrow’s lower limit', async () => {
+    const groupId = await seedAppGroup(context, { limits: [THIRTY_MINUTES, createUsageLimit('minutes', 5, [4])], unlockMin: 20 })
+    context.clock.setNow(toInstant('2027-01-13', 23 * 60 + 58))
+
+    await continueOnce()
+
+    expect(await loadUnlockedUntil(groupId)).toBe(toInstant('2027-01-14', 5))
+  })
+
+  it('comes when the estimate reaches the limit', async () => {
+    context.screenTime.isUsageEstimated = true
+    await seedAppGroup(context, { limits: [createUsageLimit('minutes', 5)] })
+    await continueOnce()
+    context.screenTime.addUsage('Instagram', 5)
+
+    await syncFocus(context)
+
+    expect(context.screenTime.isAppShielded('Instagram')).toBe(true)
+  })
+
+  it('does not depend on a limit that the user has chosen to pass', async () => {
+    await seedAppGroup(context, { limits: [THIRTY_MINUTES] })
+    context.screenTime.addUsage('Instagram', 30)
+    await continueOnce()
+
+    await syncFocus(context)
+
+    expect(context.screenTime.listShieldRules())
+      .toMatchObject([{ unlockedUntil: TEST_NOW + 5 * MS_PER_MINUTE, limitMinutes: null }])
+  })
+})
+
 describe('an app in two groups', () => {
   it('counts an open in both', async () => {
-    const groupIds = [await seedAppGroup(context), await seedAppGroup(context, { limit: EVENING_SCHEDULE })]
+    const groupIds = [await seedAppGroup(context), await seedAppGroup(context, { limits: [EVENING_SCHEDULE] })]
 
     await continueOnce()
 
@@ -68,7 +125,7 @@ describe('an app in two groups', () => {
 
   it('keeps the day of a schedule that is outside its hours when the other group is ignored', async () => {
     await seedAppGroup(context)
-    const groupId = await seedAppGroup(context, { limit: EVENING_SCHEDULE })
+    const groupId = await seedAppGroup(context, { limits: [EVENING_SCHEDULE] })
 
     await unlockApp(context, { appToken: 'Instagram', mode: 'ignore' })
 

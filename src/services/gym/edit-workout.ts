@@ -13,7 +13,14 @@ import { emitChanges } from '@/services/commit-write'
 import { invalidateHealthRecord } from '@/services/health/health-changes'
 
 /** What finishing or deleting a workout changes. */
-export const WORKOUT_END_CHANGES: DataChange[] = ['activeWorkout', 'restTimer', 'finishedWorkouts', 'habits', 'healthQueue']
+export const WORKOUT_END_CHANGES: DataChange[] = [
+  'activeWorkout',
+  'workoutState',
+  'restTimer',
+  'finishedWorkouts',
+  'habits',
+  'healthQueue',
+]
 
 export interface WorkoutParams {
   workoutId: string

@@ -65,7 +65,7 @@ async function insertActiveSession(transaction: SqlExecutor, session: NewSession
 /** Returns the new workout's ID. Rejects while another workout is active. */
 export function startWorkout(context: ServiceContext, params: WorkoutSource & Partial<SessionStart>): Promise<string> {
   const { id = context.generateId(), startedAt = context.clock.getNow() } = params
-  return commitWrite(context, ['activeWorkout'], async (transaction) => {
+  return commitWrite(context, ['activeWorkout', 'workoutState'], async (transaction) => {
     const { weightUnit } = context.settingsStore.getState()
     const { name, routineId, exercises } = await planWorkout(transaction, params, startedAt, weightUnit)
     await insertActiveSession(transaction, { id, routineId, name, startedAt })
@@ -86,7 +86,7 @@ export async function insertPreparedExercise(transaction: SqlExecutor, sessionId
 /** Stores a workout that the watch has started. Rejects while another workout is active. */
 export function startPreparedWorkout(context: ServiceContext, workout: NewSession & { exercises: PreparedExercise[] }) {
   const { exercises, ...session } = workout
-  return commitWrite(context, ['activeWorkout'], async (transaction) => {
+  return commitWrite(context, ['activeWorkout', 'workoutState'], async (transaction) => {
     await insertActiveSession(transaction, session)
     const routine = session.routineId === null ? null : await findRoutine(transaction, session.routineId)
     for (const [exerciseIndex, exercise] of exercises.entries()) {

@@ -89,7 +89,7 @@ describe('saveEndedSession', () => {
 describe('a stopwatch', () => {
   beforeEach(async () => {
     const inactiveSchedule = { weekdays: [0 as const], startMinute: 0, endMinute: 60 }
-    const groupId = await seedAppGroup(context, { limit: { type: 'schedule', schedule: inactiveSchedule } })
+    const groupId = await seedAppGroup(context, { limits: [{ type: 'schedule', ...inactiveSchedule }] })
     await startStudySession(context, { ...DEFAULT_STUDY_PLAN, mode: 'stopwatch', blockGroupIds: [groupId] })
     await context.taskScheduler.waitUntilIdle()
     context.clock.advanceBy(3 * MS_PER_HOUR)

@@ -18,7 +18,10 @@ fun main() {
     testShieldVectors()
     testUsageMinutes()
     testForegroundPackage()
+    testTotalUsage()
     testEnforcementGaps()
+    testShieldAttempts()
+    testSystemRefusals()
     println("Kotlin: ${testCount - failureCount} of $testCount tests passed")
     exitProcess(if (failureCount == 0) 0 else 1)
 }

@@ -1,5 +1,6 @@
 import app.daykeel.screentime.logic.ForegroundTracker
 import app.daykeel.screentime.logic.MS_PER_MINUTE
+import app.daykeel.screentime.logic.ShieldRule
 import app.daykeel.screentime.logic.TimeRange
 import app.daykeel.screentime.logic.UsageEvent
 import app.daykeel.screentime.logic.UsageEventType
@@ -9,8 +10,11 @@ import app.daykeel.screentime.logic.UsageEventType.SCREEN_OFF
 import app.daykeel.screentime.logic.UsageEventType.SHUTDOWN
 import app.daykeel.screentime.logic.UsageEventType.STARTUP
 import app.daykeel.screentime.logic.UsageEventType.STOPPED
+import app.daykeel.screentime.logic.appendGap
+import app.daykeel.screentime.logic.clipGaps
 import app.daykeel.screentime.logic.computeMinutesByDate
 import app.daykeel.screentime.logic.findEnforcementGap
+import app.daykeel.screentime.logic.groupPackagesByUsageId
 import java.time.LocalDate
 import java.time.ZoneId
 
@@ -77,13 +81,33 @@ fun testForegroundPackage() {
     expectEqual("is null after screen-off", findForegroundPackage(resume, createEvent(SCREEN_OFF, 2, "android")), null)
 }
 
+fun testTotalUsage() {
+    val rules = listOf("first", "second").map { ShieldRule(it, listOf("video"), null, null, 0, 0) }
+    val events = listOf(createEvent(RESUMED, 10), createEvent(PAUSED, 30))
+    expectEqual(
+        "counts an app of two groups once in the total",
+        groupPackagesByUsageId(rules).mapValues { computeMinutesByDate(events, it.value, toRange(0..100), TEST_ZONE).values.sum() },
+        mapOf("first" to 20.0, "second" to 20.0, "total" to 20.0),
+    )
+}
+
+private fun findGap(
+    vararg events: UsageEvent,
+    downtimeMinutes: IntRange = 0..600,
+) = findEnforcementGap(events.toList(), LIMITED_PACKAGES, toRange(downtimeMinutes))
+
 fun testEnforcementGaps() {
-    expectEqual("has no gap while the phone is off", findEnforcementGap(emptyList(), toRange(0..600)), null)
-    expectEqual("tolerates use just before the restart", findEnforcementGap(listOf(createEvent(RESUMED, 599)), toRange(0..600)), null)
+    expectEqual("has no gap while the phone is off", findGap(), null)
+    expectEqual("has no gap for an overnight reboot", findGap(createEvent(RESUMED, 200, "com.android.settings", "FallbackHome")), null)
+    expectEqual("has a gap when an open app outlasts the service", findGap(createEvent(PAUSED, 40))?.startAt, toInstant(40))
+    expectEqual("tolerates use just before the restart", findGap(createEvent(RESUMED, 599)), null)
     expectEqual(
         "spans the use during the downtime",
-        findEnforcementGap(listOf(createEvent(RESUMED, 100), createEvent(RESUMED, 200)), toRange(0..600)),
+        findGap(createEvent(RESUMED, 100), createEvent(RESUMED, 200)),
         TimeRange(toInstant(100), toInstant(200) + 1),
     )
-    expectEqual("is the whole downtime once events have expired", findEnforcementGap(emptyList(), toRange(0..9000)), toRange(0..9000))
+    expectEqual("is the whole downtime once events have expired", findGap(downtimeMinutes = 0..9000), toRange(0..9000))
+    expectEqual("extends a gap that continues", appendGap(listOf(toRange(0..1)), toRange(1..2)), listOf(toRange(0..2)))
+    expectEqual("keeps a later gap separate", appendGap(listOf(toRange(0..1)), toRange(5..6)).size, 2)
+    expectEqual("drops the future part of gaps", clipGaps(listOf(toRange(0..90), toRange(95..99)), toInstant(10)), listOf(toRange(0..10)))
 }

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { MS_PER_SECOND } from '@/domain/date'
 import { PAUSE_COUNTDOWN_SEC } from '@/domain/focus/pause'
+import { usePauseText } from '@/hooks/focus/use-pause-text'
 import { useClockValue } from '@/hooks/use-clock'
 import { useServices } from '@/hooks/use-services'
 import { Countdown } from './countdown'
@@ -20,21 +21,20 @@ interface LimitPauseProps {
   onUnlock: (mode: UnlockParams['mode']) => void
 }
 
-export function LimitPause({ pause: { request, groups }, onUnlock }: LimitPauseProps) {
+export function LimitPause({ pause, onUnlock }: LimitPauseProps) {
   const { t } = useTranslation('focus')
   // The countdown starts when the screen appears, which on iOS can be long after the request.
   const [shownAt] = useState(useServices().clock.getNow)
   const remainingSec = useClockValue(now => Math.max(0, PAUSE_COUNTDOWN_SEC - Math.floor((now - shownAt) / MS_PER_SECOND)))
-  const phrases = Object.values(t('phrases', { returnObjects: true }))
-  const phraseIndex = Math.floor(request.requestedAt / MS_PER_SECOND) % phrases.length
+  const { title, phrase } = usePauseText(pause)
   const isWaiting = remainingSec > 0
 
   return (
     <PauseLayout
-      request={request}
+      request={pause.request}
       illustration={<Countdown remainingSec={remainingSec} />}
-      title={request.appName === null ? t('pause.title') : t('pause.titleForApp', { appName: request.appName })}
-      message={phrases[phraseIndex]!}
+      title={title}
+      message={phrase}
       buttons={(
         <>
           <Button label={t('pause.once.action')} variant="secondary" isDisabled={isWaiting} onPress={() => onUnlock('once')} />
@@ -43,7 +43,7 @@ export function LimitPause({ pause: { request, groups }, onUnlock }: LimitPauseP
       )}
     >
       <Card>
-        {groups.map(group => (
+        {pause.groups.map(group => (
           <TodayUse key={group.id} group={group}>
             <Row>
               <Text variant="bodyBold" numberOfLines={1} isFlexible>{group.name}</Text>
