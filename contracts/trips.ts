@@ -126,7 +126,7 @@ const tripPageSchema = z.object({
 })
 
 const tripInput = { tripId: idSchema }
-/** `knownVersion` is the highest version that the caller has seen. A server that lacks it answers `version_lost`. */
+/** `knownVersion` is the highest version that the caller has seen. A server that lacks it responds with `version_lost`. */
 const syncInput = { ...tripInput, knownVersion: versionSchema.default(0) }
 const memberInput = { ...tripInput, memberId: idSchema }
 

@@ -29,7 +29,7 @@ export async function startStandInChatServer() {
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
     /** One entry per attempt. */
     receivedMessages,
-    /** Leaves the open connections unanswered, as they are after the phone has changed networks. */
+    /** Stops responding on the open connections, as happens after the phone has changed networks. */
     ignoreOpenConnections: () => io.sockets.sockets.forEach(socket => socket.removeAllListeners('message:send')),
     setBehavior(nextBehavior: StandInBehavior) {
       behavior = nextBehavior

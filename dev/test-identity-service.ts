@@ -13,7 +13,7 @@ function getIssuer(providerName: string): string {
   return `https://${providerName}.identity.invalid`
 }
 
-/** The real Apple client, on a `fetch` that answers in this process and records each revoked token. */
+/** The real Apple client, on a `fetch` that responds in this process and records each revoked token. */
 async function createRefreshTokenClient(revokedTokens: string[]) {
   const { privateKey, publicKey } = await generateKeyPair('ES256')
 
@@ -31,7 +31,7 @@ async function createRefreshTokenClient(revokedTokens: string[]) {
   return createAppleTokenClient({ bundleId: AUDIENCE, teamId: TEAM_ID, keyId: 'dev', privateKey, fetch: handleRequest })
 }
 
-/** Stands in for Apple and Google: `router` signs ID tokens with a local key that `identityProviders` trust. */
+/** A fake of the Apple and Google identity services: `router` signs ID tokens with a local key that `identityProviders` trust. */
 export async function createTestIdentityService() {
   const { privateKey, publicKey } = await generateKeyPair('RS256')
   const revokedTokens: string[] = []

@@ -12,7 +12,7 @@ import { createFakePermission } from './fake-permission'
 import { createFakePhotoPicker } from './fake-photo-picker'
 
 /**
- * What differs between the dev entry, tests and benchmarks. Components are passed in, because the other fakes also
+ * The dependencies that differ between the dev entry, tests and benchmarks. Components are passed in, because the other fakes also
  * run in plain Node, which cannot import React Native.
  */
 export type FakeEnvironment = Pick<

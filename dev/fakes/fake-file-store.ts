@@ -19,6 +19,8 @@ export function createFakeFileStore(keyValueStore: KeyValueStore) {
   const findUri = (path: string) => keyValueStore.getItem(`fake.file.${path}`)
   const listDescendants = (directoryPath: string) => paths.getValue().filter(path => path.startsWith(`${directoryPath}/`))
 
+  let remainingImportCount = Infinity
+
   function storeUri(path: string, uri: string) {
     keyValueStore.setItem(`fake.file.${path}`, uri)
     paths.setValue(union(paths.getValue(), [path]))
@@ -31,7 +33,12 @@ export function createFakeFileStore(keyValueStore: KeyValueStore) {
 
   const fileStore: FileStore = {
     getFileUri: path => findUri(path) ?? '',
-    importFile: async (sourceUri, path) => storeUri(path, sourceUri),
+    async importFile(sourceUri, path) {
+      if (remainingImportCount === 0)
+        throw new Error(`ENOSPC: no space is left for path ${path}`)
+      remainingImportCount--
+      storeUri(path, sourceUri)
+    },
     hasFile: async path => findUri(path) !== null,
     async readFile(path) {
       const uri = findUri(path)
@@ -45,5 +52,12 @@ export function createFakeFileStore(keyValueStore: KeyValueStore) {
       listDescendants(directoryPath).filter(path => path.lastIndexOf('/') === directoryPath.length),
     deleteDirectory: async directoryPath => listDescendants(directoryPath).forEach(removePath),
   }
-  return { ...fileStore, listAllFiles: paths.getValue }
+  return {
+    ...fileStore,
+    listAllFiles: paths.getValue,
+    /** Simulates a disk that is full after `importCount` further calls of `importFile`. */
+    failImportsAfter(importCount: number) {
+      remainingImportCount = importCount
+    },
+  }
 }

@@ -4,7 +4,7 @@ import type { WatchReading } from '@/platform/watch-connection'
 import { difference } from 'es-toolkit'
 import { createEmitter } from '@/lib/emitter'
 
-/** The phone's end of the connection. `createFakeWatch` drives the other end. */
+/** The phone's endpoint of the connection. `createFakeWatch` is its peer. */
 export function createFakeWatchConnection() {
   const changes = createEmitter()
   const readings = createEmitter<WatchReading>()

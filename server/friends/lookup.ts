@@ -7,7 +7,7 @@ import { RequestError } from '../errors'
 
 const NEARBY_TOKEN_BYTE_COUNT = 8
 
-/** A user who has blocked `viewerId` looks like one who does not exist. `condition` reads `value` as $2. */
+/** A user who has blocked `viewerId` is treated as nonexistent. `condition` reads `value` as $2. */
 async function getVisibleUser(executor: SqlExecutor, viewerId: string, condition: string, value: string): Promise<User> {
   const user = await findRow<User>(
     executor,

@@ -6,7 +6,7 @@ import { getSession, MS_PER_MINUTE } from '../routing'
 
 /** Longer for a busy process, which has to read and discard the body of each refused upload. */
 const RETRY_AFTER_SEC = { user: 1, process: 5 }
-/** A stalled client would otherwise hold its slot indefinitely. The app gives up after the same time. */
+/** A stalled client would otherwise hold its slot indefinitely. The app uses the same timeout. */
 const TRANSFER_TIMEOUT_MS = MS_PER_MINUTE
 
 function validateTransferCount(response: Response, scope: keyof typeof RETRY_AFTER_SEC, count: number, maxCount: number) {

@@ -9,7 +9,7 @@ import { reportError } from '../errors'
 import { getSessionRoom, getUserRoom } from './rooms'
 
 const MAX_PACKET_BYTE_COUNT = 32 * 1024
-// PostgreSQL refuses a NOTIFY payload of 8,000 bytes, which the adapter's default threshold lets through.
+// PostgreSQL refuses a NOTIFY payload of 8,000 bytes, which the adapter's default threshold allows.
 const MAX_NOTIFY_BYTE_COUNT = 7999
 
 /**

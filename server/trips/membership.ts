@@ -12,7 +12,7 @@ function hasJoined(links: readonly MemberLink[], userId: string): boolean {
   return links.some(link => link.userId === userId && link.status === 'joined')
 }
 
-/** Returns the trip's links. To anyone who has not joined, the trip does not exist. */
+/** Returns the trip's links. Throws `not_found` for a user who has not joined. */
 export async function authorizeMember(executor: SqlExecutor, { tripId, userId }: LinkKey): Promise<MemberLink[]> {
   const links = await listLinks(executor, tripId)
   if (!hasJoined(links, userId))

@@ -31,10 +31,11 @@ describe('deleteActivityData', () => {
     expect(context.watchConnection.findSnapshot()).toMatchObject({ routines: [], workout: null })
   })
 
-  it('voids the commands that the watch still holds', async () => {
+  it('invalidates the commands that the watch still holds', async () => {
     context.watch.setReachable(false)
     context.watch.issueCommand({ type: 'startCardio', workoutId: 'run', cardioType: 'running' })
     context.clock.advanceBy(1000)
+    expect(context.watch.listUnacknowledgedCommands()).toHaveLength(1)
 
     await deleteActivityData(context)
     context.watch.setReachable(true)

@@ -15,7 +15,7 @@ interface SideEffect {
   changes: readonly DataChange[]
 }
 
-/** Reminders go first, because they free the pending requests that the study timer needs. */
+/** Reminders run first, because they free the pending requests that the study timer needs. */
 async function syncRemindersAndStudyNotifications(context: ServiceContext) {
   await syncReminders(context)
   await syncStudyNotifications(context)

@@ -37,6 +37,7 @@ beforeEach(async () => {
   await renderApp(context, { name: 'Settings' })
   await waitFor(async () => expect(await listPopulatedTables())
     .toEqual(['account', 'chat_threads', 'friends', 'messages', 'shares', 'trip_links', 'trips']))
+  expect(await fetchFriends(ben)).toHaveLength(1)
 })
 
 describe('deleting all data while signed in and online', () => {

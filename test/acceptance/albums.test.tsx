@@ -23,7 +23,7 @@ function listPhotoFiles() {
   return context.fileStore.listFiles(PHOTO_DIRECTORY)
 }
 
-/** Lets the first photo through, and gives the second one the outcome of `encodeSecondPhoto`. */
+/** Encodes the first photo normally, and gives the second one the outcome of `encodeSecondPhoto`. */
 function interceptSecondPhoto(encodeSecondPhoto: () => Promise<string>) {
   jest.spyOn(context.photoPicker, 'encodePhoto')
     .mockImplementationOnce(async sourceUri => sourceUri)

@@ -34,7 +34,7 @@ describe('the offer on Home', () => {
   })
 })
 
-describe('a chosen folder', () => {
+describe('a chosen directory', () => {
   beforeEach(async () => {
     await advanceClock(context, 7 * MS_PER_DAY)
     await pressButton('Set up backups')
@@ -73,7 +73,7 @@ describe('the reminder after 30 days', () => {
     expect(screen.getByText(REMINDER)).toBeOnTheScreen()
   })
 
-  it('goes after a confirmed share', async () => {
+  it('is hidden after a confirmed share', async () => {
     await pressButton('Yes, I saved it')
     await pressButton('Back')
 

@@ -45,7 +45,7 @@ function waitForServerMessages(expectedMessages: object[]) {
 describe('voice notes', () => {
   beforeEach(() => renderApp(context, getChatTarget()))
 
-  it('queue in airplane mode, are sent on reconnection and play for the friend (acceptance check 11)', async () => {
+  it('queue in airplane mode, are sent on reconnection and play for the friend', async () => {
     await setConnected(context, false)
     await holdMicrophone(5000)
     await fireMicrophoneEvent('responderRelease')

@@ -57,7 +57,7 @@ async function openFeedAsBen() {
 }
 
 describe('sharing', () => {
-  it('disables Save with an explanation when allowSave is false (acceptance check 12)', async () => {
+  it('disables Save with an explanation when allowSave is false', async () => {
     await openRoutineShareSheet()
     await turnOffSwitch('Friends can save a copy')
     await shareWithBen()
@@ -75,6 +75,7 @@ describe('sharing', () => {
 
     await shareWithBen()
 
+    expect(await fetchShares(ben)).toHaveLength(1)
     expect(await fetchShares(chloe)).toEqual([])
   })
 

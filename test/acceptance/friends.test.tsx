@@ -27,11 +27,11 @@ beforeEach(async () => {
   [ana, ben] = await Promise.all([server.createUser('Ana'), server.createUser('Ben')])
 })
 
-const unansweredConnections: Socket[] = []
-afterEach(() => unansweredConnections.splice(0).forEach(socket => socket.destroy()))
+const stalledConnections: Socket[] = []
+afterEach(() => stalledConnections.splice(0).forEach(socket => socket.destroy()))
 
 async function startUnresponsiveServer() {
-  const tcpServer = createServer(socket => unansweredConnections.push(socket)).unref()
+  const tcpServer = createServer(socket => stalledConnections.push(socket)).unref()
   await once(tcpServer.listen(0, '127.0.0.1'), 'listening')
   return { url: `http://127.0.0.1:${(tcpServer.address() as AddressInfo).port}`, timeoutMs: 200 }
 }
@@ -57,7 +57,7 @@ function waitForRequestToBen() {
 }
 
 describe('a solo user', () => {
-  it('has Friends, Chat and Feed disabled (acceptance check 1)', async () => {
+  it('has Friends, Chat and Feed disabled', async () => {
     context = await createAppContext()
     context.settingsStore.setState({ isOnboardingComplete: false })
     await renderApp(context)
@@ -81,7 +81,7 @@ describe('a solo user', () => {
     await pressTab('More')
     await pressButton('Trips')
 
-    expect(unansweredConnections).toHaveLength(0)
+    expect(stalledConnections).toHaveLength(0)
   })
 })
 
@@ -303,6 +303,7 @@ describe('adding nearby', () => {
 
   it('stops advertising when the screen closes', async () => {
     await openNearby()
+    expect(context.bluetoothDiscovery.getAdvertisedUuid()).not.toBeNull()
 
     await pressButton('Back')
 

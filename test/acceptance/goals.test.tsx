@@ -101,6 +101,7 @@ describe('goal progress', () => {
 describe('a reached goal', () => {
   beforeEach(async () => {
     await renderGoals({ progress: 0.7, target: 0.8, quickAddAmount: 0.1, reminderAt: toInstant('2027-01-14', 540) })
+    expect(await listPendingSummaries(context)).toHaveLength(1)
     await pressButton('Add 0.1 books to Read books')
   })
 

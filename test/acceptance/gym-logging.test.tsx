@@ -119,6 +119,7 @@ describe('photos', () => {
 
   it('deletes the files of a discarded workout', async () => {
     await takePhoto()
+    expect(await context.fileStore.listFiles('photos')).toHaveLength(1)
 
     await pressButton('Discard workout')
     await pressButton('Discard workout')

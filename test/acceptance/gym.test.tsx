@@ -35,9 +35,11 @@ describe('rest timer', () => {
     await toggleSet(SET_1)
   })
 
-  it('shows 1:30 after a tick and notifies at 0 (acceptance check 2)', async () => {
+  it('shows 1:30 after a tick', () => {
     expect(screen.getByRole('timer', { name: '1:30' })).toBeOnTheScreen()
+  })
 
+  it('notifies at 0', async () => {
     await advanceClock(context, 89_000)
     expect(context.notifications.deliveredRequests).toEqual([])
 
@@ -60,6 +62,8 @@ describe('rest timer', () => {
     ['finish', ['Finish', 'Finish workout']],
     ['discard', ['Discard workout', 'Discard workout']],
   ])('cancels the notification on %s', async (_action, buttonNames) => {
+    expect(await context.notifications.listPendingNotifications()).toHaveLength(1)
+
     for (const buttonName of buttonNames)
       await pressButton(buttonName)
 
@@ -67,6 +71,8 @@ describe('rest timer', () => {
   })
 
   it('cancels the notification on untick', async () => {
+    expect(await context.notifications.listPendingNotifications()).toHaveLength(1)
+
     await toggleSet(SET_1)
 
     expect(await context.notifications.listPendingNotifications()).toEqual([])
@@ -85,7 +91,7 @@ describe('rest timer', () => {
 describe('relaunch', () => {
   beforeEach(() => renderActiveWorkout())
 
-  it('reopens the workout with both sets ticked (acceptance check 3)', async () => {
+  it('reopens the workout with both sets ticked', async () => {
     await toggleSet(SET_1)
     await toggleSet(SET_2)
 
@@ -102,18 +108,25 @@ describe('relaunch', () => {
     expect(screen.getByLabelText(`${SET_1}, Weight`)).toHaveDisplayValue('62.5')
   })
 
-  it('asks after 12 hours and finishes at the last tick', async () => {
-    await advanceClock(context, 20 * MS_PER_MINUTE)
-    await toggleSet(SET_1)
-    await quitApp(context)
-    context.clock.advanceBy(12 * MS_PER_HOUR)
-    await launchApp(context)
-    expect(screen.getByRole('heading', { name: 'Still working out?' })).toBeOnTheScreen()
+  describe('12 hours after the last tick', () => {
+    beforeEach(async () => {
+      await advanceClock(context, 20 * MS_PER_MINUTE)
+      await toggleSet(SET_1)
+      await quitApp(context)
+      context.clock.advanceBy(12 * MS_PER_HOUR)
+      await launchApp(context)
+    })
 
-    await pressButton('Finish workout')
-    await pressButton('Finish workout')
+    it('asks whether the workout is still running', () => {
+      expect(screen.getByRole('heading', { name: 'Still working out?' })).toBeOnTheScreen()
+    })
 
-    expect(await screen.findByLabelText('Duration: 20 min')).toBeOnTheScreen()
+    it('finishes the workout at that tick', async () => {
+      await pressButton('Finish workout')
+      await pressButton('Finish workout')
+
+      expect(await screen.findByLabelText('Duration: 20 min')).toBeOnTheScreen()
+    })
   })
 })
 
@@ -126,15 +139,24 @@ describe('finishing', () => {
     await pressButton('Finish')
   }
 
-  it('raises maxWeight to 85 and keeps bestSet at 400 (acceptance check 4)', async () => {
-    await seedFinishedWorkout(context, { sets: [{ weightKg: 80, reps: 5 }] })
-    await finishSingleSet('85', '3')
-    expect(await screen.findByText('1 new record')).toBeOnTheScreen()
+  describe('with 85 kg × 3 after a best of 80 kg × 5', () => {
+    beforeEach(async () => {
+      await seedFinishedWorkout(context, { sets: [{ weightKg: 80, reps: 5 }] })
+      await finishSingleSet('85', '3')
+    })
 
-    await pressButton(/^Bench Press \(Barbell\)/)
+    it('announces one record', async () => {
+      expect(await screen.findByText('1 new record')).toBeOnTheScreen()
+    })
 
-    expect(await screen.findByLabelText(/^Heaviest weight, 13 Jan 2027.*, 85 kg$/s)).toBeOnTheScreen()
-    expect(screen.getByLabelText(/^Best set, 11 Jan 2027 · 80 kg × 5.*, 400 kg$/s)).toBeOnTheScreen()
+    it.each([
+      ['raises maxWeight to 85', /^Heaviest weight, 13 Jan 2027.*, 85 kg$/s],
+      ['keeps bestSet at 400', /^Best set, 11 Jan 2027 · 80 kg × 5.*, 400 kg$/s],
+    ])('%s', async (_behaviour, expectedLabel) => {
+      await pressButton(/^Bench Press \(Barbell\)/)
+
+      expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen()
+    })
   })
 
   it('shows the workout on the dashboard', async () => {
@@ -155,6 +177,7 @@ describe('finishing', () => {
 
   it('offers to discard a workout without a ticked set', async () => {
     await renderActiveWorkout()
+    expect(await findActiveWorkout(context.database)).not.toBeNull()
 
     await pressButton('Finish')
     await pressButton('Discard workout')

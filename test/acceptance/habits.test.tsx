@@ -15,7 +15,7 @@ beforeEach(async () => {
 })
 
 describe('logging', () => {
-  it('marks the week met and raises the streak after 3 logs (acceptance check 7)', async () => {
+  it('marks the week met and raises the streak after 3 logs', async () => {
     await renderHabitsTab(context)
     await pressButton('New habit')
     await fillField('Name', 'Run')

@@ -81,6 +81,8 @@ describe('a draft', () => {
   })
 
   it('is deleted when the entry is saved', async () => {
+    expect(await listJournalDrafts(context.database)).toHaveLength(1)
+
     await pressButton('Save')
     expect(await listJournalDrafts(context.database)).toEqual([])
   })

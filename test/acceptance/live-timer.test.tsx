@@ -60,12 +60,16 @@ describe('the rest timer', () => {
   })
 
   it('ends when the rest is skipped', async () => {
+    expect(findPhases('rest')).toBeDefined()
+
     await pressButton(/^Skip/)
 
     expect(findPhases('rest')).toBeUndefined()
   })
 
   it('ends at a relaunch after the rest is over', async () => {
+    expect(findPhases('rest')).toBeDefined()
+
     await quitApp(context)
     context.clock.advanceBy(MS_PER_HOUR)
     await launchApp(context)
@@ -82,6 +86,8 @@ describe('the rest timer', () => {
   })
 
   it('ends with Delete all data', async () => {
+    expect(findPhases('rest')).toBeDefined()
+
     await runAndFlush(() => deleteAllData(context))
 
     expect(findPhases('rest')).toBeUndefined()
@@ -123,6 +129,8 @@ describe('the study timer', () => {
   })
 
   it('ends with the session', async () => {
+    expect(findPhases('study')).toBeDefined()
+
     await advanceClock(context, MS_PER_HOUR)
 
     expect(findPhases('study')).toBeUndefined()

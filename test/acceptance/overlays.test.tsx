@@ -23,6 +23,7 @@ async function openPauseScreen() {
 describe('the pause screen', () => {
   it('closes an open menu', async () => {
     await pressButton('Next segment')
+    expect(screen.getByRole('button', { name: 'Walk' })).toBeOnTheScreen()
 
     await openPauseScreen()
 

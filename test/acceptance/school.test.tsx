@@ -26,7 +26,7 @@ async function openFromMore(name: string) {
 }
 
 describe('grades', () => {
-  it('shows 7.00 for 8 with weight 2 and 5 with weight 1 (acceptance check 8)', async () => {
+  it('shows 7.00 for 8 with weight 2 and 5 with weight 1', async () => {
     await seedGrade(context, mathsId, 8, 2)
     await seedGrade(context, mathsId, 5, 1)
     await renderApp(context)
@@ -103,6 +103,8 @@ describe('exams and assignments', () => {
     await renderApp(context, { name: 'School' })
     await pressRole('radio', 'Assignments')
     await pressRole('checkbox', 'Essay')
+    expect(screen.getByRole('checkbox', { name: 'Essay' })).toBeChecked()
+
     await pressButton('Undo')
     expect(screen.getByRole('checkbox', { name: 'Essay' })).not.toBeChecked()
   })
@@ -111,6 +113,8 @@ describe('exams and assignments', () => {
     await seedAssignment(context, mathsId, { reminderLeadMin: 60 })
     await renderApp(context, { name: 'School' })
     await pressRole('radio', 'Assignments')
+    expect(await listPendingSummaries(context)).toHaveLength(1)
+
     await pressRole('checkbox', 'Essay')
     expect(await listPendingSummaries(context)).toEqual([])
   })
@@ -127,7 +131,7 @@ describe('deleting a subject', () => {
     await pressButton('Delete')
   })
 
-  it('says what goes with it', () => {
+  it('lists the dependent records', () => {
     expect(screen.getByText('This also deletes: 1 exam, 1 grade. Your study time is kept.')).toBeOnTheScreen()
   })
 
@@ -192,6 +196,8 @@ describe('timetable', () => {
   })
 
   it('undoes a whole stroke', async () => {
+    expect(await listSlots()).toHaveLength(1)
+
     await pressButton('Undo')
     expect(await listSlots()).toEqual([])
   })
@@ -238,7 +244,7 @@ describe('hiding Studies', () => {
     await flushUpdates()
   }
 
-  it('brings back subjects and exams when switched off (acceptance check 10)', async () => {
+  it('shows subjects and exams again when switched off', async () => {
     await seedExam(context, mathsId)
     await renderApp(context)
     await openFromMore('Settings')

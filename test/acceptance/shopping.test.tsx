@@ -74,7 +74,7 @@ describe('quick add', () => {
       .toMatchObject({ name: 'Milk', aisleId: 'dairy', quantity: '' })
   })
 
-  it('remembers the aisle of a name that is typed without accents', async () => {
+  it('reuses the aisle of a name that is typed without accents', async () => {
     await addItem('platanos')
     expect(listLabels('heading')).not.toContain('Other')
   })
@@ -139,6 +139,8 @@ describe('aisles', () => {
 
   it('does not offer to delete Other', async () => {
     await pressButton('Other')
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull()
   })
 })

@@ -108,11 +108,19 @@ describe('app block', () => {
     expect(isBlocked()).toBe(false)
   })
 
-  it('lifts on pause and returns on resume', async () => {
+  it('lifts on pause', async () => {
+    expect(isBlocked()).toBe(true)
+
     await pressButton('Pause')
+
     expect(isBlocked()).toBe(false)
+  })
+
+  it('returns on resume', async () => {
+    await pressButton('Pause')
 
     await pressButton('Resume')
+
     expect(isBlocked()).toBe(true)
   })
 

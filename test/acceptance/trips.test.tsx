@@ -31,7 +31,7 @@ async function fillNewExpense(amount: string) {
 }
 
 describe('expenses', () => {
-  it('shows that B and C each owe A 10 after A pays 30 (acceptance check 9)', async () => {
+  it('shows that B and C each owe A 10 after A pays 30', async () => {
     await renderApp(context, { name: 'Trips' })
     await pressButton('New trip')
     await fillField('Trip name', 'Lisbon')
@@ -49,7 +49,7 @@ describe('expenses', () => {
     expect(screen.getByLabelText('C owes A, €10.00')).toBeOnTheScreen()
   })
 
-  it('lets the payer stay out of the split', async () => {
+  it('can exclude the payer from the split', async () => {
     await renderTrip(await seedTrip(context))
 
     await fillNewExpense('30')

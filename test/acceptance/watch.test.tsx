@@ -155,7 +155,7 @@ describe('a workout started on the phone', () => {
 })
 
 describe('cardio from the watch', () => {
-  it('runs on the phone, and is handed back for saving when the phone finishes it', async () => {
+  it('runs on the phone, and is listed for the watch to save when the phone finishes it', async () => {
     await issueCommand({ type: 'startCardio', workoutId: 'row', cardioType: 'rowing' })
     await issueCommand({ type: 'startRecording', workoutId: 'row' })
     await advanceClock(context, 15 * MS_PER_MINUTE)

@@ -10,7 +10,7 @@ import { SearchField } from '@/components/ui/search-field'
 import { Toolbar } from '@/components/ui/toolbar'
 import { SPACING } from '@/config/tokens'
 import { usePastItemsQuery, useSetPastItemListedMutation } from '@/hooks/queries/shopping'
-/** Everything that has been on a list. A tap puts it on `list`, and another takes it off. */
+/** The item names of all lists. A tap adds an item to `list`, and another removes it. */
 export function PastItemsScreen({ route: { params: { list } } }: ScreenProps<'PastItems'>) {
   const { t } = useTranslation('shopping')
   const [searchText, setSearchText] = useState('')

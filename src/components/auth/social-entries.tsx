@@ -15,7 +15,7 @@ const SOCIAL_AREAS = [
   { area: 'feed', icon: 'newspaper-outline', target: { name: 'Feed' } },
 ] as const
 
-/** Lists what awaits an answer, because no push notification announces it. */
+/** Lists the pending friend requests and invitations, which have no push notification. */
 function PendingItemsCard() {
   const { t } = useTranslation('auth')
   const openTarget = useOpenTarget()

@@ -8,8 +8,8 @@ import { showToast } from '@/lib/toast'
 import { ProviderButtons } from './provider-buttons'
 
 /**
- * Opens when Delete all data has wiped the phone without a session that could delete the account. After an offline
- * deletion, that can turn out when onboarding is already over.
+ * Opens when Delete all data has deleted the local data without a session that could delete the account. After an offline
+ * deletion, that status can arrive after onboarding.
  */
 export function UndeletedAccountSheet() {
   const { t } = useTranslation('auth')

@@ -18,7 +18,7 @@ import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useFormatters } from '@/hooks/use-formatters'
 import { DiscardCardioButton } from './discard-cardio-button'
 
-/** Asks about a stale timer. Only the user knows the duration of one that is still running. */
+/** Prompts to finish a stale timer. The duration of one that is still running must be entered. */
 export function StaleCardioView({ session, onContinue }: { session: CardioSession, onContinue: () => void }) {
   const { t } = useTranslation(['cardio', 'gym'])
   const { formatDuration } = useFormatters()

@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.lg, borderRadius: RADIUS.xl },
 })
 
-/** Takes the place of the text field while a voice note is recorded or waits to be sent. */
+/** Replaces the text field while a voice note is recorded or waits to be sent. */
 export function RecordingStatus({ state, onDiscard }: RecordingStatusProps) {
   const { t } = useTranslation('chat')
   const { colors } = useTheme()

@@ -14,7 +14,7 @@ import { SubmitButton } from './submit-button'
 
 interface FormScreenProps<Values extends FieldValues, Output>
   extends FormProps<Values, Output>, Pick<ScreenLayoutProps, 'title' | 'isScrollable' | 'children'> {
-  /** Shows a Delete button. The surrounding `QueryScreen` closes the screen once the item is gone. */
+  /** Shows a Delete button. The surrounding `QueryScreen` closes the screen once the item is deleted. */
   onDelete?: () => void
   /** Replaces the form after a successful submit, instead of going back. */
   savedTarget?: RouteTarget

@@ -11,7 +11,7 @@ import { formatFriendLabel } from '@/domain/friends/friend-label'
 import { useThreadsQuery } from '@/hooks/queries/chat'
 import { useChangeRelationshipMutation, useFriendsQuery } from '@/hooks/queries/friends'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { AnswerButtons } from './answer-buttons'
+import { ResponseButtons } from './response-buttons'
 import { UserMenuButton } from './user-menu-button'
 
 const styles = StyleSheet.create({
@@ -42,7 +42,7 @@ export function FriendCard({ friend }: { friend: Friend }) {
         <UserMenuButton user={friend} />
       </Row>
       {status === 'incoming' && (
-        <AnswerButtons
+        <ResponseButtons
           name={name}
           isDisabled={changeRelationshipMutation.isPending}
           onDecline={() => changeRelationshipMutation.mutate({ action: 'deleteRequest', userId })}

@@ -9,7 +9,7 @@ import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useServices } from '@/hooks/use-services'
 
-/** What an open goal still needs, and its next reminder. */
+/** The required pace of an open goal, and its next reminder. */
 export function GoalPlanCard({ goal }: { goal: Goal }) {
   const { startValue, progress, target, unit, dueDate, reminderFrequency } = goal
   const { t } = useTranslation(['goals', 'agenda'])

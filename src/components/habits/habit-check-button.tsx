@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   ring: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 })
 
-/** Each tap adds a step to today. Where one step meets the target, a second tap takes it back. */
+/** Each tap adds a step to today. Where one step meets the target, a second tap removes it. */
 export function HabitCheckButton({ status, isCompact }: { status: HabitStatus, isCompact?: boolean }) {
   const { habit, todayCount, periodCount, isPeriodMet } = status
   const { name, step, targetCount, unit } = habit

@@ -1,7 +1,7 @@
 import type { TripInvitation } from '@contracts/trips'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AnswerButtons } from '@/components/friends/answer-buttons'
+import { ResponseButtons } from '@/components/friends/response-buttons'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Column } from '@/components/ui/layout'
@@ -31,7 +31,7 @@ function InvitationCard({ invitation: { tripId, tripName, memberName, friendName
         <Text variant="subheading">{tripName}</Text>
         <Text variant="small" color="textSecondary">{t('sharing.invitationMessage', { memberName })}</Text>
       </Column>
-      <AnswerButtons
+      <ResponseButtons
         name={tripName}
         isDisabled={isPending || unsharedCopy === undefined}
         onDecline={() => declineInvitationMutation.mutate(tripId)}

@@ -36,7 +36,7 @@ export function TripMenuButton({ trip }: { trip: Trip }) {
       deleteTripMutation.mutate(trip.id)
   }
 
-  async function requestDeparture() {
+  async function confirmLeave() {
     const texts = { title: t('sharing.leaveTitle'), message: t('sharing.leaveMessage'), confirmLabel: t('sharing.leave') }
     if (await requestConfirmation({ ...texts, isDestructive: true }))
       leaveTripMutation.mutate(trip.id)
@@ -57,7 +57,7 @@ export function TripMenuButton({ trip }: { trip: Trip }) {
         canChooseMember && { label: t('members.chooseOwn'), icon: 'person-outline', onPress: chooseMember },
         trip.lastExpense !== null && { label: t('expense.exportCsv'), icon: 'download-outline', onPress: exportCsv },
         isSynchronized
-          ? { label: t('sharing.leave'), icon: 'log-out-outline', isDestructive: true, onPress: requestDeparture }
+          ? { label: t('sharing.leave'), icon: 'log-out-outline', isDestructive: true, onPress: confirmLeave }
           : { label: t('actions.delete'), icon: 'trash-outline', isDestructive: true, onPress: requestDeletion },
       ],
     })

@@ -24,6 +24,8 @@ describe('a sheet container after startClosing', () => {
   })
 
   it('removes its content when the closing animation never completes', async () => {
+    expect(queryContent()).not.toBeNull()
+
     await act(async () => jest.advanceTimersByTime(500))
 
     expect(queryContent()).toBeNull()

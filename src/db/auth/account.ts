@@ -12,7 +12,7 @@ export const ACCOUNT_TABLE_NAMES = [
   'shares',
   'shared_subjects',
   'trip_invitations',
-  'trip_departures',
+  'trip_tombstones',
   'trip_changes',
   'trip_links',
 ]

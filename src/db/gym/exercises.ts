@@ -41,7 +41,7 @@ async function upsertExerciseRows(executor: SqlExecutor, rows: ReturnType<typeof
   await upsertSearchWords(executor, rows)
 }
 
-/** Matches a name or an alias by `toNameKey`. A name wins over an alias, and a custom exercise over the catalogue. */
+/** Matches a name or an alias by `toNameKey`. A name takes precedence over an alias, and a custom exercise over the catalogue. */
 export async function findExerciseIdByName(executor: SqlExecutor, name: string): Promise<string | null> {
   const nameKey = toNameKey(name)
   const row = await executor.findRow<{ id: string }>(

@@ -13,7 +13,7 @@ const SUMMARY_COLUMNS = `
 const MAX_ESTIMATE_REPS = 12
 
 /**
- * Warm-ups count for nothing, assistance is not load, and a duration exercise has only its longest set.
+ * Warm-ups are excluded, assistance is not load, and a duration exercise has only its longest set.
  * Products are rounded, so that equal lifts entered in pounds tie despite the conversion.
  */
 export async function insertSummaries(executor: SqlExecutor, workoutIds: readonly string[]) {

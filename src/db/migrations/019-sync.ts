@@ -38,7 +38,7 @@ CREATE TABLE trip_conflicts (
 CREATE INDEX trip_conflicts_by_trip ON trip_conflicts (trip_id);
 
 -- The shared trips that were left or deleted on this phone. A row stays, because a restored server can list the trip again.
-CREATE TABLE trip_departures (id TEXT PRIMARY KEY, joined_at INTEGER) STRICT, WITHOUT ROWID;
+CREATE TABLE trip_tombstones (id TEXT PRIMARY KEY, joined_at INTEGER) STRICT, WITHOUT ROWID;
 
 -- The IDs of the records that have a post. One whose record no longer exists is a withdrawal that waits for the server.
 CREATE TABLE shared_subjects (id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;

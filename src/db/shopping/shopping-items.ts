@@ -50,7 +50,7 @@ export function listShoppingItemsNamed(executor: SqlExecutor, names: readonly st
   )
 }
 
-/** Takes the unchecked items named `name` off the list `listId`. */
+/** Removes the unchecked items named `name` from the list `listId`. */
 export async function updateNamedItemsCleared(executor: SqlExecutor, listId: string, name: string) {
   await executor.runStatement(
     `UPDATE shopping_items SET state = 'cleared' WHERE list_id = ? AND search_text = ? AND state = 'unchecked'`,

@@ -6,7 +6,7 @@ import { upsertRows } from '@/db/rows'
 import { parseBase } from './record-bases'
 import { listWithRecords } from './trip-records'
 
-/** What was sent without an answer. It is sent again unchanged, because the server may have applied it. */
+/** The upload that has no response yet. It is sent again unchanged, because the server may have applied it. */
 export interface Upload {
   changeId: string
   record: TripRecord
@@ -43,7 +43,7 @@ async function listChanges(executor: SqlExecutor, tripId: string, clauses: strin
     ({ ...change, base: parseBase(change, baseJson), upload: uploadJson === null ? null : JSON.parse(uploadJson) }))
 }
 
-/** One request's worth. Unanswered uploads come first, then members before the expenses that refer to them. */
+/** One request's batch. Unacknowledged uploads come first, then members before the expenses that refer to them. */
 export function listNextChanges(executor: SqlExecutor, tripId: string) {
   const order = `upload IS NULL, record_kind = 'expense', trip_changes.rowid`
   return listChanges(executor, tripId, `AND rejection_code IS NULL ORDER BY ${order} LIMIT ${MAX_TRIP_CHANGE_COUNT}`)

@@ -6,7 +6,7 @@ import { insertRows, upsertRows } from '@/db/rows'
 export async function findDownloadedVersion(executor: SqlExecutor, tripId: string): Promise<number | null> {
   const row = await executor.findRow<{ version: number | null }>(
     `SELECT version FROM trips LEFT JOIN trip_links ON trip_id = id WHERE id = ?
-     UNION ALL SELECT NULL FROM trip_departures WHERE id = ?`,
+     UNION ALL SELECT NULL FROM trip_tombstones WHERE id = ?`,
     [tripId, tripId],
   )
   return row ? row.version : 0

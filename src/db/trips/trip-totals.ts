@@ -19,7 +19,7 @@ async function upsertTotals(transaction: SqlExecutor, sign: 1 | -1, { sql, param
   )
 }
 
-/** Runs `writeExpenses`, which changes the expenses of `expenseIds`, and keeps trip_totals in step. */
+/** Runs `writeExpenses`, which changes the expenses of `expenseIds`, and updates trip_totals to match. */
 export async function updateTotalsAround(
   transaction: SqlExecutor,
   { tripId, expenseIds }: { tripId: string, expenseIds: readonly string[] },

@@ -17,7 +17,7 @@ export interface MinuteRange {
 /** What the checkbox of an item completes. */
 export type CheckTarget = ({ kind: 'task' } & TaskOccurrenceKey) | { kind: 'assignment', assignmentId: string }
 
-/** What the agenda shows of something on one date. */
+/** The agenda's view of one record on one date. */
 export interface AgendaItem {
   id: string
   kind: 'event' | 'task' | 'class' | 'holiday' | 'exam' | 'assignment' | 'goal' | 'trip' | 'routine'

@@ -10,7 +10,7 @@ export type ShadeLevel = typeof SHADE_LEVELS[number]
 export const BODY_REGIONS = uniq(Object.values(REGION_BY_MUSCLE))
 const SECONDARY_WEIGHT = 0.5
 const MAJOR_REGIONS: readonly BodyRegion[] = ['chest', 'deltoids', 'upper-back', 'gluteal', 'quadriceps', 'hamstring']
-/** Few programmes train these, so they would always lead the list. */
+/** Few programmes train these, so they would always sort first. */
 const MINOR_REGIONS: readonly BodyRegion[] = ['tibialis', 'neck']
 
 interface TrainedMuscles {
@@ -38,7 +38,7 @@ export function computeRegionWeights({ primaryMuscles, secondaryMuscles }: Train
   return weightByRegion
 }
 
-/** Returns every region, least trained first. Major regions win a tie, and minor ones come last. */
+/** Returns every region, least trained first. Major regions sort first in a tie, and minor ones last. */
 export function computeRegionLoads(exercises: readonly ExerciseSetCount[]): RegionLoad[] {
   const loads = BODY_REGIONS.map(region => ({ region, setCount: 0 }))
   for (const exercise of exercises) {

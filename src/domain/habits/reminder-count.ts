@@ -3,7 +3,7 @@ import { getMinuteOfDay, toLocalDate } from '@/domain/date'
 import { getRuleOnDate, roundAmount } from './habit'
 
 /**
- * The day's count that Done on the reminder of `firedAt` stands for. The k-th of n reminders of a daily habit gives k/n of
+ * The day's count after Done on the reminder of `firedAt`. The k-th of n reminders of a daily habit gives k/n of
  * the target, rounded up to the step and at most the target. A weekly or monthly habit gives one step.
  */
 export function computeReminderCount(habit: StoredHabit, firedAt: number): number {

@@ -52,7 +52,7 @@ export function canRetryDeletion(record: HealthRecord, now: number): boolean {
   return now - record.version * MS_PER_SECOND < DELETION_TIMEOUT_MS
 }
 
-/** The phone takes over when the watch has not confirmed its save in time, such as after its battery ran out. */
+/** The phone becomes the writer when the watch has not confirmed its save in time, such as after its battery ran out. */
 export function isAwaitingWatch(record: HealthRecord, endedAt: number, now: number): boolean {
   return record.writer === 'watch' && now - endedAt < WATCH_SAVE_TIMEOUT_MS
 }

@@ -31,7 +31,7 @@ function listFirstGroupMasks(amounts: readonly number[]): number[] {
 }
 
 /**
- * Returns a function that counts the fewest transfers that settle `amounts`, and remembers its results.
+ * Returns a function that counts the fewest transfers that settle `amounts`, and memoises its results.
  * A zero-sum group of n members needs n − 1 transfers, so it searches for the partition into the most groups.
  */
 export function createTransferCounter(): (amounts: readonly number[]) => number {

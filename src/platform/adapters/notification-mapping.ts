@@ -27,7 +27,7 @@ export function toExpoRequest(request: NotificationRequest, now: number): Notifi
       body: request.body,
       sound: true,
       ...request.doneAction && { categoryIdentifier: DONE_ACTION_ID },
-      // The platforms report a pending trigger in different forms, so the whole request travels in `data`.
+      // The platforms report a pending trigger in different forms, so the whole request is stored in `data`.
       data: { requestJson: JSON.stringify(request) },
     },
     trigger: { ...toExpoTrigger(request, now), channelId: request.channel },

@@ -13,7 +13,7 @@ interface OccurrenceEdit {
   id: string
 }
 
-/** Returns null when the event is gone or no longer occurs on `date`. */
+/** Returns null when the event is deleted or no longer occurs on `date`. */
 export async function findEventOccurrence(
   executor: SqlExecutor,
   eventId: string,

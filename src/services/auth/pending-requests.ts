@@ -49,7 +49,7 @@ export function sendPendingRequests(context: ServiceContext): Promise<void> {
   })
 }
 
-/** `sendPendingRequests` for a caller that goes on when the server cannot be reached. */
+/** `sendPendingRequests` for a caller that continues when the server cannot be reached. */
 export function attemptPendingRequests(context: ServiceContext) {
   return sendPendingRequests(context).catch(ignoreRequestFailure)
 }

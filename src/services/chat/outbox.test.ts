@@ -141,7 +141,7 @@ describe('the outbox', () => {
     await waitForOutbox([{ state: 'sent', failureCount: 0 }])
   })
 
-  it('does not count an attempt that going offline cuts off', async () => {
+  it('does not count an attempt that a disconnection interrupts', async () => {
     server.setBehavior({ kind: 'acknowledge', delayMs: MS_PER_HOUR })
     await queueText('Hi')
     await waitFor(() => expect(server.receivedMessages).toHaveLength(1))

@@ -88,7 +88,7 @@ export function startOutbox(context: ServiceContext, socket: ChatSocket, onError
     // The absolute difference, because the clock can be set back.
     clock.subscribe(() => backoff && Math.abs(clock.getNow() - backoff.startedAt) >= backoff.delayMs && endBackoff()),
     connectivity.subscribe((isConnected) => {
-      // Time offline uses no attempts, so one that was cut off does not count.
+      // Time offline uses no attempts, so an interrupted one does not count.
       isAttemptInterrupted ||= !isConnected
       endBackoff()
     }),

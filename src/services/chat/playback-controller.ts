@@ -20,7 +20,7 @@ const INITIAL_STATE: PlaybackState = { messageKey: null, status: 'paused', posit
 export function createPlaybackController(context: ServiceContext, onError: (error: unknown) => void) {
   const store = createStore(() => INITIAL_STATE)
   let stopPlayer: (() => void) | null = null
-  // Increases on every pause, so that a start that was still loading can tell that it is outdated.
+  // Increases on every pause, so that a pending start can detect that it is outdated.
   let generation = 0
 
   function pausePlayback() {

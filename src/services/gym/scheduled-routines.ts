@@ -5,7 +5,7 @@ import { listRoutines } from '@/db/gym/routines'
 import { listDates } from '@/domain/date'
 import { isLastDoneOn, listScheduledRoutines } from '@/domain/gym/routine-schedule'
 
-/** The agenda's items for scheduled routines. A schedule says nothing about the past, so they start at `todayDate`. */
+/** The agenda's items for scheduled routines. A schedule does not apply to past dates, so they start at `todayDate`. */
 export async function loadRoutineItems(executor: SqlExecutor, dateRange: DateRange, todayDate: LocalDate) {
   const routines = await listRoutines(executor)
   const dates = listDates(dateRange).filter(date => date >= todayDate)

@@ -38,7 +38,7 @@ describe('a finished gym workout', () => {
     expect(context.healthStore.savedWorkoutIds).toEqual([workoutId])
   })
 
-  it('is finished before the store answers', async () => {
+  it('is finished before the store responds', async () => {
     let resolveStatus = (_status: 'granted') => {}
     const pendingStatus = new Promise<'granted'>(resolve => resolveStatus = resolve)
     jest.spyOn(context.healthStore, 'getPermissionStatus').mockReturnValue(pendingStatus)
@@ -83,6 +83,8 @@ describe('a saved gym workout', () => {
   })
 
   it('is removed from the store when it is deleted', async () => {
+    expect(context.healthStore.listWorkouts()).toHaveLength(1)
+
     await deleteWorkout(context, { workoutId })
     await syncHealthStore(context)
 

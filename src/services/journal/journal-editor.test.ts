@@ -22,6 +22,8 @@ describe('a photo of a new entry', () => {
   })
 
   it('loses its file when the draft is discarded', async () => {
+    expect(await context.fileStore.listFiles(PHOTO_DIRECTORY)).toHaveLength(1)
+
     await discardJournalDraft(context, null)
     expect(await context.fileStore.listFiles(PHOTO_DIRECTORY)).toEqual([])
   })
@@ -29,6 +31,8 @@ describe('a photo of a new entry', () => {
   it('loses its file when the saved entry is deleted', async () => {
     await saveJournalEntry(context, DRAFT)
     const [entry] = await listJournalPage(context.database, {}, null)
+    expect(await context.fileStore.listFiles(PHOTO_DIRECTORY)).toHaveLength(1)
+
     await deleteJournalEntry(context, entry!.id)
     expect(await context.fileStore.listFiles(PHOTO_DIRECTORY)).toEqual([])
   })

@@ -17,7 +17,7 @@ export interface JournalEditorState {
   isDraftStored: boolean
 }
 
-/** Returns the stored draft if there is one, and otherwise the entry or a blank one. null when the entry is gone. */
+/** Returns the stored draft if there is one, and otherwise the entry or a blank one. null when the entry is deleted. */
 export async function loadJournalEditorState(
   { database, clock }: ServiceContext,
   { entryId, mood, date }: RootParamList['JournalEditor'],

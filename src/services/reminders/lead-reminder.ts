@@ -14,7 +14,7 @@ interface ScheduledItem {
   target: RouteTarget
 }
 
-/** A reminder ahead of `item`, whose body says when it is due, as seen from the moment of delivery. */
+/** A reminder before `item`, whose body gives the due time relative to the delivery. */
 export function createLeadReminder(context: ServiceContext, item: ScheduledItem): Reminder | null {
   const { id, title, dueAt, isAllDay, reminderLeadMin, target } = item
   if (reminderLeadMin === null)

@@ -77,7 +77,8 @@ describe('reconciliation', () => {
 
   it('cancels the reminders of a deleted item', async () => {
     const habitId = await seedHabit(context, { reminderMinutes: [EVENING_MINUTE] })
-    await syncReminders(context)
+    expect(await syncAndList()).toHaveLength(1)
+
     await deleteHabit(context.database, habitId)
     expect(await syncAndList()).toEqual([])
   })
@@ -131,7 +132,7 @@ describe('event reminders', () => {
     expect(await syncAndList()).toEqual(['2027-01-14 08:00 Dentist'])
   })
 
-  it('words the time as seen at delivery', async () => {
+  it('formats the due time relative to the delivery', async () => {
     await seedEvent(context, { startDate: '2027-02-01', startMinute: 900, reminderLeadMin: 1440 })
     await syncReminders(context)
     expect(await context.notifications.listPendingNotifications()).toMatchObject([{ body: 'Tomorrow, 15:00' }])

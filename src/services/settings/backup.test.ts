@@ -177,8 +177,7 @@ describe('an interrupted restore', () => {
 
   it('changes nothing when the disk fills up while photos are copied', async () => {
     const expectedSnapshot = await readSnapshot(context)
-    const { importFile } = context.fileStore
-    jest.spyOn(context.fileStore, 'importFile').mockImplementationOnce(importFile).mockRejectedValue(new Error('ENOSPC'))
+    context.fileStore.failImportsAfter(1)
 
     await expect(restoreDocument(context, document)).rejects.toThrow('ENOSPC')
 

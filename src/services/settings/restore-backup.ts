@@ -16,7 +16,7 @@ export interface RestoreResult {
 }
 
 /**
- * Brings the settings and photo files in line with the database, whether a restore committed or not.
+ * Reconciles the settings and photo files with the database, whether a restore committed or not.
  * It also runs at launch, for a restore during which the process was killed.
  */
 export async function finalizeRestore(context: ServiceContext) {

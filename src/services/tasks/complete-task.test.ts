@@ -27,6 +27,8 @@ it('lists due tasks, then those without a date, then later ones', async () => {
 
 it('leaves out a series whose last occurrence is done', async () => {
   const taskId = await seedTask(context, { dueDate: '2027-01-12', frequency: 'daily', repeatCount: 2 })
+  expect(await listOpenDates()).toHaveLength(1)
+
   await setTaskDone(context, { taskId, date: TODAY_DATE, isDone: true })
   expect(await listOpenDates()).toEqual([])
 })

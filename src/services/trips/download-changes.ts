@@ -22,7 +22,7 @@ function mergeChange(change: PendingChange, serverEntry: VersionedEntry) {
   return { ...serverEntry, ownRecord: result.record, hasConflict: result.hasConflict }
 }
 
-/** Stores the server's records, then applies the unsent edits to them again. One that conflicts is set aside for the user. */
+/** Stores the server's records, then applies the unsent edits to them again. One that conflicts is stored as a conflict. */
 async function storePage(transaction: SqlExecutor, tripId: string, page: TripPage, generateId: () => string) {
   const entries = listPageEntries(tripId, page)
   const entriesByKey = keyBy(entries, formatRecordKey)

@@ -1,4 +1,4 @@
-// Gives a server that was restored from an older dump what it has lost of a trip.
+// Uploads the trip records that a server lacks after its restore from an older dump.
 import type { TripInvitation } from '@contracts/trips'
 import type { ApiClient } from '@/api/api-client'
 import type { SqlExecutor } from '@/db/database'

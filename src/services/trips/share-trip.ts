@@ -3,7 +3,7 @@ import type { Trip } from '@/domain/trips/trip'
 import type { ServiceContext } from '@/services/dependencies'
 import { TRIP_ENDPOINTS } from '@contracts/trips'
 import { ignoreRequestFailure } from '@/api/api-error'
-import { deleteDeparture, upsertDeparture } from '@/db/trips/trip-departures'
+import { deleteTripTombstone, upsertTripTombstone } from '@/db/trips/trip-tombstones'
 import { deleteTripLink } from '@/db/trips/trip-links'
 import { deleteTrip, updateTripId } from '@/db/trips/trips'
 import { getMemberName, toTripDetails } from '@/domain/trips/trip'
@@ -25,7 +25,7 @@ export async function inviteFriend(context: ServiceContext, { trip, ownMemberId,
   const tripId = trip.id
   if (!trip.isShared) {
     const member = { id: ownMemberId, name: getMemberName(trip, ownMemberId), isRemoved: false }
-    await deleteDeparture(context.database, tripId)
+    await deleteTripTombstone(context.database, tripId)
     await api.callEndpoint(TRIP_ENDPOINTS.createTrip, { tripId, details: toTripDetails(trip), member })
   }
   await syncTrips(context, tripId)
@@ -45,7 +45,7 @@ export async function declineInvitation(context: ServiceContext, tripId: string)
 
 /** An unshared copy of the trip on this phone is merged into it. */
 export async function joinTrip(context: ServiceContext, tripId: string) {
-  await deleteDeparture(context.database, tripId)
+  await deleteTripTombstone(context.database, tripId)
   await createSessionApi(context).callEndpoint(TRIP_ENDPOINTS.joinTrip, { tripId })
   await syncTrips(context, tripId).catch(ignoreRequestFailure)
 }
@@ -60,7 +60,7 @@ export async function joinTripWithoutMerging(context: ServiceContext, tripId: st
 export async function leaveTrip(context: ServiceContext, tripId: string) {
   await syncTrips(context, tripId)
   await commitWrite(context, ['trips', 'tripQueue'], async (transaction) => {
-    await upsertDeparture(transaction, tripId)
+    await upsertTripTombstone(transaction, tripId)
     await deleteTripLink(transaction, tripId)
   })
   await syncTrips(context, tripId).catch(ignoreRequestFailure)
@@ -69,7 +69,7 @@ export async function leaveTrip(context: ServiceContext, tripId: string) {
 /** Deletes the trip from this phone. A shared one is also left, at the next sync. */
 export function removeTrip(context: ServiceContext, tripId: string) {
   return commitWrite(context, ['trips', 'tripQueue'], async (transaction) => {
-    await upsertDeparture(transaction, tripId)
+    await upsertTripTombstone(transaction, tripId)
     await deleteTrip(transaction, tripId)
   })
 }

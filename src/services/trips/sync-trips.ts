@@ -10,7 +10,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { ApiError, isApiError } from '@/api/api-error'
 import { getKnownVersion, listBases } from '@/db/trips/record-bases'
 import { listNextChanges, upsertChanges } from '@/db/trips/trip-changes'
-import { deleteDeparture, findDeparture, updateDeparture } from '@/db/trips/trip-departures'
+import { deleteTripTombstone, findTripTombstone, updateTripTombstone } from '@/db/trips/trip-tombstones'
 import { deleteTripLink, findDownloadedVersion, listSharedTripIds, updateInvitations, upsertTripLink } from '@/db/trips/trip-links'
 import { listRecordEntries } from '@/db/trips/trip-records'
 import { listMembers } from '@/db/trips/trips'
@@ -24,7 +24,7 @@ const MAX_MERGE_ROUND_COUNT = 5
 
 /** Links a trip that was just shared, joined again or restored, and queues each record that differs from its base. */
 async function linkUnsharedCopy(transaction: SqlExecutor, tripId: string) {
-  if (await findDownloadedVersion(transaction, tripId) !== null || await findDeparture(transaction, tripId))
+  if (await findDownloadedVersion(transaction, tripId) !== null || await findTripTombstone(transaction, tripId))
     return
   const entries = await listRecordEntries(transaction, tripId)
   const bases = await listBases(transaction, tripId)
@@ -60,15 +60,15 @@ async function exchangeChangesWithRecovery(context: ServiceContext, api: ApiClie
 }
 
 /** Resolves with true when the user has left or deleted `trip` on this phone, and has not joined it again since. */
-async function sendDeparture({ database }: ServiceContext, api: ApiClient, { id: tripId, joinedAt }: JoinedTrip) {
-  const departure = await findDeparture(database, tripId)
-  if (!departure)
+async function sendPendingLeave({ database }: ServiceContext, api: ApiClient, { id: tripId, joinedAt }: JoinedTrip) {
+  const tombstone = await findTripTombstone(database, tripId)
+  if (!tombstone)
     return false
-  if (departure.joinedAt !== null && departure.joinedAt < joinedAt) {
-    await deleteDeparture(database, tripId)
+  if (tombstone.joinedAt !== null && tombstone.joinedAt < joinedAt) {
+    await deleteTripTombstone(database, tripId)
     return false
   }
-  await updateDeparture(database, tripId, joinedAt)
+  await updateTripTombstone(database, tripId, joinedAt)
   await api.callEndpoint(TRIP_ENDPOINTS.leaveTrip, { tripId })
   return true
 }
@@ -83,7 +83,7 @@ async function reconcileTrip(context: ServiceContext, api: ApiClient, tripId: st
   const { database } = context
   const trip = list.trips.find(({ id }) => id === tripId)
   if (trip) {
-    if (await sendDeparture(context, api, trip) || await isUpToDate(database, trip))
+    if (await sendPendingLeave(context, api, trip) || await isUpToDate(database, trip))
       return
     await database.runTransaction(transaction => linkUnsharedCopy(transaction, tripId))
     await exchangeChangesWithRecovery(context, api, tripId)

@@ -76,6 +76,7 @@ describe('trip storage', () => {
   it('deletes the expenses of a deleted trip', async () => {
     const trip = await seedTrip(context)
     await seedExpense(context, trip)
+    expect(await listBalances(context.database, trip.tripId)).toHaveLength(3)
 
     await deleteTrip(context.database, trip.tripId)
 

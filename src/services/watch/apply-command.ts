@@ -12,7 +12,7 @@ type ActionHandlers = {
   [Type in WatchAction['type']]: (context: ServiceContext, action: WatchActionOf<Type>, issuedAt: number) => Promise<void>
 }
 
-/** The phone takes over when the watch could not save, or when what it saved belongs to a deleted workout. */
+/** The phone becomes the writer when the watch could not save, or when what it saved belongs to a deleted workout. */
 async function applyEndRecording(context: ServiceContext, { workoutId, isSaved }: WatchActionOf<'endRecording'>) {
   const { database } = context
   const record = await getHealthRecord(database, workoutId)

@@ -63,12 +63,12 @@ describe('with an active workout', () => {
     context.watch.issueCommand({ type: 'completeSet', workoutId, setId: getSet(setIndex).id, exercise: workout.exercises[0]! })
   }
 
-  it('does not acknowledge a command whose transaction fails', async () => {
+  it('applies a command at the next sync after its transaction has failed', async () => {
     tickOnWatch(0)
-    jest.spyOn(context.database, 'runTransaction').mockRejectedValueOnce(new Error('database or disk is full'))
+    await context.database.executeScript('PRAGMA query_only = ON')
+    await expect(syncWatch(context)).rejects.toThrow('readonly database')
 
-    await expect(syncWatch(context)).rejects.toThrow('disk is full')
-    expect(context.watch.listUnacknowledgedCommands()).toHaveLength(1)
+    await context.database.executeScript('PRAGMA query_only = OFF')
 
     expect((await syncSnapshot()).workout?.exercises[0]?.sets[0]?.doneAt).toBe(TEST_NOW)
   })
@@ -124,6 +124,7 @@ describe('with an active workout', () => {
     tickOnWatch(0)
     context.watch.issueCommand({ type: 'finishWorkout', workoutId })
     await deleteWorkout(context, { workoutId })
+    expect(context.watch.listUnacknowledgedCommands()).toHaveLength(2)
 
     await syncWatch(context)
 
@@ -132,6 +133,7 @@ describe('with an active workout', () => {
 
   it('discards a workout that the watch finishes without a done set', async () => {
     context.watch.issueCommand({ type: 'finishWorkout', workoutId })
+    expect(await findWorkout(context.database, workoutId)).not.toBeNull()
 
     await syncWatch(context)
 

@@ -62,7 +62,7 @@ describe('message:send', () => {
     expect((await fetchMessages(ana, threadId)).map(message => message.sequence)).toEqual(range(1, 41))
   })
 
-  it('answers each of several simultaneous messages on its own', async () => {
+  it('acknowledges each of several concurrent messages separately', async () => {
     const threadIds = [threadId, randomUUID(), threadId]
 
     expect(await Promise.all(threadIds.map(id => getOutcome(sendText(anaSocket, id, 'Hi'))))).toEqual(['ok', 'not_found', 'ok'])

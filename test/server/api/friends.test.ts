@@ -131,7 +131,7 @@ describe('a block', () => {
 })
 
 describe('a nearby token', () => {
-  it('finds nobody after it has expired', async () => {
+  it('resolves to no user after it has expired', async () => {
     const { token } = await ben.api.callEndpoint(FRIEND_ENDPOINTS.createNearbyToken, {})
 
     await server.getDatabase().queryRows(`UPDATE nearby_tokens SET expires_at = expires_at - interval '2 minutes'`)

@@ -99,7 +99,7 @@ describe('after anonymous requests have used REQUESTS_PER_MINUTE behind a proxy 
     expect(await fetchStatus('/me', { clientAddress: '203.0.113.2' })).toBe(401)
   })
 
-  it('/health answers', async () => {
+  it('/health responds', async () => {
     expect(await fetchStatus('/health')).toBe(200)
   })
 

@@ -23,7 +23,7 @@ describe('the HTTP layer', () => {
     ['malformed JSON', '{', 400, 'invalid_request'],
     ['a missing field', '{}', 400, 'invalid_request'],
     ['an oversized body', JSON.stringify({ idToken: 'a'.repeat(600_000) }), 413, 'payload_too_large'],
-  ])('answers %s in the error format', async (_description, body, expectedStatus, code) => {
+  ])('responds to %s in the error format', async (_description, body, expectedStatus, code) => {
     const options = { headers: { 'Content-Type': 'application/json' }, transformRequest: [], validateStatus: null }
 
     const { status, data } = await axios.post(`${server.getSettings().url}/auth/session`, body, options)

@@ -36,8 +36,10 @@ describe('a share', () => {
   it('leaves the feed of a recipient whom a repeat omits', async () => {
     const chloe = await server.createUser('Chloe')
     await createFriendship(ana, chloe)
+    const shareId = await seedShare(ana, ben)
+    expect(await fetchShares(ben)).toHaveLength(1)
 
-    await seedShare(ana, chloe, { shareId: await seedShare(ana, ben) })
+    await seedShare(ana, chloe, { shareId })
 
     expect(await fetchShares(ben)).toEqual([])
   })
@@ -75,7 +77,7 @@ describe('a share', () => {
     expect(await getOutcome(seedShare(ana, ben, { photoRefs: [photoRef] }))).toBe('media_not_found')
   })
 
-  it('takes its photos with it when withdrawn', async () => {
+  it('has its photos deleted when withdrawn', async () => {
     const photoRef = await ana.api.uploadMedia('photo', PHOTO_BYTES)
 
     await ana.api.callEndpoint(FEED_ENDPOINTS.deleteShare, { shareId: await seedShare(ana, ben, { photoRefs: [photoRef] }) })
@@ -85,6 +87,8 @@ describe('a share', () => {
 
   it('does not return when an ended friendship is renewed', async () => {
     await seedShare(ana, ben)
+    expect(await fetchShares(ben)).toHaveLength(1)
+
     await ana.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: ben.userId })
 
     await createFriendship(ana, ben)
@@ -122,6 +126,7 @@ describe('a shared trip', () => {
 
   it('is deleted when the last member leaves', async () => {
     const { tripId } = await seedTripInvitation(ana, ben)
+    expect(await server.getDatabase().queryRows('SELECT FROM trips WHERE id = $1', [tripId])).toHaveLength(1)
 
     await ana.api.callEndpoint(TRIP_ENDPOINTS.leaveTrip, { tripId })
 

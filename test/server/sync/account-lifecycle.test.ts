@@ -57,6 +57,8 @@ describe('deleteAccountData', () => {
   })
 
   it('empties the secure store', async () => {
+    expect(context.secureStore.listKeys()).toContain('session-token')
+
     await deleteAccountData(context)
 
     expect(context.secureStore.listKeys()).toEqual([])
@@ -173,7 +175,7 @@ describe('signing out', () => {
     expect(await countAccountItems()).toEqual({ friends: 1, threads: 1, files: 1 })
   })
 
-  it('leaves nothing for another account to see', async () => {
+  it('deletes the account’s rows before another account signs in', async () => {
     await signOut(context)
 
     await seedSession(context, await server.createUser('Chloe'))
@@ -184,6 +186,8 @@ describe('signing out', () => {
 
 describe('a reinstall', () => {
   it('clears the token that the keychain kept', async () => {
+    expect(context.secureStore.listKeys()).toContain('session-token')
+
     await openTestContext({ ...context.dependencies })
 
     expect(context.secureStore.listKeys()).not.toContain('session-token')

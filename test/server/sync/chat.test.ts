@@ -56,7 +56,7 @@ describe('catching up', () => {
     expect(await listLocalMessages()).toMatchObject([{ body: 'One' }, { body: 'Two' }, { body: 'Three' }])
   })
 
-  it('counts as read what was answered on another phone', async () => {
+  it('marks the messages before a reply from another phone as read', async () => {
     await sendFromBen(['One', 'Two'])
     await sendText(await server.connectSocket(ana), threadId, 'Reply')
     await sendFromBen(['Three'])
@@ -88,6 +88,8 @@ describe('catching up', () => {
   it('removes the thread of a deleted account', async () => {
     await sendFromBen(['One'])
     await syncChat(anaContext)
+    expect(await listThreads(anaContext.database)).toHaveLength(1)
+
     await ben.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteAccount, {})
 
     await syncChat(anaContext)
@@ -115,6 +117,8 @@ describe('the background task', () => {
 
   it('does not announce the same messages twice', async () => {
     await runBackgroundTasks(anaContext)
+    expect(await listChatNotifications()).toHaveLength(1)
+
     await anaContext.notifications.deleteAllNotifications()
 
     await runBackgroundTasks(anaContext)

@@ -62,7 +62,7 @@ describe('edits of one field', () => {
     await syncPhones(anaContext, benContext)
   })
 
-  it('leave the record of the server standing, and the later edit with its author', async () => {
+  it('keep the record of the server, and store the later edit as a conflict', async () => {
     expect(await listConflicts(benContext.database, tripId))
       .toMatchObject([{ record: { amountMinorUnits: 12_000 }, ownRecord: { amountMinorUnits: 10_000 } }])
   })
@@ -79,6 +79,8 @@ describe('edits of one field', () => {
   })
 
   it('stop conflicting once the other member has made the same edit', async () => {
+    expect(await listConflicts(benContext.database, tripId)).toHaveLength(1)
+
     await editExpense(anaContext, tripId, expenseId, { amountMinorUnits: 10_000 })
 
     await syncPhones(anaContext, benContext)
@@ -197,7 +199,7 @@ describe('a change that the server rejects', () => {
     expect(await readExpense(anaContext)).toMatchObject({ currencyCode: 'USD' })
   })
 
-  it('gives way to the record of the server when discarded', async () => {
+  it('is replaced by the record of the server when discarded', async () => {
     await discardRejectedChange(benContext, { tripId, recordKind: 'expense', recordId: expenseId })
 
     expect(await readExpense(benContext)).toMatchObject({ currencyCode: 'EUR' })

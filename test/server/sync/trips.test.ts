@@ -161,7 +161,7 @@ describe('a trip restored from a backup', () => {
     expect(await countExpenses()).toEqual([0, 0])
   })
 
-  it('does not bring back an expense that was deleted since', async () => {
+  it('does not recreate an expense that was deleted since', async () => {
     const runRestore = await prepareRestore()
     await deleteExpense(anaContext, { tripId, expenseId })
     await syncBothPhones()
@@ -236,11 +236,12 @@ describe('a member who leaves', () => {
 
 describe('a shared trip that is deleted without a session', () => {
   beforeEach(async () => {
+    expect(await findTrip(benContext.database, tripId)).not.toBeNull()
     await removeTrip(benContext, tripId)
     await syncBothPhones()
   })
 
-  it('does not come back', async () => {
+  it('is not downloaded again', async () => {
     expect(await findTrip(benContext.database, tripId)).toBeNull()
   })
 

@@ -41,7 +41,7 @@ function MinAssistanceRow({ exerciseId }: { exerciseId: string }) {
     : <ListRow title={title} value="—" />
 }
 
-/** The chart leads once there is history; until then, the muscles do. */
+/** With history, the chart renders first; without it, the muscles do. */
 export function ExerciseRecords({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation('gym')
   const recordsQuery = useExerciseRecordsQuery(exercise.id)

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
 
-interface AnswerButtonsProps {
+interface ResponseButtonsProps {
   /** Names the request or invitation for screen readers. */
   name: string
   isDisabled: boolean
@@ -10,7 +10,7 @@ interface AnswerButtonsProps {
   onAccept: () => void
 }
 
-export function AnswerButtons({ name, isDisabled, onDecline, onAccept }: AnswerButtonsProps) {
+export function ResponseButtons({ name, isDisabled, onDecline, onAccept }: ResponseButtonsProps) {
   const { t } = useTranslation('friends')
   const getButtonProps = (label: string) => ({ label, accessibilityLabel: `${label}: ${name}`, isDisabled })
   return (
