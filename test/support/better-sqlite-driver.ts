@@ -4,16 +4,28 @@ import { rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import BetterSqlite from 'better-sqlite3'
+import { createStatementCache } from '@/platform/statement-cache'
 
-/** Prepares every statement anew, as the expo-sqlite driver does. */
 export async function openBetterSqliteDriver(filePath: string): Promise<SqlDriver> {
   const connection = new BetterSqlite(filePath)
   return {
     executeScript: async (sql) => {
       connection.exec(sql)
     },
-    runStatement: async (sql, params) => connection.prepare(sql).run(params).changes,
-    queryRows: async <Row>(sql: string, params: unknown[]) => connection.prepare<unknown[], Row>(sql).all(params),
+    ...createStatementCache(async (sql) => {
+      const statement = connection.prepare(sql)
+      return {
+        async runStatement(params) {
+          // expo-sqlite would leave the cursor open, which blocks later commits.
+          if (statement.reader)
+            throw new Error(`runStatement needs a statement that returns no rows, got ${sql}`)
+          return statement.run(params).changes
+        },
+        queryRows: async <Row>(params: unknown[]) => statement.all(params) as Row[],
+        // better-sqlite3 finalizes a statement when it is garbage-collected.
+        finalize: async () => {},
+      }
+    }),
     close: async () => {
       connection.close()
     },

@@ -1,12 +1,20 @@
-import type { ScratchDatabase, SqlDriver } from '@/platform/sql-driver'
+import type { ScratchDatabase, SqlDriver, SqlValue } from '@/platform/sql-driver'
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
+import { createStatementCache } from '@/platform/statement-cache'
 
 export async function openExpoSqlDriver(databaseName: string): Promise<SqlDriver> {
   const connection = await openDatabaseAsync(databaseName)
   return {
     executeScript: sql => connection.execAsync(sql),
-    runStatement: async (sql, params) => (await connection.runAsync(sql, params)).changes,
-    queryRows: (sql, params) => connection.getAllAsync(sql, params),
+    ...createStatementCache(async (sql) => {
+      const statement = await connection.prepareAsync(sql)
+      return {
+        runStatement: async params => (await statement.executeAsync(params)).changes,
+        queryRows: async <Row>(params: SqlValue[]) => (await statement.executeAsync<Row>(params)).getAllAsync(),
+        finalize: () => statement.finalizeAsync(),
+      }
+    }),
+    // Also finalizes the cached statements.
     close: () => connection.closeAsync(),
   }
 }
