@@ -12,8 +12,8 @@ import { createFakePermission } from './fake-permission'
 import { createFakePhotoPicker } from './fake-photo-picker'
 
 /**
- * The dependencies that differ between the dev entry, tests and benchmarks. Components are passed in, because the other fakes also
- * run in plain Node, which cannot import React Native.
+ * The dependencies that differ between the dev entry, tests and benchmarks. Components are passed in, because the other
+ * fakes also run in plain Node, which cannot import React Native.
  */
 export type FakeEnvironment = Pick<
   CoreDependencies,

@@ -66,7 +66,7 @@ describe('with an active workout', () => {
   it('applies a command at the next sync after its transaction has failed', async () => {
     tickOnWatch(0)
     await context.database.executeScript('PRAGMA query_only = ON')
-    await expect(syncWatch(context)).rejects.toThrow('readonly database')
+    await expect(syncWatch(context)).rejects.toMatchObject({ code: 'SQLITE_READONLY' })
 
     await context.database.executeScript('PRAGMA query_only = OFF')
 
