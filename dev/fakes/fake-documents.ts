@@ -1,7 +1,7 @@
 import type { Archiver, Documents, PickedDocument } from '@/platform/documents'
 import type { FileStore } from '@/platform/file-store'
 import { unzipSync, zipSync } from 'fflate'
-import { decodeDataUri, encodeDataUri } from './fake-file-store'
+import { decodeDataUri, decodeDataUriRange, encodeDataUri } from './fake-file-store'
 
 // The file store cannot list directories, so the fake zips the ones that a backup has.
 const ARCHIVE_SUBDIRECTORIES = ['', '/tables', '/photos']
@@ -17,6 +17,7 @@ export function createFakeDocuments(fileStore: FileStore) {
     pickDocument: async () => nextDocument,
     deletePickedDocument: async () => {},
     readText: async uri => new TextDecoder().decode(decodeDataUri(uri)),
+    readBytes: async (uri, byteOffset, byteCount) => decodeDataUriRange(uri, byteOffset, byteCount),
     async shareArchive(path) {
       nextDocument = createDocument(path.slice(path.lastIndexOf('/') + 1), await fileStore.readFile(path))
     },

@@ -14,6 +14,13 @@ export function decodeDataUri(uri: string): Uint8Array {
   return toByteArray(uri.slice(uri.indexOf(',') + 1))
 }
 
+/** Decodes only the groups of four characters, which hold three bytes each, that cover the range. */
+export function decodeDataUriRange(uri: string, byteOffset: number, byteCount: number): Uint8Array {
+  const base64 = uri.slice(uri.indexOf(',') + 1)
+  const groups = base64.slice(Math.floor(byteOffset / 3) * 4, Math.ceil((byteOffset + byteCount) / 3) * 4)
+  return toByteArray(groups).subarray(byteOffset % 3, byteOffset % 3 + byteCount)
+}
+
 export function createFakeFileStore(keyValueStore: KeyValueStore) {
   const paths = createStoredValue<string[]>(keyValueStore, 'filePaths', [])
   const findUri = (path: string) => keyValueStore.getItem(`fake.file.${path}`)

@@ -2,7 +2,7 @@ import type { ServiceContext } from '@/services/dependencies'
 import { createDocument } from '@dev/fakes/fake-documents'
 import { addDaysToDate } from '@/domain/date'
 import { getTodayDate } from '@/services/calendar'
-import { importWorkouts, planWorkoutImport } from '@/services/gym/import-workouts'
+import { applyImport, planImport } from '@/services/import/import-file'
 
 /** A FitNotes workout with a custom exercise, older than the other sample workouts. */
 export async function loadImportSamples(context: ServiceContext) {
@@ -11,5 +11,5 @@ export async function loadImportSamples(context: ServiceContext) {
     `${addDaysToDate(getTodayDate(context), -130)},Garden Log Lift,Back,40.0,8,,,`,
   ].join('\n')
   const document = createDocument('fitnotes.csv', new TextEncoder().encode(csvText))
-  await importWorkouts(context, await planWorkoutImport(context, document, { weightUnit: 'kg', distanceUnit: 'km' }))
+  await applyImport(context, await planImport(context, document))
 }

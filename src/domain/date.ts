@@ -26,6 +26,8 @@ export interface TimeRange {
 export const MS_PER_SECOND = 1000
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE
+/** Of a day in UTC. A local day differs at a DST change. */
+export const MS_PER_DAY = 24 * MS_PER_HOUR
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0')

@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate, Weekday } from './date'
-import { isDateInRange, MS_PER_HOUR, parseUtcWallTime, toUtcWallTime } from './date'
+import { isDateInRange, MS_PER_DAY, parseUtcWallTime, toUtcWallTime } from './date'
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const
 export type Frequency = typeof FREQUENCIES[number]
@@ -45,8 +45,6 @@ export interface Recurrence extends Partial<RepeatRule> {
   startDate: LocalDate
   frequency: Frequency | null
 }
-
-const MS_PER_DAY = 24 * MS_PER_HOUR
 
 /** Maps an occurrence index to the UTC wall time of its date, which no DST change affects. It ignores the rule's end. */
 type Sequence = (occurrenceIndex: number) => number

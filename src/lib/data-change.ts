@@ -6,6 +6,8 @@ export type DataChange
     | 'foreground'
     | 'permissions'
     | 'units'
+    /** The list of imports. */
+    | 'imports'
 
     | 'exercises'
     | 'routines'

@@ -5,6 +5,7 @@ import type { DataChange } from './data-change'
 export const rootKeys = {
   all: [],
   permissions: ['permissions'],
+  imports: ['imports'],
   exercises: ['exercises'],
   routines: ['routines'],
   activeWorkout: ['active-workout'],
@@ -45,6 +46,7 @@ export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   foreground: [rootKeys.permissions, rootKeys.deviceCalendars],
   permissions: [rootKeys.permissions, rootKeys.deviceCalendars],
   units: [],
+  imports: [rootKeys.imports],
 
   exercises: [rootKeys.exercises, rootKeys.routines, rootKeys.activeWorkout, rootKeys.workouts],
   routines: [rootKeys.routines, rootKeys.agenda, rootKeys.exercises],

@@ -12,6 +12,8 @@ export interface Documents {
   deletePickedDocument: () => Promise<void>
   /** Decodes the file at `uri` as UTF-8. */
   readText: (uri: string) => Promise<string>
+  /** Reads a range that lies within the file at `uri`. */
+  readBytes: (uri: string, byteOffset: number, byteCount: number) => Promise<Uint8Array>
   /** Opens the system share sheet for a zip at a path of the file store. */
   shareArchive: (path: string) => Promise<void>
   /** Opens the system share sheet for a CSV file that holds `text`. */

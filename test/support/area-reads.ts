@@ -10,6 +10,7 @@ import { listRecords } from '@/db/gym/records'
 import { listRoutines } from '@/db/gym/routines'
 import { findActiveWorkout } from '@/db/gym/workouts'
 import { listHabitPauses } from '@/db/habits/habit-skips'
+import { listImports } from '@/db/import/imports'
 import { listJournalPage } from '@/db/journal/entries'
 import { listTagMoods } from '@/db/journal/tags'
 import { listNotePage } from '@/db/notes/notes'
@@ -75,5 +76,6 @@ export async function loadEveryArea(context: ServiceContext) {
     albums: await listAlbumPage(database, null),
     settlements: await Promise.all(trips.map(trip => loadSettlements(database, trip.id))),
     countries: await getVisitedCountries(database, todayDate),
+    imports: await listImports(database),
   }
 }

@@ -1,72 +1,78 @@
-import type { ScreenProps } from '@/config/routes'
-import type { ImportUnits } from '@/domain/gym/import/row-parser'
 import type { PickedDocument } from '@/platform/documents'
-import type { ImportPlan } from '@/services/gym/import-workouts'
+import type { ImportPlan } from '@/services/import/import-file'
+import type { ImportChoices } from '@/services/import/import-plan'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ImportPreview } from '@/components/settings/import-preview'
+import { ImportHistory } from '@/components/import/import-history'
+import { ImportPreview } from '@/components/import/import-preview'
 import { Button } from '@/components/ui/button'
-import { EmptyState } from '@/components/ui/empty-state'
-import { Notice } from '@/components/ui/notice'
+import { Column } from '@/components/ui/layout'
+import { ProgressBar } from '@/components/ui/progress-bar'
 import { Screen } from '@/components/ui/screen'
-import { useImportWorkoutsMutation, usePickDocumentMutation, usePlanImportMutation } from '@/hooks/queries/data-transfer'
-import { useSetting } from '@/hooks/use-settings'
-import { getErrorMessage, showToast } from '@/lib/toast'
+import { Text } from '@/components/ui/text'
+import { usePickDocumentMutation } from '@/hooks/queries/data-transfer'
+import { useApplyImportMutation, usePlanImportMutation, useRevisePlanMutation } from '@/hooks/queries/imports'
 
-export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
-  const { t } = useTranslation('settings')
-  const defaultUnits = { weightUnit: useSetting('weightUnit'), distanceUnit: useSetting('distanceUnit') }
-  const pickDocumentMutation = usePickDocumentMutation()
-  const planImportMutation = usePlanImportMutation()
-  const importWorkoutsMutation = useImportWorkoutsMutation()
+export function ImportScreen() {
+  const { t } = useTranslation('import')
   const [plan, setPlan] = useState<ImportPlan | null>(null)
-  const count = plan ? plan.workouts.length + plan.cardioSessions.length : 0
-  const isBusy = planImportMutation.isPending || importWorkoutsMutation.isPending
+  // Ahead of `plan.choices` while the plan is being revised.
+  const [choices, setChoices] = useState<ImportChoices>({})
+  const [fraction, setFraction] = useState(0)
+  const pickDocumentMutation = usePickDocumentMutation()
+  const planImportMutation = usePlanImportMutation(setFraction)
+  const revisePlanMutation = useRevisePlanMutation()
+  const applyImportMutation = useApplyImportMutation(setFraction)
+  const isBusy = planImportMutation.isPending || applyImportMutation.isPending
+  const isPlanPending = isBusy || revisePlanMutation.isPending
+  const appliedPlan = applyImportMutation.isSuccess ? applyImportMutation.variables : null
 
-  function previewDocument(document: PickedDocument, units: ImportUnits) {
-    planImportMutation.mutate({ document, units }, { onSettled: nextPlan => setPlan(nextPlan ?? null) })
-  }
-
-  function chooseDocument() {
-    pickDocumentMutation.mutate(undefined, { onSuccess: document => document && previewDocument(document, defaultUnits) })
-  }
-
-  function openHistory() {
-    showToast(t('import.success', { count }))
-    navigation.navigate(plan?.workouts.length ? 'WorkoutHistory' : 'Cardio')
+  function previewDocument(document: PickedDocument) {
     setPlan(null)
+    setChoices({})
+    applyImportMutation.reset()
+    planImportMutation.mutate(document, { onSuccess: setPlan })
   }
 
+  function changeChoices(currentPlan: ImportPlan, changes: ImportChoices) {
+    setChoices({ ...choices, ...changes })
+    revisePlanMutation.mutate(
+      { ...currentPlan, choices: { ...choices, ...changes } },
+      { onSuccess: setPlan, onError: () => setChoices(currentPlan.choices) },
+    )
+  }
+
+  function startImport(currentPlan: ImportPlan) {
+    setFraction(0)
+    applyImportMutation.mutate(currentPlan, { onSuccess: () => setPlan(null) })
+  }
+
+  const footer = (
+    <Column gap="sm">
+      {isBusy && <ProgressBar label={t('progress')} fraction={fraction} />}
+      {plan?.hasOpenQuestions && <Text variant="small" color="textSecondary" isCentered>{t('openQuestions')}</Text>}
+      {plan && (
+        <Button
+          label={t(plan.isEmpty ? 'nothingNew' : 'action')}
+          isDisabled={plan.isEmpty || plan.hasOpenQuestions}
+          isLoading={isPlanPending}
+          onPress={() => startImport(plan)}
+        />
+      )}
+      <Button
+        label={t(plan ? 'chooseAnother' : 'choose')}
+        variant={plan ? 'ghost' : 'primary'}
+        isDisabled={isPlanPending}
+        isLoading={planImportMutation.isPending}
+        onPress={() => pickDocumentMutation.mutate(undefined, { onSuccess: document => document && previewDocument(document) })}
+      />
+    </Column>
+  )
   return (
-    <Screen
-      title={t('import.title')}
-      isBusy={isBusy}
-      footer={(
-        <>
-          {plan && (
-            <Button
-              label={t('import.action', { count })}
-              isDisabled={count === 0}
-              isLoading={isBusy}
-              onPress={() => importWorkoutsMutation.mutate(plan, { onSuccess: openHistory })}
-            />
-          )}
-          <Button
-            label={t(plan ? 'import.chooseAnother' : 'import.choose')}
-            variant={plan ? 'ghost' : 'primary'}
-            isDisabled={isBusy}
-            isLoading={isBusy && !plan}
-            onPress={chooseDocument}
-          />
-        </>
-      )}
-    >
+    <Screen title={t('title')} subtitle={plan?.fileName} isScrollable={false} isBusy={isBusy} footer={footer}>
       {plan
-        ? <ImportPreview plan={plan} onChangeUnits={units => previewDocument(plan.document, units)} />
-        : <EmptyState icon="download-outline" title={t('import.subtitle')} message={t('import.message')} />}
-      {planImportMutation.error && (
-        <Notice icon="alert-circle-outline" tone="danger" message={getErrorMessage(planImportMutation.error)} />
-      )}
+        ? <ImportPreview plan={plan} choices={choices} onChange={changes => !isBusy && changeChoices(plan, changes)} />
+        : <ImportHistory fileError={planImportMutation.error} appliedPlan={appliedPlan} />}
     </Screen>
   )
 }

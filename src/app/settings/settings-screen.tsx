@@ -11,11 +11,11 @@ import { SectionHeader } from '@/components/ui/section-header'
 import { useLastExportText } from '@/hooks/settings/use-last-export-text'
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { t } = useTranslation('settings')
+  const { t } = useTranslation(['settings', 'import'])
   const links = [
     { routeName: 'Export', icon: 'share-outline', title: t('export.title'), subtitle: useLastExportText() },
     { routeName: 'Restore', icon: 'refresh-outline', title: t('restore.title'), subtitle: t('restore.subtitle') },
-    { routeName: 'Import', icon: 'download-outline', title: t('import.title'), subtitle: t('import.subtitle') },
+    { routeName: 'Import', icon: 'download-outline', title: t('import:title'), subtitle: t('import:subtitle') },
     { routeName: 'About', icon: 'information-circle-outline', title: t('about.title'), subtitle: t('about.subtitle') },
   ] as const
   return (

@@ -32,7 +32,7 @@ function SegmentRow({ session, segment, index }: SegmentRowProps) {
     <>
       <ListRow
         leading={<IconBadge name={CARDIO_ICONS[segment.type]} tone={isRunning ? 'accent' : 'text'} />}
-        title={t(`types.${segment.type}`)}
+        title={segment.name ?? t(`types.${segment.type}`)}
         subtitle={compact(details).join(' · ')}
         trailing={<TimerText variant="bodyBold" getDurationSec={now => pauseTimer(session, now).segments[index]!.durationSec} />}
         onPress={isActive ? () => setIsEditing(true) : undefined}

@@ -3,11 +3,12 @@ import type { SqlExecutor } from '@/db/database'
 import type { CardioSegment } from '@/domain/cardio/cardio-session'
 import { z } from 'zod'
 import { CARDIO_TYPES, pauseTimer } from '@/domain/cardio/cardio-session'
-import { createJsonSchema, idSchema, instantSchema, quantitySchema, textSchema } from '@/domain/column-schemas'
+import { createJsonSchema, idSchema, instantSchema, nameSchema, quantitySchema, textSchema } from '@/domain/column-schemas'
 import { findActiveCardioSession, updateCardioSession } from './cardio-sessions'
 
 const segmentSchema: z.ZodType<CardioSegment> = z.object({
   type: z.enum(CARDIO_TYPES),
+  name: nameSchema.optional(),
   durationSec: quantitySchema,
   distanceM: quantitySchema.nullable(),
 })

@@ -101,10 +101,6 @@ export const GYM_BACKUP: AreaBackup = {
       },
     },
     { name: 'workout_photos', columns: { id: idSchema, session_id: idSchema, path: photoPathSchema }, photoColumns: ['path'] },
-    {
-      name: 'workout_imports',
-      columns: { import_key: textSchema, workout_id: idSchema.nullable(), cardio_session_id: idSchema.nullable() },
-    },
   ],
   // Derived from the catalogue or from the sets.
   excludedTableNames: ['exercise_catalogue', 'exercise_words', 'exercise_summaries', 'personal_records'],

@@ -51,6 +51,17 @@ export async function findExerciseIdByName(executor: SqlExecutor, name: string):
   return row?.id ?? null
 }
 
+export async function listCustomExerciseIds(executor: SqlExecutor): Promise<string[]> {
+  return (await executor.listRows<{ id: string }>('SELECT id FROM exercises WHERE catalogue_index IS NULL')).map(row => row.id)
+}
+
+export async function listCatalogueNameKeys(executor: SqlExecutor): Promise<string[]> {
+  const { nameKeys } = await executor.getRow<{ nameKeys: string }>(
+    'SELECT json_group_array(name_key) AS nameKeys FROM exercises WHERE catalogue_index IS NOT NULL AND NOT is_archived',
+  )
+  return JSON.parse(nameKeys)
+}
+
 export async function findCatalogueVersion(executor: SqlExecutor): Promise<string | null> {
   const row = await executor.findRow<{ version: string }>('SELECT version FROM exercise_catalogue')
   return row?.version ?? null

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/db/database'
+import { updateImportRecordId } from '@/db/import/import-records'
 import { deleteExercise } from './exercises'
 import { updateExerciseRecords } from './records'
 import { deleteSummaries, insertSummaries, listExerciseSummaries } from './summaries'
@@ -12,5 +13,6 @@ export async function mergeExercise(transaction: SqlExecutor, { sourceId, target
   await transaction.runStatement('UPDATE routine_items SET exercise_id = ? WHERE exercise_id = ?', [targetId, sourceId])
   await insertSummaries(transaction, workoutIds)
   await updateExerciseRecords(transaction, [sourceId, targetId])
+  await updateImportRecordId(transaction, 'exerciseMatch', sourceId, targetId)
   await deleteExercise(transaction, sourceId)
 }

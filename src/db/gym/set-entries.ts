@@ -29,6 +29,17 @@ export async function listWorkoutSets(executor: SqlExecutor, workoutId: string):
   ), toSetEntry)
 }
 
+/** In the order of the workout. */
+export function listSetsWithExercise(executor: SqlExecutor, workoutId: string) {
+  return executor.listRows<SetValues & Pick<SetEntryRow, 'workoutExerciseId' | 'sortIndex'> & { exerciseId: string }>(
+    `SELECT exercise_id AS exerciseId, workout_exercise_id AS workoutExerciseId, set_entries.sort_index AS sortIndex,
+       ${SET_VALUE_COLUMNS}
+     FROM workout_exercises JOIN set_entries ON workout_exercise_id = workout_exercises.id
+     WHERE session_id = ? ORDER BY workout_exercises.sort_index, set_entries.sort_index`,
+    [workoutId],
+  )
+}
+
 export function findLastSet(executor: SqlExecutor, workoutExerciseId: string) {
   return executor.findRow<SetValues & { sortIndex: number, setMetricKind: SetMetricKind }>(
     `SELECT ${SET_VALUE_COLUMNS}, set_entries.sort_index AS sortIndex, set_metric_kind AS setMetricKind

@@ -23,6 +23,7 @@ import { PROGRAMMES_MIGRATION } from './021-programmes'
 import { TRIP_SPLITS_MIGRATION } from './022-trip-splits'
 import { HABIT_HISTORY_MIGRATION } from './023-habit-history'
 import { SEMESTER_MIGRATION } from './024-semester'
+import { IMPORTS_MIGRATION } from './025-imports'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -50,4 +51,5 @@ export const MIGRATIONS: readonly Migration[] = [
   TRIP_SPLITS_MIGRATION,
   HABIT_HISTORY_MIGRATION,
   SEMESTER_MIGRATION,
+  IMPORTS_MIGRATION,
 ]

@@ -13,6 +13,7 @@ const MIGRATED_NAMES: string[] = [
   // Start-up consumes its row.
   'pending_restore',
   'habit_checkpoints',
+  'workout_imports',
   'habits.reminder_minute',
   'exercise_catalogue',
   'exercises.search_text',

@@ -7,6 +7,7 @@ import { GOALS_BACKUP } from '@/db/goals/backup-tables'
 import { GYM_BACKUP } from '@/db/gym/backup-tables'
 import { HABITS_BACKUP } from '@/db/habits/backup-tables'
 import { HEALTH_BACKUP } from '@/db/health/backup-tables'
+import { IMPORT_BACKUP } from '@/db/import/backup-tables'
 import { JOURNAL_BACKUP } from '@/db/journal/backup-tables'
 import { MEASUREMENTS_BACKUP } from '@/db/measurements/backup-tables'
 import { NOTES_BACKUP } from '@/db/notes/backup-tables'
@@ -34,6 +35,7 @@ export const AREA_BACKUPS = [
   NOTES_BACKUP,
   ALBUMS_BACKUP,
   TRIPS_BACKUP,
+  IMPORT_BACKUP,
 ]
 
 export const BACKUP_TABLES = AREA_BACKUPS.flatMap(area => area.tables)

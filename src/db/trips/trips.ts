@@ -4,6 +4,7 @@ import type { SqlRow } from '@/db/rows'
 import type { DateRange } from '@/domain/date'
 import type { LocalTripFields, Trip, TripMember, TripOverview } from '@/domain/trips/trip'
 import { PAGE_SIZE } from '@/config/limits'
+import { updateImportRecordId } from '@/db/import/import-records'
 import { deleteRow, updateRow, upsertRows } from '@/db/rows'
 
 export interface StoredTrip extends TripOverview {
@@ -116,6 +117,7 @@ export async function updateTripId(transaction: SqlExecutor, tripId: string, new
   await transaction.runStatement('DELETE FROM trip_record_bases WHERE trip_id = ?', [tripId])
   await transaction.runStatement('UPDATE trip_conflicts SET record_id = ? WHERE record_id = ?', [newTripId, tripId])
   await transaction.runStatement('UPDATE trips SET id = ? WHERE id = ?', [newTripId, tripId])
+  await updateImportRecordId(transaction, 'trip', tripId, newTripId)
   for (const tableName of ['trip_members', 'expenses', 'expense_shares', 'trip_totals', 'trip_conflicts'])
     await transaction.runStatement(`UPDATE ${tableName} SET trip_id = ? WHERE trip_id = ?`, [newTripId, tripId])
 }

@@ -22,8 +22,12 @@ export function createCardioForms(fieldSchemas: FieldSchemas, distanceUnit: Dist
     seconds: optionalNumber(SECONDS_RULE),
     distance: optionalNumber(DISTANCE_RULE),
     storedDistanceM: z.number().nullable(),
-  }).transform(({ type, minutes, seconds, distance, storedDistanceM }): CardioSegment => ({
+    storedType: z.enum(CARDIO_TYPES),
+    storedName: z.string(),
+  }).transform(({ type, minutes, seconds, distance, storedDistanceM, storedType, storedName }): CardioSegment => ({
     type,
+    // Choosing another type replaces an imported name.
+    ...storedName !== '' && type === storedType && { name: storedName },
     durationSec: (minutes ?? 0) * 60 + (seconds ?? 0),
     // An unchanged distance keeps the precision that its field does not show.
     distanceM: distance === toDistance(storedDistanceM) ? storedDistanceM : convertToMeters(distance ?? 0, distanceUnit) || null,
@@ -39,12 +43,14 @@ export function createCardioForms(fieldSchemas: FieldSchemas, distanceUnit: Dist
       )),
       note: optionalText(MAX_NOTE_LENGTH),
     }),
-    toSegmentValues: ({ type, durationSec, distanceM }: CardioSegment) => ({
+    toSegmentValues: ({ type, name = '', durationSec, distanceM }: CardioSegment) => ({
       type,
       minutes: formatNumberInput(Math.floor(durationSec / 60) || null),
       seconds: formatNumberInput(Math.floor(durationSec % 60) || null),
       distance: formatNumberInput(toDistance(distanceM)),
       storedDistanceM: distanceM,
+      storedType: type,
+      storedName: name,
     }),
   }
 }

@@ -26,6 +26,8 @@ export interface CardioTotals {
 
 export interface CardioSegment extends CardioTotals {
   type: CardioType
+  /** The activity's name in the app that it was imported from. It is shown in place of the type. */
+  name?: string
 }
 
 export interface CardioSession {

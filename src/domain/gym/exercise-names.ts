@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit/array/uniq'
 import { tokenizeText } from '@/domain/text'
 
-/** Abbreviations, synonyms, other spellings, irregular plurals and compounds that are also written as two words. */
-const CANONICAL_WORDS = new Map(Object.entries({
+/** Abbreviations and synonyms. */
+const SYNONYMS = {
   bb: ['barbell'],
   db: ['dumbbell'],
   kb: ['kettlebell'],
@@ -10,6 +10,11 @@ const CANONICAL_WORDS = new Map(Object.entries({
   paused: ['pause'],
   pulley: ['cable'],
   sitting: ['seated'],
+}
+
+/** Synonyms, other spellings, irregular plurals and compounds that are also written as two words. */
+const CANONICAL_WORDS = new Map(Object.entries({
+  ...SYNONYMS,
   dumbell: ['dumbbell'],
   calve: ['calf'],
   crunche: ['crunch'],
@@ -63,8 +68,14 @@ export function joinNameKey(words: readonly string[]): string {
   return uniq(words).sort().join(' ')
 }
 
-/** Equal for names that differ only in case, accents, punctuation, plurals or word order. */
+/** Equal for names that differ only in case, accents, punctuation, plurals, word order or synonyms. */
 export function toNameKey(name: string): string {
   // A name without letters or digits is its own key.
   return joinNameKey(splitExerciseName(name).flatMap(toWordTokens)) || name
+}
+
+/** Unlike `toNameKey`, it differs for "Pulley Row" and "Cable Row", which a lifter can use for two machines. */
+export function toLiteralNameKey(name: string): string {
+  const synonyms = tokenizeText(name).filter(word => word === 'one' || Object.hasOwn(SYNONYMS, word))
+  return `${toNameKey(name)} ${joinNameKey(synonyms)}`.trim()
 }

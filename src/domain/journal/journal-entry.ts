@@ -8,7 +8,7 @@ export type Mood = typeof MOODS[number]
 
 export const MOOD_SWATCHES: Record<Mood, SwatchName> = { 1: 'red', 2: 'yellow', 3: 'purple', 4: 'blue', 5: 'green' }
 
-const MAX_ENTRY_LENGTH = 20_000
+export const MAX_ENTRY_LENGTH = 20_000
 export const MAX_JOURNAL_PHOTO_COUNT = 10
 
 export interface JournalEntry {

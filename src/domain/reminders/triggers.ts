@@ -1,8 +1,7 @@
 import type { Reminder, RepeatInterval } from './reminder'
 import { groupBy } from 'es-toolkit/array/groupBy'
-import { MS_PER_HOUR } from '@/domain/date'
+import { MS_PER_DAY } from '@/domain/date'
 
-const MS_PER_DAY = 24 * MS_PER_HOUR
 const DAY_COUNT_BY_INTERVAL = { daily: 1, weekly: 7 }
 
 export interface ReminderTrigger {

@@ -35,7 +35,8 @@ export function useCardioFormatters() {
   return {
     formatPace,
     /** Such as "Walk + Run". */
-    formatTitle: (segments: readonly CardioSegment[]) => uniq(segments.map(({ type }) => t(`types.${type}`))).join(' + '),
+    formatTitle: (segments: readonly CardioSegment[]) =>
+      uniq(segments.map(({ name, type }) => name ?? t(`types.${type}`))).join(' + '),
     typeOptions: CARDIO_TYPES.map(value => ({ value, label: t(`types.${value}`) })),
     distanceLabel: t('editor.distance', { unit: distanceUnit }),
   }

@@ -1,11 +1,8 @@
-import type { ImportUnits } from '@/domain/gym/import/row-parser'
-import type { PickedDocument } from '@/platform/documents'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useServices } from '@/hooks/use-services'
 import { i18n } from '@/lib/i18n'
 import { showErrorToast, showToast } from '@/lib/toast'
-import { importWorkouts, planWorkoutImport } from '@/services/gym/import-workouts'
 import { deleteAllData } from '@/services/settings/delete-all-data'
 import { exportBackup } from '@/services/settings/export-backup'
 import { restoreBackup } from '@/services/settings/restore-backup'
@@ -29,18 +26,6 @@ export function useStageBackupMutation() {
 
 export function useRestoreBackupMutation() {
   return useServiceMutation(restoreBackup)
-}
-
-export function usePlanImportMutation() {
-  return useServiceMutation(
-    (context, { document, units }: { document: PickedDocument, units: ImportUnits }) =>
-      planWorkoutImport(context, document, units),
-    { isErrorHandled: true },
-  )
-}
-
-export function useImportWorkoutsMutation() {
-  return useServiceMutation(importWorkouts)
 }
 
 export function useDeleteAllDataMutation() {

@@ -12,6 +12,7 @@ import goals from './goals.json'
 import gym from './gym.json'
 import habits from './habits.json'
 import health from './health.json'
+import importTexts from './import.json'
 import journal from './journal.json'
 import measurements from './measurements.json'
 import notes from './notes.json'
@@ -38,6 +39,7 @@ export const es = {
   gym,
   habits,
   health,
+  import: importTexts,
   journal,
   measurements,
   notes,

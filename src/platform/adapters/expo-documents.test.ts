@@ -61,3 +61,9 @@ describe('deletePickedDocument', () => {
     expect(copy.exists).toBe(false)
   })
 })
+
+describe('readBytes', () => {
+  it('reads the requested range', async () => {
+    expect(new TextDecoder().decode(await documents.readBytes(sourceUri, 5, 3))).toBe('Wei')
+  })
+})

@@ -1,6 +1,6 @@
 import type { Documents, PickedDocument } from '@/platform/documents'
 import { getDocumentAsync } from 'expo-document-picker'
-import { Directory, File, Paths } from 'expo-file-system'
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { Image } from 'expo-image'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
@@ -27,11 +27,23 @@ async function pickDocument(): Promise<PickedDocument | null> {
   return { uri: file.uri, name: asset.name, sizeBytes: file.size }
 }
 
+async function readBytes(uri: string, byteOffset: number, byteCount: number): Promise<Uint8Array> {
+  const handle = new File(uri).open(FileMode.ReadOnly)
+  try {
+    handle.offset = byteOffset
+    return handle.readBytes(byteCount)
+  }
+  finally {
+    handle.close()
+  }
+}
+
 export function createExpoDocuments(): Documents {
   return {
     pickDocument,
     deletePickedDocument,
     readText: uri => new File(uri).text(),
+    readBytes,
     shareArchive: path =>
       shareAsync(new File(Paths.document, path).uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
     async shareCsv(fileName, text) {

@@ -25,8 +25,8 @@ export interface LoggedWorkout {
   }[]
 }
 
-/** Stores finished workouts in bulk, with their summaries and records. Returns their IDs. */
-export async function storeLoggedWorkouts(
+/** Stores finished workouts in bulk with their summaries, and returns their IDs. The caller updates the records. */
+export async function insertLoggedWorkouts(
   { generateId }: ServiceContext,
   transaction: SqlExecutor,
   loggedWorkouts: readonly LoggedWorkout[],
@@ -52,6 +52,13 @@ export async function storeLoggedWorkouts(
   await insertWorkoutExercises(transaction, exerciseRows)
   await insertSetEntries(transaction, setRows)
   await insertSummaries(transaction, workoutIds)
-  await updateExerciseRecords(transaction, uniq(exerciseRows.map(row => row.exerciseId)))
+  return workoutIds
+}
+
+/** `insertLoggedWorkouts`, followed by an update of the records. */
+export async function storeLoggedWorkouts(context: ServiceContext, transaction: SqlExecutor, workouts: readonly LoggedWorkout[]) {
+  const workoutIds = await insertLoggedWorkouts(context, transaction, workouts)
+  const exerciseIds = workouts.flatMap(workout => workout.exercises.map(exercise => exercise.exerciseId))
+  await updateExerciseRecords(transaction, uniq(exerciseIds))
   return workoutIds
 }

@@ -1,0 +1,94 @@
+import type { ExerciseMatch } from './match-exercises'
+import type { ImportedWorkout } from './parse-workout-csv'
+import type { CardioSession } from '@/domain/cardio/cardio-session'
+import type { SetValues } from '@/domain/gym/workout'
+import type { DistanceUnit, WeightUnit } from '@/domain/units'
+import { compact } from 'es-toolkit/array/compact'
+import { uniq } from 'es-toolkit/array/uniq'
+import { computeTotals, MAX_SEGMENT_COUNT } from '@/domain/cardio/cardio-session'
+import { MS_PER_SECOND, toLocalDate } from '@/domain/date'
+import { MAX_EXERCISE_COUNT, SET_COUNT_RULE } from '@/domain/gym/workout'
+import { InvalidRowError } from '@/domain/import/import-error'
+import { convertToKg, convertToMeters } from '@/domain/units'
+import { getSetShape } from './imported-set'
+import { unpackSets } from './packed-sets'
+
+/** The units of values for which the file states none. */
+export interface ImportUnits {
+  weightUnit: WeightUnit
+  distanceUnit: DistanceUnit
+}
+
+export interface MatchedSet extends SetValues {
+  match: ExerciseMatch
+  /** null for a cardio segment. */
+  exerciseId: string | null
+  distanceM: number | null
+  rpe: number | null
+  note: string
+  supersetKey: string
+}
+
+export function listMatchedSets(workout: ImportedWorkout, matches: readonly ExerciseMatch[], units: ImportUnits): MatchedSet[] {
+  return unpackSets(workout.packedSets).map((set) => {
+    const { setType, weight, reps, durationSec, distance, rpe, note, supersetKey } = set
+    const match = matches[set.nameIndex]!
+    const exerciseId = match.targetByShape[getSetShape(set, match)]?.id ?? null
+    const weightKg = weight && Math.abs(set.hasWeightUnit ? weight : convertToKg(weight, units.weightUnit))
+    const distanceM = distance && (set.hasDistanceUnit ? distance : convertToMeters(distance, units.distanceUnit))
+    return { match, exerciseId, setType, weightKg, reps, durationSec, distanceM, rpe, note, supersetKey }
+  })
+}
+
+/** Separates the cardio segments, and groups the consecutive gym sets of one exercise into blocks. */
+export function groupSets(sets: readonly MatchedSet[]) {
+  const cardioSets: MatchedSet[] = []
+  const blocks: MatchedSet[][] = []
+  let block: MatchedSet[] = []
+  for (const set of sets) {
+    if (set.exerciseId === null) {
+      cardioSets.push(set)
+    }
+    else if (set.exerciseId === block[0]?.exerciseId) {
+      block.push(set)
+    }
+    else {
+      block = [set]
+      blocks.push(block)
+    }
+  }
+  return { cardioSets, blocks }
+}
+
+export type GroupedSets = ReturnType<typeof groupSets>
+
+/** The editors cannot save a workout over these limits. */
+export function validateWorkoutSize({ startedAt }: ImportedWorkout, { cardioSets, blocks }: GroupedSets) {
+  if (blocks.length > MAX_EXERCISE_COUNT)
+    throw new InvalidRowError('tooManyExercises', toLocalDate(startedAt))
+  if (cardioSets.length > MAX_SEGMENT_COUNT || blocks.some(sets => sets.length > SET_COUNT_RULE.max))
+    throw new InvalidRowError('tooManySets', toLocalDate(startedAt))
+}
+
+/** A gym set has no distance, so the distance of a carry or sled push is kept in the note. */
+function joinNotes(sets: readonly MatchedSet[]): string {
+  if (sets.every(set => set.note === '' && set.distanceM === null))
+    return ''
+  const distances = compact(sets.map(set => set.distanceM)).map(distanceM => `${Math.round(distanceM)} m`)
+  return compact([...uniq(sets.map(set => set.note)), distances.join(', ')]).join('\n')
+}
+
+/** `sets` is a block of `groupSets`. */
+export function toLoggedExercise(sets: MatchedSet[]) {
+  const { exerciseId, supersetKey } = sets[0]!
+  return { exerciseId: exerciseId!, supersetId: supersetKey || null, note: joinNotes(sets), sets }
+}
+
+export function toCardioSession(id: string, { startedAt, note }: ImportedWorkout, sets: readonly MatchedSet[]): CardioSession {
+  const segments = sets.map(({ match, durationSec, distanceM }) => (
+    { type: match.cardioType ?? 'other', name: match.name, durationSec: durationSec ?? 0, distanceM }
+  ))
+  const endedAt = startedAt + computeTotals(segments).durationSec * MS_PER_SECOND
+  const notes = uniq(compact([note, ...sets.map(set => set.note)]))
+  return { id, startedAt, endedAt, resumedAt: null, pausedAt: null, segments, note: notes.join('\n') }
+}
