@@ -34,5 +34,6 @@ export async function loadSampleData(context: ServiceContext) {
   await loadNotesSamples(context)
   await loadAlbumsSamples(context)
   await loadTripsSamples(context)
+  context.settingsStore.setState({ firstSteps: [] })
   await runMaintenanceTasks(context)
 }

@@ -1,12 +1,15 @@
 import type { IconName } from './icon-name'
 import type { RouteTarget } from './routes'
 
-/** The icon and first screen of each area that is not a tab. */
+/** The icon and first screen of each area. */
 export const AREA_LINKS = {
   agenda: { icon: 'calendar-outline', target: { name: 'Agenda' } },
   albums: { icon: 'images-outline', target: { name: 'Albums' } },
   cardio: { icon: 'pulse-outline', target: { name: 'Cardio' } },
+  focus: { icon: 'hourglass-outline', target: { name: 'Focus' } },
   goals: { icon: 'flag-outline', target: { name: 'Goals' } },
+  gym: { icon: 'barbell-outline', target: { name: 'Gym' } },
+  habits: { icon: 'checkmark-circle-outline', target: { name: 'Habits' } },
   journal: { icon: 'happy-outline', target: { name: 'Journal' } },
   notes: { icon: 'document-text-outline', target: { name: 'Notes' } },
   school: { icon: 'school-outline', target: { name: 'School' } },

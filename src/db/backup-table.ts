@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 import type { SqlExecutor } from './database'
 import type { SqlValue } from '@/platform/sql-driver'
+import { normalizeText } from '@/domain/text'
 
 export type TableRow = Record<string, SqlValue>
 
@@ -9,7 +10,7 @@ export interface BackupTable<Columns = Record<string, z.ZodType>, Row = TableRow
   name: string
   /** The exported columns, each with the schema that its restored values must match. */
   columns: Columns
-  /** Left out of an archive, and computed from the validated row on restore. The table needs an `id` column. */
+  /** Left out of an archive, and computed from the validated row on restore. The table needs a rowid. */
   derivedColumns?: Record<string, (row: Row) => SqlValue>
   /** The columns that hold the path of a photo file, or NULL. */
   photoColumns?: string[]
@@ -38,4 +39,9 @@ export function defineBackupTable<Columns extends Record<string, z.ZodType>>(
   table: BackupTable<Columns, { [Name in keyof Columns]: z.input<Columns[Name]> }>,
 ): BackupTable {
   return table as unknown as BackupTable
+}
+
+/** Returns the derivation of a search column from the text column `columnName`. */
+export function deriveSearchText(columnName: string) {
+  return (row: TableRow) => normalizeText(String(row[columnName]))
 }

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from './database'
 import type { SqlValue } from '@/platform/sql-driver'
 import { PAGE_SIZE } from '@/config/limits'
-import { normalizeText } from '@/domain/text'
+import { splitSearchWords } from '@/domain/text'
 
 export interface SqlCondition {
   sql: string
@@ -18,6 +18,14 @@ interface PageQuery {
   direction: 'ASC' | 'DESC'
   /** The last row of the previous page, or null for the first page. */
   lastRow: { id: string } | null
+}
+
+export function joinConditions(operator: 'AND' | 'OR', conditions: readonly SqlCondition[]): SqlCondition {
+  const identity = operator === 'AND' ? 'TRUE' : 'FALSE'
+  return {
+    sql: `(${[identity, ...conditions.map(condition => condition.sql)].join(` ${operator} `)})`,
+    params: conditions.flatMap(condition => condition.params),
+  }
 }
 
 /** Reads up to `PAGE_SIZE` rows after `lastRow`. Everything but the parameters becomes SQL text, so it must come from code. */
@@ -39,7 +47,7 @@ export function listPageRows<Row>(executor: SqlExecutor, query: PageQuery): Prom
 
 /** Matches rows whose `search_text` column, a result of `normalizeText`, contains every word of `searchText`. */
 export function buildSearchConditions(searchText: string): SqlCondition[] {
-  const words = normalizeText(searchText).split(/\s+/).filter(Boolean)
+  const words = splitSearchWords(searchText)
   // GLOB scans about twice as fast as instr(). Brackets make its wildcard characters literal.
   return words.map(word => ({ sql: 'search_text GLOB ?', params: [`*${word.replace(/[*?[]/g, '[$&]')}*`] }))
 }

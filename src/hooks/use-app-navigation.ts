@@ -1,13 +1,20 @@
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
 import type { RootParamList, RouteTarget } from '@/config/routes'
 import { CommonActions, useNavigation } from '@react-navigation/native'
+import { AREA_LINKS } from '@/config/area-links'
+import { useTabAreas } from './use-visible-items'
 
 export function useAppNavigation() {
   return useNavigation<NativeStackNavigationProp<RootParamList>>()
 }
 
-/** Returns a function that opens `target`, returning to its screen when that is already in the stack. */
+/** Returns a function that opens `target`, returning to its screen when that is a tab or is already in the stack. */
 export function useOpenTarget() {
   const navigation = useAppNavigation()
-  return ({ name, params }: RouteTarget) => navigation.dispatch(CommonActions.navigate(name, params, { pop: true }))
+  const tabAreas = useTabAreas()
+  return (target: RouteTarget) => {
+    const isTab = tabAreas.some(area => AREA_LINKS[area].target.name === target.name)
+    const { name, params } = isTab ? { name: 'Tabs', params: { screen: target.name } } : target
+    navigation.dispatch(CommonActions.navigate(name, params, { pop: true }))
+  }
 }

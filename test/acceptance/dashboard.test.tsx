@@ -1,8 +1,9 @@
 import type { TestContext } from '@test/support/test-context'
 import { loadSampleData } from '@dev/sample-data'
+import { seedAppGroup } from '@test/support/focus'
 import { seedFinishedWorkout } from '@test/support/gym'
 import { seedHabit } from '@test/support/habits'
-import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { fillField, pressButton, pressRole, waitForTabTransition } from '@test/support/interactions'
 import { createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
 import { CARD_TYPES } from '@/domain/dashboard/layout'
@@ -24,6 +25,35 @@ describe('cards', () => {
     await pressRole('checkbox', /Read/)
 
     expect(screen.getByLabelText('Wednesday 13 January: met')).toBeOnTheScreen()
+  })
+
+  it('ranks a streak of 6 months above one of 8 days', async () => {
+    const logDates = ['2026-08-05', '2026-09-05', '2026-10-05', '2026-11-05', '2026-12-05', '2027-01-05']
+    await seedHabit(context, { name: 'Budget', period: 'monthly', startDate: '2026-08-01' }, logDates)
+    await seedAppGroup(context, { streak: 8 })
+
+    await renderApp(context)
+
+    expect(screen.getAllByText(/^(?:6 months|8 days)$/)[0]).toHaveTextContent('6 months')
+  })
+
+  it('opens Focus from Streaks when an app group has the longest streak', async () => {
+    await seedAppGroup(context, { streak: 8 })
+    await renderApp(context)
+
+    await pressButton('Streaks')
+    await waitForTabTransition()
+
+    expect(screen.getByRole('heading', { name: 'Focus' })).toBeOnTheScreen()
+  })
+
+  it('sets no line limit on a greeting of 40 characters', async () => {
+    const greeting = 'Welcome back, Maximiliana, go get them!!'
+    context.settingsStore.setState({ greeting })
+
+    await renderApp(context)
+
+    expect(screen.getByRole('heading', { name: greeting }).props.numberOfLines).toBeUndefined()
   })
 
   it('compares a metric with last week', async () => {

@@ -1,5 +1,5 @@
 import type { TestContext } from '@test/support/test-context'
-import { pressButton } from '@test/support/interactions'
+import { pressButton, waitForTabTransition } from '@test/support/interactions'
 import { createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
 
@@ -15,6 +15,7 @@ async function skipOnboarding() {
   await pressButton('Continue without an account')
   while (screen.queryByRole('button', { name: 'Not now' }))
     await pressButton('Not now')
+  await waitForTabTransition()
 }
 
 function listPermissionStatuses({ healthStore, screenTime, notifications }: TestContext) {
@@ -47,8 +48,27 @@ describe('onboarding', () => {
     await pressButton('Allow health access')
     await pressButton('Allow screen-time access')
     await pressButton('Allow notifications')
+    await waitForTabTransition()
 
     expect(await listPermissionStatuses(context)).toEqual(['granted', 'granted', 'granted'])
+  })
+
+  it('returns to the previous step with Back', async () => {
+    await renderFreshInstall()
+    await pressButton('Continue without an account')
+    await pressButton('Not now')
+
+    await pressButton('Back')
+
+    expect(screen.getByRole('heading', { name: 'Pulse and calories' })).toBeOnTheScreen()
+  })
+
+  it('ends on a Home that starts with Today and the first steps', async () => {
+    await renderFreshInstall()
+
+    await skipOnboarding()
+
+    expect(screen.getAllByRole('heading').slice(1, 3).map(heading => heading.children.join(''))).toEqual(['Today', 'First steps'])
   })
 
   it('is not shown again after a relaunch', async () => {

@@ -8,6 +8,7 @@ import { createAppContext, renderApp } from '@test/support/render-app'
 import { range } from 'es-toolkit'
 import catalogue from '@/assets/exercises.json'
 import { CARD_TYPES, METRIC_TYPES } from '@/domain/dashboard/layout'
+import { MS_PER_HOUR } from '@/domain/date'
 
 const BENCH_SET = 'Bench Press (Barbell) set 1'
 
@@ -54,6 +55,8 @@ describe.each([20, 40])('%i habits with reminders', (habitCount) => {
   })
 
   it('runs at most 35 statements for every Home card', async () => {
+    // The Today card reads the most in the evening.
+    context.clock.advanceBy(10 * MS_PER_HOUR)
     await loadSampleData(context)
     context.settingsStore.setState({ dashboardCards: [], dashboardMetrics: [...METRIC_TYPES] })
     await renderApp(context)

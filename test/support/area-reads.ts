@@ -20,15 +20,19 @@ import { getTimetable } from '@/db/school/timetable'
 import { listStudyHistoryPage } from '@/db/study/study-sessions'
 import { listTripPage } from '@/db/trips/trips'
 import { getVisitedCountries } from '@/db/trips/visited-countries'
-import { METRIC_TYPES } from '@/domain/dashboard/layout'
 import { getMonthRange, getWeekRange } from '@/domain/date'
+import { getReviewPeriod } from '@/domain/review/review-period'
+import { listSearchableKinds } from '@/domain/search/search-result'
 import { loadAgenda } from '@/services/agenda/agenda-items'
-import { getTodayDate, getWeekStartsOn } from '@/services/calendar'
-import { loadWeeklyMetric } from '@/services/dashboard/weekly-metric'
+import { getTodayDate } from '@/services/calendar'
+import { loadHomeTotals } from '@/services/dashboard/home-totals'
 import { loadGoalHistory } from '@/services/goals/goal-history'
 import { loadRegionLoads } from '@/services/gym/region-loads'
-import { loadHabitStatuses } from '@/services/habits/habit-status'
+import { getHabitCalendar, loadHabitStatuses } from '@/services/habits/habit-status'
 import { loadMeasurementTrend } from '@/services/measurements/measurement-trend'
+import { loadMoodPatterns } from '@/services/review/load-patterns'
+import { loadReview } from '@/services/review/load-review'
+import { loadSearchGroups } from '@/services/search/search-results'
 import { loadShoppingSections } from '@/services/shopping/shopping-list'
 import { loadDoneOccurrencePage, loadOpenOccurrences } from '@/services/tasks/task-lists'
 import { loadSettlements } from '@/services/trips/load-settlements'
@@ -37,12 +41,16 @@ import { loadSettlements } from '@/services/trips/load-settlements'
 export async function loadEveryArea(context: ServiceContext) {
   const { database } = context
   const todayDate = getTodayDate(context)
-  const week = getWeekRange(todayDate, getWeekStartsOn(context))
+  const calendar = getHabitCalendar(context)
+  const week = getWeekRange(todayDate, calendar.weekStartsOn)
   const goals = await listOpenGoals(database)
   const trips = await listTripPage(database, null)
   const timetable = await getTimetable(database, null, todayDate)
   return {
-    metrics: await Promise.all(METRIC_TYPES.map(type => loadWeeklyMetric(database, type, week))),
+    homeTotals: await loadHomeTotals(database, calendar),
+    review: await loadReview(context, getReviewPeriod('month', todayDate, calendar)),
+    moodPatterns: await loadMoodPatterns(context),
+    searchGroups: await loadSearchGroups(context, listSearchableKinds({ isStudiesHidden: false, isJournalLocked: false }), 'a'),
 
     activeWorkout: await findActiveWorkout(database),
     workouts: await listWorkoutPage(database, null),

@@ -1,7 +1,10 @@
 import type { TestContext } from './test-context'
+import type { SqlExecutor } from '@/db/database'
+import type { DateRange } from '@/domain/date'
 import type { AppGroupOverview, Restriction } from '@/domain/focus/app-group'
 import type { Limit } from '@/domain/focus/limit'
 import { findAppGroupOverview, insertAppGroup } from '@/db/focus/app-groups'
+import { listActivityTotals } from '@/db/review/activity-totals'
 import { addDaysToDate, toInstant } from '@/domain/date'
 import { ALL_WEEKDAYS, createUsageLimit } from '@/domain/focus/limit'
 import { getTodayDate } from '@/services/calendar'
@@ -45,4 +48,10 @@ export async function loadAppGroup(context: TestContext, groupId: string): Promi
 /** Saves the group "Social" with `TEST_RESTRICTION` and `overrides`. */
 export function saveRestriction(context: TestContext, id: string, overrides: Partial<Restriction> = {}) {
   return saveAppGroup(context, { id, name: 'Social', phrase: '', restriction: { ...TEST_RESTRICTION, ...overrides } })
+}
+
+/** The screen time that Home and the review show for `dateRange`. */
+export async function getTotalScreenMinutes(executor: SqlExecutor, dateRange: DateRange): Promise<number> {
+  const [totals] = await listActivityTotals(executor, [dateRange])
+  return totals!.screenTime / 60
 }

@@ -8,9 +8,11 @@ import { upsertExam } from '@/db/school/exams'
 import { upsertGrade } from '@/db/school/grades'
 import { upsertSubjects } from '@/db/school/subjects'
 import { upsertTerm } from '@/db/school/terms'
+import { insertStudySession } from '@/db/study/study-sessions'
 import { toInstant } from '@/domain/date'
 import { PRESET_SCALES } from '@/domain/school/grade-scale'
 import { DEFAULT_TERM_ID } from '@/domain/school/term'
+import { applyStudyEntry, createManualSession } from '@/domain/study/study-entry'
 
 export async function seedSubject(context: TestContext, overrides: Partial<Subject> = {}): Promise<string> {
   const id = context.generateId()
@@ -50,4 +52,12 @@ export async function seedTerm(context: TestContext, overrides: Partial<Term> = 
 export function seedSlot(context: TestContext, subjectId: string, overrides: Partial<TimetableSlot> = {}) {
   const slot: TimetableSlot = { subjectId, weekday: 3, week: null, startMinute: 600, endMinute: 660, room: 'B12', ...overrides }
   return insertRows(context.database, 'timetable_slots', [slot])
+}
+
+/** Stores an ended session that started at 08:00 on `date`. */
+export function seedStudySession(context: TestContext, entry: { subjectId?: string, date: string, durationMin: number }) {
+  const { subjectId = null, date, durationMin } = entry
+  const startedAt = toInstant(date, 8 * 60)
+  const session = createManualSession(context.generateId(), startedAt)
+  return insertStudySession(context.database, applyStudyEntry(session, { subjectId, startedAt, durationMin }))
 }

@@ -1,4 +1,3 @@
-import type { ScreenProps } from '@/config/routes'
 import type { LocalDate } from '@/domain/date'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,6 +10,7 @@ import { Button, IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Toolbar } from '@/components/ui/toolbar'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useSelectedDate } from '@/hooks/use-selected-date'
@@ -19,8 +19,9 @@ import { useServices } from '@/hooks/use-services'
 const VIEW_NAMES = ['month', 'week', 'day'] as const
 const DEFAULT_START_HOUR = 9
 
-export function AgendaScreen({ navigation }: ScreenProps<'Agenda'>) {
+export function AgendaScreen() {
   const { t } = useTranslation('agenda')
+  const navigation = useAppNavigation()
   const { clock } = useServices()
   const { showMenu } = useDialogs()
   const [isChoosingCalendars, setIsChoosingCalendars] = useState(false)

@@ -1,4 +1,3 @@
-import type { ScreenProps } from '@/config/routes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AlbumTile } from '@/components/albums/album-tile'
@@ -8,10 +7,12 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { GridList } from '@/components/ui/grid-list'
 import { Screen } from '@/components/ui/screen'
 import { useAlbumsQuery, useSaveAlbumMutation } from '@/hooks/queries/albums'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useServices } from '@/hooks/use-services'
 
-export function AlbumsScreen({ navigation }: ScreenProps<'Albums'>) {
+export function AlbumsScreen() {
   const { t } = useTranslation('albums')
+  const navigation = useAppNavigation()
   const { generateId } = useServices()
   const query = useAlbumsQuery()
   const saveAlbumMutation = useSaveAlbumMutation()

@@ -2,6 +2,7 @@ import type { ScreenProps } from '@/config/routes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { DashboardListEditor } from '@/components/dashboard/dashboard-list-editor'
+import { TabEditor } from '@/components/dashboard/tab-editor'
 import { FieldLayout } from '@/components/form/field'
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
@@ -13,7 +14,7 @@ import { MAX_GREETING_LENGTH } from '@/domain/settings/settings'
 import { useClockValue } from '@/hooks/use-clock'
 import { useSetting, useUpdateSettings } from '@/hooks/use-settings'
 
-const LIST_NAMES = ['dashboardCards', 'dashboardShortcuts', 'dashboardMetrics'] as const
+const LIST_NAMES = ['dashboardCards', 'dashboardShortcuts', 'dashboardMetrics', 'tabAreas'] as const
 
 function GreetingField() {
   const { t } = useTranslation('dashboard')
@@ -55,7 +56,7 @@ export function DashboardEditorScreen({ route, navigation }: ScreenProps<'Dashbo
   return (
     <Screen
       title={t('editor.title')}
-      isScrollable={false}
+      isScrollable={listName === 'tabAreas'}
       actions={<Button label={t('actions.done')} isCompact onPress={navigation.goBack} />}
     >
       {listName === 'dashboardCards' && (
@@ -84,6 +85,12 @@ export function DashboardEditorScreen({ route, navigation }: ScreenProps<'Dashbo
           header={header}
           onChange={dashboardMetrics => updateSettings({ dashboardMetrics })}
         />
+      )}
+      {listName === 'tabAreas' && (
+        <>
+          {header}
+          <TabEditor />
+        </>
       )}
     </Screen>
   )

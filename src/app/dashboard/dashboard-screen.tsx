@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next'
 import { UndeletedAccountSheet } from '@/components/auth/undeleted-account-sheet'
 import { ChatHeaderButton } from '@/components/chat/chat-header-button'
 import { ExportSuggestion } from '@/components/dashboard/export-suggestion'
+import { FirstStepsCard } from '@/components/dashboard/first-steps-card'
 import { BodyMapCard, LastWorkoutCard } from '@/components/dashboard/gym-cards'
-import { AgendaCard, ExamCard, GoalsCard, HabitsCard, ShoppingCard } from '@/components/dashboard/list-cards'
+import { HomeToolbar } from '@/components/dashboard/home-toolbar'
+import { AgendaCard, ExamCard, GoalsCard, HabitsCard, ShoppingCard, TodayCard } from '@/components/dashboard/list-cards'
 import { MetricsCard } from '@/components/dashboard/metrics-card'
 import { MoodCard } from '@/components/dashboard/mood-card'
 import { ScreenTimeCard } from '@/components/dashboard/screen-time-card'
@@ -24,6 +26,7 @@ import { useSetting } from '@/hooks/use-settings'
 import { useVisibleItems } from '@/hooks/use-visible-items'
 
 const COMPONENT_BY_CARD: Record<CardType, ComponentType> = {
+  today: TodayCard,
   streaks: StreaksCard,
   habits: HabitsCard,
   exam: ExamCard,
@@ -46,13 +49,14 @@ export function DashboardScreen() {
   const todayDate = useTodayDate()
   const greeting = useSetting('greeting')
   const cardTypes = useVisibleItems(useSetting('dashboardCards'))
+  const firstSteps = useSetting('firstSteps')
+  const [firstCard, ...otherCards] = cardTypes.map(type => createElement(COMPONENT_BY_CARD[type], { key: type }))
   const editAction = { label: t('editor.title'), onPress: () => navigation.navigate('DashboardEditor') }
 
   return (
     <Screen
       title={greeting.trim() || t(`greetings.${dayPeriod}`)}
       subtitle={formatDate(todayDate, 'long')}
-      isTab
       actions={(
         <>
           <ChatHeaderButton />
@@ -60,9 +64,12 @@ export function DashboardScreen() {
         </>
       )}
     >
+      <HomeToolbar />
       <ShortcutRow />
       <ExportSuggestion />
-      {cardTypes.map(type => createElement(COMPONENT_BY_CARD[type], { key: type }))}
+      {firstCard}
+      {firstSteps.length > 0 && <FirstStepsCard steps={firstSteps} />}
+      {otherCards}
       {cardTypes.length === 0 && (
         <EmptyState icon="grid-outline" title={t('empty.cardsTitle')} message={t('empty.cards')} action={editAction} />
       )}

@@ -13,7 +13,7 @@ import { SPACING } from '@/config/tokens'
 import { useSharesQuery } from '@/hooks/queries/feed'
 import { useOpenTarget } from '@/hooks/use-app-navigation'
 
-const EMPTY_STATE_TARGETS = { received: { name: 'Friends' }, own: { name: 'Tabs', params: { screen: 'Gym' } } } as const
+const EMPTY_STATE_TARGETS = { received: { name: 'Friends' }, own: { name: 'Gym' } } as const
 
 function ShareList({ listName }: { listName: ShareListName }) {
   const { t } = useTranslation('feed')

@@ -23,7 +23,7 @@ export function AppGroupScreen({ route, navigation }: ScreenProps<'AppGroup'>) {
   const openEditor = () => navigation.navigate('AppGroupEditor', { groupId })
 
   return (
-    <QueryScreen title={t('tabs.Focus')} query={query}>
+    <QueryScreen title={t('areas.focus')} query={query}>
       {group => (
         <Screen
           title={group.name}

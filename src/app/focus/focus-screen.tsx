@@ -59,7 +59,7 @@ export function FocusScreen() {
   const { t } = useTranslation('focus')
   const query = useAppGroupsQuery()
   return (
-    <Screen title={t('tabs.Focus')} isTab>
+    <Screen title={t('areas.focus')}>
       <QueryState query={query}>{groups => <GroupList groups={groups} />}</QueryState>
     </Screen>
   )

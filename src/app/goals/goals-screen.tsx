@@ -1,4 +1,3 @@
-import type { ScreenProps } from '@/config/routes'
 import type { Goal } from '@/domain/goals/goal'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -14,12 +13,14 @@ import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Touchable } from '@/components/ui/touchable'
 import { isGoalComplete } from '@/domain/goals/goal'
 import { useCompletedGoalsQuery, useOpenGoalsQuery } from '@/hooks/queries/goals'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useRetainedItems } from '@/hooks/use-retained-items'
 
 const FILTERS = ['open', 'completed'] as const
 
-export function GoalsScreen({ navigation }: ScreenProps<'Goals'>) {
+export function GoalsScreen() {
   const { t } = useTranslation('goals')
+  const navigation = useAppNavigation()
   const [filter, setFilter] = useState<typeof FILTERS[number]>('open')
   const [updatedGoal, setUpdatedGoal] = useState<Goal | null>(null)
   const openGoalsQuery = useOpenGoalsQuery()

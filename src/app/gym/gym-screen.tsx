@@ -46,7 +46,7 @@ export function GymScreen() {
   const nextRoutine = findNextRoutine(routines, useTodayDate())
 
   return (
-    <Screen title={t('tabs.Gym')} isTab isScrollable={false}>
+    <Screen title={t('areas.gym')} isScrollable={false}>
       <List
         query={routinesQuery}
         // A plan is added from far down the list, and its routines appear at the top.

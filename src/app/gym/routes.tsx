@@ -5,6 +5,7 @@ import { BodyMapScreen } from './body-map-screen'
 import { ExerciseDetailScreen } from './exercise-detail-screen'
 import { ExerciseLibraryScreen } from './exercise-library-screen'
 import { GymProgressScreen } from './gym-progress-screen'
+import { GymScreen } from './gym-screen'
 import { RecordsScreen } from './records-screen'
 import { RoutineEditorScreen } from './routine-editor-screen'
 import { StarterPlanScreen } from './starter-plan-screen'
@@ -15,6 +16,7 @@ import { WorkoutSummaryScreen } from './workout-summary-screen'
 
 export const gymRoutes = (
   <>
+    <RootStack.Screen name="Gym" getComponent={() => GymScreen} />
     <RootStack.Screen name="ExerciseLibrary" getComponent={() => ExerciseLibraryScreen} />
     <RootStack.Screen name="ExerciseDetail" getComponent={() => ExerciseDetailScreen} />
     <RootStack.Screen name="RoutineEditor" getComponent={() => RoutineEditorScreen} />

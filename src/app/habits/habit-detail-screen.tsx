@@ -36,7 +36,7 @@ export function HabitDetailScreen({ route }: ScreenProps<'HabitDetail'>) {
   const { t } = useTranslation()
   const query = useHabitStatusQuery(route.params.habitId)
   return (
-    <QueryScreen title={t('tabs.Habits')} query={query}>
+    <QueryScreen title={t('areas.habits')} query={query}>
       {status => <HabitDetailContent key={status.id} status={status} />}
     </QueryScreen>
   )

@@ -55,7 +55,7 @@ export function HabitsScreen() {
   function showListMenu() {
     const canReorder = (query.data?.length ?? 0) > 1
     showMenu({
-      title: t('tabs.Habits'),
+      title: t('areas.habits'),
       actions: [
         {
           label: t(isCompact ? 'showCards' : 'showCompactList'),
@@ -71,9 +71,8 @@ export function HabitsScreen() {
 
   return (
     <Screen
-      title={t('tabs.Habits')}
+      title={t('areas.habits')}
       subtitle={formatDate(todayDate, 'long')}
-      isTab
       isScrollable={false}
       actions={(
         <>

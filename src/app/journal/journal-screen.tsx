@@ -1,4 +1,3 @@
-import type { ScreenProps } from '@/config/routes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { JournalCalendar } from '@/components/journal/journal-calendar'
@@ -8,11 +7,13 @@ import { IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Toolbar } from '@/components/ui/toolbar'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
 
 const VIEW_NAMES = ['entries', 'calendar', 'trends'] as const
 
-export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
+export function JournalScreen() {
   const { t } = useTranslation('journal')
+  const navigation = useAppNavigation()
   const [viewName, setViewName] = useState<typeof VIEW_NAMES[number]>('entries')
   const createEntry = () => navigation.navigate('JournalEditor', { entryId: null })
 

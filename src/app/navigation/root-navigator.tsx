@@ -13,7 +13,10 @@ import { habitsRoutes } from '@/app/habits/routes'
 import { journalRoutes } from '@/app/journal/routes'
 import { notesRoutes } from '@/app/notes/routes'
 import { OnboardingScreen } from '@/app/onboarding/onboarding-screen'
+import { ReviewScreen } from '@/app/review/review-screen'
 import { schoolRoutes } from '@/app/school/routes'
+import { SearchResultsScreen } from '@/app/search/search-results-screen'
+import { SearchScreen } from '@/app/search/search-screen'
 import { settingsRoutes } from '@/app/settings/routes'
 import { shoppingRoutes } from '@/app/shopping/routes'
 import { studyRoutes } from '@/app/study/routes'
@@ -32,6 +35,9 @@ export function RootNavigator() {
             <>
               <RootStack.Screen name="Tabs" getComponent={() => TabNavigator} />
               <RootStack.Screen name="DashboardEditor" getComponent={() => DashboardEditorScreen} />
+              <RootStack.Screen name="Review" getComponent={() => ReviewScreen} />
+              <RootStack.Screen name="Search" getComponent={() => SearchScreen} />
+              <RootStack.Screen name="SearchResults" getComponent={() => SearchResultsScreen} />
               {gymRoutes}
               {cardioRoutes}
               {focusRoutes}

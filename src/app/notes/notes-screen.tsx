@@ -1,4 +1,3 @@
-import type { ScreenProps } from '@/config/routes'
 import type { NoteKind } from '@/domain/notes/note'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,10 +11,12 @@ import { SearchField } from '@/components/ui/search-field'
 import { Toolbar } from '@/components/ui/toolbar'
 import { NOTE_KINDS } from '@/domain/notes/note'
 import { useNotesQuery } from '@/hooks/queries/notes'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useServices } from '@/hooks/use-services'
 
-export function NotesScreen({ navigation }: ScreenProps<'Notes'>) {
+export function NotesScreen() {
   const { t } = useTranslation('notes')
+  const navigation = useAppNavigation()
   const { generateId } = useServices()
   const [kind, setKind] = useState<NoteKind | null>(null)
   const [searchText, setSearchText] = useState('')

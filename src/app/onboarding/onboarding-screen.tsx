@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { UndeletedAccountSheet } from '@/components/auth/undeleted-account-sheet'
 import { PERMISSION_STEPS, PermissionStep } from '@/components/onboarding/permission-step'
 import { WelcomeStep } from '@/components/onboarding/welcome-step'
+import { FIRST_STEPS } from '@/domain/dashboard/layout'
 import { useUpdateSettings } from '@/hooks/use-settings'
 
 export function OnboardingScreen() {
@@ -12,14 +13,16 @@ export function OnboardingScreen() {
 
   function advanceStep() {
     if (stepIndex === PERMISSION_STEPS.length - 1)
-      updateSettings({ isOnboardingComplete: true })
+      updateSettings({ isOnboardingComplete: true, firstSteps: [...FIRST_STEPS] })
     else
       setStepIndex(stepIndex + 1)
   }
 
   return (
     <>
-      {step ? <PermissionStep key={step.name} step={step} onContinue={advanceStep} /> : <WelcomeStep onContinue={advanceStep} />}
+      {step
+        ? <PermissionStep key={step.name} step={step} onBack={() => setStepIndex(stepIndex - 1)} onContinue={advanceStep} />
+        : <WelcomeStep onContinue={advanceStep} />}
       <UndeletedAccountSheet />
     </>
   )

@@ -1,4 +1,3 @@
-import type { ScreenProps } from '@/config/routes'
 import { useTranslation } from 'react-i18next'
 import { TripCard } from '@/components/trips/trip-card'
 import { TripInvitations } from '@/components/trips/trip-invitations'
@@ -8,9 +7,11 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
 import { useTripsQuery } from '@/hooks/queries/trips'
+import { useAppNavigation } from '@/hooks/use-app-navigation'
 
-export function TripsScreen({ navigation }: ScreenProps<'Trips'>) {
+export function TripsScreen() {
   const { t } = useTranslation('trips')
+  const navigation = useAppNavigation()
   const query = useTripsQuery()
   const newTripAction = { label: t('trip.new'), onPress: () => navigation.navigate('TripEditor') }
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import type { AgendaItem, CheckTarget } from '@/domain/agenda/agenda-item'
 import { Checkbox } from '@/components/ui/checkbox'
 import { ColorDot } from '@/components/ui/color-dot'
@@ -19,8 +20,8 @@ function ItemCheckbox({ item, checkTarget }: { item: AgendaItem, checkTarget: Ch
   )
 }
 
-/** A task or an assignment is checked in the row. */
-export function AgendaItemRow({ item }: { item: AgendaItem }) {
+/** A task or an assignment is checked in the row. `trailing` replaces the chevron. */
+export function AgendaItemRow({ item, trailing }: { item: AgendaItem, trailing?: ReactNode }) {
   const { target, checkTarget } = item
   const openTarget = useOpenTarget()
   const formatItem = useAgendaItemFormatter()
@@ -33,7 +34,8 @@ export function AgendaItemRow({ item }: { item: AgendaItem }) {
           {checkTarget ? <ItemCheckbox item={item} checkTarget={checkTarget} /> : <ColorDot color={item.color} />}
         </Column>
       )}
-      hasChevron={target !== undefined}
+      trailing={trailing}
+      hasChevron={target !== undefined && !trailing}
       onPress={target && (() => openTarget(target))}
     />
   )

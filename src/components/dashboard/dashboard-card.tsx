@@ -17,12 +17,13 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/config/tokens'
 import { useOpenTarget } from '@/hooks/use-app-navigation'
 
 const LINK_BY_CARD = {
-  streaks: { icon: 'flame-outline', target: { name: 'Tabs', params: { screen: 'Habits' } } },
-  habits: { icon: 'checkmark-circle-outline', target: { name: 'Tabs', params: { screen: 'Habits' } } },
+  today: { ...AREA_LINKS.agenda, icon: 'sunny-outline' },
+  streaks: { ...AREA_LINKS.habits, icon: 'flame-outline' },
+  habits: AREA_LINKS.habits,
   exam: AREA_LINKS.school,
-  lastWorkout: { icon: 'barbell-outline', target: { name: 'Tabs', params: { screen: 'Gym' } } },
-  screenTime: { icon: 'hourglass-outline', target: { name: 'Tabs', params: { screen: 'Focus' } } },
-  metrics: { icon: 'stats-chart-outline', target: { name: 'DashboardEditor', params: { listName: 'dashboardMetrics' } } },
+  lastWorkout: AREA_LINKS.gym,
+  screenTime: AREA_LINKS.focus,
+  metrics: { icon: 'stats-chart-outline', target: { name: 'Review' } },
   agenda: AREA_LINKS.agenda,
   goals: AREA_LINKS.goals,
   bodyMap: { icon: 'body-outline', target: { name: 'BodyMap' } },
@@ -30,7 +31,11 @@ const LINK_BY_CARD = {
   shopping: AREA_LINKS.shopping,
 } satisfies Record<string, { icon: IconName, target: RouteTarget }>
 
-type LinkedCardType = keyof typeof LINK_BY_CARD
+interface DashboardCardProps extends PropsWithChildren {
+  type: keyof typeof LINK_BY_CARD
+  /** Replaces the screen that the header of `type` opens. */
+  target?: RouteTarget
+}
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, gap: SPACING.sm },
@@ -38,16 +43,16 @@ const styles = StyleSheet.create({
 })
 
 /** A card whose header opens its area. */
-export function DashboardCard({ type, children }: PropsWithChildren<{ type: LinkedCardType }>) {
+export function DashboardCard({ type, target, children }: DashboardCardProps) {
   const { t } = useTranslation('dashboard')
   const openTarget = useOpenTarget()
-  const { icon, target } = LINK_BY_CARD[type]
+  const link = LINK_BY_CARD[type]
   const title = t(`dashboardCards.${type}`)
   return (
     <Card style={styles.card}>
-      <Touchable aria-label={title} onPress={() => openTarget(target)}>
+      <Touchable aria-label={title} onPress={() => openTarget(target ?? link.target)}>
         <Row style={styles.header}>
-          <Icon name={icon} size={20} color="accent" />
+          <Icon name={link.icon} size={20} color="accent" />
           <Text role="heading" variant="subheading" isFlexible>{title}</Text>
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         </Row>

@@ -1,23 +1,26 @@
 import type { ShoppingItem } from '@/domain/shopping/shopping-list'
 import { useTranslation } from 'react-i18next'
-import { AgendaItemRow } from '@/components/agenda/agenda-item-row'
 import { GoalSummary } from '@/components/goals/goal-summary'
 import { HabitRow } from '@/components/habits/habit-row'
 import { ExamSummary } from '@/components/school/exam-card'
 import { ShoppingItemRow } from '@/components/shopping/shopping-item-row'
 import { QueryState } from '@/components/ui/query-state'
 import { Touchable } from '@/components/ui/touchable'
-import { useDayAgendaQuery } from '@/hooks/queries/agenda'
+import { EVENING_START_MINUTE } from '@/domain/dashboard/day-schedule'
+import { getMinuteOfDay } from '@/domain/date'
+import { useHomeAgendaQuery } from '@/hooks/queries/dashboard'
 import { useOpenGoalsQuery } from '@/hooks/queries/goals'
 import { useHabitStatusesQuery } from '@/hooks/queries/habits'
 import { useNextExamQuery } from '@/hooks/queries/school'
 import { useUncheckedShoppingItemsQuery, useUpdateShoppingItemStatesMutation } from '@/hooks/queries/shopping'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useTodayDate } from '@/hooks/use-clock'
+import { useClockValue } from '@/hooks/use-clock'
 import { useRetainedItems } from '@/hooks/use-retained-items'
 import { useSetting } from '@/hooks/use-settings'
 import { showUndoToast } from '@/lib/toast'
 import { CardMessage, CardRows, DashboardCard } from './dashboard-card'
+import { DaySchedule } from './day-schedule'
+import { EveningSummary } from './evening-summary'
 
 export function HabitsCard() {
   const { t } = useTranslation('dashboard')
@@ -52,12 +55,22 @@ export function ExamCard() {
   )
 }
 
+export function TodayCard() {
+  const query = useHomeAgendaQuery()
+  const isEvening = useClockValue(now => getMinuteOfDay(now) >= EVENING_START_MINUTE)
+  return (
+    <DashboardCard type="today">
+      <QueryState query={query}>{({ todayItems }) => <DaySchedule items={todayItems} />}</QueryState>
+      {isEvening && query.data && <EveningSummary {...query.data} />}
+    </DashboardCard>
+  )
+}
+
 export function AgendaCard() {
-  const { t } = useTranslation('dashboard')
-  const query = useDayAgendaQuery(useTodayDate())
+  const query = useHomeAgendaQuery()
   return (
     <DashboardCard type="agenda">
-      <CardRows query={query} maxCount={6} emptyMessage={t('empty.agenda')} renderItem={item => <AgendaItemRow item={item} />} />
+      <QueryState query={query}>{({ todayItems }) => <DaySchedule items={todayItems} />}</QueryState>
     </DashboardCard>
   )
 }

@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/list-row'
 import { QueryFallback } from '@/components/ui/query-state'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
+import { AREA_LINKS } from '@/config/area-links'
 import { getTrailingRange, listDates } from '@/domain/date'
 import { getHabitDayStatus } from '@/domain/habits/day-status'
 import { useHabitFormatters } from '@/hooks/habits/use-habit-formatters'
@@ -26,10 +27,18 @@ interface Streak {
   count: number
   period: HabitPeriod
   target: RouteTarget
+  areaTarget: RouteTarget
   pills: ReactNode
 }
 
 const MAX_STREAK_COUNT = 3
+const DAY_COUNT_BY_PERIOD: Record<HabitPeriod, number> = { daily: 1, weekly: 7, monthly: 30 }
+
+function listLongestStreaks(streaks: Streak[]): Streak[] {
+  const runningStreaks = streaks.filter(streak => streak.count > 0)
+  const countDays = ({ count, period }: Streak) => count * DAY_COUNT_BY_PERIOD[period]
+  return orderBy(runningStreaks, [countDays], ['desc']).slice(0, MAX_STREAK_COUNT)
+}
 
 function HabitPills({ habitStatus }: { habitStatus: HabitStatus }) {
   const { t } = useTranslation('dashboard')
@@ -45,8 +54,7 @@ function StreakList({ streaks }: { streaks: Streak[] }) {
   const { t } = useTranslation('dashboard')
   const { formatStreak } = useHabitFormatters()
   const openTarget = useOpenTarget()
-  const [longestStreak, ...otherStreaks] = orderBy(streaks.filter(streak => streak.count > 0), ['count'], ['desc'])
-    .slice(0, MAX_STREAK_COUNT)
+  const [longestStreak, ...otherStreaks] = streaks
   if (!longestStreak)
     return <CardMessage>{t('empty.streaks')}</CardMessage>
   return (
@@ -80,6 +88,7 @@ export function StreaksCard() {
     count: streak,
     period: 'daily',
     target: { name: 'AppGroup', params: { groupId: id } },
+    areaTarget: AREA_LINKS.focus.target,
     pills: <ResultPills days={recentDays} />,
   }))
   const habitStreaks = habitsQuery.data?.map((status): Streak => ({
@@ -88,13 +97,13 @@ export function StreaksCard() {
     count: status.streak,
     period: status.habit.period,
     target: { name: 'HabitDetail', params: { habitId: status.id } },
+    areaTarget: AREA_LINKS.habits.target,
     pills: <HabitPills habitStatus={status} />,
   }))
+  const streaks = groupStreaks && habitStreaks && listLongestStreaks([...groupStreaks, ...habitStreaks])
   return (
-    <DashboardCard type="streaks">
-      {groupStreaks && habitStreaks
-        ? <StreakList streaks={[...groupStreaks, ...habitStreaks]} />
-        : <QueryFallback query={groupStreaks ? habitsQuery : groupsQuery} />}
+    <DashboardCard type="streaks" target={streaks?.[0]?.areaTarget}>
+      {streaks ? <StreakList streaks={streaks} /> : <QueryFallback query={groupStreaks ? habitsQuery : groupsQuery} />}
     </DashboardCard>
   )
 }

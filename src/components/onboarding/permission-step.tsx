@@ -4,6 +4,7 @@ import { IconBadge } from '@/components/ui/icon'
 import { PromptLayout } from '@/components/ui/prompt-layout'
 import { Text } from '@/components/ui/text'
 import { useRequestPermissionMutation } from '@/hooks/queries/permissions'
+import { useBackHandler } from '@/hooks/use-back-handler'
 
 export const PERMISSION_STEPS = [
   { name: 'healthStore', icon: 'heart-outline' },
@@ -13,14 +14,17 @@ export const PERMISSION_STEPS = [
 
 interface PermissionStepProps {
   step: typeof PERMISSION_STEPS[number]
+  onBack: () => void
   onContinue: () => void
 }
 
-export function PermissionStep({ step, onContinue }: PermissionStepProps) {
+export function PermissionStep({ step, onBack, onContinue }: PermissionStepProps) {
   const { t } = useTranslation('onboarding')
   const requestPermissionMutation = useRequestPermissionMutation(step.name)
+  useBackHandler(onBack)
   return (
     <PromptLayout
+      onBack={onBack}
       illustration={<IconBadge name={step.icon} tone="accent" size={96} />}
       title={t(`${step.name}.title`)}
       message={t(`${step.name}.message`)}

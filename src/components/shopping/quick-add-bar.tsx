@@ -1,5 +1,5 @@
 import type { TextInput as NativeTextInput } from 'react-native'
-import type { QuantityChange, TypedItems } from '@/services/shopping/add-items'
+import type { TypedItems } from '@/services/shopping/add-items'
 import { partition } from 'es-toolkit/array/partition'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,9 +12,9 @@ import { QuickAddInput } from '@/components/ui/quick-add-input'
 import { MIN_TOUCH_SIZE } from '@/config/tokens'
 import { splitItemText } from '@/domain/shopping/item-text'
 import { MAX_QUANTITY_LENGTH, OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
-import { useAddTypedItemsMutation, useAislesQuery, useResolvedAisleIdQuery, useSaveShoppingItemsMutation, useShoppingSuggestionsQuery } from '@/hooks/queries/shopping'
+import { useAddTypedItemsMutation, useAislesQuery, useResolvedAisleIdQuery, useShoppingSuggestionsQuery } from '@/hooks/queries/shopping'
+import { useQuantityChangeToast } from '@/hooks/shopping/use-quantity-change-toast'
 import { useFontScale } from '@/hooks/use-font-scale'
-import { showUndoToast } from '@/lib/toast'
 
 const MAX_TEXT_LENGTH = 5000
 const EMPTY_INPUT: Omit<TypedItems, 'listId'> = { text: '', quantity: '', aisleId: null }
@@ -34,18 +34,6 @@ function AisleChips({ listId, text, aisleId, onChange }: Omit<TypedItems, 'quant
     .flat()
     .map(aisle => ({ value: aisle.id, label: aisle.name }))
   return <FilterChips options={options} value={aisleId ?? resolvedAisleId} onChange={onChange} />
-}
-
-/** Returns a function that announces replaced quantities, with Undo. */
-function useQuantityChangeToast() {
-  const { t } = useTranslation('shopping')
-  const saveShoppingItemsMutation = useSaveShoppingItemsMutation()
-  return (changes: QuantityChange[]) => {
-    const lines = changes.map(({ previousItem, quantity }) =>
-      t('quantityChanged', { name: previousItem.name, previousQuantity: previousItem.quantity, quantity }))
-    if (lines.length > 0)
-      showUndoToast(lines.join('\n'), () => saveShoppingItemsMutation.mutate(changes.map(change => change.previousItem)))
-  }
 }
 
 /** Adds one or several items without closing the keyboard. While one name is typed, it offers past items and the aisles. */

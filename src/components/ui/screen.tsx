@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react'
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { usePreventRemove } from '@react-navigation/native'
 import { noop } from 'es-toolkit/function/noop'
-import { useState } from 'react'
+import { use, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
@@ -17,8 +18,6 @@ import { Text } from './text'
 interface HeaderProps {
   title: string
   subtitle?: string
-  /** A tab's root screen: a large title and no back button. */
-  isTab?: boolean
   /** Trailing header controls. */
   actions?: ReactNode
   /** Replaces going back in the stack. */
@@ -34,6 +33,8 @@ export interface ScreenLayoutProps extends HeaderProps, PropsWithChildren {
   isBusy?: boolean
 }
 
+const MAX_LARGE_TITLE_LENGTH = 20
+
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingLeft: SPACING.xs, paddingRight: SPACING.md, paddingVertical: SPACING.xs },
   tabHeader: { paddingLeft: SPACING.lg, paddingTop: SPACING.md },
@@ -45,16 +46,18 @@ const styles = StyleSheet.create({
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 })
 
-function Header({ title, subtitle, isTab, actions, onBack }: HeaderProps) {
+/** A tab has a large title, which is never truncated, and no back button. */
+function Header({ title, subtitle, isTab, actions, onBack }: HeaderProps & { isTab: boolean }) {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const { isLargeText } = useFontScale()
+  const variant = isTab && title.length <= MAX_LARGE_TITLE_LENGTH ? 'display' : 'heading'
   const subtitleText = subtitle !== undefined && <Text variant="small" color="textSecondary">{subtitle}</Text>
   return (
     <Row gap="xs" justify="flex-end" isWrapping={isLargeText} style={[styles.header, isTab && styles.tabHeader]}>
       {!isTab && <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack ?? navigation.goBack} />}
       <Column isFlexible style={isLargeText && styles.largeTitle}>
-        <Text role="heading" variant={isTab ? 'display' : 'heading'} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant={variant} numberOfLines={isTab ? undefined : 2} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {!isLargeText && subtitleText}
@@ -70,13 +73,15 @@ export function Screen({ footer, isScrollable = true, isBusy = false, children, 
   const insets = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
   const backgroundStyle = { backgroundColor: colors.background }
-  const bottomInset = headerProps.isTab ? 0 : insets.bottom
+  const tabBarHeight = use(BottomTabBarHeightContext)
+  const isTab = tabBarHeight !== undefined
+  const bottomInset = isTab ? 0 : insets.bottom
   const coveredHeight = footer ? footerHeight : 0
   usePreventRemove(isBusy, noop)
 
   return (
     <Column isFlexible style={[backgroundStyle, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
-      <Header {...headerProps} />
+      <Header {...headerProps} isTab={isTab} />
       {isScrollable
         ? (
             <KeyboardAwareScrollView
@@ -90,7 +95,7 @@ export function Screen({ footer, isScrollable = true, isBusy = false, children, 
           )
         : <Column isFlexible>{children}</Column>}
       {Boolean(footer) && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
           <Column
             gap="sm"
             style={[styles.footer, backgroundStyle]}

@@ -12,6 +12,7 @@ import { TextInput } from './text-input'
 interface SearchFieldProps {
   label: string
   value: string
+  autoFocus?: boolean
   onChange: (value: string) => void
 }
 
@@ -20,7 +21,7 @@ const styles = StyleSheet.create({
   input: { flex: 1, paddingHorizontal: SPACING.sm },
 })
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, value, autoFocus, onChange }: SearchFieldProps) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   // In a sheet, `value` arrives one commit late through the portal, and the native input would revert the keystroke.
@@ -41,6 +42,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         placeholder={label}
         value={pendingEdit?.text ?? value}
         maxLength={MAX_NAME_LENGTH}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

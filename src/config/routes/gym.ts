@@ -1,4 +1,5 @@
 export interface GymRouteParams {
+  Gym: undefined
   ExerciseLibrary: { region: string } | undefined
   ExerciseDetail: { exerciseId: string }
   RoutineEditor: { routineId: string } | undefined

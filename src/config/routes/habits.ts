@@ -1,4 +1,5 @@
 export interface HabitsRouteParams {
+  Habits: undefined
   HabitDetail: { habitId: string }
   HabitEditor: { habitId: string } | undefined
   HabitOrder: undefined

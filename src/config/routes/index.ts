@@ -23,12 +23,20 @@ import type { TripsRouteParams } from './trips'
 /** React Navigation requires an index-compatible type, which an interface is not. */
 type ParamList<Params> = { [RouteName in keyof Params]: Params[RouteName] }
 
-export type TabParamList = Record<'Home' | 'Gym' | 'Focus' | 'Habits' | 'More', undefined>
+/** The first screen of an area. It is a tab when the user chose it as one, and is always in the root stack too. */
+type AreaRouteName
+  = | 'Gym' | 'Focus' | 'Habits' | 'Study' | 'School' | 'Agenda' | 'Tasks'
+    | 'Goals' | 'Journal' | 'Shopping' | 'Trips' | 'Notes' | 'Albums'
+
+export type TabParamList = Record<'Home' | 'More' | AreaRouteName, undefined>
 
 interface CoreRouteParams {
   Onboarding: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
-  DashboardEditor: { listName: 'dashboardMetrics' } | undefined
+  DashboardEditor: { listName: 'tabAreas' } | undefined
+  Review: undefined
+  Search: undefined
+  SearchResults: { kind: string, searchText: string }
 }
 
 export type RootParamList = ParamList<

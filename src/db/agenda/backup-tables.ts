@@ -6,6 +6,7 @@ import { MAX_EVENT_DAY_COUNT } from '@/domain/agenda/event-form'
 import { colorSchema, countSchema, createJsonSchema, dateSchema, flagSchema, idSchema, leadMinSchema, minuteOfDaySchema, nameSchema, textSchema, weekdaySchema } from '@/domain/column-schemas'
 import { FREQUENCIES, LAST_WEEK_OF_MONTH } from '@/domain/recurrence'
 import { REPEAT_COUNT_RULE, REPEAT_INTERVAL_RULE } from '@/domain/repeat-rule'
+import { toEventSearchText } from './events'
 
 const weekdaysSchema = z.array(weekdaySchema).refine(list => new Set(list).size === list.length, 'weekdays must be distinct')
 
@@ -40,6 +41,7 @@ export const AGENDA_BACKUP: AreaBackup = {
       reminder_lead_min: leadMinSchema,
     },
     derivedColumns: {
+      search_text: toEventSearchText,
       last_date: row => getLastEventDate({
         startDate: row.start_date,
         endDate: row.end_date,

@@ -5,6 +5,7 @@ import type { DateRange, LocalDate } from '@/domain/date'
 import { parseWeekdays, REPEAT_COLUMNS } from '@/db/repeat-columns'
 import { deleteRow, upsertRows } from '@/db/rows'
 import { getLastEventDate } from '@/domain/agenda/event'
+import { normalizeText } from '@/domain/text'
 
 const SELECT_EVENTS = `
   SELECT id, series_id AS seriesId, title, note, color, is_all_day AS isAllDay, start_date AS startDate,
@@ -30,6 +31,15 @@ export async function findEvent(executor: SqlExecutor, eventId: string): Promise
   return row && parseEventRow(row)
 }
 
+export async function listEvents(executor: SqlExecutor, eventIds: readonly string[]): Promise<AgendaEvent[]> {
+  const sql = `${SELECT_EVENTS} WHERE id IN (SELECT value FROM json_each(?))`
+  return (await executor.listRows<SqlRow<AgendaEvent>>(sql, [JSON.stringify(eventIds)])).map(parseEventRow)
+}
+
+export function toEventSearchText({ title, location, note }: Pick<AgendaEvent, 'title' | 'location' | 'note'>): string {
+  return normalizeText(`${title} ${location} ${note}`)
+}
+
 /** A series must be stored before, or together with, its detached occurrences. */
 export function upsertEvents(executor: SqlExecutor, events: readonly AgendaEvent[]) {
   return upsertRows(executor, 'events', events.map(event => ({
@@ -37,6 +47,7 @@ export function upsertEvents(executor: SqlExecutor, events: readonly AgendaEvent
     weekdays: JSON.stringify(event.weekdays),
     excludedDates: JSON.stringify(event.excludedDates),
     lastDate: getLastEventDate(event),
+    searchText: toEventSearchText(event),
   })))
 }
 

@@ -1,3 +1,4 @@
+import { getTotalScreenMinutes } from '@test/support/focus'
 import { createReleaseEnvironment, openReleaseFixture } from '@test/support/release-fixture'
 import { createTestContext } from '@test/support/test-context'
 import { createDatabase } from '@/db/database'
@@ -6,7 +7,7 @@ import { ALL_WEEKDAYS } from '@/domain/focus/limit'
 import { syncFocus } from '@/services/focus/sync-focus'
 import { listAppGroups } from './app-groups'
 import { findChallenge } from './challenge'
-import { getTotalScreenMinutes, listUsageDays } from './usage-days'
+import { listUsageDays } from './usage-days'
 
 /** Runs `script` on the 1.0.0 schema, then migrates. */
 async function openEditedFixture(script: string) {

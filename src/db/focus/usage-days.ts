@@ -40,15 +40,6 @@ export function listUsageTotals(executor: SqlExecutor, { startDate, endDate }: D
   )
 }
 
-/** Whole minutes over all limited apps. An app in two groups counts once. */
-export async function getTotalScreenMinutes(executor: SqlExecutor, { startDate, endDate }: DateRange): Promise<number> {
-  const { minutes } = await executor.getRow<{ minutes: number }>(
-    'SELECT total(minutes) AS minutes FROM usage_totals WHERE date BETWEEN ? AND ?',
-    [startDate, endDate],
-  )
-  return Math.floor(minutes)
-}
-
 /** Raises the total minutes of each date to the highest of its `measurements`. */
 export async function upsertTotalMinutes(executor: SqlExecutor, measurements: readonly Omit<UsageTotal, 'opens'>[]) {
   await executor.runStatement(

@@ -1,5 +1,6 @@
 import type { AreaBackup } from '@/db/backup-table'
 import { z } from 'zod'
+import { deriveSearchText } from '@/db/backup-table'
 import { dateSchema, idSchema, instantSchema, nameSchema, quantitySchema } from '@/domain/column-schemas'
 import { GOAL_SOURCES } from '@/domain/goals/goal'
 import { FREQUENCIES } from '@/domain/recurrence'
@@ -13,6 +14,7 @@ export const GOALS_BACKUP: AreaBackup = {
       start_value: quantitySchema,
       target: quantitySchema,
       progress: quantitySchema,
+      initial_progress: quantitySchema,
       unit: nameSchema,
       quick_add_amount: quantitySchema,
       source: z.enum(GOAL_SOURCES).nullable(),
@@ -21,6 +23,7 @@ export const GOALS_BACKUP: AreaBackup = {
       reminder_at: instantSchema.nullable(),
       reminder_frequency: z.enum(FREQUENCIES).nullable(),
     },
+    derivedColumns: { search_text: deriveSearchText('title') },
   }, {
     name: 'goal_values',
     columns: { goal_id: idSchema, date: dateSchema, value: quantitySchema },

@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { Goal } from '@/domain/goals/goal'
 import { listPageRows } from '@/db/paging'
 import { deleteRow, upsertRows } from '@/db/rows'
+import { normalizeText } from '@/domain/text'
 
 const SELECT_GOALS = `
   SELECT id, title, start_value AS startValue, target, progress, unit, quick_add_amount AS quickAddAmount, source,
@@ -35,8 +36,10 @@ export function findGoal(executor: SqlExecutor, goalId: string) {
   return executor.findRow<Goal>(`${SELECT_GOALS} WHERE id = ?`, [goalId])
 }
 
-export function upsertGoal(executor: SqlExecutor, goal: Goal) {
-  return upsertRows(executor, 'goals', [goal])
+/** The progress with which a goal is first stored becomes the baseline of its reviews. */
+export async function upsertGoal(executor: SqlExecutor, goal: Goal) {
+  await upsertRows(executor, 'goals', [{ ...goal, searchText: normalizeText(goal.title) }])
+  await executor.runStatement('UPDATE goals SET initial_progress = progress WHERE id = ? AND initial_progress IS NULL', [goal.id])
 }
 
 /** Adds `amount`, which may be negative, and returns the sum. It is rounded, so that ten additions of 0.1 reach 1. */

@@ -1,6 +1,6 @@
 import type { AreaBackup } from '@/db/backup-table'
 import { z } from 'zod'
-import { defineBackupTable } from '@/db/backup-table'
+import { defineBackupTable, deriveSearchText } from '@/db/backup-table'
 import { countSchema, createJsonSchema, flagSchema, idSchema, instantSchema, nameSchema, photoPathSchema, quantitySchema, textSchema, weekdaySchema } from '@/domain/column-schemas'
 import { EQUIPMENT_TYPES, MUSCLES, SET_METRIC_KINDS } from '@/domain/gym/exercise'
 import { toNameKey } from '@/domain/gym/exercise-names'
@@ -68,6 +68,7 @@ export const GYM_BACKUP: AreaBackup = {
         rest_ends_at: instantSchema.nullable(),
         rest_set_id: idSchema.nullable(),
       },
+      derivedColumns: { name_search_text: deriveSearchText('name'), note_search_text: deriveSearchText('note') },
     },
     {
       name: 'workout_exercises',
@@ -85,6 +86,7 @@ export const GYM_BACKUP: AreaBackup = {
         note: textSchema,
         superset_id: nameSchema.nullable(),
       },
+      derivedColumns: { search_text: deriveSearchText('note') },
     },
     {
       name: 'set_entries',

@@ -5,18 +5,11 @@ import type { SqlRow } from '@/db/rows'
 import type { ExerciseFilter, ExerciseSearchResult, Muscle } from '@/domain/gym/exercise'
 import { compact } from 'es-toolkit/array/compact'
 import { PAGE_SIZE } from '@/config/limits'
+import { joinConditions } from '@/db/paging'
 import { joinNameKey } from '@/domain/gym/exercise-names'
 import { listCorrectedTerms, listSearchTerms } from './search-terms'
 
 const MAX_NAME_KEY_COUNT = 64
-
-function joinConditions(operator: 'AND' | 'OR', conditions: readonly SqlCondition[]): SqlCondition {
-  const identity = operator === 'AND' ? 'TRUE' : 'FALSE'
-  return {
-    sql: `(${[identity, ...conditions.map(condition => condition.sql)].join(` ${operator} `)})`,
-    params: conditions.flatMap(condition => condition.params),
-  }
-}
 
 function buildContainsCondition(column: string, text: string): SqlCondition {
   return { sql: `instr(${column}, ?)`, params: [text] }

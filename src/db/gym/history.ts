@@ -56,8 +56,3 @@ export function listWorkoutTotals(executor: SqlExecutor, ranges: readonly TimeRa
     [JSON.stringify(ranges)],
   )
 }
-
-export async function getWorkoutTotals(executor: SqlExecutor, range: TimeRange) {
-  const [totals] = await listWorkoutTotals(executor, [range])
-  return totals!
-}

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/db/database'
+import type { TimeRange } from '@/domain/date'
 import type { PersonalRecord } from '@/domain/gym/records'
 import { WEIGHT_TOLERANCE_KG } from '@/domain/gym/workout'
 
@@ -17,6 +18,15 @@ const MAXIMUM_COLUMNS = MAXIMUM_RECORDS.map(({ kind, column }) => `max(${column}
 const SELECT_RECORD_HOLDERS = MAXIMUM_RECORDS.map(({ kind, column, tolerance }) => `
   SELECT exercise_id, '${kind}', ${column}, session_id, min(started_at) FROM maxima CROSS JOIN candidates USING (exercise_id)
   WHERE ${kind} IS NOT NULL AND ${column} >= ${kind} - ${tolerance} GROUP BY exercise_id`).join(' UNION ALL ')
+
+// The search for an earlier equal value starts at the latest session, where it usually ends.
+const SELECT_RANGE_RECORDS = MAXIMUM_RECORDS.map(({ kind, column, tolerance }) => `
+  SELECT exercise_id AS exerciseId, name AS exerciseName, '${kind}' AS kind, ${kind} AS value FROM maxima
+  WHERE ${kind} IS NOT NULL AND (
+    SELECT started_at FROM exercise_summaries
+    WHERE exercise_id = maxima.exercise_id AND started_at < start_at AND ${column} >= ${kind} - ${tolerance}
+    ORDER BY started_at DESC LIMIT 1
+  ) IS NULL`).join(' UNION ALL ')
 
 const SELECT_RECORDS = `
   SELECT exercise_id AS exerciseId, name AS exerciseName, kind, value, session_id AS sessionId, achieved_at AS achievedAt,
@@ -84,5 +94,17 @@ export function listWorkoutRecords(executor: SqlExecutor, workoutId: string) {
   return executor.listRows<PersonalRecord>(
     `${SELECT_RECORDS} WHERE session_id = ? AND kind <> 'volume' ORDER BY name COLLATE NOCASE, kind DESC`,
     [workoutId],
+  )
+}
+
+/** The best values of a range that exceed everything before it, whether or not a later workout exceeded them. */
+export function listRecordsSetInRange(executor: SqlExecutor, { startAt, endAt }: TimeRange) {
+  return executor.listRows<Pick<PersonalRecord, 'exerciseId' | 'exerciseName' | 'kind' | 'value'>>(
+    `WITH maxima AS MATERIALIZED (
+       SELECT exercise_id, (SELECT name FROM exercises WHERE id = exercise_id) AS name, ? AS start_at, ${MAXIMUM_COLUMNS}
+       FROM workout_sessions AS workout CROSS JOIN exercise_summaries ON session_id = workout.id
+       WHERE state = 'finished' AND workout.started_at >= ? AND workout.started_at < ? GROUP BY exercise_id
+     ) ${SELECT_RANGE_RECORDS}`,
+    [startAt, startAt, endAt],
   )
 }

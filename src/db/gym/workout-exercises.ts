@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { ExerciseProgress, ExerciseTargets, WorkoutExercise, WorkoutSession } from '@/domain/gym/workout'
 import { deleteRow, insertRows, updateRow, updateSortOrder } from '@/db/rows'
+import { normalizeText } from '@/domain/text'
 import { buildPreviousSessionQuery, listPreviousSets } from './previous-sets'
 import { listWorkoutSets } from './set-entries'
 
@@ -67,12 +68,16 @@ export async function getNextExerciseSortIndex(executor: SqlExecutor, workoutId:
   return sortIndex
 }
 
+function addSearchText<Row extends Partial<StoredWorkoutExercise>>(row: Row) {
+  return { ...row, searchText: row.note && normalizeText(row.note) }
+}
+
 export function insertWorkoutExercises(executor: SqlExecutor, rows: readonly StoredWorkoutExercise[]) {
-  return insertRows(executor, 'workout_exercises', rows)
+  return insertRows(executor, 'workout_exercises', rows.map(addSearchText))
 }
 
 export function updateWorkoutExercise(executor: SqlExecutor, id: string, changes: Partial<StoredWorkoutExercise>) {
-  return updateRow(executor, 'workout_exercises', id, changes)
+  return updateRow(executor, 'workout_exercises', id, addSearchText(changes))
 }
 
 export function updateWorkoutExerciseOrder(executor: SqlExecutor, orderedIds: readonly string[]) {

@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { SetEntry, Workout, WorkoutSession } from '@/domain/gym/workout'
 import type { Photo } from '@/domain/photo'
 import { deleteRow, insertRows, updateRow } from '@/db/rows'
+import { normalizeText } from '@/domain/text'
 import { groupByParentId, SET_VALUE_COLUMNS, toSetEntry } from './set-entries'
 import { listWorkoutExercises } from './workout-exercises'
 
@@ -59,15 +60,20 @@ export async function getWorkoutWithCurrentSets(executor: SqlExecutor, workout: 
   }
 }
 
+function addSearchText<Session extends Partial<WorkoutSession>>(session: Session) {
+  const { name, note } = session
+  return { ...session, nameSearchText: name && normalizeText(name), noteSearchText: note && normalizeText(note) }
+}
+
 export function insertWorkoutSessions(
   executor: SqlExecutor,
   sessions: readonly Omit<WorkoutSession, 'restEndsAt' | 'restSetId'>[],
 ) {
-  return insertRows(executor, 'workout_sessions', sessions)
+  return insertRows(executor, 'workout_sessions', sessions.map(addSearchText))
 }
 
 export function updateWorkoutSession(executor: SqlExecutor, workoutId: string, changes: Partial<WorkoutSession>) {
-  return updateRow(executor, 'workout_sessions', workoutId, changes)
+  return updateRow(executor, 'workout_sessions', workoutId, addSearchText(changes))
 }
 
 /** Ends the rest when the set that started it was unticked or deleted. */

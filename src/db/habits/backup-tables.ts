@@ -1,5 +1,6 @@
 import type { AreaBackup } from '@/db/backup-table'
 import { z } from 'zod'
+import { deriveSearchText } from '@/db/backup-table'
 import { colorSchema, countSchema, createJsonSchema, flagSchema, idSchema, minuteOfDaySchema, nameSchema, quantitySchema, streakDateSchema, textSchema, weekdaySchema } from '@/domain/column-schemas'
 import { HABIT_ICONS, HABIT_KINDS, HABIT_PERIODS, LINKED_ACTIVITIES, MAX_HABIT_AMOUNT, MAX_HABIT_REMINDER_COUNT } from '@/domain/habits/habit'
 
@@ -39,6 +40,7 @@ export const HABITS_BACKUP: AreaBackup = {
         is_archived: flagSchema,
         sort_index: countSchema.nullable(),
       },
+      derivedColumns: { search_text: deriveSearchText('name') },
     },
     {
       name: 'habit_logs',

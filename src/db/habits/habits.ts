@@ -3,6 +3,7 @@ import type { SqlRow } from '@/db/rows'
 import type { StoredHabit } from '@/domain/habits/habit'
 import { omit } from 'es-toolkit/object/omit'
 import { deleteRow, updateSortOrder, upsertRows } from '@/db/rows'
+import { normalizeText } from '@/domain/text'
 
 const SELECT_HABITS = `
   SELECT id, name, kind, period, target_count AS targetCount, weekdays, past_rules AS pastRules, unit, step,
@@ -42,6 +43,7 @@ export function upsertHabits(executor: SqlExecutor, habits: readonly StoredHabit
     weekdays: habit.weekdays && JSON.stringify(habit.weekdays),
     pastRules: JSON.stringify(habit.pastRules),
     reminderMinutes: JSON.stringify(habit.reminderMinutes),
+    searchText: normalizeText(habit.name),
   })))
 }
 

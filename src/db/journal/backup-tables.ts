@@ -1,20 +1,19 @@
 import type { AreaBackup } from '@/db/backup-table'
 import { z } from 'zod'
-import { defineBackupTable } from '@/db/backup-table'
+import { deriveSearchText } from '@/db/backup-table'
 import { createJsonSchema, dateSchema, idSchema, minuteOfDaySchema, nameSchema, photoPathSchema, textSchema } from '@/domain/column-schemas'
 import { MOODS } from '@/domain/journal/journal-entry'
 import { DEFAULT_TAG_IDS } from '@/domain/journal/journal-tag'
-import { normalizeText } from '@/domain/text'
 
 const entryColumns = { date: dateSchema, minute_of_day: minuteOfDaySchema, mood: z.literal(MOODS), text: textSchema }
 
 export const JOURNAL_BACKUP: AreaBackup = {
   tables: [
-    defineBackupTable({
+    {
       name: 'journal_entries',
       columns: { id: idSchema, ...entryColumns },
-      derivedColumns: { search_text: row => normalizeText(row.text) },
-    }),
+      derivedColumns: { search_text: deriveSearchText('text') },
+    },
     {
       name: 'journal_drafts',
       columns: {

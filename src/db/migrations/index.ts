@@ -24,6 +24,7 @@ import { TRIP_SPLITS_MIGRATION } from './022-trip-splits'
 import { HABIT_HISTORY_MIGRATION } from './023-habit-history'
 import { SEMESTER_MIGRATION } from './024-semester'
 import { IMPORTS_MIGRATION } from './025-imports'
+import { migrateSearchText } from './026-search'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -52,4 +53,5 @@ export const MIGRATIONS: readonly Migration[] = [
   HABIT_HISTORY_MIGRATION,
   SEMESTER_MIGRATION,
   IMPORTS_MIGRATION,
+  migrateSearchText,
 ]

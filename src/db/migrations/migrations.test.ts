@@ -17,6 +17,8 @@ const MIGRATED_NAMES: string[] = [
   'habits.reminder_minute',
   'exercise_catalogue',
   'exercises.search_text',
+  'journal_entries.search_text',
+  'notes.search_text',
   'app_groups.first_unjudged_date',
   'app_groups.restriction',
   'app_groups.pending_change',

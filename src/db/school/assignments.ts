@@ -4,6 +4,7 @@ import type { TimeRange } from '@/domain/date'
 import type { Assignment, AssignmentOverview } from '@/domain/school/school'
 import { listPageRows } from '@/db/paging'
 import { deleteRow, updateRow, upsertRows } from '@/db/rows'
+import { normalizeText } from '@/domain/text'
 import { SUBJECT_COLUMNS } from './subjects'
 
 const SELECT_ASSIGNMENTS = `
@@ -42,7 +43,8 @@ export async function findAssignment(executor: SqlExecutor, assignmentId: string
 }
 
 export function upsertAssignment(executor: SqlExecutor, { id, subjectId, title, dueAt, isDone, reminderLeadMin }: Assignment) {
-  return upsertRows(executor, 'assignments', [{ id, subjectId, title, dueAt, isDone, reminderLeadMin }])
+  const searchText = normalizeText(title)
+  return upsertRows(executor, 'assignments', [{ id, subjectId, title, dueAt, isDone, reminderLeadMin, searchText }])
 }
 
 export function updateAssignmentDone(executor: SqlExecutor, { id, isDone }: Pick<Assignment, 'id' | 'isDone'>) {

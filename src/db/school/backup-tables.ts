@@ -1,6 +1,7 @@
 import type { AreaBackup } from '@/db/backup-table'
 import type { SqlExecutor } from '@/db/database'
 import { z } from 'zod'
+import { deriveSearchText } from '@/db/backup-table'
 import { colorSchema, countSchema, createJsonSchema, dateSchema, flagSchema, idSchema, instantSchema, leadMinSchema, minuteOfDaySchema, nameSchema, quantitySchema, textSchema, weekdaySchema } from '@/domain/column-schemas'
 import { getWeekRange, toLocalDate } from '@/domain/date'
 import { PRESET_SCALES, SCALE_BOUND_RULE, SCALE_KINDS } from '@/domain/school/grade-scale'
@@ -84,6 +85,7 @@ export const SCHOOL_BACKUP: AreaBackup = {
         weight: quantitySchema.nullable(),
         reminder_lead_min: leadMinSchema,
       },
+      derivedColumns: { search_text: deriveSearchText('title') },
     },
     {
       name: 'exam_prep_items',
@@ -92,6 +94,7 @@ export const SCHOOL_BACKUP: AreaBackup = {
     {
       name: 'assignments',
       columns: { ...courseworkColumns, due_at: instantSchema, is_done: flagSchema, reminder_lead_min: leadMinSchema },
+      derivedColumns: { search_text: deriveSearchText('title') },
     },
     {
       name: 'grades',

@@ -5,6 +5,7 @@ import type { Exam, ExamFilter, ExamOverview, PrepItem } from '@/domain/school/s
 import { listPageRows } from '@/db/paging'
 import { deleteRow, insertRows, updateRow, upsertRows } from '@/db/rows'
 import { toInstant } from '@/domain/date'
+import { normalizeText } from '@/domain/text'
 import { findExamGrade, updateGradeTotals } from './grades'
 import { SUBJECT_COLUMNS } from './subjects'
 
@@ -43,7 +44,7 @@ export function findExam(executor: SqlExecutor, examId: string) {
 
 /** The exam's grade, if any, takes its subject and weight. */
 export async function upsertExam(transaction: SqlExecutor, exam: Exam) {
-  await upsertRows(transaction, 'exams', [exam])
+  await upsertRows(transaction, 'exams', [{ ...exam, searchText: normalizeText(exam.title) }])
   const grade = await findExamGrade(transaction, exam.id)
   if (!grade)
     return

@@ -5,7 +5,7 @@ import type { Column } from '@/db/schema'
 import { listColumns } from '@/db/schema'
 import { createRowError } from '@/domain/settings/backup-error'
 import { BACKUP_TABLES } from './backup-tables'
-import { listTableRows } from './table-rows'
+import { listRowIds, listTableRows } from './table-rows'
 
 const TABLES_WITH_BUNDLED_ROWS = BACKUP_TABLES.filter(table => table.bundledCondition)
 
@@ -83,9 +83,11 @@ export async function updateDerivedColumns(scratch: SqlExecutor, table: BackupTa
     return
   const rows = await listTableRows(scratch, table, rowRange)
   const assignments = Object.keys(derivedColumns).map((columnName, index) => `${columnName} = entry.value ->> ${index + 1}`)
-  const entries = rows.map(row => [row.id, ...Object.values(derivedColumns).map(computeValue => computeValue(row))])
+  const rowIds = await listRowIds(scratch, table, rowRange)
+  const derivations = Object.values(derivedColumns)
+  const entries = rows.map((row, rowIndex) => [rowIds[rowIndex], ...derivations.map(computeValue => computeValue(row))])
   await scratch.runStatement(
-    `UPDATE ${name} SET ${assignments.join(', ')} FROM json_each(?) AS entry WHERE ${name}.id = entry.value ->> 0`,
+    `UPDATE ${name} SET ${assignments.join(', ')} FROM json_each(?) AS entry WHERE ${name}.rowid = entry.value ->> 0`,
     [JSON.stringify(entries)],
   )
 }

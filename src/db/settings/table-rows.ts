@@ -38,6 +38,12 @@ export function listTableRows(executor: SqlExecutor, table: BackupTable, { start
   return executor.listRows<TableRow>(buildPageQuery(table), [rowCount, startIndex])
 }
 
+/** The rowids of the rows that `listTableRows` returns, in the same order. */
+export async function listRowIds(executor: SqlExecutor, table: BackupTable, { startIndex, rowCount }: RowRange) {
+  const sql = `SELECT rowid AS rowId ${buildSource(table)} LIMIT ? OFFSET ?`
+  return (await executor.listRows<{ rowId: number }>(sql, [rowCount, startIndex])).map(row => row.rowId)
+}
+
 /** Returns a page's values by column name, which is several times faster than an object per row. It rounds reals. */
 export async function getColumnValues(executor: SqlExecutor, table: BackupTable, { startIndex, rowCount }: RowRange) {
   const arrays = Object.keys(table.columns).map(columnName => `json_group_array(${columnName}) AS ${columnName}`)

@@ -1,9 +1,8 @@
 import type { AreaBackup } from '@/db/backup-table'
 import { z } from 'zod'
-import { defineBackupTable } from '@/db/backup-table'
+import { deriveSearchText } from '@/db/backup-table'
 import { countSchema, createJsonSchema, idSchema, nameSchema } from '@/domain/column-schemas'
 import { DEFAULT_LIST_ID, OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
-import { normalizeText } from '@/domain/text'
 
 export const SHOPPING_BACKUP: AreaBackup = {
   tables: [
@@ -21,7 +20,7 @@ export const SHOPPING_BACKUP: AreaBackup = {
       },
       hasDefaultRows: true,
     },
-    defineBackupTable({
+    {
       name: 'shopping_items',
       columns: {
         id: idSchema,
@@ -32,7 +31,7 @@ export const SHOPPING_BACKUP: AreaBackup = {
         state: z.enum(['unchecked', 'checked', 'cleared']),
         added_count: countSchema,
       },
-      derivedColumns: { search_text: row => normalizeText(row.name) },
-    }),
+      derivedColumns: { search_text: deriveSearchText('name') },
+    },
   ],
 }

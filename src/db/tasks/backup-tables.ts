@@ -1,5 +1,6 @@
 import type { AreaBackup } from '@/db/backup-table'
 import { REPEAT_COLUMN_SCHEMAS } from '@/db/agenda/backup-tables'
+import { deriveSearchText } from '@/db/backup-table'
 import { dateSchema, idSchema, instantSchema, leadMinSchema, minuteOfDaySchema, nameSchema } from '@/domain/column-schemas'
 
 export const TASKS_BACKUP: AreaBackup = {
@@ -15,5 +16,6 @@ export const TASKS_BACKUP: AreaBackup = {
       reminder_lead_min: leadMinSchema,
       done_at: instantSchema.nullable(),
     },
+    derivedColumns: { search_text: deriveSearchText('title') },
   }],
 }

@@ -7,6 +7,7 @@ import { listPageRows } from '@/db/paging'
 import { parseWeekdays, REPEAT_COLUMNS } from '@/db/repeat-columns'
 import { deleteRow, upsertRows } from '@/db/rows'
 import { toTimeRange } from '@/domain/date'
+import { normalizeText } from '@/domain/text'
 
 const TASK_COLUMNS = `id, series_id AS seriesId, title, due_date AS dueDate, due_minute AS dueMinute,
   reminder_lead_min AS reminderLeadMin, done_at AS doneAt, ${REPEAT_COLUMNS}`
@@ -73,7 +74,9 @@ export async function findDoneOccurrence(executor: SqlExecutor, seriesId: string
 }
 
 export function upsertTasks(executor: SqlExecutor, tasks: readonly Task[]) {
-  return upsertRows(executor, 'tasks', tasks.map(task => ({ ...task, weekdays: JSON.stringify(task.weekdays) })))
+  return upsertRows(executor, 'tasks', tasks.map(task => (
+    { ...task, weekdays: JSON.stringify(task.weekdays), searchText: normalizeText(task.title) }
+  )))
 }
 
 /** The done occurrences of a task that no longer repeats become single tasks. */

@@ -1,6 +1,7 @@
 import type { AreaBackup } from '@/db/backup-table'
 import { EXPENSE_CATEGORIES, expenseSplitSchema, MAX_AMOUNT_MINOR_UNITS, TRIP_RECORD_KINDS, TRIP_RECORD_SCHEMAS } from '@contracts/trips'
 import { z } from 'zod'
+import { deriveSearchText } from '@/db/backup-table'
 import { createJsonSchema, dateSchema, flagSchema, idSchema, nameSchema } from '@/domain/column-schemas'
 import { insertAllTripTotals } from './trip-totals'
 
@@ -37,6 +38,7 @@ export const TRIPS_BACKUP: AreaBackup = {
         album_id: idSchema.nullable(),
         packing_note_id: idSchema.nullable(),
       },
+      derivedColumns: { search_text: deriveSearchText('name') },
     },
     { name: 'trip_members', columns: { trip_id: idSchema, id: idSchema, name: nameSchema, is_removed: flagSchema } },
     {
@@ -52,6 +54,7 @@ export const TRIPS_BACKUP: AreaBackup = {
         split: createJsonSchema(expenseSplitSchema),
         ...moneyColumns,
       },
+      derivedColumns: { search_text: deriveSearchText('description') },
       rules: {
         'the shares sum to the amount': `amount_minor_units IS (SELECT sum(share.amount_minor_units) ${FROM_SHARES})`,
         'the shares have its currency': `NOT EXISTS (SELECT 1 ${FROM_SHARES} AND share.currency_code <> expenses.currency_code)`,

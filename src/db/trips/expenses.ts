@@ -4,6 +4,7 @@ import type { SqlRow } from '@/db/rows'
 import type { SqlValue } from '@/platform/sql-driver'
 import { PAGE_SIZE } from '@/config/limits'
 import { insertRows, upsertRows } from '@/db/rows'
+import { normalizeText } from '@/domain/text'
 import { updateTotalsAround } from './trip-totals'
 
 export interface StoredExpense extends Expense {
@@ -48,7 +49,8 @@ async function upsertExpenseRows(transaction: SqlExecutor, tripId: string, expen
   await upsertRows(transaction, 'expenses', expenses.map((expense) => {
     const { id, kind, description, date, payerId, amountMinorUnits, currencyCode, category } = expense
     const split = JSON.stringify(expense.split)
-    return { tripId, id, kind, description, date, payerId, amountMinorUnits, currencyCode, category, split }
+    const searchText = normalizeText(description)
+    return { tripId, id, kind, description, date, payerId, amountMinorUnits, currencyCode, category, split, searchText }
   }))
   await transaction.runStatement(
     'DELETE FROM expense_shares WHERE trip_id = ? AND expense_id IN (SELECT value FROM json_each(?))',

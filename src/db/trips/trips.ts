@@ -6,6 +6,7 @@ import type { LocalTripFields, Trip, TripMember, TripOverview } from '@/domain/t
 import { PAGE_SIZE } from '@/config/limits'
 import { updateImportRecordId } from '@/db/import/import-records'
 import { deleteRow, updateRow, upsertRows } from '@/db/rows'
+import { normalizeText } from '@/domain/text'
 
 export interface StoredTrip extends TripOverview {
   /** Together, the cursor of the list. */
@@ -88,7 +89,9 @@ export async function findTrip(executor: SqlExecutor, tripId: string): Promise<T
 }
 
 export function upsertTrip(executor: SqlExecutor, id: string, { name, startDate, endDate, countryCodes }: TripDetails) {
-  return upsertRows(executor, 'trips', [{ id, name, startDate, endDate, countryCodes: JSON.stringify(countryCodes) }])
+  return upsertRows(executor, 'trips', [
+    { id, name, startDate, endDate, countryCodes: JSON.stringify(countryCodes), searchText: normalizeText(name) },
+  ])
 }
 
 export function updateLocalTripFields(

@@ -30,6 +30,7 @@ export interface AgendaItem {
   color: SwatchName
   isDone?: boolean
   checkTarget?: CheckTarget
+  routineId?: string
   /** The earlier date on which an overdue task was due. */
   missedDate?: LocalDate
   /** An event of the phone's calendars has none. */

@@ -1,4 +1,5 @@
 export const CARD_TYPES = [
+  'today',
   'streaks',
   'habits',
   'exam',
@@ -33,7 +34,31 @@ export type ShortcutType = typeof SHORTCUT_TYPES[number]
 export const METRIC_TYPES = ['workoutCount', 'volume', 'cardioTime', 'studyTime', 'screenTime'] as const
 export type MetricType = typeof METRIC_TYPES[number]
 
-export type DashboardItemType = CardType | ShortcutType | MetricType
+/** Times are in seconds and volume is in kg. */
+export type ActivityTotals = Record<MetricType | 'doneTaskCount', number>
+
+/** The areas that can have a tab. More lists those that have none, in this order. */
+export const TAB_AREAS = [
+  'gym',
+  'focus',
+  'habits',
+  'study',
+  'school',
+  'agenda',
+  'tasks',
+  'goals',
+  'journal',
+  'shopping',
+  'trips',
+  'notes',
+  'albums',
+] as const
+export type TabArea = typeof TAB_AREAS[number]
+
+export const FIRST_STEPS = ['plan', 'habit', 'challenge', 'import', 'restore'] as const
+export type FirstStep = typeof FIRST_STEPS[number]
+
+export type DashboardItemType = CardType | ShortcutType | MetricType | TabArea
 
 const STUDIES_ITEM_TYPES: readonly DashboardItemType[] = ['exam', 'study', 'school', 'studyTime']
 

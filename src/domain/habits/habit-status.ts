@@ -22,6 +22,11 @@ export function computeHabitStatus(
   }
 }
 
+/** A weekly or monthly habit is done for the day with any log. */
+export function isDoneToday({ habit, todayCount, isPeriodMet }: HabitStatus): boolean {
+  return habit.kind === 'habit' && todayCount > 0 && (habit.period !== 'daily' || isPeriodMet)
+}
+
 /** Adds `change.count`, which can be negative, to the log of `change.date`. */
 export function addLogCount(habitLogs: readonly DailyCount[], change: DailyCount): DailyCount[] {
   const count = roundAmount(getLogCount(habitLogs, change.date) + change.count)

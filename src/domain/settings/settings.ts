@@ -1,6 +1,7 @@
 import type { MeasurementSystem } from '@/domain/units'
 import { z } from 'zod'
-import { CARD_TYPES, METRIC_TYPES, SHORTCUT_TYPES } from '@/domain/dashboard/layout'
+import { CARD_TYPES, FIRST_STEPS, METRIC_TYPES, SHORTCUT_TYPES, TAB_AREAS } from '@/domain/dashboard/layout'
+import { DEFAULT_TAB_AREAS } from '@/domain/dashboard/tabs'
 import { DEFAULT_LIST_ID } from '@/domain/shopping/shopping-list'
 import { DISTANCE_UNITS, UNITS_BY_MEASUREMENT_SYSTEM, WEIGHT_UNITS } from '@/domain/units'
 
@@ -32,9 +33,17 @@ export const settingsSchema = z.object({
   /** '' greets by the time of day. */
   greeting: z.string().max(MAX_GREETING_LENGTH).default(''),
   /** Each dashboard list holds the visible items, in order. */
-  dashboardCards: z.array(z.enum(CARD_TYPES)).default(['streaks', 'habits', 'exam', 'lastWorkout', 'screenTime', 'metrics']),
+  dashboardCards: z.array(z.enum(CARD_TYPES))
+    .default(['today', 'streaks', 'habits', 'exam', 'lastWorkout', 'screenTime', 'metrics']),
   dashboardShortcuts: z.array(z.enum(SHORTCUT_TYPES)).default(['workout', 'study', 'journal', 'shopping']),
   dashboardMetrics: z.array(z.enum(METRIC_TYPES)).default(['workoutCount', 'volume', 'studyTime', 'screenTime']),
+  /** The tabs between Home and More. */
+  tabAreas: z.array(z.enum(TAB_AREAS))
+    .length(DEFAULT_TAB_AREAS.length)
+    .refine(areas => new Set(areas).size === areas.length, 'tabAreas must be distinct')
+    .default(DEFAULT_TAB_AREAS),
+  /** The steps that Home still offers. Onboarding fills it. */
+  firstSteps: z.array(z.enum(FIRST_STEPS)).default([]),
   /** The last verified copy, or share that the user has confirmed. */
   lastExportAt: z.int().nullable().default(null),
   /** When the first record was found or the export suggestion was last dismissed. null until there is a record. */

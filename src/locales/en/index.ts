@@ -17,7 +17,9 @@ import journal from './journal.json'
 import measurements from './measurements.json'
 import notes from './notes.json'
 import onboarding from './onboarding.json'
+import review from './review.json'
 import school from './school.json'
+import search from './search.json'
 import settings from './settings.json'
 import shopping from './shopping.json'
 import study from './study.json'
@@ -44,7 +46,9 @@ export const en = {
   measurements,
   notes,
   onboarding,
+  review,
   school,
+  search,
   settings,
   shopping,
   study,

@@ -18,6 +18,7 @@ export async function loadRoutineItems(executor: SqlExecutor, dateRange: DateRan
     detail: '',
     color: 'orange',
     isDone: isLastDoneOn(routine, date),
-    target: { name: 'Tabs', params: { screen: 'Gym' } },
+    routineId: routine.id,
+    target: { name: 'Gym' },
   })))
 }

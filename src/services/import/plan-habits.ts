@@ -129,7 +129,7 @@ export async function planHabits(context: ServiceContext, file: LoopFile): Promi
     },
     duplicateCount: sumBy(plannedHabits, planned => planned.duplicateCount),
     skipLog: file.skipLog,
-    target: { name: 'Tabs', params: { screen: 'Habits' } },
+    target: { name: 'Habits' },
     notices: compact(newHabits.map(formatRuleNotice)),
     async storeRows(writer) {
       const { transaction, insertRecords, storeInBatches } = writer

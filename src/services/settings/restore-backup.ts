@@ -52,7 +52,8 @@ export async function restoreBackup(context: ServiceContext, backup: StagedBacku
       for (const { completeRestore } of AREA_BACKUPS)
         await completeRestore?.(transaction, exportedAt)
       await reconcileRestoredFocus(context, transaction, exportedAt)
-      await upsertPendingSettings(transaction, { ...backup.settings, isOnboardingComplete: true, lastExportAt: exportedAt })
+      const settings = { ...backup.settings, isOnboardingComplete: true, firstSteps: [], lastExportAt: exportedAt }
+      await upsertPendingSettings(transaction, settings)
     })
   }
   finally {

@@ -15,6 +15,7 @@ import { useClockValue } from '@/hooks/use-clock'
 import { useServices } from '@/hooks/use-services'
 import { Countdown } from './countdown'
 import { PauseLayout } from './pause-layout'
+import { SuggestionCard } from './suggestion-card'
 
 interface LimitPauseProps {
   pause: Pause
@@ -42,6 +43,7 @@ export function LimitPause({ pause, onUnlock }: LimitPauseProps) {
         </>
       )}
     >
+      <SuggestionCard request={pause.request} shownAt={shownAt} />
       <Card>
         {pause.groups.map(group => (
           <TodayUse key={group.id} group={group}>
