@@ -23,7 +23,7 @@ async function queryDatabase<Row extends QueryResultRow>(connectionString: strin
 export async function createTestDatabase() {
   const adminUrl = process.env.DATABASE_URL
   if (!adminUrl)
-    throw new Error('DATABASE_URL is not set. It must name a PostgreSQL role that can create databases; see docs/server.md.')
+    throw new Error('DATABASE_URL is not set. It must name a PostgreSQL role that can create databases.')
   const name = `daykeel_test_${randomBytes(8).toString('hex')}`
   const url = Object.assign(new URL(adminUrl), { pathname: name }).href
   await queryDatabase(adminUrl, `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`)

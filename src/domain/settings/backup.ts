@@ -5,7 +5,7 @@ import { z } from 'zod'
 import { instantSchema } from '@/domain/column-schemas'
 import { BackupError } from './backup-error'
 
-/** docs/backup.md describes the format. */
+/** docs/development/backup-format.md describes the format. */
 export const BACKUP_FORMAT_VERSION = 2
 
 export const MANIFEST_PATH = 'manifest.json'

@@ -32,7 +32,7 @@ beforeEach(async () => {
   benContext = await createSignedInContext(server.getSettings(), friends.ben)
 })
 
-/** Dumps the database now, and returns the function that restores the dump as docs/server.md describes. */
+/** Dumps the database now, and returns the function that restores it as docs/development/server.md describes. */
 function dumpServer() {
   const { url, queryRows } = server.getDatabase()
   const dump = execFileSync('pg_dump', ['--format=custom', url])
