@@ -34,9 +34,10 @@ function listKeys<Row extends object>(row: Row) {
  * because each parameter is a native call on a phone.
  */
 function buildRowSource<Row extends object & RowValues<Row>>(rows: readonly Row[], keys: readonly (keyof Row & string)[]) {
-  const valueLists = rows.map(row => keys.map(key => toSqlValue(row[key])))
+  const valueLists = rows.map(row => keys.map(key => row[key]))
   if (valueLists.length === 1)
-    return { sql: `SELECT ${keys.map(key => `? AS ${toColumnName(key)}`).join(', ')}`, params: valueLists[0] }
+    return { sql: `SELECT ${keys.map(key => `? AS ${toColumnName(key)}`).join(', ')}`, params: valueLists[0]!.map(toSqlValue) }
+  // In a JSON array, undefined becomes null. `->>` reads true and false as 1 and 0.
   const columns = keys.map((key, keyIndex) => `value ->> ${keyIndex} AS ${toColumnName(key)}`)
   // Without a WHERE clause, SQLite parses a following ON CONFLICT as a join constraint.
   return { sql: `SELECT ${columns.join(', ')} FROM json_each(?) WHERE TRUE`, params: [JSON.stringify(valueLists)] }

@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit/promise/delay'
 
-const MAX_BLOCKING_MS = 30
+const MAX_BLOCKING_MS = 40
 
 let lastYieldMs = 0
 

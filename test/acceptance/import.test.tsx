@@ -159,6 +159,17 @@ describe('undo', () => {
     expect(await findLastWorkout(context.database)).toBeNull()
   })
 
+  it('stops reporting the success of an undone import', async () => {
+    await previewDocument(readSample('splitwise.csv'))
+    await pressAndWait('button', 'Import')
+    expect(screen.getByText(/^Imported:/)).toBeOnTheScreen()
+
+    await pressButton('Undo: splitwise.csv')
+    await pressButton('Undo import')
+
+    expect(screen.queryByText(/^Imported:/)).toBeNull()
+  })
+
   it('names what the user has added since', async () => {
     const { id: workoutId, exercises } = await loadWorkout(context, (await findLastWorkout(context.database))!.id)
     await addSet(context, { workoutId, workoutExerciseId: exercises[0]!.id })

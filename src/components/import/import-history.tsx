@@ -1,4 +1,3 @@
-import type { StoredImport } from '@/domain/import/import'
 import type { ImportPlan } from '@/services/import/import-file'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
@@ -26,10 +25,11 @@ export function ImportHistory({ fileError, appliedPlan }: { fileError: Error | n
   const { t } = useTranslation('import')
   const formatCounts = useCountFormatter()
   const openTarget = useOpenTarget()
+  const importsQuery = useImportsQuery()
   const header = (
     <>
       {fileError && <Notice icon="alert-circle-outline" tone="danger" message={getErrorMessage(fileError)} />}
-      {appliedPlan && (
+      {appliedPlan && importsQuery.data?.[0]?.id === appliedPlan.id && (
         <Notice
           icon="checkmark-circle-outline"
           tone="success"
@@ -47,8 +47,8 @@ export function ImportHistory({ fileError, appliedPlan }: { fileError: Error | n
     </>
   )
   return (
-    <List<StoredImport>
-      query={useImportsQuery()}
+    <List
+      query={importsQuery}
       header={header}
       scrollResetKey={fileError?.message}
       renderItem={storedImport => <ImportCard storedImport={storedImport} />}

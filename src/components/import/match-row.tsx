@@ -1,11 +1,11 @@
-import type { ExerciseMatch, ExerciseTarget } from '@/domain/import/workouts/match-exercises'
+import type { ExerciseTarget } from '@/domain/import/workouts/match-exercises'
+import type { PlannedMatch } from '@/services/import/import-plan'
 import { uniq } from 'es-toolkit/array/uniq'
-import { sum } from 'es-toolkit/math/sum'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 
-export function MatchRow({ match, onPress }: { match: ExerciseMatch, onPress: () => void }) {
+export function MatchRow({ match, onPress }: { match: PlannedMatch, onPress: () => void }) {
   const { t } = useTranslation('import')
 
   function formatTarget(target: ExerciseTarget | null): string {
@@ -17,7 +17,7 @@ export function MatchRow({ match, onPress }: { match: ExerciseMatch, onPress: ()
   }
 
   const details = [
-    t('amounts.sets', { count: sum(Object.values(match.setCountByShape)) }),
+    match.newSetCount > 0 ? t('amounts.sets', { count: match.newSetCount }) : t('matches.noNewSets'),
     ...uniq(Object.values(match.targetByShape).map(formatTarget)),
   ]
   return <Card isList><ListRow title={match.name} subtitle={details.join(' · ')} hasChevron onPress={onPress} /></Card>

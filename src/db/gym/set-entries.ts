@@ -64,6 +64,25 @@ export function insertSetEntries(executor: SqlExecutor, rows: readonly SetEntryR
   return insertRows(executor, 'set_entries', rows)
 }
 
+export interface DoneSetGroup {
+  workoutExerciseId: string
+  doneAt: number
+  sets: readonly Omit<SetEntry, 'id' | 'doneAt'>[]
+}
+
+/** Inserts many sets, and binds what a group shares only once. A set's ID is that of its exercise, a dot and its index. */
+export async function insertDoneSetGroups(executor: SqlExecutor, groups: readonly DoneSetGroup[]) {
+  const tuples = groups.map(({ workoutExerciseId, doneAt, sets }) =>
+    [workoutExerciseId, doneAt, sets.map(set => [set.setType, set.weightKg, set.reps, set.durationSec, set.rpe])])
+  await executor.runStatement(
+    `WITH parent (id, done_at, sets) AS MATERIALIZED (SELECT value ->> 0, value ->> 1, value -> 2 FROM json_each(?))
+     INSERT INTO set_entries (id, workout_exercise_id, sort_index, done_at, set_type, weight_kg, reps, duration_sec, rpe)
+     SELECT parent.id || '.' || key, parent.id, key, done_at, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+     FROM parent, json_each(sets)`,
+    [JSON.stringify(tuples)],
+  )
+}
+
 export function updateSetEntry(executor: SqlExecutor, setId: string, changes: Partial<SetEntry>) {
   return updateRow(executor, 'set_entries', setId, changes)
 }

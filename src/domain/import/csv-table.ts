@@ -1,4 +1,5 @@
 import type { ChunkReader, ImportSource } from './import'
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp'
 import Papa from 'papaparse'
 import { tokenizeText } from '@/domain/text'
 import { assertWithinCountLimit, InvalidFileError, InvalidRowError } from './import-error'
@@ -34,18 +35,45 @@ export function parseLeadingLines(text: string): CsvLine[] {
   })
 }
 
-/** Parses the rows that end within `text`. `length` is the number of characters that they occupy. */
+function hasText(cell: string): boolean {
+  return cell.trim() !== ''
+}
+
+/**
+ * Removes the quotes when no cell needs them. Strong and Hevy quote every text, and Papa Parse is several times faster
+ * for a text without any quote.
+ */
+function removeOptionalQuotes(lines: string, delimiter: string): string {
+  const separators = `${escapeRegExp(delimiter)}\n`
+  const quotedCellPattern = new RegExp(`"(?<![^${separators}]")([^"${separators}]*)"(?=[${separators}])`, 'g')
+  const unquotedLines = lines.replace(quotedCellPattern, '$1')
+  return unquotedLines.includes('"') ? lines : unquotedLines
+}
+
+/** Parses the rows that end within `text`, and returns those that are not blank. */
 function parseCompleteRows(text: string, delimiter: string, firstRowNumber: number) {
-  const config = { delimiter, newline: '\n' } as const
-  const lines = text.slice(0, text.lastIndexOf('\n') + 1)
-  const { data, errors: [error] } = Papa.parse<string[]>(lines, config)
-  // The last row is the empty one after the final line break, or has an open quoted cell.
-  const rows = data.slice(0, -1)
-  if (!error)
-    return { rows, length: lines.length }
-  if (error.code !== 'MissingQuotes')
-    throw new InvalidFileError('quotes', { rowNumber: firstRowNumber + (error.row ?? 0) })
-  return { rows, length: rows.length === 0 ? 0 : Papa.parse(lines, { ...config, preview: rows.length }).meta.cursor }
+  const rows: CsvRow[] = []
+  let rowNumber = firstRowNumber
+  let length = 0
+  const endIndex = text.lastIndexOf('\n') + 1
+  const lines = removeOptionalQuotes(text.slice(0, endIndex), delimiter)
+  Papa.parse<string[]>(lines, {
+    delimiter,
+    newline: '\n',
+    step({ data: cells, errors, meta }) {
+      // The last row is the empty one after the final line break, or has a quoted cell that continues after `text`.
+      if (meta.cursor === length || errors[0]?.code === 'MissingQuotes')
+        return
+      if (errors.length > 0)
+        throw new InvalidFileError('quotes', { rowNumber })
+      if (cells.some(hasText))
+        rows.push({ rowNumber, cells })
+      rowNumber++
+      length = meta.cursor
+    },
+  })
+  // Whatever `step` refers to stays in memory until a full garbage collection, so the rows are moved out.
+  return { rows: rows.splice(0), rowCount: rowNumber - firstRowNumber, remainingText: lines.slice(length) + text.slice(endIndex) }
 }
 
 /** Reads the rows below `header` one chunk at a time, so that the text of the whole file is never in memory. */
@@ -62,12 +90,12 @@ export function openCsvTable(readChunk: ChunkReader, header: CsvLine): CsvTable 
     // A final carriage return stays, because its line feed can be in the next chunk.
     const text = `${pendingText ?? ''}${chunk ?? '\n'}`.replace(/\r\n|\r(?!$)/g, '\n')
     const body = pendingText === null ? text.split('\n').slice(header.lineIndex + 1).join('\n') : text
-    const { rows, length } = parseCompleteRows(body, header.delimiter, nextRowNumber)
-    const numberedRows = rows.map(cells => ({ rowNumber: nextRowNumber++, cells }))
-    pendingText = body.slice(length)
+    const { rows, rowCount, remainingText } = parseCompleteRows(body, header.delimiter, nextRowNumber)
+    nextRowNumber += rowCount
+    pendingText = remainingText
     if (pendingText.length > (hasEnded ? 0 : MAX_ROW_LENGTH))
       throw new InvalidFileError('quotes', { rowNumber: nextRowNumber })
-    return numberedRows.filter(({ cells }) => cells.some(cell => cell.trim() !== ''))
+    return rows
   }
 
   return { header, readRows }

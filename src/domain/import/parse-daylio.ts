@@ -31,7 +31,7 @@ export interface DaylioFile {
 }
 
 const HEADER_NAMES = ['full date', 'year', 'date', 'weekday', 'time', 'mood', 'activities', 'note title', 'note']
-const MAX_ROW_COUNT = 50_000
+const MAX_ROW_COUNT = 30_000
 const MAX_MOOD_LABEL_COUNT = 100
 const MAX_TAG_COUNT = 2000
 

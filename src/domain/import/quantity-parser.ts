@@ -35,18 +35,19 @@ function toQuantity(value: number, text: string): number | null {
   return value || null
 }
 
-/** Caching parsers for numeric cells. Each returns null for a blank or 0, which exports use for "none". */
+/** Caching parsers for numeric cells. Each returns null for a missing cell, a blank or 0, which exports use for "none". */
 export function createQuantityParser(decimalSeparator: string) {
-  const parseSignedQuantity = memoize((text: string) => toQuantity(parseSignedNumber(text, decimalSeparator), text))
+  const parseSignedQuantity = memoize((text: string = '') => toQuantity(parseSignedNumber(text.trim(), decimalSeparator), text))
 
-  const parseQuantity = memoize((text: string) => {
+  const parseQuantity = memoize((text: string = '') => {
     if (MINUS_SIGN.test(text))
       throw new InvalidRowError('invalidNumber', text)
     return parseSignedQuantity(text)
   })
 
   /** Reads `90`, `0:01:30`, `1h 5m` and `35min`. */
-  const parseDurationSec = memoize((text: string) => {
+  const parseDurationSec = memoize((cell: string = '') => {
+    const text = cell.trim()
     if (/^\d+(?::\d\d){1,2}$/.test(text))
       return toQuantity(text.split(':').reduce((totalSec, part) => totalSec * 60 + Number(part), 0), text)
     if (/^(?:\d+ ?(?:[hms]|min) ?)+$/.test(text)) {

@@ -9,7 +9,7 @@ import { findExerciseIdByName, listCatalogueNameKeys, listCustomExerciseIds, lis
 import { listExistingRecords } from '@/db/import/import-records'
 import { toLiteralNameKey } from '@/domain/gym/exercise-names'
 import { isReliableMatch } from '@/domain/import/workouts/library-match'
-import { listShapes, matchExercises, toMatchKey } from '@/domain/import/workouts/match-exercises'
+import { matchExercises, toMatchKey } from '@/domain/import/workouts/match-exercises'
 import { i18n } from '@/lib/i18n'
 import { yieldIfDue } from '@/lib/yield'
 
@@ -32,7 +32,7 @@ async function loadLibraryMatches(executor: SqlExecutor, sourceExercises: readon
 }
 
 async function loadPreviousTargets(executor: SqlExecutor, { source, sourceExercises }: WorkoutFile) {
-  const matchKeys = sourceExercises.flatMap(exercise => listShapes(exercise).map(shape => toMatchKey(exercise, shape)))
+  const matchKeys = sourceExercises.flatMap(exercise => exercise.shapes.map(shape => toMatchKey(exercise, shape)))
   const records = (await listExistingRecords(executor, 'exerciseMatch', matchKeys)).filter(record => record.source === source)
   return new Map(await loadExercisesByKey(executor, records.map(record => [record.sourceKey, record.recordId])))
 }

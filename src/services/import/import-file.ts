@@ -24,6 +24,8 @@ import { planWorkouts } from './plan-workouts'
 
 /** What importing a file with `choices` would store. */
 export interface ImportPlan extends SourcePlan {
+  /** The ID that the stored import gets. */
+  id: string
   file: ParsedFile
   fileName: string
   choices: ImportChoices
@@ -56,7 +58,8 @@ export async function revisePlan(
   const previousImportIds = await listImportIds(context.database)
   const sourcePlan = await planSource(context, file, fileName, choices)
   const counts = pickBy(sourcePlan.counts, Boolean)
-  return { ...sourcePlan, counts, isEmpty: Object.keys(counts).length === 0, file, fileName, choices, previousImportIds }
+  const isEmpty = Object.keys(counts).length === 0
+  return { ...sourcePlan, id: context.generateId(), counts, isEmpty, file, fileName, choices, previousImportIds }
 }
 
 function translateFileError({ code, values }: InvalidFileError): string {
@@ -99,7 +102,7 @@ function createImportWriter(transaction: SqlExecutor, importId: string, onProgre
 
 /** Stores `plan` in one transaction, as an import that can be undone. An empty plan stores nothing. */
 export async function applyImport(context: ServiceContext, plan: ImportPlan, onProgress: ProgressListener = noop) {
-  const { file: { source }, fileName, counts } = plan
+  const { id, file: { source }, fileName, counts } = plan
   if (plan.isEmpty)
     return
   if (plan.hasOpenQuestions)
@@ -107,7 +110,6 @@ export async function applyImport(context: ServiceContext, plan: ImportPlan, onP
   await commitWrite(context, listImportChanges(source), async (transaction) => {
     if (!isEqual(await listImportIds(transaction), plan.previousImportIds))
       throw new UserFacingError('plan.previousImportIds is outdated', i18n.t('outdatedPlan', { ns: 'import' }))
-    const id = context.generateId()
     await insertImport(transaction, { id, source, fileName, importedAt: context.clock.getNow(), counts })
     await plan.storeRows(createImportWriter(transaction, id, onProgress))
   })

@@ -39,6 +39,10 @@ export interface UnitQuestion {
   value: number
 }
 
+export interface PlannedMatch extends ExerciseMatch {
+  newSetCount: number
+}
+
 /** What one format's planner decides. */
 export interface SourcePlan {
   counts: ImportCounts
@@ -50,7 +54,7 @@ export interface SourcePlan {
   /** True until the user has chosen every unit and mood that the file leaves open. */
   hasOpenQuestions?: boolean
   unitQuestions?: UnitQuestion[]
-  exerciseMatches?: ExerciseMatch[]
+  exerciseMatches?: PlannedMatch[]
   unknownMoods?: { label: string, entryCount: number }[]
   derivedTerms?: DerivedTerm[]
   /** Translated remarks on the result. */

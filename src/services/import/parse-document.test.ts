@@ -61,6 +61,12 @@ describe('export formats', () => {
     expect((await listFixtureSets('strong-mixed-units.csv'))[0]?.note).toBe('Belt on\nPins at 7')
   })
 
+  it.each(['a,",b', '"', 'a,"b",c', 'plain'])('keeps the quoted note %s', async (note) => {
+    const { workouts } = await parseLines(`${STRONG_HEADER},Notes`, `${STRONG_ROW},"${note.replaceAll('"', '""')}"`)
+
+    expect(workouts).toMatchObject([{ sets: [{ note }] }])
+  })
+
   it('unescapes a line break in a note', async () => {
     const { workouts } = await parseLines(`${STRONG_HEADER},Notes`, String.raw`${STRONG_ROW},Belt on\nPins at 7`)
 

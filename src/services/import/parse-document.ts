@@ -21,7 +21,7 @@ import { assertWithinSizeLimit, openTextFile, readAllChunks } from './text-file'
 
 export type ParsedFile = WorkoutFile | LoopFile | DaylioFile | SplitwiseFile | CalendarFile
 
-const MAX_SIZES_MB = { workouts: 50, daylio: 20, splitwise: 5, icalendar: 10 }
+const MAX_SIZES_MB = { workouts: 50, daylio: 10, splitwise: 5, icalendar: 10 }
 const ZIP_SIGNATURE = 'PK\u0003\u0004'
 
 function parseCsv(context: ServiceContext, { firstChunk, readChunk }: TextFile, sizeBytes: number): Promise<ParsedFile> {

@@ -21,6 +21,8 @@ import { forEachYielding } from '@/lib/yield'
 
 /** A group that lasts longer is a household, which should not fill the agenda. */
 const MAX_DATED_TRIP_DAY_COUNT = 60
+/** An expense has up to 50 shares. */
+const EXPENSE_BATCH_SIZE = 50
 
 /**
  * Finds the trip that an earlier export of the group became. `hasDiverged` is true when each has expenses that the other
@@ -98,7 +100,7 @@ export async function planTrip(context: ServiceContext, file: SplitwiseFile, fil
         await upsertExpenses(transaction, tripId, batch)
         await upsertChanges(transaction, tripId, batch.map(({ id }) => ({ recordKind: 'expense', recordId: id })))
         await insertRecords('expense', batch.map(({ id, sourceKey }) => ({ recordId: id, sourceKey })))
-      })
+      }, EXPENSE_BATCH_SIZE)
     },
   }
 }

@@ -10,13 +10,14 @@ import { chunk } from 'es-toolkit/array/chunk'
 import { compact } from 'es-toolkit/array/compact'
 import { maxBy } from 'es-toolkit/array/maxBy'
 import { uniq } from 'es-toolkit/array/uniq'
+import { range } from 'es-toolkit/math/range'
 import { findCardioSession } from '@/db/cardio/cardio-sessions'
 import { listSetsWithExercise } from '@/db/gym/set-entries'
 import { listExistingRecords } from '@/db/import/import-records'
 import { createSkipLog, processOrSkipRow } from '@/domain/import/import-error'
 import { listAddedSets, sumSetCounts } from '@/domain/import/workouts/added-sets'
-import { groupSets, listMatchedSets, validateWorkoutSize } from '@/domain/import/workouts/set-mapping'
-import { yieldIfDue } from '@/lib/yield'
+import { countRunSets, groupSets, listMatchedRuns, listMatchedSets, validateWorkoutSize } from '@/domain/import/workouts/set-mapping'
+import { forEachYielding, yieldIfDue } from '@/lib/yield'
 import { loadExerciseMatches } from './exercise-matches'
 import { LOOKUP_BATCH_SIZE } from './new-items'
 import { storeWorkouts } from './store-workouts'
@@ -54,25 +55,34 @@ async function loadStoredSets(executor: SqlExecutor, { workoutId, cardioSessionI
   ))]
 }
 
-/** Calls `onWorkout` for each workout that has sets which are not stored yet. Returns the number of the others. */
+async function generateDescendingIds(generateId: () => string, idCount: number): Promise<string[]> {
+  const ids: string[] = []
+  await forEachYielding(range(idCount), () => ids.push(generateId()))
+  return ids.sort().reverse()
+}
+
+/** Calls `onWorkout` for each new workout, and for each known one with `addedSets`. Returns the number of the others. */
 async function forEachNewWorkout(
-  executor: SqlExecutor,
+  { database, generateId }: ServiceContext,
   workouts: readonly ImportedWorkout[],
   listSets: (workout: ImportedWorkout) => MatchedSet[],
-  onWorkout: (planned: PlannedWorkout, newSets: MatchedSet[]) => void,
+  onWorkout: (planned: PlannedWorkout, addedSets?: MatchedSet[]) => void,
 ): Promise<number> {
+  // Ascending IDs append to the indexes, which is faster than inserting at random positions.
+  const newIds = await generateDescendingIds(generateId, workouts.length)
   let duplicateCount = 0
   for (const batch of chunk(workouts, LOOKUP_BATCH_SIZE)) {
-    const knownByKey = await loadKnownWorkouts(executor, batch)
+    const knownByKey = await loadKnownWorkouts(database, batch)
     for (const workout of batch) {
       const known = knownByKey.get(workout.sourceKey)
       if (!known) {
-        onWorkout({ workout, storedWorkoutId: null, setIndexes: null }, listSets(workout))
+        onWorkout({ workout, id: newIds.pop()!, isStored: false, setIndexes: null })
       }
       else if (workout.setCount > sumSetCounts(known.setCounts)) {
         const sets = listSets(workout)
-        const addedSets = listAddedSets(sets, await loadStoredSets(executor, known), known.setCounts)
-        onWorkout({ workout, storedWorkoutId: known.workoutId, setIndexes: addedSets.map(set => sets.indexOf(set)) }, addedSets)
+        const addedSets = listAddedSets(sets, await loadStoredSets(database, known), known.setCounts)
+        const setIndexes = addedSets.map(set => sets.indexOf(set))
+        onWorkout({ workout, id: known.workoutId ?? newIds.pop()!, isStored: known.workoutId !== null, setIndexes }, addedSets)
       }
       else {
         duplicateCount++
@@ -101,21 +111,27 @@ export async function planWorkouts(context: ServiceContext, file: WorkoutFile, c
   const counts = { workouts: 0, updatedWorkouts: 0, sets: 0, cardio: 0 }
   const plannedWorkouts: PlannedWorkout[] = []
   const exerciseIds = new Set<string>()
+  const setCountByMatch = new Map<SourceExercise, number>()
 
-  function addWorkout(planned: PlannedWorkout, newSets: MatchedSet[]) {
-    const { blocks, cardioSets } = groupSets(newSets)
-    validateWorkoutSize(planned.workout, planned.setIndexes ? groupSets(listSets(planned.workout)) : { blocks, cardioSets })
+  function addWorkout(planned: PlannedWorkout, addedSets?: MatchedSet[]) {
+    const runs = listMatchedRuns(planned.workout, matches)
+    validateWorkoutSize(planned.workout, runs)
+    const newRuns = addedSets?.map(({ match, exerciseId }) => ({ match, exerciseId, setCount: 1 })) ?? runs
+    const { blocks, gymSets, cardioSets } = groupSets(newRuns)
+    newRuns.forEach(({ match, setCount }) => setCountByMatch.set(match, (setCountByMatch.get(match) ?? 0) + setCount))
     plannedWorkouts.push(planned)
     blocks.forEach(block => exerciseIds.add(block[0]!.exerciseId!))
-    counts[planned.storedWorkoutId ? 'updatedWorkouts' : 'workouts'] += Number(blocks.length > 0)
-    counts.sets += newSets.length - cardioSets.length
+    counts[planned.isStored ? 'updatedWorkouts' : 'workouts'] += Number(blocks.length > 0)
+    counts.sets += countRunSets(gymSets)
     counts.cardio += Number(cardioSets.length > 0)
   }
 
-  const duplicateCount = await forEachNewWorkout(context.database, file.workouts, listSets, (planned, newSets) =>
-    processOrSkipRow(skipLog, planned.workout.rowNumber, () => addWorkout(planned, newSets)))
+  const duplicateCount = await forEachNewWorkout(context, file.workouts, listSets, (planned, addedSets) =>
+    processOrSkipRow(skipLog, planned.workout.rowNumber, () => addWorkout(planned, addedSets)))
   const newExercises = uniq(compact(matches.flatMap(match => Object.values(match.targetByShape))))
     .filter(target => target.isNew && exerciseIds.has(target.id))
+  const exerciseMatches = matches.filter(match => match.shapes.length > 0)
+    .map(match => ({ ...match, newSetCount: setCountByMatch.get(match) ?? 0 }))
   const unitQuestions = plannedWorkouts.length > 0 ? listUnitQuestions(file.sourceExercises) : []
   return {
     counts: { ...counts, exercises: newExercises.length },
@@ -124,7 +140,7 @@ export async function planWorkouts(context: ServiceContext, file: WorkoutFile, c
     target: { name: counts.sets > 0 ? 'WorkoutHistory' : 'Cardio' },
     hasOpenQuestions: unitQuestions.some(({ unitName }) => !choices[unitName]),
     unitQuestions,
-    exerciseMatches: plannedWorkouts.length > 0 ? matches.filter(match => Object.keys(match.targetByShape).length > 0) : [],
+    exerciseMatches: plannedWorkouts.length > 0 ? exerciseMatches : [],
     storeRows: writer => storeWorkouts(context, writer, { plannedWorkouts, listSets, matches, newExercises, exerciseIds }),
   }
 }

@@ -13,7 +13,7 @@ import { deleteSummaries, insertSummaries } from '@/db/gym/summaries'
 import { getNextExerciseSortIndex, insertWorkoutExercises } from '@/db/gym/workout-exercises'
 import { DEFAULT_REST_SEC } from '@/domain/gym/workout'
 import { countSetsBySource } from '@/domain/import/workouts/added-sets'
-import { listShapes, toMatchKey } from '@/domain/import/workouts/match-exercises'
+import { toMatchKey } from '@/domain/import/workouts/match-exercises'
 import { groupSets, toCardioSession, toLoggedExercise } from '@/domain/import/workouts/set-mapping'
 import { i18n } from '@/lib/i18n'
 import { insertLoggedWorkouts } from '@/services/gym/logged-workouts'
@@ -21,8 +21,10 @@ import { insertLoggedWorkouts } from '@/services/gym/logged-workouts'
 /** It holds no sets, so that only those of the current batch are unpacked at any time. */
 export interface PlannedWorkout {
   workout: ImportedWorkout
-  /** The gym workout that an earlier import stored for it. */
-  storedWorkoutId: string | null
+  /** Of the gym workout that receives its sets. */
+  id: string
+  /** An earlier import has stored that gym workout. */
+  isStored: boolean
   /** The indexes of the sets to store. null is all of them. */
   setIndexes: number[] | null
 }
@@ -41,13 +43,13 @@ type UnpackedWorkout = PlannedWorkout & GroupedSets
 const MAX_BATCH_SET_COUNT = 2500
 const MAX_BATCH_WORKOUT_COUNT = 250
 
-async function storeNewWorkouts(context: ServiceContext, writer: ImportWriter, workouts: readonly UnpackedWorkout[]) {
+async function storeNewWorkouts(writer: ImportWriter, workouts: readonly UnpackedWorkout[]) {
   const defaultName = i18n.t('workout.defaultName', { ns: 'gym' })
-  const workoutIds = await insertLoggedWorkouts(context, writer.transaction, workouts.map(({ workout, blocks }) => (
-    { ...workout, name: workout.name || defaultName, exercises: blocks.map(toLoggedExercise) }
+  await insertLoggedWorkouts(writer.transaction, workouts.map(({ id, workout, blocks }) => (
+    { ...workout, id, name: workout.name || defaultName, exercises: blocks.map(toLoggedExercise) }
   )))
-  await writer.insertRecords('workout', workouts.map(({ workout, blocks }, workoutIndex) => (
-    { recordId: workoutIds[workoutIndex]!, sourceKey: workout.sourceKey, setCounts: countSetsBySource(blocks.flat()) }
+  await writer.insertRecords('workout', workouts.map(({ id, workout, gymSets }) => (
+    { recordId: id, sourceKey: workout.sourceKey, setCounts: countSetsBySource(gymSets) }
   )))
 }
 
@@ -66,7 +68,7 @@ async function appendSets(
   planned: PlannedWorkout,
   block: MatchedSet[],
 ) {
-  const sessionId = planned.storedWorkoutId!
+  const sessionId = planned.id
   const { sets, ...exercise } = toLoggedExercise(block)
   const lastSet = (await listSetsWithExercise(transaction, sessionId)).findLast(set => set.exerciseId === exercise.exerciseId)
   const { workoutExerciseId, sortIndex: lastSortIndex } = lastSet ?? { workoutExerciseId: generateId(), sortIndex: -1 }
@@ -84,14 +86,14 @@ async function appendSets(
 }
 
 async function storeAddedSets(context: ServiceContext, { transaction, insertRecords }: ImportWriter, planned: UnpackedWorkout) {
-  const recordId = planned.storedWorkoutId!
+  const recordId = planned.id
   for (const block of planned.blocks) {
     const setIds = await appendSets(context, transaction, planned, block)
     await insertRecords('set', setIds.map(setId => ({ recordId: setId })))
   }
   await deleteSummaries(transaction, [recordId])
   await insertSummaries(transaction, [recordId])
-  const setCounts = countSetsBySource(planned.blocks.flat())
+  const setCounts = countSetsBySource(planned.gymSets)
   await insertRecords('workoutUpdate', [{ recordId, sourceKey: planned.workout.sourceKey, setCounts }])
 }
 
@@ -107,15 +109,15 @@ export async function storeWorkouts(context: ServiceContext, writer: ImportWrite
   async function storeBatch(batch: PlannedWorkout[]) {
     const workouts = batch.map(unpackWorkout)
     const gymWorkouts = workouts.filter(workout => workout.blocks.length > 0)
-    await storeNewWorkouts(context, writer, gymWorkouts.filter(workout => workout.storedWorkoutId === null))
+    await storeNewWorkouts(writer, gymWorkouts.filter(({ isStored }) => !isStored))
     await storeCardio(context, writer, workouts.filter(workout => workout.cardioSets.length > 0))
-    for (const workout of gymWorkouts.filter(({ storedWorkoutId }) => storedWorkoutId !== null))
+    for (const workout of gymWorkouts.filter(({ isStored }) => isStored))
       await storeAddedSets(context, writer, workout)
   }
 
   await upsertCustomExercises(writer.transaction, newExercises)
   await writer.insertRecords('exercise', newExercises.map(({ id }) => ({ recordId: id })))
-  await writer.insertRecords('exerciseMatch', matches.flatMap(match => listShapes(match).flatMap((shape) => {
+  await writer.insertRecords('exerciseMatch', matches.flatMap(match => match.shapes.flatMap((shape) => {
     const target = match.targetByShape[shape]
     return target && exerciseIds.has(target.id) ? { recordId: target.id, sourceKey: toMatchKey(match, shape) } : []
   })))

@@ -39,7 +39,7 @@ interface CalendarOptions {
   generateId: () => string
 }
 
-const MAX_EVENT_COUNT = 30_000
+const MAX_EVENT_COUNT = 20_000
 
 /** Each component is parsed on its own, so that the UI can render in between and one invalid event loses no other. */
 function listComponentTexts(text: string, componentName: string): string[] {

@@ -22,6 +22,9 @@ export interface ImportedSet {
 /** The values that a set has, which decide the kinds of exercise that it fits. */
 export type SetShape = 'reps' | 'repsAndTime' | 'assistance' | 'time' | 'cardio'
 
+/** Consecutive sets of one name and shape. Planning reads these in place of the sets. */
+export type SetRun = [nameIndex: number, shape: SetShape, setCount: number]
+
 /** An exercise as the file names it. */
 export interface SourceExercise {
   /** Its `toLiteralNameKey`. */
@@ -30,7 +33,7 @@ export interface SourceExercise {
   /** FitNotes' muscle group, or `Cardio`; '' in other formats. */
   category: string
   cardioType: CardioType | null
-  setCountByShape: Partial<Record<SetShape, number>>
+  shapes: SetShape[]
   /** Of the values for which the file states no unit. */
   unitlessTotals: Record<'weight' | 'distance', { sum: number, max: number }>
 }
@@ -51,7 +54,7 @@ export function createSourceExercise(id: string, name: string, category: string)
   const namedType = CARDIO_NAME_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0]
   const cardioType = namedType ?? (category.toLowerCase() === 'cardio' ? 'other' : null)
   const unitlessTotals = { weight: { sum: 0, max: 0 }, distance: { sum: 0, max: 0 } }
-  return { id, name, category, cardioType, setCountByShape: {}, unitlessTotals }
+  return { id, name, category, cardioType, shapes: [], unitlessTotals }
 }
 
 export function getSetShape({ weight, reps, durationSec, distance }: ImportedSet, { cardioType }: SourceExercise): SetShape {
@@ -67,12 +70,26 @@ function addToTotals(totals: { sum: number, max: number }, value: number) {
   totals.max = Math.max(totals.max, value)
 }
 
-export function addSetToTotals(sourceExercise: SourceExercise, set: ImportedSet) {
-  const { setCountByShape, unitlessTotals } = sourceExercise
-  const shape = getSetShape(set, sourceExercise)
-  setCountByShape[shape] = (setCountByShape[shape] ?? 0) + 1
-  if (set.weight !== null && !set.hasWeightUnit)
-    addToTotals(unitlessTotals.weight, Math.abs(set.weight))
-  if (set.distance !== null && !set.hasDistanceUnit)
-    addToTotals(unitlessTotals.distance, set.distance)
+export function addToUnitlessTotals(sourceExercises: readonly SourceExercise[], sets: readonly ImportedSet[]) {
+  for (const set of sets) {
+    const { unitlessTotals } = sourceExercises[set.nameIndex]!
+    if (set.weight !== null && !set.hasWeightUnit)
+      addToTotals(unitlessTotals.weight, Math.abs(set.weight))
+    if (set.distance !== null && !set.hasDistanceUnit)
+      addToTotals(unitlessTotals.distance, set.distance)
+  }
+}
+
+export function listSetRuns(sourceExercises: readonly SourceExercise[], sets: readonly ImportedSet[]): SetRun[] {
+  const runs: SetRun[] = []
+  let run: SetRun | undefined
+  for (const set of sets) {
+    const shape = getSetShape(set, sourceExercises[set.nameIndex]!)
+    if (run?.[0] !== set.nameIndex || run[1] !== shape) {
+      run = [set.nameIndex, shape, 0]
+      runs.push(run)
+    }
+    run[2]++
+  }
+  return runs
 }

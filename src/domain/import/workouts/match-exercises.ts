@@ -45,10 +45,6 @@ export function toMatchKey(sourceExercise: SourceExercise, shape: SetShape): str
   return `${shape} ${sourceExercise.id}`
 }
 
-export function listShapes({ setCountByShape }: SourceExercise): SetShape[] {
-  return Object.keys(setCountByShape) as SetShape[]
-}
-
 function fitsShape({ setMetricKind }: ExerciseDefinition, shape: SetShape): boolean {
   return KINDS_BY_SHAPE[shape].includes(setMetricKind)
 }
@@ -62,7 +58,7 @@ async function assignLibraryExercises({ sourceExercises, libraryMatches, previou
       ownerByExerciseId.set(exercise.id, { sourceId, distance })
   }
 
-  await forEachYielding(sourceExercises, sourceExercise => listShapes(sourceExercise).forEach((shape) => {
+  await forEachYielding(sourceExercises, sourceExercise => sourceExercise.shapes.forEach((shape) => {
     const previousTarget = previousTargets.get(toMatchKey(sourceExercise, shape))
     const libraryMatch = libraryMatches.get(sourceExercise.id)
     // An earlier import's assignment outranks every name.
@@ -150,7 +146,7 @@ export async function matchExercises(input: MatchInput): Promise<ExerciseMatch[]
   const matches: ExerciseMatch[] = []
   await forEachYielding(input.sourceExercises, sourceExercise => matches.push({
     ...sourceExercise,
-    targetByShape: Object.fromEntries(listShapes(sourceExercise).map(shape => [shape, resolveTarget(sourceExercise, shape)])),
+    targetByShape: Object.fromEntries(sourceExercise.shapes.map(shape => [shape, resolveTarget(sourceExercise, shape)])),
   }))
   return matches
 }

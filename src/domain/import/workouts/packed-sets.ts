@@ -1,14 +1,15 @@
 import type { ImportedSet } from './imported-set'
-import { SET_TYPES } from '@/domain/gym/workout'
+import type { SetType } from '@/domain/gym/workout'
 
 // A file at the size limit has a million sets. As objects they would need over 150 MB, and as JSON tuples about 30 MB.
 
-type SetTuple = [number, number, number, number, number, number, number, number, number, string, string]
+/** 0 stands for null, and for a normal set. */
+type SetTuple = [number, SetType | 0, number, number, number, number, number, number, number, string, string]
 
 export function packSets(sets: readonly ImportedSet[]): string {
   return JSON.stringify(sets.map((set): SetTuple => [
     set.nameIndex,
-    SET_TYPES.indexOf(set.setType),
+    set.setType === 'normal' ? 0 : set.setType,
     set.weight ?? 0,
     set.hasWeightUnit ? 1 : 0,
     set.reps ?? 0,
@@ -25,7 +26,7 @@ export function packSets(sets: readonly ImportedSet[]): string {
 export function unpackSets(packedSets: string): ImportedSet[] {
   return (JSON.parse(packedSets) as SetTuple[]).map(tuple => ({
     nameIndex: tuple[0],
-    setType: SET_TYPES[tuple[1]]!,
+    setType: tuple[1] || 'normal',
     weight: tuple[2] || null,
     hasWeightUnit: tuple[3] === 1,
     reps: tuple[4] || null,

@@ -14,6 +14,7 @@ import { assertNotFuture, createDateParser } from '@/domain/import/date-parser'
 import { assertWithinCountLimit, createSkipLog, InvalidRowError, logSkippedRow, processOrSkipRow } from '@/domain/import/import-error'
 import { inferDecimalSeparator } from '@/domain/import/quantity-parser'
 import { forEachYielding } from '@/lib/yield'
+import { listSetRuns } from './imported-set'
 import { packSets, unpackSets } from './packed-sets'
 import { createGroupParser, splitByWorkout } from './row-groups'
 import { createRowParser, joinSplitName } from './row-parser'
@@ -31,6 +32,8 @@ export interface ImportedWorkout {
   endedAt: number
   setCount: number
   packedSets: string
+  /** Its `SetRun`s as JSON. */
+  packedRuns: string
 }
 
 export interface WorkoutFile {
@@ -79,12 +82,13 @@ function joinSets(groups: readonly RowGroup[], { sourceExercises, skipLog }: Wor
 }
 
 function joinGroups(sourceKey: string, groups: RowGroup[], file: WorkoutFile, parseDate: (text: string) => number) {
-  const { rowNumber, name, startText, endText, durationSec, packedSets, noteRows } = groups[0]!
+  const { rowNumber, name, startText, endText, durationSec, packedSets, packedRuns, noteRows } = groups[0]!
   const startedAt = parseDate(startText)
   const endedAt = endText ? parseDate(endText) : startedAt + durationSec * MS_PER_SECOND
   const setCount = sumBy(groups, group => group.setCount)
   if (setCount > MAX_EXERCISE_COUNT * SET_COUNT_RULE.max)
     throw new InvalidRowError('tooManySets', toLocalDate(startedAt))
+  const joinedSets = groups.length > 1 || noteRows.length > 0 ? joinSets(groups, file) : null
   return {
     sourceKey,
     rowNumber,
@@ -93,7 +97,8 @@ function joinGroups(sourceKey: string, groups: RowGroup[], file: WorkoutFile, pa
     startedAt,
     endedAt: clamp(endedAt, startedAt, startedAt + WORKOUT_DURATION_MIN_RULE.max * MS_PER_MINUTE),
     setCount,
-    packedSets: groups.length === 1 && noteRows.length === 0 ? packedSets : packSets(joinSets(groups, file)),
+    packedSets: joinedSets ? packSets(joinedSets) : packedSets,
+    packedRuns: joinedSets ? JSON.stringify(listSetRuns(file.sourceExercises, joinedSets)) : packedRuns,
   }
 }
 

@@ -1,14 +1,14 @@
-import type { ImportedSet, SourceExercise } from './imported-set'
+import type { ImportedSet, SetRun, SourceExercise } from './imported-set'
 import type { RowParser } from './row-parser'
 import type { WorkoutColumns } from './workout-columns'
 import type { CsvLine, CsvRow } from '@/domain/import/csv-table'
 import type { SkipLog } from '@/domain/import/import-error'
 import { toLiteralNameKey } from '@/domain/gym/exercise-names'
 import { readCell, validateCellCount } from '@/domain/import/csv-table'
-import { assertWithinCountLimit, InvalidRowError, processOrSkipRow } from '@/domain/import/import-error'
-import { addSetToTotals, createSourceExercise } from './imported-set'
+import { assertWithinCountLimit, InvalidRowError, logSkippedRow } from '@/domain/import/import-error'
+import { addToUnitlessTotals, createSourceExercise, listSetRuns } from './imported-set'
 import { copyStrings, packSets } from './packed-sets'
-import { getRowKind, readName, readNote } from './row-parser'
+import { readName, readNote } from './row-parser'
 
 /** Consecutive rows of one workout. */
 export interface RowGroup extends ReturnType<RowParser['parseWorkoutCells']> {
@@ -16,6 +16,7 @@ export interface RowGroup extends ReturnType<RowParser['parseWorkoutCells']> {
   note: string
   setCount: number
   packedSets: string
+  packedRuns: string
   /** Strong's rows that hold only a note on an exercise. */
   noteRows: { rowNumber: number, nameIndex: number, note: string }[]
 }
@@ -54,14 +55,20 @@ export function createGroupParser(header: CsvLine, columns: WorkoutColumns, skip
     return nameIndex
   }
 
-  function parseGroup(rows: readonly CsvRow[], { parseSet, parseWorkoutCells }: RowParser): RowGroup {
+  function addShape([nameIndex, shape]: SetRun) {
+    const { shapes } = sourceExercises[nameIndex]!
+    if (!shapes.includes(shape))
+      shapes.push(shape)
+  }
+
+  function parseGroup(rows: readonly CsvRow[], { getRowKind, parseSet, parseWorkoutCells }: RowParser): RowGroup {
     const workoutCells = parseWorkoutCells(rows[0]!.cells)
     const sets: ImportedSet[] = []
     const noteRows: RowGroup['noteRows'] = []
     let note = ''
 
     function addRow({ rowNumber, cells }: CsvRow) {
-      const rowKind = getRowKind(cells, columns)
+      const rowKind = getRowKind(cells)
       if (rowKind === 'rest')
         return
       validateCellCount(cells, header)
@@ -73,10 +80,19 @@ export function createGroupParser(header: CsvLine, columns: WorkoutColumns, skip
         sets.push(parseSet(cells, nameIndex))
     }
 
-    rows.forEach(row => processOrSkipRow(skipLog, row.rowNumber, () => addRow(row)))
-    sets.forEach(set => addSetToTotals(sourceExercises[set.nameIndex]!, set))
-    const rowNumber = rows[0]!.rowNumber
-    return copyStrings({ ...workoutCells, rowNumber, note, noteRows, setCount: sets.length, packedSets: packSets(sets) })
+    for (const row of rows) {
+      try {
+        addRow(row)
+      }
+      catch (error) {
+        logSkippedRow(skipLog, row.rowNumber, error)
+      }
+    }
+    const runs = listSetRuns(sourceExercises, sets)
+    runs.forEach(addShape)
+    addToUnitlessTotals(sourceExercises, sets)
+    const details = copyStrings({ ...workoutCells, rowNumber: rows[0]!.rowNumber, note, noteRows })
+    return { ...details, setCount: sets.length, packedSets: packSets(sets), packedRuns: JSON.stringify(runs) }
   }
 
   return { parseGroup, sourceExercises }

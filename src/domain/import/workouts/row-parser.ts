@@ -3,6 +3,7 @@ import type { WorkoutColumns } from './workout-columns'
 import type { SetType } from '@/domain/gym/workout'
 import type { CsvLine } from '@/domain/import/csv-table'
 import { memoize } from 'es-toolkit/function/memoize'
+import { mapValues } from 'es-toolkit/object/mapValues'
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/config/limits'
 import { REPS_RULE, WEIGHT_RULE } from '@/domain/gym/workout'
 import { readCell } from '@/domain/import/csv-table'
@@ -11,6 +12,7 @@ import { createQuantityParser } from '@/domain/import/quantity-parser'
 import { convertToKg, convertToMeters } from '@/domain/units'
 import { getHeaderUnit } from './workout-columns'
 
+const ABSENT_COLUMN_INDEX = 1_000_000
 const KG_PER_LB = convertToKg(1, 'lb')
 const METERS_PER_MILE = convertToMeters(1, 'mi')
 const UNIT_FACTORS = {
@@ -44,10 +46,6 @@ const ROW_KIND_BY_LABEL = new Map<string, 'rest' | 'note'>([
   ['notiz', 'note'],
 ])
 
-export function getRowKind(cells: readonly string[], columns: WorkoutColumns) {
-  return ROW_KIND_BY_LABEL.get(readCell(cells, columns.setOrder).toLowerCase()) ?? 'set'
-}
-
 /** FitNotes does not quote names, so a comma in one splits it and shifts text into the weight column. */
 export function joinSplitName(cells: string[], header: CsvLine, columns: WorkoutColumns): string[] {
   const surplusCount = cells.length - header.cells.length
@@ -74,7 +72,8 @@ export function readNote(cells: readonly string[], columnIndex: number): string 
   return note
 }
 
-function parseSetType(label: string): SetType {
+function parseSetType(cell = ''): SetType {
+  const label = cell.trim()
   const setType = /^[\d.,]*$/.test(label) ? 'normal' : SET_TYPE_BY_LABEL.get(label.toLowerCase())
   if (!setType)
     throw new InvalidRowError('unknownSetType', label)
@@ -89,6 +88,10 @@ function convertMeasure(value: number | null, unit: string, factorByUnit: Readon
   if (factor === undefined)
     throw new InvalidRowError('unknownUnit', unit)
   return value * factor
+}
+
+function isEmptySet({ reps, durationSec, distance }: ImportedSet): boolean {
+  return reps === null && durationSec === null && distance === null
 }
 
 function validateWeight({ weight, reps }: ImportedSet) {
@@ -112,26 +115,29 @@ function validateRepsAndRpe({ reps, rpe }: ImportedSet) {
 export function createRowParser(header: CsvLine, columns: WorkoutColumns, decimalSeparator: string) {
   const { parseSignedQuantity, parseQuantity, parseDurationSec } = createQuantityParser(decimalSeparator)
   const getSetType = memoize(parseSetType)
+  const getLabelKind = memoize((label: string) => ROW_KIND_BY_LABEL.get(label.trim().toLowerCase()) ?? 'set')
+  // `parseSet` indexes the cells directly, because a call per cell is slow without a JIT. So is a negative index.
+  const indexes = mapValues(columns, columnIndex => columnIndex < 0 ? ABSENT_COLUMN_INDEX : columnIndex)
   const headerWeightUnit = getHeaderUnit(header, columns.weight)
   const headerDistanceUnit = getHeaderUnit(header, columns.distance)
 
   function parseSet(cells: readonly string[], nameIndex: number): ImportedSet {
-    const weightUnit = readCell(cells, columns.weightUnit) || headerWeightUnit
-    const distanceUnit = readCell(cells, columns.distanceUnit) || headerDistanceUnit
+    const weightUnit = cells[indexes.weightUnit]?.trim() || headerWeightUnit
+    const distanceUnit = cells[indexes.distanceUnit]?.trim() || headerDistanceUnit
     const set = {
       nameIndex,
-      setType: getSetType(readCell(cells, columns.setOrder) || readCell(cells, columns.setType)),
-      weight: convertMeasure(parseSignedQuantity(readCell(cells, columns.weight)), weightUnit, UNIT_FACTORS.weight),
+      setType: getSetType(cells[indexes.setOrder] ?? cells[indexes.setType]),
+      weight: convertMeasure(parseSignedQuantity(cells[indexes.weight]), weightUnit, UNIT_FACTORS.weight),
       hasWeightUnit: weightUnit !== '',
-      reps: parseQuantity(readCell(cells, columns.reps)),
-      durationSec: parseDurationSec(readCell(cells, columns.setDuration)),
-      distance: convertMeasure(parseQuantity(readCell(cells, columns.distance)), distanceUnit, UNIT_FACTORS.distance),
+      reps: parseQuantity(cells[indexes.reps]),
+      durationSec: parseDurationSec(cells[indexes.setDuration]),
+      distance: convertMeasure(parseQuantity(cells[indexes.distance]), distanceUnit, UNIT_FACTORS.distance),
       hasDistanceUnit: distanceUnit !== '',
-      rpe: parseQuantity(readCell(cells, columns.rpe)),
-      note: readNote(cells, columns.note),
-      supersetKey: readName(cells, columns.supersetKey),
+      rpe: parseQuantity(cells[indexes.rpe]),
+      note: cells[indexes.note] ? readNote(cells, columns.note) : '',
+      supersetKey: cells[indexes.supersetKey] ? readName(cells, columns.supersetKey) : '',
     }
-    if (set.reps === null && set.durationSec === null && set.distance === null)
+    if (isEmptySet(set))
       throw new InvalidRowError('emptySet', readCell(cells, columns.exerciseName))
     validateWeight(set)
     validateRepsAndRpe(set)
@@ -148,7 +154,7 @@ export function createRowParser(header: CsvLine, columns: WorkoutColumns, decima
     }
   }
 
-  return { parseSet, parseWorkoutCells }
+  return { parseSet, parseWorkoutCells, getRowKind: (cells: readonly string[]) => getLabelKind(cells[indexes.setOrder] ?? '') }
 }
 
 export type RowParser = ReturnType<typeof createRowParser>

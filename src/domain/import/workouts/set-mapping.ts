@@ -1,3 +1,4 @@
+import type { SetRun } from './imported-set'
 import type { ExerciseMatch } from './match-exercises'
 import type { ImportedWorkout } from './parse-workout-csv'
 import type { CardioSession } from '@/domain/cardio/cardio-session'
@@ -5,6 +6,7 @@ import type { SetValues } from '@/domain/gym/workout'
 import type { DistanceUnit, WeightUnit } from '@/domain/units'
 import { compact } from 'es-toolkit/array/compact'
 import { uniq } from 'es-toolkit/array/uniq'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { computeTotals, MAX_SEGMENT_COUNT } from '@/domain/cardio/cardio-session'
 import { MS_PER_SECOND, toLocalDate } from '@/domain/date'
 import { MAX_EXERCISE_COUNT, SET_COUNT_RULE } from '@/domain/gym/workout'
@@ -29,22 +31,39 @@ export interface MatchedSet extends SetValues {
   supersetKey: string
 }
 
+export interface MatchedRun extends Pick<MatchedSet, 'match' | 'exerciseId'> {
+  setCount: number
+}
+
+export function listMatchedRuns(workout: ImportedWorkout, matches: readonly ExerciseMatch[]): MatchedRun[] {
+  return (JSON.parse(workout.packedRuns) as SetRun[]).map(([nameIndex, shape, setCount]) => {
+    const match = matches[nameIndex]!
+    return { match, exerciseId: match.targetByShape[shape]?.id ?? null, setCount }
+  })
+}
+
+export function countRunSets(runs: readonly MatchedRun[]): number {
+  return sumBy(runs, run => run.setCount)
+}
+
 export function listMatchedSets(workout: ImportedWorkout, matches: readonly ExerciseMatch[], units: ImportUnits): MatchedSet[] {
+  const kgPerUnit = convertToKg(1, units.weightUnit)
+  const metersPerUnit = convertToMeters(1, units.distanceUnit)
   return unpackSets(workout.packedSets).map((set) => {
     const { setType, weight, reps, durationSec, distance, rpe, note, supersetKey } = set
     const match = matches[set.nameIndex]!
     const exerciseId = match.targetByShape[getSetShape(set, match)]?.id ?? null
-    const weightKg = weight && Math.abs(set.hasWeightUnit ? weight : convertToKg(weight, units.weightUnit))
-    const distanceM = distance && (set.hasDistanceUnit ? distance : convertToMeters(distance, units.distanceUnit))
+    const weightKg = weight && Math.abs(set.hasWeightUnit ? weight : weight * kgPerUnit)
+    const distanceM = distance && (set.hasDistanceUnit ? distance : distance * metersPerUnit)
     return { match, exerciseId, setType, weightKg, reps, durationSec, distanceM, rpe, note, supersetKey }
   })
 }
 
-/** Separates the cardio segments, and groups the consecutive gym sets of one exercise into blocks. */
-export function groupSets(sets: readonly MatchedSet[]) {
-  const cardioSets: MatchedSet[] = []
-  const blocks: MatchedSet[][] = []
-  let block: MatchedSet[] = []
+/** Separates the cardio segments, and groups the consecutive gym sets, or runs, of one exercise into blocks. */
+export function groupSets<Item extends MatchedSet | MatchedRun>(sets: readonly Item[]) {
+  const cardioSets: Item[] = []
+  const blocks: Item[][] = []
+  let block: Item[] = []
   for (const set of sets) {
     if (set.exerciseId === null) {
       cardioSets.push(set)
@@ -57,16 +76,17 @@ export function groupSets(sets: readonly MatchedSet[]) {
       blocks.push(block)
     }
   }
-  return { cardioSets, blocks }
+  return { cardioSets, gymSets: cardioSets.length === 0 ? sets : blocks.flat(), blocks }
 }
 
-export type GroupedSets = ReturnType<typeof groupSets>
+export type GroupedSets = ReturnType<typeof groupSets<MatchedSet>>
 
 /** The editors cannot save a workout over these limits. */
-export function validateWorkoutSize({ startedAt }: ImportedWorkout, { cardioSets, blocks }: GroupedSets) {
+export function validateWorkoutSize({ startedAt }: ImportedWorkout, runs: readonly MatchedRun[]) {
+  const { cardioSets, blocks } = groupSets(runs)
   if (blocks.length > MAX_EXERCISE_COUNT)
     throw new InvalidRowError('tooManyExercises', toLocalDate(startedAt))
-  if (cardioSets.length > MAX_SEGMENT_COUNT || blocks.some(sets => sets.length > SET_COUNT_RULE.max))
+  if (countRunSets(cardioSets) > MAX_SEGMENT_COUNT || blocks.some(block => countRunSets(block) > SET_COUNT_RULE.max))
     throw new InvalidRowError('tooManySets', toLocalDate(startedAt))
 }
 
