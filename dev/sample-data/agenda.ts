@@ -12,6 +12,7 @@ export async function loadAgendaSamples(context: ServiceContext) {
     { ...createEventValues(getDate(0), 12 * 60), title: 'Lunch with Lucía', color: 'pink', location: 'Casa Paco' },
     { ...createEventValues(getDate(0), 12 * 60 + 30), title: 'Call the bank', color: 'teal' },
     { ...createEventValues(getDate(-9), 19 * 60), title: 'Climbing', color: 'green', frequency: 'weekly' },
+    { ...createEventValues(getDate(2), 20 * 60), title: 'Book club', frequency: 'weekly', repeatInterval: 2, repeatCount: 6 },
     { ...createEventValues(getDate(4), 17 * 60), title: 'Dentist', color: 'red', reminderLeadMin: 60 },
     { ...createEventValues(getDate(14), 0), title: 'Lisbon', color: 'yellow', isAllDay: true, endDate: getDate(16) },
   ]

@@ -11,7 +11,7 @@ import { loadImportSamples } from './import'
 import { loadJournalSamples } from './journal'
 import { loadMeasurementsSamples } from './measurements'
 import { loadNotesSamples } from './notes'
-import { loadSchoolSamples } from './school'
+import { loadSchoolSamples, loadTermSamples } from './school'
 import { loadShoppingSamples } from './shopping'
 import { loadStudySamples } from './study'
 import { loadTasksSamples } from './tasks'
@@ -28,6 +28,7 @@ export async function loadSampleData(context: ServiceContext) {
   await loadJournalSamples(context)
   await loadSchoolSamples(context)
   await loadStudySamples(context)
+  await loadTermSamples(context)
   await loadAgendaSamples(context)
   await loadTasksSamples(context)
   await loadShoppingSamples(context)

@@ -5,8 +5,10 @@ import { insertPrepItem, upsertExam } from '@/db/school/exams'
 import { upsertGrade } from '@/db/school/grades'
 import { upsertHolidays } from '@/db/school/holidays'
 import { upsertSubjects } from '@/db/school/subjects'
+import { getTermOverview, upsertTerm } from '@/db/school/terms'
 import { updateTimetableSlots, upsertTimetableSettings } from '@/db/school/timetable'
 import { addDaysToDate, toInstant } from '@/domain/date'
+import { PRESET_SCALES } from '@/domain/school/grade-scale'
 import { DEFAULT_TERM_ID } from '@/domain/school/term'
 import { DEFAULT_TIMETABLE_SETTINGS } from '@/domain/school/timetable'
 import { getTodayDate } from '@/services/calendar'
@@ -32,6 +34,21 @@ async function loadCoursework(context: ServiceContext, subjectId: string, subjec
   const dueAt = getUpcomingInstant(subjectIndex * 4 - 1, 18)
   const title = `Worksheet ${subjectIndex + 2}`
   await upsertAssignment(database, { id: generateId(), subjectId, title, dueAt, isDone: false, reminderLeadMin: null })
+}
+
+/** Names the default term, and adds an ended one with letter grades. */
+export async function loadTermSamples(context: ServiceContext) {
+  const { database, generateId } = context
+  const getDate = (dayOffset: number) => addDaysToDate(getTodayDate(context), dayOffset)
+  const defaultTerm = await getTermOverview(database, DEFAULT_TERM_ID, getDate(0))
+  await upsertTerm(database, { ...defaultTerm, name: 'Second year', startDate: getDate(-60) })
+
+  const termId = generateId()
+  const dates = { startDate: getDate(-240), endDate: getDate(-120) }
+  await upsertTerm(database, { ...defaultTerm, ...dates, id: termId, name: 'Semester abroad', scale: PRESET_SCALES.letters })
+  const subjectId = generateId()
+  await upsertSubjects(database, [{ id: subjectId, termId, name: 'Biology', color: 'green', creditWeight: 6, targetValue: null }])
+  await upsertGrade(database, { id: generateId(), subjectId, examId: null, title: 'Final', value: 3.7, weight: 1 })
 }
 
 export async function loadSchoolSamples(context: ServiceContext) {

@@ -1,6 +1,8 @@
 import type { Random } from './random'
 import type { LocalDate } from '@/domain/date'
 import type { ServiceContext } from '@/services/dependencies'
+import { difference } from 'es-toolkit'
+import { listDailyMoods } from '@/db/journal/entries'
 import { listSubjects } from '@/db/school/subjects'
 import { insertStudySession } from '@/db/study/study-sessions'
 import { addDaysToDate, getTrailingRange, listDates, toInstant } from '@/domain/date'
@@ -21,6 +23,11 @@ export async function storeStudyHistory({ database, generateId }: ServiceContext
   })
 }
 
-export function loadStudySamples(context: ServiceContext) {
-  return storeStudyHistory(context, listDates(getTrailingRange(addDaysToDate(getTodayDate(context), -1), 45)), createRandom(1))
+/** Omits the dates with a low mood in the journal, so that the review finds a mood pattern for study. */
+export async function loadStudySamples(context: ServiceContext) {
+  const dateRange = getTrailingRange(addDaysToDate(getTodayDate(context), -1), 45)
+  const dailyMoods = await listDailyMoods(context.database, dateRange)
+  const lowMoodDates = dailyMoods.filter(({ averageMood }) => averageMood <= 3).map(({ date }) => date)
+  await storeStudyHistory(context, difference(listDates(dateRange), lowMoodDates), createRandom(1))
+  context.settingsStore.setState({ studyTargetMin: 90 })
 }
