@@ -1,27 +1,34 @@
 import { expect, test } from '@playwright/test'
 import { clickButton, clickTab, openAppWithoutAccount } from './page-actions'
 
-test('shows the pause screen above an open sheet, which keeps its input', async ({ page }) => {
-  await openAppWithoutAccount(page)
-  await clickTab(page, 'Focus')
-  await clickButton(page, 'Allow')
-  await clickButton(page, 'Create a group')
-  await page.getByLabel('Name').fill('Social')
-  await clickButton(page, 'Choose apps')
-  await page.getByRole('checkbox', { name: 'TikTok' }).click()
-  await clickButton(page, 'Done · 1 app')
-  await clickButton(page, 'Save')
-  await clickButton(page, 'New group')
-  await clickButton(page, 'Choose apps')
-  const searchField = page.getByRole('textbox', { name: 'Search apps' })
-  await searchField.fill('red')
+test.describe('the pause screen above an open sheet', () => {
+  test.beforeEach(async ({ page }) => {
+    await openAppWithoutAccount(page)
+    await clickTab(page, 'Focus')
+    await clickButton(page, 'Allow')
+    await clickButton(page, 'Create a group')
+    await page.getByLabel('Name').fill('Social')
+    await clickButton(page, 'Choose apps')
+    await page.getByRole('checkbox', { name: 'TikTok' }).click()
+    await clickButton(page, 'Done · 1 app')
+    await clickButton(page, 'Save')
+    await clickButton(page, 'New group')
+    await clickButton(page, 'Choose apps')
+    await page.getByRole('textbox', { name: 'Search apps' }).fill('red')
+    await clickButton(page, 'Developer menu')
+    await clickButton(page, 'Open TikTok')
+  })
 
-  await clickButton(page, 'Developer menu')
-  await clickButton(page, 'Open TikTok')
-  await expect(searchField).toBeHidden()
-  await clickButton(page, 'Continue once')
+  test('hides the sheet', async ({ page }) => {
+    await expect(page.getByRole('button', { name: 'Continue once' })).toBeVisible()
+    await expect(page.getByRole('textbox', { name: 'Search apps' })).toBeHidden()
+  })
 
-  await expect(searchField).toHaveValue('red')
+  test('restores the sheet with its input when it closes', async ({ page }) => {
+    await clickButton(page, 'Continue once')
+
+    await expect(page.getByRole('textbox', { name: 'Search apps' })).toHaveValue('red')
+  })
 })
 
 test.describe('a closing sheet', () => {
