@@ -8,7 +8,7 @@ import { createReleaseEnvironment } from '@test/support/release-fixture'
 import { changeAppState, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
 import { seedExam, seedSlot, seedSubject } from '@test/support/school'
 import { seedTrip } from '@test/support/trips'
-import { screen, within } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 import { findLatestMeasurement } from '@/db/measurements/measurements'
 import { FIRST_STEPS } from '@/domain/dashboard/layout'
@@ -94,6 +94,15 @@ describe('quick add', () => {
 
     await fillField(fieldLabel, 'Stamps')
     await pressButton('Save')
+
+    expect(await screen.findByRole('checkbox', { name: 'Stamps' })).toBeOnTheScreen()
+  })
+
+  it('saves a task with the Return key', async () => {
+    await chooseKind('Task')
+
+    await fillField('Title', 'Stamps')
+    await fireEvent(screen.getByLabelText('Title'), 'submitEditing')
 
     expect(await screen.findByRole('checkbox', { name: 'Stamps' })).toBeOnTheScreen()
   })

@@ -1,12 +1,15 @@
+import type { Ref } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 import { useMutation } from '@tanstack/react-query'
-import { useId, useRef } from 'react'
+import { useId, useImperativeHandle, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 
 export interface FormProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>
   submitLabel?: string
+  /** Receives a function that submits as a press of the button does. */
+  submitRef?: Ref<() => void>
   /** Runs before `onSubmit`. When it resolves with false, nothing is saved and the form stays open. */
   confirmSubmit?: (values: Output) => Promise<boolean>
   /** Saves the validated values. When it rejects, the error is shown and the form keeps its input. */
@@ -15,7 +18,7 @@ export interface FormProps<Values extends FieldValues, Output> {
 
 /** Validates and submits `form`, then calls `onSaved`. A double tap saves once. */
 export function SubmitButton<Values extends FieldValues, Output>(
-  { form, submitLabel, confirmSubmit, onSubmit, onSaved }: FormProps<Values, Output> & { onSaved: () => void },
+  { form, submitLabel, submitRef, confirmSubmit, onSubmit, onSaved }: FormProps<Values, Output> & { onSaved: () => void },
 ) {
   const { t } = useTranslation()
   // The button can be tapped again before it renders as busy, and while its screen slides away.
@@ -31,6 +34,7 @@ export function SubmitButton<Values extends FieldValues, Output>(
       onSaved()
     })(),
   })
+  useImperativeHandle(submitRef, () => submitMutation.mutate)
   return (
     <Button label={submitLabel ?? t('actions.save')} isLoading={submitMutation.isPending} onPress={submitMutation.mutate} />
   )
