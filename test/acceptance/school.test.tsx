@@ -221,9 +221,14 @@ describe('timetable', () => {
     expect(await listSlots()).toHaveLength(1)
   })
 
+  it('presets the subject of a new class from the brush', async () => {
+    await pressButton('New class')
+    await pressButton('Save')
+    expect(await listSlots()).toHaveLength(2)
+  })
+
   it('refuses a class that overlaps another', async () => {
     await pressButton('New class')
-    await fireEvent.press(screen.getByRole('radio', { name: 'Maths', checked: false }))
     await pressButton('Day, Monday')
     await pressRole('radio', 'Tuesday')
     await pressButton('Save')

@@ -79,6 +79,7 @@ function TimetableEditor({ term, slots: storedSlots, settings, date }: Timetable
         <SlotSheet
           termId={term.id}
           slot={slotSheet.slot}
+          defaultSubjectId={brush?.subjectId ?? null}
           slots={slots}
           onChangeSlots={changeSlots}
           onSaved={slotWeek => setWeek(week && (slotWeek ?? week))}

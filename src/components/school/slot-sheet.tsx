@@ -23,6 +23,8 @@ interface SlotSheetProps {
   termId: string
   /** null adds a class. */
   slot: TimetableSlot | null
+  /** The initial subject of a new class. */
+  defaultSubjectId: string | null
   slots: readonly TimetableSlot[]
   onChangeSlots: (slots: TimetableSlot[]) => void
   /** Receives the week of the saved class. */
@@ -30,9 +32,9 @@ interface SlotSheetProps {
   onClose: () => void
 }
 
-const NEW_SLOT_VALUES = { subjectId: null, weekday: 1, week: null, startMinute: 9 * 60, endMinute: 10 * 60, room: '' } as const
+const NEW_SLOT_VALUES = { weekday: 1, week: null, startMinute: 9 * 60, endMinute: 10 * 60, room: '' } as const
 
-export function SlotSheet({ termId, slot, slots, onChangeSlots, onSaved, onClose }: SlotSheetProps) {
+export function SlotSheet({ termId, slot, defaultSubjectId, slots, onChangeSlots, onSaved, onClose }: SlotSheetProps) {
   const { t } = useTranslation('school')
   const { formatWeekday } = useFormatters()
   const { optionalText } = useFieldSchemas()
@@ -56,7 +58,7 @@ export function SlotSheet({ termId, slot, slots, onChangeSlots, onSaved, onClose
     )
   const form = useForm<z.input<typeof schema>, unknown, TimetableSlot>({
     resolver: zodResolver(schema),
-    defaultValues: { ...NEW_SLOT_VALUES, ...slot },
+    defaultValues: { ...NEW_SLOT_VALUES, subjectId: defaultSubjectId, ...slot },
   })
 
   function saveSlot(values: TimetableSlot) {
