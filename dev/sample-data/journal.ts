@@ -19,7 +19,7 @@ export const SAMPLE_JOURNAL_ENTRIES: Pick<JournalEntry, 'mood' | 'tagIds' | 'tex
 export async function loadJournalSamples(context: ServiceContext) {
   const random = createRandom(1)
   const todayDate = getTodayDate(context)
-  const entries = listDates(getTrailingRange(addDaysToDate(todayDate, -1), 40)).map((date) => {
+  const entries = listDates(getTrailingRange(addDaysToDate(todayDate, -1), 80)).map((date) => {
     const minuteOfDay = random.getInteger(19 * 60, 23 * 60)
     return { ...random.pickItem(SAMPLE_JOURNAL_ENTRIES), id: context.generateId(), date, minuteOfDay }
   })

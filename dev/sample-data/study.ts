@@ -6,6 +6,7 @@ import { listDailyMoods } from '@/db/journal/entries'
 import { listSubjects } from '@/db/school/subjects'
 import { insertStudySession } from '@/db/study/study-sessions'
 import { addDaysToDate, getTrailingRange, listDates, toInstant } from '@/domain/date'
+import { PATTERN_DAY_COUNT } from '@/domain/review/mood-patterns'
 import { createStudySession, DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
 import { advanceStudySession } from '@/domain/study/study-timer'
 import { getTodayDate } from '@/services/calendar'
@@ -25,7 +26,7 @@ export async function storeStudyHistory({ database, generateId }: ServiceContext
 
 /** Omits the dates with a low mood in the journal, so that the review finds a mood pattern for study. */
 export async function loadStudySamples(context: ServiceContext) {
-  const dateRange = getTrailingRange(addDaysToDate(getTodayDate(context), -1), 45)
+  const dateRange = getTrailingRange(addDaysToDate(getTodayDate(context), -1), PATTERN_DAY_COUNT)
   const dailyMoods = await listDailyMoods(context.database, dateRange)
   const lowMoodDates = dailyMoods.filter(({ averageMood }) => averageMood <= 3).map(({ date }) => date)
   await storeStudyHistory(context, difference(listDates(dateRange), lowMoodDates), createRandom(1))
