@@ -19,7 +19,7 @@ export function useAgendaItemFormatter() {
       return t(isDone ? 'wasDue' : 'overdueSince', { date: formatDate(missedDate, 'short') })
     if (time)
       return uniq([time.startMinute, time.endMinute]).map(formatMinuteOfDay).join('–')
-    return kind === 'task' ? null : t('allDay')
+    return kind === 'task' || kind === 'routine' ? null : t('allDay')
   }
 
   return (item: AgendaItem) => compact([
