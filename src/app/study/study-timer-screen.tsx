@@ -78,8 +78,9 @@ function StudyTimerContent({ session }: { session: StudySessionOverview }) {
   const title = session.subjectName ?? t('areas.study')
 
   if (!isStudySessionActive(session)) {
+    // The key resets the scroll position, which would otherwise hide the summary.
     return (
-      <Screen title={title} footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
+      <Screen key="summary" title={title} footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
         <StudySummaryCard session={session} />
         <StudyProgressCard />
       </Screen>

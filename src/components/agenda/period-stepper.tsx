@@ -24,7 +24,7 @@ export function PeriodStepper({ period, title, date, onChangeDate }: PeriodStepp
   return (
     <Row>
       <IconButton icon="chevron-back" label={t(previousKey)} isRepeatable onPress={() => moveDate(-dayCount)} />
-      <Text role="heading" variant="subheading" isCentered isFlexible>{title}</Text>
+      <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.3} isCentered isFlexible>{title}</Text>
       <IconButton icon="chevron-forward" label={t(nextKey)} isRepeatable onPress={() => moveDate(dayCount)} />
     </Row>
   )

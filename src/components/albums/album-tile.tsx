@@ -35,7 +35,7 @@ export function AlbumTile({ album: { id: albumId, name, photoCount, coverPath } 
           />
         )}
       </Column>
-      <Text variant="bodyBold" numberOfLines={1}>{name}</Text>
+      <Text variant="bodyBold" numberOfLines={2} maxFontSizeMultiplier={1.5}>{name}</Text>
       <Text variant="small" color="textSecondary">{countText}</Text>
     </Touchable>
   )

@@ -14,6 +14,7 @@ import { useStartWorkout } from '@/hooks/gym/use-start-workout'
 import { useActiveWorkoutQuery } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useClockValue } from '@/hooks/use-clock'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useTheme } from '@/hooks/use-theme'
 import { CardMessage } from './dashboard-card'
 
@@ -58,6 +59,7 @@ function ScheduleRow({ item, marker }: { item: AgendaItem, marker: Marker }) {
 export function DaySchedule({ items }: { items: readonly AgendaItem[] }) {
   const { t } = useTranslation('dashboard')
   const minuteOfDay = useClockValue(getMinuteOfDay)
+  const { isLargeText } = useFontScale()
   const [isExpanded, setIsExpanded] = useState(false)
   const collapsedItems = collapseDayItems(items, minuteOfDay)
   const omittedCount = items.length - collapsedItems.length
@@ -73,7 +75,7 @@ export function DaySchedule({ items }: { items: readonly AgendaItem[] }) {
     return <CardMessage>{t('empty.agenda')}</CardMessage>
   return (
     <Column>
-      <AnimatedRows>
+      <AnimatedRows gap={isLargeText ? 'lg' : undefined}>
         {(isExpanded ? items : collapsedItems).map(item => <ScheduleRow key={item.id} item={item} marker={getMarker(item)} />)}
       </AnimatedRows>
       {omittedCount > 0 && (

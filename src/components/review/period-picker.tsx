@@ -29,7 +29,7 @@ export function PeriodPicker({ period, onChangeDate }: { period: ReviewPeriod, o
         onPress={() => onChangeDate(addDaysToDate(calendarRange.startDate, -1))}
       />
       <Column isFlexible>
-        <Text role="heading" variant="subheading" isCentered>
+        <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.5} isCentered>
           {unit === 'week' ? formatRange(calendarRange) : formatDate(calendarRange.startDate, 'month')}
         </Text>
         <Text variant="caption" color="textSecondary" isCentered>

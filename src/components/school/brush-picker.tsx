@@ -31,7 +31,9 @@ export function BrushPicker({ term, week, brush, onChange }: BrushPickerProps) {
   return (
     <>
       <Row style={{ minHeight: MIN_TOUCH_SIZE }}>
-        <Text variant="small" color="textSecondary" isFlexible>{brush ? paintHint : t('timetable.chooseHint')}</Text>
+        <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.3} isFlexible>
+          {brush ? paintHint : t('timetable.chooseHint')}
+        </Text>
         {brush && <Button label={t('actions.done')} isCompact onPress={() => onChange(null)} />}
       </Row>
       <ChipGroup isScrollable>

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   value: { flexShrink: 1 },
-  trailing: { maxWidth: '100%', paddingVertical: SPACING.xs },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', paddingVertical: SPACING.xs },
 })
 
 export function ListRow(props: ListRowProps) {

@@ -13,6 +13,9 @@ export interface TextInputProps extends NativeTextInputProps {
   isInvalid?: boolean
 }
 
+// A single-line placeholder neither wraps nor scrolls.
+const MAX_PLACEHOLDER_FONT_SCALE = 1.4
+
 const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TOUCH_SIZE,
@@ -45,11 +48,12 @@ function SheetTextInput({ ref, autoFocus, ...inputProps }: Omit<TextInputProps, 
 export function TextInput({ label, isInvalid, style, ...inputProps }: TextInputProps) {
   const { colors, isDark } = useTheme()
   const Input = use(SheetStateContext) === null ? NativeTextInput : SheetTextInput
+  const isPlaceholderShown = inputProps.placeholder !== undefined && inputProps.value === ''
   return (
     <Input
       aria-label={label}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isPlaceholderShown && !inputProps.multiline ? MAX_PLACEHOLDER_FONT_SCALE : MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       style={[
         styles.input,
