@@ -1,3 +1,4 @@
+import { RELEASE_VERSIONS } from '@test/support/release-fixture'
 import { loadEveryArea } from '@test/support/area-reads'
 import { pressButton } from '@test/support/interactions'
 import { createReleaseEnvironment, openReleaseFixture, readReleaseArchive } from '@test/support/release-fixture'
@@ -5,8 +6,8 @@ import { createAppContext, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
 import { omit } from 'es-toolkit'
 
-describe('the database of release 1.0.0', () => {
-  beforeEach(async () => renderApp(await createAppContext(await createReleaseEnvironment('1.0.0'))))
+describe.each(RELEASE_VERSIONS)('the database of release %s', (version) => {
+  beforeEach(async () => renderApp(await createAppContext(await createReleaseEnvironment(version))))
 
   it('reopens its workout with both sets ticked', async () => {
     expect(await screen.findAllByRole('checkbox', { checked: true })).toHaveLength(2)
@@ -21,11 +22,11 @@ describe('the database of release 1.0.0', () => {
   })
 })
 
-describe('the archive of release 1.0.0', () => {
+describe.each(RELEASE_VERSIONS)('the archive of release %s', (version) => {
   async function restoreReleaseArchive() {
-    const { clock } = await createReleaseEnvironment('1.0.0')
+    const { clock } = await createReleaseEnvironment(version)
     const context = await createAppContext({ clock })
-    context.documents.setNextDocument(readReleaseArchive('1.0.0'))
+    context.documents.setNextDocument(readReleaseArchive(version))
     await renderApp(context, { name: 'Restore' })
     await pressButton('Choose a backup')
     await pressButton('Restore this backup')
@@ -42,7 +43,7 @@ describe('the archive of release 1.0.0', () => {
   })
 
   it('gives every area the same data as the upgraded database', async () => {
-    const { appGroups, ...areas } = await loadEveryArea(await openReleaseFixture('1.0.0'))
+    const { appGroups, ...areas } = await loadEveryArea(await openReleaseFixture(version))
     // A restore marks today's usage as unenforced.
     const expectedAreas = {
       ...omit(areas, ['challenge']),

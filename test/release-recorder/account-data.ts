@@ -1,5 +1,9 @@
 import type { TestUser } from '@dev/test-users'
 import type { TestContext } from '@test/support/test-context'
+import { ACCOUNT_ENDPOINTS } from '@contracts/auth'
+import { seedJoinedTrip } from '@test/support/shared-trips'
+import { listRoutines } from '@/db/gym/routines'
+import { syncTrips } from '@/services/trips/sync-trips'
 import { FRIEND_ENDPOINTS } from '@contracts/friends'
 import { loadSampleFriends } from '@dev/sample-data/friends'
 import { createFriendship, signInTestUser } from '@dev/test-users'
@@ -10,7 +14,7 @@ import { queueTextMessage, queueVoiceMessage } from '@/services/chat/queue-messa
 import { syncChat } from '@/services/chat/sync-chat'
 import { syncFeed } from '@/services/feed/sync-feed'
 import { syncFriends } from '@/services/friends/friends'
-import { inviteFriend } from '@/services/trips/share-trip'
+import { inviteFriend, removeTrip } from '@/services/trips/share-trip'
 
 /** "Lisbon", whose dinner is on the server and whose tram tickets are not. */
 async function seedSharedTrip(context: TestContext, friend: TestUser) {
@@ -22,6 +26,18 @@ async function seedSharedTrip(context: TestContext, friend: TestUser) {
   await seedExpense(context, seededTrip, { description: 'Tram tickets', amountMinorUnits: 900 })
 }
 
+/** A friend who has deleted their account, and a former friend whose trip `user` has left. */
+async function seedEndedFriendships(context: TestContext, user: TestUser, deletedUser: TestUser, formerFriend: TestUser) {
+  await createFriendship(user, deletedUser)
+  await deletedUser.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteAccount, {})
+  await createFriendship(user, formerFriend)
+  const { tripId } = await seedJoinedTrip(formerFriend, user)
+  await syncTrips(context)
+  await removeTrip(context, tripId)
+  await syncTrips(context)
+  await user.api.callEndpoint(FRIEND_ENDPOINTS.removeFriend, { userId: formerFriend.userId })
+}
+
 /** Signs in Ana. No live sync runs, so her two messages to Ben and her last expense stay unsent. */
 export async function seedAccountData(context: TestContext) {
   const signInUser = (displayName: string) => signInTestUser(context.server, { subject: displayName, displayName })
@@ -29,7 +45,8 @@ export async function seedAccountData(context: TestContext) {
   await seedSession(context, ana)
   await loadSampleFriends(context)
   const threadId = await createFriendship(ana, ben)
-  await seedShare(ana, ben)
+  await seedShare(ana, ben, { subjectId: (await listRoutines(context.database))[0]!.id })
+  await seedEndedFriendships(context, ana, await signInUser('Dev'), await signInUser('Eli'))
   await ana.api.callEndpoint(FRIEND_ENDPOINTS.reportUser, { userId: spammer.userId, reason: 'spam', details: 'Adverts' })
   await ana.api.callEndpoint(FRIEND_ENDPOINTS.blockUser, { userId: spammer.userId })
   await ana.api.callEndpoint(FRIEND_ENDPOINTS.createNearbyToken, {})

@@ -15,6 +15,7 @@ import { seedAccountData } from './account-data'
 import { seedPersonalData } from './personal-data'
 
 const OUTPUT_DIRECTORY = `test/fixtures/releases/${version}`
+const RECORDED_KEYS = ['settings', 'automatic-backup', 'shownCalendars']
 
 /** Rejects an existing file, because the fixtures of a release never change. */
 function writeFixture(path: string, content: string | Uint8Array) {
@@ -28,7 +29,7 @@ async function recordPhone(context: TestContext) {
   const secureEntries = await Promise.all(secureStore.listKeys().map(async key => [key, await secureStore.getItem(key)]))
   writeFixture('storage.json', JSON.stringify({
     recordedAt: context.clock.getNow(),
-    keyValueStore: { settings: keyValueStore.getItem('settings') },
+    keyValueStore: Object.fromEntries(RECORDED_KEYS.map(key => [key, keyValueStore.getItem(key)])),
     secureStore: Object.fromEntries(secureEntries),
   }, null, 2))
   for (const path of fileStore.listAllFiles())

@@ -6,9 +6,11 @@ import { upsertPendingSettings } from '@/db/settings/pending-restore'
 import { upsertReceipt } from '@/db/watch/receipts'
 import { MS_PER_MINUTE } from '@/domain/date'
 import { listSets } from '@/domain/gym/workout'
+import { listCalendarChoices, setCalendarShown } from '@/services/agenda/device-calendars'
 import { completeSet } from '@/services/gym/sets'
 import { startWorkout } from '@/services/gym/start-workout'
 import { loadHabitStatuses } from '@/services/habits/habit-status'
+import { enableAutomaticBackup } from '@/services/settings/automatic-backup'
 
 /** "Push day", started 20 minutes ago, with two bench press sets of 100 kg × 5 ticked. */
 async function seedWorkoutInProgress(context: TestContext) {
@@ -26,6 +28,9 @@ export async function seedPersonalData(context: TestContext) {
   await seedWorkoutInProgress(context)
   // Writes habit_checkpoints.
   await loadHabitStatuses(context)
+  context.deviceCalendars.setPermissionStatus('granted')
+  await setCalendarShown(context, { ...(await listCalendarChoices(context))[0]!, isShown: true })
+  await enableAutomaticBackup(context)
   await upsertReceipt(context.database, context.generateId())
   await upsertPendingSettings(context.database, context.settingsStore.getState())
 }

@@ -11,6 +11,8 @@ import { createFakeSecureStore } from '@dev/fakes/fake-secure-store'
 import { openBetterSqliteDriver } from './better-sqlite-driver'
 import { createTestContext } from './test-context'
 
+export const RELEASE_VERSIONS = readdirSync('test/fixtures/releases')
+
 /** The content of storage.json. */
 interface RecordedStorage {
   recordedAt: number

@@ -1,3 +1,4 @@
+import { RELEASE_VERSIONS } from '@test/support/release-fixture'
 import type { SqlExecutor } from '@/db/database'
 import { createReleaseEnvironment, openReleaseFixture } from '@test/support/release-fixture'
 import { createTestContext } from '@test/support/test-context'
@@ -6,45 +7,49 @@ import { createDatabase } from '@/db/database'
 import { listColumns, listTableNames } from '@/db/schema'
 
 /**
- * Each `table` or `table.column` of 1.0.0 that a later migration renames, drops or rewrites on purpose.
- * The area of that migration tests the new values on `openReleaseFixture('1.0.0')`.
+ * Each `table` or `table.column` of a release that a later migration renames, drops or rewrites on purpose.
+ * The area of that migration tests the new values on `openReleaseFixture(version)`.
  */
-const MIGRATED_NAMES: string[] = [
-  // Start-up consumes its row.
-  'pending_restore',
-  'habit_checkpoints',
-  'workout_imports',
-  'habits.reminder_minute',
-  'exercise_catalogue',
-  'exercises.search_text',
-  'journal_entries.search_text',
-  'notes.search_text',
-  'app_groups.first_unjudged_date',
-  'app_groups.restriction',
-  'app_groups.pending_change',
-  'timetable_settings.term_start_date',
-  'timetable_settings.term_end_date',
-  'trip_changes.change_id',
-  'trip_changes.is_insert_only',
-  'trip_links.version',
-  'aisles.sort_index',
-]
+const MIGRATED_NAMES_BY_VERSION: Record<string, string[]> = {
+  '1.0.0': [
+    'habit_checkpoints',
+    'workout_imports',
+    'habits.reminder_minute',
+    'exercise_catalogue',
+    'exercises.search_text',
+    'journal_entries.search_text',
+    'notes.search_text',
+    'app_groups.first_unjudged_date',
+    'app_groups.restriction',
+    'app_groups.pending_change',
+    'timetable_settings.term_start_date',
+    'timetable_settings.term_end_date',
+    'trip_changes.change_id',
+    'trip_changes.is_insert_only',
+    'trip_links.version',
+    'aisles.sort_index',
+  ],
+  '1.1.0': [],
+}
 
 async function listRowTexts(executor: SqlExecutor, tableName: string, columnNames: string[]) {
   const rows = await executor.listRows(`SELECT ${columnNames.join(', ')} FROM ${tableName}`)
   return rows.map(row => `${tableName} ${JSON.stringify(row)}`)
 }
 
-describe('the storage of release 1.0.0', () => {
+describe.each(RELEASE_VERSIONS)('the storage of release %s', (version) => {
+  // Start-up consumes the row of pending_restore.
+  const migratedNames = ['pending_restore', ...MIGRATED_NAMES_BY_VERSION[version]!]
+
   it('keeps every value that no migration changes on purpose', async () => {
-    const releaseDatabase = createDatabase(await (await createReleaseEnvironment('1.0.0')).openSqlDriver())
+    const releaseDatabase = createDatabase(await (await createReleaseEnvironment(version)).openSqlDriver())
 
-    const { database } = await openReleaseFixture('1.0.0')
+    const { database } = await openReleaseFixture(version)
 
-    for (const tableName of difference(await listTableNames(releaseDatabase), MIGRATED_NAMES)) {
+    for (const tableName of difference(await listTableNames(releaseDatabase), migratedNames)) {
       const columnNames = (await listColumns(releaseDatabase, tableName))
         .map(column => column.name)
-        .filter(columnName => !MIGRATED_NAMES.includes(`${tableName}.${columnName}`))
+        .filter(columnName => !migratedNames.includes(`${tableName}.${columnName}`))
       const expectedRows = await listRowTexts(releaseDatabase, tableName, columnNames)
       expect(expectedRows).not.toEqual([])
       expect(difference(expectedRows, await listRowTexts(database, tableName, columnNames))).toEqual([])
@@ -55,19 +60,19 @@ describe('the storage of release 1.0.0', () => {
     const schemaQuery = 'SELECT name, sql FROM sqlite_schema ORDER BY name'
     const expectedSchema = await (await createTestContext()).database.listRows(schemaQuery)
 
-    const { database } = await openReleaseFixture('1.0.0')
+    const { database } = await openReleaseFixture(version)
 
     expect(await database.listRows(schemaQuery)).toEqual(expectedSchema)
   })
 
   it('keeps the settings', async () => {
-    const { settingsStore } = await openReleaseFixture('1.0.0')
+    const { settingsStore } = await openReleaseFixture(version)
 
     expect(settingsStore.getState()).toMatchObject({ isOnboardingComplete: true, greeting: 'Hi, Ana' })
   })
 
   it('keeps the session', async () => {
-    const { sessionStore } = await openReleaseFixture('1.0.0')
+    const { sessionStore } = await openReleaseFixture(version)
 
     expect(sessionStore.getState().session?.profile.displayName).toBe('Ana')
   })

@@ -1,3 +1,4 @@
+import { RELEASE_VERSIONS } from '@test/support/release-fixture'
 import type { ServerProcess, TestDatabase } from '@test/support/server-process'
 import type { TestContext } from '@test/support/test-context'
 import { CHAT_ENDPOINTS } from '@contracts/chat'
@@ -18,19 +19,6 @@ let database: TestDatabase
 let serverProcess: ServerProcess
 let context: TestContext
 
-beforeAll(async () => {
-  database = await createTestDatabase()
-  await database.queryRows(readReleaseFile('1.0.0', 'server.sql').toString())
-  // The server uses the real clock, on which the recorded sessions expire.
-  await database.queryRows(`UPDATE sessions SET expires_at = now() + interval '1 day'`)
-  serverProcess = await startServerProcess({ DATABASE_URL: database.url })
-  context = await openReleaseFixture('1.0.0', { server: { url: serverProcess.url, timeoutMs: SERVER_TIMEOUT_MS } })
-})
-afterAll(async () => {
-  await serverProcess?.stop()
-  await database?.drop()
-})
-
 async function fetchMessagesWith(friendName: string) {
   const api = createSessionApi(context)
   const { threads } = await api.callEndpoint(CHAT_ENDPOINTS.listThreads, {})
@@ -38,7 +26,20 @@ async function fetchMessagesWith(friendName: string) {
   return api.callEndpoint(CHAT_ENDPOINTS.listMessages, { threadId, afterSequence: 0 })
 }
 
-describe('the server on the database of release 1.0.0', () => {
+describe.each(RELEASE_VERSIONS)('the server on the database of release %s', (version) => {
+  beforeAll(async () => {
+    database = await createTestDatabase()
+    await database.queryRows(readReleaseFile(version, 'server.sql').toString())
+    // The server uses the real clock, on which the recorded sessions expire.
+    await database.queryRows(`UPDATE sessions SET expires_at = now() + interval '1 day'`)
+    serverProcess = await startServerProcess({ DATABASE_URL: database.url })
+    context = await openReleaseFixture(version, { server: { url: serverProcess.url, timeoutMs: SERVER_TIMEOUT_MS } })
+  })
+  afterAll(async () => {
+    await serverProcess?.stop()
+    await database?.drop()
+  })
+
   it('lists the friends', async () => {
     const friends = await createSessionApi(context).callEndpoint(FRIEND_ENDPOINTS.listFriends, {})
 
@@ -56,7 +57,7 @@ describe('the server on the database of release 1.0.0', () => {
     expect(shares.map(share => share.payload.name)).toEqual(['Saturday session', 'Full body A', 'Read more', 'Social media'])
   })
 
-  it('receives the trip change that the 1.0.0 app had not sent', async () => {
+  it('receives the trip change that the phone had not sent', async () => {
     const { tripId } = await context.database.getRow<{ tripId: string }>(`SELECT id AS tripId FROM trips WHERE name = 'Lisbon'`)
 
     await syncTrips(context)
@@ -65,8 +66,8 @@ describe('the server on the database of release 1.0.0', () => {
     expect(expenses).toMatchObject([{ description: 'Dinner' }, { description: 'Tram tickets', amountMinorUnits: 900 }])
   })
 
-  it('receives an edit that the 1.0.0 app had not sent', async () => {
-    const environment = await createReleaseEnvironment('1.0.0')
+  it('receives an edit that the phone had not sent', async () => {
+    const environment = await createReleaseEnvironment(version)
     await createDatabase(await environment.openSqlDriver()).executeScript(`
       UPDATE expenses SET description = 'Supper' WHERE description = 'Dinner';
       INSERT INTO trip_changes SELECT trip_id, 'expense', id, id, 0 FROM expenses WHERE description = 'Supper';
@@ -77,7 +78,7 @@ describe('the server on the database of release 1.0.0', () => {
     expect(await database.queryRows(`SELECT FROM trip_expenses WHERE expense ->> 'description' = 'Supper'`)).toHaveLength(1)
   })
 
-  it('receives the messages that the 1.0.0 app had not sent', async () => {
+  it('receives the messages that the phone had not sent', async () => {
     const stopLiveSync = startLiveSync(context, getSession(context).token, context.reportCrash)
 
     await waitFor(
