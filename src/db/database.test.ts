@@ -1,3 +1,4 @@
+import type { SqlDriver } from '@/platform/sql-driver'
 import type { SqlExecutor } from './database'
 import type { Migration } from './migrate'
 import { openBetterSqliteDriver } from '@test/support/better-sqlite-driver'
@@ -5,8 +6,12 @@ import { openDatabase } from './open-database'
 
 const ITEMS_MIGRATION = 'CREATE TABLE items (name TEXT)'
 
+function openWithMigrations(driver: SqlDriver, migrations: Migration[]) {
+  return openDatabase(driver, migrations.map(migration => () => migration))
+}
+
 async function createItemsDatabase() {
-  return openDatabase(await openBetterSqliteDriver(':memory:'), [ITEMS_MIGRATION])
+  return openWithMigrations(await openBetterSqliteDriver(':memory:'), [ITEMS_MIGRATION])
 }
 
 /** An in-memory driver that stays open, so that it can be migrated more than once. */
@@ -42,19 +47,19 @@ describe('runTransaction', () => {
 describe('openDatabase', () => {
   it('applies only the pending migrations and keeps the rows', async () => {
     const driver = await createReusableDriver()
-    await openDatabase(driver, [ITEMS_MIGRATION])
+    await openWithMigrations(driver, [ITEMS_MIGRATION])
     await driver.executeScript(`INSERT INTO items VALUES ('first')`)
 
-    const database = await openDatabase(driver, [ITEMS_MIGRATION, 'ALTER TABLE items ADD quantity INTEGER'])
+    const database = await openWithMigrations(driver, [ITEMS_MIGRATION, 'ALTER TABLE items ADD quantity INTEGER'])
 
     expect(await database.listRows('SELECT * FROM items')).toEqual([{ name: 'first', quantity: null }])
   })
 
   it('rolls back every pending migration when one fails', async () => {
     const driver = await createReusableDriver()
-    await openDatabase(driver, [ITEMS_MIGRATION])
+    await openWithMigrations(driver, [ITEMS_MIGRATION])
 
-    const opening = openDatabase(driver, [ITEMS_MIGRATION, 'DROP TABLE items', 'INVALID SQL'])
+    const opening = openWithMigrations(driver, [ITEMS_MIGRATION, 'DROP TABLE items', 'INVALID SQL'])
 
     await expect(opening).rejects.toMatchObject({ code: 'SQLITE_ERROR' })
     expect(await driver.queryRows('SELECT name FROM sqlite_schema', [])).toEqual([{ name: 'items' }])
@@ -65,7 +70,7 @@ describe('openDatabase', () => {
     const driver = await createReusableDriver()
     await driver.executeScript('PRAGMA user_version = 2')
 
-    await expect(openDatabase(driver, [ITEMS_MIGRATION])).rejects.toThrow('user_version must be at most 1, got 2')
+    await expect(openWithMigrations(driver, [ITEMS_MIGRATION])).rejects.toThrow('user_version must be at most 1, got 2')
   })
 })
 
@@ -83,8 +88,8 @@ describe('a migration of a table with child rows', () => {
 
   async function migrateLists(...migrations: Migration[]) {
     const driver = await createReusableDriver()
-    await openDatabase(driver, [LISTS_MIGRATION])
-    return openDatabase(driver, [LISTS_MIGRATION, ...migrations])
+    await openWithMigrations(driver, [LISTS_MIGRATION])
+    return openWithMigrations(driver, [LISTS_MIGRATION, ...migrations])
   }
 
   it('keeps the child rows through a rebuild', async () => {

@@ -1,5 +1,5 @@
 import type { Database } from './database'
-import type { Migration } from './migrate'
+import type { MigrationLoader } from './migrate'
 import type { SqlDriver } from '@/platform/sql-driver'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
@@ -7,7 +7,7 @@ import { createDatabase } from './database'
 import { runMigrations } from './migrate'
 import { MIGRATIONS } from './migrations'
 
-async function migrateDatabase(database: Database, migrations: readonly Migration[]) {
+async function migrateDatabase(database: Database, migrations: readonly MigrationLoader[]) {
   const { user_version: version } = await database.getRow<{ user_version: number }>('PRAGMA user_version')
   if (version > migrations.length) {
     throw new UserFacingError(

@@ -1,8 +1,8 @@
+import { setLanguage } from '@/lib/i18n'
 import type { Dependencies, ServiceContext } from './dependencies'
 import { Mutex } from 'async-mutex'
 import { openDatabase } from '@/db/open-database'
 import { createEmitter } from '@/lib/emitter'
-import { i18n } from '@/lib/i18n'
 import { createTaskScheduler } from '@/lib/task-scheduler'
 import { createAutomaticBackupStore } from '@/stores/automatic-backup-store'
 import { createJournalLockStore } from '@/stores/journal-lock-store'
@@ -19,7 +19,7 @@ import { subscribeSideEffects } from './side-effects'
 const contextByDependencies = new WeakMap<Dependencies, Promise<ServiceContext>>()
 
 async function createServiceContext(dependencies: Dependencies): Promise<ServiceContext> {
-  await i18n.changeLanguage(dependencies.deviceLocale.languageTag)
+  await setLanguage(dependencies.deviceLocale.languageTag)
   const database = await openDatabase(await dependencies.openSqlDriver())
   await syncExerciseCatalogue(database)
   const context: ServiceContext = {

@@ -1,4 +1,4 @@
-import type { Migration } from '@/db/migrate'
+import type { MigrationLoader } from '@/db/migrate'
 import { GYM_MIGRATION } from './001-gym'
 import { CARDIO_MIGRATION } from './002-cardio'
 import { HEALTH_MIGRATION } from './003-health'
@@ -26,32 +26,32 @@ import { SEMESTER_MIGRATION } from './024-semester'
 import { IMPORTS_MIGRATION } from './025-imports'
 import { migrateSearchText } from './026-search'
 
-/** `PRAGMA user_version` is the number of entries that a database has applied. */
-export const MIGRATIONS: readonly Migration[] = [
-  GYM_MIGRATION,
-  CARDIO_MIGRATION,
-  HEALTH_MIGRATION,
-  WATCH_MIGRATION,
-  FOCUS_MIGRATION,
-  SCHOOL_MIGRATION,
-  STUDY_MIGRATION,
-  HABITS_MIGRATION,
-  GOALS_MIGRATION,
-  JOURNAL_MIGRATION,
-  AGENDA_MIGRATION,
-  SHOPPING_MIGRATION,
-  NOTES_MIGRATION,
-  ALBUMS_MIGRATION,
-  TRIPS_MIGRATION,
-  SOCIAL_MIGRATION,
-  SETTINGS_MIGRATION,
-  FOCUS_LIMITS_MIGRATION,
-  SYNC_MIGRATION,
-  LISTS_MIGRATION,
-  PROGRAMMES_MIGRATION,
-  TRIP_SPLITS_MIGRATION,
-  HABIT_HISTORY_MIGRATION,
-  SEMESTER_MIGRATION,
-  IMPORTS_MIGRATION,
-  migrateSearchText,
+/** `PRAGMA user_version` is the number of entries that a database has applied. Only a pending one is evaluated. */
+export const MIGRATIONS: readonly MigrationLoader[] = [
+  () => GYM_MIGRATION,
+  () => CARDIO_MIGRATION,
+  () => HEALTH_MIGRATION,
+  () => WATCH_MIGRATION,
+  () => FOCUS_MIGRATION,
+  () => SCHOOL_MIGRATION,
+  () => STUDY_MIGRATION,
+  () => HABITS_MIGRATION,
+  () => GOALS_MIGRATION,
+  () => JOURNAL_MIGRATION,
+  () => AGENDA_MIGRATION,
+  () => SHOPPING_MIGRATION,
+  () => NOTES_MIGRATION,
+  () => ALBUMS_MIGRATION,
+  () => TRIPS_MIGRATION,
+  () => SOCIAL_MIGRATION,
+  () => SETTINGS_MIGRATION,
+  () => FOCUS_LIMITS_MIGRATION,
+  () => SYNC_MIGRATION,
+  () => LISTS_MIGRATION,
+  () => PROGRAMMES_MIGRATION,
+  () => TRIP_SPLITS_MIGRATION,
+  () => HABIT_HISTORY_MIGRATION,
+  () => SEMESTER_MIGRATION,
+  () => IMPORTS_MIGRATION,
+  () => migrateSearchText,
 ]

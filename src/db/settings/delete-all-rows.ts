@@ -10,7 +10,7 @@ async function deleteTables(transaction: SqlExecutor) {
 
 /** Recreates the schema, with the default rows that migrations insert. */
 export async function deleteAllRows(database: Database) {
-  await runMigrations(database, [deleteTables, ...MIGRATIONS], MIGRATIONS.length)
+  await runMigrations(database, [() => deleteTables, ...MIGRATIONS], MIGRATIONS.length)
 }
 
 /** Removes the content of deleted rows from the database file and its write-ahead log. */

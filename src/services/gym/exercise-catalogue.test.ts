@@ -1,3 +1,4 @@
+import { setLanguage } from '@/lib/i18n'
 import type { CatalogueExercise } from '@/domain/gym/exercise'
 import { createHash } from 'node:crypto'
 import { loadWorkout, seedFinishedWorkout } from '@test/support/gym'
@@ -9,7 +10,6 @@ import catalogue from '@/assets/exercises.json'
 import { findExercise, findExerciseIdByName, upsertCatalogue, upsertCustomExercises } from '@/db/gym/exercises'
 import { CUSTOM_EXERCISE_DEFAULTS, EQUIPMENT_TYPES, MUSCLES, SET_METRIC_KINDS } from '@/domain/gym/exercise'
 import { toNameKey } from '@/domain/gym/exercise-names'
-import { i18n } from '@/lib/i18n'
 import { CATALOGUE_VERSION, syncExerciseCatalogue } from './exercise-catalogue'
 
 function listDuplicates(values: string[]): string[] {
@@ -69,7 +69,7 @@ describe('syncExerciseCatalogue', () => {
     const context = await createTestContext()
     const workoutId = await seedFinishedWorkout(context, { sets: [{ reps: 5 }] })
 
-    await i18n.changeLanguage('es-MX')
+    await setLanguage('es-MX')
     await syncExerciseCatalogue(context.database)
 
     expect((await loadWorkout(context, workoutId)).exercises).toMatchObject([{ name: 'Press de banca (barra)' }])
