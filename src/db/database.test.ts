@@ -1,6 +1,6 @@
-import type { SqlDriver } from '@/platform/sql-driver'
 import type { SqlExecutor } from './database'
 import type { Migration } from './migrate'
+import type { SqlDriver } from '@/platform/sql-driver'
 import { openBetterSqliteDriver } from '@test/support/better-sqlite-driver'
 import { openDatabase } from './open-database'
 

@@ -83,7 +83,7 @@ describe('a running challenge', () => {
       expect(screen.getByText(/^You loosened the limits of Social/)).toBeOnTheScreen()
     })
 
-    it('goes on, with the input kept, when the confirmation is cancelled', async () => {
+    it('continues, with the input kept, when the confirmation is cancelled', async () => {
       await pressButton('Cancel')
 
       expect(screen.getByLabelText('Opens a day')).toHaveDisplayValue('500')

@@ -29,7 +29,7 @@ async function openLimitedApp() {
   await changeAppState('active')
 }
 
-async function answerPause(buttonName: string) {
+async function choosePauseAction(buttonName: string) {
   await openLimitedApp()
   await advanceClock(context, 5000)
   await pressButton(buttonName)
@@ -39,7 +39,7 @@ describe('3 of 3 opens', () => {
   beforeEach(async () => {
     await renderWithGroup({ streak: 4 })
     for (let openIndex = 0; openIndex < 3; openIndex++) {
-      await answerPause('Continue once')
+      await choosePauseAction('Continue once')
       await advanceClock(context, 5 * MS_PER_MINUTE)
     }
   })
@@ -58,7 +58,7 @@ describe('3 of 3 opens', () => {
 describe('the Ignore 30 minutes button', () => {
   beforeEach(async () => {
     await renderWithGroup({ streak: 4 })
-    await answerPause('Ignore 30 minutes')
+    await choosePauseAction('Ignore 30 minutes')
   })
 
   it('warns that the streak will be lost', () => {
@@ -164,7 +164,7 @@ describe('pause screen', () => {
   it('returns to the app for five minutes after Continue once', async () => {
     await renderWithGroup()
 
-    await answerPause('Continue once')
+    await choosePauseAction('Continue once')
 
     expect(context.screenTime.pauseOutcomes).toEqual(['continue'])
     expect(screen.getByRole('button', { name: /1 of 3 opens today, Unlocked until 10:05/ })).toBeOnTheScreen()
@@ -177,7 +177,7 @@ describe('pause screen', () => {
     await renderWithGroup({ limits: [limit] })
     context.screenTime.addUsage('Instagram', 30)
 
-    await answerPause('Continue once')
+    await choosePauseAction('Continue once')
     expect(screen.getByText('Your streak for Social will be lost.')).toBeOnTheScreen()
     await pressButton('Continue and lose the streak')
 
@@ -186,7 +186,7 @@ describe('pause screen', () => {
 
   it('changes nothing when the Ignore confirmation is cancelled', async () => {
     const groupId = await renderWithGroup()
-    await answerPause('Ignore 30 minutes')
+    await choosePauseAction('Ignore 30 minutes')
 
     await pressButton('Cancel')
 
@@ -328,7 +328,7 @@ describe('usage', () => {
 
   it('charts seven days of opens', async () => {
     await renderGroupScreen()
-    await answerPause('Continue once')
+    await choosePauseAction('Continue once')
 
     await pressRole('radio', 'Opens')
 

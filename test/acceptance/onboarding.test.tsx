@@ -23,7 +23,7 @@ function listPermissionStatuses({ healthStore, screenTime, notifications }: Test
 }
 
 describe('onboarding', () => {
-  it('ends on an empty dashboard without an account (acceptance check 1)', async () => {
+  it('ends on an empty dashboard without an account', async () => {
     await renderFreshInstall()
 
     await skipOnboarding()

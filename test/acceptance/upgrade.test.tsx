@@ -1,7 +1,6 @@
-import { RELEASE_VERSIONS } from '@test/support/release-fixture'
 import { loadEveryArea } from '@test/support/area-reads'
 import { pressButton } from '@test/support/interactions'
-import { createReleaseEnvironment, openReleaseFixture, readReleaseArchive } from '@test/support/release-fixture'
+import { createReleaseEnvironment, openReleaseFixture, readReleaseArchive, RELEASE_VERSIONS } from '@test/support/release-fixture'
 import { createAppContext, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
 import { omit } from 'es-toolkit'

@@ -1,20 +1,20 @@
 import type { TestUser } from '@dev/test-users'
 import type { TestContext } from '@test/support/test-context'
 import { ACCOUNT_ENDPOINTS } from '@contracts/auth'
-import { seedJoinedTrip } from '@test/support/shared-trips'
-import { listRoutines } from '@/db/gym/routines'
-import { syncTrips } from '@/services/trips/sync-trips'
 import { FRIEND_ENDPOINTS } from '@contracts/friends'
 import { loadSampleFriends } from '@dev/sample-data/friends'
 import { createFriendship, signInTestUser } from '@dev/test-users'
+import { seedJoinedTrip } from '@test/support/shared-trips'
 import { seedSession, seedShare, VOICE_BYTES } from '@test/support/social'
 import { seedExpense, seedTrip } from '@test/support/trips'
+import { listRoutines } from '@/db/gym/routines'
 import { findTrip } from '@/db/trips/trips'
 import { queueTextMessage, queueVoiceMessage } from '@/services/chat/queue-message'
 import { syncChat } from '@/services/chat/sync-chat'
 import { syncFeed } from '@/services/feed/sync-feed'
 import { syncFriends } from '@/services/friends/friends'
 import { inviteFriend, removeTrip } from '@/services/trips/share-trip'
+import { syncTrips } from '@/services/trips/sync-trips'
 
 /** "Lisbon", whose dinner is on the server and whose tram tickets are not. */
 async function seedSharedTrip(context: TestContext, friend: TestUser) {

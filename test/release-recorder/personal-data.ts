@@ -1,3 +1,4 @@
+import { isWorkingSet } from '@/domain/gym/workout'
 import type { TestContext } from '@test/support/test-context'
 import { loadSampleData } from '@dev/sample-data'
 import { loadWorkout } from '@test/support/gym'
@@ -17,7 +18,7 @@ async function seedWorkoutInProgress(context: TestContext) {
   const routine = (await listRoutines(context.database)).find(({ name }) => name === 'Push day')!
   context.clock.advanceBy(-20 * MS_PER_MINUTE)
   const workoutId = await startWorkout(context, { kind: 'routine', routineId: routine.id })
-  for (const set of listSets(await loadWorkout(context, workoutId)).slice(0, 2))
+  for (const set of listSets(await loadWorkout(context, workoutId)).filter(isWorkingSet).slice(0, 2))
     await completeSet(context, { workoutId, setId: set.id, values: { weightKg: 100, reps: 5 } })
   context.clock.resetOffset()
 }

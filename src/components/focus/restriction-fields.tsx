@@ -29,7 +29,7 @@ function AddLimitRows({ form, onAdd }: AddLimitRowsProps) {
   function addWeekendLimit() {
     const firstLimit = form.getValues('limits.0')
     const weekendLimit = createWeekendLimit(firstLimit)
-    // Schedules add up, so the first one must give up these weekdays for the new hours to replace it.
+    // Schedules combine, so these weekdays are removed from the first one for the new hours to replace it.
     if (firstLimit.type === 'schedule')
       form.setValue('limits.0.weekdays', difference(firstLimit.weekdays, weekendLimit.weekdays))
     onAdd(weekendLimit, { shouldFocus: false })

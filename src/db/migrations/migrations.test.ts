@@ -1,6 +1,5 @@
-import { RELEASE_VERSIONS } from '@test/support/release-fixture'
 import type { SqlExecutor } from '@/db/database'
-import { createReleaseEnvironment, openReleaseFixture } from '@test/support/release-fixture'
+import { createReleaseEnvironment, openReleaseFixture, RELEASE_VERSIONS } from '@test/support/release-fixture'
 import { createTestContext } from '@test/support/test-context'
 import { difference } from 'es-toolkit'
 import { createDatabase } from '@/db/database'

@@ -34,7 +34,7 @@ function listShieldSchedules({ limits }: Restriction): Schedule[] | null {
   return weekdays.length === 0 ? schedules : [{ weekdays, startMinute: 0, endMinute: 0 }, ...schedules]
 }
 
-/** An unlock that has cost the streak runs to its end, so it has no limit. */
+/** An unlock that has failed the day runs to its end, so it has no limit. */
 function findLimitMinutes(group: AppGroupOverview): number | null {
   const { today } = group
   const limitMinutes = findDailyLimit(group, 'minutes', today.date)

@@ -25,7 +25,7 @@ export function shortenUnlock(group: AppGroupOverview, now: number): number | nu
 
 /**
  * Clears the unlocks that have ended, and keeps a clock that has moved back from extending one.
- * Reaching the minutes limit ends a Continue once, unless the day has been given up for it.
+ * Reaching the minutes limit ends a Continue once, unless that unlock has already failed the day.
  */
 export function clampUnlocks(group: AppGroup, today: UsageDay, now: number): AppGroup {
   const clampEnd = (endAt: number | null, durationMin: number) =>

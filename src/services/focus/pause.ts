@@ -21,7 +21,7 @@ async function buildPause(context: ServiceContext, request: PauseRequest): Promi
   return groups.some(group => isShieldActive(toShieldRule(group, block), now)) ? { request, groups, block } : null
 }
 
-/** Returns what the pause screen shows, or null when no request is waiting for an answer. */
+/** Returns what the pause screen shows, or null when no request is pending. */
 export async function findPause(context: ServiceContext): Promise<Pause | null> {
   const request = await context.screenTime.findPauseRequest()
   return request && !isPauseRequestExpired(request, context.clock.getNow()) ? buildPause(context, request) : null

@@ -1,4 +1,3 @@
-import { setLanguage } from '@/lib/i18n'
 import type { CatalogueExercise } from '@/domain/gym/exercise'
 import { createHash } from 'node:crypto'
 import { loadWorkout, seedFinishedWorkout } from '@test/support/gym'
@@ -10,6 +9,7 @@ import catalogue from '@/assets/exercises.json'
 import { findExercise, findExerciseIdByName, upsertCatalogue, upsertCustomExercises } from '@/db/gym/exercises'
 import { CUSTOM_EXERCISE_DEFAULTS, EQUIPMENT_TYPES, MUSCLES, SET_METRIC_KINDS } from '@/domain/gym/exercise'
 import { toNameKey } from '@/domain/gym/exercise-names'
+import { setLanguage } from '@/lib/i18n'
 import { CATALOGUE_VERSION, syncExerciseCatalogue } from './exercise-catalogue'
 
 function listDuplicates(values: string[]): string[] {

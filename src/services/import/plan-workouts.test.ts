@@ -142,7 +142,7 @@ describe('matching', () => {
     expect(await loadWorkouts()).toMatchObject([{ exercises: [{ exerciseId }] }])
   })
 
-  it('makes one custom exercise of a near miss and its spelling variants', async () => {
+  it('makes one custom exercise of an unmatched name and its spelling variants', async () => {
     await importSets(['Sqat (Barbell),50,5,0,0', 'barbell sqats,50,5,0,0'])
 
     expect(await loadCustomExercises()).toMatchObject([{ name: 'Sqat (Barbell)', equipment: 'barbell' }])
@@ -154,7 +154,7 @@ describe('matching', () => {
     expect(await listStoredSets()).toEqual(['BB Squat 50', 'Squat 60', 'Squat (Barbell) 70'])
   })
 
-  it('copies the muscles of the catalogue entry to a name that lost it', async () => {
+  it('copies the muscles of the catalogue entry to a name that it was not assigned to', async () => {
     await importSets(['Shoulder Press (Plate Loaded),80,8,0,0', 'Shoulder Press (Machine),30,8,0,0'])
 
     expect(await loadCustomExercises()).toMatchObject([{ primaryMuscles: ['front-delts'], equipment: 'machine' }])

@@ -1,11 +1,10 @@
-import { RELEASE_VERSIONS } from '@test/support/release-fixture'
 import type { ServerProcess, TestDatabase } from '@test/support/server-process'
 import type { TestContext } from '@test/support/test-context'
 import { CHAT_ENDPOINTS } from '@contracts/chat'
 import { FEED_ENDPOINTS } from '@contracts/feed'
 import { FRIEND_ENDPOINTS } from '@contracts/friends'
 import { TRIP_ENDPOINTS } from '@contracts/trips'
-import { createReleaseEnvironment, openReleaseFixture, readReleaseFile } from '@test/support/release-fixture'
+import { createReleaseEnvironment, openReleaseFixture, readReleaseFile, RELEASE_VERSIONS } from '@test/support/release-fixture'
 import { createTestDatabase, startServerProcess } from '@test/support/server-process'
 import { createTestContext } from '@test/support/test-context'
 import { waitFor } from '@testing-library/react-native'
@@ -19,6 +18,20 @@ let database: TestDatabase
 let serverProcess: ServerProcess
 let context: TestContext
 
+async function startReleaseServer(version: string) {
+  database = await createTestDatabase()
+  await database.queryRows(readReleaseFile(version, 'server.sql').toString())
+  // The server uses the real clock, on which the recorded sessions expire.
+  await database.queryRows(`UPDATE sessions SET expires_at = now() + interval '1 day'`)
+  serverProcess = await startServerProcess({ DATABASE_URL: database.url })
+  context = await openReleaseFixture(version, { server: { url: serverProcess.url, timeoutMs: SERVER_TIMEOUT_MS } })
+}
+
+async function stopReleaseServer() {
+  await serverProcess?.stop()
+  await database?.drop()
+}
+
 async function fetchMessagesWith(friendName: string) {
   const api = createSessionApi(context)
   const { threads } = await api.callEndpoint(CHAT_ENDPOINTS.listThreads, {})
@@ -27,18 +40,8 @@ async function fetchMessagesWith(friendName: string) {
 }
 
 describe.each(RELEASE_VERSIONS)('the server on the database of release %s', (version) => {
-  beforeAll(async () => {
-    database = await createTestDatabase()
-    await database.queryRows(readReleaseFile(version, 'server.sql').toString())
-    // The server uses the real clock, on which the recorded sessions expire.
-    await database.queryRows(`UPDATE sessions SET expires_at = now() + interval '1 day'`)
-    serverProcess = await startServerProcess({ DATABASE_URL: database.url })
-    context = await openReleaseFixture(version, { server: { url: serverProcess.url, timeoutMs: SERVER_TIMEOUT_MS } })
-  })
-  afterAll(async () => {
-    await serverProcess?.stop()
-    await database?.drop()
-  })
+  beforeAll(() => startReleaseServer(version))
+  afterAll(stopReleaseServer)
 
   it('lists the friends', async () => {
     const friends = await createSessionApi(context).callEndpoint(FRIEND_ENDPOINTS.listFriends, {})
@@ -66,8 +69,21 @@ describe.each(RELEASE_VERSIONS)('the server on the database of release %s', (ver
     expect(expenses).toMatchObject([{ description: 'Dinner' }, { description: 'Tram tickets', amountMinorUnits: 900 }])
   })
 
-  it('receives an edit that the phone had not sent', async () => {
-    const environment = await createReleaseEnvironment(version)
+  it('receives the messages that the phone had not sent', async () => {
+    const stopLiveSync = startLiveSync(context, getSession(context).token, context.reportCrash)
+
+    await waitFor(
+      async () => expect(await fetchMessagesWith('Ben')).toMatchObject([{ body: 'See you at the station' }, { durationSec: 5 }]),
+    ).finally(stopLiveSync)
+  })
+})
+
+describe('a trip edit that release 1.0.0 queued without a base version', () => {
+  beforeAll(() => startReleaseServer('1.0.0'))
+  afterAll(stopReleaseServer)
+
+  it('reaches the server', async () => {
+    const environment = await createReleaseEnvironment('1.0.0')
     await createDatabase(await environment.openSqlDriver()).executeScript(`
       UPDATE expenses SET description = 'Supper' WHERE description = 'Dinner';
       INSERT INTO trip_changes SELECT trip_id, 'expense', id, id, 0 FROM expenses WHERE description = 'Supper';
@@ -76,13 +92,5 @@ describe.each(RELEASE_VERSIONS)('the server on the database of release %s', (ver
     await syncTrips(await createTestContext({ ...environment, server: context.server }))
 
     expect(await database.queryRows(`SELECT FROM trip_expenses WHERE expense ->> 'description' = 'Supper'`)).toHaveLength(1)
-  })
-
-  it('receives the messages that the phone had not sent', async () => {
-    const stopLiveSync = startLiveSync(context, getSession(context).token, context.reportCrash)
-
-    await waitFor(
-      async () => expect(await fetchMessagesWith('Ben')).toMatchObject([{ body: 'See you at the station' }, { durationSec: 5 }]),
-    ).finally(stopLiveSync)
   })
 })

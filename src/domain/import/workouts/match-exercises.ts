@@ -28,7 +28,7 @@ export interface MatchInput {
   customExercises: readonly Exercise[]
   catalogueNameKeys: ReadonlySet<string>
   generateId: () => string
-  /** This and `formatKind` give the suffix that tells a custom exercise from another of its name. */
+  /** This and `formatKind` give the suffix that distinguishes a custom exercise from another of its name. */
   appName: string
   formatKind: (kind: SetMetricKind) => string
 }
@@ -61,7 +61,7 @@ async function assignLibraryExercises({ sourceExercises, libraryMatches, previou
   await forEachYielding(sourceExercises, sourceExercise => sourceExercise.shapes.forEach((shape) => {
     const previousTarget = previousTargets.get(toMatchKey(sourceExercise, shape))
     const libraryMatch = libraryMatches.get(sourceExercise.id)
-    // An earlier import's assignment outranks every name.
+    // An earlier import's assignment takes precedence over every name.
     if (previousTarget)
       addCandidate(previousTarget, sourceExercise.id, -1)
     else if (libraryMatch && fitsShape(libraryMatch, shape))
