@@ -3,8 +3,9 @@ import type { SqlCondition } from '@/db/paging'
 import type { LocalDate } from '@/domain/date'
 import type { SearchKind } from '@/domain/search/search-result'
 import { buildSearchConditions, joinConditions } from '@/db/paging'
+import { listSubjects } from '@/db/school/subjects'
 import { toNameKey } from '@/domain/gym/exercise-names'
-import { splitSearchWords } from '@/domain/text'
+import { normalizeText, splitSearchWords } from '@/domain/text'
 
 export interface SearchRow {
   kind: SearchKind
@@ -37,7 +38,11 @@ const DEFAULT_SOURCE = {
   order: '+dateOrInstant DESC NULLS FIRST, title',
 }
 
-const SUBJECT_NAME = '(SELECT name FROM subjects WHERE id = subject_id)'
+/** Subjects have no search column, so `listSearchRows` binds their normalised names as `subject_texts`. */
+const COURSEWORK_SOURCE = {
+  body: '(SELECT name FROM subjects WHERE id = subject_id)',
+  searchText: `search_text || ' ' || coalesce((SELECT value FROM subject_texts WHERE key = subject_id), '')`,
+}
 
 function selectExerciseNotes(columnName: string): string {
   return `coalesce((
@@ -51,8 +56,8 @@ const SOURCE_BY_KIND: Record<SearchKind, { tableName: string } & Partial<typeof 
   journalEntry: { tableName: 'journal_entries', title: 'NULL', body: 'text', dateOrInstant: 'date' },
   task: { tableName: 'tasks', dateOrInstant: 'due_date', condition: 'series_id IS NULL' },
   event: { tableName: 'events', body: 'location || char(10) || note', dateOrInstant: 'start_date' },
-  exam: { tableName: 'exams', body: SUBJECT_NAME, dateOrInstant: 'starts_at' },
-  assignment: { tableName: 'assignments', body: SUBJECT_NAME, dateOrInstant: 'due_at' },
+  exam: { ...COURSEWORK_SOURCE, tableName: 'exams', dateOrInstant: 'starts_at' },
+  assignment: { ...COURSEWORK_SOURCE, tableName: 'assignments', dateOrInstant: 'due_at' },
   habit: { tableName: 'habits', title: 'name' },
   goal: { tableName: 'goals', dateOrInstant: 'due_date' },
   trip: { tableName: 'trips', title: 'name', dateOrInstant: 'start_date' },
@@ -112,8 +117,11 @@ export async function listSearchRows(executor: SqlExecutor, query: SearchQuery):
   if (splitSearchWords(query.searchText).length === 0)
     return []
   const selects = query.kinds.map(kind => buildKindSelect(kind, query))
+  const subjects = await listSubjects(executor)
+  const searchTextBySubjectId = Object.fromEntries(subjects.map(({ id, name }) => [id, normalizeText(name)]))
   return executor.listRows<SearchRow>(
-    selects.map(select => select.sql).join(' UNION ALL '),
-    selects.flatMap(select => select.params),
+    `WITH subject_texts AS MATERIALIZED (SELECT key, value FROM json_each(?))
+     ${selects.map(select => select.sql).join(' UNION ALL ')}`,
+    [JSON.stringify(searchTextBySubjectId), ...selects.flatMap(select => select.params)],
   )
 }

@@ -60,6 +60,14 @@ describe('loadSearchGroups', () => {
     expect(await listMatchingKinds('lodz train')).toEqual([kind])
   })
 
+  it('finds exams and assignments by the name of their subject', async () => {
+    const subject = await seedSubject(context, { name: 'Álgebra' })
+    await seedExam(context, subject)
+    await seedAssignment(context, subject)
+
+    expect(await listMatchingKinds('algebra')).toEqual(['exam', 'assignment'])
+  })
+
   it.each(['deadl', 'deadlift', 'bench presses'])('finds an exercise for "%s"', async (searchText) => {
     expect(await listMatchingKinds(searchText)).toEqual(['exercise'])
   })
