@@ -6,7 +6,7 @@ test('checks one shopping item with a double tap', async ({ page }) => {
   await clickButton(page, 'Shopping')
   for (const name of ['Bread', 'Milk']) {
     await page.getByLabel('Add an item').fill(name)
-    await page.keyboard.press('Enter')
+    await clickButton(page, 'Add')
     await expect(page.getByRole('checkbox', { name })).toBeVisible()
   }
 
