@@ -6,11 +6,12 @@ import { Avatar } from '@/components/ui/avatar'
 import { Button } from '@/components/ui/button'
 import { Card, Divider } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
-import { Column, Row } from '@/components/ui/layout'
+import { Column } from '@/components/ui/layout'
 import { List } from '@/components/ui/list'
 import { ListRow } from '@/components/ui/list-row'
 import { Metric, MetricRow } from '@/components/ui/metric'
 import { Notice } from '@/components/ui/notice'
+import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { getMemberName } from '@/domain/trips/trip'
 import { useSettlementsQuery } from '@/hooks/queries/trips'
@@ -38,11 +39,16 @@ function BalanceRow({ trip, settlement, balance }: SettlementProps & { balance: 
   const { sign, color } = getBalanceStyle(balance.amountMinorUnits)
   const amountText = sign + formatMoney(Math.abs(balance.amountMinorUnits), settlement.currencyCode)
   return (
-    <Row accessible aria-label={`${name}: ${amountText}`} gap="md">
-      <Avatar name={name} size={32} />
-      <Text isFlexible>{name}</Text>
-      <Text variant="bodyBold" color={color} isTabular>{amountText}</Text>
-    </Row>
+    <StackingRow
+      accessible
+      aria-label={`${name}: ${amountText}`}
+      gap="md"
+      justify="flex-end"
+      leading={<Avatar name={name} size={32} />}
+      trailing={<Text variant="bodyBold" color={color} isTabular>{amountText}</Text>}
+    >
+      <Text>{name}</Text>
+    </StackingRow>
   )
 }
 
