@@ -16,6 +16,7 @@ const HISTORY_DAY_COUNT = 30
 
 interface SampleGroup extends Pick<Restriction, 'appTokens' | 'limits'> {
   name: string
+  phrase?: string
   failedDaysAgo: number
   hasChallenge?: boolean
   isBlockedDuringWorkouts?: boolean
@@ -24,6 +25,7 @@ interface SampleGroup extends Pick<Restriction, 'appTokens' | 'limits'> {
 const SAMPLE_GROUPS: SampleGroup[] = [
   {
     name: 'Social media',
+    phrase: 'You said you’d finish the chapter first.',
     appTokens: ['Instagram', 'TikTok'],
     limits: [createUsageLimit('opens', 5)],
     failedDaysAgo: 13,
@@ -60,10 +62,10 @@ export async function loadFocusSamples(context: ServiceContext) {
   await context.database.runTransaction(async (transaction) => {
     const availableCount = MAX_GROUP_COUNT - (await listAppGroups(transaction)).length
     const days: UsageDay[] = []
-    for (const { name, failedDaysAgo, hasChallenge, ...overrides } of SAMPLE_GROUPS.slice(0, availableCount)) {
+    for (const { name, phrase = '', failedDaysAgo, hasChallenge, ...overrides } of SAMPLE_GROUPS.slice(0, availableCount)) {
       const groupId = context.generateId()
       const restriction = { unlockMin: DEFAULT_UNLOCK_MIN, isBlockedDuringWorkouts: false, ...overrides }
-      const group = createAppGroup({ id: groupId, name, phrase: '', restriction }, toInstant(range.startDate))
+      const group = createAppGroup({ id: groupId, name, phrase, restriction }, toInstant(range.startDate))
       await insertAppGroup(transaction, group)
       for (const date of listDates(range)) {
         const use = date === addDaysToDate(todayDate, -failedDaysAgo)

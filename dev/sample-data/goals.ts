@@ -27,6 +27,7 @@ export async function loadGoalsSamples(context: ServiceContext) {
   const goalOverrides: Partial<Goal>[] = [
     { title: 'Run 100 km', target: 100, unit: 'km', source: 'cardio', sourceStartDate: getDate(-12), dueDate: getDate(18) },
     { title: 'Save for Japan', target: 2500, progress: 900, unit: '€', quickAddAmount: 50 },
+    { title: 'Get down to 73 kg', startValue: 78, target: 73, unit: 'kg', source: 'weight', sourceStartDate: getDate(-60) },
     { title: 'Cook 10 new recipes', target: 10, progress: 10, unit: 'recipes' },
   ]
   for (const overrides of goalOverrides) {

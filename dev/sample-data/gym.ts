@@ -4,7 +4,7 @@ import { createSamplePhotoUri } from '@dev/fakes/fake-photo-picker'
 import { range } from 'es-toolkit'
 import { upsertRoutine } from '@/db/gym/routines'
 import { updateWorkoutSession } from '@/db/gym/workouts'
-import { addDaysToDate, MS_PER_MINUTE, toInstant } from '@/domain/date'
+import { addDaysToDate, getWeekday, MS_PER_MINUTE, toInstant } from '@/domain/date'
 import { createRoutineItem } from '@/domain/gym/routine'
 import { getTodayDate } from '@/services/calendar'
 import { storeLoggedWorkouts } from '@/services/gym/logged-workouts'
@@ -13,6 +13,7 @@ import { createRandom } from './random'
 
 const CYCLE_COUNT = 16
 const DAYS_BETWEEN_WORKOUTS = 2
+const SCHEDULED_ROUTINE_NAME = 'Push day'
 
 /** Starting weights in kg by exercise ID, by routine name. */
 const SAMPLE_ROUTINES = Object.entries<Record<string, number>>({
@@ -69,7 +70,8 @@ export async function loadGymSamples(context: ServiceContext) {
         maxReps: 7,
         warmUpCount: itemIndex === 0 ? 2 : null,
       }))
-      await upsertRoutine(transaction, { id: routineId, name, weekdays: [], items })
+      const weekdays = name === SCHEDULED_ROUTINE_NAME ? [getWeekday(getTodayDate(context))] : []
+      await upsertRoutine(transaction, { id: routineId, name, weekdays, items })
       for (const workoutId of storedIds.filter((_, workoutIndex) => workouts[workoutIndex]!.name === name))
         await updateWorkoutSession(transaction, workoutId, { routineId })
     }

@@ -15,8 +15,18 @@ const HISTORY_DAY_COUNT = 120
 /** `logPercent` is the chance of each possible log. */
 const SAMPLE_HABITS: (Partial<StoredHabit> & { logPercent: number })[] = [
   { name: 'Read 10 pages', color: 'purple', icon: 'book', reminderMinutes: [21 * 60], logPercent: 90 },
-  { name: 'Drink water', color: 'teal', icon: 'water', targetCount: 2, unit: 'l', step: 0.5, logPercent: 93 },
+  {
+    name: 'Drink water',
+    color: 'teal',
+    icon: 'water',
+    targetCount: 2,
+    unit: 'l',
+    step: 0.5,
+    reminderMinutes: [11 * 60, 17 * 60],
+    logPercent: 93,
+  },
   { name: 'Train', icon: 'barbell', period: 'weekly', targetCount: 3, linkedActivity: 'workout', logPercent: 50 },
+  { name: 'Run or ride', color: 'orange', period: 'monthly', targetCount: 10, linkedActivity: 'cardio', logPercent: 45 },
   { name: 'Late-night snacks', color: 'green', kind: 'anti', logPercent: 5 },
 ]
 
