@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { AppState } from 'react-native'
 import { useIsJournalLocked } from '@/hooks/journal/use-is-journal-locked'
 import { useIsForeground } from '@/hooks/use-is-foreground'
 import { useServices } from '@/hooks/use-services'
@@ -12,10 +13,14 @@ export function JournalLockEffect() {
   const isLocked = useIsJournalLocked()
   const shouldHidePreview = useSetting('isJournalLockEnabled') && !isLocked
 
+  // Not `isForeground`: it stays true when 'background' and 'active' arrive before one render, as after a suspension.
   useEffect(() => {
-    if (!isForeground)
-      journalLockStore.setState({ isUnlocked: false })
-  }, [isForeground, journalLockStore])
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background')
+        journalLockStore.setState({ isUnlocked: false })
+    })
+    return () => subscription.remove()
+  }, [journalLockStore])
 
   // The system captures the preview before the locked state renders, so it stays hidden until the app returns.
   useEffect(() => {

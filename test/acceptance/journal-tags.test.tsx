@@ -108,6 +108,14 @@ describe('a locked journal', () => {
     expect(screen.queryByText('Picnic')).toBeNull()
   })
 
+  it('locks again when the background and active events arrive before one render', async () => {
+    context.deviceLock.setAuthenticationOutcome('accepted')
+    await renderApp(context, { name: 'Journal' })
+    expect(screen.getByText('Picnic')).toBeOnTheScreen()
+    await changeAppState('background', 'active')
+    expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen()
+  })
+
   it('shows no mood on Home', async () => {
     await seedJournalEntry(context, { date: '2027-01-13' })
     await renderApp(context)

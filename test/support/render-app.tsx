@@ -69,8 +69,8 @@ export async function relaunchApp(context: TestContext, target?: RouteTarget): P
   return launchApp(context, target)
 }
 
-export async function changeAppState(state: AppStateStatus) {
-  await runAndFlush(() => appStateChanges.emit(state))
+export async function changeAppState(...states: AppStateStatus[]) {
+  await runAndFlush(() => states.forEach(state => appStateChanges.emit(state)))
 }
 
 export async function advanceClock(context: TestContext, durationMs: number) {
