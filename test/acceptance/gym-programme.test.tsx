@@ -50,6 +50,16 @@ describe('a new user with a starter plan', () => {
     await pressButton('Start Full body A')
   }
 
+  it('returns to the routines after it is added, when Gym is not a tab', async () => {
+    context.settingsStore.setState({ tabAreas: ['notes', 'focus', 'habits'] })
+    await renderApp(context, { name: 'Gym' })
+    await pressButton(/^Full body/)
+
+    await pressButton('Add to my routines')
+
+    expect(screen.getByRole('button', { name: 'Start Full body B' })).toBeOnTheScreen()
+  })
+
   it('progresses through three workouts', async () => {
     await renderGymTab()
     await pressButton(/^Full body/)

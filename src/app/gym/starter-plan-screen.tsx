@@ -14,7 +14,7 @@ import { formatTimer } from '@/domain/date'
 import { formatRange } from '@/domain/gym/set-format'
 import { STARTER_PLANS } from '@/domain/gym/starter-plans'
 import { useAddStarterPlanMutation, useStarterPlanQuery } from '@/hooks/queries/routines'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useAppNavigation, useOpenTarget } from '@/hooks/use-app-navigation'
 
 function PlanItemRow({ item }: { item: RoutineItem }) {
   const { t } = useTranslation('gym')
@@ -31,8 +31,9 @@ function PlanItemRow({ item }: { item: RoutineItem }) {
   )
 }
 
-export function StarterPlanScreen({ route, navigation }: ScreenProps<'StarterPlan'>) {
+export function StarterPlanScreen({ route }: ScreenProps<'StarterPlan'>) {
   const { t } = useTranslation('gym')
+  const openTarget = useOpenTarget()
   const planId = route.params.planId as StarterPlanId
   const query = useStarterPlanQuery(planId)
   const addStarterPlanMutation = useAddStarterPlanMutation()
@@ -46,7 +47,7 @@ export function StarterPlanScreen({ route, navigation }: ScreenProps<'StarterPla
           label={t(isAdded ? 'plans.added' : 'plans.add')}
           isDisabled={isAdded}
           isLoading={addStarterPlanMutation.isPending}
-          onPress={() => addStarterPlanMutation.mutate(planId, { onSuccess: () => navigation.popToTop() })}
+          onPress={() => addStarterPlanMutation.mutate(planId, { onSuccess: () => openTarget({ name: 'Gym' }) })}
         />
       )}
     >
