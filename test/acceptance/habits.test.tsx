@@ -177,6 +177,20 @@ describe('editing', () => {
     expect(await listHabits(context.database, { isArchived: false })).toMatchObject([{ name: 'Read' }])
   })
 
+  it('restores a habit from the notice on its screen', async () => {
+    await renderHabitDetail(context, await seedHabit(context, { isArchived: true }))
+    await pressButton('Restore')
+    expect(await listHabits(context.database, { isArchived: false })).toMatchObject([{ name: 'Read' }])
+  })
+
+  it('removes the check button when a habit is archived', async () => {
+    await renderHabitDetail(context, await seedHabit(context))
+    expect(screen.getByRole('checkbox', { name: 'Log Read today' })).toBeOnTheScreen()
+    await pressButton('Options for Read')
+    await pressButton('Archive')
+    expect(screen.queryByRole('checkbox', { name: 'Log Read today' })).toBeNull()
+  })
+
   it('deletes a habit after confirmation', async () => {
     const habitId = await seedHabit(context, {}, ['2027-01-12'])
     await renderHabitDetail(context, habitId)

@@ -8,12 +8,14 @@ import { HabitStreakCard } from '@/components/habits/habit-streak-card'
 import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
-import { useHabitStatusQuery } from '@/hooks/queries/habits'
+import { useHabitStatusQuery, useSetHabitArchivedMutation } from '@/hooks/queries/habits'
 
 function HabitDetailContent({ status }: { status: HabitStatus }) {
   const { t } = useTranslation('habits')
   const { habit, streak } = status
   const { id, name, kind, period } = habit
+  const setHabitArchivedMutation = useSetHabitArchivedMutation()
+  const restoreHabit = () => setHabitArchivedMutation.mutate({ habitId: id, isArchived: false })
 
   return (
     <Screen
@@ -25,7 +27,13 @@ function HabitDetailContent({ status }: { status: HabitStatus }) {
         </>
       )}
     >
-      {habit.isArchived && <Notice icon="archive-outline" message={t('archive.notice')} />}
+      {habit.isArchived && (
+        <Notice
+          icon="archive-outline"
+          message={t('archive.notice')}
+          action={{ label: t('archive.restore'), onPress: restoreHabit }}
+        />
+      )}
       <HabitStreakCard status={status} />
       <HabitCalendarCard habit={habit} />
     </Screen>

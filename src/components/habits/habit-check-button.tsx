@@ -13,6 +13,7 @@ import { MIN_TOUCH_SIZE } from '@/config/tokens'
 import { roundAmount } from '@/domain/habits/habit'
 import { useAddHabitCountMutation } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useTheme } from '@/hooks/use-theme'
 import { playHaptic, playSuccessHaptic } from '@/lib/haptics'
 import { showUndoToast } from '@/lib/toast'
@@ -20,6 +21,8 @@ import { HabitDaySheet } from './habit-day-sheet'
 
 const styles = StyleSheet.create({
   ring: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  // A second button beside the ring would wrap the parent row, which moves the ring between two taps.
+  stacked: { flexDirection: 'column-reverse', alignSelf: 'flex-start' },
 })
 
 /** Each tap adds a step to today. Where one step meets the target, a second tap removes it. */
@@ -28,6 +31,7 @@ export function HabitCheckButton({ status, isCompact }: { status: HabitStatus, i
   const { name, step, targetCount, unit } = habit
   const { t } = useTranslation('habits')
   const { swatches } = useTheme()
+  const { isLargeText } = useFontScale()
   const date = useTodayDate()
   const addHabitCountMutation = useAddHabitCountMutation()
   const [editedDay, setEditedDay] = useState<HabitDaySelection | null>(null)
@@ -53,7 +57,7 @@ export function HabitCheckButton({ status, isCompact }: { status: HabitStatus, i
   }
 
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={isLargeText && styles.stacked}>
       {unit !== '' && (
         <IconButton icon="create-outline" color="textSecondary" label={t('enterAmount', { name })} onPress={openDaySheet} />
       )}

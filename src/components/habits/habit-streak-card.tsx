@@ -5,6 +5,7 @@ import { DayPills } from '@/components/ui/day-pills'
 import { IconBadge } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
 import { Metric, MetricRow } from '@/components/ui/metric'
+import { StackingRow } from '@/components/ui/stacking-row'
 import { Text } from '@/components/ui/text'
 import { getWeekRange, listDates } from '@/domain/date'
 import { getHabitDayStatus } from '@/domain/habits/day-status'
@@ -56,17 +57,19 @@ export function HabitStreakCard({ status }: { status: HabitStatus }) {
   const { formatStreak, formatPeriodProgress } = useHabitFormatters()
   const isAnti = habit.kind === 'anti'
   const streakText = formatStreak(habit.period, streak)
+  const logButton = isAnti ? <RelapseButton status={status} /> : <HabitCheckButton status={status} />
 
   return (
     <Card>
-      <Row gap="md">
-        <IconBadge name={isAnti ? 'shield-checkmark' : 'flame'} tone="streak" />
-        <Column isFlexible>
-          <Text variant="heading" aria-label={`${t('statistics.current')}: ${streakText}`}>{streakText}</Text>
-          <Text variant="small" color={isPeriodMet ? 'success' : 'textSecondary'}>{formatPeriodProgress(status)}</Text>
-        </Column>
-        {isAnti ? <RelapseButton status={status} /> : <HabitCheckButton status={status} />}
-      </Row>
+      <StackingRow gap="md" trailing={!habit.isArchived && logButton}>
+        <Row gap="md">
+          <IconBadge name={isAnti ? 'shield-checkmark' : 'flame'} tone="streak" />
+          <Column isFlexible>
+            <Text variant="heading" aria-label={`${t('statistics.current')}: ${streakText}`}>{streakText}</Text>
+            <Text variant="small" color={isPeriodMet ? 'success' : 'textSecondary'}>{formatPeriodProgress(status)}</Text>
+          </Column>
+        </Row>
+      </StackingRow>
       {!isAnti && <WeekPills status={status} />}
       <Divider />
       <StatisticsRow status={status} />
