@@ -154,6 +154,14 @@ describe('a descending goal', () => {
     await pressButton('Save')
     expect(screen.getByText('84 kg, target 78 kg')).toBeOnTheScreen()
   })
+
+  it('shows a toast when a logged weight reaches the target', async () => {
+    await renderGoals({ title: 'Cut', startValue: 84, target: 78, unit: 'kg', source: 'weight', sourceStartDate: '2027-01-01' })
+    await pressButton('Log weight')
+    await fillField('Body weight (kg)', '77.9')
+    await pressButton('Save')
+    expect(await screen.findByText('You reached “Cut”!')).toBeOnTheScreen()
+  })
 })
 
 describe('the goal screen', () => {
