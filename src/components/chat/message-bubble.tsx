@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
   own: { alignSelf: 'flex-end', borderBottomRightRadius: SPACING.xs },
   received: { alignSelf: 'flex-start', borderBottomLeftRadius: SPACING.xs },
   details: { opacity: 0.7 },
+  failure: { flexShrink: 1 },
 })
 
 function FailedMessage({ message }: { message: ChatMessage }) {
@@ -31,6 +32,19 @@ function FailedMessage({ message }: { message: ChatMessage }) {
   const isReadOnly = useThreadQuery(message.threadId).data?.isOpen === false
   const stateText = t(isReadOnly ? 'states.notSent' : 'states.failed')
   const text = message.body ?? `${t('voice.title')} · ${formatTimer(message.durationSec ?? 0)}`
+  const bubbleProps = {
+    'aria-label': `${text}, ${stateText}`,
+    'style': [styles.bubble, styles.own, { backgroundColor: colors.dangerTint }],
+  }
+  const content = (
+    <>
+      <Text selectable={isReadOnly}>{text}</Text>
+      <Row gap="xs" justify="flex-end">
+        <Icon name="alert-circle" size={14} color="danger" />
+        <Text variant="caption" color="danger" style={styles.failure}>{stateText}</Text>
+      </Row>
+    </>
+  )
 
   async function requestDeletion() {
     if (await confirmDelete(t('states.unsent')))
@@ -40,18 +54,9 @@ function FailedMessage({ message }: { message: ChatMessage }) {
   return (
     <Row gap="xs" justify="flex-end">
       <IconButton icon="trash-outline" color="textSecondary" label={t('actions.delete')} onPress={requestDeletion} />
-      <Touchable
-        aria-label={`${text}, ${stateText}`}
-        disabled={isReadOnly}
-        style={[styles.bubble, styles.own, { backgroundColor: colors.dangerTint }]}
-        onPress={() => resendMessageMutation.mutate(message)}
-      >
-        <Text>{text}</Text>
-        <Row gap="xs" justify="flex-end">
-          <Icon name="alert-circle" size={14} color="danger" />
-          <Text variant="caption" color="danger">{stateText}</Text>
-        </Row>
-      </Touchable>
+      {isReadOnly
+        ? <View accessible {...bubbleProps}>{content}</View>
+        : <Touchable {...bubbleProps} onPress={() => resendMessageMutation.mutate(message)}>{content}</Touchable>}
     </Row>
   )
 }
