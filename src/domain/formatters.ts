@@ -80,6 +80,11 @@ function formatDuration(durationSec: number, t: Translate): string {
   return minutes === 0 ? t('units.hours', { hours }) : t('units.hoursMinutes', { hours, minutes })
 }
 
+/** The no-break space keeps the number and `unit` on one line. */
+function appendUnit(numberText: string, unit: string): string {
+  return `${numberText}\u00A0${unit}`.trim()
+}
+
 export function createFormatters(options: FormatterOptions, t: Translate) {
   const { languageTag, weightUnit, distanceUnit } = options
   const getNumberFormat = memoize((fractionDigitCount: number | undefined) => new Intl.NumberFormat(languageTag, {
@@ -98,12 +103,11 @@ export function createFormatters(options: FormatterOptions, t: Translate) {
     formatDuration: (durationSec: number) => formatDuration(durationSec, t),
     formatNumber,
     /** `unit` is the user's own text, and can be ''. */
-    formatAmount: (amount: number, unit: string) => `${formatNumber(amount)} ${unit}`.trim(),
-    formatWeight: (weightKg: number) => `${formatNumber(convertFromKg(weightKg, weightUnit))} ${weightUnit}`,
+    formatAmount: (amount: number, unit: string) => appendUnit(formatNumber(amount), unit),
+    formatWeight: (weightKg: number) => appendUnit(formatNumber(convertFromKg(weightKg, weightUnit)), weightUnit),
     /** A total of weight × reps, without decimals. */
-    formatVolume: (volumeKg: number) => `${formatNumber(convertFromKg(volumeKg, weightUnit), 0)} ${weightUnit}`,
-    formatDistance: (distanceM: number) =>
-      `${formatNumber(convertFromMeters(distanceM, distanceUnit))} ${distanceUnit}`,
+    formatVolume: (volumeKg: number) => appendUnit(formatNumber(convertFromKg(volumeKg, weightUnit), 0), weightUnit),
+    formatDistance: (distanceM: number) => appendUnit(formatNumber(convertFromMeters(distanceM, distanceUnit)), distanceUnit),
   }
 }
 

@@ -159,7 +159,8 @@ describe('exercise library', () => {
 
     await pressRole('radio', 'History')
 
-    expect((await screen.findAllByText(/ × /)).map(text => text.children[0])).toEqual(['80 kg × 5', '60 kg × 8', '60 kg × 7'])
+    const setTexts = (await screen.findAllByText(/ × /)).map(text => text.children[0])
+    expect(setTexts).toEqual(['80\u00A0kg × 5', '60\u00A0kg × 8', '60\u00A0kg × 7'])
   })
 
   it('refuses a repeated name', async () => {

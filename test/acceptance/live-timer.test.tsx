@@ -36,14 +36,14 @@ describe('the rest timer', () => {
 
   it('counts down beside the next set', () => {
     expect(findPhases('rest')).toEqual([
-      { title: 'Rest', detail: 'Next: Bench Press (Barbell) · 80 kg × 10', startAt: TEST_NOW, endAt: TEST_NOW + 90_000 },
+      { title: 'Rest', detail: 'Next: Bench Press (Barbell) · 80\u00A0kg × 10', startAt: TEST_NOW, endAt: TEST_NOW + 90_000 },
     ])
   })
 
   it('follows an edit of the next set', async () => {
     await fillField(`${BENCH_SET} 2, Weight`, '85')
 
-    expect(findPhases('rest')).toMatchObject([{ detail: 'Next: Bench Press (Barbell) · 85 kg × 10' }])
+    expect(findPhases('rest')).toMatchObject([{ detail: 'Next: Bench Press (Barbell) · 85\u00A0kg × 10' }])
   })
 
   it('names the next exercise after the last set of one', async () => {

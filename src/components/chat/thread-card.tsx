@@ -38,7 +38,7 @@ export function ThreadCard({ thread }: { thread: ChatThread }) {
         <Avatar name={friendName} size={48} />
         <Column isFlexible>
           <Row>
-            <Text variant="bodyBold" numberOfLines={1} isFlexible>{friendName}</Text>
+            <Text variant="bodyBold" numberOfLines={2} isFlexible>{friendName}</Text>
             {lastMessage && <Text variant="caption" color="textSecondary">{formatSentAt(lastMessage.sentAt)}</Text>}
           </Row>
           <Row>

@@ -94,7 +94,7 @@ export function ShareCard({ share, isOwn }: { share: Share, isOwn: boolean }) {
       <Row gap="md">
         <Avatar name={share.ownerName} />
         <Column isFlexible>
-          <Text variant="bodyBold" numberOfLines={1}>{share.ownerName}</Text>
+          <Text variant="bodyBold" numberOfLines={2}>{share.ownerName}</Text>
           <Text variant="caption" color="textSecondary">
             {`${t(`kinds.${share.payload.kind}`)} · ${dateText}, ${formatTime(share.sharedAt)}`}
           </Text>

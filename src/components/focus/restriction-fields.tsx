@@ -101,7 +101,14 @@ export function RestrictionFields({ form }: RestrictionFieldsProps) {
             description={t('editor.workoutBlockHint')}
           />
         </Card>
-        <TextField control={control} name="phrase" label={t('editor.phrase')} placeholder={t('phrases.reason')} />
+        <TextField
+          control={control}
+          name="phrase"
+          label={t('editor.phrase')}
+          placeholder={t('phrases.reason')}
+          submitBehavior="blurAndSubmit"
+          multiline
+        />
       </MoreOptions>
     </>
   )

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button'
 import { Column, Row } from '@/components/ui/layout'
 import { Sheet } from '@/components/ui/sheet'
 import { useConfirmations } from '@/hooks/use-confirmations'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { SubmitButton } from './submit-button'
 
 interface FormSheetProps<Values extends FieldValues, Output> extends FormProps<Values, Output>, PropsWithChildren {
@@ -39,6 +40,7 @@ export function FormSheet<Values extends FieldValues, Output>(props: FormSheetPr
   const { title, onDelete, onClose, children, ...formProps } = props
   const { t } = useTranslation()
   const { confirmDiscard } = useConfirmations()
+  const { isLargeText } = useFontScale()
   const { isDirty, isSubmitting } = useFormState({ control: props.form.control })
   useScreenRemovalConfirmation(isDirty && !isSubmitting)
 
@@ -52,8 +54,8 @@ export function FormSheet<Values extends FieldValues, Output>(props: FormSheetPr
       {children}
       <Row isWrapping>
         {onDelete
-          ? <Button label={t('actions.delete')} variant="danger" onPress={onDelete} />
-          : <Button label={t('actions.cancel')} variant="secondary" onPress={requestClose} />}
+          ? <Button label={t('actions.delete')} variant="danger" isFlexible={isLargeText} onPress={onDelete} />
+          : <Button label={t('actions.cancel')} variant="secondary" isFlexible={isLargeText} onPress={requestClose} />}
         <Column style={{ flexGrow: 1 }}><SubmitButton {...formProps} onSaved={onClose} /></Column>
       </Row>
     </Sheet>

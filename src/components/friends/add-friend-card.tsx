@@ -8,10 +8,12 @@ import { Row } from '@/components/ui/layout'
 import { TextInput } from '@/components/ui/text-input'
 import { useAddByCode } from '@/hooks/friends/use-add-by-code'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useFontScale } from '@/hooks/use-font-scale'
 
 export function AddFriendCard() {
   const { t } = useTranslation('friends')
   const navigation = useAppNavigation()
+  const { isLargeText } = useFontScale()
   const [code, setCode] = useState('')
   const { addByCode, clearError, errorMessage, isPending } = useAddByCode(() => setCode(''))
   const buttonProps = { variant: 'secondary', isCompact: true, isFlexible: true } as const
@@ -29,7 +31,7 @@ export function AddFriendCard() {
   return (
     <Card>
       <FieldLayout label={t('add.title')} errorMessage={errorMessage ?? undefined} isStacked>
-        <Row>
+        <Row isWrapping={isLargeText}>
           <TextInput
             label={t('add.code')}
             placeholder={t('add.code')}
@@ -38,11 +40,11 @@ export function AddFriendCard() {
             autoCapitalize="characters"
             autoCorrect={false}
             returnKeyType="search"
-            style={{ flex: 1 }}
+            style={isLargeText ? { width: '100%' } : { flex: 1 }}
             onChangeText={changeCode}
             onSubmitEditing={submitCode}
           />
-          <Button label={t('add.find')} isCompact isLoading={isPending} onPress={submitCode} />
+          <Button label={t('add.find')} isCompact isFlexible={isLargeText} isLoading={isPending} onPress={submitCode} />
         </Row>
       </FieldLayout>
       <Row isWrapping>

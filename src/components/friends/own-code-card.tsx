@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { LIGHT_THEME, RADIUS, SPACING } from '@/config/tokens'
 import { formatFriendCode, toQrText } from '@/domain/friends/friend-code'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { showErrorToast, showToast } from '@/lib/toast'
 
 const styles = StyleSheet.create({
@@ -17,16 +18,17 @@ const styles = StyleSheet.create({
 
 export function OwnCodeCard({ friendCode }: { friendCode: string }) {
   const { t } = useTranslation('friends')
+  const { isLargeText } = useFontScale()
   const code = formatFriendCode(friendCode)
   const copyCode = () => setStringAsync(code).then(() => showToast(t('code.copied')), showErrorToast)
   const shareCode = () => Share.share({ message: t('code.shareMessage', { code }) }).catch(showErrorToast)
   return (
     <Card>
-      <Row gap="lg">
+      <Row gap="lg" isWrapping={isLargeText}>
         <View accessible role="img" aria-label={t('code.qr')} style={styles.qrFrame}>
           <QRCode value={toQrText(friendCode)} size={104} />
         </View>
-        <Column gap="sm" isFlexible>
+        <Column gap="sm" isFlexible={!isLargeText}>
           <Column>
             <Text variant="small" color="textSecondary">{t('code.title')}</Text>
             <Text variant="heading" selectable>{code}</Text>

@@ -40,6 +40,7 @@ export function JournalEntryList() {
   const [chipFilter, setChipFilter] = useState<JournalFilter | null>(null)
   const query = useJournalEntriesQuery({ ...chipFilter, searchText })
   const isUnfiltered = searchText === '' && chipFilter === null
+  const hasDraft = Boolean(useJournalDraftsQuery().data?.length)
 
   return (
     <List
@@ -61,7 +62,7 @@ export function JournalEntryList() {
       )}
       renderItem={entry => <JournalEntryCard entry={entry} />}
       emptyState={isUnfiltered
-        ? <EmptyState icon="book-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+        ? <EmptyState icon="book-outline" title={t('emptyTitle')} message={t(hasDraft ? 'draft.emptyMessage' : 'emptyMessage')} />
         : <EmptyState icon="search-outline" title={t('noMatchTitle')} message={t('noMatchMessage')} />}
     />
   )

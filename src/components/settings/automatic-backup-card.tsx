@@ -15,6 +15,8 @@ export function AutomaticBackupCard() {
   const runAutomaticBackupMutation = useRunAutomaticBackupMutation()
   const disableAutomaticBackupMutation = useDisableAutomaticBackupMutation()
   const values = { name: directory?.name, maxCount: MAX_AUTOMATIC_BACKUP_COUNT }
+  const isBackingUp = enableAutomaticBackupMutation.isPending || runAutomaticBackupMutation.isPending
+  const directoryLabel = t(directory ? 'automatic.change' : 'automatic.choose')
 
   return (
     <Card>
@@ -31,11 +33,11 @@ export function AutomaticBackupCard() {
       <Row isWrapping>
         <Button
           icon="folder-outline"
-          label={t(directory ? 'automatic.change' : 'automatic.choose')}
+          label={isBackingUp && directory ? t('automatic.running') : directoryLabel}
           variant="secondary"
           isCompact
           isFlexible
-          isLoading={enableAutomaticBackupMutation.isPending || runAutomaticBackupMutation.isPending}
+          isLoading={isBackingUp}
           onPress={enableAutomaticBackupMutation.mutate}
         />
         {directory && (

@@ -21,7 +21,7 @@ export function PreferencesCard() {
     <Card>
       <UnitField name="weightUnit" units={units} onChange={updateSettings} />
       <UnitField name="distanceUnit" units={units} onChange={updateSettings} />
-      <FieldLayout label={t('theme')}>
+      <FieldLayout label={t('theme')} isStacked>
         <SegmentedControl
           label={t('theme')}
           options={THEME_MODES.map(value => ({ value, label: t(`themeModes.${value}`) }))}

@@ -31,6 +31,7 @@ interface LineChartProps extends ChartProps {
 }
 
 const CHART_HEIGHT = 190
+const BAR_TICK_COUNT = 4
 const MAX_POINT_COUNT_WITH_DOTS = 31
 
 function useKitProps({ points, color, formatValue }: ChartProps) {
@@ -76,9 +77,12 @@ function ChartFrame({ label, points, formatValue, children }: ChartProps & { chi
 
 export function BarChart(props: ChartProps) {
   const kitProps = useKitProps(props)
+  // An axis that ends below BAR_TICK_COUNT has fractional ticks, such as 0.2 workouts.
+  const max = Math.max(BAR_TICK_COUNT, ...props.points.map(point => point.value))
+  const yDomain = { min: 0, max, nice: true }
   return (
     <ChartFrame {...props}>
-      {width => <KitBarChart {...kitProps} width={width} barRadius={4} yTickCount={4} />}
+      {width => <KitBarChart {...kitProps} width={width} barRadius={4} yDomain={yDomain} yTickCount={BAR_TICK_COUNT} />}
     </ChartFrame>
   )
 }

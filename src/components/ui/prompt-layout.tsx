@@ -34,7 +34,7 @@ export function PromptLayout({ illustration, title, message, buttons, onBack, ch
         <Column gap="xxl" justify="center" style={styles.body}>
           <Column align="center" gap="md">
             {illustration}
-            <Text role="heading" variant="display" isCentered>{title}</Text>
+            <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} isCentered>{title}</Text>
             <Text color="textSecondary" isCentered>{message}</Text>
           </Column>
           {children}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { MAX_NAME_LENGTH } from '@/config/limits'
 import { RADIUS, SPACING } from '@/config/tokens'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useTheme } from '@/hooks/use-theme'
 import { IconButton } from './button'
 import { Icon } from './icon'
@@ -24,6 +25,7 @@ const styles = StyleSheet.create({
 export function SearchField({ label, value, autoFocus, onChange }: SearchFieldProps) {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const { isLargeText } = useFontScale()
   // In a sheet, `value` arrives one commit late through the portal, and the native input would revert the keystroke.
   const [pendingEdit, setPendingEdit] = useState<{ previousValue: string, text: string } | null>(null)
   if (pendingEdit && pendingEdit.previousValue !== value)
@@ -39,7 +41,7 @@ export function SearchField({ label, value, autoFocus, onChange }: SearchFieldPr
       <Icon name="search" size={18} color="textSecondary" />
       <TextInput
         label={label}
-        placeholder={label}
+        placeholder={isLargeText ? t('actions.search') : label}
         value={pendingEdit?.text ?? value}
         maxLength={MAX_NAME_LENGTH}
         autoFocus={autoFocus}

@@ -4,6 +4,7 @@ import { ShareButton } from '@/components/feed/share-button'
 import { ExercisePreview } from '@/components/gym/exercise-preview'
 import { Button, IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { MAX_NAME_LENGTH } from '@/config/limits'
@@ -38,7 +39,12 @@ function RoutineStatus({ routine: { weekdays, lastDoneAt }, isNext }: Omit<Routi
   return (
     <Row isWrapping style={{ rowGap: 0, paddingBottom: SPACING.sm }}>
       {isNext && <Text variant="smallBold" color="accent">{t('routine.nextUp')}</Text>}
-      {scheduleText !== '' && <Text variant="smallBold">{scheduleText}</Text>}
+      {scheduleText !== '' && (
+        <Row gap="xs" style={{ flexShrink: 1 }}>
+          <Icon name="calendar-outline" size={14} />
+          <Text variant="smallBold" style={{ flexShrink: 1 }}>{scheduleText}</Text>
+        </Row>
+      )}
       <Text variant="small">{lastDoneText}</Text>
     </Row>
   )
