@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard'
 import { useTranslation } from 'react-i18next'
 import { Share, StyleSheet, View } from 'react-native'
-import QRCode from 'react-native-qrcode-svg'
+import QRCode from 'react-qr-code'
 import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Column, Row } from '@/components/ui/layout'
@@ -26,7 +26,7 @@ export function OwnCodeCard({ friendCode }: { friendCode: string }) {
     <Card>
       <Row gap="lg" isWrapping={isLargeText}>
         <View accessible role="img" aria-label={t('code.qr')} style={styles.qrFrame}>
-          <QRCode value={toQrText(friendCode)} size={104} />
+          <QRCode value={toQrText(friendCode)} size={104} level="M" />
         </View>
         <Column gap="sm" isFlexible={!isLargeText}>
           <Column>
