@@ -28,6 +28,8 @@ export async function loadGoalsSamples(context: ServiceContext) {
     { title: 'Run 100 km', target: 100, unit: 'km', source: 'cardio', sourceStartDate: getDate(-12), dueDate: getDate(18) },
     { title: 'Save for Japan', target: 2500, progress: 900, unit: '€', quickAddAmount: 50 },
     { title: 'Get down to 73 kg', startValue: 78, target: 73, unit: 'kg', source: 'weight', sourceStartDate: getDate(-60) },
+    { title: 'Train 50 times', target: 50, unit: 'workouts', source: 'workouts', sourceStartDate: getDate(-30) },
+    { title: 'Study 100 hours', target: 100, unit: 'h', source: 'study', sourceStartDate: getDate(-30) },
     { title: 'Cook 10 new recipes', target: 10, progress: 10, unit: 'recipes' },
   ]
   for (const overrides of goalOverrides) {

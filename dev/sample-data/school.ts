@@ -69,5 +69,5 @@ export async function loadSchoolSamples(context: ServiceContext) {
   await updateTimetableSlots(database, { termId: DEFAULT_TERM_ID, slots })
   const startDate = addDaysToDate(getTodayDate(context), 20)
   await upsertHolidays(database, [{ id: generateId(), name: 'Reading days', startDate, endDate: addDaysToDate(startDate, 1) }])
-  await upsertTimetableSettings(database, { ...DEFAULT_TIMETABLE_SETTINGS, endHour: 16 })
+  await upsertTimetableSettings(database, { ...DEFAULT_TIMETABLE_SETTINGS, endHour: 16, reminderLeadMin: 10 })
 }
