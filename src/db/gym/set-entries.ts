@@ -20,12 +20,12 @@ export function groupByParentId<Row, Item>(rows: (Row & { parentId: string })[],
 }
 
 /** Returns the sets by workout exercise ID. */
-export async function listWorkoutSets(executor: SqlExecutor, workoutId: string): Promise<Map<string, SetEntry[]>> {
+export async function listExerciseSets(executor: SqlExecutor, workoutExerciseIds: readonly string[]) {
   return groupByParentId(await executor.listRows<SetEntry & { parentId: string }>(
     `SELECT workout_exercise_id AS parentId, id, ${SET_VALUE_COLUMNS}, rpe, done_at AS doneAt
-     FROM set_entries WHERE workout_exercise_id IN (SELECT id FROM workout_exercises WHERE session_id = ?)
+     FROM set_entries WHERE workout_exercise_id IN (SELECT value FROM json_each(?))
      ORDER BY workout_exercise_id, sort_index`,
-    [workoutId],
+    [JSON.stringify(workoutExerciseIds)],
   ), toSetEntry)
 }
 

@@ -4,7 +4,7 @@ import type { ExerciseProgress, ExerciseTargets, WorkoutExercise, WorkoutSession
 import { deleteRow, insertRows, updateRow, updateSortOrder } from '@/db/rows'
 import { normalizeText } from '@/domain/text'
 import { buildPreviousSessionQuery, listPreviousSets } from './previous-sets'
-import { listWorkoutSets } from './set-entries'
+import { listExerciseSets } from './set-entries'
 
 export type WorkoutExerciseChanges = Partial<Pick<WorkoutExercise, 'restSec' | 'note' | 'supersetId'>>
 
@@ -29,7 +29,7 @@ export async function listWorkoutExercises(executor: SqlExecutor, session: Worko
      WHERE session_id = ? ORDER BY sort_index`,
     [session.startedAt, session.id, session.id],
   )
-  const setsById = await listWorkoutSets(executor, session.id)
+  const setsById = await listExerciseSets(executor, rows.map(row => row.id))
   const references = rows.map(({ exerciseId, routineItemId }) => ({ exerciseId, routineItemId, routineId: session.routineId }))
   const previousSetLists = await listPreviousSets(executor, references, session)
   return rows.map((row, rowIndex) => ({
@@ -40,13 +40,21 @@ export async function listWorkoutExercises(executor: SqlExecutor, session: Worko
   }))
 }
 
-export async function listExerciseProgress(executor: SqlExecutor, workoutId: string): Promise<ExerciseProgress[]> {
+/** The exercises that a tick of `setId` at `doneAt` depends on: its own, its superset, and those with a later tick. */
+export async function listExerciseProgress(
+  executor: SqlExecutor,
+  { workoutId, setId, doneAt }: { workoutId: string, setId: string, doneAt: number },
+): Promise<ExerciseProgress[]> {
   const rows = await executor.listRows<Omit<ExerciseProgress, 'sets'>>(
-    `SELECT id, rest_sec AS restSec, warm_up_rest_sec AS warmUpRestSec, superset_id AS supersetId
-     FROM workout_exercises WHERE session_id = ?`,
-    [workoutId],
+    `SELECT entry.id, entry.rest_sec AS restSec, entry.warm_up_rest_sec AS warmUpRestSec, entry.superset_id AS supersetId
+     FROM workout_exercises AS ticked JOIN workout_exercises AS entry USING (session_id)
+     WHERE ticked.id = (SELECT workout_exercise_id FROM set_entries WHERE id = ?) AND session_id = ? AND (
+       entry.id = ticked.id OR entry.superset_id = ticked.superset_id
+       OR EXISTS (SELECT 1 FROM set_entries WHERE workout_exercise_id = entry.id AND done_at > ?)
+     )`,
+    [setId, workoutId, doneAt],
   )
-  const setsById = await listWorkoutSets(executor, workoutId)
+  const setsById = await listExerciseSets(executor, rows.map(row => row.id))
   return rows.map(row => ({ ...row, sets: setsById.get(row.id) ?? [] }))
 }
 

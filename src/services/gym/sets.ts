@@ -30,7 +30,8 @@ export function editSet(context: ServiceContext, { workoutId, ...edit }: Workout
 export function completeSet(context: ServiceContext, { workoutId, ...completion }: WorkoutParams & SetCompletion) {
   const now = context.clock.getNow()
   return editWorkoutProgress(context, workoutId, async (transaction, session) => {
-    const previousWorkout = { ...session, exercises: await listExerciseProgress(transaction, workoutId) }
+    const { setId, doneAt = now } = completion
+    const previousWorkout = { ...session, exercises: await listExerciseProgress(transaction, { workoutId, setId, doneAt }) }
     const workout = applySetCompletion(previousWorkout, completion, now)
     await updateSetEntries(transaction, difference(listSets(workout), listSets(previousWorkout)))
     await updateWorkoutSession(transaction, workoutId, { restEndsAt: workout.restEndsAt, restSetId: workout.restSetId })
