@@ -1,6 +1,6 @@
 import type { ScratchDatabase, SqlDriver } from '@/platform/sql-driver'
 import { randomUUID } from 'node:crypto'
-import { rmSync } from 'node:fs'
+import { rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import BetterSqlite from 'better-sqlite3'
@@ -36,6 +36,6 @@ export function createBetterSqliteScratchDatabase(): ScratchDatabase {
   const filePath = join(tmpdir(), `daykeel-scratch-${randomUUID()}.db`)
   return {
     openDriver: () => openBetterSqliteDriver(filePath),
-    deleteFile: async () => rmSync(filePath, { force: true }),
+    deleteFile: () => rm(filePath, { force: true }),
   }
 }

@@ -1,5 +1,6 @@
 import type { FileStore } from '@/platform/file-store'
 import { Directory, File, Paths } from 'expo-file-system'
+import { deleteAsync } from 'expo-file-system/legacy'
 
 function getFile(path: string): File {
   return new File(Paths.document, path)
@@ -11,11 +12,6 @@ function prepareDestination(path: string): File {
   return file
 }
 
-function deleteEntry(entry: File | Directory) {
-  if (entry.exists)
-    entry.delete()
-}
-
 export function createExpoFileStore(): FileStore {
   return {
     getFileUri: path => getFile(path).uri,
@@ -23,12 +19,21 @@ export function createExpoFileStore(): FileStore {
     hasFile: async path => getFile(path).exists,
     readFile: path => getFile(path).bytes(),
     writeFile: async (path, bytes) => prepareDestination(path).write(bytes),
-    deleteFile: async path => deleteEntry(getFile(path)),
+    async deleteFile(path) {
+      const file = getFile(path)
+      if (file.exists)
+        file.delete()
+    },
     async listFiles(directoryPath) {
       const directory = new Directory(Paths.document, directoryPath)
       const entries = directory.exists ? directory.list() : []
       return entries.filter(entry => entry instanceof File).map(file => `${directoryPath}/${file.name}`)
     },
-    deleteDirectory: async directoryPath => deleteEntry(new Directory(Paths.document, directoryPath)),
+    async deleteDirectory(directoryPath) {
+      const directory = new Directory(Paths.document, directoryPath)
+      // `Directory.delete` would block the JavaScript thread, and a directory can hold thousands of photos.
+      if (directory.exists)
+        await deleteAsync(directory.uri, { idempotent: true })
+    },
   }
 }
