@@ -17,6 +17,7 @@ interface RecordingStatusProps {
 
 const styles = StyleSheet.create({
   bar: { minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.lg, borderRadius: RADIUS.xl },
+  hint: { flexGrow: 1, flexShrink: 1 },
 })
 
 /** Replaces the text field while a voice note is recorded or waits to be sent. */
@@ -27,11 +28,13 @@ export function RecordingStatus({ state, onDiscard }: RecordingStatusProps) {
   return (
     <Row isFlexible style={[styles.bar, { backgroundColor: colors.surface }]}>
       <Icon name={isStopped ? 'stop' : 'ellipse'} size={12} color={isStopped ? 'textSecondary' : 'danger'} />
-      <TimerText
-        variant="bodyBold"
-        getDurationSec={now => isStopped ? state.voiceNote.durationSec : (now - state.startedAt) / MS_PER_SECOND}
-      />
-      <Text variant="small" color="textSecondary" isFlexible isCentered>{t(`voice.hints.${state.status}`)}</Text>
+      <Row isFlexible isWrapping>
+        <TimerText
+          variant="bodyBold"
+          getDurationSec={now => isStopped ? state.voiceNote.durationSec : (now - state.startedAt) / MS_PER_SECOND}
+        />
+        <Text variant="small" color="textSecondary" isCentered style={styles.hint}>{t(`voice.hints.${state.status}`)}</Text>
+      </Row>
       {state.status !== 'holding' && (
         <IconButton icon="trash-outline" color="danger" label={t('voice.discard')} onPress={onDiscard} />
       )}
