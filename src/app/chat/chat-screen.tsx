@@ -1,6 +1,6 @@
 import type { ScreenProps } from '@/config/routes'
 import type { ChatThread } from '@/domain/chat/message'
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -14,11 +14,9 @@ import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
 import { SPACING } from '@/config/tokens'
+import { useVoicePlayback } from '@/hooks/chat/use-voice-playback'
 import { useMarkReadMutation, useThreadQuery } from '@/hooks/queries/chat'
 import { useIsForeground } from '@/hooks/use-is-foreground'
-import { useServices } from '@/hooks/use-services'
-import { showErrorToast } from '@/lib/toast'
-import { createPlaybackController } from '@/services/chat/playback-controller'
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
@@ -27,13 +25,11 @@ const styles = StyleSheet.create({
 
 function Conversation({ thread }: { thread: ChatThread }) {
   const { t } = useTranslation('chat')
-  const context = useServices()
   const insets = useSafeAreaInsets()
   const isForeground = useIsForeground()
   const { mutate: markRead } = useMarkReadMutation()
-  const [playback] = useState(() => createPlaybackController(context, showErrorToast))
+  const playback = useVoicePlayback()
 
-  useEffect(() => playback.pausePlayback, [playback, isForeground])
   useEffect(() => {
     if (isForeground && thread.unreadCount > 0)
       markRead(thread.id)
