@@ -1,13 +1,12 @@
 import type { ScratchDatabase, SqlDriver } from '@/platform/sql-driver'
 import { randomUUID } from 'node:crypto'
-import { rm } from 'node:fs/promises'
+import { rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import BetterSqlite from 'better-sqlite3'
 import { createStatementCache } from '@/platform/statement-cache'
 
-export async function openBetterSqliteDriver(filePath: string): Promise<SqlDriver> {
-  const connection = new BetterSqlite(filePath)
+export function createBetterSqliteDriver(connection: BetterSqlite.Database): SqlDriver {
   return {
     executeScript: async (sql) => {
       connection.exec(sql)
@@ -32,10 +31,14 @@ export async function openBetterSqliteDriver(filePath: string): Promise<SqlDrive
   }
 }
 
+export async function openBetterSqliteDriver(filePath: string): Promise<SqlDriver> {
+  return createBetterSqliteDriver(new BetterSqlite(filePath))
+}
+
 export function createBetterSqliteScratchDatabase(): ScratchDatabase {
   const filePath = join(tmpdir(), `daykeel-scratch-${randomUUID()}.db`)
   return {
     openDriver: () => openBetterSqliteDriver(filePath),
-    deleteFile: () => rm(filePath, { force: true }),
+    deleteFile: async () => rmSync(filePath, { force: true }),
   }
 }

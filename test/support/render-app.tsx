@@ -12,7 +12,7 @@ import { AppState } from 'react-native'
 import { App } from '@/app/app'
 import { createEmitter } from '@/lib/emitter'
 import { sqlProbe, trackTaskScheduler } from './app-activity'
-import { openBetterSqliteDriver } from './better-sqlite-driver'
+import { openTemplateFile } from './database-template'
 import { runAndFlush, waitForTabTransition } from './interactions'
 import { createLatencyDriver } from './latency-driver'
 import { createTestContext, openTestContext } from './test-context'
@@ -30,7 +30,7 @@ beforeEach(() => {
 export async function createAppContext(overrides?: EnvironmentOverrides): Promise<TestContext> {
   const databasePath = join(databaseDirectory, `${randomUUID()}.db`)
   const context = await createTestContext({
-    openSqlDriver: async () => createLatencyDriver(await openBetterSqliteDriver(databasePath), sqlProbe),
+    openSqlDriver: async () => createLatencyDriver(await openTemplateFile(databasePath), sqlProbe),
     DateTimePicker: FakeDateTimePicker,
     AppleSignInButton: FakeAppleSignInButton,
     QrScanner: FakeQrScanner,

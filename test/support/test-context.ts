@@ -9,7 +9,8 @@ import { createMemoryKeyValueStore } from '@dev/fakes/fake-key-value-store'
 import { toInstant } from '@/domain/date'
 import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
 import { getServiceContext } from '@/services/start-up'
-import { createBetterSqliteScratchDatabase, openBetterSqliteDriver } from './better-sqlite-driver'
+import { createBetterSqliteScratchDatabase } from './better-sqlite-driver'
+import { openTemplateInMemory } from './database-template'
 
 /** Wednesday 13 January 2027, 10:00 local time. The fake clock stays here until a test moves it. */
 export const TEST_NOW = toInstant('2027-01-13', 10 * 60)
@@ -30,7 +31,7 @@ export type EnvironmentOverrides = Partial<FakeEnvironment & SocialFakeEnvironme
 
 export function createTestDependencies(overrides: EnvironmentOverrides = {}): FakeDependencies {
   return createFakeDependencies({
-    openSqlDriver: () => openBetterSqliteDriver(':memory:'),
+    openSqlDriver: openTemplateInMemory,
     scratchDatabase: createBetterSqliteScratchDatabase(),
     keyValueStore: createMemoryKeyValueStore(),
     clock: { getNow: () => TEST_NOW, subscribe: () => () => {} },

@@ -1,3 +1,5 @@
+import type { PropsWithChildren } from 'react'
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { act, renderHook } from '@testing-library/react-native'
 import { useRetainedItems } from './use-retained-items'
 
@@ -9,8 +11,14 @@ const CHECKED_EGGS = { ...EGGS, isChecked: true }
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
+const queryClient = new QueryClient()
+
+function Wrapper({ children }: PropsWithChildren) {
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+}
+
 async function renderWithRetainedMilk() {
-  const hook = await renderHook((items: typeof MILK[]) => useRetainedItems(items), { initialProps: [MILK, EGGS] })
+  const hook = await renderHook((items: typeof MILK[]) => useRetainedItems(items), { initialProps: [MILK, EGGS], wrapper: Wrapper })
   await act(async () => hook.result.current.retainItem(CHECKED_MILK))
   await hook.rerender([EGGS])
   return hook
