@@ -18,7 +18,7 @@ function Wrapper({ children }: PropsWithChildren) {
 }
 
 async function renderWithRetainedMilk() {
-  const hook = await renderHook((items: typeof MILK[]) => useRetainedItems(items), { initialProps: [MILK, EGGS], wrapper: Wrapper })
+  const hook = await renderHook(useRetainedItems<typeof MILK>, { initialProps: [MILK, EGGS], wrapper: Wrapper })
   await act(async () => hook.result.current.retainItem(CHECKED_MILK))
   await hook.rerender([EGGS])
   return hook
