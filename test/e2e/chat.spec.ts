@@ -2,7 +2,7 @@ import type { Browser, Page } from '@playwright/test'
 import type { ServerProcess, TestDatabase } from '@test/support/server-process'
 import { expect, test } from '@playwright/test'
 import { createTestDatabase, startServerProcess } from '@test/support/server-process'
-import { clickButton, clickTab, skipPermissionSteps } from './page-actions'
+import { clickButton, clickOnce, clickTab, skipPermissionSteps } from './page-actions'
 import { SERVER_PORT } from './ports'
 
 let database: TestDatabase
@@ -13,7 +13,8 @@ test.beforeAll(async () => {
   server = await startServerProcess({ DATABASE_URL: database.url, PORT: String(SERVER_PORT) })
 })
 
-test.afterAll(async () => {
+test.afterAll(async ({ browser }) => {
+  await Promise.all(browser.contexts().map(context => context.close()))
   await server?.stop()
   await database?.drop()
 })
@@ -22,7 +23,7 @@ async function openFriendsScreen(browser: Browser, loginName: string): Promise<P
   const page = await (await browser.newContext()).newPage()
   await page.goto('/')
   await clickButton(page, 'Developer menu')
-  await page.getByRole('radio', { name: loginName, exact: true }).click()
+  await clickOnce(page.getByRole('radio', { name: loginName, exact: true }))
   await clickButton(page, 'Close')
   await clickButton(page, 'Sign in with Google')
   await skipPermissionSteps(page)

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test'
 import { DURATION_MS } from '@/config/tokens'
 
 /** Waits first, because the app ignores a click that closely follows another at the same position. */
-async function clickOnce(locator: Locator) {
+export async function clickOnce(locator: Locator) {
   await locator.page().waitForTimeout(DURATION_MS.doubleTap)
   await locator.click()
 }

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test'
-import { clickButton, clickTab, openAppWithoutAccount } from './page-actions'
+import { clickButton, clickOnce, clickTab, openAppWithoutAccount } from './page-actions'
 
 test.describe('the pause screen above an open sheet', () => {
   test.beforeEach(async ({ page }) => {
@@ -9,7 +9,7 @@ test.describe('the pause screen above an open sheet', () => {
     await clickButton(page, 'Create a group')
     await page.getByLabel('Name').fill('Social')
     await clickButton(page, 'Choose apps')
-    await page.getByRole('checkbox', { name: 'TikTok' }).click()
+    await clickOnce(page.getByRole('checkbox', { name: 'TikTok' }))
     await clickButton(page, 'Done · 1 app')
     await clickButton(page, 'Save')
     await clickButton(page, 'New group')

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from '@playwright/test'
-import { clickButton, clickTab, openAppWithoutAccount } from './page-actions'
+import { clickButton, clickOnce, clickTab, openAppWithoutAccount } from './page-actions'
 
 const EXERCISE_NAMES = [
   'Bench Press (Barbell)',
@@ -15,7 +15,7 @@ async function logThreeSets(page: Page, exerciseName: string) {
   await page.getByLabel(`${exerciseName} set 1, Reps`).fill('10')
   for (const setNumber of [1, 2, 3]) {
     await expect(page.getByLabel(`${exerciseName} set ${setNumber}, Reps`)).toHaveValue('10')
-    await page.getByRole('checkbox', { name: `${exerciseName} set ${setNumber}` }).click()
+    await clickOnce(page.getByRole('checkbox', { name: `${exerciseName} set ${setNumber}` }))
   }
 }
 
@@ -32,7 +32,7 @@ test('logs a five-exercise workout across a reload', async ({ page }) => {
   await clickButton(page, 'Start empty workout')
   await clickButton(page, 'Add exercises')
   for (const name of EXERCISE_NAMES)
-    await page.getByRole('checkbox', { name, exact: true }).click()
+    await clickOnce(page.getByRole('checkbox', { name, exact: true }))
   await clickButton(page, 'Done')
   for (const name of EXERCISE_NAMES.slice(0, 2))
     await logThreeSets(page, name)
