@@ -5,6 +5,7 @@ import { findActiveSession } from '@/db/gym/workouts'
 import { getHealthRecord, insertPendingHealthRecord, updateHealthSyncState } from '@/db/health/health-records'
 import { findHealthWorkout } from '@/db/health/health-workouts'
 import { findReceipt, upsertReceipt } from '@/db/watch/receipts'
+import { isTimerStale } from '@/domain/cardio/cardio-session'
 import { finishCardio, setCardioPaused, startCardio } from '@/services/cardio/active-cardio'
 import { applyActiveWorkoutAction, applyCompleteSet, applyEditSet, applyStartWorkout } from './gym-actions'
 
@@ -23,6 +24,21 @@ async function applyEndRecording(context: ServiceContext, { workoutId, isSaved }
   context.dataChanges.emit('healthQueue')
 }
 
+/** Does nothing for a stale running timer, whose duration the user must enter on the phone. */
+async function applyCardioTimerAction(
+  context: ServiceContext,
+  action: WatchActionOf<'setCardioPaused' | 'finishCardio'>,
+  occurredAt: number,
+) {
+  const session = await findActiveCardioSession(context.database)
+  if (session && session.resumedAt !== null && isTimerStale(session, occurredAt))
+    return
+  const params = { sessionId: action.workoutId, occurredAt }
+  return action.type === 'finishCardio'
+    ? finishCardio(context, params)
+    : setCardioPaused(context, { ...params, isPaused: action.isPaused })
+}
+
 const ACTION_HANDLERS: ActionHandlers = {
   startWorkout: applyStartWorkout,
   editSet: applyEditSet,
@@ -33,9 +49,8 @@ const ACTION_HANDLERS: ActionHandlers = {
   finishWorkout: applyActiveWorkoutAction,
   startCardio: (context, { workoutId, cardioType }, occurredAt) =>
     startCardio(context, { sessionId: workoutId, type: cardioType, occurredAt }),
-  setCardioPaused: (context, { workoutId, isPaused }, occurredAt) =>
-    setCardioPaused(context, { sessionId: workoutId, isPaused, occurredAt }),
-  finishCardio: (context, { workoutId }, occurredAt) => finishCardio(context, { sessionId: workoutId, occurredAt }),
+  setCardioPaused: applyCardioTimerAction,
+  finishCardio: applyCardioTimerAction,
   setUnits: async ({ settingsStore }, { weightUnit, distanceUnit }) => settingsStore.setState({ weightUnit, distanceUnit }),
   startRecording: ({ database }, { workoutId }) => insertPendingHealthRecord(database, workoutId, 'watch'),
   endRecording: applyEndRecording,

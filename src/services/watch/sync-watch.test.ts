@@ -5,6 +5,7 @@ import finalSnapshot from '@test/fixtures/watch-snapshot-final.json'
 import initialSnapshot from '@test/fixtures/watch-snapshot-initial.json'
 import { loadWorkout, logRoutineWorkout, seedActiveWorkout, seedRoutine, SQUAT_ID } from '@test/support/gym'
 import { createTestContext, TEST_NOW } from '@test/support/test-context'
+import { findCardioSession } from '@/db/cardio/cardio-sessions'
 import { deleteRoutine } from '@/db/gym/routines'
 import { findActiveWorkout, findWorkout } from '@/db/gym/workouts'
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
@@ -173,6 +174,32 @@ describe('a start from the watch', () => {
     await syncWatch(context)
 
     expect(await findActiveWorkout(context.database)).toMatchObject({ name: 'Push day', routineId: null })
+  })
+})
+
+describe('a cardio timer that started 13 hours ago', () => {
+  const FINISH_ACTION = { type: 'finishCardio', workoutId: 'run' } as const
+  const PAUSE_ACTION = { type: 'setCardioPaused', workoutId: 'run', isPaused: true } as const
+
+  beforeEach(() => context.watch.issueCommand({ type: 'startCardio', workoutId: 'run', cardioType: 'running' }))
+
+  it.each([FINISH_ACTION, PAUSE_ACTION])('keeps running after $type, so that the phone asks for its duration', async (action) => {
+    context.clock.advanceBy(13 * MS_PER_HOUR)
+
+    context.watch.issueCommand(action)
+
+    expect((await syncSnapshot()).cardio).toMatchObject({ durationSec: 0, resumedAt: TEST_NOW })
+  })
+
+  it('finishes at its pause', async () => {
+    context.clock.advanceBy(30 * MS_PER_MINUTE)
+    context.watch.issueCommand(PAUSE_ACTION)
+    context.clock.advanceBy(12.5 * MS_PER_HOUR)
+
+    context.watch.issueCommand(FINISH_ACTION)
+    await syncWatch(context)
+
+    expect(await findCardioSession(context.database, 'run')).toMatchObject({ endedAt: TEST_NOW + 30 * MS_PER_MINUTE })
   })
 })
 
