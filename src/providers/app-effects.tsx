@@ -1,11 +1,10 @@
+import { ReachedGoalEffect, StudyEffect, WatchEffect } from './activity-effects'
 import { FocusEffect } from './focus-effect'
 import { JournalLockEffect } from './journal-lock-effect'
 import { MaintenanceEffect } from './maintenance-effect'
 import { NotificationTapEffect } from './notification-tap-effect'
 import { SocialEffect } from './social-effect'
-import { StudyEffect } from './study-effect'
 import { TimerTapEffect } from './timer-tap-effect'
-import { WatchEffect } from './watch-effect'
 
 /** App-wide effects. They mount after onboarding, once the navigator is ready. */
 export function AppEffects() {
@@ -17,6 +16,7 @@ export function AppEffects() {
       <FocusEffect />
       <WatchEffect />
       <StudyEffect />
+      <ReachedGoalEffect />
       <JournalLockEffect />
       <SocialEffect />
     </>

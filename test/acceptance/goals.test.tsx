@@ -1,12 +1,14 @@
 import type { TestContext } from '@test/support/test-context'
 import type { Goal } from '@/domain/goals/goal'
+import { createRun } from '@test/support/cardio'
 import { seedGoal } from '@test/support/goals'
-import { fillField, pressButton, pressRole } from '@test/support/interactions'
+import { fillField, pressButton, pressRole, runAndFlush } from '@test/support/interactions'
 import { listPendingSummaries } from '@test/support/pending-notifications'
 import { createAppContext, renderApp } from '@test/support/render-app'
 import { screen, waitFor } from '@testing-library/react-native'
 import { upsertMeasurements } from '@/db/measurements/measurements'
 import { toInstant } from '@/domain/date'
+import { saveCardio } from '@/services/cardio/cardio-history'
 
 let context: TestContext
 beforeEach(async () => {
@@ -161,6 +163,23 @@ describe('a descending goal', () => {
     await fillField('Body weight (kg)', '77.9')
     await pressButton('Save')
     expect(await screen.findByText('You reached “Cut”!')).toBeOnTheScreen()
+  })
+})
+
+describe('a goal that follows cardio', () => {
+  beforeEach(() => seedGoal(context, { title: '5K', target: 5, progress: 0, source: 'cardio', sourceStartDate: '2027-01-01' }))
+
+  it('is announced on another screen when a run reaches it', async () => {
+    await renderApp(context, { name: 'Cardio' })
+    await runAndFlush(() => saveCardio(context, createRun()))
+    expect(screen.getByText('You reached “5K”!')).toBeOnTheScreen()
+  })
+
+  it('is announced at launch when a run reached it in the background', async () => {
+    await saveCardio(context, createRun())
+    await context.taskScheduler.waitUntilIdle()
+    await renderApp(context, { name: 'Cardio' })
+    expect(screen.getByText('You reached “5K”!')).toBeOnTheScreen()
   })
 })
 

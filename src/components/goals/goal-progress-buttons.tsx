@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
-import { isGoalComplete, isGoalDescending } from '@/domain/goals/goal'
+import { isGoalDescending, isGoalNewlyComplete } from '@/domain/goals/goal'
 import { useChangeGoalProgressMutation } from '@/hooks/goals/use-change-goal-progress-mutation'
 import { useFormatters } from '@/hooks/use-formatters'
-import { playSuccessHaptic } from '@/lib/haptics'
 
 interface GoalProgressButtonsProps {
   goal: Goal
@@ -28,10 +27,8 @@ function ManualButtons({ goal, isQuickAddDisabled, onUpdate, onComplete }: GoalP
     const amount = isDescending ? -Math.min(quickAddAmount, goal.progress) : quickAddAmount
     const updatedGoal = { ...goal, progress: goal.progress + amount }
     changeGoalProgressMutation.mutate({ goal, amount })
-    if (isGoalComplete(updatedGoal) && !isGoalComplete(goal)) {
-      playSuccessHaptic()
+    if (isGoalNewlyComplete(goal, updatedGoal))
       onComplete?.(updatedGoal)
-    }
   }
 
   return (

@@ -1,6 +1,5 @@
 import type { Goal } from '@/domain/goals/goal'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -8,14 +7,11 @@ import { SegmentedField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { NumberField } from '@/components/form/text-field'
 import { MeasurementSheet } from '@/components/measurements/measurement-sheet'
-import { formatGoalProgress, isGoalComplete, isGoalDescending } from '@/domain/goals/goal'
+import { formatGoalProgress, isGoalDescending } from '@/domain/goals/goal'
 import { GOAL_VALUE_RULE } from '@/domain/goals/goal-form'
 import { useChangeGoalProgressMutation } from '@/hooks/goals/use-change-goal-progress-mutation'
-import { useGoalHistoryQuery } from '@/hooks/queries/goals'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
-import { playSuccessHaptic } from '@/lib/haptics'
 import { i18n } from '@/lib/i18n'
-import { showToast } from '@/lib/toast'
 
 const ASCENDING_MODES = ['add', 'set'] as const
 const DESCENDING_MODES = ['replace', 'subtract'] as const
@@ -52,25 +48,8 @@ function ManualProgressSheet({ goal, onClose }: GoalProgressSheetProps) {
   )
 }
 
-function WeightProgressSheet({ goal, onClose }: GoalProgressSheetProps) {
-  const { t } = useTranslation('goals')
-  // The history reads the measurements, whereas `goal.progress` is updated by a later side effect.
-  const { refetch } = useGoalHistoryQuery(goal)
-  const [wasComplete] = useState(isGoalComplete(goal))
-
-  async function handleClose() {
-    const { data: history } = await refetch()
-    const progress = history?.at(-1)?.value ?? goal.progress
-    if (!wasComplete && isGoalComplete({ ...goal, progress })) {
-      playSuccessHaptic()
-      showToast(t('reached', { title: goal.title }))
-    }
-    onClose()
-  }
-
-  return <MeasurementSheet kind="weight" onClose={handleClose} />
-}
-
-export function GoalProgressSheet(props: GoalProgressSheetProps) {
-  return props.goal.source === 'weight' ? <WeightProgressSheet {...props} /> : <ManualProgressSheet {...props} />
+export function GoalProgressSheet({ goal, onClose }: GoalProgressSheetProps) {
+  return goal.source === 'weight'
+    ? <MeasurementSheet kind="weight" onClose={onClose} />
+    : <ManualProgressSheet goal={goal} onClose={onClose} />
 }

@@ -51,6 +51,10 @@ export function isGoalComplete(goal: GoalAmounts): boolean {
   return isGoalDescending(goal) ? goal.progress <= goal.target : goal.progress >= goal.target
 }
 
+export function isGoalNewlyComplete(previousGoal: GoalAmounts, goal: GoalAmounts): boolean {
+  return isGoalComplete(goal) && !isGoalComplete(previousGoal)
+}
+
 /** The covered part of the way from `startValue` to `target`, 0 to 1. */
 export function computeGoalFraction({ startValue, target, progress }: GoalAmounts): number {
   return target === startValue ? 0 : clamp((progress - startValue) / (target - startValue), 0, 1)

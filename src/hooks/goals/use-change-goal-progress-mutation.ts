@@ -1,8 +1,9 @@
 import type { Goal } from '@/domain/goals/goal'
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
-import { formatGoalProgress, isGoalComplete } from '@/domain/goals/goal'
+import { formatGoalProgress, isGoalNewlyComplete } from '@/domain/goals/goal'
 import { useAddGoalProgressMutation } from '@/hooks/queries/goals'
+import { playSuccessHaptic } from '@/lib/haptics'
 import { i18n } from '@/lib/i18n'
 import { showUndoToast } from '@/lib/toast'
 
@@ -19,7 +20,10 @@ export function useChangeGoalProgressMutation() {
     meta: { isErrorHandled: true },
     onSuccess: (progress, { goal, amount }) => {
       const updatedGoal = { ...goal, progress }
-      const message = isGoalComplete(updatedGoal) && !isGoalComplete(goal)
+      const isReached = isGoalNewlyComplete(goal, updatedGoal)
+      if (isReached)
+        playSuccessHaptic()
+      const message = isReached
         ? t('reached', { title: goal.title })
         : t('updated', { title: goal.title, progressText: formatGoalProgress(updatedGoal, i18n.t) })
       showUndoToast(message, () => addGoalProgressMutation.mutate({ goalId: goal.id, amount: -amount }))

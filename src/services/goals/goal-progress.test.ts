@@ -11,7 +11,7 @@ import { MS_PER_HOUR } from '@/domain/date'
 import { createStudySession, DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
 import { deleteCardio, saveCardio } from '@/services/cardio/cardio-history'
 import { loadGoalHistory } from './goal-history'
-import { addGoalProgress, saveGoal, syncSourcedGoals } from './goal-progress'
+import { addGoalProgress, dequeueReachedGoals, saveGoal, syncSourcedGoals } from './goal-progress'
 
 const GOAL: Goal = { ...SAMPLE_GOAL, id: 'goal' }
 
@@ -85,5 +85,39 @@ describe('a goal with a source', () => {
     ])
     await syncSourcedGoals(context)
     expect(await getProgress()).toBe(176.37)
+  })
+})
+
+describe('dequeueReachedGoals', () => {
+  async function reachCardioGoal() {
+    await saveSourcedGoal({ source: 'cardio', unit: 'km', target: 5 })
+    await saveCardio(context, createRun())
+    await context.taskScheduler.waitUntilIdle()
+  }
+
+  it('returns a goal only for the record that completes it', async () => {
+    await reachCardioGoal()
+    expect(await dequeueReachedGoals(context)).toMatchObject([{ id: 'goal' }])
+
+    await saveCardio(context, createRun({ id: 'second-run' }))
+    await context.taskScheduler.waitUntilIdle()
+
+    expect(await dequeueReachedGoals(context)).toEqual([])
+  })
+
+  it('omits a goal that is no longer complete', async () => {
+    await reachCardioGoal()
+    expect(await getProgress()).toBe(5)
+
+    await deleteCardio(context, 'run')
+    await context.taskScheduler.waitUntilIdle()
+
+    expect(await dequeueReachedGoals(context)).toEqual([])
+  })
+
+  it('returns a goal that an edit of its progress completes', async () => {
+    await saveGoal(context, GOAL)
+    await saveGoal(context, { ...GOAL, progress: 12 })
+    expect(await dequeueReachedGoals(context)).toMatchObject([{ id: 'goal' }])
   })
 })
