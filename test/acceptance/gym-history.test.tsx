@@ -217,6 +217,11 @@ describe('merging a custom exercise', () => {
     expect(await findLastWorkout(context.database)).toMatchObject({ exercises: [{ name: 'Squat (Barbell)' }] })
   })
 
+  it('omits the source exercise from the choices', async () => {
+    expect(await screen.findByRole('button', { name: /^Squat \(Barbell\)/ })).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: /^Sqat/ })).toBeNull()
+  })
+
   it('refuses an exercise whose weight is assistance', async () => {
     await fillField('Search exercises', 'assisted pull up')
     await pressButton(/^Pull Up \(Assisted\)/)

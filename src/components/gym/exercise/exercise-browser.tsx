@@ -49,11 +49,13 @@ function FilterChip<Value>({ title, options, selectionLabel, onChange }: FilterC
 
 interface ExerciseBrowserProps {
   initialMuscles?: readonly Muscle[]
+  /** An exercise that the results omit, such as the one being merged. */
+  excludedId?: string
   renderExercise: (exercise: ExerciseSearchResult) => ReactElement
 }
 
 /** The search field, filters and result list that the library and the picker share. */
-export function ExerciseBrowser({ initialMuscles = [], renderExercise }: ExerciseBrowserProps) {
+export function ExerciseBrowser({ initialMuscles = [], excludedId, renderExercise }: ExerciseBrowserProps) {
   const { t } = useTranslation('gym')
   const { formatMuscles } = useGymFormatters()
   const { muscleOptions, equipmentOptions } = useExerciseOptions()
@@ -95,7 +97,7 @@ export function ExerciseBrowser({ initialMuscles = [], renderExercise }: Exercis
         </ChipGroup>
       </Column>
       <List
-        query={query}
+        query={{ ...query, data: query.data?.filter(exercise => exercise.id !== excludedId) }}
         gap={0}
         scrollResetKey={[searchText, muscles, equipment].join()}
         renderItem={renderExercise}

@@ -28,7 +28,10 @@ export function MergeExerciseSheet({ source, onClose }: { source: Exercise, onCl
 
   return (
     <Sheet title={t('merge.title')} isFullHeight onClose={onClose}>
-      <ExerciseBrowser renderExercise={target => <ExerciseRow exercise={target} onPress={() => requestMerge(target)} />} />
+      <ExerciseBrowser
+        excludedId={source.id}
+        renderExercise={target => <ExerciseRow exercise={target} onPress={() => requestMerge(target)} />}
+      />
     </Sheet>
   )
 }

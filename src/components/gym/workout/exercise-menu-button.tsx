@@ -72,6 +72,7 @@ export function ExerciseMenuButton(props: WorkoutExerciseProps & { onAddNote: ((
       {isReplacing && (
         <Sheet title={t('workout.replace')} isFullHeight onClose={() => setIsReplacing(false)}>
           <ExerciseBrowser
+            excludedId={exercise.exerciseId}
             renderExercise={result => <ExerciseRow exercise={result} onPress={() => pickReplacement(result.id)} />}
           />
         </Sheet>
