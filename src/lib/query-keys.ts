@@ -94,7 +94,7 @@ export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   journalReminder: [],
 
   studySessions: [rootKeys.study, rootKeys.homeTotals, rootKeys.review],
-  school: [rootKeys.school, rootKeys.agenda, rootKeys.study, rootKeys.review, rootKeys.search],
+  school: [rootKeys.school, rootKeys.agenda, rootKeys.study, rootKeys.homeTotals, rootKeys.review, rootKeys.search],
   prepItems: [rootKeys.school],
   events: [rootKeys.agenda, rootKeys.search],
   tasks: [rootKeys.tasks, rootKeys.agenda, rootKeys.homeTotals, rootKeys.search],

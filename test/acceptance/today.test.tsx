@@ -13,6 +13,7 @@ import { range } from 'es-toolkit'
 import { findLatestMeasurement } from '@/db/measurements/measurements'
 import { FIRST_STEPS } from '@/domain/dashboard/layout'
 import { MS_PER_HOUR, toInstant } from '@/domain/date'
+import { addStarterPlan } from '@/services/gym/starter-plans'
 
 const TODAY_DATE = '2027-01-13'
 
@@ -41,6 +42,15 @@ describe('today', () => {
     await pressButton('Start Push day')
 
     expect(screen.getByRole('checkbox', { name: 'Bench Press (Barbell) set 1' })).toBeOnTheScreen()
+  })
+
+  it('starts the first routine of a starter plan', async () => {
+    await addStarterPlan(context, 'fullBody')
+    await renderApp(context)
+
+    await pressButton('Start Full body A')
+
+    expect(screen.getByRole('checkbox', { name: 'Squat (Barbell) set 1' })).toBeOnTheScreen()
   })
 
   it('is not added to a Home of release 1.0.0 that was never edited', async () => {

@@ -43,7 +43,7 @@ function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   )
 }
 
-function DoneBadges({ todayItems }: { todayItems: AgendaItem[] }) {
+function DoneBadges() {
   const { t } = useTranslation('dashboard')
   const { colors } = useTheme()
   const { formatDuration } = useFormatters()
@@ -53,10 +53,10 @@ function DoneBadges({ todayItems }: { todayItems: AgendaItem[] }) {
   if (!totalsQuery.data || !habitsQuery.data)
     return <QueryFallback query={totalsQuery.data ? habitsQuery : totalsQuery} />
 
-  const { doneTaskCount, workoutCount, cardioTime, studyTime } = totalsQuery.data.today
+  const { doneTaskCount, doneAssignmentCount, workoutCount, cardioTime, studyTime } = totalsQuery.data.today
   const amounts = [
     { area: 'tasks', amount: doneTaskCount },
-    { area: 'school', amount: todayItems.filter(item => item.kind === 'assignment' && item.isDone).length },
+    { area: 'school', amount: isStudiesHidden ? 0 : doneAssignmentCount },
     { area: 'habits', amount: habitsQuery.data.filter(isDoneToday).length },
     { area: 'gym', amount: workoutCount },
     { area: 'cardio', amount: cardioTime },
@@ -112,12 +112,12 @@ function TomorrowPreview({ items }: { items: AgendaItem[] }) {
   )
 }
 
-export function EveningSummary({ todayItems, tomorrowItems }: Record<'todayItems' | 'tomorrowItems', AgendaItem[]>) {
+export function EveningSummary({ tomorrowItems }: { tomorrowItems: AgendaItem[] }) {
   const { t } = useTranslation('dashboard')
   const isJournalLocked = useIsJournalLocked()
   return (
     <Column gap="lg">
-      <DoneBadges todayItems={todayItems} />
+      <DoneBadges />
       {!isJournalLocked && <MoodQuestion />}
       <Section title={t('dates.tomorrow')}><TomorrowPreview items={tomorrowItems} /></Section>
     </Column>

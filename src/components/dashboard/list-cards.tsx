@@ -61,7 +61,7 @@ export function TodayCard() {
   return (
     <DashboardCard type="today">
       <QueryState query={query}>{({ todayItems }) => <DaySchedule items={todayItems} />}</QueryState>
-      {isEvening && query.data && <EveningSummary {...query.data} />}
+      {isEvening && query.data && <EveningSummary tomorrowItems={query.data.tomorrowItems} />}
     </DashboardCard>
   )
 }

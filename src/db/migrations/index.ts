@@ -25,6 +25,7 @@ import { HABIT_HISTORY_MIGRATION } from './023-habit-history'
 import { SEMESTER_MIGRATION } from './024-semester'
 import { IMPORTS_MIGRATION } from './025-imports'
 import { migrateSearchText } from './026-search'
+import { ASSIGNMENT_COMPLETION_MIGRATION } from './027-assignment-completion'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. Only a pending one is evaluated. */
 export const MIGRATIONS: readonly MigrationLoader[] = [
@@ -54,4 +55,5 @@ export const MIGRATIONS: readonly MigrationLoader[] = [
   () => SEMESTER_MIGRATION,
   () => IMPORTS_MIGRATION,
   () => migrateSearchText,
+  () => ASSIGNMENT_COMPLETION_MIGRATION,
 ]

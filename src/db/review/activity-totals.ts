@@ -4,6 +4,7 @@ import type { DateRange } from '@/domain/date'
 import { toTimeRange } from '@/domain/date'
 
 const STARTS_IN_RANGE = 'started_at >= start_at AND started_at < end_at'
+const IS_DONE_IN_RANGE = 'done_at >= start_at AND done_at < end_at'
 
 /** The totals of each of `dateRanges`, in one statement. A session counts once it has ended, on the date of its start. */
 export function listActivityTotals(executor: SqlExecutor, dateRanges: readonly DateRange[]) {
@@ -23,7 +24,9 @@ export function listActivityTotals(executor: SqlExecutor, dateRanges: readonly D
        SELECT coalesce(sum(focus_ms), 0) / 1000 FROM study_sessions WHERE state IN ('done', 'cancelled') AND ${STARTS_IN_RANGE}
      ) AS studyTime, (
        SELECT CAST(total(minutes) AS INTEGER) * 60 FROM usage_totals WHERE date BETWEEN start_date AND end_date
-     ) AS screenTime, (SELECT count(*) FROM tasks WHERE done_at >= start_at AND done_at < end_at) AS doneTaskCount
+     ) AS screenTime,
+     (SELECT count(*) FROM tasks WHERE ${IS_DONE_IN_RANGE}) AS doneTaskCount,
+     (SELECT count(*) FROM assignments WHERE ${IS_DONE_IN_RANGE}) AS doneAssignmentCount
      FROM ranges ORDER BY range_index`,
     [JSON.stringify(dateRanges.map(dateRange => ({ ...dateRange, ...toTimeRange(dateRange) })))],
   )

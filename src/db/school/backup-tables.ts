@@ -93,7 +93,13 @@ export const SCHOOL_BACKUP: AreaBackup = {
     },
     {
       name: 'assignments',
-      columns: { ...courseworkColumns, due_at: instantSchema, is_done: flagSchema, reminder_lead_min: leadMinSchema },
+      columns: {
+        ...courseworkColumns,
+        due_at: instantSchema,
+        is_done: flagSchema,
+        done_at: instantSchema.nullable(),
+        reminder_lead_min: leadMinSchema,
+      },
       derivedColumns: { search_text: deriveSearchText('title') },
     },
     {

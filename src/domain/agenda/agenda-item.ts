@@ -31,7 +31,7 @@ export interface AgendaItem {
   isDone?: boolean
   checkTarget?: CheckTarget
   routineId?: string
-  /** The earlier date on which an overdue task was due. */
+  /** The earlier date on which an overdue task or assignment was due. */
   missedDate?: LocalDate
   /** An event of the phone's calendars has none. */
   target?: RouteTarget
@@ -40,10 +40,18 @@ export interface AgendaItem {
 /** Only dates that have items are keys. */
 export type AgendaItemsByDate = Record<LocalDate, AgendaItem[]>
 
-/** Each date has its all-day items first, then the others by start time. */
+/** All-day items first, then the others by start time. */
+export function sortAgendaItems(items: readonly AgendaItem[]): AgendaItem[] {
+  return [...items].sort((first, second) => (first.time?.startMinute ?? -1) - (second.time?.startMinute ?? -1))
+}
+
 export function groupAgendaItems(items: readonly AgendaItem[]): AgendaItemsByDate {
-  const sortedItems = [...items].sort((first, second) => (first.time?.startMinute ?? -1) - (second.time?.startMinute ?? -1))
-  return groupBy(sortedItems, item => item.date)
+  return groupBy(sortAgendaItems(items), item => item.date)
+}
+
+/** The untimed repetition of `item` on `date`, or nothing when `item` is not due before `date`. */
+export function listOverdueItems(item: AgendaItem, date: LocalDate): AgendaItem[] {
+  return item.date < date ? [{ ...item, date, time: null, missedDate: item.date }] : []
 }
 
 export function listCommonDates(first: DateRange, second: DateRange): LocalDate[] {

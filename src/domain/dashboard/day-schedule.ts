@@ -3,7 +3,7 @@ import type { AgendaItem } from '@/domain/agenda/agenda-item'
 export const EVENING_START_MINUTE = 18 * 60
 
 const MAX_UNCOLLAPSED_COUNT = 6
-const MAX_UNTIMED_TASK_COUNT = 3
+const MAX_UNTIMED_WORK_COUNT = 3
 
 /** The first timed item that has not started and is not done. `items` are in time order. */
 export function findNextItem(items: readonly AgendaItem[], minuteOfDay: number): AgendaItem | undefined {
@@ -14,11 +14,11 @@ export function isItemInProgress({ time }: AgendaItem, minuteOfDay: number): boo
   return time !== null && time.startMinute <= minuteOfDay && minuteOfDay < time.endMinute
 }
 
-/** Shortens a long day by the items that are over and the later untimed tasks. Open work with a time always remains. */
+/** Shortens a long day by the items that are over and the later untimed tasks and assignments. Timed ones always remain. */
 export function collapseDayItems(items: readonly AgendaItem[], minuteOfDay: number): readonly AgendaItem[] {
   if (items.length <= MAX_UNCOLLAPSED_COUNT)
     return items
-  const omittedTasks = items.filter(item => item.kind === 'task' && item.time === null).slice(MAX_UNTIMED_TASK_COUNT)
+  const omittedItems = items.filter(item => item.checkTarget && item.time === null).slice(MAX_UNTIMED_WORK_COUNT)
   const isOver = ({ time, checkTarget }: AgendaItem) => time !== null && time.endMinute < minuteOfDay && !checkTarget
-  return items.filter(item => !isOver(item) && !omittedTasks.includes(item))
+  return items.filter(item => !isOver(item) && !omittedItems.includes(item))
 }

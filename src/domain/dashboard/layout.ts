@@ -35,7 +35,7 @@ export const METRIC_TYPES = ['workoutCount', 'volume', 'cardioTime', 'studyTime'
 export type MetricType = typeof METRIC_TYPES[number]
 
 /** Times are in seconds and volume is in kg. */
-export type ActivityTotals = Record<MetricType | 'doneTaskCount', number>
+export type ActivityTotals = Record<MetricType | 'doneTaskCount' | 'doneAssignmentCount', number>
 
 /** The areas that can have a tab. More lists those that have none, in this order. */
 export const TAB_AREAS = [

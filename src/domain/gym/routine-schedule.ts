@@ -1,6 +1,6 @@
 import type { StoredRoutine } from './routine'
+import type { AgendaItem } from '@/domain/agenda/agenda-item'
 import type { LocalDate } from '@/domain/date'
-import { maxBy } from 'es-toolkit/array/maxBy'
 import { range } from 'es-toolkit/math/range'
 import { addDaysToDate, getWeekday, toLocalDate } from '@/domain/date'
 
@@ -9,7 +9,7 @@ export function listScheduledRoutines(routines: readonly StoredRoutine[], date: 
   return routines.filter(routine => routine.weekdays.includes(weekday))
 }
 
-export function isLastDoneOn({ lastDoneAt }: StoredRoutine, date: LocalDate): boolean {
+function isLastDoneOn({ lastDoneAt }: StoredRoutine, date: LocalDate): boolean {
   return lastDoneAt !== null && toLocalDate(lastDoneAt) === date
 }
 
@@ -22,9 +22,32 @@ export function findNextRoutine(routines: readonly StoredRoutine[], todayDate: L
   if (dueRoutine)
     return dueRoutine
 
-  const lastRoutine = maxBy(routines.filter(routine => routine.lastDoneAt !== null), routine => routine.lastDoneAt!)
+  const lastDoneAt = Math.max(...routines.map(routine => routine.lastDoneAt ?? 0))
+  const lastRoutine = routines.find(routine => routine.lastDoneAt === lastDoneAt)
   const rotation = routines.filter(routine => routine.weekdays.length === 0)
   if (lastRoutine && rotation.includes(lastRoutine))
     return rotation[(rotation.indexOf(lastRoutine) + 1) % rotation.length]
   return range(1, 8).flatMap(dayOffset => listScheduledRoutines(routines, addDaysToDate(todayDate, dayOffset)))[0] ?? routines[0]
+}
+
+/** The next routine when it has no weekdays, so that no agenda lists it. undefined once a routine was done on `todayDate`. */
+export function findNextUnscheduledRoutine(routines: readonly StoredRoutine[], todayDate: LocalDate): StoredRoutine | undefined {
+  const nextRoutine = findNextRoutine(routines, todayDate)
+  const isAnyDoneToday = routines.some(routine => isLastDoneOn(routine, todayDate))
+  return nextRoutine?.weekdays.length === 0 && !isAnyDoneToday ? nextRoutine : undefined
+}
+
+export function toRoutineAgendaItem(routine: StoredRoutine, date: LocalDate): AgendaItem {
+  return {
+    id: `${routine.id}:${date}`,
+    kind: 'routine',
+    date,
+    time: null,
+    title: routine.name,
+    detail: '',
+    color: 'orange',
+    isDone: isLastDoneOn(routine, date),
+    routineId: routine.id,
+    target: { name: 'Gym' },
+  }
 }

@@ -60,7 +60,12 @@ export interface Assignment {
   reminderLeadMin: number | null
 }
 
-export type AssignmentOverview = Assignment & SubjectLabel
+export type AssignmentState = Pick<Assignment, 'id' | 'isDone'>
+
+export interface AssignmentOverview extends Assignment, SubjectLabel {
+  /** null while it is open, and when the time of its completion is unknown. */
+  doneAt: number | null
+}
 
 /** A required choice of `SubjectField`, which holds null until a subject is chosen. */
 export function createSubjectIdSchema(t: Translate) {

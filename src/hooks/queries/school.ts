@@ -2,12 +2,13 @@ import type { GradeFilter } from '@/db/school/grades'
 import type { LocalDate } from '@/domain/date'
 import type { GradeOverview } from '@/domain/school/grades'
 import type { AssignmentOverview, ExamFilter, ExamOverview, PrepItem } from '@/domain/school/school'
-import { deleteAssignment, findAssignment, listAssignmentPage, updateAssignmentDone, upsertAssignment } from '@/db/school/assignments'
+import { deleteAssignment, findAssignment, listAssignmentPage } from '@/db/school/assignments'
 import { deleteExam, deletePrepItem, findExam, findNextExam, insertPrepItem, insertPrepItemAtIndex, listExamPage, listPrepItems, updatePrepItem, upsertExam } from '@/db/school/exams'
 import { deleteGrade, findExamGrade, listGradePage, upsertGrade } from '@/db/school/grades'
 import { countSubjectItems, deleteSubject, listSubjects, upsertSubjects } from '@/db/school/subjects'
 import { useTodayDate } from '@/hooks/use-clock'
 import { rootKeys } from '@/lib/query-keys'
+import { saveAssignment, setAssignmentDone } from '@/services/school/assignments'
 import { setStudiesHidden } from '@/services/school/hide-studies'
 import { createPagedUpdate, useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
@@ -81,7 +82,7 @@ export function useSetStudiesHiddenMutation() {
 }
 
 export function useSaveAssignmentMutation() {
-  return useDatabaseMutation(upsertAssignment, ['school'])
+  return useServiceMutation(saveAssignment)
 }
 
 export function useDeleteAssignmentMutation() {
@@ -89,7 +90,7 @@ export function useDeleteAssignmentMutation() {
 }
 
 export function useUpdateAssignmentDoneMutation() {
-  return useDatabaseMutation(updateAssignmentDone, ['school'], {
+  return useServiceMutation(setAssignmentDone, {
     listCacheUpdates: ({ id, isDone }) => [
       createPagedUpdate<AssignmentOverview>(schoolKeys.assignmentLists, row => row.id === id ? { ...row, isDone } : row),
     ],

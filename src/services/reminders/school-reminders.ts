@@ -1,7 +1,7 @@
 import type { Reminder } from '@/domain/reminders/reminder'
 import type { ServiceContext } from '@/services/dependencies'
 import { compact } from 'es-toolkit/array/compact'
-import { listAssignmentsInRange } from '@/db/school/assignments'
+import { listOpenAssignments } from '@/db/school/assignments'
 import { listExamsInRange } from '@/db/school/exams'
 import { createLeadReminder } from './lead-reminder'
 
@@ -10,7 +10,7 @@ export async function listSchoolReminders(context: ServiceContext): Promise<Remi
     return []
   const upcomingRange = { startAt: context.clock.getNow(), endAt: Number.MAX_SAFE_INTEGER }
   const exams = await listExamsInRange(context.database, upcomingRange)
-  const assignments = await listAssignmentsInRange(context.database, upcomingRange)
+  const assignments = await listOpenAssignments(context.database, upcomingRange)
   return compact([
     ...exams.map(exam => createLeadReminder(context, {
       ...exam,
@@ -18,7 +18,7 @@ export async function listSchoolReminders(context: ServiceContext): Promise<Remi
       dueAt: exam.startsAt,
       target: { name: 'ExamDetail', params: { examId: exam.id } },
     })),
-    ...assignments.filter(assignment => !assignment.isDone).map(assignment => createLeadReminder(context, {
+    ...assignments.map(assignment => createLeadReminder(context, {
       ...assignment,
       title: `${assignment.title} · ${assignment.subjectName}`,
       target: { name: 'AssignmentEditor', params: { assignmentId: assignment.id } },

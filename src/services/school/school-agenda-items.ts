@@ -1,13 +1,14 @@
 import type { SqlExecutor } from '@/db/database'
 import type { AgendaItem } from '@/domain/agenda/agenda-item'
-import type { DateRange } from '@/domain/date'
+import type { DateRange, LocalDate } from '@/domain/date'
+import type { AssignmentOverview } from '@/domain/school/school'
 import { minutesInDay } from 'date-fns/constants'
 import { compact } from 'es-toolkit/array/compact'
 import { listAssignmentsInRange } from '@/db/school/assignments'
 import { listExamsInRange } from '@/db/school/exams'
 import { getClassSchedule } from '@/db/school/timetable'
-import { listCommonDates } from '@/domain/agenda/agenda-item'
-import { getMinuteOfDay, toLocalDate, toTimeRange } from '@/domain/date'
+import { listCommonDates, listOverdueItems } from '@/domain/agenda/agenda-item'
+import { getMinuteOfDay, isDateInRange, toLocalDate, toTimeRange } from '@/domain/date'
 import { listClassOccurrences } from '@/domain/school/class-schedule'
 
 function toDateAndTime(startAt: number, durationMin: number): Pick<AgendaItem, 'date' | 'time'> {
@@ -54,17 +55,26 @@ export async function loadExamItems(executor: SqlExecutor, dateRange: DateRange)
   }))
 }
 
-export async function loadAssignmentItems(executor: SqlExecutor, dateRange: DateRange): Promise<AgendaItem[]> {
-  const assignments = await listAssignmentsInRange(executor, toTimeRange(dateRange))
-  return assignments.map(assignment => ({
-    ...toDateAndTime(assignment.dueAt, 0),
-    id: assignment.id,
+/** Like a task, an overdue assignment is repeated today while it is open, and afterwards on the date of its completion. */
+function listAssignmentItems(assignment: AssignmentOverview, todayDate: LocalDate): AgendaItem[] {
+  const { id, title, dueAt, isDone, doneAt } = assignment
+  const item: AgendaItem = {
+    ...toDateAndTime(dueAt, 0),
+    id,
     kind: 'assignment',
-    title: assignment.title,
+    title,
     detail: assignment.subjectName,
     color: assignment.subjectColor,
-    isDone: assignment.isDone,
-    checkTarget: { kind: 'assignment', assignmentId: assignment.id },
-    target: { name: 'AssignmentEditor', params: { assignmentId: assignment.id } },
-  }))
+    isDone,
+    checkTarget: { kind: 'assignment', assignmentId: id },
+    target: { name: 'AssignmentEditor', params: { assignmentId: id } },
+  }
+  return [item, ...listOverdueItems(item, isDone ? toLocalDate(doneAt ?? dueAt) : todayDate)]
+}
+
+export async function loadAssignmentItems(executor: SqlExecutor, dateRange: DateRange, todayDate: LocalDate) {
+  const assignments = await listAssignmentsInRange(executor, toTimeRange(dateRange))
+  return assignments
+    .flatMap(assignment => listAssignmentItems(assignment, todayDate))
+    .filter(item => isDateInRange(item.date, dateRange))
 }

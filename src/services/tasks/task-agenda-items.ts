@@ -4,6 +4,7 @@ import type { DateRange, LocalDate } from '@/domain/date'
 import type { Task, TaskOverview } from '@/domain/tasks/task'
 import { sortBy } from 'es-toolkit/array/sortBy'
 import { listTasksInRange } from '@/db/tasks/tasks'
+import { listOverdueItems } from '@/domain/agenda/agenda-item'
 import { isDateInRange, toLocalDate } from '@/domain/date'
 import { findLatestDueDate, listOpenDates, toTaskOccurrence } from '@/domain/tasks/task'
 
@@ -23,19 +24,18 @@ function createItem(task: Task, dueDate: LocalDate): AgendaItem {
   }
 }
 
-/** Repeats an occurrence on the later `date`: today while it is open, and afterwards the date of its completion. */
-function listOverdueItems(task: Task, dueDate: LocalDate | null, date: LocalDate): AgendaItem[] {
-  return dueDate !== null && dueDate < date ? [{ ...createItem(task, dueDate), date, time: null, missedDate: dueDate }] : []
-}
-
+/** An overdue occurrence is repeated today while it is open, and afterwards on the date of its completion. */
 function listOpenItems(task: TaskOverview, dateRange: DateRange, todayDate: LocalDate): AgendaItem[] {
   const items = listOpenDates(task, dateRange).map(date => createItem(task, date))
-  return [...items, ...listOverdueItems(task, findLatestDueDate(task, todayDate), todayDate)]
+  const latestDueDate = findLatestDueDate(task, todayDate)
+  return latestDueDate === null ? items : [...items, ...listOverdueItems(createItem(task, latestDueDate), todayDate)]
 }
 
 function listDoneItems(task: Task): AgendaItem[] {
-  const { dueDate, doneAt } = task
-  return dueDate === null ? [] : [createItem(task, dueDate), ...listOverdueItems(task, dueDate, toLocalDate(doneAt!))]
+  if (task.dueDate === null)
+    return []
+  const item = createItem(task, task.dueDate)
+  return [item, ...listOverdueItems(item, toLocalDate(task.doneAt!))]
 }
 
 /** The order does not depend on the done state, so a checked row stays in position. */
