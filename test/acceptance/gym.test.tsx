@@ -121,8 +121,11 @@ describe('relaunch', () => {
       expect(screen.getByRole('heading', { name: 'Still working out?' })).toBeOnTheScreen()
     })
 
-    it('finishes the workout at that tick', async () => {
-      await pressButton('Finish workout')
+    it('names the sets that finishing drops', () => {
+      expect(screen.getByText(/2 sets aren’t ticked and won’t be saved\./)).toBeOnTheScreen()
+    })
+
+    it('finishes the workout at that tick without a second question', async () => {
       await pressButton('Finish workout')
 
       expect(await screen.findByLabelText('Duration: 20 min')).toBeOnTheScreen()

@@ -1,4 +1,5 @@
 import type { Workout } from '@/domain/gym/workout'
+import { compact } from 'es-toolkit/array/compact'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -19,6 +20,7 @@ import { EndedWorkoutRedirect } from '@/components/watch/ended-workout-redirect'
 import { RADIUS, SPACING } from '@/config/tokens'
 import { computeElapsedSec, computeRemainingRestSec, isSetDone, isWorkoutStale, listSets } from '@/domain/gym/workout'
 import { useEndWorkout } from '@/hooks/gym/use-end-workout'
+import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useSetValidation } from '@/hooks/gym/use-set-validation'
 import { useEditWorkoutDetailsMutation } from '@/hooks/queries/workout-edits'
 import { useActiveWorkoutQuery } from '@/hooks/queries/workouts'
@@ -28,31 +30,34 @@ import { useTheme } from '@/hooks/use-theme'
 
 interface WorkoutViewProps {
   workout: Workout
-  onFinish: () => void
-  onDiscard: () => void
+  endActions: ReturnType<typeof useEndWorkout>
 }
 
 const styles = StyleSheet.create({
   elapsedPill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADIUS.pill },
 })
 
-function StaleWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) {
+/** This view is the confirmation, so only discarding ticked sets asks again. */
+function StaleWorkoutView({ workout, endActions }: WorkoutViewProps) {
   const { t } = useTranslation('gym')
+  const { formatFinishWarning } = useGymFormatters()
   const doneCount = listSets(workout).filter(isSetDone).length
+  const messages = [t('finish.staleMessage', { count: doneCount }), doneCount > 0 && formatFinishWarning(workout)]
+  const handleDiscard = () => doneCount > 0 ? endActions.requestDiscard(workout) : endActions.discardWorkout(workout)
   return (
     <Screen
       title={workout.name}
       footer={(
         <>
-          {doneCount > 0 && <Button label={t('finish.confirm')} onPress={onFinish} />}
-          <Button label={t('finish.discard')} variant="danger" onPress={onDiscard} />
+          {doneCount > 0 && <Button label={t('finish.confirm')} onPress={() => endActions.finishWorkout(workout)} />}
+          <Button label={t('finish.discard')} variant="danger" onPress={handleDiscard} />
         </>
       )}
     >
       <EmptyState
         icon="time-outline"
         title={t('finish.staleTitle')}
-        message={t('finish.staleMessage', { count: doneCount })}
+        message={compact(messages).join(' ')}
       />
     </Screen>
   )
@@ -64,7 +69,7 @@ function KeepAwakeEffect() {
   return null
 }
 
-function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) {
+function RunningWorkoutView({ workout, endActions }: WorkoutViewProps) {
   const { t } = useTranslation('gym')
   const { colors } = useTheme()
   const isResting = useClockValue(now => computeRemainingRestSec(workout, now) > 0)
@@ -84,7 +89,7 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
               getDurationSec={now => computeElapsedSec(workout, now)}
             />
           </Row>
-          <Button label={t('finish.action')} isCompact onPress={() => validateSets() && onFinish()} />
+          <Button label={t('finish.action')} isCompact onPress={() => validateSets() && endActions.requestFinish(workout)} />
         </>
       )}
       footer={isResting && <RestBar session={workout} />}
@@ -96,7 +101,7 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
       <NotificationNotice />
       <Row isWrapping>
         <Button label={t('workout.rename')} variant="secondary" onPress={() => setIsRenaming(true)} />
-        <Button label={t('finish.discard')} variant="danger" isFlexible onPress={onDiscard} />
+        <Button label={t('finish.discard')} variant="danger" isFlexible onPress={() => endActions.requestDiscard(workout)} />
       </Row>
       {isRenaming && (
         <NameSheet
@@ -114,7 +119,7 @@ function RunningWorkoutView({ workout, onFinish, onDiscard }: WorkoutViewProps) 
 export function ActiveWorkoutScreen() {
   const { t } = useTranslation('gym')
   const query = useActiveWorkoutQuery()
-  const { requestFinish, requestDiscard, isEnding } = useEndWorkout()
+  const endActions = useEndWorkout()
   const workout = query.data
   const isStale = useClockValue(now => workout ? isWorkoutStale(workout, now) : false)
   const [lastWorkoutId, setLastWorkoutId] = useState<string | null>(null)
@@ -123,19 +128,12 @@ export function ActiveWorkoutScreen() {
 
   if (workout) {
     const WorkoutView = isStale ? StaleWorkoutView : RunningWorkoutView
-    return (
-      <WorkoutView
-        key={workout.id}
-        workout={workout}
-        onFinish={() => requestFinish(workout)}
-        onDiscard={() => requestDiscard(workout)}
-      />
-    )
+    return <WorkoutView key={workout.id} workout={workout} endActions={endActions} />
   }
   return (
     <Screen title={t('workout.defaultName')}>
       {workout === undefined && <QueryFallback query={query} />}
-      {workout === null && !isEnding && (
+      {workout === null && !endActions.isEnding && (
         <>
           <EmptyState icon="barbell-outline" title={t('workout.noneTitle')} message={t('workout.noneMessage')} />
           {lastWorkoutId !== null && <EndedWorkoutRedirect workoutId={lastWorkoutId} />}

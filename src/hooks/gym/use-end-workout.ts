@@ -4,43 +4,40 @@ import { isSetDone, listSets } from '@/domain/gym/workout'
 import { useDeleteWorkoutMutation, useFinishWorkoutMutation } from '@/hooks/queries/workouts'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useDialogs } from '@/hooks/use-dialogs'
+import { useGymFormatters } from './use-gym-formatters'
 
-/** Finishes or discards the active workout, asking first when something would be lost, and leaves its screen. */
+/** Finishes or discards the active workout and leaves its screen. The `request` functions confirm a loss first. */
 export function useEndWorkout() {
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
   const { requestConfirmation } = useDialogs()
+  const { formatFinishWarning } = useGymFormatters()
   const finishWorkoutMutation = useFinishWorkoutMutation()
   const deleteWorkoutMutation = useDeleteWorkoutMutation()
 
-  async function requestDiscard(workout: Workout) {
-    const hasDoneSets = listSets(workout).some(isSetDone)
-    const isConfirmed = await requestConfirmation({
-      title: t(hasDoneSets ? 'finish.discardTitle' : 'finish.emptyTitle'),
-      message: t(hasDoneSets ? 'finish.discardMessage' : 'finish.emptyMessage'),
-      confirmLabel: t('finish.discard'),
-      isDestructive: true,
-    })
-    if (isConfirmed)
-      deleteWorkoutMutation.mutate({ workoutId: workout.id }, { onSuccess: () => navigation.goBack() })
+  function discardWorkout({ id: workoutId }: Workout) {
+    deleteWorkoutMutation.mutate({ workoutId }, { onSuccess: () => navigation.goBack() })
+  }
+
+  function finishWorkout({ id: workoutId }: Workout) {
+    const openSummary = () => navigation.replace('WorkoutSummary', { workoutId, isJustFinished: true })
+    finishWorkoutMutation.mutate({ workoutId }, { onSuccess: openSummary })
+  }
+
+  async function requestDiscard(workout: Workout, reason: 'discard' | 'empty' = 'discard') {
+    const texts = { title: t(`finish.${reason}Title`), message: t(`finish.${reason}Message`), confirmLabel: t('finish.discard') }
+    if (await requestConfirmation({ ...texts, isDestructive: true }))
+      discardWorkout(workout)
   }
 
   async function requestFinish(workout: Workout) {
-    const sets = listSets(workout)
-    const undoneCount = sets.filter(set => !isSetDone(set)).length
-    if (undoneCount === sets.length)
-      return requestDiscard(workout)
-
-    const isConfirmed = undoneCount === 0 || await requestConfirmation({
-      title: t('finish.undoneTitle'),
-      message: t('finish.undoneMessage', { count: undoneCount }),
-      confirmLabel: t('finish.confirm'),
-    })
-    const workoutId = workout.id
-    const openSummary = () => navigation.replace('WorkoutSummary', { workoutId, isJustFinished: true })
-    if (isConfirmed)
-      finishWorkoutMutation.mutate({ workoutId }, { onSuccess: openSummary })
+    if (!listSets(workout).some(isSetDone))
+      return requestDiscard(workout, 'empty')
+    const message = formatFinishWarning(workout)
+    if (!message || await requestConfirmation({ title: t('finish.undoneTitle'), message, confirmLabel: t('finish.confirm') }))
+      finishWorkout(workout)
   }
 
-  return { requestFinish, requestDiscard, isEnding: !finishWorkoutMutation.isIdle || !deleteWorkoutMutation.isIdle }
+  const isEnding = !finishWorkoutMutation.isIdle || !deleteWorkoutMutation.isIdle
+  return { finishWorkout, discardWorkout, requestFinish, requestDiscard, isEnding }
 }
