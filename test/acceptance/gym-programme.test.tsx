@@ -2,7 +2,7 @@ import type { TestContext } from '@test/support/test-context'
 import { BENCH_PRESS_ID, logRoutineWorkout, seedActiveWorkout, seedRoutine, SQUAT_ID } from '@test/support/gym'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { advanceClock, createAppContext, renderApp } from '@test/support/render-app'
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { useKeepAwake } from 'expo-keep-awake'
 import { listRoutines } from '@/db/gym/routines'
 import { MS_PER_HOUR } from '@/domain/date'
@@ -117,6 +117,18 @@ describe('a routine with a range', () => {
     await pressButton('Save')
 
     expect(screen.getByRole('alert')).toHaveTextContent('Too low for the range.')
+  })
+
+  it('recalculates the unedited warm-up sets while the first working weight is typed', async () => {
+    await seedActiveWorkout(context, [{ warmUpCount: 2, setCount: 1 }])
+    await renderApp(context)
+    await fillField(`${BENCH_PRESS} warm-up 1, Weight`, '5')
+
+    await fireEvent(screen.getByLabelText(`${BENCH_PRESS} set 1, Weight`), 'focus')
+    for (const text of ['1', '10', '100'])
+      await fillField(`${BENCH_PRESS} set 1, Weight`, text)
+
+    expect(screen.getAllByLabelText(/warm-up \d, Weight$/).map(input => input.props.value)).toEqual(['5', '70'])
   })
 
   it('rests briefly after a planned warm-up set', async () => {

@@ -1,17 +1,21 @@
 import type { ExerciseProgress, SetEntry, SetValues, WorkoutExercise, WorkoutSession } from './workout'
+import type { WeightUnit } from '@/domain/units'
 import { MS_PER_SECOND } from '@/domain/date'
-import { findMatchingSet, isRoundComplete, isSetDone, isWorkingSet, WEIGHT_TOLERANCE_KG } from './workout'
+import { computeWarmUpWeightsKg } from './set-plan'
+import { findMatchingSet, isRoundComplete, isSameWeight, isSetDone, isWorkingSet } from './workout'
 
 /** The part of a workout that a tick reads and changes. */
 type TickableWorkout = Pick<WorkoutSession, 'endedAt' | 'restEndsAt' | 'restSetId'> & { exercises: ExerciseProgress[] }
 
 export type SetChanges = Partial<Omit<SetEntry, 'id' | 'doneAt'>>
 
+type SetWeight = Pick<SetEntry, 'id' | 'weightKg'>
+
 export interface SetEdit {
   setId: string
   changes: SetChanges
-  /** The sets that also take `changes.weightKg`, from `listFollowerIds`. */
-  followerIds?: readonly string[]
+  /** The other sets whose weight changes with `changes.weightKg`, from `listFollowers`. */
+  followers?: readonly SetWeight[]
 }
 
 export interface SetCompletion {
@@ -34,34 +38,61 @@ function applySetChanges<Target extends TickableWorkout>(workout: Target, setId:
   return mapSetLists(workout, sets => sets.map(set => set.id === setId ? { ...set, ...changes } : set))
 }
 
-/** The later undone sets that have the weight of `set`. Warm-up and working sets do not follow each other. */
-export function listFollowerIds(sets: readonly SetEntry[], set: SetEntry): string[] {
-  const hasSameWeight = ({ weightKg }: SetEntry) => Math.abs((weightKg ?? 0) - (set.weightKg ?? 0)) <= WEIGHT_TOLERANCE_KG
-  return sets.slice(sets.indexOf(set) + 1)
-    .filter(laterSet => !isSetDone(laterSet) && isWorkingSet(laterSet) === isWorkingSet(set) && hasSameWeight(laterSet))
-    .map(({ id }) => id)
+function hasPlannedWarmUps({ warmUpRestSec }: WorkoutExercise): boolean {
+  return warmUpRestSec !== null
 }
 
-/** What an edit changes in its set and in the followers. In a finished workout, entering reps or seconds ticks the set. */
-export function resolveSetEdit({ endedAt }: Pick<WorkoutSession, 'endedAt'>, { changes, followerIds = [] }: SetEdit) {
-  const { weightKg, reps, durationSec } = changes
-  const setChanges: Partial<SetEntry> = endedAt !== null && (reps || durationSec) ? { doneAt: endedAt, ...changes } : changes
-  return { setChanges, followers: weightKg === undefined ? [] : followerIds.map(id => ({ id, weightKg })) }
+/** The later undone sets that have the weight of `set`. Warm-up and working sets are compared separately. */
+function listSetsOfSameWeight(sets: readonly SetEntry[], set: SetEntry): SetEntry[] {
+  return sets.slice(sets.indexOf(set) + 1)
+    .filter(laterSet => !isSetDone(laterSet) && isWorkingSet(laterSet) === isWorkingSet(set))
+    .filter(laterSet => isSameWeight(laterSet.weightKg, set.weightKg))
+}
+
+/** When `set` is the first working set: the planned warm-up sets that are undone and still have their calculated weight. */
+function listWarmUpFollowers(exercise: WorkoutExercise, set: SetEntry, weightKg: number | null, weightUnit: WeightUnit) {
+  if (!hasPlannedWarmUps(exercise) || set !== exercise.sets.find(isWorkingSet))
+    return []
+  const warmUpSets = exercise.sets.filter(candidate => !isWorkingSet(candidate))
+  const oldWeightsKg = computeWarmUpWeightsKg(exercise, warmUpSets.length, set.weightKg ?? 0, weightUnit)
+  const newWeightsKg = computeWarmUpWeightsKg(exercise, warmUpSets.length, weightKg ?? 0, weightUnit)
+  return warmUpSets.flatMap((warmUpSet, setIndex): SetWeight[] => {
+    const isFollower = !isSetDone(warmUpSet) && isSameWeight(warmUpSet.weightKg, oldWeightsKg[setIndex] ?? null)
+    return isFollower ? [{ id: warmUpSet.id, weightKg: newWeightsKg[setIndex] ?? null }] : []
+  })
+}
+
+/** The other sets of `exercise` that change when `set` takes `weightKg`, with their new weights. */
+export function listFollowers(exercise: WorkoutExercise, set: SetEntry, weightKg: number | null, weightUnit: WeightUnit) {
+  // Each planned warm-up set has its own weight.
+  if (!isWorkingSet(set) && hasPlannedWarmUps(exercise))
+    return []
+  const laterFollowers = listSetsOfSameWeight(exercise.sets, set).map(({ id }): SetWeight => ({ id, weightKg }))
+  return [...listWarmUpFollowers(exercise, set, weightKg, weightUnit), ...laterFollowers]
+}
+
+/** In a finished workout, entering reps or seconds also ticks the set. */
+export function resolveSetChanges({ endedAt }: Pick<WorkoutSession, 'endedAt'>, changes: SetChanges): Partial<SetEntry> {
+  return endedAt !== null && (changes.reps || changes.durationSec) ? { doneAt: endedAt, ...changes } : changes
 }
 
 export function applySetEdit<Target extends TickableWorkout>(workout: Target, edit: SetEdit): Target {
-  const { setChanges, followers } = resolveSetEdit(workout, edit)
+  const { setId, changes, followers = [] } = edit
   return followers.reduce(
     (editedWorkout, follower) => applySetChanges(editedWorkout, follower.id, follower),
-    applySetChanges(workout, edit.setId, setChanges),
+    applySetChanges(workout, setId, resolveSetChanges(workout, changes)),
   )
 }
 
-/** The undone working sets, with the values of the previous session in place of the progressed ones. */
-export function listRevertedSets({ sets, previousSets }: WorkoutExercise): SetEntry[] {
-  return sets.filter(set => isWorkingSet(set) && !isSetDone(set)).map((set) => {
+/** The undone working sets with the values of the previous session, and the warm-up sets that follow them. */
+export function listRevertedSets(exercise: WorkoutExercise, weightUnit: WeightUnit): SetEntry[] {
+  const { sets, previousSets } = exercise
+  return sets.filter(set => isWorkingSet(set) && !isSetDone(set)).flatMap((set) => {
     const previousSet = findMatchingSet(sets, set, previousSets) ?? previousSets.findLast(isWorkingSet)
-    return { ...set, ...previousSet, setType: set.setType }
+    const revertedSet = { ...set, ...previousSet, setType: set.setType }
+    const warmUpSets = listWarmUpFollowers(exercise, set, revertedSet.weightKg, weightUnit)
+      .map(follower => ({ ...sets.find(({ id }) => id === follower.id)!, ...follower }))
+    return [...warmUpSets, revertedSet]
   })
 }
 

@@ -61,6 +61,17 @@ describe('planned warm-up sets', () => {
     expect(planItem({ warmUpCount: 2, setCount: 1 }, [[82.5, 7]])).toEqual([[42.5, 6], [57.5, 6], [82.5, 7]])
   })
 
+  it('follow the progression when the previous ones had the calculated weights', () => {
+    expect(planItem({ warmUpCount: 2, setCount: 1, incrementKg: 10 }, [[50, 5, 'warm-up'], [70, 3, 'warm-up'], [100, 8]]))
+      .toEqual([[55, 5], [77.5, 3], [110, 6]])
+  })
+
+  it('gain a weight when the previous ones had none', () => {
+    const previousSets = [{ ...EMPTY_SET, setType: 'warm-up' as const, reps: 6 }, { ...EMPTY_SET, weightKg: 60, reps: 6 }]
+
+    expect(planRoutineItem({ ...ITEM, warmUpCount: 1 }, previousSets, 'kg').sets[0]?.weightKg).toBe(30)
+  })
+
   it('repeat the previous warm-up sets, up to warmUpCount', () => {
     expect(planItem({ warmUpCount: 1, setCount: 1 }, [[20, 10, 'warm-up'], [60, 3, 'warm-up'], [80, 7]]))
       .toEqual([[20, 10], [80, 7]])

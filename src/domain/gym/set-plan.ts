@@ -7,7 +7,7 @@ import { clamp } from 'es-toolkit/math/clamp'
 import { range } from 'es-toolkit/math/range'
 import { computeProgressionKg, getDefaultIncrementKg } from './progression'
 import { toExerciseTargets } from './routine'
-import { DEFAULT_SET_COUNT, getRepsOrSeconds, isWorkingSet, WEIGHT_RULE } from './workout'
+import { DEFAULT_SET_COUNT, getRepsOrSeconds, isSameWeight, isWorkingSet, WEIGHT_RULE } from './workout'
 
 export interface PlannedExercise extends Partial<ExerciseTargets> {
   exerciseId: string
@@ -18,7 +18,7 @@ export interface PlannedExercise extends Partial<ExerciseTargets> {
 
 export const EMPTY_SET: SetValues = { setType: 'normal', weightKg: null, reps: null, durationSec: null }
 
-/** New warm-up sets rise from `start` towards `end` of the working weight. */
+/** Calculated warm-up sets rise from `start` towards `end` of the working weight. */
 const WARM_UP_FRACTIONS = { start: 0.5, end: 0.9 }
 
 function toCountFields(count: number | null, setMetricKind: SetMetricKind): Pick<SetValues, 'reps' | 'durationSec'> {
@@ -47,23 +47,40 @@ function planWorkingSets(item: RoutineItem, previousSets: readonly SetValues[], 
   })
 }
 
-function planWarmUpSets(item: RoutineItem, previousSets: SetValues[], workingWeightKg: number, weightUnit: WeightUnit) {
+/** The calculated weight of each of `setCount` warm-up sets. It is null unless the exercise is logged as weight and reps. */
+export function computeWarmUpWeightsKg(
+  { equipment, setMetricKind }: Pick<RoutineItem, 'equipment' | 'setMetricKind'>,
+  setCount: number,
+  workingWeightKg: number,
+  weightUnit: WeightUnit,
+): (number | null)[] {
+  const stepKg = getDefaultIncrementKg(equipment, weightUnit)
+  return range(setCount).map((setIndex) => {
+    const fraction = WARM_UP_FRACTIONS.start + (WARM_UP_FRACTIONS.end - WARM_UP_FRACTIONS.start) * setIndex / setCount
+    return setMetricKind === 'weight-reps' ? Math.round(workingWeightKg * fraction / stepKg) * stepKg || null : null
+  })
+}
+
+/** Repeats the previous warm-up sets. A weight that was empty or calculated is calculated for `workingWeightKg`. */
+function planWarmUpSets(item: RoutineItem, previousSets: readonly SetValues[], workingWeightKg: number, weightUnit: WeightUnit) {
   const { warmUpCount, setMetricKind } = item
+  const [previousWorkingSets, previousWarmUpSets] = partition(previousSets, isWorkingSet)
   if (warmUpCount === null)
-    return previousSets
-  const stepKg = getDefaultIncrementKg(item.equipment, weightUnit)
-  return range(warmUpCount).map((setIndex): SetValues => {
-    const fraction = WARM_UP_FRACTIONS.start + (WARM_UP_FRACTIONS.end - WARM_UP_FRACTIONS.start) * setIndex / warmUpCount
-    const weightKg = setMetricKind === 'weight-reps' ? Math.round(workingWeightKg * fraction / stepKg) * stepKg || null : null
-    return previousSets[setIndex] ?? { setType: 'warm-up', weightKg, ...toCountFields(item.reps, setMetricKind) }
+    return previousWarmUpSets
+  const previousWeightsKg = computeWarmUpWeightsKg(item, warmUpCount, previousWorkingSets[0]?.weightKg ?? 0, weightUnit)
+  const newSet: SetValues = { setType: 'warm-up', weightKg: null, ...toCountFields(item.reps, setMetricKind) }
+  return computeWarmUpWeightsKg(item, warmUpCount, workingWeightKg, weightUnit).map((weightKg, setIndex) => {
+    const set = previousWarmUpSets[setIndex] ?? newSet
+    const isCalculated = set.weightKg === null || previousWeightsKg.some(previousKg => isSameWeight(previousKg, set.weightKg))
+    return isCalculated ? { ...set, weightKg } : set
   })
 }
 
 /** Fits `previousSets` to the item's numbers of sets, and applies double progression. Its reps apply without history. */
 export function planRoutineItem(item: RoutineItem, previousSets: readonly SetValues[], weightUnit: WeightUnit) {
-  const [previousWorkingSets, previousWarmUpSets] = partition(previousSets, isWorkingSet)
+  const previousWorkingSets = previousSets.filter(isWorkingSet)
   const progressionKg = computeProgressionKg(item, previousWorkingSets, weightUnit)
   const workingSets = planWorkingSets(item, previousWorkingSets, progressionKg)
-  const warmUpSets = planWarmUpSets(item, previousWarmUpSets, workingSets[0]?.weightKg ?? 0, weightUnit)
+  const warmUpSets = planWarmUpSets(item, previousSets, workingSets[0]?.weightKg ?? 0, weightUnit)
   return { ...item, ...toExerciseTargets(item), progressionKg, sets: [...warmUpSets, ...workingSets] }
 }

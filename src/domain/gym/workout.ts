@@ -125,6 +125,11 @@ export function isWorkingSet(set: SetValues): boolean {
   return set.setType !== 'warm-up'
 }
 
+/** null counts as 0. */
+export function isSameWeight(firstKg: number | null, secondKg: number | null): boolean {
+  return Math.abs((firstKg ?? 0) - (secondKg ?? 0)) <= WEIGHT_TOLERANCE_KG
+}
+
 export function getRepsOrSeconds(set: SetValues, setMetricKind: SetMetricKind): number | null {
   return setMetricKind === 'duration' ? set.durationSec : set.reps
 }

@@ -1,8 +1,7 @@
 import type { SetEntry, WorkoutExercise } from '@/domain/gym/workout'
-import { intersection } from 'es-toolkit/array/intersection'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
-import { listFollowerIds } from '@/domain/gym/set-edits'
+import { listFollowers } from '@/domain/gym/set-edits'
 import { findSetRecordKind } from '@/domain/gym/set-records'
 import { getRepsOrSeconds, REPS_RULE, SET_DURATION_RULE, WEIGHT_RULE } from '@/domain/gym/workout'
 import { useCompleteSetMutation, useEditSetMutation, useReopenSetMutation } from '@/hooks/queries/workout-edits'
@@ -15,23 +14,24 @@ export function useSetRow(workoutId: string, exercise: WorkoutExercise, set: Set
   const editSetMutation = useEditSetMutation()
   const completeSetMutation = useCompleteSetMutation()
   const reopenSetMutation = useReopenSetMutation()
+  const weightUnit = useSetting('weightUnit')
   // Typing 105 passes through 10, which must not make a later set of 10 a follower.
   const [followerIdsAtFocus, setFollowerIdsAtFocus] = useState<string[] | null>(null)
   const params = { workoutId, setId: set.id }
   const isTimed = exercise.setMetricKind === 'duration'
 
   function saveWeight(weightKg: number | null) {
-    const currentIds = listFollowerIds(exercise.sets, set)
-    const followerIds = intersection(currentIds, followerIdsAtFocus ?? currentIds)
-    editSetMutation.mutate({ ...params, changes: { weightKg }, followerIds })
+    const followers = listFollowers(exercise, set, weightKg, weightUnit)
+      .filter(({ id }) => followerIdsAtFocus?.includes(id) ?? true)
+    editSetMutation.mutate({ ...params, changes: { weightKg }, followers })
   }
 
   const weightField = useSetField({
     storedValue: set.weightKg,
-    weightUnit: useSetting('weightUnit'),
+    weightUnit,
     rule: WEIGHT_RULE,
     isRequired: false,
-    onFocus: () => setFollowerIdsAtFocus(listFollowerIds(exercise.sets, set)),
+    onFocus: () => setFollowerIdsAtFocus(listFollowers(exercise, set, set.weightKg, weightUnit).map(({ id }) => id)),
     onSave: saveWeight,
   })
   const countField = useSetField({

@@ -1,9 +1,10 @@
 import type { TestContext } from '@test/support/test-context'
-import { loadWorkout, seedFinishedWorkout, SQUAT_ID } from '@test/support/gym'
+import { loadWorkout, seedActiveWorkout, seedFinishedWorkout, SQUAT_ID } from '@test/support/gym'
 import { createTestContext } from '@test/support/test-context'
 import { findWorkoutOverview } from '@/db/gym/history'
+import { listSets } from '@/domain/gym/workout'
 import { addSet, editSet } from './sets'
-import { addExercises } from './workout-exercises'
+import { addExercises, revertProgression } from './workout-exercises'
 
 describe('a finished workout', () => {
   let context: TestContext
@@ -36,5 +37,18 @@ describe('a finished workout', () => {
     await editSet(context, { workoutId, setId: (await getLastExercise()).sets[0]!.id, changes: { weightKg: 100, reps: 2 } })
 
     expect(await getVolumeKg()).toBe(600)
+  })
+})
+
+describe('revertProgression', () => {
+  it('recalculates the warm-up sets for the previous weight', async () => {
+    const context = await createTestContext()
+    await seedFinishedWorkout(context, { sets: [{ weightKg: 100, reps: 8 }] })
+    const item = { setCount: 1, reps: 6, maxReps: 8, incrementKg: 10, warmUpCount: 2 }
+    const { id: workoutId, exercises } = await seedActiveWorkout(context, [item])
+
+    await revertProgression(context, { workoutId, workoutExerciseId: exercises[0]!.id })
+
+    expect(listSets(await loadWorkout(context, workoutId)).map(set => set.weightKg)).toEqual([50, 70, 100])
   })
 })

@@ -7,7 +7,7 @@ import { difference } from 'es-toolkit/array/difference'
 import { deleteSetEntry, findLastSet, insertSetEntries, updateSetEntries, updateSetEntry } from '@/db/gym/set-entries'
 import { listExerciseProgress } from '@/db/gym/workout-exercises'
 import { deleteOrphanedRest, getWorkout, updateWorkoutSession } from '@/db/gym/workouts'
-import { applySetCompletion, createSetEntry, resolveSetEdit } from '@/domain/gym/set-edits'
+import { applySetCompletion, createSetEntry, resolveSetChanges } from '@/domain/gym/set-edits'
 import { copySetValues, EMPTY_SET } from '@/domain/gym/set-plan'
 import { listSets } from '@/domain/gym/workout'
 import { editWorkout, editWorkoutProgress, editWorkoutSets } from './edit-workout'
@@ -17,11 +17,10 @@ export interface SetParams extends WorkoutParams {
   setId: string
 }
 
-/** Stores the result of `resolveSetEdit`. */
-export function editSet(context: ServiceContext, { workoutId, ...edit }: WorkoutParams & SetEdit) {
+/** Stores the result of `applySetEdit`. */
+export function editSet(context: ServiceContext, { workoutId, setId, changes, followers = [] }: WorkoutParams & SetEdit) {
   return editWorkoutSets(context, workoutId, async (transaction, session) => {
-    const { setChanges, followers } = resolveSetEdit(session, edit)
-    await updateSetEntry(transaction, edit.setId, setChanges)
+    await updateSetEntry(transaction, setId, resolveSetChanges(session, changes))
     await updateSetEntries(transaction, followers)
   })
 }

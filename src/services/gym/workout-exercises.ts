@@ -84,7 +84,8 @@ export function replaceExercise(context: ServiceContext, params: ExerciseParams 
 export function revertProgression(context: ServiceContext, { workoutId, workoutExerciseId }: ExerciseParams) {
   return editWorkout(context, workoutId, async (transaction, session) => {
     const exercises = await listWorkoutExercises(transaction, session)
-    await updateSetEntries(transaction, exercises.filter(({ id }) => id === workoutExerciseId).flatMap(listRevertedSets))
+    const exercise = exercises.find(({ id }) => id === workoutExerciseId)
+    await updateSetEntries(transaction, exercise ? listRevertedSets(exercise, context.settingsStore.getState().weightUnit) : [])
     await updateWorkoutExercise(transaction, workoutExerciseId, { progressionKg: null })
   })
 }

@@ -6,7 +6,7 @@ import { findExercise } from '@/db/gym/exercises'
 import { findRoutine } from '@/db/gym/routines'
 import { findLastDoneAt } from '@/db/gym/set-entries'
 import { findActiveSession, findWorkout } from '@/db/gym/workouts'
-import { listFollowerIds } from '@/domain/gym/set-edits'
+import { listFollowers } from '@/domain/gym/set-edits'
 import { listSets } from '@/domain/gym/workout'
 import { deleteWorkout } from '@/services/gym/delete-workout'
 import { adjustRest, skipRest } from '@/services/gym/edit-workout'
@@ -34,11 +34,11 @@ export async function applyStartWorkout(context: ServiceContext, action: WatchAc
 /** A set that the phone has ticked or removed stays as it is. */
 export async function applyEditSet(context: ServiceContext, { workoutId, set }: WatchActionOf<'editSet'>) {
   const workout = await findWorkout(context.database, workoutId)
-  for (const { sets } of workout?.exercises ?? []) {
-    const storedSet = sets.find(({ id, doneAt }) => id === set.id && doneAt === null)
+  for (const exercise of workout?.exercises ?? []) {
+    const storedSet = exercise.sets.find(({ id, doneAt }) => id === set.id && doneAt === null)
     if (storedSet) {
-      const followerIds = listFollowerIds(sets, storedSet)
-      await editSet(context, { workoutId, setId: set.id, changes: pickSetValues(set), followerIds })
+      const followers = listFollowers(exercise, storedSet, set.weightKg, context.settingsStore.getState().weightUnit)
+      await editSet(context, { workoutId, setId: set.id, changes: pickSetValues(set), followers })
     }
   }
 }
