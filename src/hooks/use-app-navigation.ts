@@ -1,11 +1,17 @@
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
 import type { RootParamList, RouteTarget } from '@/config/routes'
-import { CommonActions, useNavigation } from '@react-navigation/native'
+import { CommonActions, NavigationRouteContext, useNavigation } from '@react-navigation/native'
+import { use } from 'react'
 import { AREA_LINKS } from '@/config/area-links'
 import { useTabAreas } from './use-visible-items'
 
 export function useAppNavigation() {
   return useNavigation<NativeStackNavigationProp<RootParamList>>()
+}
+
+/** undefined outside a screen, such as in the content of a sheet. */
+export function useRouteKey(): string | undefined {
+  return use(NavigationRouteContext)?.key
 }
 
 /** Returns a function that opens `target`, returning to its screen when that is a tab or is already in the stack. */

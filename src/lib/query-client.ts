@@ -1,8 +1,13 @@
-import type { Query, QueryKey } from '@tanstack/react-query'
+import type { Query, QueryKey, UseQueryResult } from '@tanstack/react-query'
 import type { DataChange } from './data-change'
 import { MutationCache, notifyManager, partialMatchKey, QueryClient } from '@tanstack/react-query'
 import { QUERY_KEYS_BY_CHANGE } from './query-keys'
 import { showErrorToast } from './toast'
+
+export interface RouteScope {
+  /** The route of the component that reads a query. Sheet content and app-wide effects have none. */
+  routeKey?: string
+}
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -12,6 +17,8 @@ declare module '@tanstack/react-query' {
     }
   }
 }
+
+const FAILED_QUERY_FILTERS = { predicate: (query: Query) => query.state.status === 'error' }
 
 // With the default `setTimeout`, a second tap can arrive before a button knows that its mutation is pending.
 notifyManager.setScheduler(queueMicrotask)
@@ -23,6 +30,31 @@ async function refreshQueries(queryClient: QueryClient, queryKeys: readonly Quer
   await queryClient.cancelQueries({ predicate: isOutdated })
   queryClient.removeQueries({ predicate: query => isOutdated(query) && query.getObserversCount() === 0 })
   await queryClient.invalidateQueries({ predicate: isOutdated })
+}
+
+/** A scope without a route is part of every route. */
+export function isOnRoute(scope: RouteScope, routeKey: string | undefined): boolean {
+  return scope.routeKey === undefined || scope.routeKey === routeKey
+}
+
+export function hasFailedQueryOnRoute(queryClient: QueryClient, routeKey: string | undefined): boolean {
+  const observers = queryClient.getQueryCache().findAll(FAILED_QUERY_FILTERS).flatMap(query => query.observers)
+  return observers.some(({ options: { meta } }) => meta !== undefined && isOnRoute(meta, routeKey))
+}
+
+export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({ ...FAILED_QUERY_FILTERS, type: 'active' })
+}
+
+/**
+ * The data of `query`, for an event handler that cannot decide without it. A pending or failed read is repeated.
+ * When that fails too, it shows a toast and resolves with undefined.
+ */
+export async function resolveQueryData<Data>(query: UseQueryResult<Data>): Promise<Data | undefined> {
+  const { data, error } = query.isSuccess ? query : await query.refetch()
+  if (!error)
+    return data
+  showErrorToast(error)
 }
 
 /** `handleDataChange` refreshes the client's outdated queries. A mutation settles after the refreshes that began during it. */

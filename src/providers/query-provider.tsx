@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useForegroundEffect } from '@/hooks/use-foreground-effect'
 import { useServices } from '@/hooks/use-services'
-import { createQueryClient } from '@/lib/query-client'
+import { createQueryClient, refetchFailedQueries } from '@/lib/query-client'
 
 export function QueryProvider({ children }: PropsWithChildren) {
   const { dataChanges } = useServices()
@@ -11,6 +11,7 @@ export function QueryProvider({ children }: PropsWithChildren) {
 
   useEffect(() => dataChanges.subscribe(handleDataChange), [dataChanges, handleDataChange])
   useForegroundEffect(() => dataChanges.emit('foreground'))
+  useForegroundEffect(() => refetchFailedQueries(queryClient))
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
 }

@@ -1,9 +1,15 @@
 import type { TestContext } from '@test/support/test-context'
+import type { RouteTarget } from '@/config/routes'
+import { sqlProbe } from '@test/support/app-activity'
+import { seedAppGroup } from '@test/support/focus'
 import { seedActiveWorkout } from '@test/support/gym'
-import { fillField, pressButton } from '@test/support/interactions'
-import { createAppContext, renderApp } from '@test/support/render-app'
-import { screen } from '@testing-library/react-native'
+import { seedHabit } from '@test/support/habits'
+import { fillField, flushUpdates, pressButton, pressRole, runAndFlush } from '@test/support/interactions'
+import { changeAppState, createAppContext, renderApp } from '@test/support/render-app'
+import { seedExam, seedSubject } from '@test/support/school'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { MIGRATIONS } from '@/db/migrations'
+import { startChallenge } from '@/services/focus/start-challenge'
 
 let context: TestContext
 beforeEach(async () => {
@@ -47,5 +53,98 @@ describe('a full disk', () => {
 
     expect(await screen.findByText(/Your phone is out of storage/)).toBeOnTheScreen()
     expect(screen.getByLabelText('Workout note')).toHaveDisplayValue(note)
+  })
+})
+
+/** `loadedText` is true only once the read of `tablePattern` has succeeded. */
+const READ_CASES: { target: RouteTarget, tablePattern: RegExp, loadedText: RegExp }[] = [
+  { target: { name: 'Tabs' }, tablePattern: /FROM (habits|events)/, loadedText: /^Nothing is planned/ },
+  { target: { name: 'Trips' }, tablePattern: /FROM marked_countries/, loadedText: /^0 of \d+$/ },
+  { target: { name: 'Study' }, tablePattern: /FROM study_sessions/, loadedText: /^0 \w+ of 1 h$/ },
+  { target: { name: 'HabitDetail', params: { habitId: 'read' } }, tablePattern: /FROM habit_notes/, loadedText: /^0 times$/ },
+  { target: { name: 'JournalEditor', params: { entryId: null } }, tablePattern: /FROM journal_tags ORDER/, loadedText: /^Family$/ },
+]
+
+describe('a failed read', () => {
+  it.each(READ_CASES)('shows no default in $target.name until one retry', async ({ target, tablePattern, loadedText }) => {
+    await seedHabit(context, { id: 'read' })
+    context.settingsStore.setState({ studyTargetMin: 60 })
+    sqlProbe.failurePattern = tablePattern
+    await renderApp(context, target)
+    expect(screen.queryByText(loadedText)).toBeNull()
+    sqlProbe.failurePattern = null
+
+    await pressButton('Try again')
+
+    expect(screen.getByText(loadedText)).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull()
+  })
+
+  it('is repeated when the app returns to the foreground', async () => {
+    sqlProbe.failurePattern = /FROM events/
+    await renderApp(context)
+    sqlProbe.failurePattern = null
+
+    await changeAppState('background', 'active')
+
+    expect(screen.getByText('Nothing is planned for today.')).toBeOnTheScreen()
+  })
+
+  it('is reported when it leaves a list outdated', async () => {
+    await renderApp(context, { name: 'Tasks' })
+    sqlProbe.failurePattern = /FROM tasks/
+
+    await runAndFlush(() => context.dataChanges.emit('tasks'))
+
+    expect(screen.getByText('Some of your data couldn’t be loaded.')).toBeOnTheScreen()
+  })
+
+  it('is repeated before the deletion of a subject is confirmed', async () => {
+    await seedExam(context, await seedSubject(context, { name: 'Algebra' }))
+    await renderApp(context, { name: 'Subjects' })
+    sqlProbe.failurePattern = /AS slotCount/
+    await pressButton(/^Algebra/)
+    sqlProbe.failurePattern = null
+
+    await pressButton('Delete')
+
+    expect(screen.getByText(/1 exam/)).toBeOnTheScreen()
+  })
+
+  it('is repeated before an edit ends the challenge', async () => {
+    const groupId = await seedAppGroup(context)
+    await startChallenge(context, groupId)
+    sqlProbe.failurePattern = /AS loosenedDate/
+    await renderApp(context, { name: 'AppGroupEditor', params: { groupId } })
+    sqlProbe.failurePattern = null
+    await fillField('Opens a day', '500')
+
+    await pressButton('Save')
+
+    expect(screen.getByRole('button', { name: 'Save and end the challenge' })).toBeOnTheScreen()
+  })
+})
+
+describe('a pending read', () => {
+  afterEach(flushUpdates)
+
+  it('does not show the days of the next week as free', async () => {
+    await renderApp(context, { name: 'Agenda' })
+    await pressRole('radio', 'Week')
+    expect(screen.getAllByText('Free')).toHaveLength(7)
+    sqlProbe.latencyMs = 50
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Next week' }))
+
+    expect(screen.queryAllByText('Free')).toEqual([])
+  })
+
+  it('keeps the empty state of the previous search text', async () => {
+    await renderApp(context, { name: 'Search' })
+    sqlProbe.latencyMs = 50
+
+    await fireEvent.changeText(screen.getByLabelText('Search everything'), 'squat')
+
+    expect(screen.getByText('Find anything')).toBeOnTheScreen()
   })
 })

@@ -75,7 +75,7 @@ export function ChallengeScreen() {
   const challenge = query.data
   return (
     <Screen title={t('challenge.title')} footer={challenge && <ChallengeActions challenge={challenge} />}>
-      {challenge === undefined && <QueryFallback query={query} />}
+      {challenge === undefined && <QueryFallback query={query} isFullScreen />}
       {challenge === null && <ChallengeSetup />}
       {challenge && <ChallengeProgress challenge={challenge} />}
     </Screen>

@@ -60,7 +60,7 @@ export function FocusScreen() {
   const query = useAppGroupsQuery()
   return (
     <Screen title={t('areas.focus')}>
-      <QueryState query={query}>{groups => <GroupList groups={groups} />}</QueryState>
+      <QueryState query={query} isFullScreen>{groups => <GroupList groups={groups} />}</QueryState>
     </Screen>
   )
 }

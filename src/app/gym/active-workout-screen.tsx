@@ -132,7 +132,7 @@ export function ActiveWorkoutScreen() {
   }
   return (
     <Screen title={t('workout.defaultName')}>
-      {workout === undefined && <QueryFallback query={query} />}
+      {workout === undefined && <QueryFallback query={query} isFullScreen />}
       {workout === null && !endActions.isEnding && (
         <>
           <EmptyState icon="barbell-outline" title={t('workout.noneTitle')} message={t('workout.noneMessage')} />

@@ -18,7 +18,7 @@ export function BodyMapScreen({ navigation }: ScreenProps<'BodyMap'>) {
   const openLibrary = (region: BodyRegion) => navigation.navigate('ExerciseLibrary', { region })
   return (
     <Screen title={t('bodyMap.title')} subtitle={t('bodyMap.subtitle')}>
-      <QueryState query={query}>
+      <QueryState query={query} isFullScreen>
         {loads => (
           <>
             <Card>

@@ -82,7 +82,7 @@ export function GymProgressScreen() {
   )
   return (
     <Screen title={t('progress.title')} subtitle={t('progress.subtitle')}>
-      <QueryState query={query}>
+      <QueryState query={query} isFullScreen>
         {weeks => weeks.some(week => week.workoutCount > 0) ? <WeeklyCharts weeks={weeks} /> : emptyState}
       </QueryState>
     </Screen>

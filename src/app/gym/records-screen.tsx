@@ -45,13 +45,13 @@ function ExerciseRecordsCard({ exerciseId, records }: { exerciseId: string, reco
 export function RecordsScreen() {
   const { t } = useTranslation('gym')
   const startWorkout = useStartWorkout()
-  const { data: records, error, refetch } = useRecordsQuery()
+  const { data: records, error } = useRecordsQuery()
   const groups = records && Object.entries(groupBy(records, record => record.exerciseId))
     .map(([id, exerciseRecords]) => ({ id, records: exerciseRecords }))
   return (
     <Screen title={t('records.title')} isScrollable={false}>
       <List
-        query={{ data: groups, error, refetch }}
+        query={{ data: groups, error }}
         renderItem={group => <ExerciseRecordsCard exerciseId={group.id} records={group.records} />}
         emptyState={(
           <EmptyState

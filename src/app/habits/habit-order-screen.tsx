@@ -13,7 +13,7 @@ export function HabitOrderScreen() {
 
   return (
     <Screen title={t('reorder')} isScrollable={false}>
-      <QueryState query={query}>
+      <QueryState query={query} isFullScreen>
         {habits => (
           <ReorderList
             items={habits}

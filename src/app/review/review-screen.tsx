@@ -56,7 +56,7 @@ export function ReviewScreen() {
         onChange={setUnit}
       />
       <PeriodPicker period={period} onChangeDate={setSelectedDate} />
-      <QueryState query={query}>
+      <QueryState query={query} isFullScreen>
         {review => (
           <>
             <HabitsSection review={review} />

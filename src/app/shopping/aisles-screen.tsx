@@ -51,9 +51,9 @@ export function AislesScreen({ route: { params: { list } } }: ScreenProps<'Aisle
       title={t('aisle.listTitle')}
       subtitle={list.name}
       isScrollable={false}
-      actions={<IconButton icon="add" label={t('aisle.new')} isFilled onPress={() => setSheet({})} />}
+      actions={query.data && <IconButton icon="add" label={t('aisle.new')} isFilled onPress={() => setSheet({})} />}
     >
-      <QueryState query={query}>
+      <QueryState query={query} isFullScreen>
         {aisles => (
           <ReorderList
             items={aisles}
@@ -65,7 +65,7 @@ export function AislesScreen({ route: { params: { list } } }: ScreenProps<'Aisle
           />
         )}
       </QueryState>
-      {sheet && <AisleSheet aisle={sheet.aisle} aisles={query.data ?? []} onClose={() => setSheet(null)} />}
+      {sheet && query.data && <AisleSheet aisle={sheet.aisle} aisles={query.data} onClose={() => setSheet(null)} />}
     </Screen>
   )
 }

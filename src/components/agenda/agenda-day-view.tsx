@@ -94,7 +94,7 @@ export function AgendaDayView({ date, onChangeDate }: { date: LocalDate, onChang
         <DeviceCalendarNotice dateRange={{ startDate: date, endDate: date }} />
         <ChipGroup isScrollable>{chipItems?.map(item => <AgendaItemChip key={item.id} item={item} />)}</ChipGroup>
       </Toolbar>
-      <QueryState query={query}>{items => <DayTimeline date={date} items={items} />}</QueryState>
+      <QueryState query={query} isFullScreen>{items => <DayTimeline date={date} items={items} />}</QueryState>
     </>
   )
 }

@@ -22,7 +22,7 @@ export function AgendaMonthView({ date, onChangeDate }: { date: LocalDate, onCha
   const { colors, swatches } = useTheme()
   const { formatRelativeDate } = useFormatters()
   const todayDate = useTodayDate()
-  const { data: itemsByDate, error, refetch } = useAgendaQuery(getMonthRange(date))
+  const { data: itemsByDate, error } = useAgendaQuery(getMonthRange(date))
 
   /** Classes recur every week, so they share one grey dot and leave the colours to everything else. */
   function createMark(items: AgendaItem[]): DayMark {
@@ -36,7 +36,7 @@ export function AgendaMonthView({ date, onChangeDate }: { date: LocalDate, onCha
 
   return (
     <List
-      query={{ data: itemsByDate && (itemsByDate[date] ?? []), error, refetch }}
+      query={{ data: itemsByDate && (itemsByDate[date] ?? []), error }}
       gap={SPACING.sm}
       header={(
         <>

@@ -94,7 +94,7 @@ export function AgendaWeekView({ date, onChangeDate, onOpenDay }: AgendaWeekView
         <PeriodStepper period="week" title={title} date={date} onChangeDate={onChangeDate} />
         <DeviceCalendarNotice dateRange={week} />
       </Toolbar>
-      <QueryState query={query}>
+      <QueryState query={query} isFullScreen>
         {itemsByDate => <WeekDays key={week.startDate} week={week} itemsByDate={itemsByDate} onOpenDay={onOpenDay} />}
       </QueryState>
     </>

@@ -1,5 +1,6 @@
 import type { DateRange } from '@/domain/date'
 import { useTranslation } from 'react-i18next'
+import { SectionLoadError } from '@/components/ui/load-error'
 import { Notice } from '@/components/ui/notice'
 import { useDeviceItemsQuery } from '@/hooks/queries/device-calendars'
 import { usePermissionAction } from '@/hooks/use-permission-action'
@@ -13,10 +14,9 @@ function PermissionNotice() {
 /** Explains why the chosen calendars of the phone are missing from `dateRange`. Renders nothing when they are not. */
 export function DeviceCalendarNotice({ dateRange }: { dateRange: DateRange }) {
   const { t } = useTranslation('agenda')
-  const { data: items, error, refetch } = useDeviceItemsQuery(dateRange)
-  const retryAction = { label: t('actions.retry'), onPress: () => refetch() }
+  const { data: items, error } = useDeviceItemsQuery(dateRange)
 
   if (error)
-    return <Notice tone="danger" message={t('calendars.readFailed')} action={retryAction} />
+    return <SectionLoadError message={t('calendars.readFailed')} />
   return items === null && <PermissionNotice />
 }

@@ -54,7 +54,7 @@ export function MessageList({ threadId, playback }: { threadId: string, playback
   }
 
   if (!messages)
-    return <QueryFallback query={query} />
+    return <QueryFallback query={query} isFullScreen />
   if (messages.length === 0)
     return <EmptyState icon="chatbubble-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
   return (

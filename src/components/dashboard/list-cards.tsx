@@ -24,12 +24,12 @@ import { EveningSummary } from './evening-summary'
 
 export function HabitsCard() {
   const { t } = useTranslation('dashboard')
-  const { data: statuses, error, refetch } = useHabitStatusesQuery()
+  const { data: statuses, error } = useHabitStatusesQuery()
   const data = statuses?.filter(status => status.habit.kind === 'habit' && status.isScheduledToday)
   return (
     <DashboardCard type="habits">
       <CardRows
-        query={{ data, error, refetch }}
+        query={{ data, error }}
         maxCount={10}
         emptyMessage={t(statuses?.length ? 'empty.habitsToday' : 'empty.habits')}
         renderItem={status => <HabitRow status={status} />}

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/avatar'
 import { Button } from '@/components/ui/button'
 import { Card, Divider } from '@/components/ui/card'
 import { Column, Row } from '@/components/ui/layout'
+import { SectionLoadError } from '@/components/ui/load-error'
 import { Notice } from '@/components/ui/notice'
 import { QueryState } from '@/components/ui/query-state'
 import { SwitchRow } from '@/components/ui/switch-row'
@@ -20,9 +21,8 @@ import { ShareContent } from './share-content'
 function SharePhotos({ share }: { share: Share }) {
   const { t } = useTranslation('feed')
   const query = useSharePhotosQuery(share)
-  const retryAction = { label: t('actions.retry'), onPress: () => query.refetch() }
   return query.error
-    ? <Notice icon="images-outline" message={t('photosUnavailable')} action={retryAction} />
+    ? <SectionLoadError message={t('photosUnavailable')} />
     : <QueryState query={query}>{photos => <PhotoStrip photos={photos} />}</QueryState>
 }
 

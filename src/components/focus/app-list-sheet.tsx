@@ -57,7 +57,7 @@ function AppRow({ app, isSelected, onPress }: { app: InstalledApp, isSelected: b
 /** The app picker for platforms without a system one. */
 export function AppListSheet({ listApps, appTokens, onChange, onClose }: AppListSheetProps) {
   const { t } = useTranslation('focus')
-  const { data: apps, error, refetch } = useInstalledAppsQuery(listApps)
+  const { data: apps, error } = useInstalledAppsQuery(listApps)
   const [searchText, setSearchText] = useState('')
   return (
     <Sheet title={t('editor.chooseApps')} isFullHeight onClose={onClose}>
@@ -65,7 +65,7 @@ export function AppListSheet({ listApps, appTokens, onChange, onClose }: AppList
         <SearchField label={t('picker.search')} value={searchText} onChange={setSearchText} />
       </Column>
       <List
-        query={{ data: apps && searchApps(apps, searchText), error, refetch }}
+        query={{ data: apps && searchApps(apps, searchText), error }}
         gap={0}
         scrollResetKey={searchText}
         renderItem={app => (

@@ -7,6 +7,8 @@ import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Column, Row } from '@/components/ui/layout'
+import { LoadErrorNotice } from '@/components/ui/load-error'
+import { useHasFailedQuery } from '@/components/ui/screen'
 import { Sheet } from '@/components/ui/sheet'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFontScale } from '@/hooks/use-font-scale'
@@ -42,6 +44,7 @@ export function FormSheet<Values extends FieldValues, Output>(props: FormSheetPr
   const { confirmDiscard } = useConfirmations()
   const { isLargeText } = useFontScale()
   const { isDirty, isSubmitting } = useFormState({ control: props.form.control })
+  const hasFailedQuery = useHasFailedQuery()
   useScreenRemovalConfirmation(isDirty && !isSubmitting)
 
   async function requestClose() {
@@ -51,6 +54,7 @@ export function FormSheet<Values extends FieldValues, Output>(props: FormSheetPr
 
   return (
     <Sheet title={title} isLocked={isDirty} onClose={requestClose}>
+      {hasFailedQuery && <LoadErrorNotice />}
       {children}
       <Row isWrapping>
         {onDelete

@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/layout'
 import { ListRow } from '@/components/ui/list-row'
 import { Metric } from '@/components/ui/metric'
 import { MonthCalendar } from '@/components/ui/month-calendar'
+import { QueryState } from '@/components/ui/query-state'
 import { Text } from '@/components/ui/text'
 import { getMonthRange, listDates } from '@/domain/date'
 import { mapMetPeriodsByDate } from '@/domain/habits/day-status'
@@ -107,12 +108,12 @@ export function HabitCalendarCard({ habit }: { habit: StoredHabit }) {
   const { t } = useTranslation('habits')
   const todayDate = useTodayDate()
   const [date, setDate] = useSelectedDate()
-  const { data: days = NO_DAYS } = useHabitMonthQuery(habit.id, date)
-  const marks = useDayMarks(habit, days, date)
+  const query = useHabitMonthQuery(habit.id, date)
+  const marks = useDayMarks(habit, query.data ?? NO_DAYS, date)
 
   return (
     <Card>
-      <SelectedDay habit={habit} date={date} days={days} />
+      <QueryState query={query}>{days => <SelectedDay habit={habit} date={date} days={days} />}</QueryState>
       <Divider />
       <MonthCalendar
         monthDate={date}

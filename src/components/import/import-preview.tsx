@@ -1,5 +1,4 @@
 import type { PreviewProps } from './import-questions'
-import { noop } from 'es-toolkit/function/noop'
 import { omit } from 'es-toolkit/object/omit'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -58,7 +57,7 @@ export function ImportPreview(props: PreviewProps) {
   return (
     <>
       <List
-        query={{ data: matches, error: null, refetch: noop }}
+        query={{ data: matches, error: null }}
         header={header}
         gap={SPACING.sm}
         renderItem={match => <MatchRow match={match} onPress={() => showMatchMenu(match.name)} />}

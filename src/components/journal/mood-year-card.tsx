@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Column, Row } from '@/components/ui/layout'
+import { QueryState } from '@/components/ui/query-state'
 import { Text } from '@/components/ui/text'
 import { getMonthRange, listDates, toLocalDate } from '@/domain/date'
 import { MOOD_SWATCHES, MOODS, roundMood } from '@/domain/journal/journal-entry'
@@ -55,8 +56,8 @@ export function MoodYearCard() {
   const { t } = useTranslation('journal')
   const currentYear = Number(useTodayDate().slice(0, 4))
   const [year, setYear] = useState(currentYear)
-  const { data: dailyMoods = [] } = useDailyMoodsQuery({ startDate: `${year}-01-01`, endDate: `${year}-12-31` })
-  const moodByDate = new Map(dailyMoods.map(day => [day.date, day.averageMood]))
+  const query = useDailyMoodsQuery({ startDate: `${year}-01-01`, endDate: `${year}-12-31` })
+  const moodByDate = new Map(query.data?.map(day => [day.date, day.averageMood]))
   const monthDates = range(12).map(monthIndex => toLocalDate(new Date(year, monthIndex)))
 
   return (
@@ -72,7 +73,9 @@ export function MoodYearCard() {
           onPress={() => setYear(year + 1)}
         />
       </Row>
-      <Column>{monthDates.map(date => <MonthRow key={date} monthDate={date} moodByDate={moodByDate} />)}</Column>
+      <QueryState query={query}>
+        {() => <Column>{monthDates.map(date => <MonthRow key={date} monthDate={date} moodByDate={moodByDate} />)}</Column>}
+      </QueryState>
       <Row justify="center">{MOODS.map(mood => <MoodFace key={mood} mood={mood} size={22} />)}</Row>
     </Card>
   )

@@ -14,6 +14,7 @@ import { useDeleteSubjectMutation, useSaveSubjectsMutation, useSubjectItemCounts
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useGeneratedId } from '@/hooks/use-generated-id'
+import { resolveQueryData } from '@/lib/query-client'
 import { GradeValueField } from './grade-value-field'
 
 interface SubjectSheetProps {
@@ -32,7 +33,7 @@ export function SubjectSheet({ term: { id: termId, subjects, scale }, subject, o
   const unusedColor = SWATCH_NAMES.find(swatchName => subjects.every(({ color }) => color !== swatchName)) ?? 'blue'
   const newSubject: Subject = { id: useGeneratedId(), termId, name: '', color: unusedColor, creditWeight: 1, targetValue: null }
   const { id, name, color, creditWeight, targetValue } = subject ?? newSubject
-  const { data: itemCounts } = useSubjectItemCountsQuery(id)
+  const itemCountsQuery = useSubjectItemCountsQuery(id)
   const saveSubjectsMutation = useSaveSubjectsMutation()
   const deleteSubjectMutation = useDeleteSubjectMutation()
   const schema = z.object({
@@ -52,8 +53,11 @@ export function SubjectSheet({ term: { id: termId, subjects, scale }, subject, o
   }
 
   async function requestDeletion() {
+    const itemCounts = await resolveQueryData(itemCountsQuery)
+    if (!itemCounts)
+      return
     const items = ITEM_COUNT_NAMES.flatMap((countName) => {
-      const count = itemCounts?.[countName]
+      const count = itemCounts[countName]
       return count ? [t(`subject.${countName}`, { count })] : []
     }).join(', ')
     if (await confirmDelete(name, items === '' ? t('subject.deleteEmptyMessage') : t('subject.deleteMessage', { items })))

@@ -11,6 +11,7 @@ import { NumberField } from '@/components/form/text-field'
 import { NotificationNotice } from '@/components/permissions/notification-notice'
 import { SubjectField } from '@/components/school/subject-field'
 import { Column } from '@/components/ui/layout'
+import { QueryFallback } from '@/components/ui/query-state'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
 import { createStudyPlanSchema, LONG_BREAK_INTERVALS, LONG_BREAK_MINUTES, TIMER_MODES } from '@/domain/study/study-session'
@@ -21,8 +22,11 @@ import { useFormatters } from '@/hooks/use-formatters'
 
 function BlockGroupsField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
   const { t } = useTranslation('study')
-  const { data: groups = [] } = useBlockableGroupsQuery()
+  const query = useBlockableGroupsQuery()
+  const groups = query.data
 
+  if (!groups)
+    return <QueryFallback query={query} />
   if (groups.length === 0)
     return <Text variant="small" color="textSecondary">{t('plan.noGroups')}</Text>
   return (

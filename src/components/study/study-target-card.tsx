@@ -8,6 +8,7 @@ import { NumberField } from '@/components/form/text-field'
 import { Card } from '@/components/ui/card'
 import { LabelledBar } from '@/components/ui/labelled-bar'
 import { ListRow } from '@/components/ui/list-row'
+import { QueryFallback } from '@/components/ui/query-state'
 import { Text } from '@/components/ui/text'
 import { STUDY_TARGET_RULE } from '@/domain/settings/settings'
 import { useTodayFocusSecQuery } from '@/hooks/queries/study'
@@ -33,22 +34,26 @@ function StudyTargetSheet({ targetMin, onClose }: { targetMin: number | null, on
   )
 }
 
-function TargetProgress({ targetSec }: { targetSec: number }) {
+function TargetProgressCard({ targetSec, onPress }: { targetSec: number, onPress: () => void }) {
   const { t } = useTranslation('study')
   const { colors } = useTheme()
   const { formatDuration } = useFormatters()
-  const { data: exactFocusSec = 0 } = useTodayFocusSecQuery()
+  const query = useTodayFocusSecQuery()
+  if (query.data === undefined)
+    return <QueryFallback query={query} />
   // Rounding up would show the target's own duration before it is met.
-  const focusSec = exactFocusSec - exactFocusSec % 60
+  const focusSec = query.data - query.data % 60
   const isMet = focusSec >= targetSec
 
   return (
-    <LabelledBar
-      label={t(isMet ? 'target.met' : 'target.today')}
-      value={t('timer.ofPlan', { duration: formatDuration(focusSec), plannedDuration: formatDuration(targetSec) })}
-      fraction={focusSec / targetSec}
-      color={isMet ? colors.success : colors.accent}
-    />
+    <Card onPress={onPress}>
+      <LabelledBar
+        label={t(isMet ? 'target.met' : 'target.today')}
+        value={t('timer.ofPlan', { duration: formatDuration(focusSec), plannedDuration: formatDuration(targetSec) })}
+        fraction={focusSec / targetSec}
+        color={isMet ? colors.success : colors.accent}
+      />
+    </Card>
   )
 }
 
@@ -62,7 +67,7 @@ export function StudyTargetCard() {
     <>
       {targetMin === null
         ? <Card isList><ListRow icon="flag-outline" title={t('target.set')} hasChevron onPress={editTarget} /></Card>
-        : <Card onPress={editTarget}><TargetProgress targetSec={targetMin * 60} /></Card>}
+        : <TargetProgressCard targetSec={targetMin * 60} onPress={editTarget} />}
       {isEditing && <StudyTargetSheet targetMin={targetMin} onClose={() => setIsEditing(false)} />}
     </>
   )

@@ -103,14 +103,14 @@ function SettlementCard(props: SettlementProps) {
 
 export function BalanceList({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
-  const { data, error, refetch } = useSettlementsQuery(trip.id)
+  const { data, error } = useSettlementsQuery(trip.id)
   const shareBalances = useBalanceSharing(trip)
   const isTripSettled = !data?.some(settlement => settlement.transfers.length > 0)
   const [paidTransfer, setPaidTransfer] = useState<SuggestedTransfer | null>(null)
   return (
     <>
       <List
-        query={{ data: data?.map(settlement => ({ ...settlement, id: settlement.currencyCode })), error, refetch }}
+        query={{ data: data?.map(settlement => ({ ...settlement, id: settlement.currencyCode })), error }}
         header={data && !isTripSettled && (
           <Button
             icon="share-outline"

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/list-row'
 import { Notice } from '@/components/ui/notice'
 import { SPACING } from '@/config/tokens'
 import { useProfile } from '@/hooks/auth/use-profile'
-import { useCancelInvitationMutation, useRemoveMemberMutation, useSaveMemberMutation, useTripQuery } from '@/hooks/queries/trips'
+import { useCancelInvitationMutation, useRemoveMemberMutation, useSaveMemberMutation } from '@/hooks/queries/trips'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { showUndoToast } from '@/lib/toast'
 import { InviteSheet } from './invite-sheet'
@@ -61,7 +61,6 @@ function MemberCard({ tripId, member: { id: memberId, name, link }, onRename, on
 
 export function MemberList({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
-  const { error, refetch } = useTripQuery(trip.id)
   const saveMemberMutation = useSaveMemberMutation()
   const removeMemberMutation = useRemoveMemberMutation()
   const [sheet, setSheet] = useState<{ kind: 'rename' | 'link', member: TripMember } | null>(null)
@@ -77,7 +76,7 @@ export function MemberList({ trip }: { trip: Trip }) {
   return (
     <>
       <List
-        query={{ data: trip.members, error, refetch }}
+        query={{ data: trip.members, error: null }}
         gap={SPACING.sm}
         header={isShareable && <Notice icon="link" message={t('sharing.hint')} />}
         renderItem={member => (

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react'
-import { noop } from 'es-toolkit/function/noop'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -37,7 +36,7 @@ export function SearchSheet<Item extends { id: string, searchText: string }>(pro
     <Sheet title={title} isFullHeight onClose={onClose}>
       <Column style={styles.search}><SearchField label={searchLabel} value={searchText} onChange={setSearchText} /></Column>
       <List
-        query={{ data: matchingItems, error: null, refetch: noop }}
+        query={{ data: matchingItems, error: null }}
         gap={0}
         scrollResetKey={searchKey}
         renderItem={renderItem}

@@ -53,10 +53,10 @@ function TotalsCard({ trip, totals }: { trip: Trip, totals: TripTotals }) {
 
 export function TotalsList({ trip }: { trip: Trip }) {
   const { t } = useTranslation('trips')
-  const { data, error, refetch } = useTripTotalsQuery(trip.id)
+  const { data, error } = useTripTotalsQuery(trip.id)
   return (
     <List
-      query={{ data: data?.map(totals => ({ ...totals, id: totals.currencyCode })), error, refetch }}
+      query={{ data: data?.map(totals => ({ ...totals, id: totals.currencyCode })), error }}
       renderItem={totals => <TotalsCard trip={trip} totals={totals} />}
       emptyState={<EmptyState icon="pie-chart-outline" title={t('expense.emptyTitle')} message={t('totals.emptyMessage')} />}
     />

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Row } from '@/components/ui/layout'
 import { Metric } from '@/components/ui/metric'
+import { QueryFallback } from '@/components/ui/query-state'
 import { SPACING } from '@/config/tokens'
 import { useMarkCountryMutation, useVisitedCountriesQuery } from '@/hooks/queries/trips'
 import { useCountries } from '@/hooks/trips/use-countries'
@@ -20,9 +21,13 @@ const styles = StyleSheet.create({
 export function VisitedCountriesCard() {
   const { t } = useTranslation('trips')
   const countries = useCountries()
-  const { tripCodes = [], markedCodes = [] } = useVisitedCountriesQuery().data ?? {}
+  const query = useVisitedCountriesQuery()
   const markCountryMutation = useMarkCountryMutation()
   const [isListOpen, setIsListOpen] = useState(false)
+  if (!query.data)
+    return <QueryFallback query={query} />
+
+  const { tripCodes, markedCodes } = query.data
   const visitedCodes = union(tripCodes, markedCodes)
   const visitedNames = countries.filter(country => visitedCodes.includes(country.code)).map(country => country.name)
   return (

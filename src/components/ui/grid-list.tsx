@@ -9,13 +9,13 @@ type GridListProps<Item extends { id: string }> = ComponentProps<typeof List<Ite
 
 /** A `List` that lays its items out in rows of `columnCount` equal cells. */
 export function GridList<Item extends { id: string }>(props: GridListProps<Item>) {
-  const { query: { data, error, refetch, hasNextPage, fetchNextPage }, columnCount, renderItem, ...listProps } = props
+  const { query: { data, error, hasNextPage, fetchNextPage }, columnCount, renderItem, ...listProps } = props
   const rows = data && chunk(data, columnCount).map((items, rowIndex) => ({ id: String(rowIndex), items }))
 
   return (
     <List
       {...listProps}
-      query={{ data: rows, error, refetch, hasNextPage, fetchNextPage }}
+      query={{ data: rows, error, hasNextPage, fetchNextPage }}
       renderItem={({ items }, rowIndex) => (
         <Row align="flex-start" style={{ gap: listProps.gap ?? SPACING.md }}>
           {range(columnCount).map((columnIndex) => {

@@ -3,15 +3,21 @@ import type { FetchNextPageOptions } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
 import type { QueryResult } from './query-state'
 import { FlashList } from '@shopify/flash-list'
-import { useEffect, useRef } from 'react'
+import { memo, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SPACING } from '@/config/tokens'
 import { AnimatedCell, CellAnimationContext, useAnimatedItems } from './animated-cell'
 import { QueryFallback } from './query-state'
 
+interface ListQuery<Item> extends QueryResult<readonly Item[]> {
+  isPlaceholderData?: boolean
+  hasNextPage?: boolean
+  fetchNextPage?: (options: FetchNextPageOptions) => unknown
+}
+
 interface ListProps<Item> {
   /** A plain or paged query. A paged one loads its next page near the end of the list. */
-  query: QueryResult<readonly Item[]> & { hasNextPage?: boolean, fetchNextPage?: (options: FetchNextPageOptions) => unknown }
+  query: ListQuery<Item>
   /** Rows are recycled, so a row must not keep item-specific state. */
   renderItem: (item: Item, index: number) => ReactElement
   header?: ReactNode
@@ -28,6 +34,12 @@ const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.sm },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
 })
+
+/** While the data is that of the previous filter, the empty state is too. It would otherwise report no match too early. */
+const RetainedEmptyState = memo(
+  ({ children }: { isPlaceholderData?: boolean, children: ReactElement }) => children,
+  (_previousProps, { isPlaceholderData = false }) => isPlaceholderData,
+)
 
 /** A virtualised list with loading, error and empty states, for a `Screen` with `isScrollable={false}`. */
 export function List<Item extends { id: string }>(props: ListProps<Item>) {
@@ -48,7 +60,9 @@ export function List<Item extends { id: string }>(props: ListProps<Item>) {
         renderItem={({ item, index }) => <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>}
         CellRendererComponent={AnimatedCell}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+        ListEmptyComponent={query.data
+          ? <RetainedEmptyState isPlaceholderData={query.isPlaceholderData}>{emptyState}</RetainedEmptyState>
+          : <QueryFallback query={query} isFullScreen={!header} />}
         contentContainerStyle={styles.content}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

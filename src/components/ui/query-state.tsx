@@ -6,14 +6,13 @@ import { ActivityIndicator } from 'react-native'
 import { SPACING } from '@/config/tokens'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTheme } from '@/hooks/use-theme'
-import { getErrorMessage } from '@/lib/toast'
 import { EmptyState } from './empty-state'
+import { ScreenLoadError, SectionLoadError } from './load-error'
 import { Screen } from './screen'
 
 export interface QueryResult<Data> {
   data: Data | null | undefined
   error: Error | null
-  refetch: () => unknown
 }
 
 interface QueryStateProps<Data> {
@@ -21,30 +20,31 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode
 }
 
+interface QueryFallbackProps {
+  query: QueryResult<unknown>
+  /** The query is the main content of its screen, rather than that of a card or section. */
+  isFullScreen?: boolean
+}
+
 /** The state of a query without data: failed, not found (`data` is null) or loading. */
-export function QueryFallback({ query }: { query: QueryResult<unknown> }) {
+export function QueryFallback({ query, isFullScreen }: QueryFallbackProps) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  if (query.error) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('errors.loadTitle')}
-        message={getErrorMessage(query.error)}
-        action={{ label: t('actions.retry'), onPress: () => query.refetch() }}
-      />
-    )
-  }
+  if (query.error)
+    return isFullScreen ? <ScreenLoadError error={query.error} /> : <SectionLoadError />
   if (query.data === null)
     return <EmptyState icon="search-outline" title={t('errors.notFoundTitle')} message={t('errors.notFoundMessage')} />
   return <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} style={{ padding: SPACING.xxl }} />
 }
 
 /** Renders `children` with the query's data, and `QueryFallback` until there is some. `emptyState` is for null data. */
-export function QueryState<Data>({ query, emptyState, children }: QueryStateProps<Data> & { emptyState?: ReactNode }) {
+export function QueryState<Data>(props: QueryStateProps<Data> & { emptyState?: ReactNode, isFullScreen?: boolean }) {
+  const { query, emptyState, isFullScreen, children } = props
   if (query.data === null && emptyState)
     return emptyState
-  return query.data === undefined || query.data === null ? <QueryFallback query={query} /> : children(query.data)
+  if (query.data === undefined || query.data === null)
+    return <QueryFallback query={query} isFullScreen={isFullScreen} />
+  return children(query.data)
 }
 
 /**
@@ -56,7 +56,9 @@ export function QueryScreen<Data>({ title, query, children }: QueryStateProps<Da
   const isFocused = useIsFocused()
   const [hasLoaded, setHasLoaded] = useState(false)
   const isDeleted = hasLoaded && query.data === null
-  if (query.data && !hasLoaded)
+  // A form that opened on the data before a failed refetch would save outdated values.
+  const data = query.error && !hasLoaded ? undefined : query.data
+  if (data && !hasLoaded)
     setHasLoaded(true)
 
   useEffect(() => {
@@ -64,7 +66,7 @@ export function QueryScreen<Data>({ title, query, children }: QueryStateProps<Da
       navigation.goBack()
   }, [isDeleted, isFocused, navigation])
 
-  if (query.data === undefined || query.data === null)
-    return <Screen title={title}>{!isDeleted && <QueryFallback query={query} />}</Screen>
-  return children(query.data)
+  if (data === undefined || data === null)
+    return <Screen title={title}>{!isDeleted && <QueryFallback query={query} isFullScreen />}</Screen>
+  return children(data)
 }

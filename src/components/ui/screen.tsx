@@ -1,18 +1,21 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { usePreventRemove } from '@react-navigation/native'
+import { useQueryClient } from '@tanstack/react-query'
 import { noop } from 'es-toolkit/function/noop'
-import { use, useState } from 'react'
+import { use, useCallback, useState, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACING } from '@/config/tokens'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useAppNavigation, useRouteKey } from '@/hooks/use-app-navigation'
 import { useFontScale } from '@/hooks/use-font-scale'
 import { useTheme } from '@/hooks/use-theme'
+import { hasFailedQueryOnRoute } from '@/lib/query-client'
 import { IconButton } from './button'
 import { Column, Row } from './layout'
+import { LoadErrorNotice } from './load-error'
 import { Text } from './text'
 
 interface HeaderProps {
@@ -68,6 +71,14 @@ function Header({ title, subtitle, isTab, actions, onBack }: HeaderProps & { isT
   )
 }
 
+/** True while a query that the caller's screen reads has failed. */
+export function useHasFailedQuery(): boolean {
+  const queryClient = useQueryClient()
+  const routeKey = useRouteKey()
+  const subscribe = useCallback((listener: () => void) => queryClient.getQueryCache().subscribe(listener), [queryClient])
+  return useSyncExternalStore(subscribe, () => hasFailedQueryOnRoute(queryClient, routeKey))
+}
+
 export function Screen({ footer, isScrollable = true, isBusy = false, children, ...headerProps }: ScreenLayoutProps) {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
@@ -77,11 +88,13 @@ export function Screen({ footer, isScrollable = true, isBusy = false, children, 
   const isTab = tabBarHeight !== undefined
   const bottomInset = isTab ? 0 : insets.bottom
   const coveredHeight = footer ? footerHeight : 0
+  const hasFailedQuery = useHasFailedQuery()
   usePreventRemove(isBusy, noop)
 
   return (
     <Column isFlexible style={[backgroundStyle, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
       <Header {...headerProps} isTab={isTab} />
+      {hasFailedQuery && <LoadErrorNotice isInset />}
       {isScrollable
         ? (
             <KeyboardAwareScrollView

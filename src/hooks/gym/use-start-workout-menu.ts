@@ -5,7 +5,7 @@ import { findNextRoutine } from '@/domain/gym/routine-schedule'
 import { useRoutinesQuery } from '@/hooks/queries/routines'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
-import { showErrorToast } from '@/lib/toast'
+import { resolveQueryData } from '@/lib/query-client'
 import { useStartWorkout } from './use-start-workout'
 
 /** Returns a function that offers the routines, the next one first. Without routines, it starts an empty workout. */
@@ -18,10 +18,9 @@ export function useStartWorkoutMenu() {
   const startEmptyWorkout = () => startWorkout({ kind: 'empty' })
 
   return async () => {
-    // A tap just after launch can precede the first read.
-    const { data: routines, error } = routinesQuery.data ? routinesQuery : await routinesQuery.refetch()
+    const routines = await resolveQueryData(routinesQuery)
     if (!routines)
-      return showErrorToast(error)
+      return
     const nextRoutine = findNextRoutine(routines, todayDate)
     if (!nextRoutine)
       return startEmptyWorkout()

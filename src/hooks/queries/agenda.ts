@@ -23,15 +23,16 @@ const agendaKeys = {
 /** The app's items together with those of the phone's shown calendars. */
 export function useAgendaQuery(dateRange: DateRange) {
   const queryKey = agendaKeys.range(dateRange, useTodayDate(), useSetting('isStudiesHidden'))
-  const { data: ownItems, error, refetch } = useServiceQuery(queryKey, context => loadAgenda(context, dateRange))
+  const { data: ownItems, error, isPlaceholderData } = useServiceQuery(queryKey, context => loadAgenda(context, dateRange))
   const { data: deviceItems } = useDeviceItemsQuery(dateRange)
   const data = ownItems && deviceItems?.length ? groupAgendaItems([...Object.values(ownItems).flat(), ...deviceItems]) : ownItems
-  return { data, error, refetch }
+  // The items of the previous range would show every date of this one as free.
+  return { data: isPlaceholderData ? undefined : data, error }
 }
 
 export function useDayAgendaQuery(date: LocalDate) {
-  const { data: itemsByDate, error, refetch } = useAgendaQuery({ startDate: date, endDate: date })
-  return { data: itemsByDate && (itemsByDate[date] ?? []), error, refetch }
+  const { data: itemsByDate, error } = useAgendaQuery({ startDate: date, endDate: date })
+  return { data: itemsByDate && (itemsByDate[date] ?? []), error }
 }
 
 export function useCheckAgendaItemMutation() {

@@ -4,13 +4,15 @@ import type { DataChange } from '@/lib/data-change'
 import type { ServiceContext } from '@/services/dependencies'
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { PAGE_SIZE } from '@/config/limits'
+import { useRouteKey } from '@/hooks/use-app-navigation'
 import { useServices } from '@/hooks/use-services'
 import { commitWrite } from '@/services/commit-write'
 
 /** While `queryKey` changes, such as at midnight or on a new month, the previous data stays on screen. */
 export function useServiceQuery<Data>(queryKey: QueryKey, loadData: (context: ServiceContext) => Promise<Data>) {
   const context = useServices()
-  return useQuery({ queryKey, queryFn: () => loadData(context), placeholderData: keepPreviousData })
+  const meta = { routeKey: useRouteKey() }
+  return useQuery({ queryKey, queryFn: () => loadData(context), placeholderData: keepPreviousData, meta })
 }
 
 export function useDatabaseQuery<Data>(queryKey: QueryKey, loadData: (database: Database) => Promise<Data>) {
@@ -34,6 +36,7 @@ export function usePagedQuery<Row>(
     getNextPageParam: lastPage => isLastPage(lastPage) ? undefined : lastPage.at(-1),
     select: ({ pages }) => pages.flat(),
     placeholderData: keepPreviousData,
+    meta: { routeKey: useRouteKey() },
   })
 }
 

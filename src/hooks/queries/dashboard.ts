@@ -32,12 +32,12 @@ export function useHomeAgendaQuery() {
   const todayDate = useTodayDate()
   const tomorrowDate = addDaysToDate(todayDate, 1)
   const nextRoutineItems = useNextRoutineItems()
-  const { data: itemsByDate, error, refetch } = useAgendaQuery({ startDate: todayDate, endDate: tomorrowDate })
+  const { data: itemsByDate, error } = useAgendaQuery({ startDate: todayDate, endDate: tomorrowDate })
   const data = itemsByDate && {
     todayItems: sortAgendaItems([...itemsByDate[todayDate] ?? [], ...nextRoutineItems]),
     tomorrowItems: itemsByDate[tomorrowDate] ?? [],
   }
-  return { data, error, refetch }
+  return { data, error }
 }
 
 /** A restore is never among them, because it removes every step. */

@@ -9,8 +9,8 @@ export function useFriendsQuery() {
 }
 
 export function useAcceptedFriendsQuery() {
-  const { data, error, refetch } = useFriendsQuery()
-  return { data: data?.filter(friend => friend.status === 'accepted'), error, refetch }
+  const { data, error } = useFriendsQuery()
+  return { data: data?.filter(friend => friend.status === 'accepted'), error }
 }
 
 export function useLookUpCodeMutation() {

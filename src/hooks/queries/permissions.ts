@@ -1,10 +1,8 @@
 import type { Permission } from '@/platform/permission'
 import type { Dependencies } from '@/services/dependencies'
-import { useQuery } from '@tanstack/react-query'
-import { useServices } from '@/hooks/use-services'
 import { rootKeys } from '@/lib/query-keys'
 import { runMaintenanceTasks } from '@/services/maintenance'
-import { useServiceMutation } from './base'
+import { useServiceMutation, useServiceQuery } from './base'
 
 /** The key of any dependency that implements `Permission`. */
 export type PermissionName = {
@@ -12,8 +10,7 @@ export type PermissionName = {
 }[keyof Dependencies]
 
 export function usePermissionQuery(name: PermissionName) {
-  const context = useServices()
-  return useQuery({ queryKey: [...rootKeys.permissions, name], queryFn: () => context[name].getPermissionStatus() })
+  return useServiceQuery([...rootKeys.permissions, name], context => context[name].getPermissionStatus())
 }
 
 export function useRequestPermissionMutation(name: PermissionName) {

@@ -18,12 +18,12 @@ function useSearchableKinds() {
 
 export function useSearchGroupsQuery(searchText: string) {
   const kinds = useSearchableKinds()
-  const { data, error, refetch } = useServiceQuery(
+  const { data, error, isPlaceholderData } = useServiceQuery(
     searchKeys.groups(kinds, searchText),
     context => loadSearchGroups(context, kinds, searchText),
   )
   // When the journal locks, `data` is that of the previous key until the next read.
-  return { data: data?.filter(group => kinds.includes(group.id)), error, refetch }
+  return { data: data?.filter(group => kinds.includes(group.id)), error, isPlaceholderData }
 }
 
 export function useSearchResultsQuery(kind: SearchKind, searchText: string) {

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card'
 import { LineChart } from '@/components/ui/chart'
 import { Chip, ChipGroup } from '@/components/ui/chip'
 import { Column } from '@/components/ui/layout'
+import { QueryState } from '@/components/ui/query-state'
 import { Text } from '@/components/ui/text'
 import { formatTimer, toLocalDate } from '@/domain/date'
 import { computeRecordSeries, downsampleSeries, getProgressSign, RECORD_RANGE_DAY_COUNT } from '@/domain/gym/records'
@@ -66,7 +67,7 @@ export function RecordChartCard({ exerciseId, kinds, totalVolumeKg }: RecordChar
   const { t } = useTranslation('gym')
   const [selectedKind, setSelectedKind] = useState(kinds[0] ?? 'maxWeight')
   const [dayCount, setDayCount] = useState<number | null>(RECORD_RANGE_DAY_COUNT)
-  const { data: summaries = [] } = useExerciseSummariesQuery(exerciseId, dayCount)
+  const query = useExerciseSummariesQuery(exerciseId, dayCount)
   return (
     <Card>
       <ChipGroup isScrollable>
@@ -80,11 +81,15 @@ export function RecordChartCard({ exerciseId, kinds, totalVolumeKg }: RecordChar
           />
         ))}
       </ChipGroup>
-      <RecordChart
-        kind={selectedKind}
-        points={computeRecordSeries(summaries, selectedKind, totalVolumeKg)}
-        dateStyle={dayCount === null ? 'medium' : 'short'}
-      />
+      <QueryState query={query}>
+        {summaries => (
+          <RecordChart
+            kind={selectedKind}
+            points={computeRecordSeries(summaries, selectedKind, totalVolumeKg)}
+            dateStyle={dayCount === null ? 'medium' : 'short'}
+          />
+        )}
+      </QueryState>
       <PeriodControl dayCount={dayCount} onChange={setDayCount} />
     </Card>
   )

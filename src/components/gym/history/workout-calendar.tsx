@@ -18,7 +18,7 @@ export function WorkoutCalendar() {
   const todayDate = useTodayDate()
   const [monthDate, setMonthDate] = useState(todayDate)
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null)
-  const { data: workouts, error, refetch } = useWorkoutsInRangeQuery(getMonthRange(monthDate))
+  const { data: workouts, error } = useWorkoutsInRangeQuery(getMonthRange(monthDate))
   const marks = Object.fromEntries((workouts ?? []).map(workout => (
     [toLocalDate(workout.startedAt), { label: workout.name, fillColor: colors.accent }]
   )))
@@ -31,7 +31,7 @@ export function WorkoutCalendar() {
 
   return (
     <List
-      query={{ data, error, refetch }}
+      query={{ data, error }}
       header={(
         <Card>
           <MonthCalendar
