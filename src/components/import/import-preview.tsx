@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
 import { useDialogs } from '@/hooks/use-dialogs'
-import { MoodQuestions, TimetableOffer, UnitQuestions } from './import-questions'
+import { MoodQuestions, RestoreOffer, TimetableOffer, UnitQuestions } from './import-questions'
 import { MatchRow } from './match-row'
 import { PlanSummary } from './plan-summary'
 
@@ -42,6 +42,7 @@ export function ImportPreview(props: PreviewProps) {
   const header = (
     <>
       <SectionHeader title={t(`sources.${plan.file.source}`)} />
+      <RestoreOffer {...props} />
       <UnitQuestions {...props} />
       <MoodQuestions {...props} />
       <TimetableOffer {...props} />

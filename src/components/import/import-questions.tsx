@@ -90,3 +90,17 @@ export function TimetableOffer({ plan: { derivedTerms = [] }, choices, onChange 
     </Card>
   )
 }
+
+export function RestoreOffer({ plan: { deletedCount }, choices, onChange }: PreviewProps) {
+  const { t } = useTranslation('import')
+  return deletedCount > 0 && (
+    <Card>
+      <SwitchRow
+        label={t('deleted.offer')}
+        description={t('deleted.description', { count: deletedCount })}
+        value={choices.shouldRestoreDeleted ?? false}
+        onChange={shouldRestoreDeleted => onChange({ shouldRestoreDeleted })}
+      />
+    </Card>
+  )
+}

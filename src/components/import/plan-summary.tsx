@@ -23,7 +23,7 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
   }
 
   if (countNames.every(name => !counts[name]))
-    return <Notice message={t('noRecords')} />
+    return plan.deletedCount === 0 && <Notice message={t('noRecords')} />
   return (
     <>
       <Card isList>

@@ -82,11 +82,11 @@ const DELETE_CONTAINER_STATEMENTS = CONTAINERS.map(({ kind, tableName, usageQuer
 })
 
 // A container that stays for another import's rows is deleted with that import.
-const TRANSFER_CONTAINERS_STATEMENT = `
+const TRANSFER_CONTAINER_STATEMENTS = CONTAINERS.map(({ kind, tableName }) => `
   UPDATE import_records SET import_id = coalesce((
     SELECT id FROM imports WHERE id <> ? AND source = (SELECT source FROM imports WHERE id = ?) ORDER BY rowid DESC LIMIT 1
   ), import_id)
-  WHERE import_id = ? AND kind IN (${CONTAINERS.map(({ kind }) => `'${kind}'`).join(', ')})`
+  WHERE import_id = ? AND kind = '${kind}' AND record_id IN (SELECT id FROM ${tableName})`)
 
 const SELECT_EXERCISE_IDS = `
   SELECT DISTINCT exercise_id AS id FROM workout_exercises
@@ -130,5 +130,5 @@ export async function deleteImport(transaction: SqlExecutor, importId: string) {
   await deleteSummaries(transaction, updatedWorkoutIds)
   await insertSummaries(transaction, updatedWorkoutIds)
   await updateExerciseRecords(transaction, exercises.map(exercise => exercise.id))
-  await runStatements([...DELETE_CONTAINER_STATEMENTS, TRANSFER_CONTAINERS_STATEMENT, 'DELETE FROM imports WHERE id = ?'])
+  await runStatements([...DELETE_CONTAINER_STATEMENTS, ...TRANSFER_CONTAINER_STATEMENTS, 'DELETE FROM imports WHERE id = ?'])
 }

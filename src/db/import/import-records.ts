@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
+import type { LocalDate } from '@/domain/date'
 import type { ImportSource } from '@/domain/import/import'
 import type { SetCounts } from '@/domain/import/workouts/added-sets'
 import { insertRows } from '@/db/rows'
@@ -15,6 +16,8 @@ const ID_QUERY_BY_KIND = {
   /** The exercise that a source name was assigned to. */
   exerciseMatch: 'SELECT id FROM exercises',
   habit: 'SELECT id FROM habits',
+  /** A habit of the user that an imported one was assigned to by its name. */
+  habitMatch: 'SELECT id FROM habits',
   // These three refer to a habit, and their source key is the date.
   habitLog: 'SELECT id FROM habits',
   habitSkip: 'SELECT id FROM habits',
@@ -78,6 +81,31 @@ export async function listExistingRecords(
     [kind, JSON.stringify(sourceKeys)],
   )
   return rows.map(row => ({ ...row, setCounts: JSON.parse(row.setCounts) }))
+}
+
+/** The source keys of `kind` none of whose rows exists any more. */
+export async function listDeletedSourceKeys(executor: SqlExecutor, kind: ImportRecordKind): Promise<string[]> {
+  const rows = await executor.listRows<{ sourceKey: string }>(
+    `SELECT source_key AS sourceKey FROM import_records WHERE kind = ?
+     GROUP BY source_key HAVING NOT max(record_id IN (${ID_QUERY_BY_KIND[kind]}))`,
+    [kind],
+  )
+  return rows.map(row => row.sourceKey)
+}
+
+export interface ImportedHabitDates {
+  habitId: string
+  kind: 'habitLog' | 'habitSkip' | 'habitNote'
+  dates: LocalDate[]
+}
+
+/** Includes the dates whose log, skip or note the user has deleted since. */
+export async function listImportedHabitDates(executor: SqlExecutor): Promise<ImportedHabitDates[]> {
+  const rows = await executor.listRows<SqlRow<ImportedHabitDates>>(
+    `SELECT record_id AS habitId, kind, json_group_array(source_key) AS dates FROM import_records
+     WHERE kind IN ('habitLog', 'habitSkip', 'habitNote') GROUP BY record_id, kind`,
+  )
+  return rows.map(row => ({ ...row, dates: JSON.parse(row.dates) }))
 }
 
 /** Every imported expense that still exists. */

@@ -42,9 +42,9 @@ async function listImportIds(executor: SqlExecutor): Promise<string[]> {
 
 function planSource(context: ServiceContext, file: ParsedFile, fileName: string, choices: ImportChoices): Promise<SourcePlan> {
   switch (file.source) {
-    case 'loop': return planHabits(context, file)
+    case 'loop': return planHabits(context, file, choices)
     case 'daylio': return planJournal(context, file, choices)
-    case 'splitwise': return planTrip(context, file, fileName)
+    case 'splitwise': return planTrip(context, file, fileName, choices)
     case 'icalendar': return planEvents(context, file, choices)
     default: return planWorkouts(context, file, choices)
   }

@@ -15,6 +15,7 @@ export interface ImportChoices extends Partial<ImportUnits> {
   /** By lower-case label. */
   moods?: Record<string, Mood>
   shouldCreateTimetable?: boolean
+  shouldRestoreDeleted?: boolean
 }
 
 /** Receives a fraction from 0 to 1. */
@@ -48,6 +49,8 @@ export interface SourcePlan {
   counts: ImportCounts
   /** The workouts, days, entries, expenses or events that are already stored. */
   duplicateCount: number
+  /** The items that an earlier import stored and the user has deleted. Only `shouldRestoreDeleted` stores them again. */
+  deletedCount: number
   skipLog: SkipLog
   /** The screen that shows the result. */
   target: RouteTarget

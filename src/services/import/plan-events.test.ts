@@ -2,7 +2,7 @@ import type { TestContext } from '@test/support/test-context'
 import { createTextDocument, importDocument, readSample, readSampleText, undoImportAtIndex } from '@test/support/import'
 import { createTestContext } from '@test/support/test-context'
 import { setTimeZone } from '@test/support/time-zone'
-import { listEventsInRange } from '@/db/agenda/events'
+import { deleteEvent, listEventsInRange } from '@/db/agenda/events'
 import { listTerms } from '@/db/school/terms'
 import { formatTimer } from '@/domain/date'
 import { loadAgenda } from '@/services/agenda/agenda-items'
@@ -65,6 +65,15 @@ describe('timetable.ics', () => {
     const document = createTextDocument(readSampleText('timetable.ics').replaceAll('UID:', 'UID:new-'))
 
     expect((await planImport(context, document)).isEmpty).toBe(true)
+  })
+
+  it('does not import an event again that the user has deleted', async () => {
+    await importDocument(context, readSample('timetable.ics'))
+    await deleteEvent(context.database, (await listEventsInRange(context.database, MARCH))[0]!.id)
+
+    await importDocument(context, readSample('timetable.ics'))
+
+    expect(await listMarchItems()).toEqual(['25', '26'])
   })
 
   describe('as a timetable', () => {

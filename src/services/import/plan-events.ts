@@ -1,4 +1,5 @@
 import type { ImportChoices, ImportWriter, SourcePlan } from './import-plan'
+import type { RecordLookup } from './new-items'
 import type { LocalDate } from '@/domain/date'
 import type { DerivedTerm } from '@/domain/import/calendar/derive-timetable'
 import type { CalendarFile, CalendarItem } from '@/domain/import/calendar/parse-calendar'
@@ -22,11 +23,15 @@ import { i18n } from '@/lib/i18n'
 import { forEachYielding } from '@/lib/yield'
 import { getTodayDate, getWeekStartsOn } from '@/services/calendar'
 import { getFormatters } from '@/services/formatters'
-import { listNewItems } from './new-items'
+import { excludeDeletedItems, listNewItems } from './new-items'
 
 type PlannedTerm = DerivedTerm & { id: string }
 
 const MAX_NAMED_TITLE_COUNT = 10
+const EVENT_LOOKUP: RecordLookup<CalendarItem> = {
+  kinds: ['event', 'subjectSlots'],
+  listKeys: item => [...item.sourceKeys, ...item.relatedKeys],
+}
 
 /** Removes the occurrences that become classes, so that the agenda does not show them twice. */
 async function removeClasses(items: readonly CalendarItem[], terms: readonly DerivedTerm[]): Promise<CalendarItem[]> {
@@ -87,8 +92,8 @@ function storeEvents({ transaction, insertRecords, storeInBatches }: ImportWrite
 }
 
 export async function planEvents(context: ServiceContext, file: CalendarFile, choices: ImportChoices): Promise<SourcePlan> {
-  const listKeys = (item: CalendarItem) => [...item.sourceKeys, ...item.relatedKeys]
-  const newItems = await listNewItems(context.database, ['event', 'subjectSlots'], file.items, listKeys)
+  const missingItems = await listNewItems(context.database, file.items, EVENT_LOOKUP)
+  const { items: newItems, deletedCount } = await excludeDeletedItems(context.database, missingItems, EVENT_LOOKUP, choices)
   const derivedTerms = context.settingsStore.getState().isStudiesHidden
     ? []
     : await deriveTerms(newItems.map(item => item.event), getWeekStartsOn(context))
@@ -104,7 +109,8 @@ export async function planEvents(context: ServiceContext, file: CalendarFile, ch
       classes: sumBy(terms, term => term.classes.length),
       holidays: sumBy(terms, term => term.holidays.length),
     },
-    duplicateCount: file.items.length - newItems.length,
+    duplicateCount: file.items.length - missingItems.length,
+    deletedCount,
     skipLog: file.skipLog,
     target: lastTerm ? { name: 'Timetable', params: { termId: lastTerm.id, date: lastTerm.startDate } } : { name: 'Agenda' },
     derivedTerms,

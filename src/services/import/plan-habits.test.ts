@@ -4,9 +4,10 @@ import { createZipDocument, importDocument, readLoopSampleTexts, undoImportAtInd
 import { createTestContext } from '@test/support/test-context'
 import { mapKeys } from 'es-toolkit'
 import { insertHabitLogs } from '@/db/habits/habit-logs'
-import { listHabitNotes } from '@/db/habits/habit-notes'
+import { deleteHabitNote, listHabitNotes } from '@/db/habits/habit-notes'
 import { getHabitRecords } from '@/db/habits/habit-records'
-import { listHabits } from '@/db/habits/habits'
+import { deleteHabitSkip } from '@/db/habits/habit-skips'
+import { deleteHabit, listHabits, upsertHabits } from '@/db/habits/habits'
 
 const SAMPLE_TEXTS = readLoopSampleTexts()
 const ALL_DATES = { startDate: '2000-01-01', endDate: '2099-01-01' }
@@ -62,11 +63,42 @@ describe('the Loop sample', () => {
     expect(await importDocument(context, document)).toMatchObject({ isEmpty: true, duplicateCount: 5 })
   })
 
+  it('does not import a habit again that the user has deleted', async () => {
+    await deleteHabit(context.database, (await loadHabits())[0]!.id)
+
+    expect(await importSample()).toMatchObject({ isEmpty: true, deletedCount: 1 })
+  })
+
+  it.each([
+    ['skip', deleteHabitSkip, '2026-04-07'],
+    ['note', deleteHabitNote, '2026-04-08'],
+  ])('does not import a %s again that the user has deleted', async (_description, deleteRecord, date) => {
+    await deleteRecord(context.database, { habitId: (await loadHabits())[0]!.id, date })
+
+    expect(await importSample()).toMatchObject({ isEmpty: true, duplicateCount: 4, deletedCount: 1 })
+  })
+
+  it('imports a deleted habit with its days when shouldRestoreDeleted is set', async () => {
+    await deleteHabit(context.database, (await loadHabits())[0]!.id)
+
+    const { counts } = await importDocument(context, createZipDocument(SAMPLE_TEXTS), { shouldRestoreDeleted: true })
+
+    expect(counts).toEqual({ habits: 1, habitLogs: 2, habitSkips: 1, habitNotes: 1 })
+  })
+
   describe('with a later export', () => {
     beforeEach(() => importSample({ '002 Water/Checkmarks.csv': '2026-04-09,500\n2026-04-08,2250' }))
 
     it('adds the new day', async () => {
       expect((await loadHabits())[1]?.habitLogs.map(log => log.count)).toEqual([0.5, 2.25, 1.5])
+    })
+
+    it('imports a habit again that an undo of the first import has deleted', async () => {
+      await undoImportAtIndex(context, 1)
+
+      await importSample()
+
+      expect((await loadHabits()).map(habit => habit.name)).toEqual(['Water', 'Stretch'])
     })
 
     it('deletes the habit once both imports are undone, oldest first', async () => {
@@ -131,6 +163,15 @@ describe('mapping', () => {
     await importSample()
 
     expect((await loadHabits())[0]?.habitLogs).toEqual([{ date: '2026-04-08', count: 1 }, { date: '2026-04-06', count: 1 }])
+  })
+
+  it('continues the user’s habit after it has been renamed', async () => {
+    await seedHabit(context, { name: 'stretch' })
+    await importSample()
+    const [habit] = await listHabits(context.database, { isArchived: false })
+    await upsertHabits(context.database, [{ ...habit!, name: 'Mobility' }])
+
+    expect((await importSample()).isEmpty).toBe(true)
   })
 
   it('keeps a habit of the same name and another unit apart', async () => {

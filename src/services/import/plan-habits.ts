@@ -1,4 +1,6 @@
-import type { ImportWriter, SourcePlan } from './import-plan'
+import type { PlannedDay } from './habit-days'
+import type { ImportChoices, ImportWriter, SourcePlan } from './import-plan'
+import type { RecordLookup } from './new-items'
 import type { SqlExecutor } from '@/db/database'
 import type { LocalDate } from '@/domain/date'
 import type { HabitDay, StoredHabit } from '@/domain/habits/habit'
@@ -7,79 +9,71 @@ import type { ServiceContext } from '@/services/dependencies'
 import { compact } from 'es-toolkit/array/compact'
 import { sumBy } from 'es-toolkit/math/sumBy'
 import { insertHabitLogs } from '@/db/habits/habit-logs'
-import { listHabitNotes, upsertHabitNotes } from '@/db/habits/habit-notes'
-import { getHabitRecords } from '@/db/habits/habit-records'
+import { upsertHabitNotes } from '@/db/habits/habit-notes'
 import { insertHabitSkips, updateHabitArchived } from '@/db/habits/habit-skips'
 import { listHabits, upsertHabits } from '@/db/habits/habits'
-import { listExistingRecords } from '@/db/import/import-records'
+import { listExistingRecords, listImportedHabitDates } from '@/db/import/import-records'
 import { addDaysToDate } from '@/domain/date'
-import { findInexactPart, toHabit, toHabitDay } from '@/domain/import/loop-mapping'
+import { findInexactPart, toHabit } from '@/domain/import/loop-mapping'
 import { findAvailableName } from '@/domain/import/names'
-import { MAX_DATE } from '@/domain/recurrence'
 import { isSameName } from '@/domain/text'
 import { i18n } from '@/lib/i18n'
 import { forEachYielding, yieldIfDue } from '@/lib/yield'
 import { getTodayDate } from '@/services/calendar'
+import { planHabitDays } from './habit-days'
+import { excludeDeletedItems } from './new-items'
 
-type PlannedDay = HabitDay & ReturnType<typeof toHabitDay>
-
-interface PlannedHabit {
+interface HabitMatch {
   loopHabit: LoopHabit
   habit: StoredHabit
-  isNew: boolean
-  /** Each without the parts that are already stored. */
-  days: PlannedDay[]
-  duplicateCount: number
+  /** How the stored habit was found. null for a new one. */
+  matchedBy: 'record' | 'name' | null
 }
 
-const ALL_DATES = { startDate: '1970-01-01', endDate: MAX_DATE }
+type PlannedHabit = HabitMatch & Awaited<ReturnType<typeof planHabitDays>>
 
-function hasContent({ count, isSkipped, note }: ReturnType<typeof toHabitDay>): boolean {
-  return count > 0 || isSkipped || note !== ''
+const HABIT_LOOKUP: RecordLookup<HabitMatch> = {
+  kinds: ['habit', 'habitMatch'],
+  listKeys: ({ loopHabit, matchedBy }) => matchedBy === null ? [loopHabit.sourceKey] : [],
 }
 
-/** A day keeps the log, skip or note that it has in Daykeel. */
-async function planDays(executor: SqlExecutor, loopHabit: LoopHabit, habitId: string) {
-  const { habitLogs, skips } = await getHabitRecords(executor, habitId, ALL_DATES)
-  const skippedDates = skips.filter(skip => skip.reason === 'skip').map(skip => skip.startDate)
-  const recordedDates = new Set([...habitLogs.map(log => log.date), ...skippedDates])
-  const notedDates = new Set((await listHabitNotes(executor, habitId, ALL_DATES)).map(note => note.date))
-  const days: PlannedDay[] = []
-  let duplicateCount = 0
-  await forEachYielding(loopHabit.days, (loopDay) => {
-    const { date } = loopDay
-    const fileDay = toHabitDay(loopHabit, loopDay)
-    const { count, isSkipped } = recordedDates.has(date) ? { count: 0, isSkipped: false } : fileDay
-    const day = { habitId, date, count, isSkipped, note: notedDates.has(date) ? '' : fileDay.note }
-    if (hasContent(day))
-      days.push(day)
-    else if (hasContent(fileDay))
-      duplicateCount++
-  })
-  return { days, duplicateCount }
-}
-
-/** A habit continues the one that an earlier import stored, or else one with its name, kind and unit. */
-async function listPlannedHabits(context: ServiceContext, file: LoopFile): Promise<PlannedHabit[]> {
+/** A habit continues the one that an earlier import stored or continued, or else one with its name, kind and unit. */
+async function matchHabits(context: ServiceContext, file: LoopFile): Promise<HabitMatch[]> {
   const { database, generateId } = context
   const storedHabits = (await Promise.all([false, true].map(isArchived => listHabits(database, { isArchived })))).flat()
-  const records = await listExistingRecords(database, 'habit', file.habits.map(habit => habit.sourceKey))
-  const plannedHabits: PlannedHabit[] = []
-  for (const loopHabit of file.habits) {
+  const sourceKeys = file.habits.map(habit => habit.sourceKey)
+  const records = (await Promise.all(HABIT_LOOKUP.kinds.map(kind => listExistingRecords(database, kind, sourceKeys)))).flat()
+  const matches: HabitMatch[] = []
+  await forEachYielding(file.habits, (loopHabit) => {
     const startDate = loopHabit.days.map(day => day.date).sort()[0] ?? getTodayDate(context)
     const newHabit = toHabit(loopHabit, generateId(), startDate)
-    const usedHabits = plannedHabits.map(planned => planned.habit)
+    const usedHabits = matches.map(match => match.habit)
     const recordId = records.findLast(record => record.sourceKey === loopHabit.sourceKey)?.recordId
     const isEquivalent = (other: StoredHabit) =>
       isSameName(other.name, newHabit.name) && other.kind === newHabit.kind && isSameName(other.unit, newHabit.unit)
     const storedHabit = storedHabits.find(other => other.id === recordId)
       ?? storedHabits.find(other => isEquivalent(other) && !usedHabits.includes(other))
     const isAvailable = (name: string) => ![...storedHabits, ...usedHabits].some(other => isSameName(other.name, name))
-    const habit = storedHabit ?? { ...newHabit, name: findAvailableName(newHabit.name, 'Loop', isAvailable) }
-    plannedHabits.push({ loopHabit, habit, isNew: !storedHabit, ...await planDays(database, loopHabit, habit.id) })
+    matches.push(storedHabit
+      ? { loopHabit, habit: storedHabit, matchedBy: storedHabit.id === recordId ? 'record' : 'name' }
+      : { loopHabit, habit: { ...newHabit, name: findAvailableName(newHabit.name, 'Loop', isAvailable) }, matchedBy: null })
+  })
+  return matches
+}
+
+async function listPlannedHabits(executor: SqlExecutor, matches: readonly HabitMatch[], choices: ImportChoices) {
+  const importedDates = await listImportedHabitDates(executor)
+  const plannedHabits: PlannedHabit[] = []
+  for (const match of matches) {
+    const dayPlan = await planHabitDays(executor, { loopHabit: match.loopHabit, habitId: match.habit.id }, importedDates, choices)
+    plannedHabits.push({ ...match, ...dayPlan })
     await yieldIfDue()
   }
   return plannedHabits
+}
+
+function toHabitRecord({ habit, loopHabit }: HabitMatch) {
+  return { recordId: habit.id, sourceKey: loopHabit.sourceKey }
 }
 
 function formatRuleNotice({ loopHabit, habit: { name, period, targetCount, unit } }: PlannedHabit): string | null {
@@ -116,9 +110,12 @@ function getArchiveDate({ habit, days }: PlannedHabit): LocalDate {
   return lastDate ? addDaysToDate(lastDate, 1) : habit.startDate
 }
 
-export async function planHabits(context: ServiceContext, file: LoopFile): Promise<SourcePlan> {
-  const plannedHabits = await listPlannedHabits(context, file)
-  const newHabits = plannedHabits.filter(planned => planned.isNew)
+export async function planHabits(context: ServiceContext, file: LoopFile, choices: ImportChoices): Promise<SourcePlan> {
+  const { database } = context
+  const allMatches = await matchHabits(context, file)
+  const { items: matches, deletedCount } = await excludeDeletedItems(database, allMatches, HABIT_LOOKUP, choices)
+  const plannedHabits = await listPlannedHabits(database, matches, choices)
+  const newHabits = plannedHabits.filter(planned => planned.matchedBy === null)
   const days = plannedHabits.flatMap(planned => planned.days)
   return {
     counts: {
@@ -128,13 +125,15 @@ export async function planHabits(context: ServiceContext, file: LoopFile): Promi
       habitNotes: days.filter(day => day.note !== '').length,
     },
     duplicateCount: sumBy(plannedHabits, planned => planned.duplicateCount),
+    deletedCount: deletedCount + sumBy(plannedHabits, planned => planned.deletedCount),
     skipLog: file.skipLog,
     target: { name: 'Habits' },
     notices: compact(newHabits.map(formatRuleNotice)),
     async storeRows(writer) {
       const { transaction, insertRecords, storeInBatches } = writer
       await upsertHabits(transaction, newHabits.map(({ habit }) => habit))
-      await insertRecords('habit', newHabits.map(({ habit, loopHabit: { sourceKey } }) => ({ recordId: habit.id, sourceKey })))
+      await insertRecords('habit', newHabits.map(toHabitRecord))
+      await insertRecords('habitMatch', matches.filter(match => match.matchedBy === 'name').map(toHabitRecord))
       await storeInBatches(days, batch => storeDays(writer, batch))
       for (const planned of newHabits.filter(({ loopHabit }) => loopHabit.isArchived))
         await updateHabitArchived(transaction, { habitId: planned.habit.id, date: getArchiveDate(planned), isArchived: true })

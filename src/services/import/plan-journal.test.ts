@@ -4,6 +4,7 @@ import { seedJournalEntry } from '@test/support/journal'
 import { createTestContext } from '@test/support/test-context'
 import { listJournalPage } from '@/db/journal/entries'
 import { listJournalTags } from '@/db/journal/tags'
+import { deleteJournalEntry } from '@/services/journal/journal-editor'
 import { planImport } from './import-file'
 
 const CHOICES = { moods: { 'wiped out': 2 } } as const
@@ -58,6 +59,38 @@ describe('daylio.csv', () => {
     await undoImportAtIndex(context, 0)
 
     expect(await listEntries()).toMatchObject([{ id, tagIds }])
+  })
+})
+
+describe('an imported entry that the user has deleted', () => {
+  beforeEach(async () => {
+    await importDocument(context, readSample('daylio.csv'), CHOICES)
+    await deleteJournalEntry(context, (await listEntries())[0]!.id)
+  })
+
+  it('is not imported again', async () => {
+    expect(await planImport(context, readSample('daylio.csv')))
+      .toMatchObject({ isEmpty: true, duplicateCount: 2, deletedCount: 1 })
+  })
+
+  it('is imported with shouldRestoreDeleted', async () => {
+    await importDocument(context, readSample('daylio.csv'), { shouldRestoreDeleted: true })
+
+    expect((await listEntries()).map(entry => entry.mood)).toEqual([5, 3, 2])
+  })
+
+  it('is a duplicate once it has been restored', async () => {
+    await importDocument(context, readSample('daylio.csv'), { shouldRestoreDeleted: true })
+
+    expect(await planImport(context, readSample('daylio.csv'))).toMatchObject({ duplicateCount: 3, deletedCount: 0 })
+  })
+
+  it('is imported after an undo of its import', async () => {
+    await undoImportAtIndex(context, 0)
+
+    await importDocument(context, readSample('daylio.csv'), CHOICES)
+
+    expect((await listEntries()).map(entry => entry.mood)).toEqual([5, 3, 2])
   })
 })
 

@@ -1,4 +1,5 @@
 import type { ImportChoices, SourcePlan } from './import-plan'
+import type { RecordLookup } from './new-items'
 import type { DaylioEntry, DaylioFile } from '@/domain/import/parse-daylio'
 import type { JournalTag } from '@/domain/journal/journal-tag'
 import type { ServiceContext } from '@/services/dependencies'
@@ -9,7 +10,9 @@ import { findDefaultMood } from '@/domain/import/parse-daylio'
 import { getTagName } from '@/domain/journal/journal-tag'
 import { i18n } from '@/lib/i18n'
 import { forEachYielding } from '@/lib/yield'
-import { listNewItems } from './new-items'
+import { excludeDeletedItems, listNewItems } from './new-items'
+
+const ENTRY_LOOKUP: RecordLookup<DaylioEntry> = { kinds: ['journalEntry'], listKeys: entry => [entry.sourceKey] }
 
 /** An activity takes the tag that has its name, ignoring case. */
 async function planTags({ database, generateId }: ServiceContext, entries: readonly DaylioEntry[]) {
@@ -32,14 +35,16 @@ function listUnknownMoods(entries: readonly DaylioEntry[]) {
 }
 
 export async function planJournal(context: ServiceContext, file: DaylioFile, choices: ImportChoices): Promise<SourcePlan> {
-  const entries = await listNewItems(context.database, ['journalEntry'], file.entries, entry => [entry.sourceKey])
+  const missingEntries = await listNewItems(context.database, file.entries, ENTRY_LOOKUP)
+  const { items: entries, deletedCount } = await excludeDeletedItems(context.database, missingEntries, ENTRY_LOOKUP, choices)
   const { newTags, getTagId } = await planTags(context, entries)
   const unknownMoods = listUnknownMoods(entries)
   const chosenMoods = new Map(Object.entries(choices.moods ?? {}))
   const getMood = memoize((label: string) => findDefaultMood(label) ?? chosenMoods.get(label)!)
   return {
     counts: { entries: entries.length, tags: newTags.length },
-    duplicateCount: file.entries.length - entries.length,
+    duplicateCount: file.entries.length - missingEntries.length,
+    deletedCount,
     skipLog: file.skipLog,
     target: { name: 'Journal' },
     hasOpenQuestions: unknownMoods.some(({ label }) => !chosenMoods.has(label)),

@@ -8,7 +8,9 @@ import { listImports } from '@/db/import/imports'
 import { listExpensesById } from '@/db/trips/expenses'
 import { upsertTripLink } from '@/db/trips/trip-links'
 import { listMembers, listTripPage } from '@/db/trips/trips'
+import { deleteExpense } from '@/services/trips/edit-trip'
 import { loadSettlements } from '@/services/trips/load-settlements'
+import { removeTrip } from '@/services/trips/share-trip'
 import { planImport } from './import-file'
 
 const SAMPLE_TEXT = readSampleText('splitwise.csv')
@@ -77,6 +79,22 @@ describe('splitwise.csv', () => {
 
     expect(await listTripPage(context.database, null)).toHaveLength(2)
     expect((await loadTrip()).balances).toEqual([8500, -5000, -3500])
+  })
+
+  it('leaves an expense that the user has deleted out of a later export', async () => {
+    const { id: tripId, expenses } = await loadTrip()
+    await deleteExpense(context, { tripId, expenseId: expenses[1]!.id })
+
+    expect(await planImport(context, createTextDocument(LATER_TEXT)))
+      .toMatchObject({ counts: { expenses: 1 }, duplicateCount: 2, deletedCount: 1 })
+  })
+
+  it('becomes a complete trip again after the user has deleted the trip', async () => {
+    await removeTrip(context, (await loadTrip()).id)
+
+    await importDocument(context, createTextDocument(LATER_TEXT))
+
+    expect((await loadTrip()).balances).toEqual([8200, -5300, -2900])
   })
 
   it('is deleted by an undo', async () => {

@@ -1,7 +1,8 @@
 import type { Expense, Member, TripDetails } from '@contracts/trips'
-import type { SourcePlan } from './import-plan'
+import type { ImportChoices, SourcePlan } from './import-plan'
+import type { RecordLookup } from './new-items'
 import type { SqlExecutor } from '@/db/database'
-import type { SplitwiseFile } from '@/domain/import/parse-splitwise'
+import type { SplitwiseFile, SplitwiseRow } from '@/domain/import/parse-splitwise'
 import type { ServiceContext } from '@/services/dependencies'
 import { compact } from 'es-toolkit/array/compact'
 import { groupBy } from 'es-toolkit/array/groupBy'
@@ -18,11 +19,13 @@ import { needsRounding, toExpenses } from '@/domain/import/splitwise-mapping'
 import { isSameName } from '@/domain/text'
 import { i18n } from '@/lib/i18n'
 import { forEachYielding } from '@/lib/yield'
+import { excludeDeletedItems } from './new-items'
 
 /** A group that lasts longer is a household, which should not fill the agenda. */
 const MAX_DATED_TRIP_DAY_COUNT = 60
 /** An expense has up to 50 shares. */
 const EXPENSE_BATCH_SIZE = 50
+const ROW_LOOKUP: RecordLookup<SplitwiseRow> = { kinds: ['expense'], listKeys: row => [row.sourceKey] }
 
 /**
  * Finds the trip that an earlier export of the group became. `hasDiverged` is true when each has expenses that the other
@@ -60,13 +63,22 @@ function createTripDetails(fileName: string, { rows }: SplitwiseFile): TripDetai
   return { name, countryCodes: [], ...hasDates ? { startDate, endDate } : { startDate: null, endDate: null } }
 }
 
-export async function planTrip(context: ServiceContext, file: SplitwiseFile, fileName: string): Promise<SourcePlan> {
+export async function planTrip(
+  context: ServiceContext,
+  file: SplitwiseFile,
+  fileName: string,
+  choices: ImportChoices,
+): Promise<SourcePlan> {
   const rowsWithPayer = file.rows.filter(row => row.netMilliunits.some(net => net !== 0))
   const importedTrip = await findImportedTrip(context.database, new Set(rowsWithPayer.map(row => row.sourceKey)))
   const continuedTrip = importedTrip?.hasDiverged ? undefined : importedTrip
   const { tripId, sourceKeys: storedKeys } = continuedTrip ?? { tripId: context.generateId(), sourceKeys: new Set() }
   const { memberIds, newMembers } = await planMembers(context, tripId, file.memberNames)
-  const newRows = file.rows.filter(row => !storedKeys.has(row.sourceKey))
+  const missingRows = file.rows.filter(row => !storedKeys.has(row.sourceKey))
+  // A new trip needs every row for the balances of the file.
+  const { items: newRows, deletedCount } = continuedTrip
+    ? await excludeDeletedItems(context.database, missingRows, ROW_LOOKUP, choices)
+    : { items: missingRows, deletedCount: 0 }
   const skipLog = createSkipLog(file.skipLog)
   const expenses: (Expense & { sourceKey: string })[] = []
   let splitRowCount = 0
@@ -85,7 +97,8 @@ export async function planTrip(context: ServiceContext, file: SplitwiseFile, fil
 
   return {
     ...expenses.length > 0 ? { counts, notices } : { counts: {} },
-    duplicateCount: file.rows.length - newRows.length,
+    duplicateCount: file.rows.length - missingRows.length,
+    deletedCount,
     skipLog,
     target: { name: 'Trip', params: { tripId } },
     async storeRows({ transaction, insertRecords, storeInBatches }) {

@@ -6,7 +6,7 @@ import { openReleaseFixture } from '@test/support/release-fixture'
 import { createTestContext } from '@test/support/test-context'
 import { setTimeZone } from '@test/support/time-zone'
 import { range } from 'es-toolkit'
-import { listCardioPage } from '@/db/cardio/cardio-sessions'
+import { deleteCardioSession, listCardioPage } from '@/db/cardio/cardio-sessions'
 import { listCustomExerciseIds, listExercises } from '@/db/gym/exercises'
 import { listWorkoutPage } from '@/db/gym/history'
 import { mergeExercise } from '@/db/gym/merge-exercise'
@@ -288,6 +288,18 @@ describe('a later export', () => {
     await importSets(['Squat (Barbell),120,1,0,0', ...setCells])
 
     expect(await listStoredSets()).toEqual(['Squat (Barbell) 100', 'Squat (Barbell) 120'])
+  })
+
+  it('does not restore a workout that the user has deleted', async () => {
+    await deleteWorkout(context, { workoutId: (await loadWorkouts())[0]!.id })
+
+    expect(await importSets(setCells)).toMatchObject({ isEmpty: true, duplicateCount: 0, deletedCount: 1 })
+  })
+
+  it('does not restore a cardio workout that the user has deleted', async () => {
+    await deleteCardioSession(context.database, (await listCardioPage(context.database, null))[0]!.id)
+
+    expect(await importSets(setCells)).toMatchObject({ isEmpty: true, deletedCount: 1 })
   })
 
   it('follows a merge that the user has made since', async () => {

@@ -1,4 +1,5 @@
 import type { ImportChoices, SourcePlan, UnitQuestion } from './import-plan'
+import type { RecordLookup } from './new-items'
 import type { PlannedWorkout } from './store-workouts'
 import type { SqlExecutor } from '@/db/database'
 import type { ComparedSet, SetCounts } from '@/domain/import/workouts/added-sets'
@@ -19,7 +20,7 @@ import { listAddedSets, sumSetCounts } from '@/domain/import/workouts/added-sets
 import { countRunSets, groupSets, listMatchedRuns, listMatchedSets, validateWorkoutSize } from '@/domain/import/workouts/set-mapping'
 import { forEachYielding, yieldIfDue } from '@/lib/yield'
 import { loadExerciseMatches } from './exercise-matches'
-import { LOOKUP_BATCH_SIZE } from './new-items'
+import { excludeDeletedItems, LOOKUP_BATCH_SIZE } from './new-items'
 import { storeWorkouts } from './store-workouts'
 
 /** What earlier imports stored of one workout of the file. */
@@ -28,6 +29,8 @@ interface KnownWorkout {
   cardioSessionIds: string[]
   setCounts: SetCounts
 }
+
+const WORKOUT_LOOKUP: RecordLookup<ImportedWorkout> = { kinds: ['workout', 'cardio'], listKeys: workout => [workout.sourceKey] }
 
 async function loadKnownWorkouts(executor: SqlExecutor, workouts: readonly ImportedWorkout[]) {
   const knownByKey = new Map<string, KnownWorkout>()
@@ -126,7 +129,8 @@ export async function planWorkouts(context: ServiceContext, file: WorkoutFile, c
     counts.cardio += Number(cardioSets.length > 0)
   }
 
-  const duplicateCount = await forEachNewWorkout(context, file.workouts, listSets, (planned, addedSets) =>
+  const { items: workouts, deletedCount } = await excludeDeletedItems(context.database, file.workouts, WORKOUT_LOOKUP, choices)
+  const duplicateCount = await forEachNewWorkout(context, workouts, listSets, (planned, addedSets) =>
     processOrSkipRow(skipLog, planned.workout.rowNumber, () => addWorkout(planned, addedSets)))
   const newExercises = uniq(compact(matches.flatMap(match => Object.values(match.targetByShape))))
     .filter(target => target.isNew && exerciseIds.has(target.id))
@@ -136,6 +140,7 @@ export async function planWorkouts(context: ServiceContext, file: WorkoutFile, c
   return {
     counts: { ...counts, exercises: newExercises.length },
     duplicateCount,
+    deletedCount,
     skipLog,
     target: { name: counts.sets > 0 ? 'WorkoutHistory' : 'Cardio' },
     hasOpenQuestions: unitQuestions.some(({ unitName }) => !choices[unitName]),
