@@ -64,9 +64,11 @@ export function setUpTestServer(variables: Record<string, string> = {}) {
     },
     /** Runs the live sync of a signed-in context until the test ends. */
     connectContext(context: ServiceContext) {
-      disconnectFunctions.push(startLiveSync(context, getSession(context).token, (error) => {
+      const stopSync = startLiveSync(context, getSession(context).token, (error) => {
         throw error
-      }))
+      })
+      disconnectFunctions.push(stopSync)
+      return stopSync
     },
     async connectSocket(user: Pick<TestUser, 'token'>, serverProcess?: ServerProcess) {
       const socket = createChatSocket(getSettings(serverProcess), user.token)

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@/db/database'
 import type { MessageContent, OutboxMessage } from '@/domain/chat/message'
 import { deleteRow, insertRows, updateRow } from '@/db/rows'
-import { MESSAGE_COLUMNS } from './messages'
+import { IS_REUPLOAD, MESSAGE_COLUMNS } from './messages'
 
 export function insertOutboxMessage(executor: SqlExecutor, message: MessageContent) {
   return insertRows(executor, 'outbox_messages', [message])
@@ -25,6 +25,20 @@ export async function updateFailedMessageToSending(executor: SqlExecutor, messag
      SET state = 'sending', failure_count = 0, sent_at = ?, position = (SELECT max(position) + 1 FROM outbox_messages)
      WHERE id = ? AND state = 'failed'`,
     [sentAt, messageId],
+  )
+}
+
+/** Replaces the reuploads of the thread. They wait as failed rows for `updateReuploadsToSending`. */
+export async function updateReuploads(transaction: SqlExecutor, threadId: string, messages: readonly MessageContent[]) {
+  await transaction.runStatement(`DELETE FROM outbox_messages WHERE thread_id = ? AND ${IS_REUPLOAD}`, [threadId])
+  await insertRows(transaction, 'outbox_messages', messages.map(message => ({ ...message, audioRef: null, state: 'failed' })))
+}
+
+/** Queues the waiting reuploads of the open threads, and returns them. */
+export function updateReuploadsToSending(executor: SqlExecutor) {
+  return executor.listRows<{ id: string }>(
+    `UPDATE outbox_messages SET state = 'sending', failure_count = 0
+     WHERE state = 'failed' AND ${IS_REUPLOAD} AND thread_id IN (SELECT id FROM chat_threads WHERE is_open) RETURNING id`,
   )
 }
 

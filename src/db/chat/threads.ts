@@ -3,6 +3,7 @@ import type { SqlExecutor } from '@/db/database'
 import type { SqlRow } from '@/db/rows'
 import type { ChatThread } from '@/domain/chat/message'
 import { updateRow, upsertRows } from '@/db/rows'
+import { IS_REUPLOAD } from './messages'
 
 type ThreadHeader = Pick<Thread, 'id' | 'friendId' | 'friendName'>
 
@@ -16,7 +17,8 @@ const SELECT_THREADS = `
       (
         SELECT json_object(${PREVIEW_FIELDS}, 'state', state)
         FROM outbox_messages
-        WHERE thread_id = thread.id AND (state <> 'failed' OR sent_at >= coalesce((SELECT sent_at ${FROM_LAST_MESSAGE}), 0))
+        WHERE thread_id = thread.id AND NOT ${IS_REUPLOAD}
+          AND (state <> 'failed' OR sent_at >= coalesce((SELECT sent_at ${FROM_LAST_MESSAGE}), 0))
         ORDER BY position DESC LIMIT 1
       ),
       (SELECT json_object(${PREVIEW_FIELDS}, 'state', iif(is_own, 'sent', 'received')) ${FROM_LAST_MESSAGE})
@@ -56,10 +58,10 @@ export async function updateThreadNotified(executor: SqlExecutor, threadId: stri
   await executor.runStatement(sql, [threadId])
 }
 
-/** The server's sequence number and the ID of the thread's last downloaded message. Returns null for an unknown thread. */
+/** The server's sequence number and the `formatCursorKey` of the last downloaded message. Returns null for an unknown thread. */
 export function findCursor(executor: SqlExecutor, threadId: string) {
-  return executor.findRow<{ sequence: number, messageId: string | null }>(
-    'SELECT cursor_sequence AS sequence, cursor_message_id AS messageId FROM chat_threads WHERE id = ?',
+  return executor.findRow<{ sequence: number, key: string }>(
+    `SELECT cursor_sequence AS sequence, coalesce(cursor_message_id, '') AS key FROM chat_threads WHERE id = ?`,
     [threadId],
   )
 }

@@ -4,10 +4,12 @@ import type { ServiceContext } from '@/services/dependencies'
 import { CHAT_ENDPOINTS, messageSchema } from '@contracts/chat'
 import { intersection } from 'es-toolkit/array/intersection'
 import { insertMessages, listNewMessages } from '@/db/chat/messages'
-import { listAcknowledgedMessageIds, updateOutboxMessage } from '@/db/chat/outbox'
-import { deleteThreads, findCursor, updateCursorToStart, updateOpenThreads, upsertThreads } from '@/db/chat/threads'
+import { listAcknowledgedMessageIds, updateOutboxMessage, updateReuploadsToSending } from '@/db/chat/outbox'
+import { deleteThreads, findCursor, updateOpenThreads, upsertThreads } from '@/db/chat/threads'
+import { formatCursorKey } from '@/domain/chat/message'
 import { getSession } from '@/services/auth/session'
 import { runSync } from '@/services/sync/run-sync'
+import { recoverThread } from './lost-messages'
 import { getVoiceDirectory } from './voice-files'
 
 function storeMessages(context: ServiceContext, messages: readonly Message[]) {
@@ -19,15 +21,21 @@ async function isNewMessage(context: ServiceContext, message: Message): Promise<
   return (await listNewMessages(context.database, getSession(context).profile.userId, [message])).length > 0
 }
 
+/** Compares a prefix, because a key that version 1.1.0 or earlier stored holds only the ID. */
+function matchesCursorKey(cursorKey: string, messageId: string | null, sentAt: number | null): boolean {
+  return formatCursorKey(messageId, sentAt).startsWith(cursorKey)
+}
+
 /** Each page starts with the cursor's own message. A server that has another one there was restored from an older dump. */
 async function downloadMessages(context: ServiceContext, api: ApiClient, thread: Thread) {
   const cursor = await findCursor(context.database, thread.id)
-  if (!cursor || (cursor.sequence === thread.lastSequence && cursor.messageId === thread.lastMessageId))
+  const { lastSequence, lastMessageId, lastSentAt } = thread
+  if (!cursor || (cursor.sequence === lastSequence && matchesCursorKey(cursor.key, lastMessageId, lastSentAt)))
     return
   const afterSequence = Math.max(cursor.sequence - 1, 0)
   const messages = await api.callEndpoint(CHAT_ENDPOINTS.listMessages, { threadId: thread.id, afterSequence })
-  if (cursor.sequence > 0 && messages[0]?.id !== cursor.messageId) {
-    await updateCursorToStart(context.database, thread.id)
+  if (cursor.sequence > 0 && !(messages[0] && matchesCursorKey(cursor.key, messages[0].id, messages[0].sentAt))) {
+    await recoverThread(context, api, thread.id)
     await downloadMessages(context, api, thread)
   }
   else if (messages.some(message => message.sequence > cursor.sequence)) {
@@ -57,6 +65,8 @@ async function downloadThreads(context: ServiceContext, api: ApiClient) {
   for (const thread of [...threads, ...readOnlyThreads])
     await downloadMessages(context, api, thread)
   await resendMissingMessages(context, acknowledgedIds)
+  if ((await updateReuploadsToSending(context.database)).length > 0)
+    context.dataChanges.emit('outbox')
 }
 
 export function syncChat(context: ServiceContext) {

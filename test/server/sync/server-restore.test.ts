@@ -5,7 +5,7 @@ import type { SeededTrip } from '@test/support/trips'
 import { execFileSync } from 'node:child_process'
 import { createFriendship, signInTestUser } from '@dev/test-users'
 import { fetchTrip } from '@test/support/shared-trips'
-import { createSignedInContext, seedSession } from '@test/support/social'
+import { createSignedInContext, fetchMessages, seedSession, VOICE_BYTES } from '@test/support/social'
 import { sendText, setUpTestServer } from '@test/support/test-server'
 import { editExpense, inviteMember, readExpensesById, syncPhones } from '@test/support/trip-phones'
 import { seedExpense, seedTrip } from '@test/support/trips'
@@ -16,7 +16,7 @@ import { updateOutboxMessage } from '@/db/chat/outbox'
 import { findThread } from '@/db/chat/threads'
 import { listConflicts } from '@/db/trips/trip-conflicts'
 import { findTrip } from '@/db/trips/trips'
-import { queueTextMessage } from '@/services/chat/queue-message'
+import { queueTextMessage, queueVoiceMessage } from '@/services/chat/queue-message'
 import { syncChat } from '@/services/chat/sync-chat'
 import { deleteExpense } from '@/services/trips/edit-trip'
 import { joinTrip, leaveTrip } from '@/services/trips/share-trip'
@@ -110,6 +110,111 @@ describe('a chat, after the server was restored from an older dump', () => {
     await syncChat(chloeContext)
 
     expect(await findThread(chloeContext.database, threadId)).toMatchObject({ isOpen: false, lastMessage: { body: 'Lost' } })
+  })
+})
+
+describe('a sent message that a restore of the server has lost', () => {
+  function listMessages(context: TestContext, threadId = friends.threadId) {
+    return listMessagePage(context.database, threadId, null)
+  }
+
+  /** Connects the phone until it has stored the server's copy of each queued message. */
+  async function flushOutbox(context: TestContext) {
+    const stopSync = server.connectContext(context)
+    await waitFor(async () => expect(await context.database.listRows('SELECT id FROM outbox_messages')).toEqual([]))
+    stopSync()
+  }
+
+  async function sendFromPhone(context: TestContext, body: string, threadId = friends.threadId) {
+    await syncChat(context)
+    await queueTextMessage(context, { threadId, body })
+    await flushOutbox(context)
+  }
+
+  async function reconnectPhones(...contexts: TestContext[]) {
+    for (const context of contexts) {
+      await syncChat(context)
+      await flushOutbox(context)
+    }
+  }
+
+  /** Has the effect of a restore on the thread, and is faster. */
+  async function deleteMessagesAfter(sequence: number) {
+    const { queryRows } = server.getDatabase()
+    await queryRows('DELETE FROM media WHERE owner_id = $1', [friends.ben.userId])
+    await queryRows('DELETE FROM messages WHERE thread_id = $1 AND sequence > $2', [friends.threadId, sequence])
+    await queryRows('UPDATE threads SET last_sequence = $2 WHERE id = $1', [friends.threadId, sequence])
+  }
+
+  it('reaches a recipient who had not downloaded it', async () => {
+    await sendFromPhone(benContext, 'Old')
+    await sendFromPhone(benContext, 'Lost 1')
+    await sendFromPhone(benContext, 'Lost 2')
+    await deleteMessagesAfter(1)
+
+    await reconnectPhones(benContext, anaContext)
+
+    expect(await listMessages(anaContext)).toMatchObject([{ body: 'Lost 2' }, { body: 'Lost 1' }, { body: 'Old' }])
+  })
+
+  it('keeps its position and time on a phone that had downloaded it', async () => {
+    await sendFromPhone(anaContext, 'Question')
+    await sendFromPhone(benContext, 'Reply')
+    await syncChat(anaContext)
+    const expectedMessages = await listMessages(anaContext)
+    await deleteMessagesAfter(0)
+
+    await reconnectPhones(benContext, anaContext)
+
+    expect(await fetchMessages(friends.ana, friends.threadId)).toHaveLength(2)
+    expect(await listMessages(anaContext)).toEqual(expectedMessages)
+  })
+
+  it('hides no new message when it gets its former sequence number again', async () => {
+    await sendFromPhone(anaContext, 'Question')
+    await sendFromPhone(benContext, 'Reply')
+    await syncChat(anaContext)
+    await deleteMessagesAfter(0)
+    await sendText(await server.connectSocket(friends.ben), friends.threadId, 'New')
+
+    await reconnectPhones(benContext, anaContext)
+
+    expect(await listMessages(anaContext)).toMatchObject([{ body: 'New' }, { body: 'Reply' }, { body: 'Question' }])
+  })
+
+  it('is listed once while it is queued again', async () => {
+    await sendFromPhone(benContext, 'Lost')
+    await deleteMessagesAfter(0)
+
+    await syncChat(benContext)
+
+    expect(await listMessages(benContext)).toMatchObject([{ body: 'Lost', state: 'sent' }])
+  })
+
+  it('has its audio again for a recipient who had not played it', async () => {
+    await syncChat(benContext)
+    await queueVoiceMessage(benContext, { threadId: friends.threadId, bytes: VOICE_BYTES, durationSec: 5 })
+    await reconnectPhones(benContext, anaContext)
+    await deleteMessagesAfter(0)
+
+    await reconnectPhones(benContext, anaContext)
+
+    const [message] = await listMessages(anaContext)
+    expect(await friends.ana.api.downloadMedia('audio', message!.audioRef!)).toEqual(VOICE_BYTES)
+  })
+
+  it('reaches a recipient whose account was lost, once they are friends again', async () => {
+    const restoreServer = dumpServer()
+    const lostChloe = await server.createUser('Chloe')
+    await sendFromPhone(anaContext, 'Lost', await createFriendship(friends.ana, lostChloe))
+    await restoreServer()
+    const chloe = await signInTestUser(server.getSettings(), lostChloe)
+    const chloeContext = await createSignedInContext(server.getSettings(), chloe)
+    const threadId = await createFriendship(friends.ana, chloe)
+
+    await reconnectPhones(anaContext, chloeContext)
+
+    expect(await listMessages(chloeContext, threadId)).toMatchObject([{ body: 'Lost' }])
   })
 })
 
