@@ -22,7 +22,8 @@ const SHIELD_SERVICE = {
 const BOOT_RECEIVER = {
   '$': { 'android:name': 'app.daykeel.screentime.BootReceiver', 'android:exported': 'false' } as const,
   'intent-filter': [{
-    action: ['android.intent.action.BOOT_COMPLETED', 'android.intent.action.MY_PACKAGE_REPLACED'].map(createNamedElement),
+    action: ['BOOT_COMPLETED', 'MY_PACKAGE_REPLACED', 'TIME_SET']
+      .map(name => createNamedElement(`android.intent.action.${name}`)),
   }],
 }
 

@@ -1,8 +1,8 @@
+import type { createFakeClock } from './fake-clock'
 import type { TimeRange } from '@/domain/date'
 import type { UsageMeasurement } from '@/domain/focus/day-result'
 import type { PauseRequest } from '@/domain/focus/pause'
 import type { ShieldRule } from '@/domain/focus/shield-rule'
-import type { Clock } from '@/platform/clock'
 import type { KeyValueStore } from '@/platform/key-value-store'
 import type { AppPicker, InstalledApp, PauseOutcome } from '@/platform/screen-time'
 import { partition, sumBy } from 'es-toolkit'
@@ -20,12 +20,13 @@ const INSTALLED_APPS = [...SOCIAL_APP_NAMES, ...OTHER_APP_NAMES].map((name): Ins
   { id: name, name, iconUri: null, isSocial: SOCIAL_APP_NAMES.includes(name) }
 ))
 
-export function createFakeScreenTime(clock: Clock, keyValueStore: KeyValueStore) {
+export function createFakeScreenTime(clock: ReturnType<typeof createFakeClock>, keyValueStore: KeyValueStore) {
   const permission = createFakePermission(keyValueStore, 'screenTime')
   const rules = createStoredValue<ShieldRule[]>(keyValueStore, 'screenTime.rules', [])
   const usage = createStoredValue<UsageMeasurement[]>(keyValueStore, 'screenTime.usage', [])
   const gaps = createStoredValue<TimeRange[]>(keyValueStore, 'screenTime.gaps', [])
   const pauseRequest = createStoredValue<PauseRequest | null>(keyValueStore, 'screenTime.pauseRequest', null)
+  const clockAdjustmentMs = createStoredValue(keyValueStore, 'screenTime.clockAdjustmentMs', 0)
   const pauseOutcomes: PauseOutcome[] = []
   const listRulesOfApp = (appToken: string) => rules.getValue().filter(rule => rule.appTokens.includes(appToken))
 
@@ -49,6 +50,7 @@ export function createFakeScreenTime(clock: Clock, keyValueStore: KeyValueStore)
     },
     listUsage: async () => usage.getValue(),
     listEnforcementGaps: async () => gaps.getValue(),
+    getClockAdjustmentMs: async () => clockAdjustmentMs.getValue(),
     isPauseRefused: async () => false,
     async deleteData() {
       rules.setValue([])
@@ -62,6 +64,11 @@ export function createFakeScreenTime(clock: Clock, keyValueStore: KeyValueStore)
     listShieldRules: rules.getValue,
     setPauseRequest: pauseRequest.setValue,
     addEnforcementGap: (gap: TimeRange) => gaps.setValue([...gaps.getValue(), gap]),
+    /** Simulates setting the time in the system settings. `clock.setNow` alone simulates elapsed time. */
+    setSystemTime(now: number) {
+      clockAdjustmentMs.setValue(clockAdjustmentMs.getValue() + now - clock.getNow())
+      clock.setNow(now)
+    },
     /** Simulates opening an app. A shielded one leaves a pause request, which the app reads on its next foreground. */
     openApp(appToken: string) {
       if (isAppShielded(appToken))

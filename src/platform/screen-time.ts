@@ -56,6 +56,8 @@ export interface ScreenTime extends Permission {
   listUsage: () => Promise<UsageMeasurement[]>
   /** Periods in which the rules were not enforced, including one that is still going on. */
   listEnforcementGaps: () => Promise<TimeRange[]>
+  /** The sum of the changes to the system time, measured against the time since boot. Forward is positive. */
+  getClockAdjustmentMs: () => Promise<number>
   /** True after Android has refused both the pause screen and the overlay, until the pause screen opens again. */
   isPauseRefused: () => Promise<boolean>
   /** Removes the shields and everything that native code has stored. */

@@ -8,6 +8,7 @@ type SharedFunctionName
     | 'isSelectionValid'
     | 'listUsage'
     | 'listEnforcementGaps'
+    | 'getClockAdjustmentMs'
     | 'deleteData'
 
 /** Implemented in modules/screen-time. */
@@ -47,6 +48,7 @@ export function createNativeScreenTime(): ScreenTime {
     resolvePauseRequest: (request, outcome) => nativeModule.resolvePauseRequest(request.requestedAt, outcome),
     listUsage: () => nativeModule.listUsage(),
     listEnforcementGaps: () => nativeModule.listEnforcementGaps(),
+    getClockAdjustmentMs: () => nativeModule.getClockAdjustmentMs(),
     isPauseRefused: async () => !isIos && nativeModule.isPauseRefused(),
     deleteData: () => nativeModule.deleteData(),
   }

@@ -1,15 +1,15 @@
 import type { SqlExecutor } from '@/db/database'
 import type { LocalDate } from '@/domain/date'
 import type { AppGroup } from '@/domain/focus/app-group'
-import type { UsageReport } from '@/domain/focus/day-result'
+import type { ClockChange, UsageReport } from '@/domain/focus/day-result'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
-import { listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
+import { listAppGroupOverviews, listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
 import { deleteUnusedDaysAfter, listResultsBefore, listUsageDays, upsertTotalMinutes, upsertUsageDays } from '@/db/focus/usage-days'
-import { countDaysBetween, listDates, toLocalDate } from '@/domain/date'
+import { addDaysToDate, countDaysBetween, listDates, toLocalDate } from '@/domain/date'
 import { getUsageDay } from '@/domain/focus/app-group'
 import { computeStreaks, evaluateUsageDay } from '@/domain/focus/day-result'
-import { applyDueChange, revertFutureChanges } from '@/domain/focus/restriction-change'
+import { applyDueChange, planRestrictionChange, revertFutureChanges } from '@/domain/focus/restriction-change'
 import { clampUnlocks } from '@/domain/focus/unlock'
 
 // Native code keeps this many dates of use. A longer interval between two evaluations is treated as a clock error.
@@ -71,4 +71,16 @@ export async function evaluateUsageDates(transaction: SqlExecutor, report: Usage
     .filter(({ date }) => date === todayDate || storedGroups.some(group => date >= group.firstUnevaluatedDate))
   if (measurements.length > 0)
     await upsertTotalMinutes(transaction, measurements)
+}
+
+/** Starts every deferred edit tomorrow, also one that the changed clock has made due. Call it after `evaluateUsageDates`. */
+export async function rescheduleDeferredEdits(transaction: SqlExecutor, { expectedAt }: ClockChange, now: number) {
+  const lastUnaffectedDate = addDaysToDate(toLocalDate(expectedAt), -1)
+  for (const overview of await listAppGroupOverviews(transaction, toLocalDate(now))) {
+    const group = expectedAt < now ? revertFutureChanges(overview, lastUnaffectedDate) : overview
+    if (group.pendingChange) {
+      const change = planRestrictionChange(group.restriction, group.pendingChange.restriction, overview.today)
+      await updateAppGroup(transaction, { ...group, ...change })
+    }
+  }
 }

@@ -1,9 +1,10 @@
 import type { SqlExecutor } from '@/db/database'
-import type { UsageReport } from '@/domain/focus/day-result'
+import type { ClockChange, ClockReading, UsageReport } from '@/domain/focus/day-result'
 import type { ServiceContext } from '@/services/dependencies'
 import { Mutex } from 'async-mutex'
 import { listWorkoutBlockGroupIds } from '@/db/focus/app-groups'
-import { evaluateUsageDates } from './evaluate-usage-dates'
+import { compareClockReadings } from '@/domain/focus/day-result'
+import { evaluateUsageDates, rescheduleDeferredEdits } from './evaluate-usage-dates'
 import { resolveObsoletePauseRequest } from './pause'
 import { clearInvalidSelections } from './selections'
 import { applyShieldRules } from './shield-rules'
@@ -11,9 +12,18 @@ import { applyShieldRules } from './shield-rules'
 // Without it, rules that were read before an edit could be applied after the edit's own rules.
 const focusMutex = new Mutex()
 
-async function readUsageReport({ screenTime, clock }: ServiceContext): Promise<UsageReport> {
+const CLOCK_READING_KEY = 'focus-clock-reading'
+
+async function readClock({ screenTime, keyValueStore, clock }: ServiceContext) {
+  const adjustmentMs = await screenTime.getClockAdjustmentMs()
+  const now = clock.getNow()
+  const previous: ClockReading | null = JSON.parse(keyValueStore.getItem(CLOCK_READING_KEY) ?? 'null')
+  return compareClockReadings(previous ?? { readAt: now, adjustmentMs, offsetMs: 0 }, adjustmentMs, now)
+}
+
+async function readUsageReport({ screenTime, clock }: ServiceContext, clockChange: ClockChange | null): Promise<UsageReport> {
   const isGranted = await screenTime.getPermissionStatus() === 'granted'
-  const enforcementGaps = await screenTime.listEnforcementGaps()
+  const enforcementGaps = [...await screenTime.listEnforcementGaps(), ...clockChange?.enforcementGaps ?? []]
   const now = clock.getNow()
   return {
     measurements: await screenTime.listUsage(),
@@ -28,13 +38,17 @@ async function readUsageReport({ screenTime, clock }: ServiceContext): Promise<U
  */
 export function editFocus(context: ServiceContext, applyEdit: (transaction: SqlExecutor, now: number) => Promise<void>) {
   return focusMutex.runExclusive(async () => {
-    const report = await readUsageReport(context)
+    const { reading: clockReading, change: clockChange } = await readClock(context)
+    const report = await readUsageReport(context, clockChange)
     await context.database.runTransaction(async (transaction) => {
       const now = context.clock.getNow()
       await clearInvalidSelections(context, transaction)
       await evaluateUsageDates(transaction, report, now)
+      if (clockChange)
+        await rescheduleDeferredEdits(transaction, clockChange, now)
       await applyEdit(transaction, now)
     })
+    context.keyValueStore.setItem(CLOCK_READING_KEY, JSON.stringify(clockReading))
     try {
       await applyShieldRules(context)
       await resolveObsoletePauseRequest(context)
@@ -54,4 +68,10 @@ export function syncFocus(context: ServiceContext): Promise<void> {
 export async function syncWorkoutBlock(context: ServiceContext): Promise<void> {
   if ((await listWorkoutBlockGroupIds(context.database)).length > 0)
     await syncFocus(context)
+}
+
+/** Removes the shields, and everything that focus stores outside the database. */
+export async function deleteScreenTimeData({ screenTime, keyValueStore }: ServiceContext) {
+  await screenTime.deleteData()
+  keyValueStore.removeItem(CLOCK_READING_KEY)
 }

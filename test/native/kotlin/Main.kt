@@ -18,6 +18,7 @@ fun main() {
     testShieldVectors()
     testUsageMinutes()
     testForegroundPackage()
+    testShieldedPackage()
     testTotalUsage()
     testEnforcementGaps()
     testShieldAttempts()

@@ -81,6 +81,20 @@ fun testForegroundPackage() {
     expectEqual("is null after screen-off", findForegroundPackage(resume, createEvent(SCREEN_OFF, 2, "android")), null)
 }
 
+private fun findShieldedPackage(vararg events: UsageEvent): String? {
+    val tracker = ForegroundTracker()
+    events.forEach { tracker.addEvent(it) }
+    return tracker.findShieldedPackage("daykeel") { it in LIMITED_PACKAGES }
+}
+
+fun testShieldedPackage() {
+    val resume = createEvent(RESUMED, 1)
+    val mailResume = createEvent(RESUMED, 3, "mail")
+    expectEqual("is the limited app beside a later one in split screen", findShieldedPackage(resume, mailResume), "video")
+    expectEqual("is null once the limited app is paused", findShieldedPackage(resume, createEvent(PAUSED, 2), mailResume), null)
+    expectEqual("is null while the pause screen is in front", findShieldedPackage(resume, createEvent(RESUMED, 2, "daykeel")), null)
+}
+
 fun testTotalUsage() {
     val rules = listOf("first", "second").map { ShieldRule(it, listOf("video"), null, null, 0, 0) }
     val events = listOf(createEvent(RESUMED, 10), createEvent(PAUSED, 30))
