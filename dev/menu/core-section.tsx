@@ -1,5 +1,6 @@
 import type { DevSectionProps } from './dev-controls'
 import { loadSampleData } from '@dev/sample-data'
+import { loadDeviceSamples } from '@dev/sample-data/device'
 import { Button } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/date'
@@ -20,6 +21,7 @@ export function CoreSection({ fakes, onClose }: DevSectionProps) {
   const clockText = useClockValue(now => new Date(now).toLocaleString())
   const loadSampleDataMutation = useServiceMutation(async (context) => {
     await loadSampleData(context)
+    await loadDeviceSamples(context)
     context.dataChanges.emit('all')
   })
   return (

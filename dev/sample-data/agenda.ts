@@ -2,8 +2,21 @@ import type { EventValues } from '@/domain/agenda/event'
 import type { ServiceContext } from '@/services/dependencies'
 import { upsertEvents } from '@/db/agenda/events'
 import { createEventValues } from '@/domain/agenda/event-form'
-import { addDaysToDate } from '@/domain/date'
+import { addDaysToDate, getWeekRange } from '@/domain/date'
+import { splitSeries } from '@/services/agenda/event-occurrences'
 import { getTodayDate } from '@/services/calendar'
+
+/** A series on two weekdays whose time was changed with "This and following". */
+async function loadSplitSeries(context: ServiceContext) {
+  const { database, generateId } = context
+  const { startDate } = getWeekRange(getTodayDate(context), 1)
+  const splitDate = addDaysToDate(startDate, 7)
+  const details: Partial<EventValues> = { title: 'Choir', color: 'purple', frequency: 'weekly', weekdays: [1, 4] }
+  const event = { ...createEventValues(startDate, 17 * 60), ...details, id: generateId(), seriesId: null, excludedDates: [] }
+  const values = { ...createEventValues(splitDate, 18 * 60), ...details }
+  await upsertEvents(database, [event])
+  await splitSeries(database, { occurrence: { event, date: splitDate }, values, id: generateId() })
+}
 
 export async function loadAgendaSamples(context: ServiceContext) {
   const { database, generateId } = context
@@ -17,4 +30,5 @@ export async function loadAgendaSamples(context: ServiceContext) {
     { ...createEventValues(getDate(14), 0), title: 'Lisbon', color: 'yellow', isAllDay: true, endDate: getDate(16) },
   ]
   await upsertEvents(database, events.map(values => ({ ...values, id: generateId(), seriesId: null, excludedDates: [] })))
+  await loadSplitSeries(context)
 }

@@ -35,7 +35,12 @@ const SAMPLE_GROUPS: SampleGroup[] = [
   {
     name: 'Video',
     appTokens: ['YouTube', 'Netflix'],
-    limits: [createUsageLimit('minutes', 45), createUsageLimit('minutes', 60, [0, 6]), createUsageLimit('opens', 6)],
+    limits: [
+      createUsageLimit('minutes', 45),
+      createUsageLimit('minutes', 60, [0, 6]),
+      createUsageLimit('opens', 6),
+      { type: 'schedule', weekdays: [1, 2, 3, 4, 5], startMinute: 7 * 60, endMinute: 9 * 60 },
+    ],
     failedDaysAgo: 4,
   },
   {

@@ -8,6 +8,7 @@ import { addDaysToDate, getWeekday, MS_PER_MINUTE, toInstant } from '@/domain/da
 import { createRoutineItem } from '@/domain/gym/routine'
 import { getTodayDate } from '@/services/calendar'
 import { storeLoggedWorkouts } from '@/services/gym/logged-workouts'
+import { addStarterPlan } from '@/services/gym/starter-plans'
 import { addWorkoutPhotos } from '@/services/gym/workout-photos'
 import { createRandom } from './random'
 
@@ -78,4 +79,5 @@ export async function loadGymSamples(context: ServiceContext) {
     return storedIds
   })
   await addWorkoutPhotos(context, { workoutId: workoutIds.at(-1)!, sourceUris: [createSamplePhotoUri(2)] })
+  await addStarterPlan(context, 'noEquipment')
 }

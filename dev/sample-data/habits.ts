@@ -22,7 +22,7 @@ const SAMPLE_HABITS: (Partial<StoredHabit> & { logPercent: number })[] = [
     targetCount: 2,
     unit: 'l',
     step: 0.5,
-    reminderMinutes: [11 * 60, 17 * 60],
+    reminderMinutes: [9, 11, 13, 15, 17].map(hour => hour * 60),
     logPercent: 93,
   },
   { name: 'Train', icon: 'barbell', period: 'weekly', targetCount: 3, linkedActivity: 'workout', logPercent: 50 },

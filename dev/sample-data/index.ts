@@ -1,4 +1,5 @@
 import type { ServiceContext } from '@/services/dependencies'
+import { FIRST_STEPS } from '@/domain/dashboard/layout'
 import { runMaintenanceTasks } from '@/services/maintenance'
 import { loadAgendaSamples } from './agenda'
 import { loadAlbumsSamples } from './albums'
@@ -35,6 +36,6 @@ export async function loadSampleData(context: ServiceContext) {
   await loadNotesSamples(context)
   await loadAlbumsSamples(context)
   await loadTripsSamples(context)
-  context.settingsStore.setState({ firstSteps: [] })
+  context.settingsStore.setState({ firstSteps: [...FIRST_STEPS] })
   await runMaintenanceTasks(context)
 }

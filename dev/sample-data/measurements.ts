@@ -13,7 +13,8 @@ export async function loadMeasurementsSamples(context: ServiceContext) {
   await upsertMeasurements(database, dates.map((date, dayIndex): Measurement => (
     { id: generateId(), kind: 'weight', date, value: round(78 - dayIndex * 0.04 + random.getInteger(-4, 4) / 10, 1) }
   )))
-  await upsertMeasurements(database, dates.filter((_, dayIndex) => dayIndex % 14 === 0).map((date, index): Measurement => (
-    { id: generateId(), kind: 'waist', date, value: 86 - index * 0.5 }
-  )))
+  await upsertMeasurements(database, dates.filter((_, dayIndex) => dayIndex % 14 === 0).flatMap((date, index): Measurement[] => [
+    { id: generateId(), kind: 'waist', date, value: 86 - index * 0.5 },
+    { id: generateId(), kind: 'bodyFat', date, value: 19 - index * 0.5 },
+  ]))
 }

@@ -19,6 +19,7 @@ const SAMPLE_SUBJECTS = [
   { name: 'History', color: 'purple', creditWeight: 3, room: 'A4', weekdays: [1, 4], startHour: 13, gradeValues: [9] },
 ] as const
 
+const WEEK_BY_SUBJECT_NAME = { Algebra: null, Physics: 'A', History: 'B' } as const
 const PREP_TOPICS = ['Review the lecture notes', 'Redo the problem sets', 'Sit last year’s paper']
 
 async function loadCoursework(context: ServiceContext, subjectId: string, subjectIndex: number) {
@@ -63,7 +64,7 @@ export async function loadSchoolSamples(context: ServiceContext) {
       await upsertGrade(database, { id: generateId(), subjectId, examId: null, title, value, weight: 1 })
     }
     const startMinute = startHour * 60
-    const week = subject.name === 'Physics' ? 'A' as const : null
+    const week = WEEK_BY_SUBJECT_NAME[subject.name]
     slots.push(...weekdays.map(weekday => ({ subjectId, weekday, week, startMinute, endMinute: startMinute + 90, room })))
   }
   await updateTimetableSlots(database, { termId: DEFAULT_TERM_ID, slots })
