@@ -162,8 +162,17 @@ describe('a weekly series', () => {
   })
 })
 
+describe('the month view', () => {
+  it('selects today when it returns to the current month', async () => {
+    await renderApp(context, { name: 'Agenda' })
+    await pressButton('Next month')
+    await pressButton('Previous month')
+    expect(screen.getByRole('button', { name: 'Wednesday 13 January' })).toBeSelected()
+  })
+})
+
 describe('day timeline', () => {
-  it('places overlapping events side by side', async () => {
+  it('lays out overlapping events side by side', async () => {
     await seedEvent(context, { startDate: '2027-01-13' })
     await seedEvent(context, { startDate: '2027-01-13', title: 'Call', startMinute: 570 })
     await renderApp(context, { name: 'Agenda' })

@@ -2,7 +2,7 @@ import type { TestContext } from '@test/support/test-context'
 import { seedFinishedWorkout } from '@test/support/gym'
 import { pressButton, pressRole } from '@test/support/interactions'
 import { changeAppState, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { findLastWorkout } from '@/db/gym/history'
 
 let context: TestContext
@@ -25,6 +25,12 @@ describe('preferences', () => {
     await pressRole('radio', 'Dark')
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FFFFFF' })
+  })
+
+  it('toggles a switch by its label', async () => {
+    await fireEvent.press(screen.getByText('Keep the screen on during a workout'))
+
+    expect(screen.getByRole('switch', { name: 'Keep the screen on during a workout' })).not.toBeChecked()
   })
 
   it('shows a permission that was revoked in the background', async () => {

@@ -31,11 +31,12 @@ interface ChipGroupProps extends PropsWithChildren {
 const styles = StyleSheet.create({
   touchArea: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   pill: { minHeight: 36, paddingHorizontal: SPACING.md, borderRadius: RADIUS.pill },
-  compactTouchArea: { flexGrow: 1, minWidth: '14%', paddingHorizontal: 1 },
+  compactTouchArea: { flexGrow: 1, paddingHorizontal: 1 },
   compactPill: { paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1 },
   group: { rowGap: 0 },
-  compactGroup: { gap: 0 },
+  // The negative margin fits seven touch targets in a card on a screen of 360 points.
+  compactGroup: { gap: 0, marginHorizontal: -SPACING.sm },
   scroller: { flexGrow: 0, flexShrink: 0 },
 })
 

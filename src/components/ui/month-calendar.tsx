@@ -2,8 +2,8 @@ import type { LocalDate } from '@/domain/date'
 import { chunk } from 'es-toolkit/array/chunk'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { MIN_TOUCH_SIZE, RADIUS } from '@/config/tokens'
-import { addDaysToDate, getMonthRange, getWeekRange, listDates, listWeekdays } from '@/domain/date'
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/config/tokens'
+import { addDaysToDate, getMonthRange, getWeekRange, isDateInRange, listDates, listWeekdays } from '@/domain/date'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useWeekStartsOn } from '@/hooks/use-settings'
@@ -32,6 +32,7 @@ interface MonthCalendarProps {
   maxDate?: LocalDate
   /** Earlier dates are disabled. */
   minDate?: LocalDate
+  /** Receives today for the current month, and otherwise the nearest date of the month. */
   onChangeMonth: (monthDate: LocalDate) => void
   onSelectDate: (date: LocalDate) => void
 }
@@ -39,7 +40,8 @@ interface MonthCalendarProps {
 const MAX_DOT_COUNT = 4
 
 const styles = StyleSheet.create({
-  week: { gap: 0, marginVertical: 1 },
+  // The negative margin gives each day the width of a touch target in a card on a screen of 360 points.
+  week: { gap: 0, marginVertical: 1, marginHorizontal: -SPACING.sm },
   day: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', paddingTop: 3 },
   circle: { width: 36, height: 36, justifyContent: 'center', borderWidth: 2, borderRadius: RADIUS.pill },
   struckThrough: { textDecorationLine: 'line-through' },
@@ -98,6 +100,7 @@ function DayCell({ date, ...calendarProps }: MonthCalendarProps & { date: LocalD
 export function MonthCalendar(props: MonthCalendarProps) {
   const { t } = useTranslation()
   const { formatDate, formatWeekday } = useFormatters()
+  const todayDate = useTodayDate()
   const weekStartsOn = useWeekStartsOn()
   const { startDate, endDate } = getMonthRange(props.monthDate)
   const previousMonthDate = addDaysToDate(startDate, -1)
@@ -106,6 +109,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
     startDate: getWeekRange(startDate, weekStartsOn).startDate,
     endDate: getWeekRange(endDate, weekStartsOn).endDate,
   }), 7)
+  const changeMonth = (date: LocalDate) => props.onChangeMonth(isDateInRange(todayDate, getMonthRange(date)) ? todayDate : date)
 
   return (
     <View>
@@ -115,7 +119,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
           label={t('calendar.previousMonth')}
           isDisabled={isDateDisabled(previousMonthDate, props)}
           isRepeatable
-          onPress={() => props.onChangeMonth(previousMonthDate)}
+          onPress={() => changeMonth(previousMonthDate)}
         />
         <Text role="heading" variant="subheading" isCentered isFlexible>{formatDate(startDate, 'month')}</Text>
         <IconButton
@@ -123,7 +127,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
           label={t('calendar.nextMonth')}
           isDisabled={isDateDisabled(nextMonthDate, props)}
           isRepeatable
-          onPress={() => props.onChangeMonth(nextMonthDate)}
+          onPress={() => changeMonth(nextMonthDate)}
         />
       </Row>
       <Row aria-hidden style={styles.week}>

@@ -1,6 +1,8 @@
 import { Switch } from 'react-native'
 import { useTheme } from '@/hooks/use-theme'
 import { ListRow } from './list-row'
+import { StackingRow } from './stacking-row'
+import { Touchable } from './touchable'
 
 interface SwitchRowProps {
   label: string
@@ -9,6 +11,7 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void
 }
 
+/** The system's switch is smaller than a touch target, so its label toggles it too. Screen readers use the switch. */
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps) {
   const { colors } = useTheme()
   const control = (
@@ -17,8 +20,15 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
       value={value}
       thumbColor="white"
       trackColor={{ true: colors.success, false: colors.outline }}
+      style={{ alignSelf: 'center' }}
       onValueChange={onChange}
     />
   )
-  return <ListRow title={label} subtitle={description} trailing={control} />
+  return (
+    <StackingRow gap="md" justify="flex-end" trailing={control}>
+      <Touchable accessible={false} focusable={false} role="none" onPress={() => onChange(!value)}>
+        <ListRow title={label} subtitle={description} />
+      </Touchable>
+    </StackingRow>
+  )
 }
