@@ -1,4 +1,6 @@
+import { usePreventRemove } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { useAppNavigation } from './use-app-navigation'
 import { useDialogs } from './use-dialogs'
 
 /** The two confirmations that every area needs. Each resolves with true when the user agrees. */
@@ -20,4 +22,14 @@ export function useConfirmations() {
       isDestructive: true,
     }),
   }
+}
+
+/** Asks before the caller's screen is removed while it has unsaved input. */
+export function useDiscardConfirmation(hasUnsavedInput: boolean) {
+  const navigation = useAppNavigation()
+  const { confirmDiscard } = useConfirmations()
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    if (await confirmDiscard())
+      navigation.dispatch(data.action)
+  })
 }

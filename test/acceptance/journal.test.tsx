@@ -1,5 +1,6 @@
 import type { TestContext } from '@test/support/test-context'
 import type { JournalEntry } from '@/domain/journal/journal-entry'
+import { sqlProbe } from '@test/support/app-activity'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { seedJournalEntry } from '@test/support/journal'
 import { advanceClock, createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
@@ -41,11 +42,14 @@ describe('writing', () => {
     expect(screen.getByLabelText('Date')).toHaveDisplayValue('2027-01-14')
   })
 
-  it('requires a mood', async () => {
+  it.each([
+    { position: 'beside the field', message: 'Choose a mood.' },
+    { position: 'above Save', message: 'Check the marked fields.' },
+  ])('reports a missing mood $position', async ({ message }) => {
     await renderJournal()
     await pressButton('New entry')
     await pressButton('Save')
-    expect(screen.getByText('Choose a mood.')).toBeOnTheScreen()
+    expect(screen.getByText(message)).toBeOnTheScreen()
   })
 
   it('edits and backdates an entry', async () => {
@@ -71,6 +75,22 @@ describe('a draft', () => {
     await renderJournal()
     await pressRole('radio', 'Good')
     await fillField('Entry', 'Half a thought')
+  })
+
+  it('asks before it closes when the last change was not stored', async () => {
+    jest.spyOn(console, 'warn').mockImplementation()
+    sqlProbe.failurePattern = /INTO journal_drafts/
+    await fillField('Entry', 'A whole thought')
+    await pressButton('Back')
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen()
+  })
+
+  it('closes on Save after a change that was not stored', async () => {
+    jest.spyOn(console, 'warn').mockImplementation()
+    sqlProbe.failurePattern = /INTO journal_drafts/
+    await fillField('Entry', 'A whole thought')
+    await pressButton('Save')
+    expect(screen.getByRole('button', { name: /A whole thought/ })).toBeOnTheScreen()
   })
 
   it('survives a force-quit', async () => {

@@ -1,4 +1,5 @@
 import type { TestContext } from '@test/support/test-context'
+import { sqlProbe } from '@test/support/app-activity'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
@@ -78,6 +79,27 @@ describe('a note whose text is cleared', () => {
   })
 })
 
+describe('a note whose save has failed', () => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementation()
+    await pressButton(/^Packing/)
+    sqlProbe.failurePattern = /INTO notes/
+    await fillField('Text', 'Packing\nCharger')
+    sqlProbe.failurePattern = null
+  })
+
+  it('asks before it closes', async () => {
+    await pressButton('Back')
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen()
+  })
+
+  it('is stored by a retry', async () => {
+    await pressButton('Try again')
+    await pressButton('Back')
+    expect(screen.getByText('Charger')).toBeOnTheScreen()
+  })
+})
+
 describe('a checklist', () => {
   beforeEach(async () => {
     await pressButton(/^Packing/)
@@ -90,6 +112,12 @@ describe('a checklist', () => {
   it('shows its progress in the list', async () => {
     await pressButton('Back')
     expect(screen.getByText(/1 of 2 ticked/)).toBeOnTheScreen()
+  })
+
+  it('keeps an item that is typed but not added', async () => {
+    await fillField('Add an item', 'Socks')
+    await pressButton('Back')
+    expect(screen.getByText(/1 of 3 ticked/)).toBeOnTheScreen()
   })
 
   it('is sent as text with its boxes', async () => {

@@ -8,6 +8,7 @@ import { NoteChecklist } from '@/components/notes/note-checklist'
 import { PhotoStrip } from '@/components/photos/photo-strip'
 import { Button, IconButton } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
+import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
@@ -48,15 +49,44 @@ function NoteTextInput({ text, onChange }: { text: string, onChange: (text: stri
   )
 }
 
+function NoteActions({ note, isEmpty, changeNote, requestDeletion }: ReturnType<typeof useNoteEditor>) {
+  const { t } = useTranslation('notes')
+  const shareTextMutation = useShareTextMutation()
+  return (
+    <>
+      <IconButton
+        icon="share-outline"
+        label={t('actions.sendAsText')}
+        isDisabled={note.text.trim() === ''}
+        onPress={() => shareTextMutation.mutate(note.text)}
+      />
+      <IconButton
+        icon={note.isPinned ? 'bookmark' : 'bookmark-outline'}
+        color={note.isPinned ? 'accent' : 'text'}
+        label={t(note.isPinned ? 'unpin' : 'pin')}
+        onPress={() => changeNote({ isPinned: !note.isPinned })}
+      />
+      <IconButton
+        icon="trash-outline"
+        color="danger"
+        label={t('actions.delete')}
+        isDisabled={isEmpty}
+        onPress={requestDeletion}
+      />
+    </>
+  )
+}
+
 function NoteEditor({ storedNote }: { storedNote: NoteWithPhotos }) {
   const { t } = useTranslation('notes')
-  const { note, isEmpty, isAddingPhotos, changeNote, changeText, addPhotos, requestDeletion } = useNoteEditor(storedNote)
+  const editor = useNoteEditor(storedNote)
+  const { note, changeNote, changeText } = editor
   const deleteNotePhotoMutation = useDeleteNotePhotoMutation()
-  const shareTextMutation = useShareTextMutation()
   const [isChecklist, setIsChecklist] = useState(countChecklistItems(note.text).itemCount > 0)
   const remainingPhotoCount = MAX_NOTE_PHOTO_COUNT - storedNote.photos.length
-  const pickPhotos = usePhotoPicker(remainingPhotoCount, addPhotos)
+  const pickPhotos = usePhotoPicker(remainingPhotoCount, editor.addPhotos)
   const NoteBody = isChecklist ? NoteChecklist : NoteTextInput
+  const retryAction = { label: t('actions.retry'), onPress: editor.retrySave }
 
   function toggleChecklist() {
     if (!isChecklist)
@@ -67,29 +97,8 @@ function NoteEditor({ storedNote }: { storedNote: NoteWithPhotos }) {
   return (
     <Screen
       title={t(`kinds.${note.kind}`)}
-      actions={(
-        <>
-          <IconButton
-            icon="share-outline"
-            label={t('actions.sendAsText')}
-            isDisabled={note.text.trim() === ''}
-            onPress={() => shareTextMutation.mutate(note.text)}
-          />
-          <IconButton
-            icon={note.isPinned ? 'bookmark' : 'bookmark-outline'}
-            color={note.isPinned ? 'accent' : 'text'}
-            label={t(note.isPinned ? 'unpin' : 'pin')}
-            onPress={() => changeNote({ isPinned: !note.isPinned })}
-          />
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            label={t('actions.delete')}
-            isDisabled={isEmpty}
-            onPress={requestDeletion}
-          />
-        </>
-      )}
+      actions={<NoteActions {...editor} />}
+      footer={editor.isUnsaved && <Notice tone="danger" message={t('errors.unsaved')} action={retryAction} />}
     >
       <SegmentedControl
         label={t('kind')}
@@ -111,7 +120,7 @@ function NoteEditor({ storedNote }: { storedNote: NoteWithPhotos }) {
           variant="secondary"
           isCompact
           isDisabled={remainingPhotoCount <= 0}
-          isLoading={isAddingPhotos}
+          isLoading={editor.isAddingPhotos}
           onPress={pickPhotos}
         />
       </Row>

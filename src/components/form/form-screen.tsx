@@ -2,14 +2,15 @@ import type { FieldValues } from 'react-hook-form'
 import type { FormProps } from './submit-button'
 import type { ScreenLayoutProps } from '@/components/ui/screen'
 import type { RouteTarget } from '@/config/routes'
-import { StackActions, usePreventRemove } from '@react-navigation/native'
+import { StackActions } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useConfirmations } from '@/hooks/use-confirmations'
+import { useDiscardConfirmation } from '@/hooks/use-confirmations'
+import { ErrorSummary } from './error-summary'
 import { SubmitButton } from './submit-button'
 
 interface FormScreenProps<Values extends FieldValues, Output>
@@ -25,18 +26,14 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
   const { title, isScrollable, onDelete, savedTarget, children, ...formProps } = props
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const { confirmDiscard } = useConfirmations()
   const { isDirty } = useFormState({ control: props.form.control })
   const [isSaved, setIsSaved] = useState(false)
 
-  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
-    if (await confirmDiscard())
-      navigation.dispatch(data.action)
-  })
+  useDiscardConfirmation(isDirty && !isSaved)
 
   const leaveScreen = useEffectEvent(() =>
     savedTarget ? navigation.dispatch(StackActions.replace(savedTarget.name, savedTarget.params)) : navigation.goBack())
-  // An effect, so that `usePreventRemove` is released before the screen is removed.
+  // An effect, so that the confirmation is disabled before the screen is removed.
   useEffect(() => {
     if (isSaved)
       leaveScreen()
@@ -49,7 +46,12 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
       actions={onDelete && (
         <IconButton icon="trash-outline" color="danger" label={t('actions.delete')} onPress={onDelete} />
       )}
-      footer={<SubmitButton {...formProps} onSaved={() => setIsSaved(true)} />}
+      footer={(
+        <>
+          <ErrorSummary control={props.form.control} />
+          <SubmitButton {...formProps} onSaved={() => setIsSaved(true)} />
+        </>
+      )}
     >
       {children}
     </Screen>

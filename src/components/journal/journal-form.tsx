@@ -9,18 +9,21 @@ import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { DateField, TimeField } from '@/components/form/date-fields'
+import { ErrorSummary } from '@/components/form/error-summary'
 import { FieldLayout } from '@/components/form/field'
 import { SubmitButton } from '@/components/form/submit-button'
 import { TextField } from '@/components/form/text-field'
 import { PhotoStrip } from '@/components/photos/photo-strip'
 import { Button, IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
+import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { createJournalEntrySchema, MAX_JOURNAL_PHOTO_COUNT } from '@/domain/journal/journal-entry'
 import { useAddJournalPhotosMutation, useDeleteJournalEntryMutation, useDeleteJournalPhotoMutation, useDiscardJournalDraftMutation, useSaveJournalDraftMutation, useSaveJournalEntryMutation } from '@/hooks/queries/journal'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useAutosave } from '@/hooks/use-autosave'
 import { useTodayDate } from '@/hooks/use-clock'
-import { useConfirmations } from '@/hooks/use-confirmations'
+import { useConfirmations, useDiscardConfirmation } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useFormatters } from '@/hooks/use-formatters'
 import { usePhotoPicker } from '@/hooks/use-photo-picker'
@@ -64,27 +67,38 @@ function PhotosSection({ photos, getDraft }: { photos: Photo[], getDraft: () => 
   )
 }
 
-/** Every change is stored as a draft, so leaving the screen needs no confirmation. */
-export function JournalForm({ draft: { entryId, ...defaultValues }, photos, isDraftStored }: JournalEditorState) {
-  const { t } = useTranslation('journal')
-  const navigation = useAppNavigation()
-  const { confirmDelete, confirmDiscard } = useConfirmations()
-  const { formatDate } = useFormatters()
-  const todayDate = useTodayDate()
-  const { mutate: saveDraft } = useSaveJournalDraftMutation()
-  const discardJournalDraftMutation = useDiscardJournalDraftMutation()
-  const saveJournalEntryMutation = useSaveJournalEntryMutation()
-  const deleteJournalEntryMutation = useDeleteJournalEntryMutation()
+/** The form's state. Every change is stored as a draft. */
+function useDraftForm({ entryId, ...defaultValues }: JournalDraft) {
   const form = useForm({ resolver: zodResolver(createJournalEntrySchema(useFieldSchemas())), defaultValues })
-  const { control, subscribe } = form
+  const { saveValues, hasFailed } = useAutosave(useSaveJournalDraftMutation().mutate)
+  const { subscribe } = form
 
   useEffect(() => subscribe({
     formState: { values: true },
     callback: ({ values, type }) => {
       if (type === 'change')
-        saveDraft({ ...values, entryId })
+        saveValues({ ...values, entryId })
     },
-  }), [subscribe, saveDraft, entryId])
+  }), [subscribe, saveValues, entryId])
+
+  return { form, isUnsaved: hasFailed }
+}
+
+export function JournalForm({ draft, photos, isDraftStored }: JournalEditorState) {
+  const { entryId } = draft
+  const { t } = useTranslation('journal')
+  const navigation = useAppNavigation()
+  const { confirmDelete, confirmDiscard } = useConfirmations()
+  const { formatDate } = useFormatters()
+  const todayDate = useTodayDate()
+  const discardJournalDraftMutation = useDiscardJournalDraftMutation()
+  const saveJournalEntryMutation = useSaveJournalEntryMutation()
+  const deleteJournalEntryMutation = useDeleteJournalEntryMutation()
+  const { form, isUnsaved } = useDraftForm(draft)
+  const { control } = form
+  const isClosing = [saveJournalEntryMutation, discardJournalDraftMutation]
+    .some(({ isPending, isSuccess }) => isPending || isSuccess)
+  useDiscardConfirmation(isUnsaved && !isClosing)
 
   async function requestDiscard() {
     if (await confirmDiscard())
@@ -93,14 +107,14 @@ export function JournalForm({ draft: { entryId, ...defaultValues }, photos, isDr
 
   async function requestDeletion() {
     const message = photos.length > 0 ? t('deletePhotosMessage') : undefined
-    if (entryId !== null && await confirmDelete(t('entryOfDate', { date: formatDate(defaultValues.date) }), message))
+    if (entryId !== null && await confirmDelete(t('entryOfDate', { date: formatDate(draft.date) }), message))
       deleteJournalEntryMutation.mutate(entryId)
   }
 
   return (
     <Screen
       title={t(entryId === null ? 'new' : 'edit')}
-      subtitle={isDraftStored ? t('draft.saved') : undefined}
+      subtitle={isDraftStored && !isUnsaved ? t('draft.saved') : undefined}
       actions={(
         <>
           {isDraftStored && <Button label={t('draft.discard')} variant="ghost" isCompact onPress={requestDiscard} />}
@@ -110,11 +124,15 @@ export function JournalForm({ draft: { entryId, ...defaultValues }, photos, isDr
         </>
       )}
       footer={(
-        <SubmitButton
-          form={form}
-          onSubmit={values => saveJournalEntryMutation.mutateAsync({ ...values, entryId })}
-          onSaved={navigation.goBack}
-        />
+        <>
+          {isUnsaved && <Notice tone="danger" message={t('errors.unsaved')} />}
+          <ErrorSummary control={control} />
+          <SubmitButton
+            form={form}
+            onSubmit={values => saveJournalEntryMutation.mutateAsync({ ...values, entryId })}
+            onSaved={navigation.goBack}
+          />
+        </>
       )}
     >
       <Card>

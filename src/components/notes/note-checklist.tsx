@@ -8,33 +8,37 @@ import { QuickAddRow } from '@/components/ui/quick-add-row'
 import { Text } from '@/components/ui/text'
 import { appendChecklistItem, parseNoteLines, setLineChecked } from '@/domain/notes/checklist'
 import { MAX_NOTE_TEXT_LENGTH } from '@/domain/notes/note'
-/** A note's lines with tickable items, and a field that appends one. */
+/** A note's lines with tickable items, and a field that appends one. The note includes the item that is being typed. */
 export function NoteChecklist({ text, onChange }: { text: string, onChange: (text: string) => void }) {
   const { t } = useTranslation('notes')
-  const [itemText, setItemText] = useState('')
+  const [{ listText, itemText }, setTexts] = useState({ listText: text, itemText: '' })
 
-  function addItem() {
-    if (itemText.trim() !== '')
-      onChange(appendChecklistItem(text, itemText.trim()))
-    setItemText('')
+  function changeTexts(nextListText: string, nextItemText: string) {
+    setTexts({ listText: nextListText, itemText: nextItemText })
+    onChange(nextItemText.trim() === '' ? nextListText : appendChecklistItem(nextListText, nextItemText.trim()))
   }
 
   return (
     <Card>
       <Column gap="xs">
-        {parseNoteLines(text).map((line, lineIndex) => line.isChecked === null
+        {parseNoteLines(listText).map((line, lineIndex) => line.isChecked === null
           ? line.text !== '' && <Text key={lineIndex} variant={lineIndex === 0 ? 'bodyBold' : 'body'}>{line.text}</Text>
           : (
               <CheckRow
                 key={lineIndex}
                 title={line.text}
                 isChecked={line.isChecked}
-                onChange={isChecked => onChange(setLineChecked(text, lineIndex, isChecked))}
+                onChange={isChecked => changeTexts(setLineChecked(listText, lineIndex, isChecked), itemText)}
               />
             ))}
       </Column>
-      {text.length < MAX_NOTE_TEXT_LENGTH - 2 * MAX_NAME_LENGTH && (
-        <QuickAddRow label={t('newItem')} value={itemText} onChangeText={setItemText} onSubmit={addItem} />
+      {listText.length < MAX_NOTE_TEXT_LENGTH - 2 * MAX_NAME_LENGTH && (
+        <QuickAddRow
+          label={t('newItem')}
+          value={itemText}
+          onChangeText={nextItemText => changeTexts(listText, nextItemText)}
+          onSubmit={() => changeTexts(text, '')}
+        />
       )}
     </Card>
   )

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { splitNoteText } from '@/domain/notes/note'
 import { useAddNotePhotosMutation, useDeleteNoteMutation, useSaveNoteMutation } from '@/hooks/queries/notes'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useConfirmations } from '@/hooks/use-confirmations'
+import { useAutosave } from '@/hooks/use-autosave'
+import { useConfirmations, useDiscardConfirmation } from '@/hooks/use-confirmations'
 import { useServices } from '@/hooks/use-services'
 import { showUndoToast } from '@/lib/toast'
 /** Saves on every change. A note that is left without text and photos is deleted, with Undo, when its screen closes. */
@@ -21,12 +22,15 @@ export function useNoteEditor({ photos, ...storedNote }: NoteWithPhotos) {
   const [note, setNote] = useState<Note>(storedNote)
   const hasPhotos = photos.length > 0 || addNotePhotosMutation.isPending
   const isEmpty = ({ text }: Note) => text.trim() === '' && !hasPhotos
+  const autosave = useAutosave(saveNoteMutation.mutate)
+  const isUnsaved = autosave.hasFailed && !isEmpty(note)
+  useDiscardConfirmation(isUnsaved && !deleteNoteMutation.isPending && !deleteNoteMutation.isSuccess)
 
   function changeNote(changes: Partial<Note>) {
     const changedNote = { ...note, ...changes }
     setNote(changedNote)
     if (!isEmpty(changedNote))
-      saveNoteMutation.mutate(changedNote)
+      autosave.saveValues(changedNote)
   }
 
   function offerUndo(text: string) {
@@ -60,6 +64,8 @@ export function useNoteEditor({ photos, ...storedNote }: NoteWithPhotos) {
     note,
     isEmpty: isEmpty(note),
     isAddingPhotos: addNotePhotosMutation.isPending,
+    isUnsaved,
+    retrySave: () => autosave.saveValues(note),
     changeNote,
     changeText: (text: string) => text !== note.text && changeNote({ text, updatedAt: clock.getNow() }),
     addPhotos: (sourceUris: string[]) => addNotePhotosMutation.mutate({ note, sourceUris }),
