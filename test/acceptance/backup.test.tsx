@@ -1,5 +1,6 @@
 import type { TestContext } from '@test/support/test-context'
 import type { PickedDocument } from '@/platform/documents'
+import { seedTask } from '@test/support/agenda'
 import { createPopulatedContext, exportDocument, readFixtureDocument } from '@test/support/backup'
 import { seedFinishedWorkout } from '@test/support/gym'
 import { pressButton } from '@test/support/interactions'
@@ -14,6 +15,7 @@ beforeAll(async () => {
   sampleBackup = await exportDocument(await createPopulatedContext())
   const sourceContext = await createTestContext()
   await seedFinishedWorkout(sourceContext, { name: 'From the backup', daysAgo: 9, sets: [{ reps: 5 }] })
+  await seedTask(sourceContext)
   singleWorkoutBackup = await exportDocument(sourceContext)
 })
 beforeEach(async () => {
@@ -51,6 +53,12 @@ describe('the preview of a restore', () => {
     await previewDocument(readFixtureDocument('import/fitnotes.csv'))
 
     expect(await screen.findByText(/damaged, incomplete or not a zip file/)).toBeOnTheScreen()
+  })
+
+  it('counts the tasks', async () => {
+    await previewDocument(singleWorkoutBackup)
+
+    expect(await screen.findByLabelText('Tasks, 1')).toBeOnTheScreen()
   })
 
   it('shows the content of another backup that the user chooses', async () => {

@@ -95,6 +95,12 @@ describe('a second list', () => {
     expect(listItemLabels()).toEqual(['Apples'])
   })
 
+  it('says when a search of what was bought before has no match', async () => {
+    await pressButton('Bought before')
+    await fillField('Search items', 'Saffron')
+    expect(screen.getByRole('heading', { name: 'Nothing found' })).toBeOnTheScreen()
+  })
+
   it('returns to the first list when it is deleted', async () => {
     await pressButton('Options for Market')
     await pressButton('Delete list')

@@ -27,6 +27,16 @@ describe('the Tasks list', () => {
     expect(screen.getByRole('checkbox', { name: 'Call the landlord' })).toBeChecked()
   })
 
+  it('keeps a task done that is checked and then saved in its editor', async () => {
+    await seedTask(context, { title: 'Rent' })
+    await renderApp(context, { name: 'Tasks' })
+    await pressButton(/^Rent/)
+    await pressRole('checkbox', 'Done')
+    await pressButton('Save')
+    await pressRole('radio', 'Done')
+    expect(screen.getByRole('checkbox', { name: 'Rent' })).toBeChecked()
+  })
+
   it('gives a task a date, a time, a monthly repeat and a reminder', async () => {
     await seedTask(context, { title: 'Rent', dueDate: null })
     await renderApp(context, { name: 'Tasks' })

@@ -1,6 +1,7 @@
 import type { ScreenProps } from '@/config/routes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { SearchEmptyState } from '@/components/search/search-empty-state'
 import { Card } from '@/components/ui/card'
 import { CheckRow } from '@/components/ui/check-row'
 import { EmptyState } from '@/components/ui/empty-state'
@@ -36,7 +37,9 @@ export function PastItemsScreen({ route: { params: { list } } }: ScreenProps<'Pa
             />
           </Card>
         )}
-        emptyState={<EmptyState icon="time-outline" title={t('past.emptyTitle')} message={t('past.emptyMessage')} />}
+        emptyState={searchText.trim() === ''
+          ? <EmptyState icon="time-outline" title={t('past.emptyTitle')} message={t('past.emptyMessage')} />
+          : <SearchEmptyState searchText={searchText} />}
       />
     </Screen>
   )

@@ -10,13 +10,30 @@ import { DateField, TimeField } from '@/components/form/date-fields'
 import { FormScreen } from '@/components/form/form-screen'
 import { TextField } from '@/components/form/text-field'
 import { Card } from '@/components/ui/card'
+import { CheckRow } from '@/components/ui/check-row'
 import { QueryScreen } from '@/components/ui/query-state'
 import { DEFAULT_REMINDER_MINUTE } from '@/domain/reminders/reminder'
 import { applyTaskEdit, createTaskSchema, getTaskValues } from '@/domain/tasks/task-form'
-import { useDeleteTaskMutation, useTaskQuery, useUpdateTaskMutation } from '@/hooks/queries/tasks'
+import { useDeleteTaskMutation, useSetTaskDoneMutation, useTaskQuery, useUpdateTaskMutation } from '@/hooks/queries/tasks'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
+
+/** A check is stored at once, as it is in a list. */
+function DoneCard({ task }: { task: Task }) {
+  const { t } = useTranslation('tasks')
+  const setTaskDoneMutation = useSetTaskDoneMutation()
+  return (
+    <Card isList>
+      <CheckRow
+        title={t('form.isDone')}
+        isChecked={task.doneAt !== null}
+        isSelection
+        onChange={isDone => setTaskDoneMutation.mutate({ taskId: task.id, date: task.dueDate, isDone })}
+      />
+    </Card>
+  )
+}
 
 function TaskForm({ task, date }: { task: Task, date: LocalDate | null }) {
   const { t } = useTranslation('tasks')
@@ -53,6 +70,7 @@ function TaskForm({ task, date }: { task: Task, date: LocalDate | null }) {
           <ReminderLeadField control={control} name="reminderLeadMin" isAllDay={dueMinute === null} />
         </Card>
       )}
+      {task.frequency === null && <DoneCard task={task} />}
     </FormScreen>
   )
 }

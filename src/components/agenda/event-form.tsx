@@ -49,7 +49,13 @@ export function EventForm({ defaultValues, occurrence }: { defaultValues: EventV
         </FieldLayout>
       )}
       <Card>
-        <TextField control={control} name="title" label={t('form.title')} placeholder={t('form.titleExample')} />
+        <TextField
+          control={control}
+          name="title"
+          label={t('form.title')}
+          placeholder={t('form.titleExample')}
+          autoFocus={!occurrence}
+        />
         <Column gap="xs">
           <SwitchField control={control} name="isAllDay" label={t('allDay')} />
           <DateField control={control} name="startDate" label={t('form.startDate')} />
