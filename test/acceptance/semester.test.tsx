@@ -161,6 +161,19 @@ describe('study', () => {
     expect(screen.getByRole('heading', { name: 'Session complete' })).toBeOnTheScreen()
   })
 
+  it('offers to correct a stopwatch that ran to its limit', async () => {
+    await pressButton('Start studying')
+    await pressRole('radio', 'Stopwatch')
+    await pressButton('Start')
+    await advanceClock(context, 13 * 60 * MS_PER_MINUTE)
+
+    await pressButton('Edit session')
+    await fillField('Focus (minutes)', '45')
+    await pressButton('Save')
+
+    expect(screen.getByLabelText('Focus time: 45 min')).toBeOnTheScreen()
+  })
+
   it('plans a long break after every second round', async () => {
     await pressButton('Start studying')
     await pressButton('Long break, Never')

@@ -2,6 +2,7 @@ import type { StudySession } from '@/domain/study/study-session'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ExamCard } from '@/components/school/exam-card'
+import { ExpiredStopwatchNotice } from '@/components/study/expired-stopwatch-notice'
 import { StartStudyButton } from '@/components/study/start-study-button'
 import { StudyEntrySheet } from '@/components/study/study-entry-sheet'
 import { StudyHistoryRow } from '@/components/study/study-history-row'
@@ -15,13 +16,13 @@ import { SectionHeader } from '@/components/ui/section-header'
 import { SPACING } from '@/config/tokens'
 import { useExamsQuery } from '@/hooks/queries/school'
 import { useStudyHistoryQuery } from '@/hooks/queries/study'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useOpenTarget } from '@/hooks/use-app-navigation'
 
 const PREVIEW_EXAM_COUNT = 2
 
 function ExamPreparationSection() {
   const { t } = useTranslation('study')
-  const navigation = useAppNavigation()
+  const openTarget = useOpenTarget()
   const { data: exams = [] } = useExamsQuery('upcoming')
 
   if (exams.length === 0)
@@ -29,7 +30,7 @@ function ExamPreparationSection() {
   return (
     <>
       <SectionHeader title={t('examPreparation')}>
-        <Button label={t('actions.seeAll')} variant="ghost" isCompact onPress={() => navigation.navigate('School')} />
+        <Button label={t('actions.seeAll')} variant="ghost" isCompact onPress={() => openTarget({ name: 'School' })} />
       </SectionHeader>
       {exams.slice(0, PREVIEW_EXAM_COUNT).map(exam => <ExamCard key={exam.id} exam={exam} />)}
     </>
@@ -54,6 +55,7 @@ export function StudyScreen() {
         gap={SPACING.sm}
         header={(
           <>
+            <ExpiredStopwatchNotice />
             <StudyTargetCard />
             {hasHistory && <StudyProgressCard />}
             <ExamPreparationSection />

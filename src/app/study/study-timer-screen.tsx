@@ -2,6 +2,7 @@ import type { StudySession, StudySessionOverview } from '@/domain/study/study-se
 import { useTranslation } from 'react-i18next'
 import { AppBlockNotice } from '@/components/focus/app-block-notice'
 import { NotificationNotice } from '@/components/permissions/notification-notice'
+import { ExpiredStopwatchNotice } from '@/components/study/expired-stopwatch-notice'
 import { StudyProgressCard } from '@/components/study/study-progress-card'
 import { StudySummaryCard } from '@/components/study/study-summary-card'
 import { StudyTimerCard } from '@/components/study/study-timer-card'
@@ -81,6 +82,7 @@ function StudyTimerContent({ session }: { session: StudySessionOverview }) {
     // The key resets the scroll position, which would otherwise hide the summary.
     return (
       <Screen key="summary" title={title} footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
+        <ExpiredStopwatchNotice />
         <StudySummaryCard session={session} />
         <StudyProgressCard />
       </Screen>

@@ -72,6 +72,11 @@ export function isStudySessionActive({ state }: StudySession): boolean {
   return state === 'running' || state === 'paused'
 }
 
+/** True for a stopwatch that ran to `MAX_STOPWATCH_MS` and whose focus time was not corrected. */
+export function isStopwatchExpired({ mode, focusMs }: StudySession): boolean {
+  return mode === 'stopwatch' && focusMs === MAX_STOPWATCH_MS
+}
+
 export function createStudyPlanSchema({ requiredNumber }: FieldSchemas) {
   const roundsSchema = z.object({
     mode: z.literal('rounds'),
