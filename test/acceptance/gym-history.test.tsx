@@ -146,11 +146,12 @@ describe('exercise library', () => {
   })
 
   it('charts the estimated one-rep max', async () => {
+    await seedFinishedWorkout(context, { daysAgo: 9, sets: [{ weightKg: 60, reps: 10 }] })
     await renderApp(context, { name: 'ExerciseDetail', params: { exerciseId: BENCH_PRESS_ID } })
 
     await pressRole('radio', 'Estimated 1RM')
 
-    expect(screen.getByLabelText('Estimated 1RM, 11 Jan: 93.33')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Estimated 1RM, 4 Jan: 80, 11 Jan: 93.33')).toBeOnTheScreen()
   })
 
   it('lists the sets of each session in the history of an exercise', async () => {

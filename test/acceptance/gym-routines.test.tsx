@@ -69,12 +69,40 @@ describe('routines', () => {
       expect(screen.getAllByText('3 × Bench Press (Barbell)')).toHaveLength(2)
     })
 
+    it('refuses its name for a new routine', async () => {
+      await pressButton('New routine')
+      await fillField('Routine name', 'push day')
+      await pressButton('Save')
+
+      expect(screen.getByText('That name is already in use.')).toBeOnTheScreen()
+    })
+
+    it('resumes its active workout from its card', async () => {
+      await pressButton('Start Push day')
+      await pressButton('Back')
+
+      await pressButton('Resume Push day')
+
+      expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen()
+    })
+
     it('deletes it after a confirmation', async () => {
       await pressButton('Options for Push day')
       await pressButton('Delete')
       await pressButton('Delete')
 
       expect(screen.getByText('No routines yet')).toBeOnTheScreen()
+    })
+
+    it('confirms before a second workout discards ticked sets', async () => {
+      await pressButton('Start Push day')
+      await pressRole('checkbox', 'Bench Press (Barbell) set 1')
+      await pressButton('Back')
+
+      await pressButton('Start empty workout')
+      await pressButton('Discard it and start the new one')
+
+      expect(screen.getByText('Its sets, notes and photos will be deleted.')).toBeOnTheScreen()
     })
 
     it('asks before starting a second workout', async () => {

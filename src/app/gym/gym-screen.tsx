@@ -12,6 +12,7 @@ import { AREA_LINKS } from '@/config/area-links'
 import { findNextRoutine } from '@/domain/gym/routine-schedule'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
 import { useRoutinesQuery } from '@/hooks/queries/routines'
+import { useActiveWorkoutQuery } from '@/hooks/queries/workouts'
 import { useTodayDate } from '@/hooks/use-clock'
 
 function GymLinks() {
@@ -41,6 +42,7 @@ function GymLinks() {
 export function GymScreen() {
   const { t } = useTranslation('gym')
   const routinesQuery = useRoutinesQuery()
+  const activeRoutineId = useActiveWorkoutQuery().data?.routineId
   const startWorkout = useStartWorkout()
   const routines = routinesQuery.data ?? []
   const nextRoutine = findNextRoutine(routines, useTodayDate())
@@ -67,6 +69,7 @@ export function GymScreen() {
           <RoutineCard
             routine={routine}
             isNext={routine.id === nextRoutine?.id}
+            isActive={routine.id === activeRoutineId}
             onStart={() => startWorkout({ kind: 'routine', routineId: routine.id })}
           />
         )}

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { RECORD_KINDS } from '@/domain/gym/records'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
-import { useStartWorkout } from '@/hooks/gym/use-start-workout'
+import { useStartWorkoutMenu } from '@/hooks/gym/use-start-workout-menu'
 import { useRecordsQuery } from '@/hooks/queries/records'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 
@@ -44,7 +44,7 @@ function ExerciseRecordsCard({ exerciseId, records }: { exerciseId: string, reco
 
 export function RecordsScreen() {
   const { t } = useTranslation('gym')
-  const startWorkout = useStartWorkout()
+  const showStartWorkoutMenu = useStartWorkoutMenu()
   const { data: records, error } = useRecordsQuery()
   const groups = records && Object.entries(groupBy(records, record => record.exerciseId))
     .map(([id, exerciseRecords]) => ({ id, records: exerciseRecords }))
@@ -58,7 +58,7 @@ export function RecordsScreen() {
             icon="trophy-outline"
             title={t('records.emptyTitle')}
             message={t('records.emptyMessage')}
-            action={{ label: t('start.empty'), onPress: () => startWorkout({ kind: 'empty' }) }}
+            action={{ label: t('start.title'), onPress: showStartWorkoutMenu }}
           />
         )}
       />

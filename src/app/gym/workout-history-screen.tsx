@@ -6,13 +6,13 @@ import { IconButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
-import { useStartWorkout } from '@/hooks/gym/use-start-workout'
+import { useStartWorkoutMenu } from '@/hooks/gym/use-start-workout-menu'
 import { useFinishedWorkoutsQuery } from '@/hooks/queries/workouts'
 
 function WorkoutList() {
   const { t } = useTranslation('gym')
   const query = useFinishedWorkoutsQuery()
-  const startWorkout = useStartWorkout()
+  const showStartWorkoutMenu = useStartWorkoutMenu()
   return (
     <List
       query={query}
@@ -22,7 +22,7 @@ function WorkoutList() {
           icon="time-outline"
           title={t('history.emptyTitle')}
           message={t('history.emptyMessage')}
-          action={{ label: t('start.empty'), onPress: () => startWorkout({ kind: 'empty' }) }}
+          action={{ label: t('start.title'), onPress: showStartWorkoutMenu }}
         />
       )}
     />

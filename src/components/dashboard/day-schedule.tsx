@@ -12,7 +12,6 @@ import { collapseDayItems, findNextItem, isItemInProgress } from '@/domain/dashb
 import { getMinuteOfDay } from '@/domain/date'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
 import { useActiveWorkoutQuery } from '@/hooks/queries/workouts'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useClockValue } from '@/hooks/use-clock'
 import { useFontScale } from '@/hooks/use-font-scale'
 import { useTheme } from '@/hooks/use-theme'
@@ -27,7 +26,6 @@ const styles = StyleSheet.create({
 
 function StartRoutineButton({ routineId, name }: { routineId: string, name: string }) {
   const { t } = useTranslation('dashboard')
-  const navigation = useAppNavigation()
   const startWorkout = useStartWorkout()
   const isActive = useActiveWorkoutQuery().data?.routineId === routineId
   const label = t(isActive ? 'today.resume' : 'today.start')
@@ -36,7 +34,7 @@ function StartRoutineButton({ routineId, name }: { routineId: string, name: stri
       label={label}
       accessibilityLabel={`${label} ${name}`}
       isCompact
-      onPress={() => isActive ? navigation.navigate('ActiveWorkout') : startWorkout({ kind: 'routine', routineId })}
+      onPress={() => startWorkout({ kind: 'routine', routineId })}
     />
   )
 }

@@ -1,8 +1,11 @@
 import type { RoutineItem } from './routine'
 import type { FieldSchemas } from '@/domain/field-schemas'
+import type { Translate } from '@/domain/translate'
 import type { WeightUnit } from '@/domain/units'
 import { z } from 'zod'
+import { MAX_NAME_LENGTH } from '@/config/limits'
 import { weekdaySchema } from '@/domain/column-schemas'
+import { isSameName } from '@/domain/text'
 import { convertFromKg, convertToKg } from '@/domain/units'
 import { EQUIPMENT_TYPES, SET_METRIC_KINDS } from './exercise'
 import { WARM_UP_COUNT_RULE } from './routine'
@@ -11,8 +14,8 @@ import { REPS_RULE, REST_RULE, SET_COUNT_RULE } from './workout'
 /** In the user's weight unit. */
 const INCREMENT_RULE = { min: 0, max: 250 }
 
-export function createRoutineForm(fieldSchemas: FieldSchemas, weightUnit: WeightUnit) {
-  const { requiredText, requiredNumber, optionalNumber, formatNumberInput, t } = fieldSchemas
+export function createRoutineForm(fieldSchemas: FieldSchemas, weightUnit: WeightUnit, otherNames: readonly string[]) {
+  const { uniqueName, requiredNumber, optionalNumber, formatNumberInput, t } = fieldSchemas
   const toIncrement = (incrementKg: number | null) => incrementKg && convertFromKg(incrementKg, weightUnit)
 
   const itemSchema = z.object({
@@ -41,7 +44,7 @@ export function createRoutineForm(fieldSchemas: FieldSchemas, weightUnit: Weight
 
   return {
     schema: z.object({
-      name: requiredText(),
+      name: uniqueName(otherNames),
       weekdays: z.array(weekdaySchema),
       items: z.array(itemSchema).min(1, t('routine.itemsRequired', { ns: 'gym' })),
     }),
@@ -55,6 +58,16 @@ export function createRoutineForm(fieldSchemas: FieldSchemas, weightUnit: Weight
       warmUpRestSec: formatNumberInput(item.warmUpRestSec),
       restSec: formatNumberInput(item.restSec),
     }),
+  }
+}
+
+/** The first of "Name (copy)", "Name (copy 2)" and so on that `usedNames` lacks. */
+export function createCopyName(name: string, usedNames: readonly string[], t: Translate): string {
+  for (let copyNumber = 1; ; copyNumber++) {
+    const suffix = ` ${t('routine.copySuffix', { ns: 'gym', count: copyNumber })}`
+    const copyName = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix
+    if (!usedNames.some(usedName => isSameName(usedName, copyName)))
+      return copyName
   }
 }
 

@@ -25,8 +25,13 @@ export function useEndWorkout() {
   }
 
   async function requestDiscard(workout: Workout, reason: 'discard' | 'empty' = 'discard') {
-    const texts = { title: t(`finish.${reason}Title`), message: t(`finish.${reason}Message`), confirmLabel: t('finish.discard') }
-    if (await requestConfirmation({ ...texts, isDestructive: true }))
+    const isConfirmed = await requestConfirmation({
+      title: t(`finish.${reason}Title`),
+      message: t(`finish.${reason}Message`),
+      confirmLabel: t('finish.discard'),
+      isDestructive: true,
+    })
+    if (isConfirmed)
       discardWorkout(workout)
   }
 

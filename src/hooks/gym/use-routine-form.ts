@@ -2,6 +2,6 @@ import { createRoutineForm } from '@/domain/gym/routine-form'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
 import { useSetting } from '@/hooks/use-settings'
 
-export function useRoutineForm() {
-  return createRoutineForm(useFieldSchemas(), useSetting('weightUnit'))
+export function useRoutineForm(otherNames: readonly string[] = []) {
+  return createRoutineForm(useFieldSchemas(), useSetting('weightUnit'), otherNames)
 }

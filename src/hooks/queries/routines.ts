@@ -14,6 +14,10 @@ export function useRoutinesQuery() {
   return useDatabaseQuery(routineKeys.list, listRoutines)
 }
 
+export function useRoutineNames(): string[] {
+  return useRoutinesQuery().data?.map(routine => routine.name) ?? []
+}
+
 export function useRoutineQuery(routineId: string) {
   return useDatabaseQuery(routineKeys.detail(routineId), database => findRoutine(database, routineId))
 }

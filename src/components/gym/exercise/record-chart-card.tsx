@@ -32,12 +32,22 @@ function RecordChart({ kind, points, dateStyle }: RecordChartProps) {
   if (!firstPoint || !lastPoint)
     return <Text color="textSecondary" isCentered>{t(kind === 'oneRepMax' ? 'records.noEstimate' : 'records.noSessions')}</Text>
 
+  const headline = <Text variant="title" isTabular>{formatRecord(kind, lastPoint.value)}</Text>
+  if (points.length === 1) {
+    return (
+      <Column>
+        {headline}
+        <Text variant="small" color="textSecondary">{t('records.singleSession')}</Text>
+      </Column>
+    )
+  }
+
   const change = lastPoint.value - firstPoint.value
   const isWeight = kind !== 'maxReps' && kind !== 'maxDuration'
   return (
     <>
       <Column>
-        <Text variant="title" isTabular>{formatRecord(kind, lastPoint.value)}</Text>
+        {headline}
         <Text variant="small" color={change * getProgressSign(kind) > 0 ? 'success' : 'textSecondary'}>
           {t('records.change', {
             change: (change < 0 ? '−' : '+') + formatRecord(kind, Math.abs(change)),

@@ -9,7 +9,7 @@ import { listDoneExercises } from '@/domain/gym/workout'
 import { useRoutineUpdate } from '@/hooks/gym/use-routine-update'
 import { useStartWorkout } from '@/hooks/gym/use-start-workout'
 import { useWorkoutDeletion } from '@/hooks/gym/use-workout-deletion'
-import { useSaveRoutineMutation } from '@/hooks/queries/routines'
+import { useRoutineNames, useSaveRoutineMutation } from '@/hooks/queries/routines'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useServices } from '@/hooks/use-services'
@@ -23,6 +23,7 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
   const requestDeletion = useWorkoutDeletion(workout, t('history.deleteMessage'))
   const startWorkout = useStartWorkout()
   const saveRoutineMutation = useSaveRoutineMutation()
+  const routineNames = useRoutineNames()
   const workoutId = workout.id
   const routineUpdate = useRoutineUpdate(workout)
   const [openUpdate, setOpenUpdate] = useState<typeof routineUpdate>(null)
@@ -57,6 +58,7 @@ export function WorkoutMenuButton({ workout }: { workout: Workout }) {
           title={t('history.saveAsRoutine')}
           label={t('routine.name')}
           defaultName={workout.name}
+          otherNames={routineNames}
           onSubmit={name => saveRoutineMutation.mutateAsync({ id: generateId(), name, weekdays: [], items }, saveOptions)}
           onClose={() => setIsNaming(false)}
         />

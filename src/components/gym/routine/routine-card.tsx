@@ -7,25 +7,28 @@ import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
-import { MAX_NAME_LENGTH } from '@/config/limits'
 import { SPACING } from '@/config/tokens'
 import { listWeekdays, toLocalDate } from '@/domain/date'
+import { createCopyName } from '@/domain/gym/routine-form'
 import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
-import { useDeleteRoutineMutation, useSaveRoutineMutation } from '@/hooks/queries/routines'
+import { useDeleteRoutineMutation, useRoutineNames, useSaveRoutineMutation } from '@/hooks/queries/routines'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useServices } from '@/hooks/use-services'
 import { useWeekStartsOn } from '@/hooks/use-settings'
+import { i18n } from '@/lib/i18n'
 
 interface RoutineCardProps {
   routine: StoredRoutine
   isNext: boolean
+  /** The active workout was started from `routine`. */
+  isActive: boolean
   onStart: () => void
 }
 
-function RoutineStatus({ routine: { weekdays, lastDoneAt }, isNext }: Omit<RoutineCardProps, 'onStart'>) {
+function RoutineStatus({ routine: { weekdays, lastDoneAt }, isNext }: Pick<RoutineCardProps, 'routine' | 'isNext'>) {
   const { t } = useTranslation('gym')
   const { formatWeekday, formatRelativeDate } = useFormatters()
   const todayDate = useTodayDate()
@@ -50,18 +53,19 @@ function RoutineStatus({ routine: { weekdays, lastDoneAt }, isNext }: Omit<Routi
   )
 }
 
-export function RoutineCard({ routine, isNext, onStart }: RoutineCardProps) {
+export function RoutineCard({ routine, isNext, isActive, onStart }: RoutineCardProps) {
   const { t } = useTranslation('gym')
   const navigation = useAppNavigation()
   const { generateId } = useServices()
   const { showMenu } = useDialogs()
   const confirmDelete = useSubjectDeletionConfirmation(routine.id)
+  const routineNames = useRoutineNames()
   const saveRoutineMutation = useSaveRoutineMutation()
   const deleteRoutineMutation = useDeleteRoutineMutation()
   const { id: routineId, name } = routine
 
   function duplicateRoutine() {
-    saveRoutineMutation.mutate({ ...routine, id: generateId(), name: t('routine.copyName', { name }).slice(0, MAX_NAME_LENGTH) })
+    saveRoutineMutation.mutate({ ...routine, id: generateId(), name: createCopyName(name, routineNames, i18n.t) })
   }
 
   async function requestDeletion() {
@@ -93,8 +97,8 @@ export function RoutineCard({ routine, isNext, onStart }: RoutineCardProps) {
         <ExercisePreview exercises={routine.items.map(item => ({ name: item.exerciseName, setCount: item.setCount }))} />
       </Column>
       <Button
-        label={t('routine.start')}
-        accessibilityLabel={t('routine.startNamed', { name })}
+        label={t(isActive ? 'routine.resume' : 'routine.start')}
+        accessibilityLabel={t(isActive ? 'start.resume' : 'routine.startNamed', { name })}
         variant={isNext ? 'primary' : 'secondary'}
         onPress={onStart}
       />

@@ -1,0 +1,15 @@
+import { MAX_NAME_LENGTH } from '@/config/limits'
+import { i18n, setLanguage } from '@/lib/i18n'
+import { createCopyName } from './routine-form'
+
+beforeAll(() => setLanguage('en'))
+
+describe('createCopyName', () => {
+  it('numbers the copy when the first copy name is in use', () => {
+    expect(createCopyName('Push', ['Push', 'push (copy)'], i18n.t)).toBe('Push (copy 2)')
+  })
+
+  it('shortens a name of MAX_NAME_LENGTH to fit the suffix', () => {
+    expect(createCopyName('a'.repeat(MAX_NAME_LENGTH), [], i18n.t)).toBe(`${'a'.repeat(MAX_NAME_LENGTH - 7)} (copy)`)
+  })
+})
