@@ -37,6 +37,14 @@ describe('cards', () => {
     expect(screen.getAllByText(/^(?:6 months|8 days)$/)[0]).toHaveTextContent('6 months')
   })
 
+  it('describes the streak of an anti-habit as time without a relapse', async () => {
+    await seedHabit(context, { name: 'Vaping', kind: 'anti' })
+
+    await renderApp(context)
+
+    expect(screen.getByText('Vaping: no relapse')).toBeOnTheScreen()
+  })
+
   it('opens Focus from Streaks when an app group has the longest streak', async () => {
     await seedAppGroup(context, { streak: 8 })
     await renderApp(context)

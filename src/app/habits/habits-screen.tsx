@@ -13,7 +13,7 @@ import { TileGrid } from '@/components/ui/tile-grid'
 import { AREA_LINKS } from '@/config/area-links'
 import { SPACING } from '@/config/tokens'
 import { useHabitStatusesQuery } from '@/hooks/queries/habits'
-import { useAppNavigation } from '@/hooks/use-app-navigation'
+import { useAppNavigation, useOpenTarget } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useFormatters } from '@/hooks/use-formatters'
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
 
 function AreaLinks({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
+  const openTarget = useOpenTarget()
   const links = LINKED_AREAS.map(area => ({ ...AREA_LINKS[area], label: t(`areas.${area}`) }))
 
   if (!isCompact)
@@ -35,7 +35,7 @@ function AreaLinks({ isCompact }: { isCompact: boolean }) {
   return (
     <ChipGroup>
       {links.map(({ icon, label, target }) => (
-        <Chip key={label} icon={icon} label={label} isCompact onPress={() => navigation.navigate(target.name)} />
+        <Chip key={label} icon={icon} label={label} isCompact onPress={() => openTarget(target)} />
       ))}
     </ChipGroup>
   )

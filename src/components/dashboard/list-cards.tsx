@@ -6,6 +6,7 @@ import { ExamSummary } from '@/components/school/exam-card'
 import { ShoppingItemRow } from '@/components/shopping/shopping-item-row'
 import { QueryState } from '@/components/ui/query-state'
 import { Touchable } from '@/components/ui/touchable'
+import { MIN_TOUCH_SIZE } from '@/config/tokens'
 import { EVENING_START_MINUTE } from '@/domain/dashboard/day-schedule'
 import { getMinuteOfDay } from '@/domain/date'
 import { useHomeAgendaQuery } from '@/hooks/queries/dashboard'
@@ -46,7 +47,7 @@ export function ExamCard() {
     <DashboardCard type="exam">
       <QueryState query={query} emptyState={<CardMessage>{t('empty.exam')}</CardMessage>}>
         {exam => (
-          <Touchable onPress={() => navigation.navigate('ExamDetail', { examId: exam.id })}>
+          <Touchable style={{ minHeight: MIN_TOUCH_SIZE }} onPress={() => navigation.navigate('ExamDetail', { examId: exam.id })}>
             <ExamSummary exam={exam} />
           </Touchable>
         )}

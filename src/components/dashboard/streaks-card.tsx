@@ -80,6 +80,7 @@ function StreakList({ streaks }: { streaks: Streak[] }) {
 
 /** The longest current streaks of app groups and habits. */
 export function StreaksCard() {
+  const { t } = useTranslation('dashboard')
   const groupsQuery = useAppGroupsQuery()
   const habitsQuery = useHabitStatusesQuery()
   const groupStreaks = groupsQuery.data?.map(({ id, name, streak, recentDays }): Streak => ({
@@ -93,7 +94,7 @@ export function StreaksCard() {
   }))
   const habitStreaks = habitsQuery.data?.map((status): Streak => ({
     id: status.id,
-    name: status.habit.name,
+    name: status.habit.kind === 'anti' ? t('antiHabitStreak', { name: status.habit.name }) : status.habit.name,
     count: status.streak,
     period: status.habit.period,
     target: { name: 'HabitDetail', params: { habitId: status.id } },

@@ -21,7 +21,7 @@ interface ComparedMetricProps extends Comparison<number | null> {
 export function ComparedMetric(props: ComparedMetricProps) {
   const { title, baseline, current, previous, formatValue, formatDifference = formatValue, isLowerBetter } = props
   const { t } = useTranslation('review')
-  if (current === null || previous === null)
+  if (current === null || previous === null || (current === 0 && previous === 0))
     return <Metric title={title} value={current === null ? '—' : formatValue(current)} />
 
   const change = formatChange(current - previous, formatDifference)

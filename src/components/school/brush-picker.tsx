@@ -32,7 +32,7 @@ export function BrushPicker({ term, week, brush, onChange }: BrushPickerProps) {
     <>
       <Row style={{ minHeight: MIN_TOUCH_SIZE }}>
         <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.3} isFlexible>
-          {brush ? paintHint : t('timetable.chooseHint')}
+          {brush ? paintHint : t(subjects.length === 0 ? 'timetable.emptyHint' : 'timetable.chooseHint')}
         </Text>
         {brush && <Button label={t('actions.done')} isCompact onPress={() => onChange(null)} />}
       </Row>

@@ -27,6 +27,8 @@ function enqueueReachedGoal(context: ServiceContext, goalId: string) {
 /** Empties the queue of goals to announce, and returns those that are still complete. */
 export async function dequeueReachedGoals(context: ServiceContext): Promise<Goal[]> {
   const goalIds = listReachedGoalIds(context)
+  if (goalIds.length === 0)
+    return []
   context.keyValueStore.removeItem(REACHED_GOAL_IDS_KEY)
   const goals = await Promise.all(goalIds.map(goalId => findGoal(context.database, goalId)))
   return goals.filter(goal => goal !== null).filter(isGoalComplete)
