@@ -73,10 +73,10 @@ export async function loadFocusSamples(context: ServiceContext) {
       const group = createAppGroup({ id: groupId, name, phrase, restriction }, toInstant(range.startDate))
       await insertAppGroup(transaction, group)
       for (const date of listDates(range)) {
-        const use = date === addDaysToDate(todayDate, -failedDaysAgo)
+        const usage = date === addDaysToDate(todayDate, -failedDaysAgo)
           ? { opens: 7, minutes: 64, result: 'failed' as const }
           : { opens: random.getInteger(1, 4), minutes: random.getInteger(8, 38), result: null }
-        days.push({ groupId, date, exemptMinutes: 0, ...use })
+        days.push({ groupId, date, exemptMinutes: 0, ...usage })
       }
       if (hasChallenge)
         await upsertChallenge(transaction, { groupId, startDate: addDaysToDate(todayDate, -3) })

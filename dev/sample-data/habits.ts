@@ -12,7 +12,7 @@ import { createRandom } from './random'
 
 const HISTORY_DAY_COUNT = 120
 
-/** `logPercent` is the chance of each possible log. */
+/** `logPercent` is the probability of each possible log, in percent. */
 const SAMPLE_HABITS: (Partial<StoredHabit> & { logPercent: number })[] = [
   { name: 'Read 10 pages', color: 'purple', icon: 'book', reminderMinutes: [21 * 60], logPercent: 90 },
   {

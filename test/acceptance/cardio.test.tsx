@@ -90,7 +90,7 @@ describe('a timer that was left for 20 hours', () => {
     await advanceClock(context, 30 * MS_PER_MINUTE)
   })
 
-  it('reaches the health store with the time up to its pause', async () => {
+  it('is saved to the health store with the duration up to its pause', async () => {
     await pressButton('Pause')
     await advanceClock(context, 20 * MS_PER_HOUR)
 

@@ -131,7 +131,7 @@ describe('a routine with a range', () => {
     expect(screen.getAllByLabelText(/warm-up \d, Weight$/).map(input => input.props.value)).toEqual(['5', '70'])
   })
 
-  it('rests briefly after a planned warm-up set', async () => {
+  it('uses warmUpRestSec after a planned warm-up set', async () => {
     await seedActiveWorkout(context, [{ warmUpCount: 1, setCount: 1 }])
     await renderApp(context)
 

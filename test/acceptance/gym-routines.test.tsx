@@ -28,7 +28,7 @@ describe('routines', () => {
     expect(await screen.findByLabelText('Squat (Barbell) set 5, Reps')).toHaveDisplayValue('4')
   })
 
-  it('names what is missing from an empty routine', async () => {
+  it('shows a validation error for the empty name and the empty item list', async () => {
     await renderApp(context, { name: 'RoutineEditor' })
 
     await pressButton('Save')

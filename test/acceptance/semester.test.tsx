@@ -79,7 +79,7 @@ describe('the timetable', () => {
 })
 
 describe('grades', () => {
-  it('takes a mark of 68 after the user chooses to convert the stored grades', async () => {
+  it('accepts a grade of 68 after the user chooses to convert the stored grades', async () => {
     await seedGrade(context, mathsId, 8, 1)
     await openGrades()
     await pressButton('Grade scale, 0–10')
@@ -117,7 +117,7 @@ describe('grades', () => {
     expect(screen.getByLabelText('Credit-weighted: 7.00')).toBeOnTheScreen()
   })
 
-  it('says what a target needs on the remaining exams', async () => {
+  it('shows the required average of the remaining exams', async () => {
     await seedGrade(context, mathsId, 8, 30)
     await seedExam(context, mathsId, { weight: 50 })
     await renderApp(context, { name: 'Subjects' })
@@ -127,7 +127,7 @@ describe('grades', () => {
     expect(screen.getByText(/You need 6\.4 on the rest/)).toBeOnTheScreen()
   })
 
-  it('turns a marked exam into a grade with its weight', async () => {
+  it('creates the grade of an exam with the exam’s weight', async () => {
     await seedGrade(context, mathsId, 5, 1)
     await renderApp(context, { name: 'School' })
     await pressButton('New exam')

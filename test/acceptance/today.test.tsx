@@ -150,7 +150,7 @@ describe('the suggestion of the pause screen', () => {
     await changeAppState('active')
   }
 
-  it('opens an exam that is near', async () => {
+  it('opens an exam that starts within three days', async () => {
     await seedExam(context, await seedSubject(context, { name: 'Algebra' }), { startsAt: toInstant('2027-01-16', 9 * 60) })
     await openPause()
 

@@ -51,7 +51,7 @@ export function GymScreen() {
     <Screen title={t('areas.gym')} isScrollable={false}>
       <List
         query={routinesQuery}
-        // A plan is added from far down the list, and its routines appear at the top.
+        // Resets the scroll offset when routines replace the starter plans.
         scrollResetKey={routines.length === 0 ? 'plans' : 'routines'}
         header={(
           <>

@@ -94,7 +94,7 @@ function MoodQuestion() {
   )
 }
 
-/** Timed items come first, because they say when the day starts. */
+/** Timed items sort first, so that the earliest start is within `MAX_TOMORROW_COUNT`. */
 function TomorrowPreview({ items }: { items: AgendaItem[] }) {
   const { t } = useTranslation('dashboard')
   const orderedItems = [...items.filter(item => item.time), ...items.filter(item => !item.time)]

@@ -15,7 +15,7 @@ import { useServices } from '@/hooks/use-services'
 
 type FormKind = 'task' | 'shoppingItem' | 'weight' | 'expense'
 
-/** Asks what to add, then becomes the sheet for it or opens its editor. */
+/** Lists the record kinds, then renders the form sheet of the selected one or navigates to its editor. */
 export function QuickAddSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('dashboard')
   const { generateId } = useServices()

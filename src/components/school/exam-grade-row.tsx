@@ -8,7 +8,7 @@ import { useTermQuery } from '@/hooks/queries/terms'
 import { useGradeFormatters } from '@/hooks/school/use-grade-formatters'
 import { GradeSheet } from './grade-sheet'
 
-/** Enters or shows the grade that an exam becomes. */
+/** Creates or shows the grade that is linked to an exam. */
 export function ExamGradeRow({ exam }: { exam: ExamOverview }) {
   const { id: examId, subjectId, title, weight } = exam
   const { t } = useTranslation('school')

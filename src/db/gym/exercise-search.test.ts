@@ -69,23 +69,23 @@ describe('listMatchingExercises', () => {
   })
 
   it('has the lift in the first three results for 99% of the one-letter edits of the 50 most common names', async () => {
-    // Most edits of a name lead to the same statement.
+    // Most edits of a name produce the same SQL statement.
     const listRows = memoize(
       ([sql, params]: Parameters<Database['listRows']>) => context.database.listRows<never>(sql, params),
       { getCacheKey: statement => statement.join() },
     )
     const database: Database = { ...context.database, listRows: (...statement) => listRows(statement) }
-    const misses: string[] = []
+    const failedQueries: string[] = []
     let searchCount = 0
     for (const [shortName, lifts] of Object.entries(groupBy(catalogue.slice(0, 50), ({ name }) => name.replace(/ \(.*/, '')))) {
       for (const searchText of uniq(listOneLetterEdits(shortName.toLowerCase()))) {
         const firstNames = (await searchNames({ ...context, database }, { searchText })).slice(0, 3)
-        misses.push(...lifts.filter(lift => !firstNames.includes(lift.name)).map(lift => `${searchText}: ${lift.name}`))
+        failedQueries.push(...lifts.filter(lift => !firstNames.includes(lift.name)).map(lift => `${searchText}: ${lift.name}`))
         searchCount += lifts.length
       }
     }
 
-    expect(misses.length / searchCount).toBeLessThanOrEqual(0.01)
+    expect(failedQueries.length / searchCount).toBeLessThanOrEqual(0.01)
   })
 
   it.each([

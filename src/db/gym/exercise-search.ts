@@ -27,7 +27,7 @@ function buildWordCondition(column: string, { tokens, corrections, muscles }: Se
     joinConditions('AND', texts.map(text => buildContainsCondition(column, text)))))
 }
 
-/** True when some reading of `terms` is a whole name or alias. */
+/** True when a combination of the tokens and corrections of `terms` equals a name or an alias. */
 function buildExactCondition(terms: readonly SearchTerm[]): SqlCondition {
   let readings: string[][] = [[]]
   for (const { tokens, corrections } of terms) {

@@ -9,7 +9,7 @@ const SUMMARY_COLUMNS = `
   best_set_kg AS bestSet, volume_kg AS bestSession, max_reps AS maxReps, max_duration_sec AS maxDuration,
   one_rep_max_kg AS oneRepMax, min_assistance_kg AS minAssistance`
 
-// The Epley formula overestimates longer sets.
+// The Epley formula overestimates the one-rep max at higher rep counts.
 const MAX_ESTIMATE_REPS = 12
 
 /**

@@ -35,7 +35,7 @@ describe('the grade totals of a subject', () => {
   })
 })
 
-describe('a marked exam', () => {
+describe('a graded exam', () => {
   let examId: string
   beforeEach(async () => {
     examId = await seedExam(context, grade.subjectId, { weight: 2 })

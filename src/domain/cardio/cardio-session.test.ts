@@ -29,7 +29,7 @@ describe('finishSession', () => {
     expect(finishSession({ ...ACTIVE_SESSION, resumedAt: null }, STARTED_AT + 20 * MS_PER_HOUR).endedAt).toBe(STARTED_AT + 60_000)
   })
 
-  it('limits a forgotten segment to 24 hours', () => {
+  it('clamps the duration of a running segment to 24 hours', () => {
     expect(finishSession(ACTIVE_SESSION, STARTED_AT + 100 * MS_PER_HOUR))
       .toMatchObject({ endedAt: STARTED_AT + 24 * MS_PER_HOUR, segments: [{ durationSec: 86_400 }] })
   })

@@ -7,10 +7,10 @@ export type Pace
   = | { kind: 'speed', unitsPerHour: number }
     | { kind: 'split', durationSec: number, distanceLabel: string }
 
-// These sports quote pace over a fixed distance, whatever the distance unit.
+// The pace of these cardio types uses a fixed distance, independent of the distance unit.
 const SPLIT_DISTANCES_M: Partial<Record<CardioType, number>> = { rowing: 500, swimming: 100 }
 
-/** The pace over the segments that have a distance, as their sport quotes it. null when they differ in type. */
+/** The pace over the segments that have a distance, in the unit of their type. null when they differ in type. */
 export function computePace(segments: readonly CardioSegment[], distanceUnit: DistanceUnit): Pace | null {
   const measuredSegments = segments.filter(segment => segment.distanceM)
   const { durationSec, distanceM } = computeTotals(measuredSegments)

@@ -14,7 +14,7 @@ export function isItemInProgress({ time }: AgendaItem, minuteOfDay: number): boo
   return time !== null && time.startMinute <= minuteOfDay && minuteOfDay < time.endMinute
 }
 
-/** Shortens a long day by the items that are over and the later untimed tasks and assignments. Timed ones always remain. */
+/** Above `MAX_UNCOLLAPSED_COUNT` items, omits ended ones without a `checkTarget`, and the later untimed ones with one. */
 export function collapseDayItems(items: readonly AgendaItem[], minuteOfDay: number): readonly AgendaItem[] {
   if (items.length <= MAX_UNCOLLAPSED_COUNT)
     return items

@@ -55,7 +55,7 @@ export function isGoalNewlyComplete(previousGoal: GoalAmounts, goal: GoalAmounts
   return isGoalComplete(goal) && !isGoalComplete(previousGoal)
 }
 
-/** The covered part of the way from `startValue` to `target`, 0 to 1. */
+/** `progress` as a fraction of the range from `startValue` to `target`, clamped to 0 to 1. */
 export function computeGoalFraction({ startValue, target, progress }: GoalAmounts): number {
   return target === startValue ? 0 : clamp((progress - startValue) / (target - startValue), 0, 1)
 }

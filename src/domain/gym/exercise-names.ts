@@ -37,7 +37,7 @@ const CANONICAL_WORDS = new Map(Object.entries({
 
 export const SPELLING_VARIANTS = [...CANONICAL_WORDS.keys()]
 
-/** Spanish words that people leave out, as in "press banca". */
+/** Spanish stop words, which a query can omit, as in "press banca". */
 const STOP_WORDS = new Set(['al', 'con', 'de', 'del', 'el', 'en', 'la', 'las', 'los'])
 
 /** Spanish plurals such as "elevaciones", "talones" and "laterales". */

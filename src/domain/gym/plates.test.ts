@@ -9,7 +9,7 @@ describe('computePlateLoading', () => {
     expect(computePlateLoading(100, 20, [25, 20])).toEqual({ plates: [20, 20], remainder: 0 })
   })
 
-  it('reports the weight that no plate makes up', () => {
+  it('reports the remainder below the lightest plate', () => {
     expect(computePlateLoading(137, 45, PLATE_WEIGHTS.lb)).toEqual({ plates: [45], remainder: 2 })
   })
 

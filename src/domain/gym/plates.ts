@@ -13,7 +13,7 @@ export const PLATE_WEIGHTS: Record<WeightUnit, readonly number[]> = {
 interface PlateLoading {
   /** The plates for one side, heaviest first. */
   plates: number[]
-  /** The part of the total that the plates do not make up; negative when the bar alone is heavier. */
+  /** The total weight minus the bar and the plates; negative when the bar alone is heavier. */
   remainder: number
 }
 

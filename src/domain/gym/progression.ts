@@ -25,7 +25,7 @@ export function getDefaultIncrementKg(equipment: Equipment, weightUnit: WeightUn
   return convertToKg(getDefaultIncrement(equipment, weightUnit), weightUnit)
 }
 
-/** A skipped set has not reached it. A drop set has no rep target. */
+/** False when `workingSets` has fewer than `setCount` sets. Drop sets are exempt from `maxReps`. */
 function hasReachedRangeTop({ setCount, maxReps, setMetricKind }: RoutineItem, workingSets: readonly SetValues[]): boolean {
   const targetSets = workingSets.filter(set => set.setType !== 'drop')
   return maxReps !== null

@@ -38,7 +38,7 @@ describe('a workout that skipped a set of bench press and the plank', () => {
       .toEqual([SQUAT_ID, 'plank', BENCH_PRESS_ID])
   })
 
-  it('passes a new superset on', () => {
+  it('applies a new superset to the routine', () => {
     const exercises = workout.exercises.map(exercise => ({ ...exercise, supersetId: 'pair' }))
 
     expect(applyDefaultChanges(exercises).map(item => item.supersetId)).toEqual(['pair', null, 'pair'])

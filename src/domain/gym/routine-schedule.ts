@@ -1,8 +1,7 @@
 import type { StoredRoutine } from './routine'
 import type { AgendaItem } from '@/domain/agenda/agenda-item'
 import type { LocalDate } from '@/domain/date'
-import { range } from 'es-toolkit/math/range'
-import { addDaysToDate, getWeekday, toLocalDate } from '@/domain/date'
+import { addDaysToDate, getWeekday, listDates, toLocalDate } from '@/domain/date'
 
 export function listScheduledRoutines(routines: readonly StoredRoutine[], date: LocalDate): StoredRoutine[] {
   const weekday = getWeekday(date)
@@ -27,7 +26,8 @@ export function findNextRoutine(routines: readonly StoredRoutine[], todayDate: L
   const rotation = routines.filter(routine => routine.weekdays.length === 0)
   if (lastRoutine && rotation.includes(lastRoutine))
     return rotation[(rotation.indexOf(lastRoutine) + 1) % rotation.length]
-  return range(1, 8).flatMap(dayOffset => listScheduledRoutines(routines, addDaysToDate(todayDate, dayOffset)))[0] ?? routines[0]
+  const nextDates = listDates({ startDate: addDaysToDate(todayDate, 1), endDate: addDaysToDate(todayDate, 7) })
+  return nextDates.flatMap(date => listScheduledRoutines(routines, date))[0] ?? routines[0]
 }
 
 /** The next routine when it has no weekdays, so that no agenda lists it. undefined once a routine was done on `todayDate`. */

@@ -36,7 +36,7 @@ function addPeriod(totals: HabitTotals, { habit }: HabitHistory, { span, outcome
   convertStreak(totals, period)
   if (outcome === 'skipped')
     return
-  // The day after a relapse is one day since it.
+  // The streak is 1 on the day after a relapse.
   const resetStreak = habit.kind === 'anti' ? 1 : 0
   totals.streak = outcome === 'met' ? totals.streak + 1 : resetStreak
   totals.metCount += Number(outcome === 'met')

@@ -2,7 +2,7 @@ import type { GradeScale } from './grade-scale'
 import { PRESET_SCALES } from './grade-scale'
 import { computeTargetStatus } from './grade-target'
 
-/** One grade with weight 30, and exams with weight 50 to come. */
+/** One grade with weight 30, and a `remainingWeight` of 50. */
 function createTotals(value: number, remainingWeight = 50) {
   return { creditWeight: 1, weightedValueSum: value * 30, weightSum: 30, remainingWeight }
 }

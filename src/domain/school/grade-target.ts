@@ -17,7 +17,7 @@ function roundRequiredValue(value: number, { kind, isLowerBetter }: GradeScale):
   return (isLowerBetter ? Math.floor(hundredths) : Math.ceil(hundredths)) / 100
 }
 
-/** Computes the average that the unmarked exams need, so that the subject's average reaches `targetValue`. */
+/** Computes the average that the ungraded exams need, so that the subject's average reaches `targetValue`. */
 export function computeTargetStatus(totals: TargetTotals, targetValue: number, scale: GradeScale): TargetStatus {
   const { weightedValueSum, weightSum, remainingWeight } = totals
   if (remainingWeight === 0) {

@@ -7,7 +7,7 @@ export const WEIGHT_RULE = { min: 0.01, max: 1000 }
 export interface Grade {
   id: string
   subjectId: string
-  /** The exam that this grade marks. The two have the same subject and weight. */
+  /** The linked exam. The two have the same subject and weight. */
   examId: string | null
   title: string
   /** On the grade scale of the subject's term. */

@@ -28,7 +28,7 @@ export interface Exam {
   startsAt: number
   durationMin: number | null
   room: string
-  /** The weight of the grade that the exam becomes. */
+  /** The weight of the exam's linked grade. */
   weight: number | null
   reminderLeadMin: number | null
 }

@@ -10,7 +10,7 @@ export const ROUND_COUNT_RULE = { min: 1, max: 12, isInteger: true }
 export const LONG_BREAK_INTERVALS = [2, 3, 4, 5, 6]
 export const LONG_BREAK_MINUTES = [10, 15, 20, 25, 30, 45, 60]
 
-/** A stopwatch that is left running ends here, and its app block with it. */
+/** The maximum duration of a stopwatch session and of its app block. */
 export const MAX_STOPWATCH_MS = 12 * MS_PER_HOUR
 
 export const TIMER_MODES = ['rounds', 'stopwatch'] as const

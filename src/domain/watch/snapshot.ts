@@ -37,7 +37,7 @@ export const watchExerciseSchema = z.object({
 export type WatchSet = z.infer<typeof watchSetSchema>
 export type WatchExercise = z.infer<typeof watchExerciseSchema>
 
-/** Its sets are prefilled, so that the watch can start it while apart. The watch replaces the exercise and set IDs. */
+/** Its sets are prefilled, so that the watch can start it offline. The watch replaces the exercise and set IDs. */
 export interface WatchRoutine {
   id: string
   name: string

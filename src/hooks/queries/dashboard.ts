@@ -40,7 +40,7 @@ export function useHomeAgendaQuery() {
   return { data, error }
 }
 
-/** A restore is never among them, because it removes every step. */
+/** Never includes `restore`, because a restore empties `firstSteps`. */
 export function useDoneFirstSteps(): FirstStep[] {
   const { data: steps = [] } = useDatabaseQuery(rootKeys.firstSteps, listDoneFirstSteps)
   return useSetting('hasImportedData') ? [...steps, 'import'] : steps

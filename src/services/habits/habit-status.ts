@@ -27,7 +27,7 @@ const listMutex = new Mutex()
 interface CheckpointPlan {
   habit: StoredHabit
   startCheckpoint: HabitCheckpoint
-  /** The day at which an up-to-date checkpoint stands. */
+  /** The day index of an up-to-date checkpoint. */
   targetIndex: number
   isUpToDate: boolean
   /** The days of the habit's history between `startCheckpoint` and `targetIndex`. */

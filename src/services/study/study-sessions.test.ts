@@ -79,7 +79,7 @@ describe('saveEndedSession', () => {
     expect(await loadHabitStatuses(context)).toMatchObject([{ todayCount: 1 }])
   })
 
-  it('takes the habit log from the date that a session leaves', async () => {
+  it('moves the habit log when the date of a session changes', async () => {
     const entry = { subjectId: null, startedAt: TEST_NOW - 24 * MS_PER_HOUR, durationMin: 30 }
     await saveEndedSession(context, applyStudyEntry(session, entry))
     expect(await loadHabitStatuses(context)).toMatchObject([{ todayCount: 0 }])

@@ -19,7 +19,7 @@ function pickSetValues(set: WatchSet) {
   return pick(set, ['weightKg', 'reps', 'durationSec'])
 }
 
-/** The routine, or a custom exercise of it, can have been deleted while the watch was apart. */
+/** The routine, or a custom exercise of it, can have been deleted while the watch was disconnected. */
 export async function applyStartWorkout(context: ServiceContext, action: WatchActionOf<'startWorkout'>, issuedAt: number) {
   const { database } = context
   const routineId = (await findRoutine(database, action.routineId))?.id ?? null
@@ -69,7 +69,7 @@ async function endWorkout(context: ServiceContext, workoutId: string, issuedAt: 
     : finishWorkout(context, { workoutId, finishedAt: Math.max(issuedAt, lastDoneAt) })
 }
 
-/** Does nothing when the workout, or the rest that the action refers to, is over. */
+/** Does nothing when the workout, or the rest that `action` refers to, has ended. */
 export async function applyActiveWorkoutAction(context: ServiceContext, action: ActiveWorkoutAction, issuedAt: number) {
   const session = await findActiveSession(context.database)
   if (session?.id !== action.workoutId)
