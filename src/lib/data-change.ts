@@ -61,3 +61,5 @@ export type DataChange
     | 'feed'
     /** A record that has a post was deleted. */
     | 'withdrawalQueue'
+    /** The user has asked to repeat a failed sync. */
+    | 'syncRequest'

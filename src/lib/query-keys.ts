@@ -115,4 +115,5 @@ export const QUERY_KEYS_BY_CHANGE: Record<DataChange, readonly QueryKey[]> = {
   outbox: [rootKeys.chat],
   feed: [rootKeys.feed],
   withdrawalQueue: [],
+  syncRequest: [],
 }

@@ -199,6 +199,29 @@ describe('text messages', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought')
   })
 
+  it('are previewed as a draft in the list of chats', async () => {
+    await renderApp(context, { name: 'Chats' })
+    await pressButton(/^Ben/)
+    await fillField('Message', 'Half a thought')
+
+    await pressButton('Back')
+
+    expect(screen.getByRole('button', { name: 'Ben, Draft: Half a thought' })).toBeOnTheScreen()
+  })
+
+  it('can be deleted while they are queued offline', async () => {
+    await renderApp(context, getChatTarget())
+    await setConnected(context, false)
+    await sendTypedText('At six')
+
+    await pressButton('Delete unsent message')
+    await pressButton('Delete')
+    await sendTypedText('At seven')
+    await setConnected(context, true)
+
+    await waitForServerMessages([{ body: 'At seven' }])
+  })
+
   it('are kept in the field when too long', async () => {
     await renderApp(context, getChatTarget())
 

@@ -68,6 +68,15 @@ describe('sharing', () => {
     expect(screen.getByText('Ana doesn’t allow saving this routine.')).toBeOnTheScreen()
   })
 
+  it('warns that an item already has a post', async () => {
+    await openRoutineShareSheet()
+    await shareWithBen()
+
+    await pressButton('Share Push day')
+
+    expect(await screen.findByText(/^You’ve already shared this/)).toBeOnTheScreen()
+  })
+
   it('reaches only the chosen friends', async () => {
     const chloe = await server.createUser('Chloe')
     await createFriendship(ana, chloe)
@@ -232,5 +241,20 @@ describe('the owner of a share', () => {
     await turnOffSwitch('Friends can save a copy')
 
     await waitFor(async () => expect(await fetchShares(ben)).toMatchObject([{ allowSave: false }]))
+  })
+})
+
+describe('a feed whose first download fails', () => {
+  it('shows the posts after Try again', async () => {
+    const { queryRows } = server.getDatabase()
+    await seedShare(ben, ana)
+    await queryRows('ALTER TABLE shares RENAME TO unavailable_shares')
+    await renderApp(context, { name: 'Feed' })
+    await screen.findByRole('heading', { name: 'Can’t reach Daykeel' })
+      .finally(() => queryRows('ALTER TABLE unavailable_shares RENAME TO shares'))
+
+    await pressButton('Try again')
+
+    expect(await screen.findByText('Leg day')).toBeOnTheScreen()
   })
 })

@@ -171,7 +171,7 @@ describe('the account', () => {
     expect(await listRoutines(context.database)).toHaveLength(1)
   })
 
-  it('says so when the server ends the session', async () => {
+  it('reports a session that the server has ended', async () => {
     await ana.api.callEndpoint(ACCOUNT_ENDPOINTS.deleteSession, {})
 
     expect(await screen.findByText(/^You’ve been signed out/)).toBeOnTheScreen()
@@ -211,6 +211,7 @@ describe('adding by code', () => {
 
   it.each([
     ['the own code', () => ana.friendCode, /^That’s your own code/],
+    ['a pasted own invitation', () => `Add me on Daykeel with my friend code: ${ana.friendCode}`, /^That’s your own/],
     ['an unknown code', () => 'AAAA-AAAA', /^Nobody has that code/],
     ['an incomplete code', () => 'AAAA', /^A code has 8 letters and digits/],
   ])('explains %s', async (_description, getCode, expectedMessage) => {

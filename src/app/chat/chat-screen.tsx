@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { OfflineNotice } from '@/components/auth/offline-notice'
 import { Composer } from '@/components/chat/composer'
 import { MessageList } from '@/components/chat/message-list'
 import { UserMenuButton } from '@/components/friends/user-menu-button'
@@ -13,7 +12,9 @@ import { Column } from '@/components/ui/layout'
 import { Notice } from '@/components/ui/notice'
 import { QueryScreen } from '@/components/ui/query-state'
 import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
+import { useSyncStatus } from '@/hooks/auth/use-sync-status'
 import { useVoicePlayback } from '@/hooks/chat/use-voice-playback'
 import { useMarkReadMutation, useThreadQuery } from '@/hooks/queries/chat'
 import { useIsForeground } from '@/hooks/use-is-foreground'
@@ -24,11 +25,12 @@ const styles = StyleSheet.create({
 })
 
 function Conversation({ thread }: { thread: ChatThread }) {
-  const { t } = useTranslation('chat')
+  const { t } = useTranslation(['chat', 'auth'])
   const insets = useSafeAreaInsets()
   const isForeground = useIsForeground()
   const { mutate: markRead } = useMarkReadMutation()
   const playback = useVoicePlayback()
+  const { isConnected, isUnreachable } = useSyncStatus('chat')
 
   useEffect(() => {
     if (isForeground && thread.unreadCount > 0)
@@ -44,7 +46,11 @@ function Conversation({ thread }: { thread: ChatThread }) {
       >
         <Column style={styles.fill}><MessageList threadId={thread.id} playback={playback} /></Column>
         <Column gap="sm" style={styles.footer}>
-          {thread.isOpen && <OfflineNotice message={t('offline')} />}
+          {thread.isOpen && isUnreachable && (
+            <Text variant="caption" color="textSecondary" isCentered>
+              {t(isConnected ? 'auth:sync.failed.title' : 'offline')}
+            </Text>
+          )}
           {thread.isOpen
             ? <Composer thread={thread} onRecordingStart={playback.pausePlayback} />
             : <Notice message={t('closed')} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
+import { SyncedList } from '@/components/auth/synced-list'
 import { ThreadCard } from '@/components/chat/thread-card'
 import { NoFriendsState } from '@/components/friends/no-friends-state'
-import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
 import { SPACING } from '@/config/tokens'
 import { useThreadsQuery } from '@/hooks/queries/chat'
@@ -11,7 +11,8 @@ export function ChatsScreen() {
   const query = useThreadsQuery()
   return (
     <Screen title={t('areas.chat')} isScrollable={false}>
-      <List
+      <SyncedList
+        resourceName="chat"
         query={query}
         gap={SPACING.sm}
         renderItem={thread => <ThreadCard thread={thread} />}

@@ -2,14 +2,12 @@ import type { ShareListName } from '@contracts/feed'
 import { SHARE_LIST_NAMES } from '@contracts/feed'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { OfflineNotice } from '@/components/auth/offline-notice'
+import { SyncedList } from '@/components/auth/synced-list'
 import { ShareCard } from '@/components/feed/share-card'
 import { EmptyState } from '@/components/ui/empty-state'
-import { Column } from '@/components/ui/layout'
-import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
-import { SPACING } from '@/config/tokens'
+import { Toolbar } from '@/components/ui/toolbar'
 import { useSharesQuery } from '@/hooks/queries/feed'
 import { useOpenTarget } from '@/hooks/use-app-navigation'
 
@@ -20,7 +18,8 @@ function ShareList({ listName }: { listName: ShareListName }) {
   const openTarget = useOpenTarget()
   const query = useSharesQuery(listName)
   return (
-    <List
+    <SyncedList
+      resourceName="feed"
       query={query}
       // The key resets a card's state when its row is recycled.
       renderItem={share => <ShareCard key={share.id} share={share} isOwn={listName === 'own'} />}
@@ -41,15 +40,14 @@ export function FeedScreen() {
   const [listName, setListName] = useState<ShareListName>('received')
   return (
     <Screen title={t('areas.feed')} isScrollable={false}>
-      <Column gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs }}>
+      <Toolbar>
         <SegmentedControl
           label={t('areas.feed')}
           options={SHARE_LIST_NAMES.map(value => ({ value, label: t(`${value}.title`) }))}
           value={listName}
           onChange={setListName}
         />
-        <OfflineNotice message={t('offline')} />
-      </Column>
+      </Toolbar>
       <ShareList key={listName} listName={listName} />
     </Screen>
   )

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
+import { SyncedList } from '@/components/auth/synced-list'
 import { AddFriendCard } from '@/components/friends/add-friend-card'
 import { FriendCard } from '@/components/friends/friend-card'
 import { OwnCodeCard } from '@/components/friends/own-code-card'
 import { EmptyState } from '@/components/ui/empty-state'
-import { List } from '@/components/ui/list'
 import { Screen } from '@/components/ui/screen'
 import { SectionHeader } from '@/components/ui/section-header'
 import { SPACING } from '@/config/tokens'
@@ -16,7 +16,8 @@ export function FriendsScreen() {
   const query = useFriendsQuery()
   return (
     <Screen title={t('areas.friends')} isScrollable={false}>
-      <List
+      <SyncedList
+        resourceName="friends"
         query={query}
         gap={SPACING.sm}
         header={(

@@ -62,7 +62,7 @@ export function NearbyScreen() {
       {error !== null && (
         <Notice tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} action={retryAction} />
       )}
-      <EmptyState icon="radio-outline" title={t('nearby.searching')} message={t('nearby.hint')} />
+      {error === null && <EmptyState icon="radio-outline" title={t('nearby.searching')} message={t('nearby.hint')} />}
       {users.length > 0 && <Card isList>{users.map(user => <NearbyUserRow key={user.userId} user={user} />)}</Card>}
       {error === null && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
     </Screen>

@@ -12,6 +12,7 @@ import { formatTimer } from '@/domain/date'
 import { useDiscardMessageMutation, useResendMessageMutation, useThreadQuery } from '@/hooks/queries/chat'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFormatters } from '@/hooks/use-formatters'
+import { useIsConnected } from '@/hooks/use-is-connected'
 import { useTheme } from '@/hooks/use-theme'
 import { VoiceNotePlayer } from './voice-note-player'
 
@@ -23,12 +24,23 @@ const styles = StyleSheet.create({
   failure: { flexShrink: 1 },
 })
 
+function DeleteButton({ message }: { message: ChatMessage }) {
+  const { t } = useTranslation('chat')
+  const { confirmDelete } = useConfirmations()
+  const discardMessageMutation = useDiscardMessageMutation()
+
+  async function requestDeletion() {
+    if (await confirmDelete(t('states.unsent')))
+      discardMessageMutation.mutate(message)
+  }
+
+  return <IconButton icon="trash-outline" color="textSecondary" label={t('deleteUnsent')} onPress={requestDeletion} />
+}
+
 function FailedMessage({ message }: { message: ChatMessage }) {
   const { t } = useTranslation('chat')
   const { colors } = useTheme()
-  const { confirmDelete } = useConfirmations()
   const resendMessageMutation = useResendMessageMutation()
-  const discardMessageMutation = useDiscardMessageMutation()
   const isReadOnly = useThreadQuery(message.threadId).data?.isOpen === false
   const stateText = t(isReadOnly ? 'states.notSent' : 'states.failed')
   const text = message.body ?? `${t('voice.title')} · ${formatTimer(message.durationSec ?? 0)}`
@@ -46,14 +58,9 @@ function FailedMessage({ message }: { message: ChatMessage }) {
     </>
   )
 
-  async function requestDeletion() {
-    if (await confirmDelete(t('states.unsent')))
-      discardMessageMutation.mutate(message)
-  }
-
   return (
     <Row gap="xs" justify="flex-end">
-      <IconButton icon="trash-outline" color="textSecondary" label={t('actions.delete')} onPress={requestDeletion} />
+      <DeleteButton message={message} />
       {isReadOnly
         ? <View accessible {...bubbleProps}>{content}</View>
         : <Touchable {...bubbleProps} onPress={() => resendMessageMutation.mutate(message)}>{content}</Touchable>}
@@ -66,11 +73,12 @@ export function MessageBubble({ message, playback }: { message: ChatMessage, pla
   const { colors } = useTheme()
   const timeText = useFormatters().formatTime(message.sentAt)
   const stateText = t(`states.${message.state}`)
+  const isConnected = useIsConnected()
   const isOwn = message.state !== 'received'
   const color = isOwn ? 'textInverse' : 'text'
   if (message.state === 'failed')
     return <FailedMessage message={message} />
-  return (
+  const bubble = (
     <View style={[styles.bubble, isOwn ? styles.own : styles.received, { backgroundColor: colors[isOwn ? 'text' : 'surface'] }]}>
       {message.kind === 'voice'
         ? <VoiceNotePlayer message={message} playback={playback} color={color} />
@@ -80,5 +88,13 @@ export function MessageBubble({ message, playback }: { message: ChatMessage, pla
         {isOwn && <Icon name={message.state === 'sent' ? 'checkmark' : 'time-outline'} size={14} color={color} />}
       </Row>
     </View>
+  )
+  if (isConnected || message.state !== 'sending')
+    return bubble
+  return (
+    <Row gap="xs" justify="flex-end">
+      <DeleteButton message={message} />
+      {bubble}
+    </Row>
   )
 }

@@ -2,7 +2,7 @@ import type { ChatMessage } from '@/domain/chat/message'
 import type { PlaybackController } from '@/services/chat/playback-controller'
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native'
 import { EmptyState } from '@/components/ui/empty-state'
 import { QueryFallback } from '@/components/ui/query-state'
 import { Text } from '@/components/ui/text'
@@ -56,7 +56,7 @@ export function MessageList({ threadId, playback }: { threadId: string, playback
   if (!messages)
     return <QueryFallback query={query} isFullScreen />
   if (messages.length === 0)
-    return <EmptyState icon="chatbubble-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+    return <ScrollView><EmptyState icon="chatbubble-outline" title={t('emptyTitle')} message={t('emptyMessage')} /></ScrollView>
   return (
     <FlatList
       ref={listRef}

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import type { ChatThread } from '@/domain/chat/message'
 import { useTranslation } from 'react-i18next'
 import { Avatar } from '@/components/ui/avatar'
@@ -11,6 +12,13 @@ import { useTodayDate } from '@/hooks/use-clock'
 import { useFormatters } from '@/hooks/use-formatters'
 import { UnreadBadge } from './unread-badge'
 
+/** A draft replaces the last message, unless that one is unread or has failed. */
+function formatPreview({ draft, lastMessage, unreadCount, isOpen }: ChatThread, t: TFunction<'chat'>): string {
+  if (isOpen && draft.trim() !== '' && unreadCount === 0 && lastMessage?.state !== 'failed')
+    return t('preview.draft', { text: draft.trim() })
+  return lastMessage ? t(`preview.${lastMessage.state}`, { text: lastMessage.body ?? t('voice.title') }) : t('preview.empty')
+}
+
 export function ThreadCard({ thread }: { thread: ChatThread }) {
   const { t } = useTranslation('chat')
   const navigation = useAppNavigation()
@@ -19,9 +27,7 @@ export function ThreadCard({ thread }: { thread: ChatThread }) {
   const { friendName, lastMessage, unreadCount } = thread
   const unreadText = unreadCount > 0 && t('unread', { count: unreadCount })
   const previewColor = lastMessage?.state === 'failed' ? 'danger' : 'textSecondary'
-  const previewText = lastMessage
-    ? t(`preview.${lastMessage.state}`, { text: lastMessage.body ?? t('voice.title') })
-    : t('preview.empty')
+  const previewText = formatPreview(thread, t)
 
   function formatSentAt(sentAt: number) {
     const sentDate = toLocalDate(sentAt)

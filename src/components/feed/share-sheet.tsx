@@ -11,10 +11,11 @@ import { SubmitButton } from '@/components/form/submit-button'
 import { NoFriendsState } from '@/components/friends/no-friends-state'
 import { PhotoStrip } from '@/components/photos/photo-strip'
 import { Card } from '@/components/ui/card'
+import { Notice } from '@/components/ui/notice'
 import { QueryState } from '@/components/ui/query-state'
 import { Sheet } from '@/components/ui/sheet'
 import { listFriendOptions } from '@/domain/friends/friend-label'
-import { usePublishShareMutation, useShareDraftQuery } from '@/hooks/queries/feed'
+import { usePublishShareMutation, useShareDraftQuery, useSharedSubjectIdsQuery } from '@/hooks/queries/feed'
 import { useAcceptedFriendsQuery } from '@/hooks/queries/friends'
 import { useGeneratedId } from '@/hooks/use-generated-id'
 import { useTheme } from '@/hooks/use-theme'
@@ -41,6 +42,7 @@ function ShareForm({ subjectId, draft, friends, onShared }: ShareFormProps) {
   })
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { recipientIds: [], allowSave: true, hasPhotos: true } })
   const photos = useWatch({ control: form.control, name: 'hasPhotos' }) ? draft.photos : []
+  const hasPost = useSharedSubjectIdsQuery().data?.includes(subjectId)
 
   async function shareDraft({ recipientIds, allowSave }: z.output<typeof schema>) {
     await publishShareMutation.mutateAsync({ shareId, subjectId, payload: draft.payload, photos, recipientIds, allowSave })
@@ -49,6 +51,7 @@ function ShareForm({ subjectId, draft, friends, onShared }: ShareFormProps) {
 
   return (
     <>
+      {hasPost && publishShareMutation.isIdle && <Notice message={t('share.repeated')} />}
       <FieldLayout label={t('share.preview')} isStacked>
         <Card style={{ backgroundColor: colors.background }}>
           <PhotoStrip photos={photos} />

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/db/database'
 import type { MessageContent, OutboxMessage } from '@/domain/chat/message'
-import { deleteRow, insertRows, updateRow } from '@/db/rows'
+import { insertRows, updateRow } from '@/db/rows'
 import { IS_REUPLOAD, MESSAGE_COLUMNS } from './messages'
 
 export function insertOutboxMessage(executor: SqlExecutor, message: MessageContent) {
@@ -42,8 +42,10 @@ export function updateReuploadsToSending(executor: SqlExecutor) {
   )
 }
 
-export function deleteOutboxMessage(executor: SqlExecutor, messageId: string) {
-  return deleteRow(executor, 'outbox_messages', messageId)
+/** Returns false when the server has acknowledged the message. */
+export async function deleteUnsentMessage(executor: SqlExecutor, messageId: string): Promise<boolean> {
+  const sql = `DELETE FROM outbox_messages WHERE id = ? AND state <> 'sent' RETURNING id`
+  return (await executor.listRows(sql, [messageId])).length > 0
 }
 
 /** The messages that the server has acknowledged, and whose stored copy has not arrived. */

@@ -1,4 +1,4 @@
-import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH } from '@contracts/friends'
+import { FRIEND_CODE_ALPHABET, FRIEND_CODE_LENGTH, normalizeFriendCode } from '@contracts/friends'
 
 const QR_PREFIX = 'daykeel://friends/'
 const QR_PATTERN = new RegExp(`^${QR_PREFIX}([${FRIEND_CODE_ALPHABET}]{${FRIEND_CODE_LENGTH}})$`)
@@ -6,6 +6,11 @@ const QR_PATTERN = new RegExp(`^${QR_PREFIX}([${FRIEND_CODE_ALPHABET}]{${FRIEND_
 /** "ABCD-2345". */
 export function formatFriendCode(code: string): string {
   return `${code.slice(0, FRIEND_CODE_LENGTH / 2)}-${code.slice(FRIEND_CODE_LENGTH / 2)}`
+}
+
+/** Also accepts a pasted invitation, which ends with a colon and the code. */
+export function parseTypedCode(text: string): string {
+  return normalizeFriendCode(text.slice(text.lastIndexOf(':') + 1))
 }
 
 export function toQrText(code: string): string {

@@ -1,8 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
-import { useConfirmations } from '@/hooks/use-confirmations'
+import { useDialogs } from '@/hooks/use-dialogs'
 import { useIsForeground } from '@/hooks/use-is-foreground'
 import { useServices } from '@/hooks/use-services'
 import { showErrorToast } from '@/lib/toast'
@@ -12,7 +13,8 @@ import { createRecordingController } from '@/services/chat/recording-controller'
 export function useVoiceRecorder(threadId: string) {
   const context = useServices()
   const navigation = useAppNavigation()
-  const { confirmDiscard } = useConfirmations()
+  const { t } = useTranslation('chat')
+  const { requestConfirmation } = useDialogs()
   const isForeground = useIsForeground()
   const [recorder] = useState(() => createRecordingController(context, threadId, showErrorToast))
   const state = useStore(recorder.store)
@@ -23,7 +25,8 @@ export function useVoiceRecorder(threadId: string) {
       recorder.stopRecording()
   }, [isForeground, recorder])
   usePreventRemove(state.status === 'hands-free' || state.status === 'stopped', async ({ data }) => {
-    if (await confirmDiscard())
+    const texts = { title: t('voice.discardTitle'), message: t('voice.discardMessage'), confirmLabel: t('actions.discard') }
+    if (await requestConfirmation({ ...texts, isDestructive: true }))
       navigation.dispatch(data.action)
   })
 

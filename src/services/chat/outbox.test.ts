@@ -13,7 +13,7 @@ import { startLiveSync } from '@/services/sync/live-sync'
 import { queueTextMessage, resendMessage } from './queue-message'
 
 const TIMEOUT_MS = 2000
-/** Long enough for an attempt on loopback, had one been made. */
+/** Exceeds the duration of one attempt on loopback. */
 const IDLE_WAIT_MS = 200
 const threadId = randomUUID()
 

@@ -1,6 +1,8 @@
 import type { ChatMessage, MessageContent } from '@/domain/chat/message'
 import type { ServiceContext } from '@/services/dependencies'
-import { deleteOutboxMessage, insertOutboxMessage, updateFailedMessageToSending } from '@/db/chat/outbox'
+import { deleteUnsentMessage, insertOutboxMessage, updateFailedMessageToSending } from '@/db/chat/outbox'
+import { i18n } from '@/lib/i18n'
+import { UserFacingError } from '@/lib/user-facing-error'
 import { getVoicePath } from './voice-files'
 
 export interface VoiceNote {
@@ -30,8 +32,10 @@ export async function resendMessage(context: ServiceContext, message: ChatMessag
   context.dataChanges.emit('outbox')
 }
 
+/** Rejects for a message that was sent while the user confirmed its deletion. */
 export async function discardMessage({ database, fileStore, dataChanges }: ServiceContext, message: ChatMessage) {
-  await deleteOutboxMessage(database, message.id)
+  if (!await deleteUnsentMessage(database, message.id))
+    throw new UserFacingError(`The message with id ${message.id} has been sent`, i18n.t('alreadySent', { ns: 'chat' }))
   dataChanges.emit('chat')
   await fileStore.deleteFile(getVoicePath(message))
 }

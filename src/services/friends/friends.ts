@@ -1,8 +1,9 @@
 import type { Report, User } from '@contracts/friends'
 import type { ServiceContext } from '@/services/dependencies'
-import { FRIEND_CODE_LENGTH, FRIEND_ENDPOINTS, normalizeFriendCode } from '@contracts/friends'
+import { FRIEND_CODE_LENGTH, FRIEND_ENDPOINTS } from '@contracts/friends'
 import { ignoreRequestFailure, isApiError } from '@/api/api-error'
 import { listFriends, updateFriends } from '@/db/friends/friends'
+import { parseTypedCode } from '@/domain/friends/friend-code'
 import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
 import { createSessionApi, getSession } from '@/services/auth/session'
@@ -31,7 +32,7 @@ export function reportUser(context: ServiceContext, report: Report) {
 /** Resolves with a user to whom a request can be sent. Each other outcome rejects with a message of its own. */
 export async function lookUpFriendCode(context: ServiceContext, typedCode: string): Promise<User> {
   const t = i18n.getFixedT(null, 'friends')
-  const code = normalizeFriendCode(typedCode)
+  const code = parseTypedCode(typedCode)
   if (code.length !== FRIEND_CODE_LENGTH)
     throw new UserFacingError(`code.length must be ${FRIEND_CODE_LENGTH}, got ${code.length}`, t('lookup.invalid'))
   if (code === getSession(context).profile.friendCode)

@@ -1,6 +1,8 @@
 import type { ResourceName } from '@contracts/socket-events'
+import type { ChatSocket } from '@/api/chat-socket'
 import type { DataChange } from '@/lib/data-change'
 import type { ServiceContext } from '@/services/dependencies'
+import type { SyncState } from '@/stores/session-store'
 import { RESOURCE_NAMES } from '@contracts/socket-events'
 import { intersection } from 'es-toolkit/array/intersection'
 import { ApiError } from '@/api/api-error'
@@ -29,8 +31,22 @@ const RESOURCE_NAMES_BY_CHANGE: Partial<Record<DataChange, readonly ResourceName
   foreground: RESOURCE_NAMES,
   // The trips of a restored backup have no links until they are synchronised.
   all: ['trips'],
+  syncRequest: RESOURCE_NAMES,
   tripQueue: ['trips'],
   withdrawalQueue: ['feed'],
+}
+
+function setSyncStates({ sessionStore }: ServiceContext, resourceNames: readonly ResourceName[], syncState: SyncState) {
+  const changes = Object.fromEntries(resourceNames.map(resourceName => [resourceName, syncState]))
+  sessionStore.setState(({ syncStates }) => ({ syncStates: { ...syncStates, ...changes } }))
+}
+
+/** Socket.IO reconnects by itself, except after the server has refused the handshake or ended the connection. */
+function updateConnection({ connectivity }: ServiceContext, socket: ChatSocket) {
+  if (!connectivity.isConnected())
+    socket.disconnect()
+  else if (!socket.active)
+    socket.connect()
 }
 
 /**
@@ -50,7 +66,10 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
   }
 
   function handleFailure(resourceName: ResourceName, error: unknown) {
-    if (error instanceof ApiError && !isStopped)
+    if (isStopped)
+      return
+    setSyncStates(context, [resourceName], 'failed')
+    if (error instanceof ApiError)
       retryTimers.get(resourceName)!.scheduleRetry(error.details.retryAfterMs)
     else
       reportError(error)
@@ -59,6 +78,7 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
   async function syncResource(resourceName: ResourceName) {
     await SYNC_FUNCTIONS[resourceName](context)
     currentResourceNames.add(resourceName)
+    setSyncStates(context, [resourceName], 'current')
     retryTimers.get(resourceName)!.cancelRetry()
   }
 
@@ -68,20 +88,13 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
       syncResource(resourceName).catch(error => handleFailure(resourceName, error))
   }
 
-  /** Socket.IO reconnects by itself, except after the server has refused the handshake or ended the connection. */
-  function updateConnection() {
-    if (!context.connectivity.isConnected())
-      socket.disconnect()
-    else if (!socket.active)
-      socket.connect()
-  }
-
   socket.on('connect', () => {
     currentResourceNames.clear()
     syncResources(RESOURCE_NAMES)
   })
-  socket.on('disconnect', reason => reason === 'io server disconnect' && updateConnection())
+  socket.on('disconnect', reason => reason === 'io server disconnect' && updateConnection(context, socket))
   socket.on('connect_error', ({ message }) => {
+    setSyncStates(context, RESOURCE_NAMES, 'failed')
     if (message === 'unauthorized' && context.sessionStore.getState().session?.token === token)
       endSession(context, { isExpired: true }).catch(reportError)
   })
@@ -94,13 +107,14 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
       syncResources(['chat'])
   })
 
-  const reconnectionTimer = setInterval(updateConnection, RECONNECTION_INTERVAL_MS)
+  const reconnectionTimer = setInterval(() => updateConnection(context, socket), RECONNECTION_INTERVAL_MS)
   const unsubscribeFunctions = [
-    context.connectivity.subscribe(updateConnection),
+    context.connectivity.subscribe(() => updateConnection(context, socket)),
     context.dataChanges.subscribe(change => syncResources(RESOURCE_NAMES_BY_CHANGE[change] ?? [])),
     startOutbox(context, socket, reportError),
   ]
-  updateConnection()
+  setSyncStates(context, RESOURCE_NAMES, 'loading')
+  updateConnection(context, socket)
 
   return () => {
     isStopped = true
