@@ -8,6 +8,7 @@ import { fetchTrip, seedJoinedTrip, seedTripInvitation } from '@test/support/sha
 import { setUpTestServer } from '@test/support/test-server'
 import { seedTrip } from '@test/support/trips'
 import { screen, waitFor } from '@testing-library/react-native'
+import { createTrip } from '@/services/trips/edit-trip'
 
 const server = setUpTestServer()
 
@@ -37,6 +38,16 @@ describe('a trip with friends', () => {
     await openTripSection('Members')
 
     await inviteMember('Ben')
+
+    expect(await screen.findByText('Waiting for Ben to accept')).toBeOnTheScreen()
+  })
+
+  it('preselects the user’s own member, and the friend whatever the case of their name', async () => {
+    const details = { name: 'Lisbon', startDate: null, endDate: null, countryCodes: [] }
+    await createTrip(context, { tripId: context.generateId(), details, memberNames: ['Me', 'ben'], ownName: 'Me' })
+    await openTripSection('Members')
+
+    await inviteMember('ben')
 
     expect(await screen.findByText('Waiting for Ben to accept')).toBeOnTheScreen()
   })
@@ -105,7 +116,8 @@ describe('a trip with friends', () => {
 
     await pressButton('Save')
 
-    expect(screen.getByText('Shared · your changes are sent')).toBeOnTheScreen()
+    // A queued change would replace this status.
+    expect(screen.getByText('Not connected · may be out of date')).toBeOnTheScreen()
   })
 
   it('can be left', async () => {

@@ -42,7 +42,7 @@ describe('a split by exact amounts', () => {
     await fillField('Ben', '20,50')
   })
 
-  it('shows the unassigned rest while typing', () => {
+  it('shows the unassigned amount while typing', () => {
     expect(screen.getByText('€29.50 left to assign')).toBeOnTheScreen()
   })
 

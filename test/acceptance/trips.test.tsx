@@ -106,7 +106,7 @@ describe('repayments', () => {
     expect(screen.getByLabelText('Ben: €0.00')).toBeOnTheScreen()
   })
 
-  it('keeps the rest of a debt that is paid in part', async () => {
+  it('keeps the remainder of a partly paid debt', async () => {
     await pressButton('Mark paid: Ben to Ana')
     await fillField('Amount', '4')
     await pressButton('Save')

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import type { Balance } from '@/domain/trips/settlement'
 import type { Settlement, SuggestedTransfer, Trip } from '@/domain/trips/trip'
 import { useState } from 'react'
@@ -101,25 +102,31 @@ function SettlementCard(props: SettlementProps) {
   )
 }
 
-export function BalanceList({ trip }: { trip: Trip }) {
+export function BalanceList({ trip, header }: { trip: Trip, header: ReactNode }) {
   const { t } = useTranslation('trips')
   const { data, error } = useSettlementsQuery(trip.id)
   const shareBalances = useBalanceSharing(trip)
   const isTripSettled = !data?.some(settlement => settlement.transfers.length > 0)
   const [paidTransfer, setPaidTransfer] = useState<SuggestedTransfer | null>(null)
+
+  const renderHeaderWithShareButton = (settlements: Settlement[]) => (
+    <>
+      {header}
+      <Button
+        icon="share-outline"
+        label={t('actions.sendAsText')}
+        variant="secondary"
+        isCompact
+        onPress={() => shareBalances(settlements)}
+      />
+    </>
+  )
+
   return (
     <>
       <List
         query={{ data: data?.map(settlement => ({ ...settlement, id: settlement.currencyCode })), error }}
-        header={data && !isTripSettled && (
-          <Button
-            icon="share-outline"
-            label={t('actions.sendAsText')}
-            variant="secondary"
-            isCompact
-            onPress={() => shareBalances(data)}
-          />
-        )}
+        header={data && !isTripSettled ? renderHeaderWithShareButton(data) : header}
         renderItem={settlement => (
           <SettlementCard trip={trip} settlement={settlement} isTripSettled={isTripSettled} onMarkPaid={setPaidTransfer} />
         )}

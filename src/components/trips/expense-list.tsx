@@ -1,4 +1,5 @@
 import type { Expense, Member } from '@contracts/trips'
+import type { ReactNode } from 'react'
 import type { IconName } from '@/config/icon-name'
 import type { Trip } from '@/domain/trips/trip'
 import type { TripRecord } from '@/domain/trips/trip-record'
@@ -54,7 +55,7 @@ function ExpenseRow({ trip, expense, onPress }: { trip: Trip, expense: Expense, 
   )
 }
 
-export function ExpenseList({ trip }: { trip: Trip }) {
+export function ExpenseList({ trip, header }: { trip: Trip, header: ReactNode }) {
   const { t } = useTranslation('trips')
   const navigation = useAppNavigation()
   const { formatRelativeDate } = useFormatters()
@@ -79,7 +80,7 @@ export function ExpenseList({ trip }: { trip: Trip }) {
       <List
         query={query}
         gap={SPACING.sm}
-        header={trip.unresolvedChangeCount > 0 && <UnresolvedChanges trip={trip} onEdit={openEditor} />}
+        header={trip.unresolvedChangeCount > 0 ? <UnresolvedChanges trip={trip} onEdit={openEditor} /> : header}
         renderItem={(expense, index) => (
           <Column gap="sm">
             {expense.date !== query.data?.[index - 1]?.date && (

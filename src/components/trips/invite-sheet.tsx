@@ -13,6 +13,7 @@ import { QueryState } from '@/components/ui/query-state'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { listFriendOptions } from '@/domain/friends/friend-label'
+import { isSameName } from '@/domain/text'
 import { useProfile } from '@/hooks/auth/use-profile'
 import { useAcceptedFriendsQuery } from '@/hooks/queries/friends'
 import { useInviteFriendMutation } from '@/hooks/queries/trips'
@@ -29,10 +30,10 @@ function InviteForm({ trip, member, friends, onClose }: InviteSheetProps & { fri
   const profile = useProfile()
   const inviteFriendMutation = useInviteFriendMutation()
   const otherMembers = trip.members.filter(({ id }) => id !== member.id)
-  const ownMember = otherMembers.find(({ link, name }) =>
-    trip.isShared ? link?.userId === profile?.userId : name === profile?.displayName)
+  const ownMember = otherMembers.find(({ id }) => id === trip.ownMemberId)
+    ?? otherMembers.find(({ name }) => isSameName(name, profile?.displayName ?? ''))
   const friendOptions = listFriendOptions(friends)
-  const matchingOption = friendOptions.find(option => option.label === member.name)
+  const matchingOption = friendOptions.find(option => isSameName(option.label, member.name))
   const form = useForm({
     resolver: zodResolver(z.object({
       userId: z.string().min(1, t('sharing.friendRequired')),

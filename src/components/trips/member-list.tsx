@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import type { Trip, TripMember } from '@/domain/trips/trip'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -17,23 +18,24 @@ import { InviteSheet } from './invite-sheet'
 import { MemberSheet } from './member-sheet'
 
 interface MemberCardProps {
-  tripId: string
+  trip: Trip
   member: TripMember
   onRename: () => void
   onLink: () => void
   onRemove: () => void
 }
 
-function MemberCard({ tripId, member: { id: memberId, name, link }, onRename, onLink, onRemove }: MemberCardProps) {
+function MemberCard({ trip, member: { id: memberId, name, link }, onRename, onLink, onRemove }: MemberCardProps) {
   const { t } = useTranslation('trips')
   const { showMenu } = useDialogs()
   const profile = useProfile()
   const cancelInvitationMutation = useCancelInvitationMutation()
+  const cancelInvitation = () => cancelInvitationMutation.mutate({ tripId: trip.id, memberId })
 
   function describeLink() {
-    if (!link || !profile)
-      return undefined
-    return link.userId === profile.userId ? t('sharing.you') : t(`sharing.${link.status}`, { name: link.displayName })
+    if (memberId === trip.ownMemberId)
+      return t('sharing.you')
+    return link && profile ? t(`sharing.${link.status}`, { name: link.displayName }) : undefined
   }
 
   const showMemberMenu = () => showMenu({
@@ -42,7 +44,7 @@ function MemberCard({ tripId, member: { id: memberId, name, link }, onRename, on
       { label: t('members.rename'), icon: 'create-outline', onPress: onRename },
       profile !== null && !link && { label: t('sharing.link'), icon: 'link', onPress: onLink },
       profile !== null && link?.status === 'invited'
-      && { label: t('sharing.cancel'), icon: 'close', onPress: () => cancelInvitationMutation.mutate({ tripId, memberId }) },
+      && { label: t('sharing.cancel'), icon: 'close', onPress: cancelInvitation },
       !link && { label: t('actions.remove'), icon: 'trash-outline', isDestructive: true, onPress: onRemove },
     ],
   })
@@ -59,7 +61,7 @@ function MemberCard({ tripId, member: { id: memberId, name, link }, onRename, on
   )
 }
 
-export function MemberList({ trip }: { trip: Trip }) {
+export function MemberList({ trip, header }: { trip: Trip, header: ReactNode }) {
   const { t } = useTranslation('trips')
   const saveMemberMutation = useSaveMemberMutation()
   const removeMemberMutation = useRemoveMemberMutation()
@@ -78,10 +80,10 @@ export function MemberList({ trip }: { trip: Trip }) {
       <List
         query={{ data: trip.members, error: null }}
         gap={SPACING.sm}
-        header={isShareable && <Notice icon="link" message={t('sharing.hint')} />}
+        header={isShareable ? <Notice icon="link" message={t('sharing.hint')} /> : header}
         renderItem={member => (
           <MemberCard
-            tripId={trip.id}
+            trip={trip}
             member={member}
             onRename={() => setSheet({ kind: 'rename', member })}
             onLink={() => setSheet({ kind: 'link', member })}

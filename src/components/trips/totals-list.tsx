@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import type { Trip, TripTotals } from '@/domain/trips/trip'
 import { useTranslation } from 'react-i18next'
 import { Card, Divider } from '@/components/ui/card'
@@ -51,12 +52,13 @@ function TotalsCard({ trip, totals }: { trip: Trip, totals: TripTotals }) {
   )
 }
 
-export function TotalsList({ trip }: { trip: Trip }) {
+export function TotalsList({ trip, header }: { trip: Trip, header: ReactNode }) {
   const { t } = useTranslation('trips')
   const { data, error } = useTripTotalsQuery(trip.id)
   return (
     <List
       query={{ data: data?.map(totals => ({ ...totals, id: totals.currencyCode })), error }}
+      header={header}
       renderItem={totals => <TotalsCard trip={trip} totals={totals} />}
       emptyState={<EmptyState icon="pie-chart-outline" title={t('expense.emptyTitle')} message={t('totals.emptyMessage')} />}
     />

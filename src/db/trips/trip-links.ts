@@ -2,6 +2,12 @@ import type { MemberLink, TripInvitation } from '@contracts/trips'
 import type { SqlExecutor } from '@/db/database'
 import { insertRows, upsertRows } from '@/db/rows'
 
+/** For a row of `trips`: the member who is linked to the account, or else the one that the user chose. */
+export const OWN_MEMBER_ID = `coalesce((
+  SELECT value ->> 'memberId' FROM trip_links, json_each(member_links), account
+  WHERE trip_id = trips.id AND value ->> 'userId' = account.user_id
+), own_member_id)`
+
 /** The version up to which the trip is downloaded: 0 for a new trip, and null for an unshared copy or a deleted trip. */
 export async function findDownloadedVersion(executor: SqlExecutor, tripId: string): Promise<number | null> {
   const row = await executor.findRow<{ version: number | null }>(
@@ -26,6 +32,7 @@ export function upsertTripLink(executor: SqlExecutor, tripId: string, version: n
 
 /** The trip stays on the phone, with name-only members. */
 export async function deleteTripLink(executor: SqlExecutor, tripId: string) {
+  await executor.runStatement(`UPDATE trips SET own_member_id = ${OWN_MEMBER_ID} WHERE id = ?`, [tripId])
   await executor.runStatement('DELETE FROM trip_links WHERE trip_id = ?', [tripId])
 }
 

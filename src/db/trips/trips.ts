@@ -7,6 +7,7 @@ import { PAGE_SIZE } from '@/config/limits'
 import { updateImportRecordId } from '@/db/import/import-records'
 import { deleteRow, updateRow, upsertRows } from '@/db/rows'
 import { normalizeText } from '@/domain/text'
+import { OWN_MEMBER_ID } from './trip-links'
 
 export interface StoredTrip extends TripOverview {
   /** Together, the cursor of the list. */
@@ -18,10 +19,7 @@ const SELECT_TRIPS = `
   SELECT coalesce(start_date, end_date, '9999-12-31') AS sortDate, rowid AS rowId,
     id, name, start_date AS startDate, end_date AS endDate, country_codes AS countryCodes,
     album_id AS albumId, packing_note_id AS packingNoteId,
-    coalesce((
-      SELECT value ->> 'memberId' FROM trip_links, json_each(member_links), account
-      WHERE trip_id = trips.id AND value ->> 'userId' = account.user_id
-    ), own_member_id) AS ownMemberId,
+    ${OWN_MEMBER_ID} AS ownMemberId,
     EXISTS (SELECT 1 FROM trip_links WHERE trip_id = trips.id) AS isShared,
     EXISTS (SELECT 1 FROM trip_links WHERE trip_id = trips.id AND json_array_length(member_links) > 1) AS hasLinkedFriends,
     (SELECT count(*) FROM trip_changes WHERE trip_id = trips.id) AS pendingChangeCount,

@@ -54,7 +54,7 @@ export interface CurrencyAmount {
   amountMinorUnits: number
 }
 
-/** What a trip has cost in one currency. Refunds lower it, and repayments do not count. */
+/** The total cost of a trip in one currency, net of refunds and without repayments. */
 export interface TripTotals extends CurrencyAmount {
   categories: { category: Expense['category'], amountMinorUnits: number }[]
   members: { memberId: string, shareMinorUnits: number, spentMinorUnits: number }[]
@@ -89,4 +89,12 @@ export function getMemberName({ members }: Trip, memberId: string): string {
 
 export function hasDuplicateName(names: readonly string[]): boolean {
   return new Set(names.map(name => name.toLowerCase())).size < names.length
+}
+
+/** In a shared trip each member records their own payments. In an unshared one, the user records everyone's. */
+export function getDefaultPayerId({ members, isShared, ownMemberId, lastExpense }: Trip): string {
+  const ownMember = members.find(member => member.id === ownMemberId)
+  if (isShared && ownMember)
+    return ownMember.id
+  return lastExpense?.payerId ?? (ownMember ?? members[0])?.id ?? ''
 }

@@ -6,7 +6,7 @@ import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { createExpenseSchema, toExpenseFormValues, toTransferFormValues } from '@/domain/trips/expense-form'
-import { useProfile } from '@/hooks/auth/use-profile'
+import { getDefaultPayerId } from '@/domain/trips/trip'
 import { useDeleteExpenseMutation, useExpenseQuery, useMarkTransferPaidMutation, useSaveExpenseMutation } from '@/hooks/queries/trips'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useConfirmations } from '@/hooks/use-confirmations'
@@ -19,8 +19,6 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
   const { generateId, deviceLocale } = useServices()
   const { confirmDelete } = useConfirmations()
   const fieldSchemas = useFieldSchemas()
-  const profile = useProfile()
-  const ownMember = profile && trip.members.find(member => member.link?.userId === profile.userId)
   const todayDate = useTodayDate()
   const saveExpenseMutation = useSaveExpenseMutation()
   const markTransferPaidMutation = useMarkTransferPaidMutation()
@@ -28,7 +26,7 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
 
   function createInitialValues(): ExpenseFormValues {
     const memberIds = trip.members.map(member => member.id)
-    const payerId = ownMember?.id ?? trip.lastExpense?.payerId ?? memberIds[0] ?? ''
+    const payerId = getDefaultPayerId(trip)
     return {
       id: generateId(),
       description: '',
@@ -57,7 +55,7 @@ export function useExpenseForm(trip: Trip, kind: Expense['kind'], expense?: Expe
 
   async function saveDraft(draft: ExpenseDraft) {
     if (transfer)
-      await markTransferPaidMutation.mutateAsync({ tripId: trip.id, draft })
+      await markTransferPaidMutation.mutateAsync({ tripId: trip.id, draft, transfer })
     else if (!expense || isDeletedElsewhere)
       await saveExpenseMutation.mutateAsync({ tripId: trip.id, draft })
     else

@@ -39,7 +39,7 @@ async function storePage(transaction: SqlExecutor, tripId: string, page: TripPag
   await deleteChanges(transaction, tripId, merges.filter(merge => merge.hasConflict || isEqual(merge.ownRecord, merge.record)))
 }
 
-/** Someone else has since made the same edit, so nothing is left to choose. */
+/** A conflict is obsolete once another member has made the same edit. */
 async function deleteObsoleteConflicts(transaction: SqlExecutor, tripId: string) {
   for (const { id, record, ownRecord } of await listConflicts(transaction, tripId)) {
     if (isEqual(record, ownRecord))

@@ -1,6 +1,8 @@
 import type { Expense, TripDetails } from '@contracts/trips'
-import type { ExpenseDraft } from '@/domain/trips/trip'
+import type { SqlExecutor } from '@/db/database'
+import type { ExpenseDraft, SuggestedTransfer } from '@/domain/trips/trip'
 import type { ServiceContext } from '@/services/dependencies'
+import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { findExpense } from '@/db/trips/expenses'
 import { findTrip, listMembers, updateLocalTripFields, upsertMembers, upsertTrip } from '@/db/trips/trips'
 import { buildExpense, computeRepaymentId } from '@/domain/trips/expense'
@@ -10,6 +12,7 @@ import { i18n } from '@/lib/i18n'
 import { UserFacingError } from '@/lib/user-facing-error'
 import { commitWrite } from '@/services/commit-write'
 import { editRecord } from './edit-record'
+import { loadSettlements } from './load-settlements'
 
 interface TripParams {
   tripId: string
@@ -81,9 +84,21 @@ export function saveExpense(context: ServiceContext, params: { tripId: string, d
   return editRecord(context, params.tripId, async () => ({ recordKind: 'expense', recordId: record.id, record, original }))
 }
 
+/** Throws when the balances have changed since `transfer` was suggested, as another member's repayment changes them. */
+async function assertStillSuggested(executor: SqlExecutor, tripId: string, transfer: SuggestedTransfer) {
+  const suggestedTransfers = (await loadSettlements(executor, tripId))
+    .flatMap(({ transfers, currencyCode }) => transfers.map(other => ({ ...other, currencyCode })))
+  if (!suggestedTransfers.some(other => isEqual(other, transfer)))
+    throw new UserFacingError('transfer is no longer suggested', i18n.t('repayment.outdated', { ns: 'trips' }))
+}
+
 /** Saves the repayment under the ID that every phone derives for it, so that two members who mark it record it once. */
-export function markTransferPaid(context: ServiceContext, { tripId, draft }: { tripId: string, draft: ExpenseDraft }) {
+export function markTransferPaid(
+  context: ServiceContext,
+  { tripId, draft, transfer }: { tripId: string, draft: ExpenseDraft, transfer: SuggestedTransfer },
+) {
   return editRecord(context, tripId, async (transaction) => {
+    await assertStillSuggested(transaction, tripId, transfer)
     let repeatIndex = 0
     while (await findExpense(transaction, tripId, computeRepaymentId(draft, repeatIndex)))
       repeatIndex++

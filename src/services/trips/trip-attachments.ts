@@ -1,10 +1,12 @@
 import type { AttachmentField } from '@/domain/trips/attachment'
 import type { Trip } from '@/domain/trips/trip'
 import type { ServiceContext } from '@/services/dependencies'
-import { upsertAlbum } from '@/db/albums/albums'
+import { listAlbumNames, upsertAlbum } from '@/db/albums/albums'
 import { upsertNote } from '@/db/notes/notes'
 import { updateLocalTripFields } from '@/db/trips/trips'
+import { findAvailableName } from '@/domain/import/names'
 import { convertToChecklist } from '@/domain/notes/checklist'
+import { isSameName } from '@/domain/text'
 import { i18n } from '@/lib/i18n'
 import { commitWrite } from '@/services/commit-write'
 /** Creates an album or a packing checklist that is named after `trip`, links it, and returns its ID. */
@@ -12,7 +14,9 @@ export function createAttachment(context: ServiceContext, { trip, field }: { tri
   const id = context.generateId()
   return commitWrite(context, ['trips', 'albums', 'notes'], async (transaction) => {
     if (field === 'albumId') {
-      await upsertAlbum(transaction, { id, name: trip.name })
+      const albums = await listAlbumNames(transaction)
+      const isAvailable = (name: string) => !albums.some(album => isSameName(album.name, name))
+      await upsertAlbum(transaction, { id, name: findAvailableName(trip.name, '2', isAvailable) })
     }
     else {
       const text = convertToChecklist(i18n.t('attachments.packingText', { ns: 'trips', tripName: trip.name }))

@@ -4,11 +4,14 @@ import { createTestContext } from '@test/support/test-context'
 import { seedExpense, seedTrip } from '@test/support/trips'
 import { range, sumBy } from 'es-toolkit'
 import fc from 'fast-check'
+import { listAlbumNames } from '@/db/albums/albums'
 import { listExpensePage } from '@/db/trips/expenses'
 import { listBalances } from '@/db/trips/trip-totals'
-import { deleteTrip, listMembers } from '@/db/trips/trips'
+import { deleteTrip, findTrip, listMembers, updateLocalTripFields } from '@/db/trips/trips'
+import { getDefaultPayerId } from '@/domain/trips/trip'
 import { createTrip, saveMember } from './edit-trip'
 import { loadSettlements } from './load-settlements'
+import { createAttachment } from './trip-attachments'
 
 let context: TestContext
 beforeEach(async () => {
@@ -91,5 +94,25 @@ describe('createTrip', () => {
     await Promise.all([createTrip(context, params), createTrip(context, params)])
 
     expect(await listMembers(context.database, params.tripId)).toMatchObject([{ name: 'Ana' }])
+  })
+})
+
+describe('createAttachment', () => {
+  it('gives a second album of a trip another name', async () => {
+    const trip = (await findTrip(context.database, (await seedTrip(context)).tripId))!
+    await createAttachment(context, { trip, field: 'albumId' })
+
+    await createAttachment(context, { trip, field: 'albumId' })
+
+    expect(await listAlbumNames(context.database)).toMatchObject([{ name: 'Lisbon (2)' }, { name: 'Lisbon' }])
+  })
+})
+
+describe('getDefaultPayerId', () => {
+  it('returns ownMemberId before the first expense', async () => {
+    const { tripId, memberIds } = await seedTrip(context)
+    await updateLocalTripFields(context.database, { tripId, ownMemberId: memberIds[2] })
+
+    expect(getDefaultPayerId((await findTrip(context.database, tripId))!)).toBe(memberIds[2])
   })
 })

@@ -44,7 +44,7 @@ export function discardRejectedChange(context: ServiceContext, { tripId, ...key 
       return
     await upsertRecords(transaction, tripId, [{ ...key, record: revertRecord(change) }])
     await deleteChanges(transaction, tripId, [key])
-    // The server may have the record all the same, which only a full download brings back.
+    // The record can still exist on the server, and only a full download restores it.
     if (change.base === undefined)
       await updateDownloadedVersion(transaction, tripId, 0)
   })

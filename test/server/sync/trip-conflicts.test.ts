@@ -9,7 +9,7 @@ import { findExpense, listExpensesById } from '@/db/trips/expenses'
 import { listConflicts } from '@/db/trips/trip-conflicts'
 import { findTrip } from '@/db/trips/trips'
 import { deleteExpense, markTransferPaid, saveMember } from '@/services/trips/edit-trip'
-import { joinTrip } from '@/services/trips/share-trip'
+import { joinTrip, leaveTrip } from '@/services/trips/share-trip'
 import { syncTrips } from '@/services/trips/sync-trips'
 import { applyOwnVersion, discardRejectedChange, loadUnresolvedChanges } from '@/services/trips/unresolved-changes'
 
@@ -136,15 +136,25 @@ describe('an edit whose response was lost', () => {
 describe('a suggested transfer', () => {
   function markPaid(context: TestContext, date: string) {
     const [anaId, benId] = trip.memberIds as [string, string]
-    const transfer = { payerId: benId, participantIds: [anaId], amountMinorUnits: 3000, currencyCode: 'EUR' }
-    const draft = { ...transfer, id: context.generateId(), kind: 'repayment' as const, description: '', date }
-    return markTransferPaid(context, { tripId, draft })
+    const money = { amountMinorUnits: 3000, currencyCode: 'EUR' }
+    const payment = { ...money, payerId: benId, participantIds: [anaId] }
+    const draft = { ...payment, id: context.generateId(), kind: 'repayment' as const, description: '', date }
+    return markTransferPaid(context, { tripId, draft, transfer: { ...money, fromMemberId: benId, toMemberId: anaId } })
   }
 
   async function listRepaymentDates() {
     const expenses = await listExpensesById(benContext.database, tripId)
     return expenses.filter(({ kind }) => kind === 'repayment').map(({ date }) => date)
   }
+
+  it('is refused once the repayment of another member has been downloaded', async () => {
+    await markPaid(anaContext, '2027-01-12')
+    await syncPhones(anaContext, benContext)
+
+    await expect(markPaid(benContext, '2027-01-13')).rejects.toThrow('no longer suggested')
+
+    expect(await listRepaymentDates()).toEqual(['2027-01-12'])
+  })
 
   it('is recorded once when two members mark it paid offline', async () => {
     await markPaid(anaContext, '2027-01-12')
@@ -156,8 +166,9 @@ describe('a suggested transfer', () => {
     expect(await listConflicts(benContext.database, tripId)).toEqual([])
   })
 
-  it('is recorded again by a member who has seen the first repayment', async () => {
+  it('is recorded again when the same debt recurs', async () => {
     await markPaid(anaContext, '2027-01-12')
+    await seedExpense(anaContext, trip, { amountMinorUnits: 9000 })
     await syncPhones(anaContext, benContext)
 
     await markPaid(benContext, '2027-01-13')
@@ -214,5 +225,13 @@ describe('a trip that the server fails to process', () => {
 
     expect(await getOutcome(syncTrips(benContext))).toBe('internal')
     expect(await findTrip(benContext.database, laterTrip.tripId)).toMatchObject({ pendingChangeCount: 0 })
+  })
+})
+
+describe('the copy of a member who has left', () => {
+  it('keeps their member as ownMemberId', async () => {
+    await leaveTrip(benContext, tripId)
+
+    expect(await findTrip(benContext.database, tripId)).toMatchObject({ isShared: false, ownMemberId: trip.memberIds[1] })
   })
 })

@@ -30,7 +30,7 @@ const server = setUpTestServer()
 /** Every edit writes a value that no other edit writes, so a value identifies its edit. */
 interface Edit {
   writtenValues: string[]
-  /** What the author saw and meant to replace. */
+  /** The value that the edit was based on. */
   replacedValues: string[]
 }
 

@@ -127,7 +127,7 @@ describe('a trip restored from a backup', () => {
     expect(await countExpenses()).toEqual([2, 2])
   })
 
-  it('takes the edits made since', async () => {
+  it('downloads the edits made after the export', async () => {
     const runRestore = await prepareRestore()
     await seedExpense(anaContext, trip, { id: expenseId, description: 'Edited by Ana' })
     await syncBothPhones()
@@ -223,7 +223,7 @@ describe('a member who leaves', () => {
     expect(await countExpenses()).toEqual([1, 1])
   })
 
-  it('brings the expenses added meanwhile when joining again', async () => {
+  it('uploads the expenses of the unshared copy on rejoining', async () => {
     await seedExpense(benContext, trip)
     await inviteBen()
 
