@@ -30,6 +30,18 @@ function interceptSecondPhoto(encodeSecondPhoto: () => Promise<string>) {
     .mockImplementationOnce(encodeSecondPhoto)
 }
 
+describe('a new album', () => {
+  it('cannot have the name of another one', async () => {
+    await pressButton('Back')
+    await pressButton('New album')
+    await fillField('Name', 'summer')
+
+    await pressButton('Save')
+
+    expect(screen.getByText(/already/)).toBeOnTheScreen()
+  })
+})
+
 describe('adding photos', () => {
   it('copies several photos into the album', async () => {
     await addThreePhotos()

@@ -4,7 +4,7 @@ import type { Album } from '@/domain/albums/album'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AddPhotosFooter } from '@/components/albums/add-photos-footer'
-import { NameSheet } from '@/components/form/name-sheet'
+import { AlbumSheet } from '@/components/albums/album-sheet'
 import { PhotoThumbnail } from '@/components/photos/photo-thumbnail'
 import { PhotoViewer } from '@/components/photos/photo-viewer'
 import { IconButton } from '@/components/ui/button'
@@ -61,10 +61,8 @@ function AlbumContent({ album, query }: { album: Album, query: QueryResult<Album
         />
       )}
       {isEditing && (
-        <NameSheet
-          title={t('edit')}
-          label={t('name')}
-          defaultName={name}
+        <AlbumSheet
+          album={album}
           onSubmit={nextName => saveAlbumMutation.mutateAsync({ id, name: nextName })}
           onDelete={requestDeletion}
           onClose={() => setIsEditing(false)}

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { AlbumSheet } from '@/components/albums/album-sheet'
 import { AlbumTile } from '@/components/albums/album-tile'
-import { NameSheet } from '@/components/form/name-sheet'
 import { IconButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { GridList } from '@/components/ui/grid-list'
@@ -35,7 +35,7 @@ export function AlbumsScreen() {
           <EmptyState icon="images-outline" title={t('emptyTitle')} message={t('emptyMessage')} action={createAction} />
         )}
       />
-      {isCreating && <NameSheet title={t('new')} label={t('name')} onSubmit={createAlbum} onClose={() => setIsCreating(false)} />}
+      {isCreating && <AlbumSheet onSubmit={createAlbum} onClose={() => setIsCreating(false)} />}
     </Screen>
   )
 }

@@ -1,10 +1,11 @@
-import { findAlbum, listAlbumPage, upsertAlbum } from '@/db/albums/albums'
+import { findAlbum, listAlbumNames, listAlbumPage, upsertAlbum } from '@/db/albums/albums'
 import { rootKeys } from '@/lib/query-keys'
 import { addAlbumPhotos, deleteAlbum, deleteAlbumPhoto } from '@/services/albums/album-photos'
 import { useDatabaseMutation, useDatabaseQuery, usePagedQuery, useServiceMutation } from './base'
 
 const albumKeys = {
   list: [...rootKeys.albums, 'list'],
+  names: [...rootKeys.albums, 'names'],
   detail: (albumId: string) => [...rootKeys.albums, 'detail', albumId],
 }
 
@@ -14,6 +15,10 @@ export function useAlbumsQuery() {
 
 export function useAlbumQuery(albumId: string) {
   return useDatabaseQuery(albumKeys.detail(albumId), database => findAlbum(database, albumId))
+}
+
+export function useAlbumNamesQuery() {
+  return useDatabaseQuery(albumKeys.names, listAlbumNames)
 }
 
 export function useSaveAlbumMutation() {
