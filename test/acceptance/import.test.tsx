@@ -40,13 +40,23 @@ async function importAndView() {
 }
 
 describe('workouts', () => {
-  it('preselects no unit and shows a familiar lift in each', async () => {
+  it('preselects no unit and shows an example value in each', async () => {
     await previewDocument(readSample('strong-rest-rows.csv'))
 
     expect(screen.getByText('Your best Bench Press (Barbell)')).toBeOnTheScreen()
     expect(screen.getByRole('radio', { name: '185 kg' })).not.toBeChecked()
     expect(screen.getByRole('radio', { name: '185 lb' })).not.toBeChecked()
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled()
+  })
+
+  it('asks before Back discards an edited match', async () => {
+    await previewDocument(readSample('fitnotes.csv'))
+    await pressButton(/^Barbell Squat/)
+    await pressAndWait('button', 'Keep as its own exercise')
+
+    await pressButton('Back')
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
   })
 
   it('imports in the chosen unit', async () => {

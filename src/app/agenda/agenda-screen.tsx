@@ -1,4 +1,6 @@
+import type { ScreenProps } from '@/config/routes'
 import type { LocalDate } from '@/domain/date'
+import { useRoute } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AgendaDayView } from '@/components/agenda/agenda-day-view'
@@ -26,7 +28,7 @@ export function AgendaScreen() {
   const { showMenu } = useDialogs()
   const [isChoosingCalendars, setIsChoosingCalendars] = useState(false)
   const [viewName, setViewName] = useState<typeof VIEW_NAMES[number]>('month')
-  const [date, setDate] = useSelectedDate()
+  const [date, setDate] = useSelectedDate(useRoute<ScreenProps<'Agenda'>['route']>().params?.date)
   const isToday = useTodayDate() === date
 
   function openDay(dayDate: LocalDate) {

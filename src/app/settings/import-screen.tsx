@@ -1,20 +1,28 @@
+import type { ScreenProps } from '@/config/routes'
 import type { PickedDocument } from '@/platform/documents'
 import type { ImportPlan } from '@/services/import/import-file'
 import type { ImportChoices } from '@/services/import/import-plan'
+import { usePreventRemove } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ImportHistory } from '@/components/import/import-history'
 import { ImportPreview } from '@/components/import/import-preview'
-import { Button } from '@/components/ui/button'
+import { Button, IconButton } from '@/components/ui/button'
 import { Column } from '@/components/ui/layout'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { usePickDocumentMutation } from '@/hooks/queries/data-transfer'
 import { useApplyImportMutation, usePlanImportMutation, useRevisePlanMutation } from '@/hooks/queries/imports'
+import { useConfirmations } from '@/hooks/use-confirmations'
 
-export function ImportScreen() {
+function hasManualMappings(plan: ImportPlan | null): boolean {
+  return Boolean(plan?.choices.exerciseIds ?? plan?.choices.moods)
+}
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { t } = useTranslation('import')
+  const { confirmDiscard } = useConfirmations()
   const [plan, setPlan] = useState<ImportPlan | null>(null)
   // Ahead of `plan.choices` while the plan is being revised.
   const [choices, setChoices] = useState<ImportChoices>({})
@@ -27,12 +35,20 @@ export function ImportScreen() {
   const isPlanPending = isBusy || revisePlanMutation.isPending
   const appliedPlan = applyImportMutation.isSuccess ? applyImportMutation.variables : null
 
+  usePreventRemove(!isBusy && hasManualMappings(plan), async ({ data }) => {
+    if (await confirmDiscard())
+      navigation.dispatch(data.action)
+  })
+
   function previewDocument(document: PickedDocument) {
     setPlan(null)
     setChoices({})
     applyImportMutation.reset()
     planImportMutation.mutate(document, { onSuccess: setPlan })
   }
+
+  const pickDocument = () =>
+    pickDocumentMutation.mutate(undefined, { onSuccess: document => document && previewDocument(document) })
 
   function changeChoices(currentPlan: ImportPlan, changes: ImportChoices) {
     setChoices({ ...choices, ...changes })
@@ -59,17 +75,15 @@ export function ImportScreen() {
           onPress={() => startImport(plan)}
         />
       )}
-      <Button
-        label={t(plan ? 'chooseAnother' : 'choose')}
-        variant={plan ? 'ghost' : 'primary'}
-        isDisabled={isPlanPending}
-        isLoading={planImportMutation.isPending}
-        onPress={() => pickDocumentMutation.mutate(undefined, { onSuccess: document => document && previewDocument(document) })}
-      />
+      {!plan && <Button label={t('choose')} isLoading={isPlanPending} onPress={pickDocument} />}
     </Column>
   )
+  const actions = plan && (
+    <IconButton icon="folder-open-outline" label={t('chooseAnother')} isDisabled={isPlanPending} onPress={pickDocument} />
+  )
+
   return (
-    <Screen title={t('title')} subtitle={plan?.fileName} isScrollable={false} isBusy={isBusy} footer={footer}>
+    <Screen title={t('title')} isScrollable={false} isBusy={isBusy} actions={actions} footer={footer}>
       {plan
         ? <ImportPreview plan={plan} choices={choices} onChange={changes => !isBusy && changeChoices(plan, changes)} />
         : <ImportHistory fileError={planImportMutation.error} appliedPlan={appliedPlan} />}

@@ -41,7 +41,10 @@ export function ImportPreview(props: PreviewProps) {
 
   const header = (
     <>
-      <SectionHeader title={t(`sources.${plan.file.source}`)} />
+      <Column>
+        <SectionHeader title={t(`sources.${plan.file.source}`)} />
+        <Text variant="small" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">{plan.fileName}</Text>
+      </Column>
       <RestoreOffer {...props} />
       <UnitQuestions {...props} />
       <MoodQuestions {...props} />

@@ -60,6 +60,11 @@ describe('timetable.ics', () => {
     expect((await planImport(context, readSample('timetable.ics'))).isEmpty).toBe(true)
   })
 
+  it('targets the agenda on the date of the first upcoming event', async () => {
+    expect((await planImport(context, readSample('timetable.ics'))).target)
+      .toEqual({ name: 'Agenda', params: { date: '2027-03-01' } })
+  })
+
   it('adds nothing from an export with new UIDs', async () => {
     await importDocument(context, readSample('timetable.ics'))
     const document = createTextDocument(readSampleText('timetable.ics').replaceAll('UID:', 'UID:new-'))

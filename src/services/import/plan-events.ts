@@ -91,6 +91,14 @@ function storeEvents({ transaction, insertRecords, storeInBatches }: ImportWrite
   })
 }
 
+/** The date of the next occurrence of any of `items`, or else the latest start date. */
+async function findAgendaDate(items: readonly CalendarItem[], todayDate: LocalDate): Promise<LocalDate | undefined> {
+  const nextDates: LocalDate[] = []
+  await forEachYielding(items, ({ event }) =>
+    nextDates.push(...listEventStartDates(event, { startDate: todayDate, endDate: MAX_DATE }, 1)))
+  return nextDates.sort()[0] ?? items.map(({ event }) => event.startDate).sort().at(-1)
+}
+
 export async function planEvents(context: ServiceContext, file: CalendarFile, choices: ImportChoices): Promise<SourcePlan> {
   const missingItems = await listNewItems(context.database, file.items, EVENT_LOOKUP)
   const { items: newItems, deletedCount } = await excludeDeletedItems(context.database, missingItems, EVENT_LOOKUP, choices)
@@ -112,7 +120,9 @@ export async function planEvents(context: ServiceContext, file: CalendarFile, ch
     duplicateCount: file.items.length - missingItems.length,
     deletedCount,
     skipLog: file.skipLog,
-    target: lastTerm ? { name: 'Timetable', params: { termId: lastTerm.id, date: lastTerm.startDate } } : { name: 'Agenda' },
+    target: lastTerm
+      ? { name: 'Timetable', params: { termId: lastTerm.id, date: lastTerm.startDate } }
+      : { name: 'Agenda', params: { date: await findAgendaDate(items, getTodayDate(context)) } },
     derivedTerms,
     notices: titles ? [i18n.t('notices.truncated', { ns: 'import', titles })] : [],
     async storeRows(writer) {

@@ -311,7 +311,7 @@ describe('a later export', () => {
     expect(await listStoredSets()).toContain('Deadlift (Barbell) 45')
   })
 
-  it('leaves a catalogue entry with the name that took it first', async () => {
+  it('keeps a catalogue entry assigned to its first source name', async () => {
     const pressCells = 'Shoulder Press (Plate Loaded),80,8,0,0'
     await importSets([...setCells, pressCells])
 
