@@ -12,6 +12,8 @@ interface PromptLayoutProps extends PropsWithChildren {
   title: string
   message: string
   buttons: ReactNode
+  /** Keeps `buttons` on the screen while the rest scrolls. */
+  hasPinnedButtons?: boolean
   /** Shows a back button. */
   onBack?: () => void
 }
@@ -20,10 +22,11 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { padding: SPACING.xs },
   content: { flexGrow: 1, gap: SPACING.xxl, padding: SPACING.xxl },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   body: { flexGrow: 1 },
 })
 
-export function PromptLayout({ illustration, title, message, buttons, onBack, children }: PromptLayoutProps) {
+export function PromptLayout({ illustration, title, message, buttons, hasPinnedButtons, onBack, children }: PromptLayoutProps) {
   const { t } = useTranslation()
   return (
     <SafeAreaView style={styles.screen}>
@@ -39,8 +42,9 @@ export function PromptLayout({ illustration, title, message, buttons, onBack, ch
           </Column>
           {children}
         </Column>
-        <Column gap="sm">{buttons}</Column>
+        {!hasPinnedButtons && <Column gap="sm">{buttons}</Column>}
       </ScrollView>
+      {hasPinnedButtons && <Column gap="sm" style={styles.footer}>{buttons}</Column>}
     </SafeAreaView>
   )
 }

@@ -41,6 +41,7 @@ export function PauseLayout({ request, buttons, link, ...layoutProps }: PauseLay
   return (
     <PromptLayout
       {...layoutProps}
+      hasPinnedButtons
       buttons={(
         <>
           <Button label={t('actions.close')} onPress={() => resolvePause('close')} />
