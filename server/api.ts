@@ -15,7 +15,7 @@ import { createTripsRouter } from './trips/routes'
 
 const PRIVATE_ADDRESS_RANGES = ['loopback', 'linklocal', 'uniquelocal']
 
-/** Limits the requests with a session per user and the others per address, so that neither uses the other's allowance. */
+/** Limits the requests with a session per user and the others per address, so that each has a separate quota. */
 function mountSessionMiddleware(app: Express, { config, pool }: ServerContext) {
   const limitByAddress = createRateLimiter({ limit: config.REQUESTS_PER_MINUTE, windowMin: 1, key: 'address' })
   const limitFailures: ErrorRequestHandler = (error, request, response, next) =>

@@ -28,9 +28,9 @@ async function validateQuotas(transaction: SqlExecutor, ownerId: string, { paylo
  */
 async function upsertShare(transaction: SqlExecutor, ownerId: string, share: NewShare): Promise<string[]> {
   await lockUsers(transaction, [ownerId])
-  const [strangerId] = difference(share.recipientIds, await lockFriendships(transaction, ownerId, share.recipientIds))
-  if (strangerId !== undefined)
-    throw new RequestError('not_found', `recipientIds holds ${strangerId}, which is not a friend`)
+  const [nonFriendId] = difference(share.recipientIds, await lockFriendships(transaction, ownerId, share.recipientIds))
+  if (nonFriendId !== undefined)
+    throw new RequestError('not_found', `recipientIds holds ${nonFriendId}, which is not a friend`)
   const previousShare = await findOwnShare(transaction, ownerId, share.shareId)
   if (previousShare)
     await deleteShareWithoutPhotos(transaction, previousShare.position)

@@ -100,7 +100,7 @@ describe('a running challenge', () => {
     expect(screen.getByRole('heading', { name: 'Starts tomorrow' })).toBeOnTheScreen()
   })
 
-  it('returns to the set-up after giving up', async () => {
+  it('returns to the set-up after a cancellation', async () => {
     await renderChallenge()
 
     await pressButton('Give up')

@@ -111,7 +111,7 @@ describe('a combined group', () => {
     expect(recentDays.map(day => day.result)).toEqual(['passed', 'failed', 'passed', 'passed', 'passed', 'passed', 'failed'])
   })
 
-  it('leads the pause with the end of the schedule', async () => {
+  it('shows the end of the schedule in the pause heading', async () => {
     await openAppAt('2027-01-13', 23)
 
     expect(screen.getByRole('heading', { name: /^Blocked until 0?7:00$/ })).toBeOnTheScreen()

@@ -257,7 +257,7 @@ describe('groups', () => {
     ])
   })
 
-  it('names what is wrong with an invalid group', async () => {
+  it('shows the validation errors of an invalid group', async () => {
     await startNewGroup()
     await pressButton('Done · 0 apps')
     await fillField('Minutes a day', '0')

@@ -10,7 +10,7 @@ import { useAppGroupsQuery } from '@/hooks/queries/focus'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { ScreenTimeGate } from './screen-time-gate'
 
-/** Explains the challenge, and offers the groups to take it with. */
+/** The rules of the challenge and its group selector. */
 export function ChallengeSetup() {
   const { t } = useTranslation('focus')
   const navigation = useAppNavigation()

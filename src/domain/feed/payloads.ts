@@ -9,7 +9,7 @@ import { getSupersetLetter } from '@/domain/gym/superset'
 import { computeElapsedSec, getRepsOrSeconds, isSetDone } from '@/domain/gym/workout'
 import { truncateName } from './payload-limits'
 
-/** Everything that leaves the phone when an item is shared. */
+/** The payload and photos that a share uploads. */
 export interface ShareDraft {
   payload: SharePayload
   photos: Photo[]

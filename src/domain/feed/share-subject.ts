@@ -1,4 +1,4 @@
 import type { SharePayload } from '@contracts/feed'
 
-/** What an area offers to share. `id` is the record whose deletion withdraws the post. */
+/** A shareable record. `id` is the record whose deletion withdraws the post. */
 export type ShareSubject = { id: string } & ({ kind: 'routine' | 'workout' } | Extract<SharePayload, { kind: 'goal' | 'streak' }>)

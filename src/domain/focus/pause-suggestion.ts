@@ -45,7 +45,7 @@ function suggestTask(items: readonly AgendaItem[]): PauseSuggestion | undefined 
   return openItem?.target && { kind: 'task', title: openItem.title, target: openItem.target }
 }
 
-/** The most urgent thing to do in place of opening a limited app. */
+/** Returns the exam, habit or task with the highest priority, or undefined. */
 export function findPauseSuggestion({ nextExam, habitStatuses, todayItems }: SuggestionSources, now: number) {
   return suggestExam(nextExam, now, URGENT_EXAM_DAY_COUNT)
     ?? suggestHabit(habitStatuses)

@@ -6,7 +6,7 @@ import { findDailyLimit, getUnlockEndAt } from './app-group'
 import { ALL_WEEKDAYS, listSchedules } from './limit'
 import { isScheduleActive } from './schedule'
 
-/** Everything that native code knows about a group. */
+/** The state of a group that is passed to native code. */
 export interface ShieldRule {
   groupId: string
   appTokens: string[]

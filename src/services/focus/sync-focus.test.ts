@@ -304,7 +304,7 @@ describe('reconcileRestoredFocus', () => {
     { date: '2028-01-13', expectedStreak: 24 },
     // Here the 13th is caught up, as an unenforced date.
     { date: '2027-02-13', expectedStreak: 23 },
-  ])('lets the streak grow for 20 days after a restore with the clock at $date', async ({ date, expectedStreak }) => {
+  ])('extends the streak for 20 days after a restore with the clock at $date', async ({ date, expectedStreak }) => {
     const groupId = await seedAppGroup(context, { streak: 4 })
     await restoreOnDate(date)
     await syncOnDate('2027-01-13')

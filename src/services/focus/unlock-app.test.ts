@@ -61,7 +61,7 @@ describe('the end of a Continue once', () => {
     expect(await loadUnlockedUntil(groupId)).toBe(toInstant('2027-01-13', 20 * 60))
   })
 
-  it('comes at once when an edit adds an active schedule', async () => {
+  it('is immediate when an edit adds an active schedule', async () => {
     const groupId = await seedAppGroup(context, { limits: [THIRTY_MINUTES] })
     await continueOnce()
 
@@ -79,7 +79,7 @@ describe('the end of a Continue once', () => {
     expect(await loadUnlockedUntil(groupId)).toBe(toInstant('2027-01-14', 5))
   })
 
-  it('comes when the estimate reaches the limit', async () => {
+  it('occurs when the estimate reaches the limit', async () => {
     context.screenTime.isUsageEstimated = true
     await seedAppGroup(context, { limits: [createUsageLimit('minutes', 5)] })
     await continueOnce()
@@ -123,7 +123,7 @@ describe('an app in two groups', () => {
     expect(context.screenTime.isAppShielded('Instagram')).toBe(true)
   })
 
-  it('keeps the day of a schedule that is outside its hours when the other group is ignored', async () => {
+  it('does not fail an inactive schedule’s date when the other group is ignored', async () => {
     await seedAppGroup(context)
     const groupId = await seedAppGroup(context, { limits: [EVENING_SCHEDULE] })
 

@@ -72,7 +72,7 @@ describe('sign-in', () => {
       .toMatchObject({ userId, friendCode, displayName: 'Ana' })
   })
 
-  it('keeps equal subjects of two providers apart', async () => {
+  it('creates two users for equal subjects of two providers', async () => {
     const { subject, userId } = await server.createUser('Ana', 'google')
 
     const appleUser = await signInTestUser(server.getSettings(), { subject, displayName: 'Ana', provider: 'apple' })
@@ -89,7 +89,7 @@ describe('a session', () => {
       .toEqual([{ token_hash: hash('sha256', token) }])
   })
 
-  it('ends after long disuse', async () => {
+  it('expires after the inactivity period', async () => {
     const { userId, api } = await server.createUser('Ana')
 
     await setSessionExpiry(userId, '-1 second')

@@ -109,7 +109,7 @@ describe('crossed requests', () => {
 describe('a block', () => {
   beforeEach(() => runAction(ana, 'blockUser', ben))
 
-  it('ends when the blocker lifts it', async () => {
+  it('ends when the blocker removes it', async () => {
     await runAction(ana, 'unblockUser', ben)
 
     expect(await getOutcome(runAction(ben, 'sendRequest', ana))).toBe('ok')
@@ -123,7 +123,7 @@ describe('a block', () => {
     expect(await fetchFriends(ben)).toMatchObject([{ displayName: 'Ana' }])
   })
 
-  it('cannot be lifted by the blocked user', async () => {
+  it('cannot be removed by the blocked user', async () => {
     await runAction(ben, 'unblockUser', ana)
 
     expect(await getOutcome(runAction(ben, 'sendRequest', ana))).toBe('not_found')

@@ -56,7 +56,7 @@ describe('a share', () => {
     expect(await getOutcome(seedShare(ben, ana, { shareId: await seedShare(ana, ben) }))).toBe('conflict')
   })
 
-  it('loses the fields that the contract does not list', async () => {
+  it('omits the fields that the contract does not list', async () => {
     const payload = { kind: 'streak', name: 'Social', count: 3, period: 'daily', usageMinutes: 42 } as const
 
     await seedShare(ana, ben, { payload })
@@ -109,7 +109,7 @@ describe('a shared trip', () => {
     expect(await getOutcome(fetchTrip(ben, tripId))).toBe('not_found')
   })
 
-  it('cannot be offered to a stranger', async () => {
+  it('refuses an invitation to a non-friend', async () => {
     const { tripId, unlinkedMemberId: memberId } = await seedJoinedTrip(ana, ben)
     const { userId } = await server.createUser('Chloe')
 

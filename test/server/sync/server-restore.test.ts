@@ -232,7 +232,7 @@ describe('a trip, after the server was restored from an older dump', () => {
     await syncPhones(anaContext)
   }
 
-  it('gets back the lost additions, edits and deletions', async () => {
+  it('recovers the lost additions, edits and deletions', async () => {
     await shareTrip()
     const deletedId = await seedExpense(anaContext, trip)
     await syncPhones(anaContext)

@@ -46,7 +46,7 @@ function useSuggestionFormatter() {
   }
 }
 
-/** One thing to do instead. Like Close, opening it unlocks nothing and counts no open. */
+/** Links to the `PauseSuggestion`. Like Close, opening it unlocks nothing and counts no open. */
 export function SuggestionCard({ request, shownAt }: { request: PauseRequest, shownAt: number }) {
   const { t } = useTranslation('focus')
   const { colors } = useTheme()
