@@ -1,21 +1,17 @@
-import { timeoutManager } from '@tanstack/react-query'
 import { configure } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 import { setUpTests } from 'react-native-reanimated'
+
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10
+// React reads the time for each component, and the preset's mock function would retain every call.
+performance.now = Date.now
 
 setUpTests()
 configure({ asyncUtilTimeout: 10_000 })
 
 // React Native's Jest preset reports a font scale of 2, which would select the large-text layouts.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } })
-
-// Cache expiry timers must not keep the Jest worker alive.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-})
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'))
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'))
