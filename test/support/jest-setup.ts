@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native'
+import { cleanup, configure } from '@testing-library/react-native/pure'
 import { Dimensions } from 'react-native'
 import { setUpTests } from 'react-native-reanimated'
 
@@ -9,6 +9,8 @@ performance.now = Date.now
 
 setUpTests()
 configure({ asyncUtilTimeout: 10_000 })
+// The library's own hook yields before it unmounts, so a list's timer could update the tree outside `act`.
+afterEach(cleanup)
 
 // React Native's Jest preset reports a font scale of 2, which would select the large-text layouts.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } })

@@ -1,4 +1,4 @@
-/** Defined by time-zone-environment.js. */
+/** Defined by jest-environment.js. */
 declare function setProcessTimeZone(timeZone: string): void
 
 /** One zone west and one east of UTC. Their 2027 DST changes: 14 March and 7 November; 4 April and 26 September. */
