@@ -52,28 +52,21 @@ function removeOptionalQuotes(lines: string, delimiter: string): string {
 
 /** Parses the rows that end within `text`, and returns those that are not blank. */
 function parseCompleteRows(text: string, delimiter: string, firstRowNumber: number) {
-  const rows: CsvRow[] = []
-  let rowNumber = firstRowNumber
-  let length = 0
   const endIndex = text.lastIndexOf('\n') + 1
   const lines = removeOptionalQuotes(text.slice(0, endIndex), delimiter)
-  Papa.parse<string[]>(lines, {
-    delimiter,
-    newline: '\n',
-    step({ data: cells, errors, meta }) {
-      // The last row is the empty one after the final line break, or has a quoted cell that continues after `text`.
-      if (meta.cursor === length || errors[0]?.code === 'MissingQuotes')
-        return
-      if (errors.length > 0)
-        throw new InvalidFileError('quotes', { rowNumber })
-      if (cells.some(hasText))
-        rows.push({ rowNumber, cells })
-      rowNumber++
-      length = meta.cursor
-    },
-  })
-  // Whatever `step` refers to stays in memory until a full garbage collection, so the rows are moved out.
-  return { rows: rows.splice(0), rowCount: rowNumber - firstRowNumber, remainingText: lines.slice(length) + text.slice(endIndex) }
+  const options = { delimiter, newline: '\n' } as const
+  const { data, errors: [error] } = Papa.parse<string[]>(lines, options)
+  if (error && error.code !== 'MissingQuotes')
+    throw new InvalidFileError('quotes', { rowNumber: firstRowNumber + error.row! })
+
+  // The last row is the empty one after the final line break, or has a quoted cell that continues after `text`.
+  const rows = data.slice(0, -1).map((cells, rowIndex): CsvRow => ({ rowNumber: firstRowNumber + rowIndex, cells }))
+  const rowCount = rows.length
+  let parsedLength = lines.length
+  if (error)
+    parsedLength = rowCount === 0 ? 0 : Papa.parse(lines, { ...options, preview: rowCount }).meta.cursor
+  const remainingText = lines.slice(parsedLength) + text.slice(endIndex)
+  return { rows: rows.filter(row => row.cells.some(hasText)), rowCount, remainingText }
 }
 
 /** Reads the rows below `header` one chunk at a time, so that the text of the whole file is never in memory. */
