@@ -43,6 +43,18 @@ export function listForeignKeyColumns(executor: SqlExecutor, { tableName, foreig
   )
 }
 
+/** Drops every trigger while `callback` runs. A rollback of `transaction` restores them after a failure. */
+export async function runWithoutTriggers(transaction: SqlExecutor, callback: () => Promise<void>) {
+  const triggers = await transaction.listRows<{ name: string, sql: string }>(
+    `SELECT name, sql FROM sqlite_schema WHERE type = 'trigger' ORDER BY rowid`,
+  )
+  for (const { name } of triggers)
+    await transaction.executeScript(`DROP TRIGGER ${name}`)
+  await callback()
+  for (const { sql } of triggers)
+    await transaction.executeScript(sql)
+}
+
 /** Returns `tableNames` and every table that refers to one of them, directly or through other tables. */
 export async function listTablesWithDependents(executor: SqlExecutor, tableNames: readonly string[]): Promise<string[]> {
   const rows = await executor.listRows<{ name: string }>(

@@ -1,5 +1,5 @@
 import type { Database, SqlExecutor } from '@/db/database'
-import { listTablesWithDependents } from '@/db/schema'
+import { listTablesWithDependents, runWithoutTriggers } from '@/db/schema'
 import { BACKUP_TABLES } from './backup-tables'
 
 export async function getDatabasePath(executor: SqlExecutor): Promise<string> {
@@ -15,13 +15,13 @@ async function deletePersonalRows(transaction: SqlExecutor) {
   }
 }
 
+/**
+ * The same migrations have created both schemas, so the columns match. With `SELECT *` and no trigger, SQLite copies a
+ * table's records and index entries without decoding them.
+ */
 async function insertScratchRows(transaction: SqlExecutor) {
-  for (const { name, columns, derivedColumns } of BACKUP_TABLES) {
-    const columnList = Object.keys({ ...columns, ...derivedColumns }).join(', ')
-    await transaction.runStatement(
-      `INSERT INTO main.${name} (${columnList}) SELECT ${columnList} FROM scratch.${name} NOT INDEXED`,
-    )
-  }
+  for (const { name } of BACKUP_TABLES)
+    await transaction.runStatement(`INSERT INTO main.${name} SELECT * FROM scratch.${name} NOT INDEXED`)
 }
 
 /**
@@ -36,8 +36,11 @@ export async function replacePersonalRows(
   await database.runStatement('ATTACH ? AS scratch', [scratchPath])
   try {
     await database.runTransactionWithoutForeignKeys(async (transaction) => {
-      await deletePersonalRows(transaction)
-      await insertScratchRows(transaction)
+      // The triggers only invalidate caches, which `deletePersonalRows` empties.
+      await runWithoutTriggers(transaction, async () => {
+        await deletePersonalRows(transaction)
+        await insertScratchRows(transaction)
+      })
       await callback(transaction)
     })
   }

@@ -1,10 +1,9 @@
-import type { RowRange } from './table-rows'
+import type { ColumnValues, RowRange } from './table-rows'
 import type { BackupTable } from '@/db/backup-table'
 import type { SqlExecutor } from '@/db/database'
 import { uniq } from 'es-toolkit/array/uniq'
 import { findForeignKeyViolation, listForeignKeyColumns } from '@/db/schema'
 import { createRowError } from '@/domain/settings/backup-error'
-import { getColumnValues } from './table-rows'
 
 /** Rejects at the first row, in storage order, for which `condition` is false. */
 async function validateCondition(executor: SqlExecutor, tableName: string, condition: string, description: string) {
@@ -37,8 +36,8 @@ export async function validateRules(executor: SqlExecutor, { name, rules = {} }:
 }
 
 /** Most values of a column repeat, so each is parsed once. */
-export async function validateValues(executor: SqlExecutor, table: BackupTable, rowRange: RowRange) {
-  for (const [columnName, values] of Object.entries(await getColumnValues(executor, table, rowRange))) {
+export function validateValues(table: BackupTable, rowRange: RowRange, valuesByColumn: ColumnValues) {
+  for (const [columnName, values] of Object.entries(valuesByColumn)) {
     const distinctValues = uniq(values)
     const issue = table.columns[columnName]!.array().safeParse(distinctValues).error?.issues[0]
     if (issue) {

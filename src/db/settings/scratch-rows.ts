@@ -1,11 +1,11 @@
-import type { RowRange } from './table-rows'
+import type { ColumnValues, RowRange } from './table-rows'
 import type { BackupTable, TableRow } from '@/db/backup-table'
 import type { SqlExecutor } from '@/db/database'
 import type { Column } from '@/db/schema'
 import { listColumns } from '@/db/schema'
 import { createRowError } from '@/domain/settings/backup-error'
 import { BACKUP_TABLES } from './backup-tables'
-import { listRowIds, listTableRows } from './table-rows'
+import { listRowIds } from './table-rows'
 
 const TABLES_WITH_BUNDLED_ROWS = BACKUP_TABLES.filter(table => table.bundledCondition)
 
@@ -28,9 +28,10 @@ function buildInsertClauses({ name: tableName, columns, rowKeys }: ScratchTable)
 }
 
 function hasOnlyColumnValues(row: TableRow | null, rowKeys: readonly string[]): boolean {
-  return row !== null
-    && Object.keys(row).length === rowKeys.length
-    && rowKeys.every(key => typeof row[key] === 'string' || typeof row[key] === 'number' || row[key] === null)
+  return row !== null && Object.keys(row).length === rowKeys.length && rowKeys.every((key) => {
+    const value = row[key]
+    return value === null || typeof value === 'string' || typeof value === 'number'
+  })
 }
 
 /** Inserts an archive's JSON array of rows, the first of which is row `startIndex` of its table. Returns their count. */
@@ -77,11 +78,23 @@ export async function deleteBundledRows(scratch: SqlExecutor, database: SqlExecu
   }
 }
 
-export async function updateDerivedColumns(scratch: SqlExecutor, table: BackupTable, rowRange: RowRange) {
+function toTableRows(valuesByColumn: ColumnValues, rowCount: number): TableRow[] {
+  const rows = Array.from({ length: rowCount }, (): TableRow => ({}))
+  for (const [columnName, values] of Object.entries(valuesByColumn))
+    values.forEach((value, rowIndex) => rows[rowIndex]![columnName] = value)
+  return rows
+}
+
+export async function updateDerivedColumns(
+  scratch: SqlExecutor,
+  table: BackupTable,
+  rowRange: RowRange,
+  valuesByColumn: ColumnValues,
+) {
   const { name, derivedColumns } = table
   if (!derivedColumns)
     return
-  const rows = await listTableRows(scratch, table, rowRange)
+  const rows = toTableRows(valuesByColumn, rowRange.rowCount)
   const assignments = Object.keys(derivedColumns).map((columnName, index) => `${columnName} = entry.value ->> ${index + 1}`)
   const rowIds = await listRowIds(scratch, table, rowRange)
   const derivations = Object.values(derivedColumns)

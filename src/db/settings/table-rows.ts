@@ -1,5 +1,6 @@
 import type { BackupTable, TableRow } from '@/db/backup-table'
 import type { SqlExecutor } from '@/db/database'
+import type { SqlValue } from '@/platform/sql-driver'
 import { clamp } from 'es-toolkit/math/clamp'
 import { range } from 'es-toolkit/math/range'
 import { mapValues } from 'es-toolkit/object/mapValues'
@@ -14,6 +15,9 @@ export interface RowRange {
   startIndex: number
   rowCount: number
 }
+
+/** The values of consecutive rows, by column name. */
+export type ColumnValues = Record<string, SqlValue[]>
 
 /** Selects in storage order, which some lists rely on. `NOT INDEXED` keeps a covering index from changing it. */
 function buildSource({ name, exportCondition = 'TRUE' }: BackupTable): string {
@@ -38,10 +42,13 @@ export function listTableRows(executor: SqlExecutor, table: BackupTable, { start
   return executor.listRows<TableRow>(buildPageQuery(table), [rowCount, startIndex])
 }
 
-/** The rowids of the rows that `listTableRows` returns, in the same order. */
-export async function listRowIds(executor: SqlExecutor, table: BackupTable, { startIndex, rowCount }: RowRange) {
-  const sql = `SELECT rowid AS rowId ${buildSource(table)} LIMIT ? OFFSET ?`
-  return (await executor.listRows<{ rowId: number }>(sql, [rowCount, startIndex])).map(row => row.rowId)
+/** The rowids of the rows that `getColumnValues` reads, in the same order. */
+export async function listRowIds(executor: SqlExecutor, table: BackupTable, rowRange: RowRange): Promise<number[]> {
+  const { rowIds } = await executor.getRow<{ rowIds: string }>(
+    `SELECT json_group_array(row_id) AS rowIds FROM (SELECT rowid AS row_id ${buildSource(table)} LIMIT ? OFFSET ?)`,
+    [rowRange.rowCount, rowRange.startIndex],
+  )
+  return JSON.parse(rowIds)
 }
 
 /** Returns a page's values by column name, which is several times faster than an object per row. It rounds reals. */
@@ -51,7 +58,7 @@ export async function getColumnValues(executor: SqlExecutor, table: BackupTable,
     `SELECT ${arrays.join(', ')} FROM (${buildPageQuery(table)})`,
     [rowCount, startIndex],
   )
-  return mapValues(jsonByColumn, (json): unknown[] => JSON.parse(json))
+  return mapValues(jsonByColumn, (json): SqlValue[] => JSON.parse(json))
 }
 
 /** Returns the number of exported rows by table name. */

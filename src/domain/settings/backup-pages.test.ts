@@ -1,19 +1,32 @@
+import { chunk } from 'es-toolkit'
 import fc from 'fast-check'
-import { splitRowsJson } from './backup-pages'
+import { forEachRowBatch } from './backup-pages'
 
-describe('splitRowsJson', () => {
-  it('splits at the first row boundary after maxLength', () => {
-    expect([...splitRowsJson('[{"a":1},{"a":2},{"a":3}]', 10)]).toEqual(['[{"a":1},{"a":2}]', '[{"a":3}]'])
+async function listRowBatches(json: string, chunkLength: number, maxLength: number): Promise<string[]> {
+  const chunks = chunk([...json], chunkLength).map(characters => characters.join(''))
+  const batches: string[] = []
+  await forEachRowBatch(async () => chunks.shift() ?? null, async batch => void batches.push(batch), maxLength)
+  return batches
+}
+
+describe('forEachRowBatch', () => {
+  it('splits at the first row boundary after maxLength', async () => {
+    expect(await listRowBatches('[{"a":1},{"a":2},{"a":3}]', 100, 10)).toEqual(['[{"a":1},{"a":2}]', '[{"a":3}]'])
   })
 
-  it('keeps every row, whatever JSON syntax its text contains', () => {
+  it('keeps every row, whatever JSON syntax its text contains and wherever a chunk ends', async () => {
     const text = fc.string({ unit: fc.constantFrom('},{', '"', 'a', '\\', ' ', ',', '}', ']') })
-    const rowLists = fc.array(fc.record({ name: text, note: text }))
+    const inputs = fc.record({
+      rows: fc.array(fc.record({ name: text, note: text })),
+      chunkLength: fc.integer({ min: 1, max: 200 }),
+      maxLength: fc.nat(40),
+      indentation: fc.nat(2),
+    })
 
-    fc.assert(fc.property(rowLists, fc.nat(40), fc.nat(2), (rows, maxLength, indentation) => {
-      const parts = [...splitRowsJson(JSON.stringify(rows, null, indentation), maxLength)]
+    await fc.assert(fc.asyncProperty(inputs, async ({ rows, chunkLength, maxLength, indentation }) => {
+      const batches = await listRowBatches(JSON.stringify(rows, null, indentation), chunkLength, maxLength)
 
-      expect(parts.flatMap(part => JSON.parse(part))).toEqual(rows)
+      expect(batches.flatMap(batch => JSON.parse(batch))).toEqual(rows)
     }), { seed: 1, numRuns: 500 })
   })
 })

@@ -1,23 +1,31 @@
+import type { ChunkReader } from '@/domain/import/import'
+
 /** Bounds the memory and the time that export and restore need between two native calls. */
 export const MAX_PAGE_BYTES = 400_000
 
-/**
- * Splits a JSON array of flat objects into JSON arrays of about `maxLength` characters without parsing it, because a
- * format 1 file holds a whole table.
- */
-export function* splitRowsJson(json: string, maxLength = MAX_PAGE_BYTES): Generator<string> {
+/** Returns the index of the first comma between two rows from `startIndex` onwards, or -1. */
+function findRowBoundary(json: string, startIndex: number): number {
   // This cannot match inside a string, where a quote is escaped, or at its end, which no letter follows.
   const rowBoundary = /\}\s*,(?=\s*\{\s*"[a-z])/g
-  let prefix = ''
-  let startIndex = 0
-  while (true) {
-    rowBoundary.lastIndex = startIndex + maxLength
-    const match = rowBoundary.exec(json)
-    if (!match)
-      break
-    yield `${prefix}${json.slice(startIndex, match.index)}}]`
-    prefix = '['
-    startIndex = rowBoundary.lastIndex
+  rowBoundary.lastIndex = startIndex
+  return rowBoundary.test(json) ? rowBoundary.lastIndex - 1 : -1
+}
+
+/** Splits a JSON array of flat objects into JSON arrays of about `maxLength` characters, without parsing it. */
+export async function forEachRowBatch(
+  readChunk: ChunkReader,
+  processBatch: (json: string) => Promise<void>,
+  maxLength = MAX_PAGE_BYTES,
+) {
+  let pendingJson = ''
+  for (let chunk = await readChunk(); chunk !== null; chunk = await readChunk()) {
+    pendingJson += chunk
+    let boundaryIndex = findRowBoundary(pendingJson, maxLength)
+    while (boundaryIndex >= 0) {
+      await processBatch(`${pendingJson.slice(0, boundaryIndex)}]`)
+      pendingJson = `[${pendingJson.slice(boundaryIndex + 1)}`
+      boundaryIndex = findRowBoundary(pendingJson, maxLength)
+    }
   }
-  yield prefix + json.slice(startIndex)
+  await processBatch(pendingJson)
 }

@@ -14,8 +14,10 @@ export const TABLE_DIRECTORY = 'tables'
 
 export const MAX_BACKUP_GB = 50
 const MAX_BACKUP_BYTES = MAX_BACKUP_GB * 1e9
-// A file is read into memory whole. Only format 1, which has one file per table, can come near this limit.
-const MAX_ENTRY_BYTES = 200e6
+/** The limit of a file that is read into memory whole. */
+export const MAX_ENTRY_BYTES = 200e6
+/** A table of format 1, which is one file of any size and is read in chunks. */
+const UNPAGED_TABLE_PATH_PATTERN = /\btables\/\w+\.json$/
 
 /** The fields that every format version has. */
 const manifestHeaderSchema = z.looseObject({ app: z.literal('daykeel'), formatVersion: z.int().positive() })
@@ -82,7 +84,7 @@ export function getRootPrefix(entries: readonly ArchiveEntry[]): string {
 
 /** Checks an archive's index before anything is extracted. */
 export function validateEntrySizes(entries: readonly ArchiveEntry[], freeDiskBytes: number) {
-  for (const { sizeBytes } of entries)
+  for (const { sizeBytes } of entries.filter(({ path }) => !UNPAGED_TABLE_PATH_PATTERN.test(path)))
     assertWithinSizeLimit(sizeBytes, MAX_ENTRY_BYTES)
   assertWithinSizeLimit(sumBy(entries, entry => entry.sizeBytes))
   // A photo is extracted and then copied. Rows are also in the scratch database and the write-ahead log.

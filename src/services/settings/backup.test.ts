@@ -28,6 +28,7 @@ describe('export, delete all data and restore', () => {
 
   it.each([
     ['tables and files', readSnapshot],
+    ['triggers', ({ database }: TestContext) => database.listRows(`SELECT sql FROM sqlite_schema WHERE type = 'trigger'`)],
     ['reminders', ({ notifications }: TestContext) => notifications.listPendingNotifications()],
   ])('gives equal %s', async (_subject, readState) => {
     const expectedState = await readState(context)

@@ -1,17 +1,19 @@
+import type { ChunkReader } from '@/domain/import/import'
 import type { BackupManifest } from '@/domain/settings/backup'
 import type { PickedDocument } from '@/platform/documents'
 import type { ServiceContext } from '@/services/dependencies'
 import { MIGRATIONS } from '@/db/migrations'
 import { isJpeg } from '@/domain/photo'
-import { assertWithinSizeLimit, getRootPrefix, MANIFEST_PATH, parseManifest, validateEntrySizes } from '@/domain/settings/backup'
+import { assertWithinSizeLimit, getRootPrefix, MANIFEST_PATH, MAX_ENTRY_BYTES, parseManifest, validateEntrySizes } from '@/domain/settings/backup'
 import { BackupError } from '@/domain/settings/backup-error'
+import { openTextFile } from '@/services/import/text-file'
 import { STAGED_CONTENT_DIRECTORY } from './backup-staging'
 
 export interface ExtractedArchive {
   manifest: BackupManifest
   /** Turns a path of the archive into a path of the file store. */
   pathPrefix: string
-  paths: ReadonlySet<string>
+  sizeBytesByPath: ReadonlyMap<string, number>
 }
 
 export async function extractArchive(context: ServiceContext, document: PickedDocument): Promise<ExtractedArchive> {
@@ -24,13 +26,17 @@ export async function extractArchive(context: ServiceContext, document: PickedDo
 
   const pathPrefix = `${STAGED_CONTENT_DIRECTORY}/${rootPrefix}`
   const manifestText = await documents.readText(fileStore.getFileUri(pathPrefix + MANIFEST_PATH))
-  const paths = entries.filter(({ path }) => path.startsWith(rootPrefix)).map(({ path }) => path.slice(rootPrefix.length))
-  return { manifest: parseManifest(JSON.parse(manifestText), MIGRATIONS.length), pathPrefix, paths: new Set(paths) }
+  const sizeBytesByPath = new Map(entries.flatMap(({ path, sizeBytes }) =>
+    path.startsWith(rootPrefix) ? [[path.slice(rootPrefix.length), sizeBytes]] : []))
+  return { manifest: parseManifest(JSON.parse(manifestText), MIGRATIONS.length), pathPrefix, sizeBytesByPath }
 }
 
-async function readVerifiedFile(context: ServiceContext, { manifest, pathPrefix, paths }: ExtractedArchive, path: string) {
-  if (!paths.has(path))
+async function readVerifiedFile(context: ServiceContext, archive: ExtractedArchive, path: string) {
+  const { manifest, pathPrefix, sizeBytesByPath } = archive
+  const sizeBytes = sizeBytesByPath.get(path)
+  if (sizeBytes === undefined)
     throw new BackupError({ code: 'damagedFile', path }, 'the file is missing')
+  assertWithinSizeLimit(sizeBytes, MAX_ENTRY_BYTES)
   const bytes = await context.fileStore.readFile(pathPrefix + path)
   if (manifest.checksums && await context.computeSha256(bytes) !== manifest.checksums[path])
     throw new BackupError({ code: 'damagedFile', path }, 'its SHA-256 differs from the manifest')
@@ -38,10 +44,18 @@ async function readVerifiedFile(context: ServiceContext, { manifest, pathPrefix,
 }
 
 export async function readArchiveText(context: ServiceContext, archive: ExtractedArchive, path: string): Promise<string> {
-  // A file of format 1 has no checksum, and can be too large to hold in memory twice.
-  if (archive.manifest.checksums)
-    await readVerifiedFile(context, archive, path)
+  await readVerifiedFile(context, archive, path)
   return context.documents.readText(context.fileStore.getFileUri(archive.pathPrefix + path))
+}
+
+/** A page is one chunk. A file of format 1 has no checksum, and can be too large to hold in memory. */
+export async function openTableFile(context: ServiceContext, archive: ExtractedArchive, path: string): Promise<ChunkReader> {
+  if (archive.manifest.checksums) {
+    const unreadChunks = [await readArchiveText(context, archive, path)]
+    return async () => unreadChunks.pop() ?? null
+  }
+  const uri = context.fileStore.getFileUri(archive.pathPrefix + path)
+  return (await openTextFile(context, { uri, sizeBytes: archive.sizeBytesByPath.get(path)! })).readChunk
 }
 
 export async function validateArchivePhoto(context: ServiceContext, archive: ExtractedArchive, path: string) {

@@ -4,20 +4,20 @@ import type { ServiceContext } from '@/services/dependencies'
 import { difference } from 'es-toolkit/array/difference'
 import { runMigrations } from '@/db/migrate'
 import { MIGRATIONS } from '@/db/migrations'
-import { listColumns, listTableNames } from '@/db/schema'
+import { listColumns, listTableNames, runWithoutTriggers } from '@/db/schema'
 import { BACKUP_TABLES } from '@/db/settings/backup-tables'
 import { validateForeignKeys, validateRules, validateValues } from '@/db/settings/row-validation'
 import { deleteBundledRows, insertArchiveRows, insertBundledRows, updateDerivedColumns } from '@/db/settings/scratch-rows'
-import { listPageRanges } from '@/db/settings/table-rows'
+import { getColumnValues, listPageRanges } from '@/db/settings/table-rows'
 import { listPagePaths, TABLE_DIRECTORY } from '@/domain/settings/backup'
 import { BackupError } from '@/domain/settings/backup-error'
-import { splitRowsJson } from '@/domain/settings/backup-pages'
-import { readArchiveText } from './extracted-archive'
+import { forEachRowBatch } from '@/domain/settings/backup-pages'
+import { openTableFile } from './extracted-archive'
 
 /** Does nothing for a table that the archive's release did not export. */
 async function loadTable(context: ServiceContext, archive: ExtractedArchive, scratch: SqlExecutor, name: string) {
   const { rowCounts, omittedColumns } = archive.manifest
-  const pagePaths = listPagePaths([...archive.paths], name)
+  const pagePaths = listPagePaths([...archive.sizeBytesByPath.keys()], name)
   if (!(name in rowCounts) && pagePaths.length === 0 && !BACKUP_TABLES.some(table => table.name === name))
     return
 
@@ -27,8 +27,9 @@ async function loadTable(context: ServiceContext, archive: ExtractedArchive, scr
   await scratch.runStatement(`DELETE FROM ${name}`)
   let rowCount = 0
   for (const path of pagePaths) {
-    for (const json of splitRowsJson(await readArchiveText(context, archive, path)))
+    await forEachRowBatch(await openTableFile(context, archive, path), async (json) => {
       rowCount += await insertArchiveRows(scratch, table, json, rowCount)
+    })
   }
   if (rowCount !== rowCounts[name]) {
     const path = `${TABLE_DIRECTORY}/${name}`
@@ -42,8 +43,9 @@ async function validateTables(scratch: SqlExecutor) {
     // Every row is restored, also one that an export would leave out.
     const table = { ...backupTable, exportCondition: 'TRUE' }
     for (const rowRange of await listPageRanges(scratch, table)) {
-      await validateValues(scratch, table, rowRange)
-      await updateDerivedColumns(scratch, table, rowRange)
+      const valuesByColumn = await getColumnValues(scratch, table, rowRange)
+      validateValues(table, rowRange, valuesByColumn)
+      await updateDerivedColumns(scratch, table, rowRange, valuesByColumn)
     }
   }
   for (const table of BACKUP_TABLES)
@@ -55,8 +57,10 @@ export async function loadArchiveRows(context: ServiceContext, archive: Extracte
   const { schemaVersion } = archive.manifest
   await runMigrations(scratch, MIGRATIONS.slice(0, schemaVersion), schemaVersion)
   await scratch.runTransactionWithoutForeignKeys(async (transaction) => {
-    for (const tableName of await listTableNames(transaction))
-      await loadTable(context, archive, transaction, tableName)
+    await runWithoutTriggers(transaction, async () => {
+      for (const tableName of await listTableNames(transaction))
+        await loadTable(context, archive, transaction, tableName)
+    })
     await insertBundledRows(transaction, context.database)
     await validateForeignKeys(transaction)
   })
