@@ -41,7 +41,7 @@ export function validateValues(table: BackupTable, rowRange: RowRange, valuesByC
     const distinctValues = uniq(values)
     const issue = table.columns[columnName]!.array().safeParse(distinctValues).error?.issues[0]
     if (issue) {
-      const rowIndex = rowRange.startIndex + values.indexOf(distinctValues[Number(issue.path[0])])
+      const rowIndex = rowRange.startIndex + values.indexOf(distinctValues[Number(issue.path[0])]!)
       throw createRowError(table.name, rowIndex, `${columnName}: ${issue.message}`)
     }
   }

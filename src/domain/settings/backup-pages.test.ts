@@ -1,11 +1,10 @@
-import { chunk } from 'es-toolkit'
+import { createChunkReader } from '@test/support/chunk-reader'
 import fc from 'fast-check'
 import { forEachRowBatch } from './backup-pages'
 
 async function listRowBatches(json: string, chunkLength: number, maxLength: number): Promise<string[]> {
-  const chunks = chunk([...json], chunkLength).map(characters => characters.join(''))
   const batches: string[] = []
-  await forEachRowBatch(async () => chunks.shift() ?? null, async batch => void batches.push(batch), maxLength)
+  await forEachRowBatch(createChunkReader(json, chunkLength), async batch => void batches.push(batch), maxLength)
   return batches
 }
 
