@@ -1,7 +1,6 @@
 import type { Message, Thread } from '@contracts/chat'
 import type { Pool } from 'pg'
 import type { SqlExecutor } from '../database'
-import { v5 as createNameBasedUuid, NIL as NIL_UUID } from 'uuid'
 import { findRow, isConstraintViolation, listRows, listValues } from '../database'
 
 export type NewMessage = Omit<Message, 'sequence' | 'sentAt'>
@@ -46,19 +45,6 @@ export async function insertThreadTombstones(executor: SqlExecutor, userId: stri
      FROM threads WHERE $1 IN (first_user_id, second_user_id) ON CONFLICT DO NOTHING`,
     [userId],
   )
-}
-
-/**
- * Derives the ID from the sign-in identities of the two users, so that a friendship or account lost in a restore
- * continues in the phones' thread. The ID of a deleted thread is not used again.
- */
-export async function computeThreadId(executor: SqlExecutor, userIds: readonly string[]): Promise<string> {
-  const identities = await listValues(executor, `SELECT provider || ':' || subject FROM users WHERE id = ANY($1)`, [userIds])
-  const deletedIds = await listValues(executor, 'SELECT thread_id FROM deleted_threads WHERE user_id = ANY($1)', [userIds])
-  let threadId = createNameBasedUuid(JSON.stringify(identities.sort()), NIL_UUID)
-  while (deletedIds.includes(threadId))
-    threadId = createNameBasedUuid('next', threadId)
-  return threadId
 }
 
 export async function isThreadReadable(executor: SqlExecutor, userId: string, threadId: string): Promise<boolean> {

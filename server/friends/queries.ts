@@ -1,7 +1,7 @@
 import type { Friend, Report } from '@contracts/friends'
 import type { SqlExecutor } from '../database'
 import { FRIEND_CODE_SUFFIX_LENGTH } from '@contracts/friends'
-import { computeThreadId } from '../chat/queries'
+import { v5 as createNameBasedUuid } from 'uuid'
 import { countRows, listRows, listValues } from '../database'
 import { FRIEND_REQUEST_QUOTA } from '../quotas'
 
@@ -69,6 +69,7 @@ export async function deleteRequests(executor: SqlExecutor, pair: UserPair) {
   await executor.query('DELETE FROM friend_requests WHERE (sender_id, recipient_id) IN (($1, $2), ($2, $1))', pair)
 }
 
+/** The thread's ID is derived from its users, so that a friendship lost in a restore continues in the phones' thread. */
 export async function insertFriendship(executor: SqlExecutor, pair: UserPair) {
   const [firstUserId, secondUserId] = [...pair].sort() as UserPair
   await executor.query('DELETE FROM former_friendships WHERE (user_id, friend_id) IN (($1, $2), ($2, $1))', pair)
@@ -80,7 +81,7 @@ export async function insertFriendship(executor: SqlExecutor, pair: UserPair) {
      )
      INSERT INTO friendships (user_id, friend_id, thread_id)
      SELECT $1, $2, id FROM thread UNION ALL SELECT $2, $1, id FROM thread`,
-    [firstUserId, secondUserId, await computeThreadId(executor, pair)],
+    [firstUserId, secondUserId, createNameBasedUuid(secondUserId, firstUserId)],
   )
 }
 

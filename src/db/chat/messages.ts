@@ -4,7 +4,6 @@ import type { ChatMessage, MessageContent } from '@/domain/chat/message'
 import { differenceBy } from 'es-toolkit/array/differenceBy'
 import { PAGE_SIZE } from '@/config/limits'
 import { insertRows, updateRow } from '@/db/rows'
-import { formatCursorKey } from '@/domain/chat/message'
 
 export const MESSAGE_COLUMNS = `id, thread_id AS threadId, kind, body, audio_ref AS audioRef, duration_sec AS durationSec,
   sent_at AS sentAt`
@@ -58,8 +57,7 @@ async function updateAudioRefs(transaction: SqlExecutor, ownUserId: string, mess
 
 /** Appends those of one thread's `messages` that the phone lacks, in place of their outbox rows, and moves its cursor. */
 export async function insertMessages(transaction: SqlExecutor, ownUserId: string, messages: readonly Message[]) {
-  const { threadId, sequence: cursorSequence, id: lastId, sentAt } = messages.at(-1)!
-  const cursorMessageId = formatCursorKey(lastId, sentAt)
+  const { threadId, sequence: cursorSequence, id: cursorMessageId, sentAt: cursorSentAt } = messages.at(-1)!
   const { lastSequence } = await transaction.getRow<{ lastSequence: number }>(
     'SELECT coalesce(max(sequence), 0) AS lastSequence FROM messages WHERE thread_id = ?',
     [threadId],
@@ -75,5 +73,5 @@ export async function insertMessages(transaction: SqlExecutor, ownUserId: string
   )
   // A reply from another phone shows that the messages before it were read there.
   const readSequence = rows.filter(row => row.isOwn && !deletedRows.some(({ id }) => id === row.id)).at(-1)?.sequence
-  await updateRow(transaction, 'chat_threads', threadId, { cursorSequence, cursorMessageId, readSequence })
+  await updateRow(transaction, 'chat_threads', threadId, { cursorSequence, cursorMessageId, cursorSentAt, readSequence })
 }

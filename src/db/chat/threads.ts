@@ -58,16 +58,16 @@ export async function updateThreadNotified(executor: SqlExecutor, threadId: stri
   await executor.runStatement(sql, [threadId])
 }
 
-/** The server's sequence number and the `formatCursorKey` of the last downloaded message. Returns null for an unknown thread. */
+/** The server's sequence number, ID and time of the thread's last downloaded message. Returns null for an unknown thread. */
 export function findCursor(executor: SqlExecutor, threadId: string) {
-  return executor.findRow<{ sequence: number, key: string }>(
-    `SELECT cursor_sequence AS sequence, coalesce(cursor_message_id, '') AS key FROM chat_threads WHERE id = ?`,
+  return executor.findRow<{ sequence: number, messageId: string | null, sentAt: number | null }>(
+    'SELECT cursor_sequence AS sequence, cursor_message_id AS messageId, cursor_sent_at AS sentAt FROM chat_threads WHERE id = ?',
     [threadId],
   )
 }
 
 export function updateCursorToStart(executor: SqlExecutor, threadId: string) {
-  return updateRow(executor, 'chat_threads', threadId, { cursorSequence: 0, cursorMessageId: null })
+  return updateRow(executor, 'chat_threads', threadId, { cursorSequence: 0, cursorMessageId: null, cursorSentAt: null })
 }
 
 export function upsertThreads(executor: SqlExecutor, threads: readonly ThreadHeader[], { isOpen }: { isOpen: boolean }) {

@@ -26,6 +26,7 @@ import { SEMESTER_MIGRATION } from './024-semester'
 import { IMPORTS_MIGRATION } from './025-imports'
 import { migrateSearchText } from './026-search'
 import { ASSIGNMENT_COMPLETION_MIGRATION } from './027-assignment-completion'
+import { CHAT_CURSOR_MIGRATION } from './028-chat-cursor'
 
 /** `PRAGMA user_version` is the number of entries that a database has applied. Only a pending one is evaluated. */
 export const MIGRATIONS: readonly MigrationLoader[] = [
@@ -56,4 +57,5 @@ export const MIGRATIONS: readonly MigrationLoader[] = [
   () => IMPORTS_MIGRATION,
   () => migrateSearchText,
   () => ASSIGNMENT_COMPLETION_MIGRATION,
+  () => CHAT_CURSOR_MIGRATION,
 ]

@@ -64,6 +64,15 @@ describe.each(RELEASE_VERSIONS)('the storage of release %s', (version) => {
     expect(await database.listRows(schemaQuery)).toEqual(expectedSchema)
   })
 
+  it('gives each chat cursor the time of its message', async () => {
+    const { database } = await openReleaseFixture(version)
+
+    const cursors = await database.listRows('SELECT id, cursor_sent_at AS sentAt FROM chat_threads WHERE cursor_sequence > 0')
+
+    expect(cursors).not.toEqual([])
+    expect(cursors).toEqual(await database.listRows('SELECT thread_id AS id, max(sent_at) AS sentAt FROM messages GROUP BY 1'))
+  })
+
   it('keeps the settings', async () => {
     const { settingsStore } = await openReleaseFixture(version)
 

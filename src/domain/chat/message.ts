@@ -31,8 +31,3 @@ export interface ChatThread {
 export function getMessageKey({ id, state }: Pick<ChatMessage, 'id' | 'state'>): string {
   return `${state === 'received' ? 'received' : 'own'}-${id}`
 }
-
-/** Identifies the server's copy of a message. One that is uploaded again has the same ID and another time. */
-export function formatCursorKey(messageId: string | null, sentAt: number | null): string {
-  return `${messageId} ${sentAt}`
-}

@@ -6,7 +6,6 @@ import { intersection } from 'es-toolkit/array/intersection'
 import { insertMessages, listNewMessages } from '@/db/chat/messages'
 import { listAcknowledgedMessageIds, updateOutboxMessage, updateReuploadsToSending } from '@/db/chat/outbox'
 import { deleteThreads, findCursor, updateOpenThreads, upsertThreads } from '@/db/chat/threads'
-import { formatCursorKey } from '@/domain/chat/message'
 import { getSession } from '@/services/auth/session'
 import { runSync } from '@/services/sync/run-sync'
 import { recoverThread } from './lost-messages'
@@ -21,20 +20,17 @@ async function isNewMessage(context: ServiceContext, message: Message): Promise<
   return (await listNewMessages(context.database, getSession(context).profile.userId, [message])).length > 0
 }
 
-/** Compares a prefix, because a key that version 1.1.0 or earlier stored holds only the ID. */
-function matchesCursorKey(cursorKey: string, messageId: string | null, sentAt: number | null): boolean {
-  return formatCursorKey(messageId, sentAt).startsWith(cursorKey)
-}
-
 /** Each page starts with the cursor's own message. A server that has another one there was restored from an older dump. */
 async function downloadMessages(context: ServiceContext, api: ApiClient, thread: Thread) {
   const cursor = await findCursor(context.database, thread.id)
-  const { lastSequence, lastMessageId, lastSentAt } = thread
-  if (!cursor || (cursor.sequence === lastSequence && matchesCursorKey(cursor.key, lastMessageId, lastSentAt)))
+  if (!cursor)
+    return
+  const isCursorMessage = (id?: string | null, sentAt?: number | null) => id === cursor.messageId && sentAt === cursor.sentAt
+  if (cursor.sequence === thread.lastSequence && isCursorMessage(thread.lastMessageId, thread.lastSentAt))
     return
   const afterSequence = Math.max(cursor.sequence - 1, 0)
   const messages = await api.callEndpoint(CHAT_ENDPOINTS.listMessages, { threadId: thread.id, afterSequence })
-  if (cursor.sequence > 0 && !(messages[0] && matchesCursorKey(cursor.key, messages[0].id, messages[0].sentAt))) {
+  if (cursor.sequence > 0 && !isCursorMessage(messages[0]?.id, messages[0]?.sentAt)) {
     await recoverThread(context, api, thread.id)
     await downloadMessages(context, api, thread)
   }
