@@ -2,9 +2,10 @@ import type { LocalDate } from '@/domain/date'
 import { useState } from 'react'
 import { useTodayDate } from './use-clock'
 
-/** A calendar's selection. It follows today, also past midnight, until a date is set and after null is set. */
+/** A calendar's selection. It follows today, also past midnight, unless another date is set. null selects today. */
 export function useSelectedDate(initialDate: LocalDate | null = null) {
   const todayDate = useTodayDate()
   const [selectedDate, setSelectedDate] = useState(initialDate)
-  return [selectedDate ?? todayDate, setSelectedDate] as const
+  const selectDate = (date: LocalDate | null) => setSelectedDate(date === todayDate ? null : date)
+  return [selectedDate ?? todayDate, selectDate] as const
 }

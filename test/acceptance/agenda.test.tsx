@@ -3,11 +3,12 @@ import { listMonthItems, seedEvent } from '@test/support/agenda'
 import { seedGoal } from '@test/support/goals'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { listPendingSummaries } from '@test/support/pending-notifications'
-import { createAppContext, renderApp } from '@test/support/render-app'
+import { advanceClock, createAppContext, renderApp } from '@test/support/render-app'
 import { seedAssignment, seedExam, seedSlot, seedSubject } from '@test/support/school'
 import { TEST_NOW } from '@test/support/test-context'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { findEvent } from '@/db/agenda/events'
+import { MS_PER_HOUR } from '@/domain/date'
 
 let context: TestContext
 beforeEach(async () => {
@@ -168,6 +169,13 @@ describe('the month view', () => {
     await pressButton('Next month')
     await pressButton('Previous month')
     expect(screen.getByRole('button', { name: 'Wednesday 13 January' })).toBeSelected()
+  })
+
+  it('selects the new date at midnight after today was tapped', async () => {
+    await renderApp(context, { name: 'Agenda' })
+    await pressButton('Wednesday 13 January')
+    await advanceClock(context, 24 * MS_PER_HOUR)
+    expect(screen.getByRole('button', { name: 'Thursday 14 January' })).toBeSelected()
   })
 })
 

@@ -99,6 +99,25 @@ describe('a failed read', () => {
     expect(screen.getByText('Some of your data couldn’t be loaded.')).toBeOnTheScreen()
   })
 
+  it('is reported when it hides the bar of a running session', async () => {
+    sqlProbe.failurePattern = /cardio_sessions_single_active/
+
+    await renderApp(context)
+
+    expect(screen.getByText('Some of your data couldn’t be loaded.')).toBeOnTheScreen()
+  })
+
+  it('keeps an editor from opening on the data before a failed refetch', async () => {
+    await seedHabit(context, { id: 'read' })
+    await renderApp(context, { name: 'HabitDetail', params: { habitId: 'read' } })
+    sqlProbe.failurePattern = /FROM habits/
+    await runAndFlush(() => context.dataChanges.emit('habits'))
+
+    await runAndFlush(() => context.notifications.tapNotification({ name: 'HabitEditor', params: { habitId: 'read' } }))
+
+    expect(screen.getByRole('heading', { name: 'Couldn’t load this' })).toBeOnTheScreen()
+  })
+
   it('is repeated before the deletion of a subject is confirmed', async () => {
     await seedExam(context, await seedSubject(context, { name: 'Algebra' }))
     await renderApp(context, { name: 'Subjects' })

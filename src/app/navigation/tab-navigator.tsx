@@ -4,6 +4,7 @@ import type { IconName } from '@/config/icon-name'
 import type { TabParamList } from '@/config/routes'
 import type { TabArea } from '@/domain/dashboard/layout'
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { NavigationRouteContext } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
 import { AgendaScreen } from '@/app/agenda/agenda-screen'
@@ -69,9 +70,12 @@ function TabButton({ href: _href, ref: _ref, onPress, ...pressableProps }: Botto
 function renderTabBar(props: BottomTabBarProps) {
   return (
     <>
-      <ActiveWorkoutBar />
-      <ActiveCardioBar />
-      <ActiveStudyBar />
+      {/* The bars belong to no single tab, so every screen reports their failed reads. */}
+      <NavigationRouteContext value={undefined}>
+        <ActiveWorkoutBar />
+        <ActiveCardioBar />
+        <ActiveStudyBar />
+      </NavigationRouteContext>
       <BottomTabBar {...props} />
     </>
   )

@@ -31,7 +31,7 @@ interface ChipGroupProps extends PropsWithChildren {
 const styles = StyleSheet.create({
   touchArea: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   pill: { minHeight: 36, paddingHorizontal: SPACING.md, borderRadius: RADIUS.pill },
-  compactTouchArea: { flexGrow: 1, paddingHorizontal: 1 },
+  compactTouchArea: { flexGrow: 1, minWidth: '14.2%', paddingHorizontal: 1 },
   compactPill: { paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1 },
   group: { rowGap: 0 },

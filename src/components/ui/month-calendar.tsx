@@ -30,8 +30,6 @@ interface MonthCalendarProps {
   selectedDate?: LocalDate | null
   /** Later dates are disabled. */
   maxDate?: LocalDate
-  /** Earlier dates are disabled. */
-  minDate?: LocalDate
   /** Receives today for the current month, and otherwise the nearest date of the month. */
   onChangeMonth: (monthDate: LocalDate) => void
   onSelectDate: (date: LocalDate) => void
@@ -49,8 +47,8 @@ const styles = StyleSheet.create({
   dot: { width: 5, height: 5, borderRadius: RADIUS.pill },
 })
 
-function isDateDisabled(date: LocalDate, { minDate = date, maxDate = date }: MonthCalendarProps): boolean {
-  return date < minDate || date > maxDate
+function isDateDisabled(date: LocalDate, { maxDate = date }: MonthCalendarProps): boolean {
+  return date > maxDate
 }
 
 function DayNumber({ date, mark, isSelected }: { date: LocalDate, mark?: DayMark, isSelected: boolean }) {
@@ -117,7 +115,6 @@ export function MonthCalendar(props: MonthCalendarProps) {
         <IconButton
           icon="chevron-back"
           label={t('calendar.previousMonth')}
-          isDisabled={isDateDisabled(previousMonthDate, props)}
           isRepeatable
           onPress={() => changeMonth(previousMonthDate)}
         />

@@ -8,7 +8,7 @@ export function listJournalTags(executor: SqlExecutor) {
   return executor.listRows<StoredJournalTag>('SELECT id, name FROM journal_tags ORDER BY rowid')
 }
 
-/** The tags that entries of the range have, best mood first. */
+/** The tags that entries of the range have, by descending average mood. */
 export function listTagMoods(executor: SqlExecutor, { startDate, endDate }: DateRange) {
   return executor.listRows<TagMood>(
     `SELECT tag.id, name, avg(mood) AS averageMood, count(*) AS entryCount

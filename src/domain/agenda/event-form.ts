@@ -86,7 +86,7 @@ function isOvernight({ isAllDay, startDate, startMinute, endDate, endMinute }: E
   return !isAllDay && countDaysBetween(startDate, endDate) === 1 && endMinute < startMinute
 }
 
-/** An all-day event does not take the day that a timed one only ran into. */
+/** Switching to all-day drops the second date of an overnight event. */
 function getAllDayEndDate(timedValues: EventValues): LocalDate {
   const { startDate, endDate, endMinute } = timedValues
   return isOvernight(timedValues) || (endDate > startDate && endMinute === 0) ? addDaysToDate(endDate, -1) : endDate

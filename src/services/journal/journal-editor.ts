@@ -47,7 +47,7 @@ export function saveJournalEntry(context: ServiceContext, { entryId, ...values }
   })
 }
 
-/** The photos of a new entry go with its draft. Those of a stored entry stay. */
+/** Also deletes the photos of a new entry. Those of a stored entry remain. */
 export async function discardJournalDraft(context: ServiceContext, entryId: string | null) {
   const photos = await commitWrite(context, ['journalDrafts'], async (transaction) => {
     await deleteJournalDraft(transaction, entryId)

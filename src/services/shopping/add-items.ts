@@ -56,13 +56,13 @@ async function parseEntries(executor: SqlExecutor, text: string): Promise<ItemEn
   return parseItemText(text, itemText => isStoredName(itemText) || isCommonProduct(itemText))
 }
 
-/** Returns the aisle that the first item of `text` would go to. */
+/** Returns the aisle that `addTypedItems` assigns to the first item of `text`. */
 export async function resolveAisleId(executor: SqlExecutor, { listId, text }: Pick<TypedItems, 'listId' | 'text'>) {
   const name = (await parseEntries(executor, text))[0]?.name ?? ''
   return chooseAisleId(name, await listKnownItems(executor, listId, [name]), await loadAisles(executor))
 }
 
-/** A name that the list knows, in any case, is unchecked again instead of being duplicated. */
+/** A name that is stored for the list, in any case, is unchecked again instead of being duplicated. */
 function addEntries(context: ServiceContext, listId: string, entries: readonly ItemEntry[], aisleId: string | null) {
   return commitWrite(context, ['shopping'], async (transaction) => {
     const aisles = await loadAisles(transaction)
