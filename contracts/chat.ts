@@ -43,7 +43,7 @@ const threadSchema = z.object({
   friendName: nameSchema,
   lastSequence: z.int(),
   lastMessageId: idSchema.nullable(),
-  lastSentAt: z.int().nullable().default(null),
+  lastSentAt: z.int().nullable(),
 })
 
 export const CHAT_ENDPOINTS = {
