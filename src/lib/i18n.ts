@@ -15,8 +15,7 @@ export const i18n = createInstance()
 
 // `fallbackNS` lets `useTranslation('gym')` also resolve the keys of common.json.
 void i18n.init({
-  resources: { en },
-  lng: 'en',
+  resources: {},
   fallbackLng: 'en',
   defaultNS: 'common',
   fallbackNS: 'common',
@@ -24,11 +23,10 @@ void i18n.init({
   interpolation: { escapeValue: false },
 })
 
-/** The Spanish texts are evaluated only for a Spanish `languageTag`. Every other language falls back to English. */
+/** Evaluates the texts of one language, which is English unless `languageTag` is Spanish. Call it before any translation. */
 export async function setLanguage(languageTag: string) {
-  if (languageTag.split('-')[0] === 'es') {
-    for (const [namespace, texts] of Object.entries(es))
-      i18n.addResourceBundle('es', namespace, texts)
-  }
+  const language = languageTag.split('-')[0] === 'es' ? 'es' : 'en'
+  for (const [namespace, texts] of Object.entries(language === 'es' ? es : en))
+    i18n.addResourceBundle(language, namespace, texts)
   await i18n.changeLanguage(languageTag)
 }

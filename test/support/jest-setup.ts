@@ -1,6 +1,7 @@
 import { cleanup, configure } from '@testing-library/react-native/pure'
 import { Dimensions } from 'react-native'
 import { setUpTests } from 'react-native-reanimated'
+import { setLanguage } from '@/lib/i18n'
 
 // React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10
@@ -11,6 +12,7 @@ setUpTests()
 configure({ asyncUtilTimeout: 10_000 })
 // The library's own hook yields before it unmounts, so a list's timer could update the tree outside `act`.
 afterEach(cleanup)
+beforeAll(() => setLanguage('en'))
 
 // React Native's Jest preset reports a font scale of 2, which would select the large-text layouts.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } })

@@ -1,8 +1,6 @@
 import { MAX_NAME_LENGTH } from '@/config/limits'
-import { i18n, setLanguage } from '@/lib/i18n'
+import { i18n } from '@/lib/i18n'
 import { createCopyName } from './routine-form'
-
-beforeAll(() => setLanguage('en'))
 
 describe('createCopyName', () => {
   it('numbers the copy when the first copy name is in use', () => {
