@@ -22,6 +22,7 @@ const BABEL_TRANSFORM = ['babel-jest', {
 
 module.exports = {
   preset: 'jest-expo',
+  globalSetup: '<rootDir>/test/support/jest-global-setup.js',
   // One extra worker uses the time that the server tests wait. More than four would exceed PostgreSQL's 100 connections.
   maxWorkers: Math.min(4, availableParallelism() + 1),
   // A worker's heap grows with each test file that renders the app.

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import which from 'which'
 import { APP_PORT, SERVER_PORT } from './test/e2e/ports'
@@ -7,7 +8,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   timeout: 240_000,
   expect: { timeout: 15_000 },
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${APP_PORT}`,
@@ -18,7 +19,8 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   webServer: {
-    command: `npm run dev -- --port ${APP_PORT}`,
+    // By default, Metro leaves one core idle.
+    command: `npm run dev -- --port ${APP_PORT} --max-workers ${availableParallelism()}`,
     url: `http://localhost:${APP_PORT}`,
     // A spec that needs the server starts it on SERVER_PORT, with a temporary database.
     env: {

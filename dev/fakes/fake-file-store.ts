@@ -1,7 +1,8 @@
 import type { FileStore } from '@/platform/file-store'
 import type { KeyValueStore } from '@/platform/key-value-store'
 import { fromByteArray, toByteArray } from 'base64-js'
-import { union, without } from 'es-toolkit'
+import { union } from 'es-toolkit/array/union'
+import { without } from 'es-toolkit/array/without'
 import { isJpeg } from '@/domain/photo'
 import { createStoredValue } from './fake-key-value-store'
 

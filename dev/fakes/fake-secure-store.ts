@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@/platform/key-value-store'
-import { omit } from 'es-toolkit'
+import { omit } from 'es-toolkit/object/omit'
 import { createStoredValue } from './fake-key-value-store'
 
 export function createFakeSecureStore(keyValueStore: KeyValueStore) {

@@ -1,7 +1,7 @@
 import type { WorkoutActivity } from '@/domain/health/health-record'
 import type { WatchSnapshot } from '@/domain/watch/snapshot'
 import type { WatchReading } from '@/platform/watch-connection'
-import { difference } from 'es-toolkit'
+import { difference } from 'es-toolkit/array/difference'
 import { createEmitter } from '@/lib/emitter'
 
 /** The phone's endpoint of the connection. `createFakeWatch` is its peer. */

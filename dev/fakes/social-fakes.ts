@@ -1,6 +1,6 @@
 import type { CoreFakes } from './core-fakes'
 import type { SocialDependencies } from '@/platform/social-dependencies'
-import { pick } from 'es-toolkit'
+import { pick } from 'es-toolkit/object/pick'
 import { createFakeBluetoothDiscovery } from './fake-bluetooth-discovery'
 import { createFakeIdentityProviders } from './fake-identity-providers'
 import { createFakePermission } from './fake-permission'

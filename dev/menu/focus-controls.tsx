@@ -1,5 +1,5 @@
 import type { DevSectionProps } from './dev-controls'
-import { uniq } from 'es-toolkit'
+import { uniq } from 'es-toolkit/array/uniq'
 import { Chip } from '@/components/ui/chip'
 import { useServiceMutation } from '@/hooks/queries/base'
 import { showToast } from '@/lib/toast'

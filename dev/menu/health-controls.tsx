@@ -1,5 +1,5 @@
 import type { DevSectionProps } from './dev-controls'
-import { randomInt } from 'es-toolkit'
+import { randomInt } from 'es-toolkit/math/randomInt'
 import { Chip } from '@/components/ui/chip'
 import { useServices } from '@/hooks/use-services'
 import { DevGroup, DevToggle, PermissionToggle } from './dev-controls'

@@ -1,6 +1,6 @@
 import type { ServiceContext } from '@/services/dependencies'
 import { createSamplePhotoUri } from '@dev/fakes/fake-photo-picker'
-import { range } from 'es-toolkit'
+import { range } from 'es-toolkit/math/range'
 import { upsertAlbum } from '@/db/albums/albums'
 import { addAlbumPhotos } from '@/services/albums/album-photos'
 

@@ -1,7 +1,7 @@
 import type { Random } from './random'
 import type { CardioSegment, CardioSession, CardioType } from '@/domain/cardio/cardio-session'
 import type { ServiceContext } from '@/services/dependencies'
-import { range } from 'es-toolkit'
+import { range } from 'es-toolkit/math/range'
 import { insertCardioSessions } from '@/db/cardio/cardio-sessions'
 import { upsertHealthValues } from '@/db/health/health-records'
 import { toNewSession } from '@/domain/cardio/cardio-form'

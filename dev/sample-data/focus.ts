@@ -1,6 +1,7 @@
 import type { Restriction, UsageDay, UsageTotal } from '@/domain/focus/app-group'
 import type { ServiceContext } from '@/services/dependencies'
-import { groupBy, sumBy } from 'es-toolkit'
+import { groupBy } from 'es-toolkit/array/groupBy'
+import { sumBy } from 'es-toolkit/math/sumBy'
 import { insertAppGroup, listAppGroups } from '@/db/focus/app-groups'
 import { upsertChallenge } from '@/db/focus/challenge'
 import { upsertUsageDays } from '@/db/focus/usage-days'

@@ -1,7 +1,7 @@
 import type { ServiceContext } from '@/services/dependencies'
 import type { LoggedWorkout } from '@/services/gym/logged-workouts'
 import { createSamplePhotoUri } from '@dev/fakes/fake-photo-picker'
-import { range } from 'es-toolkit'
+import { range } from 'es-toolkit/math/range'
 import { upsertRoutine } from '@/db/gym/routines'
 import { updateWorkoutSession } from '@/db/gym/workouts'
 import { addDaysToDate, getWeekday, MS_PER_MINUTE, toInstant } from '@/domain/date'

@@ -1,6 +1,7 @@
 import type { StoredHabit } from '@/domain/habits/habit'
 import type { ServiceContext } from '@/services/dependencies'
-import { difference, range } from 'es-toolkit'
+import { difference } from 'es-toolkit/array/difference'
+import { range } from 'es-toolkit/math/range'
 import { insertHabitLogs } from '@/db/habits/habit-logs'
 import { upsertHabitNotes } from '@/db/habits/habit-notes'
 import { insertHabitSkips, upsertHabitPause } from '@/db/habits/habit-skips'

@@ -1,6 +1,6 @@
 import type { Measurement } from '@/domain/measurements/measurement'
 import type { ServiceContext } from '@/services/dependencies'
-import { round } from 'es-toolkit'
+import { round } from 'es-toolkit/math/round'
 import { upsertMeasurements } from '@/db/measurements/measurements'
 import { addDaysToDate, getTrailingRange, listDates } from '@/domain/date'
 import { getTodayDate } from '@/services/calendar'

@@ -1,7 +1,7 @@
 import type { Random } from './random'
 import type { LocalDate } from '@/domain/date'
 import type { ServiceContext } from '@/services/dependencies'
-import { difference } from 'es-toolkit'
+import { difference } from 'es-toolkit/array/difference'
 import { listDailyMoods } from '@/db/journal/entries'
 import { listSubjects } from '@/db/school/subjects'
 import { insertStudySession } from '@/db/study/study-sessions'

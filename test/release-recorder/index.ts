@@ -7,6 +7,7 @@ import { dirname, join } from 'node:path'
 import { gzipSync } from 'node:zlib'
 import { decodeDataUri } from '@dev/fakes/fake-file-store'
 import { exportDocument } from '@test/support/backup'
+import { openBetterSqliteDriver } from '@test/support/better-sqlite-driver'
 import { createTestDatabase, startServerProcess } from '@test/support/server-process'
 import { createTestContext } from '@test/support/test-context'
 import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
@@ -55,7 +56,10 @@ async function recordRelease() {
   const serverDatabase = await createTestDatabase()
   const serverProcess = await startServerProcess({ DATABASE_URL: serverDatabase.url })
   try {
-    const context = await createTestContext({ server: { url: serverProcess.url, timeoutMs: SERVER_TIMEOUT_MS } })
+    const context = await createTestContext({
+      openSqlDriver: () => openBetterSqliteDriver(':memory:'),
+      server: { url: serverProcess.url, timeoutMs: SERVER_TIMEOUT_MS },
+    })
     await seedPersonalData(context)
     await seedAccountData(context)
     await recordPhone(context)
