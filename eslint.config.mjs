@@ -124,4 +124,5 @@ export default antfu(
   restrictImports(['index.ts'], [DEV_IMPORTS]),
   restrictImports(['server/**'], [DEV_IMPORTS, APP_IMPORTS]),
   restrictImports(['contracts/**'], [DEV_IMPORTS, APP_IMPORTS, BARREL_IMPORTS]),
+  restrictImports(['dev/**'], [BARREL_IMPORTS]),
 )
