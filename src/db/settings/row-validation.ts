@@ -2,8 +2,12 @@ import type { ColumnValues, RowRange } from './table-rows'
 import type { BackupTable } from '@/db/backup-table'
 import type { SqlExecutor } from '@/db/database'
 import { uniq } from 'es-toolkit/array/uniq'
+import { memoize } from 'es-toolkit/function/memoize'
+import { z } from 'zod'
 import { findForeignKeyViolation, listForeignKeyColumns } from '@/db/schema'
 import { createRowError } from '@/domain/settings/backup-error'
+
+const compileArraySchema = memoize((valueSchema: z.ZodType) => z.compile(valueSchema.array()))
 
 /** Rejects at the first row, in storage order, for which `condition` is false. */
 async function validateCondition(executor: SqlExecutor, tableName: string, condition: string, description: string) {
@@ -39,7 +43,7 @@ export async function validateRules(executor: SqlExecutor, { name, rules = {} }:
 export function validateValues(table: BackupTable, rowRange: RowRange, valuesByColumn: ColumnValues) {
   for (const [columnName, values] of Object.entries(valuesByColumn)) {
     const distinctValues = uniq(values)
-    const issue = table.columns[columnName]!.array().safeParse(distinctValues).error?.issues[0]
+    const issue = compileArraySchema(table.columns[columnName]!).safeParse(distinctValues).error?.issues[0]
     if (issue) {
       const rowIndex = rowRange.startIndex + values.indexOf(distinctValues[Number(issue.path[0])]!)
       throw createRowError(table.name, rowIndex, `${columnName}: ${issue.message}`)

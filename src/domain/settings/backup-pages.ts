@@ -17,15 +17,17 @@ export async function forEachRowBatch(
   processBatch: (json: string) => Promise<void>,
   maxLength = MAX_PAGE_BYTES,
 ) {
+  let prefix = ''
   let pendingJson = ''
   for (let chunk = await readChunk(); chunk !== null; chunk = await readChunk()) {
     pendingJson += chunk
     let boundaryIndex = findRowBoundary(pendingJson, maxLength)
     while (boundaryIndex >= 0) {
-      await processBatch(`${pendingJson.slice(0, boundaryIndex)}]`)
-      pendingJson = `[${pendingJson.slice(boundaryIndex + 1)}`
+      await processBatch(`${prefix}${pendingJson.slice(0, boundaryIndex)}]`)
+      prefix = '['
+      pendingJson = pendingJson.slice(boundaryIndex + 1)
       boundaryIndex = findRowBoundary(pendingJson, maxLength)
     }
   }
-  await processBatch(pendingJson)
+  await processBatch(prefix + pendingJson)
 }
