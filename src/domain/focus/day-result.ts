@@ -15,37 +15,8 @@ export interface UsageReport {
   enforcementGaps: TimeRange[]
 }
 
-export interface ClockReading {
-  readAt: number
-  /** From `ScreenTime.getClockAdjustmentMs`. */
-  adjustmentMs: number
-  /** The sum of all detected changes. It is negative while the clock is behind its earlier setting. */
-  offsetMs: number
-}
-
-/** A change of the system time between two readings. */
-export interface ClockChange {
-  /** The time that the clock would show without the change. */
-  expectedAt: number
-  /** The time that a move forward has skipped, and the instant at which it ended. */
-  enforcementGaps: TimeRange[]
-}
-
-// Covers network time corrections, and the drift of the time since boot over months.
-const CLOCK_TOLERANCE_MS = 30 * MS_PER_MINUTE
 // Covers the delay between the end of an unlock and the return of the shield.
 const TOLERANCE_MIN = 1
-
-export function compareClockReadings(previous: ClockReading, adjustmentMs: number, now: number) {
-  // Elapsed time is never negative, so the minimum includes a reset during a reboot, which the platform does not report.
-  const changeMs = Math.min(adjustmentMs - previous.adjustmentMs, now - previous.readAt)
-  const reading: ClockReading = { readAt: now, adjustmentMs, offsetMs: previous.offsetMs + changeMs }
-  // The part of a move that undoes an earlier move back skips nothing.
-  const skippedMs = Math.max(0, Math.min(changeMs, reading.offsetMs))
-  const enforcementGaps = changeMs > 0 ? [{ startAt: now - skippedMs, endAt: now + 1 }] : []
-  const change: ClockChange = { expectedAt: now - changeMs, enforcementGaps }
-  return { reading, change: Math.abs(changeMs) > CLOCK_TOLERANCE_MS ? change : null }
-}
 
 function isUnenforced(group: AppGroup, date: LocalDate, gaps: readonly TimeRange[]): boolean {
   const { startAt, endAt } = toTimeRange({ startDate: date, endDate: date })

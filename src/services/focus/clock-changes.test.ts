@@ -20,9 +20,13 @@ async function setSystemTime(date: string, minuteOfDay = 10 * 60) {
   await syncFocus(context)
 }
 
-async function loadStreakAfterHours(hourCount: number) {
+async function syncAfterHours(hourCount: number) {
   context.clock.advanceBy(hourCount * MS_PER_HOUR)
   await syncFocus(context)
+}
+
+async function loadStreakAfterHours(hourCount: number) {
+  await syncAfterHours(hourCount)
   return (await loadAppGroup(context, groupId)).streak
 }
 
@@ -67,13 +71,24 @@ describe('setting the system time', () => {
     expect((await loadAppGroup(context, groupId)).streak).toBe(4)
   })
 
-  it('keeps the streak when it corrects a clock that a reboot has reset', async () => {
-    context.clock.setNow(toInstant('2027-01-01'))
-    await syncFocus(context)
+  it('keeps a raised limit that started before a move forward on the same date', async () => {
+    await saveRestriction(context, groupId, { limits: RAISED_LIMITS })
+    await syncAfterHours(24)
 
-    await setSystemTime('2027-01-13')
+    await setSystemTime('2027-01-14', 11 * 60)
 
-    expect((await loadAppGroup(context, groupId)).streak).toBe(4)
+    expect(await loadAppGroup(context, groupId)).toMatchObject({ restriction: { limits: [{ value: 50 }] }, pendingChange: null })
+  })
+
+  it('defers a raised limit that started while the clock was behind', async () => {
+    await setSystemTime('2027-01-10', 23 * 60 + 30)
+    await saveRestriction(context, groupId, { limits: RAISED_LIMITS })
+    await syncAfterHours(1)
+
+    await setSystemTime('2027-01-13', 11 * 60)
+
+    expect(await loadAppGroup(context, groupId))
+      .toMatchObject({ restriction: { limits: [{ value: 3 }] }, pendingChange: { startDate: '2027-01-14' } })
   })
 
   it('defers a raised limit past a move forward', async () => {
@@ -95,5 +110,59 @@ describe('setting the system time', () => {
       restriction: { limits: [{ value: 3 }] },
       pendingChange: { startDate: '2027-01-14', restriction: { limits: [{ value: 50 }] } },
     })
+  })
+})
+
+describe('a clock that a reboot has reset', () => {
+  const resetClock = () => context.clock.setNow(toInstant('2020-01-01'))
+
+  it('counts the elapsed dates when it is corrected before the next sync', async () => {
+    resetClock()
+
+    await setSystemTime('2027-01-15')
+
+    expect(await loadStreakAfterHours(24)).toBe(7)
+  })
+
+  it('counts the date of its correction after a sync with the wrong time', async () => {
+    resetClock()
+    await syncFocus(context)
+
+    await setSystemTime('2027-01-13', 12 * 60)
+
+    expect(await loadStreakAfterHours(24)).toBe(5)
+  })
+
+  it('keeps a raised limit that had started', async () => {
+    await saveRestriction(context, groupId, { limits: RAISED_LIMITS })
+    await syncAfterHours(72)
+    resetClock()
+    await syncFocus(context)
+
+    await setSystemTime('2027-01-16', 12 * 60)
+
+    expect(await loadAppGroup(context, groupId)).toMatchObject({ restriction: { limits: [{ value: 50 }] }, pendingChange: null })
+  })
+
+  it('adds nothing to the streak for a move forward after its correction', async () => {
+    resetClock()
+    await syncFocus(context)
+    await setSystemTime('2027-01-13', 12 * 60)
+
+    await setSystemTime('2027-01-20')
+
+    expect((await loadAppGroup(context, groupId)).streak).toBe(4)
+  })
+})
+
+describe('a move forward that is undone across a reboot', () => {
+  it('starts a limit that was raised in between tomorrow', async () => {
+    await setSystemTime('2028-01-13')
+    await saveRestriction(context, groupId, { limits: RAISED_LIMITS })
+
+    context.clock.setNow(toInstant('2027-01-13', 12 * 60))
+    await syncFocus(context)
+
+    expect(await loadAppGroup(context, groupId)).toMatchObject({ pendingChange: { startDate: '2027-01-14' } })
   })
 })

@@ -1,12 +1,13 @@
 import type { SqlExecutor } from '@/db/database'
 import type { LocalDate } from '@/domain/date'
 import type { AppGroup } from '@/domain/focus/app-group'
-import type { ClockChange, UsageReport } from '@/domain/focus/day-result'
+import type { ClockChange } from '@/domain/focus/clock-change'
+import type { UsageReport } from '@/domain/focus/day-result'
 import { groupBy } from 'es-toolkit/array/groupBy'
 import { isEqual } from 'es-toolkit/predicate/isEqual'
 import { listAppGroupOverviews, listAppGroups, updateAppGroup } from '@/db/focus/app-groups'
 import { deleteUnusedDaysAfter, listResultsBefore, listUsageDays, upsertTotalMinutes, upsertUsageDays } from '@/db/focus/usage-days'
-import { addDaysToDate, countDaysBetween, listDates, toLocalDate } from '@/domain/date'
+import { countDaysBetween, listDates, toLocalDate } from '@/domain/date'
 import { getUsageDay } from '@/domain/focus/app-group'
 import { computeStreaks, evaluateUsageDay } from '@/domain/focus/day-result'
 import { applyDueChange, planRestrictionChange, revertFutureChanges } from '@/domain/focus/restriction-change'
@@ -74,10 +75,9 @@ export async function evaluateUsageDates(transaction: SqlExecutor, report: Usage
 }
 
 /** Starts every deferred edit tomorrow, also one that the changed clock has made due. Call it after `evaluateUsageDates`. */
-export async function rescheduleDeferredEdits(transaction: SqlExecutor, { expectedAt }: ClockChange, now: number) {
-  const lastUnaffectedDate = addDaysToDate(toLocalDate(expectedAt), -1)
+export async function rescheduleDeferredEdits(transaction: SqlExecutor, { lastUnaffectedDate }: ClockChange, now: number) {
   for (const overview of await listAppGroupOverviews(transaction, toLocalDate(now))) {
-    const group = expectedAt < now ? revertFutureChanges(overview, lastUnaffectedDate) : overview
+    const group = revertFutureChanges(overview, lastUnaffectedDate)
     if (group.pendingChange) {
       const change = planRestrictionChange(group.restriction, group.pendingChange.restriction, overview.today)
       await updateAppGroup(transaction, { ...group, ...change })

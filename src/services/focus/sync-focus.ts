@@ -1,9 +1,10 @@
 import type { SqlExecutor } from '@/db/database'
-import type { ClockChange, ClockReading, UsageReport } from '@/domain/focus/day-result'
+import type { ClockChange, ClockReading } from '@/domain/focus/clock-change'
+import type { UsageReport } from '@/domain/focus/day-result'
 import type { ServiceContext } from '@/services/dependencies'
 import { Mutex } from 'async-mutex'
 import { listWorkoutBlockGroupIds } from '@/db/focus/app-groups'
-import { compareClockReadings } from '@/domain/focus/day-result'
+import { compareClockReadings } from '@/domain/focus/clock-change'
 import { evaluateUsageDates, rescheduleDeferredEdits } from './evaluate-usage-dates'
 import { resolveObsoletePauseRequest } from './pause'
 import { clearInvalidSelections } from './selections'
@@ -18,7 +19,7 @@ async function readClock({ screenTime, keyValueStore, clock }: ServiceContext) {
   const adjustmentMs = await screenTime.getClockAdjustmentMs()
   const now = clock.getNow()
   const previous: ClockReading | null = JSON.parse(keyValueStore.getItem(CLOCK_READING_KEY) ?? 'null')
-  return compareClockReadings(previous ?? { readAt: now, adjustmentMs, offsetMs: 0 }, adjustmentMs, now)
+  return compareClockReadings(previous ?? { readAt: now, adjustmentMs, offsetMs: 0, isReset: false }, adjustmentMs, now)
 }
 
 async function readUsageReport({ screenTime, clock }: ServiceContext, clockChange: ClockChange | null): Promise<UsageReport> {
