@@ -7,10 +7,11 @@ export function insertOutboxMessage(executor: SqlExecutor, message: MessageConte
   return insertRows(executor, 'outbox_messages', [message])
 }
 
+/** Reuploads come last, because each sync queues them again and a refused one would delay every new message. */
 export function findNextOutboxMessage(executor: SqlExecutor) {
   return executor.findRow<OutboxMessage>(
     `SELECT ${MESSAGE_COLUMNS}, state, failure_count AS failureCount
-     FROM outbox_messages WHERE state = 'sending' ORDER BY position LIMIT 1`,
+     FROM outbox_messages WHERE state = 'sending' ORDER BY ${IS_REUPLOAD}, position LIMIT 1`,
   )
 }
 
@@ -53,10 +54,11 @@ export async function listAcknowledgedMessageIds(executor: SqlExecutor): Promise
   return (await executor.listRows<{ id: string }>(`SELECT id FROM outbox_messages WHERE state = 'sent'`)).map(row => row.id)
 }
 
-/** Includes the drafts. */
+/** Includes the drafts, but no reupload. */
 export async function countUnsentMessages(executor: SqlExecutor): Promise<number> {
   const row = await executor.getRow<{ count: number }>(
-    `SELECT count(*) + (SELECT count(*) FROM chat_threads WHERE draft <> '') AS count FROM outbox_messages WHERE state <> 'sent'`,
+    `SELECT count(*) + (SELECT count(*) FROM chat_threads WHERE draft <> '') AS count
+     FROM outbox_messages WHERE state <> 'sent' AND NOT ${IS_REUPLOAD}`,
   )
   return row.count
 }

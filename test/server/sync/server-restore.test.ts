@@ -13,7 +13,7 @@ import { seedExpense, seedTrip } from '@test/support/trips'
 import { waitFor } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 import { listMessagePage } from '@/db/chat/messages'
-import { updateOutboxMessage } from '@/db/chat/outbox'
+import { countUnsentMessages, findNextOutboxMessage, updateOutboxMessage } from '@/db/chat/outbox'
 import { findThread } from '@/db/chat/threads'
 import { listConflicts } from '@/db/trips/trip-conflicts'
 import { findTrip } from '@/db/trips/trips'
@@ -188,13 +188,25 @@ describe('a sent message that the server no longer has', () => {
     expect(await listMessages(anaContext)).toMatchObject([{ body: 'New' }, { body: 'Reply' }, { body: 'Question' }])
   })
 
-  it('is listed once while it is queued again', async () => {
-    await sendFromPhone(benContext, 'Lost')
-    await deleteMessagesAfter(0)
+  describe('while it is queued again', () => {
+    beforeEach(async () => {
+      await sendFromPhone(benContext, 'Lost')
+      await deleteMessagesAfter(0)
+      await syncChat(benContext)
+      await queueTextMessage(benContext, { threadId: friends.threadId, body: 'New' })
+    })
 
-    await syncChat(benContext)
+    it('is listed once', async () => {
+      expect(await listMessages(benContext)).toMatchObject([{ body: 'New', state: 'sending' }, { body: 'Lost', state: 'sent' }])
+    })
 
-    expect(await listMessages(benContext)).toMatchObject([{ body: 'Lost', state: 'sent' }])
+    it('does not delay a new message', async () => {
+      expect(await findNextOutboxMessage(benContext.database)).toMatchObject({ body: 'New' })
+    })
+
+    it('is not counted as unsent', async () => {
+      expect(await countUnsentMessages(benContext.database)).toBe(1)
+    })
   })
 
   it('has its audio again for a recipient who had not played it', async () => {
