@@ -66,6 +66,15 @@ describe('planned warm-up sets', () => {
       .toEqual([[55, 5], [77.5, 3], [110, 6]])
   })
 
+  it('repeat an edited weight that equals the calculated weight of another warm-up set', () => {
+    expect(planItem({ warmUpCount: 2, setCount: 1 }, [[20, 10, 'warm-up'], [50, 5, 'warm-up'], [100, 7]]))
+      .toEqual([[20, 10], [50, 5], [100, 7]])
+  })
+
+  it('rise again after a session that skipped the first one', () => {
+    expect(planItem({ warmUpCount: 2, setCount: 1 }, [[70, 6, 'warm-up'], [100, 7]])).toEqual([[50, 6], [70, 6], [100, 7]])
+  })
+
   it('gain a weight when the previous ones had none', () => {
     const previousSets = [{ ...EMPTY_SET, setType: 'warm-up' as const, reps: 6 }, { ...EMPTY_SET, weightKg: 60, reps: 6 }]
 

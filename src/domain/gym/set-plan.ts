@@ -68,10 +68,13 @@ function planWarmUpSets(item: RoutineItem, previousSets: readonly SetValues[], w
   if (warmUpCount === null)
     return previousWarmUpSets
   const previousWeightsKg = computeWarmUpWeightsKg(item, warmUpCount, previousWorkingSets[0]?.weightKg ?? 0, weightUnit)
+  const skippedCount = Math.max(0, warmUpCount - previousWarmUpSets.length)
   const newSet: SetValues = { setType: 'warm-up', weightKg: null, ...toCountFields(item.reps, setMetricKind) }
   return computeWarmUpWeightsKg(item, warmUpCount, workingWeightKg, weightUnit).map((weightKg, setIndex) => {
     const set = previousWarmUpSets[setIndex] ?? newSet
-    const isCalculated = set.weightKg === null || previousWeightsKg.some(previousKg => isSameWeight(previousKg, set.weightKg))
+    // A skipped set is not stored, so the later ones have lower indexes.
+    const candidatesKg = previousWeightsKg.slice(setIndex, setIndex + skippedCount + 1)
+    const isCalculated = set.weightKg === null || candidatesKg.some(candidateKg => isSameWeight(candidateKg, set.weightKg))
     return isCalculated ? { ...set, weightKg } : set
   })
 }
