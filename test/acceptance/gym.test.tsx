@@ -178,6 +178,18 @@ describe('finishing', () => {
     expect(await screen.findByText('233 lb × 5')).toBeOnTheScreen()
   })
 
+  it('warns that the note of an exercise without a ticked set is deleted', async () => {
+    await renderActiveWorkout([{}, { exerciseId: SQUAT_ID }])
+    await toggleSet(SET_1)
+    await pressButton('Options for Squat (Barbell)')
+    await pressButton('Add note')
+    await fillField('Note for Squat (Barbell)', 'Rack taken')
+
+    await pressButton('Finish')
+
+    expect(screen.getByText(/The note of an exercise with no ticked sets will be deleted\.$/)).toBeOnTheScreen()
+  })
+
   it('offers to discard a workout without a ticked set', async () => {
     await renderActiveWorkout()
     expect(await findActiveWorkout(context.database)).not.toBeNull()
@@ -317,6 +329,14 @@ describe('exercises in a workout', () => {
     await pressButton(/^Overhead Press \(Barbell\)/)
 
     expect(await listActiveExerciseIds()).toEqual(['overhead-press-barbell', SQUAT_ID])
+  })
+
+  it('omits an exercise from its own replacements', async () => {
+    await pressButton('Options for Bench Press (Barbell)')
+    await pressButton('Replace exercise')
+
+    expect(await screen.findByRole('button', { name: /^Deadlift \(Barbell\),/ })).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: /^Bench Press \(Barbell\),/ })).toBeNull()
   })
 
   it('reorders exercises', async () => {

@@ -8,8 +8,11 @@ import { fillField, flushUpdates, pressButton, pressRole, runAndFlush } from '@t
 import { changeAppState, createAppContext, renderApp } from '@test/support/render-app'
 import { seedExam, seedSubject } from '@test/support/school'
 import { fireEvent, screen } from '@testing-library/react-native'
+import { insertSharedSubjects } from '@/db/feed/shared-subjects'
 import { MIGRATIONS } from '@/db/migrations'
+import { DEFAULT_STUDY_PLAN } from '@/domain/study/study-session'
 import { startChallenge } from '@/services/focus/start-challenge'
+import { startStudySession } from '@/services/study/study-sessions'
 
 let context: TestContext
 beforeEach(async () => {
@@ -128,6 +131,30 @@ describe('a failed read', () => {
     await pressButton('Delete')
 
     expect(screen.getByText(/1 exam/)).toBeOnTheScreen()
+  })
+
+  it('is repeated before hiding Studies ends a session', async () => {
+    await startStudySession(context, DEFAULT_STUDY_PLAN)
+    await context.taskScheduler.waitUntilIdle()
+    sqlProbe.failurePattern = /FROM study_sessions/
+    await renderApp(context, { name: 'Settings' })
+    sqlProbe.failurePattern = null
+
+    await runAndFlush(() => fireEvent(screen.getByRole('switch', { name: 'Hide Studies' }), 'valueChange', true))
+
+    expect(screen.getByRole('button', { name: 'End and hide' })).toBeOnTheScreen()
+  })
+
+  it('is repeated before a deletion withdraws a post', async () => {
+    await insertSharedSubjects(context.database, [await seedHabit(context, { id: 'read' })])
+    sqlProbe.failurePattern = /^SELECT id FROM shared_subjects$/
+    await renderApp(context, { name: 'HabitDetail', params: { habitId: 'read' } })
+    sqlProbe.failurePattern = null
+
+    await pressButton('Options for Read')
+    await pressButton('Delete')
+
+    expect(screen.getByText(/Its post is also withdrawn/)).toBeOnTheScreen()
   })
 
   it('is repeated before an edit ends the challenge', async () => {
