@@ -1,15 +1,7 @@
 import type { SharePayload } from '@contracts/feed'
 import type { Translate } from '@/domain/translate'
 import { MAX_SHARED_EXERCISE_COUNT, routineTargetsSchema } from '@contracts/feed'
-import { MAX_NAME_LENGTH } from '@contracts/fields'
 import { UserFacingError } from '@/lib/user-facing-error'
-
-const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/
-
-/** An imported name can be longer than the contract allows. */
-export function truncateName(name: string): string {
-  return name.length <= MAX_NAME_LENGTH ? name : `${name.slice(0, MAX_NAME_LENGTH - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`
-}
 
 function validateExerciseCount(exerciseCount: number, t: Translate) {
   if (exerciseCount > MAX_SHARED_EXERCISE_COUNT) {

@@ -7,7 +7,7 @@ import { orderBy } from 'es-toolkit/array/orderBy'
 import { pick } from 'es-toolkit/object/pick'
 import { getSupersetLetter } from '@/domain/gym/superset'
 import { computeElapsedSec, getRepsOrSeconds, isSetDone } from '@/domain/gym/workout'
-import { truncateName } from './payload-limits'
+import { truncateText } from '@/domain/names'
 
 /** The payload and photos that a share uploads. */
 export interface ShareDraft {
@@ -19,11 +19,11 @@ export interface ShareDraft {
 export function buildRoutinePayload(routine: Routine, exercises: readonly Exercise[]): RoutinePayload {
   return {
     kind: 'routine',
-    name: truncateName(routine.name),
+    name: truncateText(routine.name),
     items: routine.items.map((item, index) => {
       const exercise = exercises[index]!
       return {
-        name: truncateName(exercise.name),
+        name: truncateText(exercise.name),
         ...pick(exercise, ['primaryMuscles', 'secondaryMuscles', 'equipment', 'setMetricKind']),
         ...pick(item, ['setCount', 'reps', 'restSec']),
         maxReps: item.maxReps ?? undefined,
@@ -45,14 +45,14 @@ function summarizeExercise({ name, setMetricKind, sets }: WorkoutExercise): Work
     [set => set.weightKg ?? 0, set => getRepsOrSeconds(set, setMetricKind) ?? 0],
     [setMetricKind === 'assisted' ? 'asc' : 'desc', 'desc'],
   )
-  const summary = { name: truncateName(name), setMetricKind, setCount: workingSets.length }
+  const summary = { name: truncateText(name), setMetricKind, setCount: workingSets.length }
   return bestSet ? [{ ...summary, bestSet: pick(bestSet, ['weightKg', 'reps', 'durationSec']) }] : []
 }
 
 export function buildWorkoutPayload(workout: Workout, overview: WorkoutOverview): WorkoutPayload {
   return {
     kind: 'workout',
-    name: truncateName(overview.name),
+    name: truncateText(overview.name),
     ...pick(overview, ['volumeKg', 'recordCount']),
     durationSec: Math.round(computeElapsedSec(overview, overview.endedAt)),
     exercises: workout.exercises.flatMap(summarizeExercise),

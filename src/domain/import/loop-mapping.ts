@@ -10,7 +10,7 @@ import { MAX_UNIT_LENGTH } from '@/config/limits'
 import { LIGHT_THEME, SWATCH_NAMES } from '@/config/tokens'
 import { MAX_HABIT_AMOUNT } from '@/domain/habits/habit'
 import { createDefaultHabit } from '@/domain/habits/habit-form'
-import { truncateText } from './names'
+import { truncateText } from '@/domain/names'
 import { LOOP_AMOUNT_SCALE, LOOP_VALUES } from './parse-loop'
 
 const PERIOD_BY_DAY_COUNT = new Map<number, HabitPeriod>([[1, 'daily'], [7, 'weekly'], [30, 'monthly'], [31, 'monthly']])

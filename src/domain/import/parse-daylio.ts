@@ -6,12 +6,13 @@ import { compact } from 'es-toolkit/array/compact'
 import { unescape } from 'es-toolkit/string/unescape'
 import { toLocalDate } from '@/domain/date'
 import { MAX_ENTRY_LENGTH, MOODS } from '@/domain/journal/journal-entry'
+import { truncateText } from '@/domain/names'
 import { normalizeText } from '@/domain/text'
 import { forEachYielding } from '@/lib/yield'
 import { assertColumnExists, readAllRows, readCell, validateCellCount } from './csv-table'
 import { assertNotFuture, createDateParser, parseMinuteOfDay } from './date-parser'
 import { assertWithinCountLimit, createSkipLog, InvalidRowError, processOrSkipRow } from './import-error'
-import { createKeyIndexer, truncateText } from './names'
+import { createKeyIndexer } from './key-indexer'
 
 export interface DaylioEntry {
   sourceKey: string

@@ -5,11 +5,12 @@ import type { LocalDate } from '@/domain/date'
 import { MAX_NOTE_LENGTH } from '@/config/limits'
 import { toLocalDate } from '@/domain/date'
 import { MAX_HABIT_AMOUNT } from '@/domain/habits/habit'
+import { truncateText } from '@/domain/names'
 import { forEachYielding } from '@/lib/yield'
 import { assertColumnExists, openCsvTable, parseLeadingLines, readAllRows, readCell, validateCellCount } from './csv-table'
 import { assertNotFuture, createDateParser } from './date-parser'
 import { assertWithinCountLimit, createSkipLog, InvalidRowError, processOrSkipRow } from './import-error'
-import { createKeyIndexer, truncateText } from './names'
+import { createKeyIndexer } from './key-indexer'
 import { parseSignedNumber } from './quantity-parser'
 
 export interface LoopDay {

@@ -6,6 +6,7 @@ import { partition } from 'es-toolkit/array/partition'
 import { sum } from 'es-toolkit/math/sum'
 import { mapValues } from 'es-toolkit/object/mapValues'
 import { toLocalDate } from '@/domain/date'
+import { findAvailableName, truncateText } from '@/domain/names'
 import { isSameName } from '@/domain/text'
 import { toMajorUnits } from '@/domain/trips/money'
 import { MAX_MEMBER_COUNT } from '@/domain/trips/trip'
@@ -13,7 +14,7 @@ import { forEachYielding } from '@/lib/yield'
 import { assertColumnExists, readAllRows, readCell, validateCellCount } from './csv-table'
 import { createDateParser } from './date-parser'
 import { assertWithinCountLimit, createSkipLog, InvalidFileError, InvalidRowError } from './import-error'
-import { createKeyIndexer, findAvailableName, truncateText } from './names'
+import { createKeyIndexer } from './key-indexer'
 import { inferDecimalSeparator, parseSignedNumber } from './quantity-parser'
 
 /** Amounts are integers in thousandths of the currency, which is finer than every minor unit in use. */
@@ -73,7 +74,7 @@ function listMemberNames(header: CsvLine, columns: Columns): string[] {
   const names: string[] = []
   for (const columnIndex of columns.members) {
     const name = truncateText(readCell(header.cells, columnIndex).replace(/ \(removed\)$/, '').trim())
-    names.push(findAvailableName(name, '2', candidate => !names.some(other => isSameName(other, candidate))))
+    names.push(findAvailableName(name, candidate => !names.some(other => isSameName(other, candidate))))
   }
   return names
 }

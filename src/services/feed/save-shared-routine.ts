@@ -7,9 +7,10 @@ import { memoize } from 'es-toolkit/function/memoize'
 import { v5 as createNameBasedUuid } from 'uuid'
 import { findMatchingExerciseId } from '@/db/feed/exercise-match'
 import { upsertCustomExercises } from '@/db/gym/exercises'
-import { findRoutine, upsertRoutine } from '@/db/gym/routines'
+import { findRoutine, listRoutines, upsertRoutine } from '@/db/gym/routines'
 import { toExerciseDefinition } from '@/domain/feed/shared-exercise'
 import { createRoutineItem } from '@/domain/gym/routine'
+import { createUniqueName } from '@/domain/names'
 import { createSessionApi } from '@/services/auth/session'
 import { commitWrite } from '@/services/commit-write'
 
@@ -47,6 +48,7 @@ export async function saveSharedRoutine(context: ServiceContext, shareId: string
         supersetId: getSupersetId(item.supersetLetter),
       })
     }
-    await upsertRoutine(transaction, { id: computeRoutineId(shareId), name: payload.name, weekdays: [], items })
+    const name = createUniqueName(payload.name, await listRoutines(transaction))
+    await upsertRoutine(transaction, { id: computeRoutineId(shareId), name, weekdays: [], items })
   })
 }

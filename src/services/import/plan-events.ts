@@ -15,7 +15,7 @@ import { listTerms, upsertTerm } from '@/db/school/terms'
 import { updateTimetableSlots } from '@/db/school/timetable'
 import { listEventStartDates } from '@/domain/agenda/event'
 import { deriveTerms } from '@/domain/import/calendar/derive-timetable'
-import { findAvailableName } from '@/domain/import/names'
+import { createUniqueName } from '@/domain/names'
 import { MAX_DATE } from '@/domain/recurrence'
 import { getCurrentTerm } from '@/domain/school/term'
 import { isSameName } from '@/domain/text'
@@ -51,8 +51,7 @@ async function removeClasses(items: readonly CalendarItem[], terms: readonly Der
 async function storeTerm(context: ServiceContext, { transaction, insertRecords }: ImportWriter, term: PlannedTerm) {
   const storedTerms = await listTerms(transaction)
   const month = getFormatters(context).formatDate(term.startDate, 'month')
-  const isAvailable = (name: string) => !storedTerms.some(other => isSameName(other.name, name))
-  const name = findAvailableName(i18n.t('names.term', { ns: 'import', month }), '2', isAvailable)
+  const name = createUniqueName(i18n.t('names.term', { ns: 'import', month }), storedTerms)
   const holidayName = i18n.t('names.holiday', { ns: 'import' })
   const holidays = term.holidays.map(dateRange => ({ ...dateRange, id: context.generateId(), name: holidayName }))
   await upsertTerm(transaction, { ...term, name, scale: getCurrentTerm(storedTerms, getTodayDate(context)).scale })

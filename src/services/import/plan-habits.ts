@@ -15,7 +15,7 @@ import { listHabits, upsertHabits } from '@/db/habits/habits'
 import { listExistingRecords, listImportedHabitDates } from '@/db/import/import-records'
 import { addDaysToDate } from '@/domain/date'
 import { findInexactPart, toHabit } from '@/domain/import/loop-mapping'
-import { findAvailableName } from '@/domain/import/names'
+import { createUniqueName } from '@/domain/names'
 import { isSameName } from '@/domain/text'
 import { i18n } from '@/lib/i18n'
 import { forEachYielding, yieldIfDue } from '@/lib/yield'
@@ -53,10 +53,10 @@ async function matchHabits(context: ServiceContext, file: LoopFile): Promise<Hab
       isSameName(other.name, newHabit.name) && other.kind === newHabit.kind && isSameName(other.unit, newHabit.unit)
     const storedHabit = storedHabits.find(other => other.id === recordId)
       ?? storedHabits.find(other => isEquivalent(other) && !usedHabits.includes(other))
-    const isAvailable = (name: string) => ![...storedHabits, ...usedHabits].some(other => isSameName(other.name, name))
+    const name = createUniqueName(newHabit.name, [...storedHabits, ...usedHabits], 'Loop')
     matches.push(storedHabit
       ? { loopHabit, habit: storedHabit, matchedBy: storedHabit.id === recordId ? 'record' : 'name' }
-      : { loopHabit, habit: { ...newHabit, name: findAvailableName(newHabit.name, 'Loop', isAvailable) }, matchedBy: null })
+      : { loopHabit, habit: { ...newHabit, name }, matchedBy: null })
   })
   return matches
 }

@@ -4,19 +4,17 @@ import type { ServiceContext } from '@/services/dependencies'
 import { listAlbumNames, upsertAlbum } from '@/db/albums/albums'
 import { upsertNote } from '@/db/notes/notes'
 import { updateLocalTripFields } from '@/db/trips/trips'
-import { findAvailableName } from '@/domain/import/names'
+import { createUniqueName } from '@/domain/names'
 import { convertToChecklist } from '@/domain/notes/checklist'
-import { isSameName } from '@/domain/text'
 import { i18n } from '@/lib/i18n'
 import { commitWrite } from '@/services/commit-write'
+
 /** Creates an album or a packing checklist that is named after `trip`, links it, and returns its ID. */
 export function createAttachment(context: ServiceContext, { trip, field }: { trip: Trip, field: AttachmentField }) {
   const id = context.generateId()
   return commitWrite(context, ['trips', 'albums', 'notes'], async (transaction) => {
     if (field === 'albumId') {
-      const albums = await listAlbumNames(transaction)
-      const isAvailable = (name: string) => !albums.some(album => isSameName(album.name, name))
-      await upsertAlbum(transaction, { id, name: findAvailableName(trip.name, '2', isAvailable) })
+      await upsertAlbum(transaction, { id, name: createUniqueName(trip.name, await listAlbumNames(transaction)) })
     }
     else {
       const text = convertToChecklist(i18n.t('attachments.packingText', { ns: 'trips', tripName: trip.name }))

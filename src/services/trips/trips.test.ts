@@ -1,4 +1,5 @@
 import type { TestContext } from '@test/support/test-context'
+import type { SeededTrip } from '@test/support/trips'
 import { TRIP_DETAILS } from '@test/support/shared-trips'
 import { createTestContext } from '@test/support/test-context'
 import { seedExpense, seedTrip } from '@test/support/trips'
@@ -6,6 +7,7 @@ import { range, sumBy } from 'es-toolkit'
 import fc from 'fast-check'
 import { listAlbumNames } from '@/db/albums/albums'
 import { listExpensePage } from '@/db/trips/expenses'
+import { upsertTripLink } from '@/db/trips/trip-links'
 import { listBalances } from '@/db/trips/trip-totals'
 import { deleteTrip, findTrip, listMembers, updateLocalTripFields } from '@/db/trips/trips'
 import { getDefaultPayerId } from '@/domain/trips/trip'
@@ -98,21 +100,38 @@ describe('createTrip', () => {
 })
 
 describe('createAttachment', () => {
-  it('gives a second album of a trip another name', async () => {
+  it('numbers each further album of a trip', async () => {
     const trip = (await findTrip(context.database, (await seedTrip(context)).tripId))!
-    await createAttachment(context, { trip, field: 'albumId' })
 
-    await createAttachment(context, { trip, field: 'albumId' })
+    await Promise.all(range(3).map(() => createAttachment(context, { trip, field: 'albumId' })))
 
-    expect(await listAlbumNames(context.database)).toMatchObject([{ name: 'Lisbon (2)' }, { name: 'Lisbon' }])
+    expect((await listAlbumNames(context.database)).map(album => album.name)).toEqual(['Lisbon (3)', 'Lisbon (2)', 'Lisbon'])
   })
 })
 
 describe('getDefaultPayerId', () => {
-  it('returns ownMemberId before the first expense', async () => {
-    const { tripId, memberIds } = await seedTrip(context)
-    await updateLocalTripFields(context.database, { tripId, ownMemberId: memberIds[2] })
+  let trip: SeededTrip
+  beforeEach(async () => {
+    trip = await seedTrip(context)
+    await updateLocalTripFields(context.database, { tripId: trip.tripId, ownMemberId: trip.memberIds[2] })
+  })
 
-    expect(getDefaultPayerId((await findTrip(context.database, tripId))!)).toBe(memberIds[2])
+  const loadDefaultPayerId = async () => getDefaultPayerId((await findTrip(context.database, trip.tripId))!)
+
+  it('returns ownMemberId before the first expense', async () => {
+    expect(await loadDefaultPayerId()).toBe(trip.memberIds[2])
+  })
+
+  it('returns the payer of the last expense in an unshared trip', async () => {
+    await seedExpense(context, trip, { payerId: trip.memberIds[1] })
+
+    expect(await loadDefaultPayerId()).toBe(trip.memberIds[1])
+  })
+
+  it('returns ownMemberId after another member’s expense in a shared trip', async () => {
+    await seedExpense(context, trip, { payerId: trip.memberIds[1] })
+    await upsertTripLink(context.database, trip.tripId, 1, [])
+
+    expect(await loadDefaultPayerId()).toBe(trip.memberIds[2])
   })
 })

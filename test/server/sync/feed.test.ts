@@ -117,6 +117,14 @@ describe('saving a routine with a custom exercise', () => {
     expect(await listRoutines(benContext.database)).toHaveLength(1)
   })
 
+  it('numbers a copy whose name another routine has', async () => {
+    const [share] = await fetchShares(ben)
+
+    await saveSharedRoutine(benContext, await seedShare(ana, ben, { payload: share!.payload }))
+
+    expect(await listRoutines(benContext.database)).toMatchObject([{ name: 'Push day' }, { name: 'Push day (2)' }])
+  })
+
   it('reuses the copied exercise for another share', async () => {
     const [share] = await fetchShares(ben)
 

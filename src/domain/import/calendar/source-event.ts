@@ -7,7 +7,7 @@ import { MAX_NOTE_LENGTH } from '@/config/limits'
 import { MAX_EVENT_DAY_COUNT } from '@/domain/agenda/event-form'
 import { MS_PER_DAY, MS_PER_SECOND, toUtcWallTime } from '@/domain/date'
 import { InvalidRowError } from '@/domain/import/import-error'
-import { truncateText } from '@/domain/import/names'
+import { truncateText } from '@/domain/names'
 import { convertFromUtc } from './time-zones'
 
 /** A VEVENT. A `…Time` is a wall time (see `toUtcWallTime`): `source…` in the event's zone, `local…` in the phone's. */

@@ -2,7 +2,7 @@ import type { SetShape, SourceExercise } from './imported-set'
 import type { Exercise, ExerciseDefinition, SetMetricKind } from '@/domain/gym/exercise'
 import { CUSTOM_EXERCISE_DEFAULTS, EQUIPMENT_TYPES } from '@/domain/gym/exercise'
 import { toLiteralNameKey } from '@/domain/gym/exercise-names'
-import { findAvailableName } from '@/domain/import/names'
+import { findAvailableName } from '@/domain/names'
 import { tokenizeText } from '@/domain/text'
 import { forEachYielding } from '@/lib/yield'
 import { computeNameDistance, listCategoryMuscles } from './library-match'
@@ -109,7 +109,7 @@ function createCustomResolver(input: MatchInput, ownerIdByExerciseId: ReadonlyMa
 
     const otherKind = (customByNameKey.get(sourceExercise.id) ?? template)?.setMetricKind ?? setMetricKind
     const suffix = otherKind === setMetricKind ? input.appName : input.formatKind(setMetricKind)
-    const name = findAvailableName(sourceExercise.name, suffix, isAvailable)
+    const name = findAvailableName(sourceExercise.name, isAvailable, suffix)
     const nameKey = toLiteralNameKey(name)
     const target = customByNameKey.get(nameKey)
       ?? { ...getCustomAttributes(sourceExercise, template), id: input.generateId(), name, setMetricKind, isNew: true }
