@@ -29,3 +29,8 @@ export function findAvailableName(name: string, isAvailable: (name: string) => b
 export function createUniqueName(name: string, items: readonly { name: string }[], suffix?: string): string {
   return findAvailableName(name, candidate => !items.some(item => isSameName(item.name, candidate)), suffix)
 }
+
+/** The names that the editor of the item with `ownName` refuses. An item can keep a name that it already shares. */
+export function listOtherNames(items: readonly { name: string }[], ownName = ''): string[] {
+  return items.map(item => item.name).filter(name => !isSameName(name, ownName))
+}

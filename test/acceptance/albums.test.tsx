@@ -1,7 +1,8 @@
 import type { TestContext } from '@test/support/test-context'
-import { fillField, pressButton } from '@test/support/interactions'
+import { fillField, pressButton, runAndFlush } from '@test/support/interactions'
 import { createAppContext, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
+import { upsertAlbum } from '@/db/albums/albums'
 import { UserFacingError } from '@/lib/user-facing-error'
 import { PHOTO_DIRECTORY } from '@/services/photos'
 
@@ -39,6 +40,18 @@ describe('a new album', () => {
     await pressButton('Save')
 
     expect(screen.getByText(/already/)).toBeOnTheScreen()
+  })
+})
+
+describe('an album that shares its name with another one', () => {
+  it('can be saved unchanged', async () => {
+    await upsertAlbum(context.database, { id: 'other', name: 'Summer' })
+    await runAndFlush(() => context.dataChanges.emit('albums'))
+    await pressButton('Edit album')
+
+    await pressButton('Save')
+
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull()
   })
 })
 

@@ -8,18 +8,17 @@ import { FormScreen } from '@/components/form/form-screen'
 import { TextField } from '@/components/form/text-field'
 import { RoutineItemsField } from '@/components/gym/routine/routine-items-field'
 import { QueryScreen } from '@/components/ui/query-state'
-import { isSameName } from '@/domain/text'
+import { listOtherNames } from '@/domain/names'
 import { useRoutineForm } from '@/hooks/gym/use-routine-form'
-import { useRoutineNames, useRoutineQuery, useSaveRoutineMutation } from '@/hooks/queries/routines'
+import { useRoutineQuery, useRoutinesQuery, useSaveRoutineMutation } from '@/hooks/queries/routines'
 import { useServices } from '@/hooks/use-services'
 
 function RoutineForm({ routine }: { routine?: Routine }) {
   const { t } = useTranslation('gym')
   const { generateId } = useServices()
   const saveRoutineMutation = useSaveRoutineMutation()
-  // A routine can keep a name that it already shares with another one.
-  const otherNames = useRoutineNames().filter(name => !routine || !isSameName(name, routine.name))
-  const { schema, toFormItem } = useRoutineForm(otherNames)
+  const { data: routines = [] } = useRoutinesQuery()
+  const { schema, toFormItem } = useRoutineForm(listOtherNames(routines, routine?.name))
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name: routine?.name ?? '', weekdays: routine?.weekdays ?? [], items: routine?.items.map(toFormItem) ?? [] },

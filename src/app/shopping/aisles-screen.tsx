@@ -9,6 +9,7 @@ import { QueryState } from '@/components/ui/query-state'
 import { ReorderList } from '@/components/ui/reorder-list'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
+import { listOtherNames } from '@/domain/names'
 import { OTHER_AISLE_ID } from '@/domain/shopping/shopping-list'
 import { useAislesQuery, useDeleteAisleMutation, useSaveAislesMutation, useUpdateAisleOrderMutation } from '@/hooks/queries/shopping'
 import { useConfirmations } from '@/hooks/use-confirmations'
@@ -32,7 +33,7 @@ function AisleSheet({ aisle, aisles, onClose }: { aisle?: Aisle, aisles: readonl
       title={t(aisle ? 'aisle.edit' : 'aisle.new')}
       label={t('name')}
       defaultName={aisle?.name}
-      otherNames={aisles.filter(({ id }) => id !== aisle?.id).map(({ name }) => name)}
+      otherNames={listOtherNames(aisles, aisle?.name)}
       onSubmit={name => saveAislesMutation.mutateAsync([{ id: aisle?.id ?? generateId(), name }])}
       onDelete={aisle && aisle.id !== OTHER_AISLE_ID ? () => requestDeletion(aisle) : undefined}
       onClose={onClose}

@@ -1,6 +1,7 @@
 import type { Album } from '@/domain/albums/album'
 import { useTranslation } from 'react-i18next'
 import { NameSheet } from '@/components/form/name-sheet'
+import { listOtherNames } from '@/domain/names'
 import { useAlbumNamesQuery } from '@/hooks/queries/albums'
 
 interface AlbumSheetProps {
@@ -19,7 +20,7 @@ export function AlbumSheet({ album, ...sheetProps }: AlbumSheetProps) {
       title={t(album ? 'edit' : 'new')}
       label={t('name')}
       defaultName={album?.name}
-      otherNames={albums?.filter(({ id }) => id !== album?.id).map(({ name }) => name)}
+      otherNames={albums && listOtherNames(albums, album?.name)}
       {...sheetProps}
     />
   )

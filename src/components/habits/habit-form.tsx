@@ -17,8 +17,8 @@ import { isStudiesItem } from '@/domain/dashboard/layout'
 import { HABIT_KINDS, HABIT_PERIODS, LINKED_ACTIVITIES } from '@/domain/habits/habit'
 import { applyHabitEdit } from '@/domain/habits/habit-edit'
 import { createHabitSchema, hasUnit, toHabitFormValues } from '@/domain/habits/habit-form'
+import { listOtherNames } from '@/domain/names'
 import { DEFAULT_REMINDER_MINUTE } from '@/domain/reminders/reminder'
-import { isSameName } from '@/domain/text'
 import { useHabitListQuery, useSaveHabitMutation } from '@/hooks/queries/habits'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
@@ -98,8 +98,7 @@ function RemindersCard({ control }: CardProps) {
 function useHabitForm(habit: StoredHabit) {
   const fieldSchemas = useFieldSchemas()
   const { data: habits = [] } = useHabitListQuery({ isArchived: false })
-  // A habit can keep a name that it already shares with another one.
-  const otherNames = habits.map(({ name }) => name).filter(name => !isSameName(name, habit.name))
+  const otherNames = listOtherNames(habits, habit.name)
   return useForm<HabitFormValues, unknown, HabitFormOutput>({
     resolver: (values, context, options) =>
       zodResolver(createHabitSchema(fieldSchemas, otherNames, hasUnit(values)))(values, context, options),

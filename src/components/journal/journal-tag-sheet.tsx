@@ -1,6 +1,7 @@
 import type { JournalTag } from '@/domain/journal/journal-tag'
 import { useTranslation } from 'react-i18next'
 import { NameSheet } from '@/components/form/name-sheet'
+import { listOtherNames } from '@/domain/names'
 import { useDeleteJournalTagMutation, useJournalTagsQuery, useSaveJournalTagMutation } from '@/hooks/queries/journal'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useGeneratedId } from '@/hooks/use-generated-id'
@@ -36,7 +37,7 @@ export function JournalTagSheet({ tag, onSaved, onClose }: JournalTagSheetProps)
       title={t(tag ? 'tags.edit' : 'tags.new')}
       label={t('tags.name')}
       defaultName={tag?.name}
-      otherNames={tags.filter(({ id }) => id !== tagId).map(({ name }) => name)}
+      otherNames={listOtherNames(tags, tag?.name)}
       onSubmit={saveTag}
       onDelete={tag && (() => requestDeletion(tag.name))}
       onClose={onClose}

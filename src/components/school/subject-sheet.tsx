@@ -8,8 +8,8 @@ import { FormSheet } from '@/components/form/form-sheet'
 import { SwatchField } from '@/components/form/swatch-field'
 import { NumberField, TextField } from '@/components/form/text-field'
 import { SWATCH_NAMES } from '@/config/tokens'
+import { listOtherNames } from '@/domain/names'
 import { WEIGHT_RULE } from '@/domain/school/grades'
-import { isSameName } from '@/domain/text'
 import { useDeleteSubjectMutation, useSaveSubjectsMutation, useSubjectItemCountsQuery } from '@/hooks/queries/school'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { useFieldSchemas } from '@/hooks/use-field-schemas'
@@ -37,7 +37,7 @@ export function SubjectSheet({ term: { id: termId, subjects, scale }, subject, o
   const saveSubjectsMutation = useSaveSubjectsMutation()
   const deleteSubjectMutation = useDeleteSubjectMutation()
   const schema = z.object({
-    name: uniqueName(subjects.map(otherSubject => otherSubject.name).filter(otherName => !isSameName(otherName, name))),
+    name: uniqueName(listOtherNames(subjects, name)),
     color: z.enum(SWATCH_NAMES),
     creditWeight: requiredNumber(WEIGHT_RULE),
     targetValue: optionalNumber(scale),

@@ -9,6 +9,7 @@ import { FormSheet } from '@/components/form/form-sheet'
 import { TextField } from '@/components/form/text-field'
 import { Text } from '@/components/ui/text'
 import { addDaysToDate, getWeekRange } from '@/domain/date'
+import { listOtherNames } from '@/domain/names'
 import { createTermSchema, DEFAULT_TERM_ID, formatTermName } from '@/domain/school/term'
 import { useCreateTermMutation, useDeleteTermMutation, useTermsQuery, useUpdateTermMutation } from '@/hooks/queries/terms'
 import { useTodayDate } from '@/hooks/use-clock'
@@ -35,8 +36,8 @@ export function TermSheet({ term, selectedTerm, onClose }: TermSheetProps) {
   const createTermMutation = useCreateTermMutation()
   const updateTermMutation = useUpdateTermMutation()
   const deleteTermMutation = useDeleteTermMutation()
-  const otherNames = terms.filter(({ id }) => id !== term?.id).map(otherTerm => formatTermName(otherTerm, i18n.t))
   const name = term ? formatTermName(term, i18n.t) : ''
+  const otherNames = listOtherNames(terms.map(storedTerm => ({ name: formatTermName(storedTerm, i18n.t) })), name)
   const { startDate, endDate } = term ?? { startDate: todayDate, endDate: null }
   const schema = createTermSchema(useFieldSchemas(), otherNames)
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { name, startDate, endDate, shouldCopySubjects: false } })
@@ -61,7 +62,7 @@ export function TermSheet({ term, selectedTerm, onClose }: TermSheetProps) {
       title={t(term ? 'term.edit' : 'term.new')}
       form={form}
       onSubmit={saveTerm}
-      onDelete={term && otherNames.length > 0 ? () => requestDeletion(term.id) : undefined}
+      onDelete={term && terms.length > 1 ? () => requestDeletion(term.id) : undefined}
       onClose={onClose}
     >
       <TextField control={form.control} name="name" label={t('subject.name')} placeholder={t('term.nameExample')} />

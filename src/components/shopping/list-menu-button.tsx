@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { NameSheet } from '@/components/form/name-sheet'
 import { IconButton } from '@/components/ui/button'
+import { listOtherNames } from '@/domain/names'
 import { DEFAULT_LIST_ID, formatShoppingList, MAX_LIST_COUNT } from '@/domain/shopping/shopping-list'
 import { useShareTextMutation } from '@/hooks/queries/sharing'
 import { useDeleteShoppingListMutation, useSaveShoppingListMutation, useShoppingSectionsQuery } from '@/hooks/queries/shopping'
@@ -66,7 +67,7 @@ export function ListMenuButton({ list, lists }: ListMenuButtonProps) {
           title={t(editedList.name === '' ? 'list.new' : 'list.rename')}
           label={t('name')}
           defaultName={editedList.name}
-          otherNames={lists.filter(({ id }) => id !== editedList.id).map(({ name }) => name)}
+          otherNames={listOtherNames(lists, editedList.name)}
           onSubmit={name => saveList({ id: editedList.id, name })}
           onClose={() => setEditedList(null)}
         />

@@ -6,6 +6,7 @@ import { z } from 'zod'
 import { SelectField } from '@/components/form/choice-fields'
 import { FormSheet } from '@/components/form/form-sheet'
 import { TextField } from '@/components/form/text-field'
+import { listOtherNames } from '@/domain/names'
 import { MAX_QUANTITY_LENGTH } from '@/domain/shopping/shopping-list'
 import { useAislesQuery, useDeleteShoppingItemMutation, useUpdateShoppingItemMutation } from '@/hooks/queries/shopping'
 import { useConfirmations } from '@/hooks/use-confirmations'
@@ -24,7 +25,7 @@ export function ShoppingItemSheet({ item, listedItems, onClose }: ShoppingItemSh
   const { data: aisles = [] } = useAislesQuery(item.listId)
   const updateShoppingItemMutation = useUpdateShoppingItemMutation()
   const deleteShoppingItemMutation = useDeleteShoppingItemMutation()
-  const nameSchema = uniqueName(listedItems.filter(({ id }) => id !== item.id).map(({ name }) => name))
+  const nameSchema = uniqueName(listOtherNames(listedItems, item.name))
   const form = useForm({
     resolver: zodResolver(z.object({ name: nameSchema, quantity: optionalText(MAX_QUANTITY_LENGTH), aisleId: z.string() })),
     defaultValues: { name: item.name, quantity: item.quantity, aisleId: item.aisleId },

@@ -1,11 +1,8 @@
 import type { RoutineItem } from './routine'
 import type { FieldSchemas } from '@/domain/field-schemas'
-import type { Translate } from '@/domain/translate'
 import type { WeightUnit } from '@/domain/units'
 import { z } from 'zod'
-import { MAX_NAME_LENGTH } from '@/config/limits'
 import { weekdaySchema } from '@/domain/column-schemas'
-import { isSameName } from '@/domain/text'
 import { convertFromKg, convertToKg } from '@/domain/units'
 import { EQUIPMENT_TYPES, SET_METRIC_KINDS } from './exercise'
 import { WARM_UP_COUNT_RULE } from './routine'
@@ -58,16 +55,6 @@ export function createRoutineForm(fieldSchemas: FieldSchemas, weightUnit: Weight
       warmUpRestSec: formatNumberInput(item.warmUpRestSec),
       restSec: formatNumberInput(item.restSec),
     }),
-  }
-}
-
-/** The first of "Name (copy)", "Name (copy 2)" and so on that `usedNames` lacks. */
-export function createCopyName(name: string, usedNames: readonly string[], t: Translate): string {
-  for (let copyNumber = 1; ; copyNumber++) {
-    const suffix = ` ${t('routine.copySuffix', { ns: 'gym', count: copyNumber })}`
-    const copyName = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix
-    if (!usedNames.some(usedName => isSameName(usedName, copyName)))
-      return copyName
   }
 }
 

@@ -9,16 +9,15 @@ import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { SPACING } from '@/config/tokens'
 import { listWeekdays, toLocalDate } from '@/domain/date'
-import { createCopyName } from '@/domain/gym/routine-form'
+import { createUniqueName } from '@/domain/names'
 import { useSubjectDeletionConfirmation } from '@/hooks/feed/use-subject-deletion-confirmation'
-import { useDeleteRoutineMutation, useRoutineNames, useSaveRoutineMutation } from '@/hooks/queries/routines'
+import { useDeleteRoutineMutation, useRoutinesQuery, useSaveRoutineMutation } from '@/hooks/queries/routines'
 import { useAppNavigation } from '@/hooks/use-app-navigation'
 import { useTodayDate } from '@/hooks/use-clock'
 import { useDialogs } from '@/hooks/use-dialogs'
 import { useFormatters } from '@/hooks/use-formatters'
 import { useServices } from '@/hooks/use-services'
 import { useWeekStartsOn } from '@/hooks/use-settings'
-import { i18n } from '@/lib/i18n'
 
 interface RoutineCardProps {
   routine: StoredRoutine
@@ -59,13 +58,13 @@ export function RoutineCard({ routine, isNext, isActive, onStart }: RoutineCardP
   const { generateId } = useServices()
   const { showMenu } = useDialogs()
   const confirmDelete = useSubjectDeletionConfirmation(routine.id)
-  const routineNames = useRoutineNames()
+  const { data: routines = [] } = useRoutinesQuery()
   const saveRoutineMutation = useSaveRoutineMutation()
   const deleteRoutineMutation = useDeleteRoutineMutation()
   const { id: routineId, name } = routine
 
   function duplicateRoutine() {
-    saveRoutineMutation.mutate({ ...routine, id: generateId(), name: createCopyName(name, routineNames, i18n.t) })
+    saveRoutineMutation.mutate({ ...routine, id: generateId(), name: createUniqueName(name, routines, t('routine.copySuffix')) })
   }
 
   async function requestDeletion() {
