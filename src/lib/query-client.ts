@@ -20,7 +20,7 @@ declare module '@tanstack/react-query' {
 
 const FAILED_QUERY_FILTERS = { predicate: (query: Query) => query.state.status === 'error' }
 
-// With the default `setTimeout`, a second tap can arrive before a button knows that its mutation is pending.
+// With the default `setTimeout`, a second tap can arrive before a button renders the pending state of its mutation.
 notifyManager.setScheduler(queueMicrotask)
 
 /** Refetches the mounted queries under `queryKeys` and drops the rest, so that no form opens on outdated data. */

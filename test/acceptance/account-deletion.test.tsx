@@ -89,7 +89,7 @@ describe('deleting all data after a sign-out', () => {
     expect(await fetchFriends(ben)).toEqual([])
   })
 
-  it('says that the account stays when the user keeps it', async () => {
+  it('reports that the account remains when the user keeps it', async () => {
     await pressButton('Keep my account')
 
     expect(await screen.findByText('Your account was not deleted.')).toBeOnTheScreen()

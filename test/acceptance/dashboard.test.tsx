@@ -3,7 +3,7 @@ import { loadSampleData } from '@dev/sample-data'
 import { seedAppGroup } from '@test/support/focus'
 import { seedFinishedWorkout } from '@test/support/gym'
 import { seedHabit } from '@test/support/habits'
-import { fillField, pressButton, pressRole, waitForTabTransition } from '@test/support/interactions'
+import { fillField, pressButton, pressRole, runAndFlush, waitForTabTransition } from '@test/support/interactions'
 import { createAppContext, relaunchApp, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
 import { CARD_TYPES } from '@/domain/dashboard/layout'
@@ -93,11 +93,13 @@ describe('cards', () => {
   })
 
   it('hides the card, metric and shortcut of hidden Studies', async () => {
-    context.settingsStore.setState({ isStudiesHidden: true })
-
+    const studiesPattern = /^(?:Next exam|Study time|Study)$/
     await renderApp(context)
+    expect(screen.getAllByText(studiesPattern)).toHaveLength(3)
 
-    expect(screen.queryAllByText(/^(?:Next exam|Study time|Study)$/)).toEqual([])
+    await runAndFlush(() => context.settingsStore.setState({ isStudiesHidden: true }))
+
+    expect(screen.queryAllByText(studiesPattern)).toEqual([])
   })
 })
 

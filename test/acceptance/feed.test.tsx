@@ -107,7 +107,7 @@ describe('sharing', () => {
     expect(await fetchShares(ben)).toMatchObject([{ photoRefs: [] }])
   })
 
-  it('says "without" for an anti-habit', async () => {
+  it('uses "without" for an anti-habit', async () => {
     const habitId = await seedHabit(context, { name: 'Smoking', kind: 'anti', startDate: '2026-12-14' })
     await openShareSheet({ name: 'HabitDetail', params: { habitId } }, 'Smoking')
     await shareWithBen()
@@ -167,6 +167,7 @@ describe('deleting a shared record online', () => {
   it('withdraws its post at once', async () => {
     await openRoutineShareSheet()
     await shareWithBen()
+    expect(await fetchShares(ben)).toHaveLength(1)
 
     for (const buttonName of ['Options for Push day', 'Delete', 'Delete'])
       await pressButton(buttonName)

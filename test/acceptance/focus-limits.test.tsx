@@ -150,7 +150,7 @@ describe('a group that is blocked during workouts', () => {
     expect(screen.getByText('Blocked while you train')).toBeOnTheScreen()
   })
 
-  it('says on the workout and its card that the permission is lost', async () => {
+  it('reports a revoked permission on the workout and its card', async () => {
     context.screenTime.setPermissionStatus('denied')
     await changeAppState('active')
     expect(screen.getByText(/^Daykeel can’t block Social/)).toBeOnTheScreen()

@@ -103,7 +103,7 @@ describe('streak', () => {
     expect(screen.getByRole('button', { name: /^Social, 7-day streak/ })).toBeOnTheScreen()
   })
 
-  it('says when a day had enforcement off', async () => {
+  it('reports a date without enforcement', async () => {
     context.screenTime.addEnforcementGap({ startAt: toInstant('2027-01-11', 600), endAt: toInstant('2027-01-11', 700) })
     await renderWithGroup({ streak: 4 })
 
@@ -359,7 +359,7 @@ describe('permission', () => {
     expect(onSettingsOpened).toHaveBeenCalledTimes(1)
   })
 
-  it('says that the iOS shield needs notifications', async () => {
+  it('reports that the iOS shield needs notifications', async () => {
     context.notifications.setPermissionStatus('denied')
 
     await renderWithGroup()

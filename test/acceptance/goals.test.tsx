@@ -71,7 +71,7 @@ describe('goal progress', () => {
     expect(screen.getByText('You reached “Read books”!')).toBeOnTheScreen()
   })
 
-  it('applies undo to the reached goal after another goal takes its row', async () => {
+  it('applies undo to the reached goal after its row is recycled for another goal', async () => {
     await seedGoal(context, { progress: 11 })
     await renderGoals({ title: 'Run', unit: 'km' })
     await pressButton('Add 1 books to Read books')

@@ -105,6 +105,7 @@ describe('a locked journal', () => {
   it('stays closed when the prompt is refused', async () => {
     await renderApp(context, { name: 'Journal' })
     await pressButton('Unlock')
+    expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen()
     expect(screen.queryByText('Picnic')).toBeNull()
   })
 

@@ -52,7 +52,7 @@ describe('the rest timer', () => {
     expect(findPhases('rest')).toMatchObject([{ detail: 'Next: Squat (Barbell) · 10 reps' }])
   })
 
-  it('says when every set is done', async () => {
+  it('reports that every set is done', async () => {
     await pressRole('checkbox', `${BENCH_SET} 2`)
     await pressRole('checkbox', 'Squat (Barbell) set 1')
 

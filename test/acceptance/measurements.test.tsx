@@ -34,7 +34,7 @@ describe('measurements', () => {
       expect(await findLatestMeasurement(context.database, 'weight')).toMatchObject({ id: 'first', value: 81 })
     })
 
-    it('takes a length in inches', async () => {
+    it('accepts a length in inches', async () => {
       await pressRole('radio', 'Waist')
       await pressButton('Add the first one')
       await fillField('Waist (in)', '32')

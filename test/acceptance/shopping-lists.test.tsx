@@ -95,7 +95,7 @@ describe('a second list', () => {
     expect(listItemLabels()).toEqual(['Apples'])
   })
 
-  it('says when a search of what was bought before has no match', async () => {
+  it('shows an empty state when a search of past items has no match', async () => {
     await pressButton('Bought before')
     await fillField('Search items', 'Saffron')
     expect(screen.getByRole('heading', { name: 'Nothing found' })).toBeOnTheScreen()

@@ -19,7 +19,7 @@ describe('an error thrown during rendering', () => {
     await screen.findByText('Something went wrong')
   })
 
-  it('says that the data is intact', () => {
+  it('reports that the data is intact', () => {
     expect(screen.getByText('Everything you saved is still on this phone.')).toBeOnTheScreen()
   })
 

@@ -132,7 +132,7 @@ describe('the Live Activity', () => {
       .toEqual(['com.apple.security.application-groups'])
   })
 
-  it('comes without a home-screen widget', () => {
+  it('declares no home-screen widget', () => {
     expect(output.readFile('ios/ExpoWidgetsTarget/index.swift').match(/\w+\(\)/g)).toEqual(['WidgetLiveActivity()'])
   })
 })

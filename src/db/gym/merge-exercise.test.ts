@@ -15,6 +15,7 @@ describe('mergeExercise', () => {
     await seedFinishedWorkout(context, { exerciseId: 'custom', sets: [{ weightKg: 100, reps: 2 }] })
     await seedFinishedWorkout(context, { sets: [{ weightKg: 80, reps: 5 }] })
     await seedRoutine(context, [{ exerciseId: 'custom' }])
+    expect(await findExercise(context.database, 'custom')).toMatchObject({ id: 'custom' })
     await mergeExercise(context.database, { sourceId: 'custom', targetId: BENCH_PRESS_ID })
   })
 

@@ -73,6 +73,7 @@ describe('a habit linked to cardio', () => {
 
   it('loses the log of a deleted session', async () => {
     await saveCardio(context, createRun())
+    expect(await listLogs(habitId)).toHaveLength(1)
     await deleteCardio(context, 'run')
     expect(await listLogs(habitId)).toEqual([])
   })

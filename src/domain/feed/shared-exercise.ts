@@ -2,7 +2,7 @@ import type { RoutinePayload } from '@contracts/feed'
 import type { ExerciseDefinition } from '@/domain/gym/exercise'
 import { EQUIPMENT_TYPES, MUSCLES } from '@/domain/gym/exercise'
 
-/** Drops the muscles and equipment that only a newer version of the app knows. */
+/** Drops the muscles and equipment that only a newer version of the app defines. */
 export function toExerciseDefinition(item: RoutinePayload['items'][number]): Omit<ExerciseDefinition, 'id'> {
   return {
     name: item.name,

@@ -3,7 +3,7 @@ import { useSharedSubjectIdsQuery } from '@/hooks/queries/feed'
 import { useConfirmations } from '@/hooks/use-confirmations'
 import { resolveQueryData } from '@/lib/query-client'
 
-/** `confirmDelete` for a record that can be shared. It also says when the deletion withdraws a post. */
+/** `confirmDelete` for a record that can be shared. Its message includes the withdrawal of a post. */
 export function useSubjectDeletionConfirmation(subjectId: string | undefined) {
   const { t } = useTranslation('feed')
   const { confirmDelete } = useConfirmations()

@@ -13,6 +13,7 @@ describe('truncateSeries at the first remaining occurrence', () => {
     context = await createTestContext()
     await upsertEvent(context.database, event)
     detachedEventId = await seedEvent(context, { seriesId: event.id })
+    expect(await findEvent(context.database, event.id)).toMatchObject({ id: event.id })
     await truncateSeries(context.database, { event, date: '2027-01-21' })
   })
 

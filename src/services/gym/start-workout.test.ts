@@ -6,7 +6,7 @@ import { startPreparedWorkout, startWorkout } from './start-workout'
 import { addExercises } from './workout-exercises'
 
 describe('startPreparedWorkout', () => {
-  it('takes targetReps from the routine items that still match', async () => {
+  it('copies targetReps from the routine items that still match', async () => {
     const context = await createTestContext()
     const routineId = await seedRoutine(context, [{ reps: 8 }, { exerciseId: 'plank' }])
     const exercises = [BENCH_PRESS_ID, SQUAT_ID].map(exerciseId => (

@@ -49,7 +49,7 @@ describe('loadHabitStatuses', () => {
     expect(await loadHabitStatuses(context)).toMatchObject([{ streak: 3, completionRate: 0.75, isScheduledToday: true }])
   })
 
-  it('lets a timer run before a long history is fully evaluated', async () => {
+  it('yields to a timer before a long history is fully evaluated', async () => {
     const habitId = await seedHabit(context, { startDate: '2007-01-01' })
     const checkpointsAtTimer = delay(0).then(() => listHabitCheckpoints(context.database, 1))
     await loadHabitStatuses(context)

@@ -103,6 +103,8 @@ describe('the Loop sample', () => {
 
     it('deletes the habit once both imports are undone, oldest first', async () => {
       await undoImportAtIndex(context, 1)
+      expect(await loadHabits()).toMatchObject([{ name: 'Water' }])
+
       await undoImportAtIndex(context, 0)
 
       expect(await loadHabits()).toEqual([])
@@ -174,7 +176,7 @@ describe('mapping', () => {
     expect((await importSample()).isEmpty).toBe(true)
   })
 
-  it('keeps a habit of the same name and another unit apart', async () => {
+  it('creates a second habit for the same name with another unit', async () => {
     await seedHabit(context, { name: 'Water', unit: 'glasses' })
 
     await importSample()

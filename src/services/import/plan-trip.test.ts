@@ -98,6 +98,8 @@ describe('splitwise.csv', () => {
   })
 
   it('is deleted by an undo', async () => {
+    expect(await listTripPage(context.database, null)).toHaveLength(1)
+
     await undoImportAtIndex(context, 0)
 
     expect(await listTripPage(context.database, null)).toEqual([])

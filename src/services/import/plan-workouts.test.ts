@@ -381,6 +381,8 @@ describe('an import of release 1.0', () => {
   })
 
   it('can be undone', async () => {
+    expect(await findWorkoutSession(context.database, workoutId)).toMatchObject({ id: workoutId })
+
     await undoImportAtIndex(context, 0)
 
     expect(await findWorkoutSession(context.database, workoutId)).toBeNull()

@@ -96,7 +96,7 @@ async function forEachNewWorkout(
   return duplicateCount
 }
 
-/** Each example is the highest value of the exercise with the highest sum, which is one that the user knows well. */
+/** Each example is the highest value of the exercise with the highest sum, which the user is likely to recognise. */
 function listUnitQuestions(sourceExercises: SourceExercise[]): UnitQuestion[] {
   return (['weight', 'distance'] as const).flatMap((measure) => {
     const exercise = maxBy(sourceExercises, ({ unitlessTotals }) => unitlessTotals[measure].sum)

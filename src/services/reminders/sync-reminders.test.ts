@@ -6,6 +6,7 @@ import { seedHabit } from '@test/support/habits'
 import { listPendingSummaries } from '@test/support/pending-notifications'
 import { createTestContext, TEST_NOW } from '@test/support/test-context'
 import { setTimeZone, TEST_TIME_ZONES } from '@test/support/time-zone'
+import { updateHabitArchived } from '@/db/habits/habit-skips'
 import { deleteHabit } from '@/db/habits/habits'
 import { MS_PER_MINUTE, toInstant } from '@/domain/date'
 import { syncReminders } from './sync-reminders'
@@ -102,7 +103,9 @@ describe('habit reminders', () => {
   })
 
   it('does not remind of an archived habit', async () => {
-    await seedHabit(context, { reminderMinutes: [EVENING_MINUTE], isArchived: true })
+    const habitId = await seedHabit(context, { reminderMinutes: [EVENING_MINUTE] })
+    expect(await syncAndList()).not.toEqual([])
+    await updateHabitArchived(context.database, { habitId, date: '2027-01-13', isArchived: true })
     expect(await syncAndList()).toEqual([])
   })
 

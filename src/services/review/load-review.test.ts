@@ -88,7 +88,7 @@ describe('goals', () => {
     expect((await loadWeek()).goals).toMatchObject([{ progress: 11, change: { current: 1, previous: 0 } }])
   })
 
-  it('takes the change of a goal with a source from that source', async () => {
+  it('computes the change of a goal with a source from that source', async () => {
     await seedGoal(context, { source: 'workouts', sourceStartDate: '2026-12-01' })
     for (const daysAgo of [20, 8, 2, 1])
       await seedBenchPress(daysAgo)
@@ -136,6 +136,8 @@ describe('loadMoodPatterns', () => {
 
   it('leaves out study while Studies are hidden', async () => {
     await seedStudyDays()
+    expect(await loadMoodPatterns(context)).toHaveLength(1)
+
     context.settingsStore.setState({ isStudiesHidden: true })
 
     expect(await loadMoodPatterns(context)).toEqual([])

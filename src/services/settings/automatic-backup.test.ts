@@ -60,7 +60,7 @@ describe('runAutomaticBackup', () => {
     expect(listBackupDates().at(-1)).toBe('2027-01-14')
   })
 
-  it('lets a write commit while it reads the tables, and includes it', async () => {
+  it('includes a write that commits while it reads the tables', async () => {
     const { writeFile } = context.fileStore
     jest.spyOn(context.fileStore, 'writeFile').mockImplementationOnce(async (path, bytes) => {
       await seedHabit(context, { name: 'Run' })

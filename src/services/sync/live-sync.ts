@@ -82,7 +82,7 @@ export function startLiveSync(context: ServiceContext, token: string, onError: (
     retryTimers.get(resourceName)!.cancelRetry()
   }
 
-  /** Ignores the resources that a newer server announces and this version does not know. */
+  /** Ignores the resources that a newer server announces and this version does not define. */
   function syncResources(resourceNames: readonly ResourceName[]) {
     for (const resourceName of intersection(RESOURCE_NAMES, resourceNames))
       syncResource(resourceName).catch(error => handleFailure(resourceName, error))

@@ -85,6 +85,8 @@ describe.each([
   })
 
   it('deletes the account after a sign-in', async () => {
+    expect(await fetchFriends(friends.ben)).toHaveLength(1)
+
     await signInAndDeleteAccount(context, 'google')
 
     expect(await fetchFriends(friends.ben)).toEqual([])

@@ -3,7 +3,7 @@ import type { SetType } from '@/domain/gym/workout'
 
 // A file at the size limit has a million sets. As objects they would need over 150 MB, and as JSON tuples about 30 MB.
 
-/** 0 stands for null, and for a normal set. */
+/** 0 encodes null, and a normal set. */
 type SetTuple = [number, SetType | 0, number, number, number, number, number, number, number, string, string]
 
 export function packSets(sets: readonly ImportedSet[]): string {
