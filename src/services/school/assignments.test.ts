@@ -32,6 +32,14 @@ describe('an overdue assignment', () => {
     expect(await listTodayAssignments(context)).toMatchObject([{ title: 'Essay', missedDate: '2027-01-11', time: null }])
   })
 
+  it('is not listed while Studies are hidden', async () => {
+    expect(await listTodayAssignments(context)).toHaveLength(1)
+
+    context.settingsStore.setState({ isStudiesHidden: true })
+
+    expect(await listTodayAssignments(context)).toEqual([])
+  })
+
   it('keeps its position in today’s items when it is checked', async () => {
     await seedAssignment(context, subjectId, { title: 'Report', dueAt: toInstant('2027-01-12', 18 * 60) })
 

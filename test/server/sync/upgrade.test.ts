@@ -8,6 +8,7 @@ import { createReleaseEnvironment, openReleaseFixture, readReleaseFile, RELEASE_
 import { createTestDatabase, startServerProcess } from '@test/support/server-process'
 import { createTestContext } from '@test/support/test-context'
 import { waitFor } from '@testing-library/react-native'
+import { findCursor } from '@/db/chat/threads'
 import { createDatabase } from '@/db/database'
 import { SERVER_TIMEOUT_MS } from '@/platform/social-dependencies'
 import { createSessionApi, getSession } from '@/services/auth/session'
@@ -52,6 +53,12 @@ describe.each(RELEASE_VERSIONS)('the server on the database of release %s', (ver
 
   it('lists the messages', async () => {
     expect(await fetchMessagesWith('Maya Okafor')).toMatchObject([{ durationSec: 8 }, { body: 'Gym at six tomorrow?' }])
+  })
+
+  it('has the message of the migrated chat cursor, so that no thread is recovered', async () => {
+    const { id: messageId, threadId, sequence, sentAt } = (await fetchMessagesWith('Maya Okafor')).at(-1)!
+
+    expect(await findCursor(context.database, threadId)).toEqual({ sequence, messageId, sentAt })
   })
 
   it('lists the shares', async () => {
