@@ -14,12 +14,15 @@ export function useRouteKey(): string | undefined {
   return use(NavigationRouteContext)?.key
 }
 
-/** Returns a function that opens `target`, returning to its screen when that is a tab or is already in the stack. */
+/**
+ * Returns a function that opens `target`, returning to its screen when that is a tab or is already in the stack.
+ * A tab takes no parameters, so a `target` with `params` opens in the stack.
+ */
 export function useOpenTarget() {
   const navigation = useAppNavigation()
   const tabAreas = useTabAreas()
   return (target: RouteTarget) => {
-    const isTab = tabAreas.some(area => AREA_LINKS[area].target.name === target.name)
+    const isTab = target.params === undefined && tabAreas.some(area => AREA_LINKS[area].target.name === target.name)
     const { name, params } = isTab ? { name: 'Tabs', params: { screen: target.name } } : target
     navigation.dispatch(CommonActions.navigate(name, params, { pop: true }))
   }

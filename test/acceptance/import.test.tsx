@@ -153,6 +153,16 @@ describe('other sources', () => {
 
     expect(screen.getByText('Imported: 1 event, 1 class, 1 holiday')).toBeOnTheScreen()
   })
+
+  it('opens the agenda on the first imported event when Agenda is a tab', async () => {
+    setTimeZone('America/Toronto')
+    context.settingsStore.setState({ tabAreas: ['gym', 'focus', 'agenda'] })
+    await previewDocument(readSample('timetable.ics'))
+
+    await importAndView()
+
+    expect(screen.getByText('Statistics, lecture')).toBeOnTheScreen()
+  })
 })
 
 describe('undo', () => {
