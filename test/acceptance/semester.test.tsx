@@ -1,5 +1,6 @@
 import type { TestContext } from '@test/support/test-context'
 import { listMonthItems } from '@test/support/agenda'
+import { sqlProbe } from '@test/support/app-activity'
 import { fillField, pressButton, pressRole } from '@test/support/interactions'
 import { listPendingSummaries } from '@test/support/pending-notifications'
 import { createReleaseEnvironment, openReleaseFixture } from '@test/support/release-fixture'
@@ -95,6 +96,25 @@ describe('grades', () => {
     await fillField('Grade (0–100)', '68')
     await pressButton('Save')
     expect(screen.getByLabelText('Average: 74.00%')).toBeOnTheScreen()
+  })
+
+  it('opens the grade scale after a failed read of the stored grades', async () => {
+    sqlProbe.failurePattern = /min\(value\)/
+    await openGrades()
+    sqlProbe.failurePattern = null
+
+    await pressButton('Grade scale, 0–10')
+
+    expect(screen.getByRole('button', { name: 'Scale, 0–10' })).toBeOnTheScreen()
+  })
+
+  it('shows an error in the subject field when the subjects cannot be read', async () => {
+    await openGrades()
+    sqlProbe.failurePattern = /FROM subjects/
+
+    await pressButton('New grade')
+
+    expect(screen.getByText('Couldn’t load this')).toBeOnTheScreen()
   })
 
   it('computes a GPA from a letter', async () => {

@@ -1,5 +1,6 @@
 import type { TestContext } from '@test/support/test-context'
 import type { ExpenseDraft } from '@/domain/trips/trip'
+import { sqlProbe } from '@test/support/app-activity'
 import { fillField, pressButton, pressRole, runAndFlush } from '@test/support/interactions'
 import { createAppContext, renderApp } from '@test/support/render-app'
 import { screen } from '@testing-library/react-native'
@@ -143,6 +144,13 @@ describe('the trip’s menu', () => {
     await pressButton('Portugal')
     await pressButton('Album')
     expect(screen.getByRole('heading', { name: 'Portugal' })).toBeOnTheScreen()
+  })
+
+  it('shows an error in the album sheet when the albums cannot be read', async () => {
+    sqlProbe.failurePattern = /FROM albums/
+    await pressButton('More options')
+    await pressButton('Link an album')
+    expect(screen.getByRole('heading', { name: 'Couldn’t load this' })).toBeOnTheScreen()
   })
 })
 

@@ -4,13 +4,18 @@ import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 import { useGradeValueRangeQuery } from '@/hooks/queries/terms'
+import { resolveQueryData } from '@/lib/query-client'
 import { GradeScaleSheet } from './grade-scale-sheet'
 
 export function GradeScaleRow({ term }: { term: Term }) {
   const { kind, min, max } = term.scale
   const { t } = useTranslation('school')
-  const { data: storedRange } = useGradeValueRangeQuery(term.id)
+  const storedRangeQuery = useGradeValueRangeQuery(term.id)
   const [isEditing, setIsEditing] = useState(false)
+
+  async function openSheet() {
+    setIsEditing(await resolveQueryData(storedRangeQuery) !== undefined)
+  }
 
   return (
     <Card isList>
@@ -18,10 +23,10 @@ export function GradeScaleRow({ term }: { term: Term }) {
         title={t('scale.title')}
         value={kind === 'custom' ? t('scale.range', { min, max }) : t(`scale.kinds.${kind}`)}
         hasChevron
-        onPress={() => setIsEditing(true)}
+        onPress={openSheet}
       />
-      {isEditing && storedRange !== undefined && (
-        <GradeScaleSheet term={term} storedRange={storedRange} onClose={() => setIsEditing(false)} />
+      {isEditing && storedRangeQuery.data !== undefined && (
+        <GradeScaleSheet term={term} storedRange={storedRangeQuery.data} onClose={() => setIsEditing(false)} />
       )}
     </Card>
   )

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FieldLayout } from '@/components/form/field'
 import { Chip, ChipGroup } from '@/components/ui/chip'
+import { QueryState } from '@/components/ui/query-state'
 import { useSubjectsQuery } from '@/hooks/queries/school'
 import { useTermQuery } from '@/hooks/queries/terms'
 import { NewSubjectChip } from './new-subject-chip'
@@ -20,25 +21,29 @@ export function SubjectField<Values extends FieldValues, Output>(
 ) {
   const { t } = useTranslation('school')
   const { field: { value, onChange }, fieldState } = useController({ control, name })
-  const { data: term } = useTermQuery(termId)
-  const { data: allSubjects = [] } = useSubjectsQuery()
-  const subjects = allSubjects.filter(subject => subject.termId === term?.id || subject.id === value)
-  const choices = isOptional ? [{ id: null, name: t('subject.none') }, ...subjects] : subjects
+  const { data: term, error: termError } = useTermQuery(termId)
+  const subjectsQuery = useSubjectsQuery()
+  const subjects = term && subjectsQuery.data?.filter(subject => subject.termId === term.id || subject.id === value)
+  const choices = subjects && isOptional ? [{ id: null, name: t('subject.none') }, ...subjects] : subjects
 
   return (
     <FieldLayout label={t('subject.label')} errorMessage={fieldState.error?.message} isStacked>
-      <ChipGroup>
-        {choices.map(choice => (
-          <Chip
-            key={choice.id}
-            role="radio"
-            label={choice.name}
-            isSelected={choice.id === value}
-            onPress={() => onChange(choice.id)}
-          />
-        ))}
-        {term && <NewSubjectChip term={term} onCreated={onChange} />}
-      </ChipGroup>
+      <QueryState query={{ data: choices, error: termError ?? subjectsQuery.error }}>
+        {loadedChoices => (
+          <ChipGroup>
+            {loadedChoices.map(choice => (
+              <Chip
+                key={choice.id}
+                role="radio"
+                label={choice.name}
+                isSelected={choice.id === value}
+                onPress={() => onChange(choice.id)}
+              />
+            ))}
+            {term && <NewSubjectChip term={term} onCreated={onChange} />}
+          </ChipGroup>
+        )}
+      </QueryState>
     </FieldLayout>
   )
 }

@@ -50,7 +50,7 @@ export function AmountFields({ control }: { control: ExpenseFormControl }) {
         <SearchSheet
           title={t('expense.currency')}
           searchLabel={t('expense.searchCurrencies')}
-          items={listCurrencyItems([currencyCode, deviceLocale.currencyCode], i18n.resolvedLanguage)}
+          query={{ data: listCurrencyItems([currencyCode, deviceLocale.currencyCode], i18n.resolvedLanguage), error: null }}
           renderItem={({ id: code, name }) => (
             <ListRow
               title={code}

@@ -19,7 +19,7 @@ interface AttachmentSheetProps {
 export function AttachmentSheet({ trip, field, onClose }: AttachmentSheetProps) {
   const { t } = useTranslation('trips')
   const openAttachment = useOpenAttachment()
-  const { data: options = [] } = useAttachmentOptionsQuery(field)
+  const { data: options, error } = useAttachmentOptionsQuery(field)
   const createAttachmentMutation = useCreateAttachmentMutation()
   const updateLocalTripFieldsMutation = useUpdateLocalTripFieldsMutation()
 
@@ -36,7 +36,7 @@ export function AttachmentSheet({ trip, field, onClose }: AttachmentSheetProps) 
     })
   }
 
-  const rows = compact([
+  const rows = options && compact([
     { id: 'new', name: t(`attachments.${field}.new`), icon: 'add' as const, onPress: createAttachment },
     trip[field] && { id: 'none', name: t('attachments.unlink'), icon: 'close' as const, onPress: () => linkAttachment(null) },
     ...options.map(({ id, name }) => ({ id, name, icon: ATTACHMENT_ICONS[field], onPress: () => linkAttachment(id) })),
@@ -45,7 +45,7 @@ export function AttachmentSheet({ trip, field, onClose }: AttachmentSheetProps) 
     <SearchSheet
       title={t(`attachments.${field}.title`)}
       searchLabel={t('attachments.search')}
-      items={rows.map(row => ({ ...row, searchText: row.name }))}
+      query={{ data: rows?.map(row => ({ ...row, searchText: row.name })), error }}
       renderItem={({ id, name, icon, onPress }) => (
         <ListRow
           icon={icon}

@@ -43,7 +43,7 @@ export function CountrySheet({ title, selectedCodes, lockedCodes = [], onToggle,
     <SearchSheet
       title={title}
       searchLabel={t('countries.search')}
-      items={items}
+      query={{ data: items, error: null }}
       renderItem={renderCountry}
       footer={<Button label={t('actions.done')} onPress={onClose} />}
       onClose={onClose}

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
+import type { QueryResult } from '@/components/ui/query-state'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -14,7 +15,7 @@ import { normalizeText } from '@/domain/text'
 interface SearchSheetProps<Item> {
   title: string
   searchLabel: string
-  items: readonly Item[]
+  query: QueryResult<readonly Item[]>
   renderItem: (item: Item) => ReactElement
   footer?: ReactNode
   onClose: () => void
@@ -25,18 +26,18 @@ const styles = StyleSheet.create({
   footer: { padding: SPACING.md },
 })
 
-/** A full-height sheet that filters `items` by their `searchText`. */
+/** A full-height sheet that filters the items of `query` by their `searchText`. */
 export function SearchSheet<Item extends { id: string, searchText: string }>(props: SearchSheetProps<Item>) {
-  const { title, searchLabel, items, renderItem, footer, onClose } = props
+  const { title, searchLabel, query, renderItem, footer, onClose } = props
   const { t } = useTranslation('trips')
   const [searchText, setSearchText] = useState('')
   const searchKey = normalizeText(searchText.trim())
-  const matchingItems = items.filter(item => normalizeText(item.searchText).includes(searchKey))
+  const matchingItems = query.data?.filter(item => normalizeText(item.searchText).includes(searchKey))
   return (
     <Sheet title={title} isFullHeight onClose={onClose}>
       <Column style={styles.search}><SearchField label={searchLabel} value={searchText} onChange={setSearchText} /></Column>
       <List
-        query={{ data: matchingItems, error: null }}
+        query={{ data: matchingItems, error: query.error }}
         gap={0}
         scrollResetKey={searchKey}
         renderItem={renderItem}
