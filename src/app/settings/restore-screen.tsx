@@ -36,8 +36,10 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   }
 
   if (restoreBackupMutation.isSuccess) {
+    const footer = <Button label={t('actions.done')} onPress={navigation.popToTop} />
+    // The key resets the scroll position of the preview.
     return (
-      <Screen title={t('restore.title')} footer={<Button label={t('actions.done')} onPress={navigation.popToTop} />}>
+      <Screen key="outcome" title={t('restore.title')} footer={footer}>
         <RestoreOutcome {...restoreBackupMutation.data} />
       </Screen>
     )
@@ -55,10 +57,10 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
           )
         : <Button label={t('restore.choose')} isLoading={isBusy} onPress={chooseBackup} />}
     >
+      {stagingError && <Notice icon="alert-circle-outline" tone="danger" message={getErrorMessage(stagingError)} />}
       {backup
         ? <BackupContents backup={backup} />
         : <EmptyState icon="archive-outline" title={t('restore.heading')} message={t('restore.message')} />}
-      {stagingError && <Notice icon="alert-circle-outline" tone="danger" message={getErrorMessage(stagingError)} />}
     </Screen>
   )
 }
