@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next'
 import { NameSheet } from '@/components/form/name-sheet'
 import { AnimatedRows } from '@/components/ui/animated-rows'
 import { IconButton } from '@/components/ui/button'
-import { Card } from '@/components/ui/card'
+import { Card, Divider } from '@/components/ui/card'
 import { Checkbox } from '@/components/ui/checkbox'
+import { Column } from '@/components/ui/layout'
 import { ListRow } from '@/components/ui/list-row'
 import { QuickAddRow } from '@/components/ui/quick-add-row'
 import { Text } from '@/components/ui/text'
 import { MAX_PREP_ITEM_COUNT } from '@/domain/school/school'
 import { useAddPrepItemMutation, useDeletePrepItemMutation, useRestorePrepItemMutation, useUpdatePrepItemMutation } from '@/hooks/queries/school'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { useServices } from '@/hooks/use-services'
 import { showUndoToast } from '@/lib/toast'
 
@@ -35,6 +37,8 @@ export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems
   const updatePrepItemMutation = useUpdatePrepItemMutation()
   const restorePrepItemMutation = useRestorePrepItemMutation()
   const deletePrepItemMutation = useDeletePrepItemMutation()
+  // With large text, a row's Remove button wraps beneath it, so dividers separate the rows.
+  const { isLargeText } = useFontScale()
   const [editedItem, setEditedItem] = useState<PrepItem | null>(null)
 
   function removeItem(item: PrepItem) {
@@ -48,26 +52,28 @@ export function PrepChecklist({ examId, prepItems }: { examId: string, prepItems
       <AnimatedRows>
         {prepItems.length === 0 && <Text color="textSecondary">{t('prep.empty')}</Text>}
         {prepItems.map(item => (
-          <ListRow
-            key={item.id}
-            title={item.text}
-            leading={(
-              <Checkbox
-                label={item.text}
-                isChecked={item.isDone}
-                onChange={isDone => updatePrepItemMutation.mutate({ ...item, isDone })}
-              />
-            )}
-            trailing={(
-              <IconButton
-                icon="close"
-                color="textSecondary"
-                label={t('actions.removeNamed', { name: item.text })}
-                onPress={() => removeItem(item)}
-              />
-            )}
-            onPress={() => setEditedItem(item)}
-          />
+          <Column key={item.id}>
+            <ListRow
+              title={item.text}
+              leading={(
+                <Checkbox
+                  label={item.text}
+                  isChecked={item.isDone}
+                  onChange={isDone => updatePrepItemMutation.mutate({ ...item, isDone })}
+                />
+              )}
+              trailing={(
+                <IconButton
+                  icon="close"
+                  color="textSecondary"
+                  label={t('actions.removeNamed', { name: item.text })}
+                  onPress={() => removeItem(item)}
+                />
+              )}
+              onPress={() => setEditedItem(item)}
+            />
+            {isLargeText && <Divider />}
+          </Column>
         ))}
       </AnimatedRows>
       {prepItems.length < MAX_PREP_ITEM_COUNT

@@ -26,6 +26,8 @@ interface SheetProps extends PropsWithChildren {
 }
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%']
+// The title of a full-height sheet does not scroll, so it has the limit of a screen's title.
+const MAX_PINNED_TITLE_FONT_SCALE = 1.3
 const CLOSE_ANIMATION = { duration: DURATION_MS.transition, easing: Easing.out(Easing.quad) }
 
 const styles = StyleSheet.create({
@@ -86,7 +88,7 @@ export function Sheet({ title, isFullHeight, isLocked, onClose, children }: Shee
   const body = (
     <View aria-modal style={[isFullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}>
       <View style={styles.header}>
-        <SectionHeader title={title}>
+        <SectionHeader title={title} maxFontScale={isFullHeight ? MAX_PINNED_TITLE_FONT_SCALE : undefined}>
           <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
         </SectionHeader>
       </View>

@@ -13,6 +13,7 @@ import { SPACING } from '@/config/tokens'
 import { useExerciseOptions } from '@/hooks/gym/use-exercise-options'
 import { useGymFormatters } from '@/hooks/gym/use-gym-formatters'
 import { useExerciseSearchQuery } from '@/hooks/queries/exercises'
+import { useFontScale } from '@/hooks/use-font-scale'
 import { ExerciseFormSheet } from './exercise-form-sheet'
 
 interface FilterChipProps<Value> {
@@ -59,6 +60,7 @@ export function ExerciseBrowser({ initialMuscles = [], excludedId, renderExercis
   const { t } = useTranslation('gym')
   const { formatMuscles } = useGymFormatters()
   const { muscleOptions, equipmentOptions } = useExerciseOptions()
+  const { isLargeText } = useFontScale()
   const [searchText, setSearchText] = useState('')
   const [muscles, setMuscles] = useState(initialMuscles)
   const [equipment, setEquipment] = useState<Equipment | null>(null)
@@ -71,33 +73,39 @@ export function ExerciseBrowser({ initialMuscles = [], excludedId, renderExercis
     setEquipment(null)
   }
 
+  // With large text, the chips wrap, so they scroll with the list.
+  const chips = (
+    <ChipGroup>
+      <FilterChip
+        title={t('library.muscle')}
+        options={muscleOptions}
+        selectionLabel={formatMuscles(muscles)}
+        onChange={muscle => setMuscles(muscle ? [muscle] : [])}
+      />
+      <FilterChip
+        title={t('library.equipment')}
+        options={equipmentOptions}
+        selectionLabel={equipment ? t(`equipment.${equipment}`) : ''}
+        onChange={setEquipment}
+      />
+      <Chip
+        icon="add"
+        label={t('library.new')}
+        accessibilityLabel={t('exercise.new')}
+        onPress={() => setIsCreating(true)}
+      />
+    </ChipGroup>
+  )
+
   return (
     <>
       <Column gap="xs" style={{ paddingHorizontal: SPACING.lg }}>
         <SearchField label={t('library.search')} value={searchText} onChange={setSearchText} />
-        <ChipGroup>
-          <FilterChip
-            title={t('library.muscle')}
-            options={muscleOptions}
-            selectionLabel={formatMuscles(muscles)}
-            onChange={muscle => setMuscles(muscle ? [muscle] : [])}
-          />
-          <FilterChip
-            title={t('library.equipment')}
-            options={equipmentOptions}
-            selectionLabel={equipment ? t(`equipment.${equipment}`) : ''}
-            onChange={setEquipment}
-          />
-          <Chip
-            icon="add"
-            label={t('library.new')}
-            accessibilityLabel={t('exercise.new')}
-            onPress={() => setIsCreating(true)}
-          />
-        </ChipGroup>
+        {!isLargeText && chips}
       </Column>
       <List
         query={{ ...query, data: query.data?.filter(exercise => exercise.id !== excludedId) }}
+        header={isLargeText && chips}
         gap={0}
         scrollResetKey={[searchText, muscles, equipment].join()}
         renderItem={renderExercise}
