@@ -1,8 +1,6 @@
-import type { ScreenProps } from '@/config/routes'
 import type { PickedDocument } from '@/platform/documents'
 import type { ImportPlan } from '@/services/import/import-file'
 import type { ImportChoices } from '@/services/import/import-plan'
-import { usePreventRemove } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ImportHistory } from '@/components/import/import-history'
@@ -14,15 +12,14 @@ import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { usePickDocumentMutation } from '@/hooks/queries/data-transfer'
 import { useApplyImportMutation, usePlanImportMutation, useRevisePlanMutation } from '@/hooks/queries/imports'
-import { useConfirmations } from '@/hooks/use-confirmations'
+import { useDiscardConfirmation } from '@/hooks/use-confirmations'
 
 function hasManualMappings(plan: ImportPlan | null): boolean {
   return Boolean(plan?.choices.exerciseIds ?? plan?.choices.moods)
 }
 
-export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
+export function ImportScreen() {
   const { t } = useTranslation('import')
-  const { confirmDiscard } = useConfirmations()
   const [plan, setPlan] = useState<ImportPlan | null>(null)
   // Ahead of `plan.choices` while the plan is being revised.
   const [choices, setChoices] = useState<ImportChoices>({})
@@ -35,10 +32,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const isPlanPending = isBusy || revisePlanMutation.isPending
   const appliedPlan = applyImportMutation.isSuccess ? applyImportMutation.variables : null
 
-  usePreventRemove(!isBusy && hasManualMappings(plan), async ({ data }) => {
-    if (await confirmDiscard())
-      navigation.dispatch(data.action)
-  })
+  useDiscardConfirmation(!isBusy && hasManualMappings(plan))
 
   function previewDocument(document: PickedDocument) {
     setPlan(null)
