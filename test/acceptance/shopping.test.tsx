@@ -76,7 +76,7 @@ describe('quick add', () => {
 
   it('reuses the aisle of a name that is typed without accents', async () => {
     await addItem('platanos')
-    expect(listLabels('heading')).not.toContain('Other')
+    expect(listLabels('heading')).toEqual(['Dairy and eggs', 'Fruit and vegetables', 'Shopping'])
   })
 
   it('does not duplicate an item that is on the list', async () => {
