@@ -5,7 +5,7 @@ import { USAGE_DESCRIPTIONS } from './usage-descriptions'
 export const APP_ID = 'app.daykeel'
 
 // Both stores reject an upload whose build number is not higher than the previous one.
-const BUILD_NUMBER = 2
+const BUILD_NUMBER = 3
 
 export const coreConfig: ExpoConfig = {
   name: 'Daykeel',
