@@ -16,7 +16,7 @@ import { seedAccountData } from './account-data'
 import { seedPersonalData } from './personal-data'
 
 const OUTPUT_DIRECTORY = `test/fixtures/releases/${version}`
-const RECORDED_KEYS = ['settings', 'automatic-backup', 'shownCalendars']
+const RECORDED_KEYS = ['settings', 'automatic-backup', 'shownCalendars', 'focus-clock-reading']
 
 /** Rejects an existing file, because the fixtures of a release never change. */
 function writeFixture(path: string, content: string | Uint8Array) {

@@ -29,6 +29,7 @@ const MIGRATED_NAMES_BY_VERSION: Record<string, string[]> = {
     'aisles.sort_index',
   ],
   '1.1.0': [],
+  '1.1.1': [],
 }
 
 async function listRowTexts(executor: SqlExecutor, tableName: string, columnNames: string[]) {
