@@ -34,7 +34,7 @@ function hasOnlyColumnValues(row: TableRow | null, rowKeys: readonly string[]): 
   })
 }
 
-/** Inserts an archive's JSON array of rows, the first of which is row `startIndex` of its table. Returns their count. */
+/** Inserts an archive's JSON array of rows, the first of which is row `startIndex` of its table, and returns them. */
 export async function insertArchiveRows(scratch: SqlExecutor, table: ScratchTable, json: string, startIndex: number) {
   const rows: (TableRow | null)[] = JSON.parse(json)
   const malformedIndex = rows.findIndex(row => !hasOnlyColumnValues(row, table.rowKeys))
@@ -53,7 +53,7 @@ export async function insertArchiveRows(scratch: SqlExecutor, table: ScratchTabl
       })
     }
   }
-  return rows.length
+  return rows as TableRow[]
 }
 
 /** Copies the rows that ship with the app from `database`, because the archive's rows and the migrations refer to them. */

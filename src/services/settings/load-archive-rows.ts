@@ -1,7 +1,10 @@
 import type { ExtractedArchive } from './extracted-archive'
+import type { BackupTable } from '@/db/backup-table'
 import type { Database, SqlExecutor } from '@/db/database'
+import type { ColumnValues, RowRange } from '@/db/settings/table-rows'
 import type { ServiceContext } from '@/services/dependencies'
 import { difference } from 'es-toolkit/array/difference'
+import { mapValues } from 'es-toolkit/object/mapValues'
 import { runMigrations } from '@/db/migrate'
 import { MIGRATIONS } from '@/db/migrations'
 import { listColumns, listTableNames, runWithoutTriggers } from '@/db/schema'
@@ -14,42 +17,54 @@ import { BackupError } from '@/domain/settings/backup-error'
 import { forEachRowBatch } from '@/domain/settings/backup-pages'
 import { openTableFile } from './extracted-archive'
 
-/** Does nothing for a table that the archive's release did not export. */
+// Every row is restored, also one that an export would leave out.
+const RESTORED_TABLES = BACKUP_TABLES.map(table => ({ ...table, exportCondition: 'TRUE' }))
+
+function needsMigration({ manifest }: ExtractedArchive): boolean {
+  return manifest.schemaVersion < MIGRATIONS.length
+}
+
+async function validateAndDeriveRows(scratch: SqlExecutor, table: BackupTable, rowRange: RowRange, values: ColumnValues) {
+  validateValues(table, rowRange, values)
+  await updateDerivedColumns(scratch, table, rowRange, values)
+}
+
+/** Does nothing for a table that the archive's release did not export. Validates the rows that need no migration. */
 async function loadTable(context: ServiceContext, archive: ExtractedArchive, scratch: SqlExecutor, name: string) {
   const { rowCounts, omittedColumns } = archive.manifest
   const pagePaths = listPagePaths([...archive.sizeBytesByPath.keys()], name)
-  if (!(name in rowCounts) && pagePaths.length === 0 && !BACKUP_TABLES.some(table => table.name === name))
+  const restoredTable = RESTORED_TABLES.find(table => table.name === name)
+  if (!(name in rowCounts) && pagePaths.length === 0 && !restoredTable)
     return
 
   const columns = await listColumns(scratch, name)
-  const table = { name, columns, rowKeys: difference(columns.map(column => column.name), omittedColumns[name] ?? []) }
+  const scratchTable = { name, columns, rowKeys: difference(columns.map(column => column.name), omittedColumns[name] ?? []) }
+  let rowCount = 0
+
+  async function loadBatch(json: string) {
+    const rows = await insertArchiveRows(scratch, scratchTable, json, rowCount)
+    if (restoredTable && !needsMigration(archive)) {
+      const values = mapValues(restoredTable.columns, (_schema, columnName) => rows.map(row => row[columnName]!))
+      await validateAndDeriveRows(scratch, restoredTable, { startIndex: rowCount, rowCount: rows.length }, values)
+    }
+    rowCount += rows.length
+  }
+
   // The archive has its own copy of any rows that a migration inserts.
   await scratch.runStatement(`DELETE FROM ${name}`)
-  let rowCount = 0
-  for (const path of pagePaths) {
-    await forEachRowBatch(await openTableFile(context, archive, path), async (json) => {
-      rowCount += await insertArchiveRows(scratch, table, json, rowCount)
-    })
-  }
+  for (const path of pagePaths)
+    await forEachRowBatch(await openTableFile(context, archive, path), loadBatch)
   if (rowCount !== rowCounts[name]) {
     const path = `${TABLE_DIRECTORY}/${name}`
     throw new BackupError({ code: 'damagedFile', path }, `expected ${rowCounts[name]} rows, got ${rowCount}`)
   }
 }
 
-/** Validates every value and rule of the current schema, and computes the derived columns. */
-async function validateTables(scratch: SqlExecutor) {
-  for (const backupTable of BACKUP_TABLES) {
-    // Every row is restored, also one that an export would leave out.
-    const table = { ...backupTable, exportCondition: 'TRUE' }
-    for (const rowRange of await listPageRanges(scratch, table)) {
-      const valuesByColumn = await getColumnValues(scratch, table, rowRange)
-      validateValues(table, rowRange, valuesByColumn)
-      await updateDerivedColumns(scratch, table, rowRange, valuesByColumn)
-    }
+async function validateMigratedRows(scratch: SqlExecutor) {
+  for (const table of RESTORED_TABLES) {
+    for (const rowRange of await listPageRanges(scratch, table))
+      await validateAndDeriveRows(scratch, table, rowRange, await getColumnValues(scratch, table, rowRange))
   }
-  for (const table of BACKUP_TABLES)
-    await validateRules(scratch, table)
 }
 
 /** Loads the rows into the empty database `scratch` at the archive's schema version, then migrates and validates them. */
@@ -64,10 +79,13 @@ export async function loadArchiveRows(context: ServiceContext, archive: Extracte
     await insertBundledRows(transaction, context.database)
     await validateForeignKeys(transaction)
   })
-  if (schemaVersion < MIGRATIONS.length)
+  if (needsMigration(archive))
     await runMigrations(scratch, MIGRATIONS.slice(schemaVersion), MIGRATIONS.length)
   await scratch.runTransactionWithoutForeignKeys(async (transaction) => {
     await deleteBundledRows(transaction, context.database)
-    await validateTables(transaction)
+    if (needsMigration(archive))
+      await validateMigratedRows(transaction)
+    for (const table of RESTORED_TABLES)
+      await validateRules(transaction, table)
   })
 }

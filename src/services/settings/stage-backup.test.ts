@@ -120,6 +120,12 @@ describe('a row', () => {
     await expect(stageEntries(editRow(entries, 'expense_shares', 0, { member_id: '0' }))).rejects.toThrow('expense_shares 1:')
   })
 
+  it('of an earlier schema is validated after its migration', async () => {
+    const oldEntries = editRow(unzipDocument(readReleaseArchive('1.1.0')), 'habit_logs', 1, { date: '2026-19-10' })
+
+    await expect(stageEntries(oldEntries)).rejects.toThrow('invalidRow habit_logs 2:')
+  })
+
   it('is named with its table in the message', async () => {
     await expect(stageEntries(editRow(entries, 'set_entries', 0, { weight_kg: undefined }))).rejects.toMatchObject({
       userMessage: 'Row 1 of the table “set_entries” in this backup isn’t valid. Nothing was changed.',
