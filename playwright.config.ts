@@ -8,6 +8,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   timeout: 240_000,
   expect: { timeout: 15_000 },
+  fullyParallel: true,
   workers: 2,
   reporter: 'list',
   use: {
